@@ -1,0 +1,38 @@
+// A date is 'YYYY-MM-DD' and an instant is ISO 8601 in UTC, so both compare as text.
+import moment from 'moment-timezone';
+
+const DAY_MS = 86_400_000;
+
+export const dayNumber = (date) => Date.parse(date) / DAY_MS;
+
+export const dateOfDayNumber = (day) =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (date, days) => dateOfDayNumber(dayNumber(date) + days);
+
+export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
+
+/** Every date from `first` to `last`, both included. */
+export const datesFrom = (first, last) =>
+  Array.from({length: Math.max(0, daysBetween(first, last) + 1)}, (_, index) =>
+    addDays(first, index),
+  );
+
+export const isTimeZone = (name) => moment.tz.zone(name) !== null;
+
+/** The date on the wall in `timeZone` at `instant`. */
+export function dateIn(timeZone, instant) {
+  const time = new Date(instant).getTime();
+  const minutesBehindUtc = moment.tz.zone(timeZone).utcOffset(time);
+  return new Date(time - minutesBehindUtc * 60_000).toISOString().slice(0, 10);
+}
+
+/** The instant of a wall time. One that a clock change skips moves forward. */
+export const instantAt = (timeZone, date, time = '00:00') =>
+  moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', timeZone).toISOString();
+
+export const addMinutes = (instant, minutes) =>
+  new Date(Date.parse(instant) + minutes * 60_000).toISOString();

@@ -1,0 +1,145 @@
+// The pieces from which every form and route builds its schema.
+import {z} from 'zod';
+import {isTimeZone} from './calendar.js';
+
+export const LONGEST_TEXT = 20_000;
+const LONGEST_LINE = 200;
+const EARLIEST_YEAR = '1900';
+const LATEST_YEAR = '2200';
+
+const missingOr = (message) => ({
+  error: ({input}) =>
+    input === undefined || input === null || input === ''
+      ? 'This is required.'
+      : message,
+});
+
+// With the u flag, the surrogate range matches only halves that have lost their pair.
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
+/** Free text, trimmed. It may be empty. */
+export const text = (longest = LONGEST_TEXT) =>
+  z
+    .string(missingOr('Enter text.'))
+    .trim()
+    .max(longest, `Use at most ${longest} characters.`)
+    .refine((value) => !value.includes('\0'), 'Remove the NUL character.')
+    .refine(
+      (value) => !LONE_SURROGATE.test(value),
+      'Remove the broken character.',
+    );
+
+/** Text that must not be blank, such as a name or a title. */
+export const requiredText = (longest = LONGEST_LINE) =>
+  text(longest).min(1, 'This is required.');
+
+export const uuid = z.uuid(missingOr('Use a UUID.'));
+
+/** The id of a record that exists already. */
+export const reference = requiredText(64);
+
+const isInEra = (value) => value >= EARLIEST_YEAR && value < LATEST_YEAR;
+const OUT_OF_ERA = `Use a year from ${EARLIEST_YEAR} to ${LATEST_YEAR - 1}.`;
+
+export const calendarDate = z.iso
+  .date({...missingOr('Enter a real date, as YYYY-MM-DD.'), abort: true})
+  .refine(isInEra, OUT_OF_ERA);
+
+/** Takes any offset and gives UTC with milliseconds, the form that is stored. */
+export const instant = z.iso
+  .datetime({
+    ...missingOr('Enter a date and time with a zone, as 2027-01-10T09:00:00Z.'),
+    offset: true,
+    abort: true,
+  })
+  .refine(isInEra, OUT_OF_ERA)
+  .transform((value) => new Date(value).toISOString());
+
+export const timeOfDay = z
+  .string(missingOr('Enter a time as HH:mm.'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time as HH:mm.');
+
+export const timeZone = z
+  .string(missingOr('Enter a time zone.'))
+  .refine(isTimeZone, 'Use an IANA time zone, such as Europe/Berlin.');
+
+export const oneOf = (choices) =>
+  z.enum(choices, missingOr(`Choose one of: ${choices.join(', ')}.`));
+
+export const yesOrNo = z.boolean(missingOr('Use true or false.'));
+
+/** A blank or null value gives null; a missing one stays missing. */
+export const optional = (schema) =>
+  z
+    .preprocess(
+      (value) => (typeof value === 'string' && !value.trim() ? null : value),
+      schema.nullable(),
+    )
+    .optional();
+
+function readTypedNumber(value, context) {
+  if (typeof value !== 'string') return value;
+  const typed = value.normalize('NFKC').trim();
+  if (/^[1-9]\d{0,2},\d{3}$/.test(typed)) {
+    context.addIssue({
+      code: 'custom',
+      message: `${typed} could be thousands or a decimal. Leave out the comma, or use a point.`,
+    });
+  }
+  const plain = typed.replace(',', '.');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : typed;
+}
+
+function typedNumber(min, max, kind, step) {
+  const message = `Enter a ${kind} from ${min} to ${max}.`;
+  return z.preprocess(
+    readTypedNumber,
+    z
+      .number(missingOr(message))
+      .refine((value) => value >= min && value <= max && step(value), message)
+      .meta({minimum: min, maximum: max}),
+  );
+}
+
+/** Numbers also arrive as typed: with a decimal comma or full-width digits. */
+export const decimal = (min, max) =>
+  typedNumber(min, max, 'number', Number.isFinite);
+
+export const wholeNumber = (min, max) =>
+  typedNumber(min, max, 'whole number', Number.isInteger);
+
+export const painScore = wholeNumber(0, 10);
+
+/** Minor units of the server's currency. */
+export const money = wholeNumber(0, 1_000_000_000);
+
+export const weekdays = z
+  .array(wholeNumber(1, 7), missingOr('Choose days of the week.'))
+  .max(7, 'Choose each day once.')
+  .transform((days) => [...new Set(days)].sort());
+
+export const httpsAddress = text(2000).pipe(
+  z.url({protocol: /^https$/, error: 'Use an address that starts with https.'}),
+);
+
+export const uploadedFile = z
+  .string(missingOr('Upload a file first.'))
+  .regex(/^\/api\/files\/[0-9a-f-]{36}$/, 'Upload a file first.');
+
+export const FIELDS_OF_PRACTICE = [
+  'sports',
+  'post-surgical',
+  'neuro',
+  'paediatric',
+  'postpartum',
+  'other',
+];
+
+/** Maps each dotted path, such as `items.0.freqHz`, to its first sentence. */
+export function fieldErrors(error) {
+  const fields = {};
+  for (const {path, message} of error.issues) {
+    fields[path.join('.')] ??= message;
+  }
+  return fields;
+}
