@@ -1,0 +1,63 @@
+import {z} from 'zod';
+import {
+  LONGEST_TEXT,
+  oneOf,
+  optional,
+  reference,
+  requiredText,
+  text,
+  uploadedFile,
+  uuid,
+  wholeNumber,
+} from '../fields.js';
+import {END_REASONS} from './calls.js';
+
+const LONGEST_REASON = 1000;
+const LONGEST_SDP = 40_000;
+
+export const requestSchema = z.object({reason: optional(text(LONGEST_REASON))});
+
+export const messageText = requiredText(LONGEST_TEXT);
+
+const inConsultation = {id: uuid, consultationId: reference};
+
+export const messageSchema = z.discriminatedUnion(
+  'kind',
+  [
+    z.object({...inConsultation, kind: z.literal('text'), body: messageText}),
+    z.object({...inConsultation, kind: z.literal('image'), body: uploadedFile}),
+  ],
+  {error: 'Choose one of: text, image.'},
+);
+
+export const readSchema = z.object({
+  consultationId: reference,
+  seq: wholeNumber(1, 2 ** 31 - 1),
+});
+
+// Not trimmed: a session description must keep its final line break.
+const sdp = z
+  .string('Send the session description as text.')
+  .min(1, 'This is required.')
+  .max(LONGEST_SDP, `Use at most ${LONGEST_SDP} characters.`);
+
+export const callSchema = z.object({callId: uuid});
+
+export const callOfferSchema = callSchema.extend({
+  consultationId: reference,
+  sdp,
+});
+
+export const callAnswerSchema = callSchema.extend({sdp});
+
+export const iceSchema = callSchema.extend({
+  candidate: z.object({
+    candidate: text(1000),
+    sdpMid: text(100).nullish(),
+    sdpMLineIndex: wholeNumber(0, 100).nullish(),
+  }),
+});
+
+export const callEndSchema = callSchema.extend({
+  reason: oneOf(END_REASONS).default('hung-up'),
+});
