@@ -1,0 +1,104 @@
+import {z} from 'zod';
+import {addMinutes} from '../calendar.js';
+import {
+  FIELDS_OF_PRACTICE,
+  calendarDate,
+  decimal,
+  httpsAddress,
+  instant,
+  oneOf,
+  optional,
+  reference,
+  requiredText,
+  text,
+  timeZone,
+  uploadedFile,
+  wholeNumber,
+  yesOrNo,
+} from '../fields.js';
+import {LONGEST_DAYS} from './timing.js';
+
+const LARGEST_CAPACITY = 10_000;
+
+/** Text that may be left out or cleared, and is then empty. */
+const blankable = (longest) =>
+  text(longest)
+    .nullable()
+    .transform((value) => value ?? '')
+    .optional();
+
+const shape = {
+  title: requiredText(),
+  description: blankable(),
+  field: oneOf(FIELDS_OF_PRACTICE).optional(),
+  hostId: optional(reference),
+  coverUrl: optional(uploadedFile),
+  location: blankable(200),
+  address: blankable(500),
+  online: yesOrNo.optional(),
+  joinUrl: optional(httpsAddress),
+  startsAt: instant,
+  endsAt: instant,
+  timeZone,
+  signUpClosesAt: optional(instant),
+  hours: optional(decimal(0, 1000)),
+  capacity: wholeNumber(1, LARGEST_CAPACITY),
+};
+
+export const newActivity = z.object(shape);
+
+export const activityChanges = z.object(shape).partial();
+
+export const ACTIVITY_DEFAULTS = {
+  description: '',
+  field: 'other',
+  hostId: null,
+  coverUrl: null,
+  location: '',
+  address: '',
+  online: false,
+  joinUrl: null,
+  signUpClosesAt: null,
+  hours: null,
+};
+
+/** Faults between fields, by field. An edit is checked as the whole it leads to. */
+export function activityFaults(activity) {
+  const {startsAt, endsAt, signUpClosesAt, online, location} = activity;
+  const faults = {};
+  if (endsAt <= startsAt) {
+    faults.endsAt = 'The end must be after the start.';
+  } else if (endsAt > addMinutes(startsAt, LONGEST_DAYS * 24 * 60)) {
+    faults.endsAt = `An activity lasts at most ${LONGEST_DAYS} days.`;
+  }
+  if (signUpClosesAt && signUpClosesAt > startsAt) {
+    faults.signUpClosesAt = 'Sign-up must close by the start.';
+  }
+  if (!online && !location) {
+    faults.location = 'Name the place, or make the activity online.';
+  }
+  return faults;
+}
+
+export const cancellation = z.object({reason: optional(text(1000))});
+
+export const attendanceMarks = z.object({
+  marks: z
+    .array(z.object({therapistId: reference, attended: yesOrNo.nullable()}), {
+      error: 'List the therapists to mark.',
+    })
+    .max(LARGEST_CAPACITY, `Mark at most ${LARGEST_CAPACITY} therapists.`),
+});
+
+const queryFlag = z.stringbool({error: 'Use true or false.'});
+
+export const activityFilter = z.object({
+  view: oneOf(['upcoming', 'mine', 'past']).default('upcoming'),
+  q: optional(text(200)),
+  field: optional(oneOf(FIELDS_OF_PRACTICE)),
+  hostId: optional(reference),
+  online: optional(queryFlag),
+  seatsFree: optional(queryFlag),
+  from: optional(calendarDate),
+  to: optional(calendarDate),
+});

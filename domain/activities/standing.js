@@ -1,0 +1,55 @@
+// Where one therapist stands with an activity, and what they can do about it.
+import {isLineMoving} from './seats.js';
+import {hasEnded, overlaps, phaseOf} from './timing.js';
+
+/** The therapist's own status, or null if they have not signed up. */
+export function standingOf(activity, now) {
+  const {signUp, attended} = activity;
+  if (activity.cancelledAt) return 'cancelled';
+  if (!signUp) return null;
+  if (signUp.state === 'waiting') {
+    return isLineMoving(activity, now) ? 'waiting' : 'no-seat';
+  }
+  if (attended != null) return attended ? 'attended' : 'absent';
+  return hasEnded(activity, now) ? 'unmarked' : 'confirmed';
+}
+
+function actionOf(activity, now) {
+  if (!activity.signUp) return activity.seatsLeft > 0 ? 'sign-up' : 'wait';
+  if (activity.cancelledAt) return 'remove';
+  if (hasEnded(activity, now) || activity.attended != null) return null;
+  return activity.signUp.state === 'waiting' ? 'leave-line' : 'withdraw';
+}
+
+function obstacleToSigningUp(activity, now, accountStatus) {
+  const phase = phaseOf(activity, now);
+  if (phase === 'cancelled') return 'cancelled';
+  if (phase !== 'open') return 'closed';
+  if (accountStatus === 'verified') return null;
+  return accountStatus === 'pending' ? 'under-review' : 'unverified';
+}
+
+/** The one action on offer, and the most lasting reason why it cannot be used. */
+export function offerFor(activity, {now, accountStatus, isOnline}) {
+  const obstacle = activity.signUp
+    ? null
+    : obstacleToSigningUp(activity, now, accountStatus);
+  return {
+    action: actionOf(activity, now),
+    obstacle: obstacle ?? (isOnline ? null : 'offline'),
+  };
+}
+
+const mayTakePlace = (activity, now) =>
+  ['confirmed', 'waiting'].includes(standingOf(activity, now));
+
+/** A place in line counts too, since it can turn into a seat without asking. */
+export const clashesWith = (activity, mine, now) =>
+  activity.cancelledAt || hasEnded(activity, now)
+    ? []
+    : mine.filter(
+        (other) =>
+          other.id !== activity.id &&
+          mayTakePlace(other, now) &&
+          overlaps(activity, other),
+      );

@@ -1,0 +1,44 @@
+import {addMinutes, dateIn, daysBetween} from '../calendar.js';
+
+/** The bound lets "not over yet" be answered from the index on the start. */
+export const LONGEST_DAYS = 90;
+
+export const closesAt = (activity) =>
+  activity.signUpClosesAt ?? activity.startsAt;
+
+export const hasEnded = (activity, now) => activity.endsAt <= now;
+
+/** One of cancelled, ended, running, closed (to sign-ups) and open. */
+export function phaseOf(activity, now) {
+  if (activity.cancelledAt) return 'cancelled';
+  if (hasEnded(activity, now)) return 'ended';
+  if (activity.startsAt <= now) return 'running';
+  return closesAt(activity) <= now ? 'closed' : 'open';
+}
+
+/** The days it touches in a zone. An end at midnight belongs to the day before. */
+export function daysOf({startsAt, endsAt}, timeZone) {
+  const first = dateIn(timeZone, startsAt);
+  const last = dateIn(timeZone, Date.parse(endsAt) - 1);
+  return {first, last, count: daysBetween(first, last) + 1};
+}
+
+export const overlaps = (one, other) =>
+  one.startsAt < other.endsAt && other.startsAt < one.endsAt;
+
+export const byStart = (one, other) =>
+  Date.parse(one.startsAt) - Date.parse(other.startsAt) ||
+  (one.id < other.id ? -1 : 1);
+
+const REMINDER_LEADS = {day: 24 * 60, hour: 60};
+
+/** The reminders still ahead for a therapist who holds a seat. */
+export function remindersFor(activity, now) {
+  if (activity.cancelledAt || activity.signUp?.state !== 'confirmed') return [];
+  return Object.entries(REMINDER_LEADS)
+    .map(([lead, minutes]) => ({
+      lead,
+      at: addMinutes(activity.startsAt, -minutes),
+    }))
+    .filter(({at}) => at > now);
+}
