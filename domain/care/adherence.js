@@ -1,0 +1,79 @@
+import {dayNumber} from '../calendar.js';
+import {activePlan, patientStatus, sessionsOnDay} from './schedule.js';
+
+export const WINDOW_DAYS = 7;
+const GOOD_FROM_PERCENT = 80;
+const LOW_UNDER_PERCENT = 50;
+const MISSED_DAYS_FOR_FLAG = 2;
+
+/** Halves round up. Null stands for "nothing was scheduled". */
+export const percentOf = (completed, scheduled) =>
+  scheduled === 0 ? null : Math.round((100 * completed) / scheduled);
+
+function adherenceOverDays(care, first, last) {
+  let completed = 0;
+  let scheduled = 0;
+  for (let day = first; day <= last; day++) {
+    const sessions = sessionsOnDay(care, day);
+    completed += sessions.completed;
+    scheduled += sessions.scheduled;
+  }
+  return {percent: percentOf(completed, scheduled), completed, scheduled};
+}
+
+/** `{percent, completed, scheduled}` over any dates, both included. */
+export const adherenceBetween = (care, from, to) =>
+  adherenceOverDays(care, dayNumber(from), dayNumber(to));
+
+/** The window without today, whose sessions can still be done. */
+export const adherenceOnEndedDays = (care, today) =>
+  adherenceOverDays(
+    care,
+    dayNumber(today) - WINDOW_DAYS + 1,
+    dayNumber(today) - 1,
+  );
+
+/** 'good', 'fair', 'low', or null where nothing was scheduled. */
+export function adherenceBand(percent) {
+  if (percent === null) return null;
+  if (percent >= GOOD_FROM_PERCENT) return 'good';
+  return percent < LOW_UNDER_PERCENT ? 'low' : 'fair';
+}
+
+/** Scheduled days that have ended since the last completed session. */
+export function missedDays(care, today, enough = Infinity) {
+  const yesterday = dayNumber(today) - 1;
+  const since = (care.lastCompleted ?? -Infinity) + 1;
+  const missed = new Set();
+  // Plan by plan, so that years between two plans cost nothing.
+  for (const {first, until} of care.plans) {
+    const last = Math.min(until, yesterday);
+    for (let day = Math.max(first, since); day <= last; day++) {
+      if (sessionsOnDay(care, day).scheduled > 0) missed.add(day);
+      if (missed.size >= enough) return missed.size;
+    }
+  }
+  return missed.size;
+}
+
+/** What a list shows for a patient on their `today`. */
+export function careSummary({care, linkedAppUserId}, today) {
+  const status = patientStatus(care, today);
+  const plan = activePlan(care, today);
+  if (!linkedAppUserId) {
+    const adherence = {percent: null, completed: 0, scheduled: 0};
+    return {status, activePlan: plan, adherence, dueToday: 0, missed: false};
+  }
+  const day = dayNumber(today);
+  const {scheduled, completed} = sessionsOnDay(care, day);
+  return {
+    status,
+    activePlan: plan,
+    adherence: adherenceOverDays(care, day - WINDOW_DAYS + 1, day),
+    dueToday: scheduled - completed,
+    missed:
+      status === 'active' &&
+      plan !== null &&
+      missedDays(care, today, MISSED_DAYS_FOR_FLAG) >= MISSED_DAYS_FOR_FLAG,
+  };
+}

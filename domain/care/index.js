@@ -1,0 +1,3 @@
+export * from './adherence.js';
+export * from './digest.js';
+export * from './schedule.js';
