@@ -1,0 +1,2 @@
+// Hermes has no crypto.getRandomValues, which ids and encryption need.
+import 'react-native-get-random-values';

@@ -1,0 +1,53 @@
+// Stand-ins for native code: each library's own where it ships one.
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () =>
+  require('react-native-localize/mock/jest'),
+);
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock(
+  'react-native/Libraries/Components/Pressable/useAndroidRippleForView',
+);
+
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(async () => ({didCancel: true})),
+  launchImageLibrary: jest.fn(async () => ({didCancel: true})),
+}));
+jest.mock('react-native-video', () => ({__esModule: true, default: 'Video'}));
+jest.mock('react-native-keychain', () => {
+  const items = new Map();
+  return {
+    ACCESSIBLE: new Proxy({}, {get: (_, name) => name}),
+    getGenericPassword: jest.fn(
+      async ({service} = {}) => items.get(service) ?? false,
+    ),
+    setGenericPassword: jest.fn(async (username, password, {service} = {}) => {
+      items.set(service, {username, password, service});
+      return {service};
+    }),
+    resetGenericPassword: jest.fn(async ({service} = {}) =>
+      items.delete(service),
+    ),
+  };
+});

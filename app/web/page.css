@@ -1,0 +1,43 @@
+@font-face {
+  font-family: IBMPlexSans-Regular;
+  src: url('../src/assets/fonts/IBMPlexSans-Regular.ttf');
+}
+@font-face {
+  font-family: IBMPlexSans-Medium;
+  src: url('../src/assets/fonts/IBMPlexSans-Medium.ttf');
+}
+@font-face {
+  font-family: IBMPlexSans-SemiBold;
+  src: url('../src/assets/fonts/IBMPlexSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  font-display: block;
+}
+
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+body {
+  background: #e9eaf2;
+}
+
+/* On a desktop the app keeps a phone's proportions. */
+#app {
+  display: flex;
+  max-width: 600px;
+  margin: auto;
+}
+
+/* Fields draw their own focus ring. */
+input,
+textarea,
+select {
+  outline: none;
+}
