@@ -1,0 +1,73 @@
+import {dayNumber} from '../calendar.js';
+import {dot, joinByRole, labelWidth, polyline, roundStep} from './shapes.js';
+
+const PLOT_HEIGHT = 110;
+const DOT_RADIUS = 4;
+const INSET = 12;
+
+// Steps such as 0.1 add up to 0.30000000000000004.
+const tidy = (value) => Number(value.toPrecision(12));
+
+function ticksAround(lowest, highest) {
+  const step = roundStep((highest - lowest || Math.abs(highest) || 1) / 3);
+  const first = Math.floor(lowest / step);
+  const last = Math.max(Math.ceil(highest / step), first + 1);
+  return Array.from({length: last - first + 1}, (_, index) =>
+    tidy((first + index) * step),
+  );
+}
+
+/**
+ * Lays out `{date, value}` points, oldest first, on a true time axis. `range`
+ * fixes the ends of the value axis, as `[0, 10]` does for pain.
+ */
+export function lineChart({points, range, width, fontSize, formatDate}) {
+  const values = [...points.map(({value}) => value), ...(range ?? [])];
+  const ticks = ticksAround(Math.min(...values), Math.max(...values));
+  const left =
+    Math.max(...ticks.map((tick) => labelWidth(`${tick}`, fontSize))) + 6;
+  const bottom = fontSize + PLOT_HEIGHT;
+  const yOf = (value) =>
+    bottom - ((value - ticks[0]) / (ticks.at(-1) - ticks[0])) * PLOT_HEIGHT;
+
+  const [first, last] = [points[0].date, points.at(-1).date];
+  const span = dayNumber(last) - dayNumber(first);
+  const share = (date) =>
+    span ? (dayNumber(date) - dayNumber(first)) / span : 0.5;
+  const xOf = (date) => left + INSET + share(date) * (width - left - 2 * INSET);
+  const placed = points.map(({date, value}) => [xOf(date), yOf(value)]);
+
+  const dateLabel = (date, x, anchor) => ({
+    role: 'axis',
+    text: formatDate(date),
+    x,
+    y: bottom + fontSize + 6,
+    anchor,
+  });
+  return {
+    width,
+    height: bottom + fontSize + 10,
+    paths: joinByRole({
+      grid: ticks.map((tick) =>
+        polyline([
+          [left, yOf(tick)],
+          [width, yOf(tick)],
+        ]),
+      ),
+      line: [polyline(placed)],
+      point: placed.map((point) => dot(point, DOT_RADIUS)),
+    }),
+    labels: [
+      ...ticks.map((tick) => ({
+        role: 'axis',
+        text: `${tick}`,
+        x: left - 6,
+        y: yOf(tick) + fontSize / 3,
+        anchor: 'end',
+      })),
+      ...(span
+        ? [dateLabel(first, left, 'start'), dateLabel(last, width, 'end')]
+        : [dateLabel(first, xOf(first), 'middle')]),
+    ],
+  };
+}
