@@ -1,0 +1,35 @@
+// A repeat is {days, time, until}, read on the wall of the patient's zone.
+import {addDays, dateIn, datesFrom, instantAt, weekdayOf} from '../calendar.js';
+
+// Any weekday comes round within eight dates, even when today's time has passed.
+const A_WEEK = 7;
+
+const occurrences = ({days, time, until}, timeZone, first, last) =>
+  datesFrom(first, last < until ? last : until)
+    .filter((date) => days.includes(weekdayOf(date)))
+    .map((date) => ({date, at: instantAt(timeZone, date, time)}));
+
+/**
+ * The first `{date, at}` after `now`, or null when the repeat has run out.
+ * Days up to `lastDate` are done, so that flying west does not repeat one.
+ */
+export function nextOccurrence(repeat, timeZone, now, lastDate) {
+  const today = dateIn(timeZone, now);
+  const first = lastDate >= today ? addDays(lastDate, 1) : today;
+  return (
+    occurrences(repeat, timeZone, first, addDays(first, A_WEEK)).find(
+      ({at}) => at > now,
+    ) ?? null
+  );
+}
+
+/** The latest occurrence up to `now`. After downtime it stands for all missed. */
+export function latestOccurrence(repeat, timeZone, now) {
+  const today = dateIn(timeZone, now);
+  const last = today < repeat.until ? today : repeat.until;
+  return (
+    occurrences(repeat, timeZone, addDays(last, -A_WEEK), last)
+      .filter(({at}) => at <= now)
+      .pop() ?? null
+  );
+}
