@@ -1,8 +1,8 @@
+-- A plan's status depends on the date, and follows from its patient's care digest.
 create table plans (
   id text primary key,
   "therapistId" text not null references accounts,
   "patientId" text not null references patients on delete cascade,
-  status text not null,
   title text not null,
   "startDate" text,
   -- A draft may hold any number here; publishing requires whole weeks.
@@ -10,7 +10,6 @@ create table plans (
   fee integer,
   -- A draft's items, which may be incomplete. Publishing moves them to "planItems".
   "draftItems" json,
-  "lastDay" text,
   "publishedAt" text,
   "reviewedContraindications" text,
   "reviewedBy" text,
@@ -20,8 +19,6 @@ create table plans (
 );
 create index "plansOfPatient" on plans ("patientId", "createdAt", id);
 create index "plansOfTherapist" on plans ("therapistId");
-create index "activePlansByEnd" on plans (status, "lastDay");
-create unique index "oneActivePlan" on plans ("patientId") where status = 'active';
 
 create table "planItems" (
   id text primary key,
