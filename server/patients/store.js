@@ -1,0 +1,59 @@
+import {addDays, dateIn, instantAt} from '#domain/calendar.js';
+import {lastCompletedOn, pausesOf} from '#domain/care/index.js';
+import {SEARCHED_FIELDS, searchTextOf} from '#domain/patients/searchText.js';
+import {fold} from '#domain/search.js';
+
+export const todayOf = (patient, now) => dateIn(patient.timeZone, now);
+
+/** The columns to write for `changes`, with those that are derived from them. */
+function columnsFor(patient, changes) {
+  const columns = {...changes};
+  if (SEARCHED_FIELDS.some((field) => field in changes)) {
+    columns.sortName = fold(patient.name);
+    columns.searchText = searchTextOf(patient);
+  }
+  if (changes.care) {
+    columns.care = JSON.stringify(changes.care);
+    columns.lastSessionOn = lastCompletedOn(changes.care) ?? '';
+  }
+  return columns;
+}
+
+async function rewritePauses(db, {id, therapistId, timeZone, care}) {
+  await db.deleteFrom('pauses').where('patientId', '=', id).execute();
+  const rows = pausesOf(care).map(({from, until}) => ({
+    therapistId,
+    patientId: id,
+    startsAt: instantAt(timeZone, from),
+    endsAt: until && instantAt(timeZone, addDays(until, 1)),
+  }));
+  if (rows.length > 0) await db.insertInto('pauses').values(rows).execute();
+}
+
+const pauseTimes = ({care, timeZone}) =>
+  care.pauses.length > 0 ? JSON.stringify([care.pauses, timeZone]) : '';
+
+export async function insertPatient(ctx, fields) {
+  const patient = await ctx.db
+    .insertInto('patients')
+    .values(columnsFor(fields, fields))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  ctx.changed(patient.therapistId, 'patient', patient.id);
+  return patient;
+}
+
+/** The one way to change a patient's row. It returns the row as it now stands. */
+export async function updatePatient(ctx, patient, changes) {
+  const updated = await ctx.db
+    .updateTable('patients')
+    .set(columnsFor({...patient, ...changes}, changes))
+    .where('id', '=', patient.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (pauseTimes(updated) !== pauseTimes(patient)) {
+    await rewritePauses(ctx.db, updated);
+  }
+  ctx.changed(patient.therapistId, 'patient', patient.id);
+  return updated;
+}
