@@ -1,0 +1,74 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import {AppState} from 'react-native';
+import {Provider} from 'react-redux';
+import {watchNetwork} from '../../device/network';
+import {createClient} from '../../store/client';
+import {thisDevice} from '../../store/thisDevice';
+
+const MINUTE_MS = 60_000;
+const DataContext = createContext(null);
+
+export const useClient = () => useContext(DataContext);
+
+/** Undefined while nobody is signed in. */
+export const useWorkspace = () => useClient().state.workspace;
+
+function everyMinute(task) {
+  let timer;
+  const wait = () => {
+    timer = setTimeout(
+      () => {
+        task();
+        wait();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
+  };
+  wait();
+  return () => clearTimeout(timer);
+}
+
+function followDevice(workspace) {
+  const appState = AppState.addEventListener('change', (next) => {
+    if (next === 'active') workspace.wake();
+  });
+  const stopWatching = watchNetwork((isConnected) =>
+    isConnected ? workspace.wake() : workspace.loseNetwork(),
+  );
+  const stopTicking = everyMinute(workspace.tick);
+  return () => {
+    appState.remove();
+    stopWatching();
+    stopTicking();
+  };
+}
+
+export function DataProvider({children}) {
+  const [client] = useState(() => createClient(thisDevice()));
+  const state = useSyncExternalStore(client.subscribe, client.getState);
+  const {workspace} = state;
+  const value = useMemo(() => ({client, state}), [client, state]);
+
+  useEffect(() => {
+    client.start();
+    return () => {
+      client.stop();
+    };
+  }, [client]);
+  useEffect(() => workspace && followDevice(workspace), [workspace]);
+
+  return (
+    <DataContext.Provider value={value}>
+      <Provider store={workspace?.store ?? client.guestStore}>
+        {children}
+      </Provider>
+    </DataContext.Provider>
+  );
+}

@@ -1,0 +1,17 @@
+import {useEffect} from 'react';
+import {useSelector} from 'react-redux';
+import {useWorkspace} from './DataProvider';
+import {useLatest} from './useLatest';
+
+export const useIsOnline = () => useSelector((state) => state.status.online);
+
+export function useSocket() {
+  const live = useSelector(({status}) => status.online && status.socketReady);
+  return {live, send: useWorkspace().socket.send};
+}
+
+export function useSocketEvent(event, handler) {
+  const {socket} = useWorkspace();
+  const latest = useLatest(handler);
+  useEffect(() => socket.on(event, latest), [socket, event, latest]);
+}

@@ -1,0 +1,10 @@
+// What feature code uses of the store. docs/offline.md describes each.
+export {newId} from '../../utils/newId';
+export * from './connection';
+export {DataProvider} from './DataProvider';
+export * from './edits';
+export * from './records';
+export * from './session';
+export * from './time';
+export * from './useDraftForm';
+export * from './useImageSource';

@@ -1,0 +1,34 @@
+import {useCallback, useLayoutEffect, useState} from 'react';
+import {shallowEqual, useSelector} from 'react-redux';
+import {selectRecord, selectRecords} from '../../store/records/selectors';
+import {useWorkspace} from './DataProvider';
+
+export const useRecords = (kind) =>
+  useSelector((state) => selectRecords(state, kind), shallowEqual);
+
+export function useRecord(kind, id) {
+  const workspace = useWorkspace();
+  const record = useSelector((state) => selectRecord(state, kind, id));
+  const isOnDisk = record === undefined;
+  useLayoutEffect(() => {
+    if (isOnDisk) workspace?.loadDetail(kind, id);
+  }, [workspace, isOnDisk, kind, id]);
+  return record;
+}
+
+export const useLastUpdated = () =>
+  useSelector((state) => state.records.updatedAt);
+
+export const useHasSynced = () =>
+  useSelector((state) => state.records.updatedAt !== null);
+
+export function useRefresh() {
+  const workspace = useWorkspace();
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = useCallback(async () => {
+    setRefreshing(true);
+    await workspace.wake();
+    setRefreshing(false);
+  }, [workspace]);
+  return {refreshing, onRefresh};
+}

@@ -1,0 +1,56 @@
+import debounce from 'lodash/debounce';
+import isEqual from 'lodash/isEqual';
+import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {AppState} from 'react-native';
+import {useClient, useWorkspace} from './DataProvider';
+
+const PAUSE_MS = 300;
+const LONGEST_UNSAVED_MS = 2000;
+
+/** `useForm`, with what was typed kept on disk under `key` until `clearDraft` is called. */
+export function useDraftForm(key, options) {
+  const {client} = useClient();
+  const {drafts} = useWorkspace();
+  const [draft] = useState(() => drafts.get(key));
+  const form = useForm({
+    ...options,
+    defaultValues: draft?.defaults ?? options.defaultValues,
+  });
+  const {getValues, reset, watch, control} = form;
+
+  const keep = useMemo(() => {
+    function write() {
+      const values = JSON.parse(JSON.stringify(getValues()));
+      // The form's own state holds these only as of its last render.
+      const defaults = JSON.parse(JSON.stringify(control._defaultValues));
+      const next = isEqual(values, defaults) ? null : {values, defaults};
+      // The text is still in the form, and saving it reports a storage fault.
+      drafts.set(key, next).catch(() => {});
+    }
+    return debounce(write, PAUSE_MS, {maxWait: LONGEST_UNSAVED_MS});
+  }, [drafts, key, getValues, control]);
+
+  useLayoutEffect(() => {
+    if (draft) reset(draft.values, {keepDefaultValues: true});
+  }, [draft, reset]);
+
+  useLayoutEffect(() => {
+    const typing = watch(() => keep());
+    const appState = AppState.addEventListener('change', keep.flush);
+    const stopListening = client.onSignOut(keep.flush);
+    return () => {
+      typing.unsubscribe();
+      appState.remove();
+      stopListening();
+      keep.flush();
+    };
+  }, [client, watch, keep]);
+
+  const clearDraft = useCallback(() => {
+    keep.cancel();
+    return drafts.set(key, null).catch(() => {});
+  }, [drafts, key, keep]);
+
+  return {form, restored: draft !== null, clearDraft};
+}

@@ -1,0 +1,10 @@
+import {useCallback, useLayoutEffect, useRef} from 'react';
+
+/** A function that never changes and always calls the newest `callback`. */
+export function useLatest(callback) {
+  const latest = useRef(callback);
+  useLayoutEffect(() => {
+    latest.current = callback;
+  });
+  return useCallback((...inputs) => latest.current(...inputs), []);
+}

@@ -1,0 +1,36 @@
+import {createApi} from '@reduxjs/toolkit/query/react';
+import {REHYDRATE} from 'redux-persist';
+
+async function baseQuery(options, {type, extra}, {sync = true} = {}) {
+  const send = type === 'mutation' && sync ? extra.writeOnline : extra.request;
+  try {
+    return {data: await send(options)};
+  } catch (error) {
+    return {error};
+  }
+}
+
+/** Each resource adds its own endpoints. A query gives `{method, path, params, body}`. */
+export const api = createApi({
+  baseQuery,
+  endpoints: () => ({}),
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: (action) =>
+    action.type === REHYDRATE && action.payload
+      ? {queries: action.payload.queries, mutations: {}, provided: {}}
+      : undefined,
+});
+
+/** The definition of an infinite query over one of the server's `{items, next}` lists. */
+export const pagedList = (requestFor) => ({
+  infiniteQueryOptions: {
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next ?? undefined,
+  },
+  query({queryArg, pageParam}) {
+    const {path, params} = requestFor(queryArg);
+    return {path, params: {...params, cursor: pageParam}};
+  },
+});

@@ -1,0 +1,125 @@
+import {failure} from '../services/failure';
+import {createRequester} from '../services/request';
+import {takingTurns} from '../utils/scheduling';
+import {createStore} from './createStore';
+import {diskOf} from './disk';
+import {openWorkspace} from './workspace';
+
+const SESSION = 'session';
+
+/** Who is signed in on this device. Its state is `{status, expired, workspace}`. */
+export function createClient(device) {
+  const {keychain} = device;
+  const inTurn = takingTurns();
+  const listeners = new Set();
+  const signOutWork = new Set();
+  let state = {status: 'starting'};
+  let session = null;
+
+  const requestAs = (token, options) =>
+    createRequester({...device, origin: device.serverAddress(), token}).request(
+      options,
+    );
+  const asGuest = (options) => requestAs(null, options);
+
+  function publish(next) {
+    state = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  const saveSession = (value) =>
+    keychain.writeSecret(SESSION, JSON.stringify(value));
+
+  async function finishLeaving({account, leaving}) {
+    const disk = diskOf(device, account.id);
+    await (leaving === 'expired' ? disk.wipeCaches() : disk.wipe());
+    await keychain.removeSecret(SESSION);
+  }
+
+  /** `expired` keeps the account's unsent work for its return. `signedOut` keeps nothing. */
+  async function leave(leaving) {
+    const account = session?.account;
+    await Promise.allSettled([...signOutWork].map(async (work) => work()));
+    await state.workspace?.close();
+    if (account) {
+      // Noted first, so that the next start finishes a wipe that a kill cut short.
+      await saveSession({account, leaving});
+      await finishLeaving({account, leaving});
+    } else {
+      await keychain.removeSecret(SESSION);
+    }
+    session = null;
+    publish({status: 'signedOut', expired: leaving === 'expired'});
+  }
+
+  /** A storage fault changes nothing on disk, and can be tried again. */
+  const orFail = (task) =>
+    inTurn(() => task().catch(() => publish({status: 'failed'})));
+
+  async function enter() {
+    const entered = session;
+    const workspace = await openWorkspace({
+      device,
+      session,
+      vaults: await diskOf(device, session.account.id).openVaults(),
+      onRevoked: () =>
+        orFail(async () => session === entered && leave('expired')),
+    });
+    publish({status: 'signedIn', workspace});
+    workspace.wake();
+  }
+
+  async function resume() {
+    if (state.status === 'signedIn') return;
+    session = JSON.parse(await keychain.readSecret(SESSION));
+    // On iOS the keychain outlives a reinstall, and the files do not.
+    if (session && !(await diskOf(device, session.account.id).exists())) {
+      session.leaving = 'signedOut';
+    }
+    if (session && !session.leaving) return enter();
+    if (session) await finishLeaving(session);
+    session = null;
+    publish({status: 'signedOut'});
+  }
+
+  const listenIn = (set) => (listener) => {
+    set.add(listener);
+    return () => {
+      set.delete(listener);
+    };
+  };
+
+  return {
+    guestStore: createStore({request: asGuest, writeOnline: asGuest}),
+    getState: () => state,
+    subscribe: listenIn(listeners),
+    onSignOut: listenIn(signOutWork),
+    start: () => orFail(resume),
+    stop: () =>
+      inTurn(async () => {
+        await state.workspace?.close();
+        state = {status: 'starting'};
+      }),
+    async signIn(path, fields) {
+      const body = {timeZone: device.deviceTimeZone(), ...fields};
+      const {token, account} = await asGuest({method: 'POST', path, body});
+      if (account.role !== 'therapist') throw failure('notTherapist', 403);
+      await orFail(async () => {
+        if (state.status === 'signedIn') return;
+        await diskOf(device, account.id).create();
+        await saveSession({token, account});
+        session = {token, account};
+        await enter();
+      });
+    },
+    async signOut() {
+      const token = session?.token;
+      await orFail(() => leave('signedOut'));
+      if (!token) return;
+      // Offline this fails, and the token, which the device has forgotten, runs out by itself.
+      await requestAs(token, {method: 'POST', path: '/auth/sign-out'}).catch(
+        () => {},
+      );
+    },
+  };
+}

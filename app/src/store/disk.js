@@ -1,0 +1,50 @@
+// What each account keeps on the device.
+import {createVault} from './vault';
+
+/** Raise it when stored values change shape. Data in another format is never opened or overwritten. */
+export const FORMAT_VERSION = '1';
+
+const OWN_WORK = 'edits';
+const CACHES = ['records', 'details', 'lists'];
+export const STORAGE_NAMES = [OWN_WORK, ...CACHES];
+
+export function diskOf({openStorage, ciphers}, accountId) {
+  const ownWork = openStorage(OWN_WORK);
+  const formatRow = `${accountId}/format`;
+  const exists = async () => (await ownWork.getItem(formatRow)) !== null;
+
+  // Only the account that is signed in has a cache.
+  const wipeCaches = () =>
+    Promise.all(CACHES.map((name) => openStorage(name).clear()));
+
+  return {
+    exists,
+    wipeCaches,
+    async create() {
+      if (await exists()) return;
+      await ciphers.createKey(accountId);
+      await ownWork.setItem(formatRow, FORMAT_VERSION);
+    },
+    async openVaults() {
+      const [format, cipher] = await Promise.all([
+        ownWork.getItem(formatRow),
+        ciphers.loadCipher(accountId),
+      ]);
+      if (format !== FORMAT_VERSION) throw new Error('Unknown stored format.');
+      if (!cipher) throw new Error('The key of the stored data is missing.');
+      return Object.fromEntries(
+        STORAGE_NAMES.map((name) => [
+          name,
+          createVault(openStorage(name), cipher, accountId),
+        ]),
+      );
+    },
+    async wipe() {
+      await wipeCaches();
+      const rows = await ownWork.getAllKeys();
+      const own = rows.filter((row) => row.startsWith(`${accountId}/`));
+      if (own.length) await ownWork.removeMany(own);
+      await ciphers.destroyKey(accountId);
+    },
+  };
+}

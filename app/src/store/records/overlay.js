@@ -1,0 +1,43 @@
+// How unsent edits show in the records. Laying an edit over a record that has it already changes nothing.
+
+const marked = (value, {state}) =>
+  state === 'sent' || value.unsent === 'refused'
+    ? value
+    : {...value, unsent: state};
+
+function editedList(items = [], {put, update, drop}, edit) {
+  if (drop) return items.filter(({id}) => id !== drop);
+  const fields = put ?? update;
+  if (put && !items.some(({id}) => id === put.id)) {
+    return [marked(put, edit), ...items];
+  }
+  return items.map((item) =>
+    item.id === fields.id ? marked({...item, ...fields}, edit) : item,
+  );
+}
+
+function withEffect(stored, effect, edit) {
+  const {id, list, put, create = put && {id}} = effect;
+  const record = stored ?? create;
+  if (effect.remove || !record) return null;
+  return marked(
+    {
+      ...record,
+      ...effect.set,
+      ...(list && {[list]: editedList(record[list], effect, edit)}),
+    },
+    edit,
+  );
+}
+
+export function withEdits(stored, kind, id, edits) {
+  let record = stored;
+  for (const edit of edits) {
+    for (const effect of edit.shows) {
+      if (effect.kind === kind && effect.id === id) {
+        record = withEffect(record, effect, edit);
+      }
+    }
+  }
+  return record;
+}

@@ -1,0 +1,108 @@
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import partition from 'lodash/partition';
+import {coalesced} from '../../utils/scheduling';
+import {UNREADABLE} from '../vault';
+import {
+  isPerPatient,
+  recordsCleared,
+  recordsReceived,
+  withChanges,
+} from './slice';
+
+const SHARDS = Array.from({length: 64}, (_, index) => `shard/${index}`);
+const PAGE_TIMEOUT_MS = 60_000;
+const FROM_THE_START = {cursor: null, updatedAt: null};
+
+function shardOf({id}) {
+  let hash = 0;
+  for (const character of id) {
+    hash = (hash * 31 + character.charCodeAt(0)) % 1_000_003;
+  }
+  return SHARDS[hash % SHARDS.length];
+}
+
+const detailKey = ({kind, id}) => `${kind}/${id}`;
+
+const changesIn = (shard) =>
+  Object.entries(shard ?? {}).flatMap(([kind, records]) =>
+    Object.entries(records).map(([id, record]) => ({kind, id, record})),
+  );
+
+/** The device's copy of the synced records, kept equal on disk and in the store. */
+export function createReplica({store, vaults, request}) {
+  const askedFor = new Set();
+  let shards = {};
+  let position = FROM_THE_START;
+  let damaged = false;
+
+  async function startOver() {
+    await vaults.records.write({position: null});
+    position = FROM_THE_START;
+    await Promise.all([vaults.records.clear(), vaults.details.clear()]);
+    shards = {};
+    askedFor.clear();
+    damaged = false;
+    store.dispatch(recordsCleared());
+  }
+
+  async function restore() {
+    const [saved, ...stored] = await vaults.records.read([
+      'position',
+      ...SHARDS,
+    ]);
+    if (!saved || [saved, ...stored].includes(UNREADABLE)) return startOver();
+    position = saved;
+    shards = Object.fromEntries(SHARDS.map((key, at) => [key, stored[at]]));
+    const changes = stored.flatMap(changesIn);
+    store.dispatch(recordsReceived({changes, updatedAt: saved.updatedAt}));
+  }
+
+  async function accept({changes, cursor, more}) {
+    const [details, eager] = partition(changes, ({kind}) => isPerPatient(kind));
+    const updatedAt = more ? position.updatedAt : new Date().toISOString();
+    const rewritten = mapValues(groupBy(eager, shardOf), (group, key) =>
+      withChanges(shards[key] ?? {}, group),
+    );
+    // The cursor is written last, so a kill in between only repeats this page.
+    await vaults.details.write(
+      Object.fromEntries(details.map((each) => [detailKey(each), each.record])),
+    );
+    await vaults.records.write({...rewritten, position: {cursor, updatedAt}});
+    Object.assign(shards, rewritten);
+    position = {cursor, updatedAt};
+
+    const inMemory = details.filter((each) => askedFor.has(detailKey(each)));
+    store.dispatch(
+      recordsReceived({changes: [...eager, ...inMemory], updatedAt}),
+    );
+  }
+
+  async function pullAll() {
+    if (damaged) await startOver();
+    let page;
+    do {
+      page = await request({
+        path: '/sync',
+        params: {cursor: position.cursor},
+        timeout: PAGE_TIMEOUT_MS,
+      });
+      if (page.reset) await startOver();
+      await accept(page);
+    } while (page.more);
+  }
+
+  async function loadDetail(kind, id) {
+    const key = detailKey({kind, id});
+    if (askedFor.has(key)) return;
+    askedFor.add(key);
+    const [stored] = await vaults.details.read([key]).catch(() => [UNREADABLE]);
+    damaged ||= stored === UNREADABLE;
+    // A pull that landed meanwhile is newer.
+    if (store.getState().records.byKind[kind]?.[id] !== undefined) return;
+    const record = stored === UNREADABLE ? null : stored;
+    store.dispatch(recordsReceived({changes: [{kind, id, record}]}));
+  }
+
+  return {restore, loadDetail, pull: coalesced(pullAll)};
+}

@@ -1,0 +1,18 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState: () => ({
+    online: true,
+    socketReady: false,
+    now: new Date().toISOString(),
+    timeZone: null,
+  }),
+  reducers: {
+    statusChanged(state, {payload}) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const {statusChanged} = statusSlice.actions;

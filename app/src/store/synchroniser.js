@@ -1,0 +1,70 @@
+import {failure} from '../services/failure';
+import {newId} from '../utils/newId';
+import {retrying} from '../utils/scheduling';
+import {overtakes} from './outbox/relations';
+import {createSender} from './outbox/sender';
+
+/** Sends the outbox and downloads changes, and keeps trying until both have worked. */
+export function createSynchroniser({outbox, replica, request}) {
+  const sender = createSender({outbox, request});
+  const retry = retrying(refresh);
+  let stopped = false;
+
+  function retryLater() {
+    if (!stopped) retry.later();
+  }
+
+  async function succeeds(work) {
+    if (stopped) return false;
+    try {
+      await work();
+      return true;
+    } catch {
+      retryLater();
+      return false;
+    }
+  }
+
+  const download = () =>
+    succeeds(async () => {
+      const sent = outbox.all().filter(({state}) => state === 'sent');
+      await replica.pull();
+      await outbox.forget(sent);
+    });
+
+  /** Never rejects. Resolves to whether everything got through. */
+  async function refresh() {
+    const hasSent = await succeeds(sender.send);
+    const hasDownloaded = await download();
+    if (hasSent && hasDownloaded) retry.reset();
+    else if (hasDownloaded) await succeeds(sender.setAsideFaulty);
+    return hasSent && hasDownloaded;
+  }
+
+  /** Keeps its place behind earlier edits, and resolves once the records show its result. */
+  async function writeOnline(options) {
+    await sender.send();
+    const isAhead = (edit) => edit.state !== 'sent' && overtakes(options, edit);
+    if (outbox.all().some(isAhead)) throw failure('unsent');
+    try {
+      const answer = await request({idempotencyKey: newId(), ...options});
+      await download();
+      return answer;
+    } catch (error) {
+      // A refusal often means that the screen was out of date.
+      if (error.status) download();
+      throw error;
+    }
+  }
+
+  return {
+    refresh,
+    download,
+    writeOnline,
+    retryLater,
+    stop() {
+      stopped = true;
+      retry.reset();
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import {takingTurns} from '../utils/scheduling';
+
+const LONGEST_ROW = 500_000;
+// Sealed text is base64, so it never holds this mark.
+const PART_MARK = '#';
+// Storage cannot write and delete in one transaction, so a row is blanked first.
+const BLANK = '';
+
+/** What `read` gives for a row that fails to decrypt. */
+export const UNREADABLE = Symbol('unreadable');
+
+const partsOf = (row, count) =>
+  Array.from({length: count}, (_, index) => `${row}${PART_MARK}${index}`);
+
+function rowsOf(row, sealed) {
+  if (sealed.length <= LONGEST_ROW) return {[row]: sealed};
+  const parts = partsOf(row, Math.ceil(sealed.length / LONGEST_ROW));
+  const rows = {[row]: PART_MARK + parts.length};
+  parts.forEach((part, index) => {
+    rows[part] = sealed.slice(index * LONGEST_ROW, (index + 1) * LONGEST_ROW);
+  });
+  return rows;
+}
+
+/** One account's encrypted JSON values in a storage. A long value is split over small rows. */
+export function createVault(storage, cipher, accountId) {
+  const prefix = `${accountId}/`;
+  const inTurn = takingTurns();
+  let storedParts = null;
+  let closed = false;
+
+  const ownRows = async () =>
+    (await storage.getAllKeys()).filter((row) => row.startsWith(prefix));
+
+  async function joined(row, head) {
+    if (!head.startsWith(PART_MARK)) return head;
+    const parts = partsOf(row, Number(head.slice(1)));
+    const found = await storage.getMany(parts);
+    return parts.map((part) => found[part]).join('');
+  }
+
+  async function valueOf(row, head) {
+    if (!head) return null;
+    const sealed = await joined(row, head);
+    return cipher
+      .open(sealed, row)
+      .then(JSON.parse)
+      .catch(() => UNREADABLE);
+  }
+
+  async function sealAll(changes) {
+    const sealed = await Promise.all(
+      Object.entries(changes).map(async ([key, value]) => {
+        const row = prefix + key;
+        if (value === null) return {[row]: BLANK};
+        return rowsOf(row, await cipher.seal(JSON.stringify(value), row));
+      }),
+    );
+    return Object.assign({}, ...sealed);
+  }
+
+  async function commit(changes) {
+    const isPart = (row) => row.includes(PART_MARK);
+    storedParts ??= new Set((await ownRows()).filter(isPart));
+    const rows = await sealAll(changes);
+    for (const part of storedParts) {
+      if (part.split(PART_MARK)[0] in rows) rows[part] ??= BLANK;
+    }
+    await storage.setMany(rows);
+
+    const written = Object.keys(rows);
+    for (const part of written.filter(isPart)) {
+      storedParts[rows[part] === BLANK ? 'delete' : 'add'](part);
+    }
+    const blanks = written.filter((row) => rows[row] === BLANK);
+    // The write stands even if this fails: a blank row reads as missing.
+    if (blanks.length) await storage.removeMany(blanks).catch(() => {});
+  }
+
+  const whileOpen = (task) =>
+    inTurn(() => {
+      if (closed) throw new Error('The vault is closed.');
+      return task();
+    });
+
+  async function read(keys) {
+    if (!keys.length) return [];
+    const rows = keys.map((key) => prefix + key);
+    const heads = await storage.getMany(rows);
+    return Promise.all(rows.map((row) => valueOf(row, heads[row])));
+  }
+
+  return {
+    read,
+    /** The `[name, value]` pairs whose keys are `folder/name`. */
+    async readFolder(folder) {
+      const start = `${prefix}${folder}/`;
+      const names = (await ownRows())
+        .filter((row) => row.startsWith(start) && !row.includes(PART_MARK))
+        .map((row) => row.slice(start.length));
+      const values = await read(names.map((name) => `${folder}/${name}`));
+      return names
+        .map((name, index) => [name, values[index]])
+        .filter(([, value]) => value !== null);
+    },
+    /** Stores all of `{key: value}` or none of it. Null deletes. */
+    write: (changes) =>
+      whileOpen(() => Object.keys(changes).length && commit(changes)),
+    clear: () => whileOpen(async () => storage.removeMany(await ownRows())),
+    /** Lets the writes already asked for finish, and refuses later ones. */
+    close: () =>
+      inTurn(() => {
+        closed = true;
+      }),
+  };
+}

@@ -1,0 +1,143 @@
+import {persistStore} from 'redux-persist';
+import {api} from '../services/api';
+import {failure} from '../services/failure';
+import {createRequester} from '../services/request';
+import {createSocket} from '../services/socket';
+import {persistedLists} from './cachedLists';
+import {createStore} from './createStore';
+import {createDrafts} from './drafts';
+import {createOutbox} from './outbox/outbox';
+import {createReplica} from './records/replica';
+import {statusChanged} from './status';
+import {createSynchroniser} from './synchroniser';
+
+/**
+ * Everything of one signed-in account. Each has its own store and vaults,
+ * so an answer that arrives after sign-out has nowhere to land.
+ */
+export async function openWorkspace({device, session, vaults, onRevoked}) {
+  const {account, token} = session;
+  const server = {...device, origin: device.serverAddress(), token};
+  const requester = createRequester({...server, onReachable, onRevoked});
+  const socket = createSocket(server);
+  const store = createStore(
+    {request, writeOnline: (options) => synchroniser.writeOnline(options)},
+    persistedLists(vaults.lists),
+  );
+  const replica = createReplica({store, vaults, request});
+  const outbox = createOutbox({store, vault: vaults.edits});
+  const drafts = createDrafts(vaults.edits);
+  const synchroniser = createSynchroniser({outbox, replica, request});
+  let closed = false;
+  let zoneToReport = null;
+  let persistor;
+
+  function request(options) {
+    if (closed) return Promise.reject(failure('offline'));
+    return requester.request(options);
+  }
+
+  const refetchLists = () => store.dispatch(api.internalActions.onOnline());
+
+  function onReachable(online) {
+    if (closed) return;
+    if (!online) synchroniser.retryLater();
+    if (online === store.getState().status.online) return;
+    store.dispatch(statusChanged({online}));
+    if (!online) return;
+    socket.wake();
+    refetchLists();
+    refresh();
+  }
+
+  // Only once for each wake, or two devices in two zones would take turns for ever.
+  async function reportZone() {
+    const me = store.getState().records.byKind.me?.[account.id];
+    if (zoneToReport && me && me.timeZone !== zoneToReport) {
+      const body = {timeZone: zoneToReport};
+      await request({method: 'PATCH', path: '/me', body});
+    }
+    zoneToReport = null;
+  }
+
+  async function refresh() {
+    const hasWorked = await synchroniser.refresh();
+    if (hasWorked) await reportZone().catch(() => {});
+    return hasWorked;
+  }
+
+  const tick = () =>
+    store.dispatch(
+      statusChanged({
+        now: new Date().toISOString(),
+        timeZone: device.deviceTimeZone(),
+      }),
+    );
+
+  socket.on('ready', () => {
+    store.dispatch(statusChanged({socketReady: true}));
+    refetchLists();
+    refresh();
+  });
+  socket.on('down', () => {
+    store.dispatch(statusChanged({socketReady: false}));
+    refresh();
+  });
+  socket.on('changed', synchroniser.download);
+  socket.on('stale', ({tags}) => store.dispatch(api.util.invalidateTags(tags)));
+  socket.on('revoked', onRevoked);
+
+  const thenSend =
+    (change) =>
+    async (...inputs) => {
+      await change(...inputs);
+      // While offline, the backoff decides when to try.
+      if (store.getState().status.online) refresh();
+    };
+
+  await Promise.all([
+    replica.restore(),
+    outbox.restore(),
+    drafts.restore(),
+    new Promise((resolve) => {
+      persistor = persistStore(store, null, resolve);
+    }),
+  ]);
+  tick();
+
+  return {
+    account,
+    store,
+    socket,
+    drafts,
+    refresh,
+    tick,
+    loadDetail: replica.loadDetail,
+    readPhoto: outbox.readPhoto,
+    queueEdit: thenSend(outbox.add),
+    retryEdit: thenSend(outbox.retry),
+    resolveConflict: thenSend(outbox.resolve),
+    discardEdit: thenSend(outbox.discard),
+    /** At start, on return from the background, and when a network appears. */
+    wake() {
+      tick();
+      zoneToReport = device.deviceTimeZone();
+      socket.wake();
+      return refresh();
+    },
+    loseNetwork() {
+      onReachable(false);
+      requester.abortAll();
+      socket.drop();
+    },
+    async close() {
+      closed = true;
+      synchroniser.stop();
+      socket.stop();
+      requester.abortAll();
+      persistor.pause();
+      await persistor.flush();
+      await Promise.all(Object.values(vaults).map((vault) => vault.close()));
+    },
+  };
+}

@@ -1,0 +1,49 @@
+const ignore = () => {};
+
+/** Gives `inTurn(task)`, which starts each task after the one before has ended. */
+export function takingTurns() {
+  let last = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(ignore);
+    return result;
+  };
+}
+
+/** One run at a time. Callers share the next run that begins after their call. */
+export function coalesced(task) {
+  const inTurn = takingTurns();
+  let next = null;
+  return () =>
+    (next ??= inTurn(() => {
+      next = null;
+      return task();
+    }));
+}
+
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 30_000;
+
+/** Doubling waits, with jitter so that phones do not all return together. */
+export function retrying(task) {
+  let failures = 0;
+  let timer = null;
+  return {
+    later() {
+      if (timer) return;
+      const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
+      timer = setTimeout(
+        () => {
+          timer = null;
+          task();
+        },
+        wait * (0.5 + Math.random() / 2),
+      );
+    },
+    reset() {
+      clearTimeout(timer);
+      timer = null;
+      failures = 0;
+    },
+  };
+}
