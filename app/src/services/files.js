@@ -8,10 +8,15 @@ export const {
   usePhotoDataQuery,
   useShortLinkMutation,
   useUploadPhotoMutation,
+  useUploadVideoMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     uploadPhoto: build.mutation({
       query: (photo) => ({method: 'POST', path: '/files', photo}),
+      extraOptions: {sync: false},
+    }),
+    uploadVideo: build.mutation({
+      query: (file) => ({method: 'POST', path: '/files', file}),
       extraOptions: {sync: false},
     }),
     // Read into memory, since an Image given an address would cache it on disk unencrypted.

@@ -6,6 +6,7 @@ import {failure} from './failure';
 const SLOW_MS = 8_000;
 const TIMEOUT_MS = 15_000;
 const PHOTO_TIMEOUT_MS = 180_000;
+const FILE_TIMEOUT_MS = 1_800_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 function queryOf(params = {}) {
@@ -33,10 +34,20 @@ function multipartOf(dataUri) {
   };
 }
 
-function payloadOf({body, photo}) {
+function payloadOf({body, photo, file}) {
+  if (file) {
+    const content = new FormData();
+    content.append('file', file.blob ?? file, file.name);
+    return {content};
+  }
   if (photo) return multipartOf(photo);
   if (body === undefined) return {};
   return {type: 'application/json', content: JSON.stringify(body)};
+}
+
+function transferTimeOf({file, photo, asDataUri}) {
+  if (file) return FILE_TIMEOUT_MS;
+  return photo || asDataUri ? PHOTO_TIMEOUT_MS : null;
 }
 
 /** Throws on what our server would never send, such as a Wi-Fi portal's page. */
@@ -56,7 +67,7 @@ async function answerOf(response, asDataUri) {
 }
 
 /**
- * `request({method, path, params, body | photo, idempotencyKey, asDataUri, timeout})`
+ * `request({method, path, params, body | photo | file, idempotencyKey, asDataUri, timeout})`
  * gives the answer, or throws `{status, code, message, fields}`.
  */
 export function createRequester({
@@ -86,11 +97,11 @@ export function createRequester({
   }
 
   async function withDeadline(options) {
-    const carriesPhoto = options.photo || options.asDataUri;
-    const {timeout = carriesPhoto ? PHOTO_TIMEOUT_MS : TIMEOUT_MS} = options;
+    const transferTime = transferTimeOf(options);
+    const {timeout = transferTime ?? TIMEOUT_MS} = options;
     const controller = new AbortController();
     const timers = [setTimeout(() => controller.abort(), timeout)];
-    if (!carriesPhoto) timers.push(setTimeout(onReachable, SLOW_MS, false));
+    if (!transferTime) timers.push(setTimeout(onReachable, SLOW_MS, false));
     inFlight.add(controller);
     try {
       return await exchange(options, controller.signal);

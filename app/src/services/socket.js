@@ -1,7 +1,9 @@
 import {retrying} from '../utils/scheduling';
+import {failure} from './failure';
 
 const PING_AFTER_MS = 20_000;
 const ANSWER_WITHIN_MS = 8_000;
+const OPEN = 1;
 const TOKEN_REVOKED = 4401;
 
 function frameOf(text) {
@@ -19,12 +21,15 @@ export function createSocket({WebSocket, origin, token}) {
   let wire = null;
   let ready = false;
   let stopped = false;
+  let lastRef = 0;
   let timer;
 
   const emit = (event, data) =>
     [...(listeners.get(event) ?? [])].forEach((listener) => listener(data));
 
-  const write = (event, data) => wire.send(JSON.stringify({event, data}));
+  const isOpen = () => ready && wire?.readyState === OPEN;
+  const write = (event, data, ref) =>
+    wire.send(JSON.stringify({event, data, ref}));
 
   function ifSilentFor(wait, action) {
     clearTimeout(timer);
@@ -65,29 +70,52 @@ export function createSocket({WebSocket, origin, token}) {
     Object.assign(wire, {onopen: null, onmessage: null, onclose: null});
     wire.close();
     wire = null;
-    if (stopped) return;
-    reconnect.later();
+    if (!stopped) reconnect.later();
     if (!ready) return;
     ready = false;
     emit('down');
   }
 
+  function on(event, listener) {
+    if (!listeners.has(event)) listeners.set(event, new Set());
+    listeners.get(event).add(listener);
+    return () => {
+      listeners.get(event).delete(listener);
+    };
+  }
+
+  function send(event, data, ref) {
+    if (!isOpen()) return false;
+    write(event, data, ref);
+    return true;
+  }
+
+  /** Resolves with the result in the server's `ack`. */
+  const request = (event, data) =>
+    new Promise((resolve, reject) => {
+      const ref = ++lastRef;
+      const giveUp = () => settle({error: failure('offline')});
+      const deadline = setTimeout(giveUp, ANSWER_WITHIN_MS);
+      const listening = [
+        on('ack', (ack) => ack.ref === ref && settle(ack)),
+        on('down', giveUp),
+      ];
+      function settle({result, error}) {
+        clearTimeout(deadline);
+        listening.forEach((stopListening) => stopListening());
+        if (error) reject(error);
+        else resolve(result);
+      }
+      if (!send(event, data, ref)) giveUp();
+    });
+
   return {
+    on,
+    send,
+    request,
     drop,
     /** Connects now, or checks that an open connection is still alive. */
-    wake: () => (ready && wire?.readyState === 1 ? ping() : connect()),
-    send(event, data) {
-      if (!ready || wire?.readyState !== 1) return false;
-      write(event, data);
-      return true;
-    },
-    on(event, listener) {
-      if (!listeners.has(event)) listeners.set(event, new Set());
-      listeners.get(event).add(listener);
-      return () => {
-        listeners.get(event).delete(listener);
-      };
-    },
+    wake: () => (isOpen() ? ping() : connect()),
     stop() {
       stopped = true;
       reconnect.reset();

@@ -80,6 +80,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     refresh();
   });
   socket.on('down', () => {
+    if (closed) return;
     store.dispatch(statusChanged({socketReady: false}));
     refresh();
   });

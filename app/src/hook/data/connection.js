@@ -7,7 +7,8 @@ export const useIsOnline = () => useSelector((state) => state.status.online);
 
 export function useSocket() {
   const live = useSelector(({status}) => status.online && status.socketReady);
-  return {live, send: useWorkspace().socket.send};
+  const {send, request} = useWorkspace().socket;
+  return {live, send, request};
 }
 
 export function useSocketEvent(event, handler) {

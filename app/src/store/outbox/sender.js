@@ -46,7 +46,7 @@ export function createSender({outbox, request}) {
   }
 
   const send = coalesced(async () => {
-    for (let edit; (edit = await outbox.takeNext()); ) {
+    for (let edit; (edit = await outbox.takeNext());) {
       const verdict = await verdictOn(edit);
       faulty = null;
       await outbox.update(edit.id, verdict);
