@@ -1,0 +1,65 @@
+// The timeline joins recorded entries with sessions, which are read where they are stored.
+import {z} from 'zod';
+import {oneOf, optional, text} from '../fields.js';
+
+export const HISTORY_KINDS = [
+  'follow-up',
+  'session',
+  'alert',
+  'plan',
+  'reminder',
+  'consultation',
+  'photo',
+  'status',
+];
+
+const EXCERPT_LENGTH = 200;
+
+export const timelineFilterSchema = z.object({
+  kind: optional(oneOf(HISTORY_KINDS)),
+  q: optional(text(200)),
+});
+
+/** The start of a text, never cut inside a character. */
+export function excerpt(value) {
+  if (!value || value.length <= EXCERPT_LENGTH) return value ?? null;
+  return `${value.slice(0, EXCERPT_LENGTH).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+const descending = (a, b) => (a < b) - (a > b);
+
+export const newestFirst = (a, b) =>
+  descending(a.at, b.at) || descending(a.id, b.id);
+
+/** A session, with its `item`, as a timeline entry. */
+export const sessionEntry = (session) => ({
+  id: session.id,
+  kind: 'session',
+  at: session.at,
+  data: {
+    event: session.done ? 'done' : 'not-done',
+    sessionId: session.id,
+    date: session.date,
+    late: session.at !== session.recordedAt,
+    itemName: session.item.name,
+    painBefore: session.painBefore ?? null,
+    painAfter: session.painAfter ?? null,
+    overCurrent: session.overCurrent,
+    comment: excerpt(session.comment),
+    feedback: excerpt(session.feedback),
+  },
+});
+
+/** Both the server and, until it has been sent, the phone make this entry. */
+export const acknowledgementEntry = ({alert, note, at}) => ({
+  id: `${alert.id}-acknowledged`,
+  kind: 'alert',
+  at,
+  data: {
+    event: 'acknowledged',
+    alertKind: alert.kind,
+    sessionId: alert.sessionId,
+    itemName: alert.itemName,
+    note: excerpt(note),
+  },
+});
