@@ -1,0 +1,31 @@
+import account from './account.json';
+import activities from './activities.json';
+import common from './common.json';
+import consult from './consult.json';
+import courses from './courses.json';
+import earnings from './earnings.json';
+import experts from './experts.json';
+import followUps from './followUps.json';
+import history from './history.json';
+import offline from './offline.json';
+import patients from './patients.json';
+import plans from './plans.json';
+import progress from './progress.json';
+import reminders from './reminders.json';
+
+export default {
+  account,
+  activities,
+  common,
+  consult,
+  courses,
+  earnings,
+  experts,
+  followUps,
+  history,
+  offline,
+  patients,
+  plans,
+  progress,
+  reminders,
+};

@@ -1,0 +1,35 @@
+import {StyleSheet, View} from 'react-native';
+import {radius, sizes, tones} from '../assets/styles';
+import Text from './Text';
+
+function initialsOf(name) {
+  const words = name.trim().split(/\s+/);
+  const ends = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  return ends
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}
+
+export default function Avatar({name, tone = 'info', size = sizes.target}) {
+  const circle = {width: size, height: size, backgroundColor: tones[tone].tint};
+  return (
+    <View aria-hidden style={[styles.circle, circle]}>
+      <Text
+        allowFontScaling={false}
+        variant={size > sizes.control ? 'title' : 'strong'}
+        tone={tone}
+      >
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

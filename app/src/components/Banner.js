@@ -1,0 +1,69 @@
+import {StyleSheet, View} from 'react-native';
+import {layout, radius, space, tones} from '../assets/styles';
+import Button from './Button';
+import Icon from './Icon';
+import Text from './Text';
+
+const ICONS = {
+  info: 'information-outline',
+  muted: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+/** A notice within the page. `flush` runs it from edge to edge. */
+export default function Banner({
+  tone = 'info',
+  icon = ICONS[tone],
+  title,
+  message,
+  action,
+  flush,
+  style,
+  children,
+}) {
+  return (
+    <View
+      style={[
+        styles.banner,
+        flush && styles.flush,
+        {backgroundColor: tones[tone].tint},
+        style,
+      ]}
+    >
+      <Icon name={icon} tone={tone} />
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="strong" tone={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? <Text variant="caption">{message}</Text> : null}
+        {children}
+        {action && (
+          <Button
+            compact
+            variant="outline"
+            tone={tone}
+            {...action}
+            style={[layout.start, styles.action]}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.inset,
+    borderRadius: radius.card,
+  },
+  flush: {paddingHorizontal: space.md, borderRadius: 0},
+  words: {flex: 1, justifyContent: 'center', gap: space.hair},
+  action: {marginTop: space.xs},
+});

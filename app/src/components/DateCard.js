@@ -1,0 +1,59 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, sizes, space, tones} from '../assets/styles';
+import {formatAs} from '../utils/format';
+import Card from './Card';
+import Text from './Text';
+
+/** A card that starts with a block of its date. `actions` go in a row under it. */
+export default function DateCard({date, tone, actions, children, ...props}) {
+  const backgroundColor = tone ? tones[tone].ink : colors.primary;
+  return (
+    <Card
+      {...props}
+      flush
+      footer={actions ? <View style={styles.actions}>{actions}</View> : null}
+    >
+      <View style={styles.columns}>
+        <View style={[styles.block, {backgroundColor}]}>
+          <Text variant="label" tone="inverse">
+            {formatAs('MMM', date)}
+          </Text>
+          <Text variant="title" tone="inverse">
+            {formatAs('D', date)}
+          </Text>
+          <Text variant="tiny" tone="inverse">
+            {formatAs('ddd', date)}
+          </Text>
+        </View>
+        <View style={styles.body}>{children}</View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row'},
+  block: {
+    minWidth: sizes.dateBlock,
+    padding: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  body: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.inset,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderTopWidth: sizes.rule,
+    borderTopColor: colors.rule,
+  },
+});

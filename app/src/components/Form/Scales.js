@@ -1,0 +1,93 @@
+import range from 'lodash/range';
+import xor from 'lodash/xor';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import {shortWeekdayName, weekdayName} from '../../utils/format';
+import Chips from '../Chips';
+import Tappable from '../Tappable';
+import Text from '../Text';
+import FieldFrame from './FieldFrame';
+
+const WEEK = range(1, 8);
+const PAIN_SCORES = range(0, 11);
+
+function Cell({title, selected, style, ...props}) {
+  return (
+    <Tappable
+      aria-checked={selected}
+      {...props}
+      style={[layout.centered, styles.cell, style, selected && styles.selected]}
+    >
+      <Text variant="label" tone={selected ? 'inverse' : 'default'}>
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function Weekdays({value, onChange, ...frame}) {
+  return (
+    <FieldFrame {...frame}>
+      <View role="group" aria-label={frame.label} style={styles.cells}>
+        {WEEK.map((day) => (
+          <Cell
+            key={day}
+            role="checkbox"
+            label={weekdayName(day)}
+            title={shortWeekdayName(day)}
+            selected={Boolean(value?.includes(day))}
+            onPress={() => onChange(xor(value, [day]).sort())}
+            style={styles.day}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+/** Tapping the chosen score again clears it. */
+export function PainScale({value, onChange, ...frame}) {
+  const {t} = useTranslation();
+  return (
+    <FieldFrame {...frame}>
+      <View role="radiogroup" aria-label={frame.label} style={styles.cells}>
+        {PAIN_SCORES.map((score) => (
+          <Cell
+            key={score}
+            role="radio"
+            label={String(score)}
+            title={score}
+            selected={value === score}
+            onPress={() => onChange(value === score ? null : score)}
+            style={styles.score}
+          />
+        ))}
+      </View>
+      <View style={layout.spread}>
+        <Text variant="caption" tone="muted" style={layout.shrink}>
+          {t('pain.none')}
+        </Text>
+        <Text variant="caption" tone="muted" style={layout.shrink}>
+          {t('pain.worst')}
+        </Text>
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function ChipsBox({options, value, onChange, multiple, ...frame}) {
+  return (
+    <FieldFrame {...frame}>
+      <Chips label={frame.label} {...{options, value, onChange, multiple}} />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: {flexDirection: 'row', flexWrap: 'wrap', gap: space.hair},
+  cell: {borderRadius: radius.input, backgroundColor: colors.band},
+  day: {flexGrow: 1, maxWidth: sizes.thumbnail},
+  score: {width: '16%'},
+  selected: {backgroundColor: colors.selected},
+});

@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../assets/styles';
+import Button from '../Button';
+import {FieldError} from './FieldFrame';
+import {submitForm} from './submitForm';
+
+/** Says, beside the main button, why the form was not saved. */
+export function FormError({form}) {
+  const {t} = useTranslation();
+  const {errors} = useFormState({control: form.control});
+  const {root, ...fields} = errors;
+  const hasMarks = Object.keys(fields).length > 0;
+  const message = root?.save?.message ?? root?.message;
+  return (
+    <FieldError message={message ?? (hasMarks && t('form.checkFields'))} />
+  );
+}
+
+/** `quiet` leaves out the error line, for a form with a second submit button. */
+export default function SubmitButton({
+  form,
+  onSubmit,
+  quiet,
+  style,
+  ...button
+}) {
+  const [isBusy, setBusy] = useState(false);
+  const submit = async () => {
+    setBusy(true);
+    await submitForm(form, onSubmit);
+    setBusy(false);
+  };
+  return (
+    <View style={[layout.stack, style]}>
+      {!quiet && <FormError form={form} />}
+      <Button loading={isBusy} {...button} onPress={submit} />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import asField from './asField';
+import {DateBox, SelectBox, TimeBox} from './PickerBox';
+import {ChipsBox, PainScale, Weekdays} from './Scales';
+import TextBox, {NumberBox} from './TextBox';
+import {Checkbox, Switch} from './Toggles';
+
+export {default as FieldFrame, FieldError} from './FieldFrame';
+export {default as SubmitButton, FormError} from './SubmitButton';
+export {showServerError, submitForm} from './submitForm';
+export {default as useLeaveGuard} from './useLeaveGuard';
+export {
+  asField,
+  Checkbox,
+  DateBox,
+  NumberBox,
+  PainScale,
+  SelectBox,
+  Switch,
+  TextBox,
+  TimeBox,
+  Weekdays,
+};
+
+export const useSchemaForm = (schema, defaultValues, options) =>
+  useForm({resolver: zodResolver(schema), defaultValues, ...options});
+
+export const TextField = asField(TextBox);
+export const NumberField = asField(NumberBox);
+export const DateField = asField(DateBox);
+export const TimeField = asField(TimeBox);
+export const SelectField = asField(SelectBox);
+export const ChipsField = asField(ChipsBox);
+export const CheckboxField = asField(Checkbox);
+export const SwitchField = asField(Switch);
+export const WeekdaysField = asField(Weekdays);
+export const PainField = asField(PainScale);

@@ -1,0 +1,32 @@
+import i18next from 'i18next';
+
+const saving = new WeakSet();
+
+/** A form that is being saved may leave its screen without a question. */
+export const isSaving = (form) => saving.has(form.control);
+
+export function showServerError(form, error) {
+  Object.entries(error.fields ?? {}).forEach(([name, message], index) =>
+    form.setError(name, {message}, {shouldFocus: index === 0}),
+  );
+  // Only the server's errors carry a code, and a sentence meant for the user.
+  if (!error.code) console.error(error);
+  form.setError('root.save', {
+    message: error.code ? error.message : i18next.t('unexpected'),
+  });
+}
+
+/** Validates, then runs `save(values)` once. What it throws is shown on the form. */
+export function submitForm(form, save) {
+  return form.handleSubmit(async (values) => {
+    if (isSaving(form)) return;
+    saving.add(form.control);
+    try {
+      await save(values);
+    } catch (error) {
+      showServerError(form, error);
+    } finally {
+      saving.delete(form.control);
+    }
+  })();
+}

@@ -1,0 +1,73 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import Button from '../Button';
+import Icon from '../Icon';
+import Text from '../Text';
+
+const BRIEF_MS = 3500;
+const LONG_MS = 8000;
+const ABOVE_BARS = sizes.control + space.lg + space.xs;
+
+export default function Toast({message, tone, action, onClose}) {
+  const {bottom} = useSafeAreaInsets();
+  const isFailure = tone === 'danger';
+  const lifetime = isFailure || action ? LONG_MS : BRIEF_MS;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(onClose, lifetime);
+    return () => clearTimeout(timer);
+  }, [message, lifetime, onClose]);
+
+  return (
+    <View
+      role="status"
+      style={[
+        styles.toast,
+        isFailure && styles.failure,
+        !action && styles.untouchable,
+        {bottom: bottom + ABOVE_BARS},
+      ]}
+    >
+      <Icon
+        name={isFailure ? 'alert-circle-outline' : 'check'}
+        tone="inverse"
+      />
+      <Text tone="inverse" style={layout.fill}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          compact
+          variant="outline"
+          tone="inverse"
+          title={action.title}
+          onPress={() => {
+            onClose();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.control,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.inset,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
+  failure: {backgroundColor: colors.redText},
+  untouchable: {pointerEvents: 'none'},
+});

@@ -1,0 +1,60 @@
+import uniqueId from 'lodash/uniqueId';
+import {createContext, useContext, useMemo, useState} from 'react';
+import {Keyboard, View} from 'react-native';
+import {layout} from '../../assets/styles';
+import ActionSheet from './ActionSheet';
+import Confirmation from './Confirmation';
+import Toast from './Toast';
+
+const Overlays = createContext(null);
+
+/** `await confirm({title, message, confirmTitle, destructive})` gives true or false. */
+export const useConfirm = () => useContext(Overlays).confirm;
+
+/** `toast(message, {tone: 'danger', action: {title, onPress}})` */
+export const useToast = () => useContext(Overlays).toast;
+
+/** `showActions({title, actions: [{title, icon, onPress, destructive, disabledReason}]})` */
+export const useActionSheet = () => useContext(Overlays).showActions;
+
+export function OverlayProvider({children}) {
+  const [question, setQuestion] = useState(null);
+  const [notice, setNotice] = useState(null);
+  const [sheet, setSheet] = useState(null);
+
+  const overlays = useMemo(
+    () => ({
+      confirm: (props) =>
+        new Promise((resolve) => {
+          const onAnswer = (answer) => {
+            setQuestion(null);
+            resolve(answer);
+          };
+          setQuestion({...props, onAnswer});
+        }),
+      toast: (message, options) =>
+        setNotice({
+          ...options,
+          id: uniqueId(),
+          message,
+          onClose: () => setNotice(null),
+        }),
+      showActions(props) {
+        Keyboard.dismiss();
+        setSheet({...props, onClose: () => setSheet(null)});
+      },
+    }),
+    [],
+  );
+
+  return (
+    <Overlays.Provider value={overlays}>
+      <View aria-hidden={Boolean(sheet)} style={layout.fill}>
+        {children}
+      </View>
+      {sheet && <ActionSheet {...sheet} />}
+      {question && <Confirmation {...question} />}
+      {notice && <Toast key={notice.id} {...notice} />}
+    </Overlays.Provider>
+  );
+}

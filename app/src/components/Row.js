@@ -1,0 +1,73 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, sizes, space} from '../assets/styles';
+import Icon from './Icon';
+import Tappable from './Tappable';
+import Text from './Text';
+
+/** A line of a list. With `onPress` it is one button, so `right` must not hold another. */
+export default function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  left,
+  right,
+  onPress,
+  chevron = Boolean(onPress),
+  ruled = true,
+  children,
+  ...props
+}) {
+  const style = [styles.row, ruled && styles.ruled];
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={tone ?? 'info'} /> : left}
+      <View style={styles.words}>
+        {title ? <Text tone={tone}>{title}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value != null && (
+        <Text tone="muted" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {right}
+      {chevron && (
+        <Icon name="chevron-right" tone="muted" style={styles.chevron} />
+      )}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Tappable
+      {...props}
+      onPress={onPress}
+      style={style}
+      pressedStyle={styles.pressed}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.inset,
+    minHeight: sizes.row,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+  },
+  ruled: {borderBottomWidth: sizes.rule, borderBottomColor: colors.band},
+  pressed: {backgroundColor: colors.band},
+  words: {flex: 1, gap: space.hair},
+  value: {maxWidth: '50%', textAlign: 'right'},
+  chevron: {marginLeft: -space.sm, marginRight: -space.xs},
+});

@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, layout, sizes, space} from '../assets/styles';
+import {ErrorState} from './EmptyState';
+import Header from './Header';
+import OfflineNotice from './Header/OfflineNotice';
+import ReviewBanner from './Header/ReviewBanner';
+import Loading from './Loading';
+import usePullToRefresh from './usePullToRefresh';
+
+/** The frame of every screen. Pass `scroll={false}` when the content is a List. */
+export default function Screen({
+  title,
+  action,
+  blue,
+  reviewBanner,
+  scroll = true,
+  padded,
+  loading,
+  error,
+  onRefresh,
+  onRetry = onRefresh,
+  footer,
+  scrollRef,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const isTab = useNavigation().getState().type === 'tab';
+  const bottom = isTab ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  let content = children;
+  if (loading) content = <Loading />;
+  else if (error) content = <ErrorState error={error} onRetry={onRetry} />;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: bottom,
+        },
+      ]}
+    >
+      <Header title={title} action={action} blue={blue} />
+      <OfflineNotice />
+      {reviewBanner && <ReviewBanner />}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          bottomOffset={footerHeight + space.lg}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, padded && styles.padded]}
+        >
+          {content}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[layout.fill, padded && styles.padded]}>{content}</View>
+      )}
+      {footer && !loading && !error ? (
+        <KeyboardStickyView offset={{opened: bottom}}>
+          <View
+            style={styles.footer}
+            onLayout={({nativeEvent}) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.white},
+  content: {flexGrow: 1},
+  padded: {padding: space.md, gap: space.md},
+  footer: {
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderTopWidth: sizes.rule,
+    borderTopColor: colors.band,
+    backgroundColor: colors.white,
+  },
+});

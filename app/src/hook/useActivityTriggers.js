@@ -1,0 +1,5 @@
+const NONE = [];
+
+export default function useActivityTriggers() {
+  return NONE;
+}

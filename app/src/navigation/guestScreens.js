@@ -1,0 +1,3 @@
+import SignIn from '../screen/Auth';
+
+export default [{name: 'SignIn', component: SignIn}];

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {Loading} from '../components';
+import {OverlayProvider} from '../components/Overlay';
+import {useAccount, useSession} from '../hook/data';
+import StorageFailed from '../screen/Auth/StorageFailed';
+import CallAgent from '../screen/Call/CallAgent';
+import ReminderAgent from '../screen/Reminders/ReminderAgent';
+import guestScreens from './guestScreens';
+import innerScreens from './screens';
+import Stack from './Stack';
+import Tabs from './Tabs';
+
+const SCREENS = [{name: 'Tabs', component: Tabs}, ...innerScreens];
+
+function SignedIn() {
+  const {status} = useAccount();
+  const [start] = useState(
+    status
+      ? undefined
+      : {index: 1, routes: [{name: 'Tabs'}, {name: 'Credentials'}]},
+  );
+  return (
+    <Stack screens={SCREENS} initialState={start}>
+      <ReminderAgent />
+      <CallAgent />
+    </Stack>
+  );
+}
+
+const BY_STATUS = {
+  starting: <Loading />,
+  failed: <StorageFailed />,
+  signedOut: <Stack screens={guestScreens} />,
+  signedIn: <SignedIn />,
+};
+
+export default function Navigation() {
+  const {status} = useSession();
+  // The key closes every sheet and dialog with the session that opened it.
+  return <OverlayProvider key={status}>{BY_STATUS[status]}</OverlayProvider>;
+}

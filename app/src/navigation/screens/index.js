@@ -1,0 +1,22 @@
+import academy from './academy';
+import account from './account';
+import activities from './activities';
+import consult from './consult';
+import followUps from './followUps';
+import offline from './offline';
+import patients from './patients';
+import plans from './plans';
+import progress from './progress';
+
+/** The inner screens, as {name, component, options?}. Any tab can open any of them. */
+export default [
+  academy,
+  account,
+  activities,
+  consult,
+  followUps,
+  offline,
+  patients,
+  plans,
+  progress,
+].flat();

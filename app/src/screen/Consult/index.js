@@ -1,0 +1,7 @@
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../components';
+
+export default function Consult() {
+  const {t} = useTranslation();
+  return <Screen reviewBanner title={t('tabs.Consult')} />;
+}
