@@ -1,0 +1,105 @@
+import {z} from 'zod';
+import {
+  FIELDS_OF_PRACTICE,
+  money,
+  oneOf,
+  optional,
+  requiredText,
+  text,
+  timeOfDay,
+  timeZone,
+  uploadedFile,
+  yesOrNo,
+} from '../fields.js';
+
+export const MOST_SITES = 3;
+export const SHORTEST_PASSWORD = 10;
+export const CODE_LENGTH = 6;
+export const NOTIFICATION_TOPICS = [
+  'followUps',
+  'alerts',
+  'consultations',
+  'activities',
+];
+
+export const email = requiredText(254)
+  .toLowerCase()
+  .pipe(
+    z.email({
+      pattern: z.regexes.unicodeEmail,
+      error: 'Enter an e-mail address, such as name@example.org.',
+    }),
+  );
+
+// Never trimmed: a space is as good a character as any.
+const typedPassword = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(1000, 'Use at most 1000 characters.');
+
+export const newPassword = typedPassword.refine(
+  (value) => [...value].length >= SHORTEST_PASSWORD,
+  `Use at least ${SHORTEST_PASSWORD} characters.`,
+);
+
+const phone = requiredText(40);
+
+const code = text(40)
+  .transform((value) => value.normalize('NFKC').replace(/[\s-]/g, ''))
+  .pipe(z.string().regex(/^\d{6}$/, `Enter the ${CODE_LENGTH} digits.`));
+
+const device = {
+  role: oneOf(['therapist', 'patient']).optional(),
+  timeZone: timeZone.optional(),
+  deviceName: optional(text(100)),
+};
+
+export const registration = z.object({email, password: newPassword, ...device});
+export const signIn = z.object({email, password: typedPassword, ...device});
+export const codeRequest = z.object({phone});
+export const codeSignIn = z.object({phone, code, ...device});
+export const resetRequest = z.object({email});
+export const passwordReset = z.object({email, code, password: newPassword});
+
+export const passwordChange = z.object({
+  currentPassword: typedPassword,
+  password: newPassword,
+});
+
+export const preferences = z
+  .object({
+    timeZone,
+    reminderTime: timeOfDay,
+    consultationFee: money,
+    notifications: z.partialRecord(z.enum(NOTIFICATION_TOPICS), yesOrNo),
+  })
+  .partial();
+
+const distinct = (values) => [...new Set(values.filter(Boolean))];
+
+export const credentials = z.object({
+  name: requiredText(),
+  title: requiredText(),
+  specialties: z
+    .array(oneOf(FIELDS_OF_PRACTICE), 'Choose at least one specialty.')
+    .min(1, 'Choose at least one specialty.')
+    .transform(distinct),
+  sites: z
+    .array(text(200), 'List your sites of practice.')
+    .transform(distinct)
+    .refine(
+      (sites) => sites.length <= MOST_SITES,
+      `List at most ${MOST_SITES} sites.`,
+    ),
+  licenceNo: requiredText(),
+  licencePhotoUrl: uploadedFile,
+});
+
+export const THERAPIST_STATUSES = ['pending', 'verified', 'rejected'];
+
+export const review = z
+  .object({status: oneOf(THERAPIST_STATUSES), reason: optional(text())})
+  .refine(({status, reason}) => status !== 'rejected' || reason, {
+    path: ['reason'],
+    message: 'Say why, so that the therapist can put it right.',
+  });

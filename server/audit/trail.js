@@ -1,0 +1,38 @@
+import {LRUCache} from 'lru-cache';
+import {newId} from '../core/ids.js';
+import {insertAll} from '../db/portable.js';
+
+const REPEAT_MS = 10 * 60_000;
+
+export const recordAudit = ({db, account, now}, action, patientIds) =>
+  insertAll(
+    db,
+    'audit',
+    patientIds.map((patientId) => ({
+      id: newId(),
+      patientId,
+      accountId: account.id,
+      deviceId: account.deviceId,
+      action,
+      at: now,
+    })),
+  );
+
+/** Records reads. One device repeating one read makes an entry per ten minutes. */
+export class ReadTrail {
+  #recorded = new LRUCache({
+    maxSize: 200_000,
+    sizeCalculation: (patientIds) => patientIds.size + 1,
+  });
+
+  async record(ctx, action) {
+    if (!ctx.audited.size) return;
+    const period = Math.floor(Date.parse(ctx.now) / REPEAT_MS);
+    const key = `${ctx.account.deviceId} ${action} ${period}`;
+    const known = this.#recorded.get(key) ?? new Set();
+    const fresh = [...ctx.audited].filter((id) => !known.has(id));
+    if (!fresh.length) return;
+    await recordAudit(ctx, action, fresh);
+    this.#recorded.set(key, new Set([...known, ...fresh]));
+  }
+}

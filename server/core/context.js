@@ -1,0 +1,88 @@
+import {isDeadlock} from '../db/portable.js';
+import {Feed} from '../sync/feed.js';
+
+export const EVERY_THERAPIST = 'therapists';
+
+/** What a handler that only reads is given. */
+export class Context {
+  constructor(services, db, call) {
+    this.services = services;
+    this.settings = services.settings;
+    this.db = db;
+    this.now = services.clock.now();
+    this.audited = new Set();
+    Object.assign(this, call);
+  }
+
+  /** A select of `table`, narrowed to the caller's own rows. */
+  own(table) {
+    const rows = this.db.selectFrom(table);
+    if (this.account.role === 'therapist') {
+      return rows.where(`${table}.therapistId`, '=', this.account.id);
+    }
+    return rows.where(
+      `${table}.${table === 'patients' ? 'id' : 'patientId'}`,
+      'in',
+      this.db
+        .selectFrom('patients')
+        .select('id')
+        .where('appUserId', '=', this.account.id),
+    );
+  }
+
+  /** Names patients for the audit trail, where the route's record does not. */
+  audit(patientIds) {
+    for (const id of patientIds) this.audited.add(id);
+  }
+}
+
+/** What a handler inside a transaction is given. */
+class WriteContext extends Context {
+  frames = [];
+  feed = new Feed(this.db);
+
+  /**
+   * Takes the lock on a therapist's caseload. It returns a number that rises
+   * with each of that caseload's transactions, which can order equal instants.
+   */
+  lock(therapistId) {
+    return this.feed.lock(therapistId);
+  }
+
+  changed(therapistId, kind, id) {
+    this.feed.mark(therapistId, kind, id);
+  }
+
+  emit(accountId, event, data = {}) {
+    this.frames.push({to: accountId, event, data});
+  }
+
+  /** In a burst of frames with one `key`, only the first and the last are sent. */
+  emitToTherapists(event, data, {key} = {}) {
+    this.frames.push({to: EVERY_THERAPIST, event, data, key});
+  }
+
+  async announce(name, payload) {
+    for (const listener of this.services.registry.listeners[name] ?? []) {
+      await listener(this, payload);
+    }
+  }
+}
+
+/** Runs `work` in one transaction, and sends its socket frames once that commits. */
+export async function transact(services, call, work, retries = 3) {
+  let ctx;
+  try {
+    const result = await services.db.transaction().execute(async (db) => {
+      ctx = new WriteContext(services, db, call);
+      const answer = await work(ctx);
+      for (const id of await ctx.feed.write()) ctx.emit(id, 'changed');
+      return answer;
+    });
+    services.live.publish(ctx.frames);
+    return result;
+  } catch (error) {
+    if (!isDeadlock(error) || retries === 0) throw error;
+    return transact(services, call, work, retries - 1);
+  }
+}

@@ -1,0 +1,118 @@
+import {resolve} from 'node:path';
+import {z} from 'zod';
+import {fieldErrors, optional, wholeNumber} from '#domain/fields.js';
+import {OperatorError} from './operator-error.js';
+
+const address = (protocol, example) =>
+  z.url({protocol, error: `Use an address such as ${example}`});
+
+const commaList = (item) =>
+  z
+    .string()
+    .transform((value) => value.split(',').map((part) => part.trim()))
+    .pipe(z.array(item));
+
+const VARIABLES = {
+  PORT: wholeNumber(0, 65535),
+  HOST: z.string(),
+  DATA_DIR: z.string(),
+  PUBLIC_URL: address(/^https?$/, 'https://rehab.example.org'),
+  CURRENCY: z.enum(
+    Intl.supportedValuesOf('currency'),
+    'Use an ISO 4217 code, such as EUR.',
+  ),
+  PHONE_COUNTRY: z
+    .string()
+    .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as DE.'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Use postgres://user:password@host/name'),
+  DATABASE_POOL_SIZE: wholeNumber(2, 200),
+  TLS_CERT_FILE: z.string(),
+  TLS_KEY_FILE: z.string(),
+  TRUSTED_PROXIES: commaList(
+    z.union(
+      [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+      'List IP addresses or CIDR ranges, with commas between.',
+    ),
+  ),
+  FILES_DIR: z.string(),
+  S3_URL: address(/^https?$/, 'https://store.example.org/bucket'),
+  S3_ACCESS_KEY: z.string(),
+  S3_SECRET_KEY: z.string(),
+  S3_REGION: z.string(),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
+  MAIL_FROM: z.email('Use an e-mail address.'),
+  SMPP_URL: address(/^s?smpp$/, 'ssmpp://system:password@sms.example.org'),
+  SMS_FROM: z.string().max(15, 'Use at most 15 characters.'),
+  TURN_URLS: commaList(
+    z.string().regex(/^(stun|turn)s?:/, 'Start each with turn: or stun:'),
+  ),
+  TURN_SECRET: z.string().min(16, 'Use at least 16 characters.'),
+};
+
+const TOGETHER = [
+  ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
+  ['S3_URL', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],
+  ['SMTP_URL', 'MAIL_FROM'],
+  ['SMPP_URL', 'SMS_FROM'],
+  ['TURN_URLS', 'TURN_SECRET'],
+];
+
+export const SETTING_NAMES = Object.keys(VARIABLES);
+
+const environmentSchema = z
+  .object(
+    Object.fromEntries(
+      SETTING_NAMES.map((name) => [name, optional(VARIABLES[name])]),
+    ),
+  )
+  .superRefine((env, context) => {
+    for (const group of TOGETHER) {
+      const given = group.find((name) => env[name]);
+      for (const name of group.filter((other) => given && !env[other])) {
+        const message = `It is needed with ${given}.`;
+        context.addIssue({code: 'custom', path: [name], message});
+      }
+    }
+  });
+
+/** Settings from the environment. The command's `options` come first. */
+export function readSettings(environment, {port, host, data, standIn} = {}) {
+  const {data: env, error} = environmentSchema.safeParse({
+    ...environment,
+    PORT: port ?? environment.PORT,
+  });
+  if (error) {
+    const problems = Object.entries(fieldErrors(error)).map(
+      ([path, message]) => `${path.split('.')[0]}: ${message}`,
+    );
+    throw new OperatorError(problems.join('\n'));
+  }
+  const dataDir = resolve(
+    data ?? (standIn ? 'data/stand-in' : (env.DATA_DIR ?? 'data/server')),
+  );
+  return {
+    standIn,
+    dataDir,
+    port: env.PORT ?? 8080,
+    host: host ?? env.HOST ?? '127.0.0.1',
+    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
+    currency: env.CURRENCY,
+    phoneCountry: env.PHONE_COUNTRY ?? undefined,
+    databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE ?? 10,
+    tls: env.TLS_CERT_FILE && {cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE},
+    trustedProxies: env.TRUSTED_PROXIES,
+    filesDir: resolve(env.FILES_DIR ?? `${dataDir}/files`),
+    s3: env.S3_URL && {
+      url: env.S3_URL.replace(/\/$/, ''),
+      accessKeyId: env.S3_ACCESS_KEY,
+      secretAccessKey: env.S3_SECRET_KEY,
+      region: env.S3_REGION ?? 'us-east-1',
+    },
+    mail: env.SMTP_URL && {url: env.SMTP_URL, from: env.MAIL_FROM},
+    sms: env.SMPP_URL && {url: env.SMPP_URL, from: env.SMS_FROM},
+    turn: {urls: env.TURN_URLS ?? [], secret: env.TURN_SECRET},
+  };
+}

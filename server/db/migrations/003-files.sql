@@ -1,0 +1,11 @@
+create table files (
+  id text primary key,
+  "ownerId" text not null references accounts,
+  kind text not null,
+  "contentType" text not null,
+  bytes integer not null,
+  "thumbnailBytes" integer,
+  discarded boolean not null default false,
+  "createdAt" text not null
+);
+create index "filesDiscarded" on files (id) where discarded;

@@ -1,0 +1,35 @@
+import {createWriteStream} from 'node:fs';
+import {mkdir, open, rm} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+
+async function syncFolder(path) {
+  // Windows cannot open a folder, and needs no such sync.
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+export function folderStorage(root) {
+  // The last digits of an id are random, so they spread files over 256 folders.
+  const pathOf = (key) => join(root, key.slice(34, 36), key);
+  const remove = (key) => rm(pathOf(key), {force: true});
+  return {
+    remove,
+    async put(key, blob) {
+      const path = pathOf(key);
+      const made = await mkdir(dirname(path), {recursive: true, mode: 0o700});
+      try {
+        const file = createWriteStream(path, {mode: 0o600, flush: true});
+        await pipeline(blob.stream(), file);
+      } catch (error) {
+        await remove(key);
+        throw error;
+      }
+      await syncFolder(dirname(path));
+      if (made) await syncFolder(root);
+    },
+    get: async (key, range) =>
+      (await open(pathOf(key))).createReadStream(range),
+  };
+}

@@ -1,0 +1,103 @@
+import {createWriteStream, openAsBlob} from 'node:fs';
+import {mkdir, rm} from 'node:fs/promises';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {newId} from '../core/ids.js';
+import {throttle} from '../core/tries.js';
+import {forbidden, invalid, tooLarge} from '../http/errors.js';
+import {thumbnailKey} from './store.js';
+
+const MB = 1024 * 1024;
+const PHOTO_LIMIT = {bytes: 20 * MB, sentence: 'A photo may be at most 20 MB.'};
+const VIDEO_LIMITS = {
+  reviewer: {bytes: 2048 * MB - 1, sentence: 'A video may be at most 2 GB.'},
+  therapist: {bytes: 200 * MB, sentence: 'A video may be at most 200 MB.'},
+};
+const VIDEO_TYPES = [
+  'video/mp4',
+  'video/quicktime',
+  'video/webm',
+  'video/x-m4v',
+];
+const FORM_OVERHEAD = 16 * 1024;
+const UPLOAD_LIMIT = {name: 'uploads', most: 300, minutes: 60};
+
+export const uploadsFolder = ({dataDir}) => join(dataDir, 'uploads');
+
+async function filePart(request) {
+  const limits = {files: 1, fields: 5, fieldSize: 1000, fileSize: Infinity};
+  const part = await request.file({limits}).catch(() => null);
+  if (part?.fieldname === 'file') return part;
+  throw invalid({file: 'Send the file as the multipart field "file".'});
+}
+
+const refusingPast = (limit) =>
+  async function* (chunks) {
+    let bytes = 0;
+    for await (const chunk of chunks) {
+      bytes += chunk.length;
+      if (bytes > limit.bytes) throw tooLarge(limit.sentence);
+      yield chunk;
+    }
+  };
+
+function refuseBrokenForm(error) {
+  if (error.status || error.syscall === 'write') throw error;
+  throw invalid({file: 'The upload stopped before the end of the file.'});
+}
+
+async function storePhoto(storage, id, path) {
+  const {cleanPhoto} = await import('./photos.js');
+  const {photo, thumbnail} = await cleanPhoto(path);
+  await Promise.all([
+    storage.put(id, new Blob([photo])),
+    storage.put(thumbnailKey(id), new Blob([thumbnail])),
+  ]);
+  return {
+    kind: 'photo',
+    contentType: 'image/jpeg',
+    bytes: photo.length,
+    thumbnailBytes: thumbnail.length,
+  };
+}
+
+async function storeVideo(storage, id, path) {
+  const {fileTypeFromFile} = await import('file-type');
+  const type = await fileTypeFromFile(path);
+  if (!VIDEO_TYPES.includes(type?.mime)) {
+    throw invalid({file: 'This is not an MP4, QuickTime or WebM video.'});
+  }
+  const video = await openAsBlob(path);
+  await storage.put(id, video);
+  return {kind: 'video', contentType: type.mime, bytes: video.size};
+}
+
+/** Streams the upload to storage, and returns what its row should say. */
+export async function receiveUpload(ctx) {
+  const {account, request, services, settings} = ctx;
+  await throttle(ctx, UPLOAD_LIMIT, account.id);
+  const part = await filePart(request);
+  const isVideo = part.mimetype.startsWith('video/');
+  const limit = isVideo ? VIDEO_LIMITS[account.role] : PHOTO_LIMIT;
+  const id = newId();
+  const path = join(uploadsFolder(settings), id);
+  try {
+    if (!limit) throw forbidden('This account may upload photos only.');
+    if (request.headers['content-length'] > limit.bytes + FORM_OVERHEAD) {
+      throw tooLarge(limit.sentence);
+    }
+    await mkdir(uploadsFolder(settings), {recursive: true});
+    const spool = createWriteStream(path, {mode: 0o600});
+    await pipeline(part.file, refusingPast(limit), spool).catch(
+      refuseBrokenForm,
+    );
+    const store = isVideo ? storeVideo : storePhoto;
+    return {id, ...(await store(services.storage, id, path))};
+  } catch (error) {
+    // The rest is thrown away as it comes, so the client can finish and hear why.
+    request.raw.unpipe().resume();
+    throw error;
+  } finally {
+    await rm(path, {force: true});
+  }
+}

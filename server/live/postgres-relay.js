@@ -1,0 +1,80 @@
+// Carries socket frames between processes by LISTEN and NOTIFY.
+import {setTimeout as sleep} from 'node:timers/promises';
+import pg from 'pg';
+
+const CHANNEL = 'remote_rehab_frames';
+const RETRY_MS = 500;
+// A payload must stay under 8,000 bytes.
+const PIECES = /.{1,7900}/g;
+
+/** One transaction's notifications arrive together and in order. */
+const piecesOf = (frames) =>
+  Buffer.from(JSON.stringify(frames))
+    .toString('base64')
+    .match(PIECES)
+    .map((piece, index, all) => `${all.length - index} ${piece}`);
+
+function reassemble(client, deliver) {
+  let pieces = '';
+  client.on('notification', ({processId, payload}) => {
+    if (processId === client.ownProcessId) return;
+    const [remaining, piece] = payload.split(' ');
+    pieces += piece;
+    if (remaining !== '1') return;
+    deliver(JSON.parse(Buffer.from(pieces, 'base64')));
+    pieces = '';
+  });
+}
+
+export async function postgresRelay({settings, live, logError}) {
+  let client = null;
+  let isClosed = false;
+  let waiting = [];
+  let sending = null;
+
+  async function connect() {
+    const next = new pg.Client({
+      connectionString: settings.databaseUrl,
+      keepAlive: true,
+    });
+    next.on('error', (error) => logError(error, 'frame relay'));
+    await next.connect();
+    const {rows} = await next.query('select pg_backend_pid() as id');
+    next.ownProcessId = rows[0].id;
+    reassemble(next, (frames) => live.deliver(frames));
+    await next.query(`listen ${CHANNEL}`);
+    next.once('end', reconnect);
+    client = next;
+  }
+
+  async function reconnect() {
+    client = null;
+    while (!client && !isClosed) await connect().catch(() => sleep(RETRY_MS));
+    if (isClosed) await client?.end();
+    else live.dropAll();
+  }
+
+  // What gathers while one statement is under way goes out in the next.
+  async function drain() {
+    while (waiting.length && client) {
+      const pieces = piecesOf(waiting);
+      waiting = [];
+      await client
+        .query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, pieces])
+        .catch((error) => logError(error, 'frame relay'));
+    }
+  }
+
+  await connect();
+  return {
+    send(frames) {
+      waiting.push(...frames);
+      sending ??= drain().finally(() => (sending = null));
+    },
+    async close() {
+      await sending;
+      isClosed = true;
+      await client?.end();
+    },
+  };
+}

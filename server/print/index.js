@@ -1,0 +1,16 @@
+import {readFileSync} from 'node:fs';
+import {Eta} from 'eta';
+import memoize from 'lodash/memoize.js';
+
+const eta = new Eta({autoEscape: true, autoTrim: false});
+const read = (url) => readFileSync(url, 'utf8');
+const template = memoize((url) => eta.compile(read(url)), String);
+const styles = read(new URL('print.css', import.meta.url));
+const LAYOUT = new URL('layout.eta', import.meta.url);
+
+/** Answers with a page for printing. `data.title` names it; `<%= %>` escapes. */
+export function renderPage({reply}, templateUrl, data) {
+  const content = eta.render(template(templateUrl), data);
+  reply.type('text/html; charset=utf-8');
+  return eta.render(template(LAYOUT), {title: data.title, styles, content});
+}

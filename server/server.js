@@ -1,0 +1,55 @@
+import {BlockList, isIPv6} from 'node:net';
+import {createDueWork} from './core/due-work.js';
+import {OperatorError} from './core/operator-error.js';
+import {openServices} from './core/services.js';
+import {features} from './features.js';
+import {buildApp} from './http/app.js';
+import {commandRelay} from './live/sqlite-relay.js';
+
+const loopback = new BlockList();
+loopback.addSubnet('127.0.0.0', 8);
+loopback.addAddress('::1', 'ipv6');
+
+export const isLoopback = (host) =>
+  host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+
+function refusePlainHttp({standIn, host, tls, trustedProxies}) {
+  if (standIn || tls || trustedProxies || isLoopback(host)) return;
+  throw new OperatorError(
+    `Refusing plain HTTP on ${host}. Set TLS_CERT_FILE and TLS_KEY_FILE, or name the proxy that ends HTTPS in TRUSTED_PROXIES.`,
+  );
+}
+
+async function openRelay(services, isCommand) {
+  if (!services.settings.databaseUrl) {
+    return isCommand ? commandRelay(services) : null;
+  }
+  const {postgresRelay} = await import('./live/postgres-relay.js');
+  return postgresRelay(services);
+}
+
+/** The whole server, which answers in-process calls until it is told to listen. */
+export async function openServer(settings, {extras = [], isCommand} = {}) {
+  if (!isCommand) refusePlainHttp(settings);
+  const services = await openServices(settings, [...features, ...extras]);
+  const app = await buildApp(services);
+  services.live.relay = await openRelay(services, isCommand);
+  const dueWork = createDueWork(services);
+  return {
+    app,
+    services,
+    dueWork,
+    async listen() {
+      const {host, port} = settings;
+      await app.listen({host, port});
+      dueWork.start();
+      return app.listeningOrigin;
+    },
+    /** Finishes what is under way, then lets go of the database. */
+    async close() {
+      await Promise.all([app.close(), dueWork.stop()]);
+      await services.live.relay?.close();
+      await services.db.destroy();
+    },
+  };
+}

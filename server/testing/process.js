@@ -1,0 +1,89 @@
+// No import.meta, so that the app's Jest tests can use it too.
+import {execFile, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {existsSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+import {createTestDatabase} from './database.js';
+import {peopleOn} from './people.js';
+import {openSocket} from './socket.js';
+
+function commandPath(folder = process.cwd()) {
+  const path = join(folder, 'server/cli/main.js');
+  return existsSync(path) ? path : commandPath(dirname(folder));
+}
+
+// Settings of the machine that runs the tests must not reach the server.
+const environment = ({databaseUrl}, env) => ({
+  PATH: process.env.PATH,
+  TZ: process.env.TZ,
+  DATABASE_URL: databaseUrl,
+  ...env,
+});
+
+/** Runs `remote-rehab` on a test database, and resolves with how it ended. */
+export const runCommand = (database, parameters, env) =>
+  new Promise((resolve) => {
+    execFile(
+      process.execPath,
+      [commandPath(), '--data', database.dataDir, ...parameters],
+      {env: environment(database, env), timeout: 120_000},
+      (error, stdout, stderr) =>
+        resolve({code: error ? error.code : 0, stdout, stderr}),
+    );
+  });
+
+const originOf = (child, readLog) =>
+  new Promise((resolve, reject) => {
+    child.stdout.once('data', (text) =>
+      resolve(String(text).match(/https?:\S+/)[0]),
+    );
+    child.once('close', () =>
+      reject(new Error(`The server did not start: ${readLog()}`)),
+    );
+  });
+
+/** A real server process. Pass another's `database` to run two on PostgreSQL. */
+export async function startServerProcess({
+  command = ['stand-in', '--empty'],
+  database: shared,
+  env,
+} = {}) {
+  const database = shared ?? (await createTestDatabase());
+  let child;
+  let log = '';
+  const killNow = () => child.kill('SIGKILL');
+
+  function launch(port) {
+    const place = ['--port', port, '--data', database.dataDir];
+    child = spawn(process.execPath, [commandPath(), ...command, ...place], {
+      env: environment(database, env),
+    });
+    child.stderr.on('data', (text) => (log += text));
+    return originOf(child, () => log);
+  }
+
+  /** Resolves with the exit code. */
+  async function kill(signal = 'SIGKILL') {
+    if (child.exitCode === null && child.signalCode === null) {
+      await Promise.all([once(child, 'exit'), child.kill(signal)]);
+    }
+    return child.exitCode;
+  }
+
+  const origin = await launch('0');
+  process.once('exit', killNow);
+  return {
+    ...peopleOn(origin),
+    database,
+    kill,
+    pid: () => child.pid,
+    log: () => log,
+    relaunch: () => launch(new URL(origin).port),
+    socket: ({token}) => openSocket(origin, token),
+    async stop() {
+      process.off('exit', killNow);
+      await kill();
+      if (!shared) await database.drop();
+    },
+  };
+}

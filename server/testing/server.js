@@ -1,0 +1,40 @@
+import {readSettings} from '../core/settings.js';
+import {startStandIn} from '../stand-in/index.js';
+import {createTestDatabase} from './database.js';
+import {peopleOn} from './people.js';
+import {openSocket} from './socket.js';
+
+/** The stand-in in this process, on a database of its own. Call `stop` after. */
+export async function startTestServer({sample, env, browserAppDir} = {}) {
+  const database = await createTestDatabase();
+  const settings = readSettings(
+    {DATABASE_URL: database.databaseUrl, ...env},
+    {port: 0, data: database.dataDir, standIn: true},
+  );
+  let queries = null;
+  const onQuery = ({query}) => queries?.push(query.sql);
+  const server = await startStandIn(
+    {...settings, browserAppDir, onQuery},
+    {empty: !sample},
+  );
+  return {
+    ...peopleOn(server.origin),
+    database,
+    services: server.services,
+    db: server.services.db,
+    socket: ({token}) => openSocket(server.origin, token),
+    /** The statements that ran during `action`. Jobs are paused meanwhile. */
+    async queriesDuring(action) {
+      await server.dueWork.stop();
+      const seen = (queries = []);
+      await action();
+      queries = null;
+      server.dueWork.start();
+      return seen;
+    },
+    async stop() {
+      await server.close();
+      await database.drop();
+    },
+  };
+}
