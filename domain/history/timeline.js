@@ -28,14 +28,16 @@ export function excerpt(value) {
 
 const descending = (a, b) => (a < b) - (a > b);
 
+/** `serial` orders entries that share an instant. An unsent one has none yet. */
 export const newestFirst = (a, b) =>
-  descending(a.at, b.at) || descending(a.id, b.id);
+  descending(a.at, b.at) || descending(a.serial ?? '~', b.serial ?? '~');
 
 /** A session, with its `item`, as a timeline entry. */
 export const sessionEntry = (session) => ({
   id: session.id,
   kind: 'session',
   at: session.at,
+  serial: session.id,
   data: {
     event: session.done ? 'done' : 'not-done',
     sessionId: session.id,

@@ -33,11 +33,13 @@ export const deviceRunSchema = z.object({
   aborted: yesOrNo.default(false),
 });
 
-/** Blank feedback withdraws what was written. */
-export const feedbackSchema = z.object({
+const feedback = z.object({
   feedback: text()
     .nullable()
     .transform((value) => value || null),
 });
+
+/** Blank feedback withdraws it. `base` is the text that the edit started from. */
+export const feedbackSchema = feedback.extend({base: feedback.optional()});
 
 export const acknowledgementSchema = z.object({note: optional(text())});
