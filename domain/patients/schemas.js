@@ -90,6 +90,8 @@ export const holdSchema = z.object({reason: optional(text())});
 
 export const reviewSchema = z.object({reviewedContraindications: text()});
 
+export const MOST_PHOTOS = 200;
+
 export const attachmentSchema = z.object({
   id: uuid.optional(),
   url: uploadedFile,

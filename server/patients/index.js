@@ -1,1 +1,28 @@
-export default {};
+import {attachmentRoutes} from './attachments.js';
+import {holdRoutes} from './hold.js';
+import {inviteRoute} from './invites.js';
+import {linkRoute} from './link.js';
+import {listPatients} from './list.js';
+import {recordRoutes} from './records.js';
+import {markReviewed, reviewRoute} from './review.js';
+import {statusRoutes} from './status.js';
+import {synced} from './synced.js';
+import {followAccountZone} from './zones.js';
+
+export default {
+  routes: [
+    listPatients,
+    ...recordRoutes,
+    ...attachmentRoutes,
+    inviteRoute,
+    linkRoute,
+    ...statusRoutes,
+    ...holdRoutes,
+    reviewRoute,
+  ],
+  synced,
+  listeners: {
+    'account-changed': followAccountZone,
+    'plan-published': markReviewed,
+  },
+};

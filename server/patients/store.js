@@ -57,3 +57,10 @@ export async function updatePatient(ctx, patient, changes) {
   ctx.changed(patient.therapistId, 'patient', patient.id);
   return updated;
 }
+
+export const rereadPatient = ({db}, {id}) =>
+  db
+    .selectFrom('patients')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();

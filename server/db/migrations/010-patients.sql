@@ -17,13 +17,11 @@ create table patients (
   -- The last account that was linked. It outlives a discharge.
   "appUserId" text references accounts,
   "linkedAt" text,
-  "inviteExpiresAt" text,
   "timeZone" text not null,
 
   care json not null,
   "nextFollowUp" text,
   "reviewedContraindications" text not null default '',
-  "heldAt" text,
   "holdReceivedAt" text,
   -- The end of therapy. "dischargeDate" is the day of leaving hospital.
   "dischargedAt" text,
@@ -57,18 +55,12 @@ create table invites (
 );
 create index "invitesByPatient" on invites ("patientId");
 
-create table "wrongInviteCodes" (
-  "accountId" text not null references accounts on delete cascade,
-  at text not null
-);
-create index "wrongInviteCodesByAccount" on "wrongInviteCodes" ("accountId", at);
-
 create table attachments (
   id text primary key,
   "therapistId" text not null references accounts,
   "patientId" text not null references patients on delete cascade,
   kind text not null,
-  url text not null,
+  url text not null unique,
   "createdAt" text not null
 );
 create index "attachmentsByPatient" on attachments ("patientId", "createdAt", id);

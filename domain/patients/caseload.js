@@ -1,0 +1,65 @@
+// The phone's list of patients: worked out once per record and day, then only filtered.
+import {
+  adherenceBand,
+  adherenceOnEndedDays,
+  careSummary,
+  lastCompletedOn,
+} from '../care/index.js';
+import {fold, hasEveryWord, searchWords} from '../search.js';
+import {searchTextOf} from './searchText.js';
+
+// Sessions that are still due today do not make a patient "low".
+function bandOf({care}, {adherence}, today) {
+  const band = adherenceBand(adherence.percent);
+  if (band !== 'low') return band;
+  return adherenceBand(adherenceOnEndedDays(care, today).percent) === 'low'
+    ? 'low'
+    : 'fair';
+}
+
+export function caseOf(patient, today) {
+  const summary = careSummary(patient, today);
+  return {
+    patient,
+    today,
+    summary,
+    band: bandOf(patient, summary, today),
+    awaitsLink: !patient.linkedAppUserId && summary.status !== 'discharged',
+    lastSessionOn: lastCompletedOn(patient.care),
+    sortName: fold(patient.name),
+    searchText: searchTextOf(patient),
+  };
+}
+
+const ascending = (a, b) => (a < b ? -1 : Number(a > b));
+const NO_PERCENT = 101;
+
+const byName = (a, b) =>
+  ascending(a.sortName, b.sortName) || ascending(a.patient.id, b.patient.id);
+
+const ORDERS = {
+  name: byName,
+  adherence: (a, b) =>
+    (a.summary.adherence.percent ?? NO_PERCENT) -
+      (b.summary.adherence.percent ?? NO_PERCENT) || byName(a, b),
+  activity: (a, b) =>
+    ascending(b.lastSessionOn ?? '', a.lastSessionOn ?? '') || byName(a, b),
+};
+
+export const CASE_ORDERS = Object.keys(ORDERS);
+
+/** By name, by lowest adherence, or by latest session. */
+export const sortCases = (cases, order) => [...cases].sort(ORDERS[order]);
+
+export function searchCases(cases, query) {
+  const words = searchWords(query);
+  return words.length === 0
+    ? cases
+    : cases.filter(({searchText}) => hasEveryWord(searchText, words));
+}
+
+export function countByStatus(cases) {
+  const counts = {active: 0, paused: 0, discharged: 0};
+  for (const {summary} of cases) counts[summary.status] += 1;
+  return counts;
+}

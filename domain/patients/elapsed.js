@@ -1,0 +1,25 @@
+import moment from 'moment-timezone';
+import {daysBetween} from '../calendar.js';
+
+const MONTHS_COUNTED_UNTIL = 24;
+const DAYS_COUNTED_UNTIL = 14;
+
+/** `{unit, count}`, in months for a child under two. */
+export function ageOn(birthDate, today) {
+  const months = Math.max(
+    0,
+    moment.utc(today).diff(moment.utc(birthDate), 'months'),
+  );
+  return months < MONTHS_COUNTED_UNTIL
+    ? {unit: 'months', count: months}
+    : {unit: 'years', count: Math.floor(months / 12)};
+}
+
+/** Protocols count days for a fortnight and whole weeks after it. */
+export function sinceSurgery(surgeryDate, today) {
+  const days = daysBetween(surgeryDate, today);
+  if (days < 0) return {unit: 'ahead', count: -days};
+  return days < DAYS_COUNTED_UNTIL
+    ? {unit: 'days', count: days}
+    : {unit: 'weeks', count: Math.floor(days / 7)};
+}

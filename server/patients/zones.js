@@ -1,0 +1,31 @@
+import {dateIn} from '#domain/calendar.js';
+import {withTodayMoved} from '#domain/care/index.js';
+import {updatePatient} from './store.js';
+
+/** The changes that make `timeZone` decide this patient's "today". */
+export const moveToZone = (patient, timeZone, now) => ({
+  timeZone,
+  care: withTodayMoved(patient.care, dateIn(timeZone, now)),
+});
+
+const recordsFollowing = (db, {id, role}) => {
+  const patients = db.selectFrom('patients').selectAll();
+  return role === 'patient'
+    ? patients.where('linkedAppUserId', '=', id)
+    : patients
+        .where('therapistId', '=', id)
+        .where('linkedAppUserId', 'is', null)
+        .where('dischargedAt', 'is', null);
+};
+
+/** A linked record follows its patient's zone, and an unlinked one its therapist's. */
+export async function followAccountZone(ctx, {account, before}) {
+  if (account.timeZone === before.timeZone) return;
+  for (const patient of await recordsFollowing(ctx.db, account).execute()) {
+    await updatePatient(
+      ctx,
+      patient,
+      moveToZone(patient, account.timeZone, ctx.now),
+    );
+  }
+}
