@@ -48,6 +48,7 @@ export const listPatients = {
       ctx.query,
       ORDERS[sort ?? 'name'],
     );
+    ctx.audit(items.map(({id}) => id));
     return {items: items.map((row) => patientView(row, ctx.now)), next};
   },
 };
