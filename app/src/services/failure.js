@@ -4,5 +4,5 @@ import i18next from 'i18next';
 export const failure = (code, status = 0) => ({
   status,
   code,
-  message: i18next.t(`offline.failures.${code}`),
+  message: i18next.t(`offline:failures.${code}`),
 });

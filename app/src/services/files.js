@@ -32,7 +32,7 @@ export const {
       query: (path) => ({
         method: 'POST',
         path: '/links',
-        body: {path: `/api${withinApi(path)}`},
+        body: {path},
       }),
       transformResponse: (link) => ({...link, url: serverAddress() + link.url}),
     }),

@@ -8,3 +8,4 @@ export * from './session';
 export * from './time';
 export * from './useDraftForm';
 export * from './useImageSource';
+export * from './usePagedRows';

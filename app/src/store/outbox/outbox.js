@@ -80,13 +80,17 @@ export function createOutbox({store, vault}) {
       order: (all().at(-1)?.order ?? 0) + 1,
       savedAt: new Date().toISOString(),
     });
-    const superseded = all().filter(
-      ({id, supersedes}) =>
-        supersedes && supersedes === edit.supersedes && untried.has(id),
+    const earlier = all().findLast(
+      ({supersedes}) => supersedes && supersedes === edit.supersedes,
     );
-    const rows = photo ? {[photoUrl]: photo} : {};
-    await commit({remove: superseded, put: [edit], rows});
-    superseded.forEach(({id}) => untried.delete(id));
+    const replaced = untried.has(earlier?.id) ? [earlier] : [];
+    const carriesOver = replaced.length && amends(edit, earlier);
+    await commit({
+      remove: replaced,
+      put: [carriesOver ? {...folded(earlier, edit), id: edit.id} : edit],
+      rows: photo ? {[photoUrl]: photo} : {},
+    });
+    untried.delete(earlier?.id);
     untried.add(edit.id);
   }
 

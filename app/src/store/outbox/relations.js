@@ -1,6 +1,8 @@
 // How edits bear on one another, read from their requests.
+import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import uniqWith from 'lodash/uniqWith';
 
 const createdId = ({method, body}) => (method === 'POST' ? body?.id : null);
 
@@ -35,15 +37,32 @@ function requestOfBoth(earlier, later) {
     const kept = isPartial ? earlier.body : pick(earlier.body, 'id');
     return {...earlier, body: {...kept, ...omit(later.body, 'base')}};
   }
-  if (!isPartial) return later;
+  if (!isPartial) {
+    // The server has never seen the earlier edit, which the later one took as its base.
+    const base = earlier.body?.base;
+    return base ? {...later, body: {...later.body, base}} : later;
+  }
   const base = {...later.body.base, ...earlier.body?.base};
   return {...later, body: {...earlier.body, ...later.body, base}};
 }
 
-/** One edit that does the work of a refused edit and of its amendment. */
-export const folded = (refused, amendment) => ({
-  ...requestOfBoth(refused, amendment),
-  shows: [...refused.shows, ...amendment.shows],
+// Keeps a draft that is saved a hundred times offline from showing a hundred times.
+const shapeOf = ({kind, id, list, set, create, put, update}) => [
+  [kind, id, list, put?.id, update?.id],
+  [set, create, put, update].map((fields) => fields && Object.keys(fields)),
+];
+const hides = (one, other) =>
+  !one.create &&
+  (one.set || one.put || one.update) &&
+  isEqual(shapeOf(one), shapeOf(other));
+
+/** One edit that does the work of an edit that was never applied, and of its amendment. */
+export const folded = (earlier, amendment) => ({
+  ...requestOfBoth(earlier, amendment),
+  shows: uniqWith(
+    [...earlier.shows, ...amendment.shows].reverse(),
+    hides,
+  ).reverse(),
 });
 
 /** The edit with the therapist's choice for each field that clashed. */

@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {layout} from '../../../assets/styles';
+import {Button, Card, Text} from '../../../components';
+import EditHeading from './EditHeading';
+import {fieldName} from './fieldWords';
+
+export default function ConflictCard({edit}) {
+  const {t} = useTranslation('offline');
+  const navigation = useNavigation();
+  const fields = Object.keys(edit.error.current).map(fieldName).join(', ');
+  return (
+    <Card>
+      <EditHeading edit={edit} icon="call-merge" tone="warning" />
+      <Text>{t('conflict.summary', {fields})}</Text>
+      <Button
+        compact
+        title={t('conflict.compare')}
+        style={layout.start}
+        onPress={() => navigation.navigate('EditConflict', {editId: edit.id})}
+      />
+    </Card>
+  );
+}

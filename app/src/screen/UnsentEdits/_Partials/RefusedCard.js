@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../../assets/styles';
+import {
+  Button,
+  Card,
+  Fact,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../../components';
+import {useRefusedEditActions} from '../../../hook/data';
+import EditHeading from './EditHeading';
+import {enteredIn, fieldName, valueInWords} from './fieldWords';
+
+/** What was entered is shown, so that it can be copied even if its record is gone. */
+export default function RefusedCard({edit, dependents}) {
+  const {t} = useTranslation('offline');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const {retryEdit, discardEdit} = useRefusedEditActions();
+  const {id, label, error, fix} = edit;
+  const showFailure = ({message}) => toast(message, {tone: 'danger'});
+  const reasons = {404: t('gone'), 422: t('invalid')};
+  const isFixable = Boolean(fix) && error.status !== 404;
+
+  async function discard() {
+    const isSure = await confirm({
+      title: t('discard.title'),
+      message: [
+        t('discard.message', {label: label ?? t('unnamed')}),
+        ...(dependents.length
+          ? [t('discard.dependents', {count: dependents.length})]
+          : []),
+      ].join(' '),
+      confirmTitle: t('discard.confirm'),
+      destructive: true,
+    });
+    if (isSure) await discardEdit(id).catch(showFailure);
+  }
+
+  return (
+    <Card>
+      <EditHeading edit={edit} icon="alert-circle-outline" tone="danger" />
+      <Text tone="danger">{reasons[error.status] ?? error.message}</Text>
+      {Object.entries(error.fields ?? {}).map(([path, sentence]) => (
+        <Text key={path} variant="caption" tone="danger">
+          {t('fieldProblem', {field: fieldName(path), sentence})}
+        </Text>
+      ))}
+      {enteredIn(edit).map(([field, value]) => (
+        <Fact
+          key={field}
+          label={fieldName(field)}
+          value={valueInWords(value)}
+        />
+      ))}
+      <View style={layout.wrap}>
+        {isFixable && (
+          <Button
+            compact
+            title={t('fix')}
+            onPress={() => navigation.navigate(fix.name, fix.params)}
+          />
+        )}
+        {error.code !== 'unreadable' && (
+          <Button
+            compact
+            variant="outline"
+            title={t('retry')}
+            onPress={() => retryEdit(id).catch(showFailure)}
+          />
+        )}
+        <Button
+          compact
+          variant="text"
+          tone="danger"
+          title={t('discard.action')}
+          onPress={discard}
+        />
+      </View>
+    </Card>
+  );
+}

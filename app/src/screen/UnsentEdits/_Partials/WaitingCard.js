@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {Card, Text} from '../../../components';
+import EditHeading from './EditHeading';
+
+export default function WaitingCard({edit, isHeld}) {
+  const {t} = useTranslation('offline');
+  return (
+    <Card>
+      <EditHeading edit={edit} icon="clock-outline" tone="muted" />
+      {isHeld && (
+        <Text variant="caption" tone="warning">
+          {t('held')}
+        </Text>
+      )}
+    </Card>
+  );
+}
