@@ -4,7 +4,7 @@ import {activePlan, patientStatus, sessionsOnDay} from './schedule.js';
 export const WINDOW_DAYS = 7;
 const GOOD_FROM_PERCENT = 80;
 const LOW_UNDER_PERCENT = 50;
-const MISSED_DAYS_FOR_FLAG = 2;
+export const MISSED_DAYS_FOR_FLAG = 2;
 
 /** Halves round up. Null stands for "nothing was scheduled". */
 export const percentOf = (completed, scheduled) =>

@@ -9,15 +9,11 @@ const occurrences = ({days, time, until}, timeZone, first, last) =>
     .filter((date) => days.includes(weekdayOf(date)))
     .map((date) => ({date, at: instantAt(timeZone, date, time)}));
 
-/**
- * The first `{date, at}` after `now`, or null when the repeat has run out.
- * Days up to `lastDate` are done, so that flying west does not repeat one.
- */
-export function nextOccurrence(repeat, timeZone, now, lastDate) {
+/** The first `{date, at}` after `now`, or null when the repeat has run out. */
+export function nextOccurrence(repeat, timeZone, now) {
   const today = dateIn(timeZone, now);
-  const first = lastDate >= today ? addDays(lastDate, 1) : today;
   return (
-    occurrences(repeat, timeZone, first, addDays(first, A_WEEK)).find(
+    occurrences(repeat, timeZone, today, addDays(today, A_WEEK)).find(
       ({at}) => at > now,
     ) ?? null
   );
@@ -33,3 +29,7 @@ export function latestOccurrence(repeat, timeZone, now) {
       .pop() ?? null
   );
 }
+
+/** The pending occurrence keeps its date, so travel neither skips nor doubles it. */
+export const dueAfterTravel = ({repeat, dueAt}, fromZone, toZone) =>
+  instantAt(toZone, dateIn(fromZone, dueAt), repeat.time);

@@ -1,1 +1,54 @@
-export default {};
+import {companionRoutes} from './companion-routes.js';
+import {
+  checkNudgeSoon,
+  sendNudges,
+  setNudge,
+  switchOffNudge,
+} from './nudges.js';
+import {moveRepeats, sendDueReminders} from './sending.js';
+import {setStockTexts, syncedStockTexts} from './stock-texts.js';
+import {
+  markChanged,
+  scheduledReminders,
+  stopReminder,
+  syncedReminders,
+} from './store.js';
+import {therapistRoutes} from './therapist-routes.js';
+
+async function stopAtDischarge(ctx, {patient}) {
+  const scheduled = await scheduledReminders(ctx.db)
+    .selectAll()
+    .where('patientId', '=', patient.id)
+    .execute();
+  for (const reminder of scheduled)
+    await stopReminder(ctx, reminder, 'cancelled');
+  await switchOffNudge(ctx, patient);
+  markChanged(ctx, {therapistId: patient.therapistId, patientId: patient.id});
+}
+
+async function followPatientZone(ctx, {account, before}) {
+  if (account.role !== 'patient' || account.timeZone === before.timeZone)
+    return;
+  const record = await ctx.db
+    .selectFrom('patients')
+    .select(['id', 'therapistId'])
+    .where('linkedAppUserId', '=', account.id)
+    .executeTakeFirst();
+  if (!record) return;
+  await ctx.lock(record.therapistId);
+  const patient = {...record, timeZone: account.timeZone};
+  await moveRepeats(ctx, patient, before.timeZone);
+  await checkNudgeSoon(ctx, {patient});
+}
+
+export default {
+  routes: [...therapistRoutes, ...companionRoutes, setNudge, setStockTexts],
+  synced: {patientReminders: syncedReminders, stockTexts: syncedStockTexts},
+  jobs: [sendDueReminders, sendNudges],
+  listeners: {
+    'account-changed': followPatientZone,
+    'patient-discharged': stopAtDischarge,
+    'patient-resumed': checkNudgeSoon,
+    'plan-published': checkNudgeSoon,
+  },
+};
