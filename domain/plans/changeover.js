@@ -1,5 +1,5 @@
 import {addDays} from '../calendar.js';
-import {publishedPlans} from '../care/index.js';
+import {planIdOn, publishedPlans} from '../care/index.js';
 
 export const lastDayOf = ({startDate, weeks}) =>
   addDays(startDate, weeks * 7 - 1);
@@ -32,3 +32,9 @@ export function changeover(care, plan, today) {
     isOver: lastDay < today,
   };
 }
+
+/** The plan whose doses the patient will have followed last when `plan` starts. */
+export const precedingPlanId = (care, plan, today) =>
+  planIdOn(care, later(addDays(plan.startDate, -1), today)) ??
+  care.plans.at(-1)?.id ??
+  null;

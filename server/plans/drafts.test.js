@@ -126,9 +126,7 @@ test('the phone gets every draft and the latest plans, and always the one that r
   await patient.draft({title: 'Draft'});
   const {changes} = await owner.get('/sync');
   const {record} = changes.find(({kind}) => kind === 'patientPlans');
-  assert.deepEqual(record.items.map(({title}) => title).sort(), [
-    'Draft',
-    'Running',
-    ...'abcd',
-  ]);
+  const titles = (plans) => plans.map(({title}) => title);
+  assert.deepEqual(titles(record.items), [...'dcba', 'Running']);
+  assert.deepEqual(titles(record.drafts), ['Draft']);
 });

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import partition from 'lodash/partition.js';
 import {planIdOn} from '#domain/care/index.js';
 import {todayOf} from '../patients/store.js';
 import {exerciseView} from './exercises.js';
@@ -40,7 +41,11 @@ async function patientPlans(ctx, patientIds) {
     .execute();
   const plans = await planViews(ctx, rows, keyBy(patients, 'id'));
   const byPatient = groupBy(plans, 'patientId');
-  return patients.map(({id}) => ({id, items: byPatient[id] ?? []}));
+  // Apart, so that an unsent edit of a draft never shows on a published plan.
+  return patients.map(({id}) => {
+    const [items, drafts] = partition(byPatient[id], 'publishedAt');
+    return {id, items, drafts};
+  });
 }
 
 export const synced = {
