@@ -26,6 +26,7 @@ export default function Screen({
   error,
   onRefresh,
   onRetry = onRefresh,
+  pinned,
   footer,
   scrollRef,
   children,
@@ -54,6 +55,7 @@ export default function Screen({
       <Header title={title} action={action} blue={blue} />
       <OfflineNotice />
       {reviewBanner && <ReviewBanner />}
+      {pinned}
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}

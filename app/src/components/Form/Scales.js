@@ -12,7 +12,7 @@ import FieldFrame from './FieldFrame';
 const WEEK = range(1, 8);
 const PAIN_SCORES = range(0, 11);
 
-function Cell({title, selected, style, ...props}) {
+export function Cell({title, selected, style, ...props}) {
   return (
     <Tappable
       aria-checked={selected}
