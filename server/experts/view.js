@@ -1,0 +1,1 @@
+export const expertView = ({id, name, title, bio}) => ({id, name, title, bio});
