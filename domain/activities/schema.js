@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {addMinutes} from '../calendar.js';
 import {
   FIELDS_OF_PRACTICE,
   calendarDate,
@@ -16,7 +15,7 @@ import {
   wholeNumber,
   yesOrNo,
 } from '../fields.js';
-import {LONGEST_DAYS} from './timing.js';
+import {LONGEST_DAYS, earliestStartUnended} from './timing.js';
 
 const LARGEST_CAPACITY = 10_000;
 
@@ -68,7 +67,7 @@ export function activityFaults(activity) {
   const faults = {};
   if (endsAt <= startsAt) {
     faults.endsAt = 'The end must be after the start.';
-  } else if (endsAt > addMinutes(startsAt, LONGEST_DAYS * 24 * 60)) {
+  } else if (startsAt < earliestStartUnended(endsAt)) {
     faults.endsAt = `An activity lasts at most ${LONGEST_DAYS} days.`;
   }
   if (signUpClosesAt && signUpClosesAt > startsAt) {

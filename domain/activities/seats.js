@@ -4,7 +4,7 @@ import {phaseOf} from './timing.js';
 export const seatsLeft = ({capacity, confirmed}) => capacity - confirmed;
 
 export const stateOnArrival = (activity) =>
-  seatsLeft(activity) > 0 ? 'confirmed' : 'waiting';
+  seatsLeft(activity) > 0 && activity.waiting === 0 ? 'confirmed' : 'waiting';
 
 /** Seats are handed on after the deadline too, but not from the start. */
 export const isLineMoving = (activity, now) =>

@@ -1,7 +1,10 @@
 import {addMinutes, dateIn, daysBetween} from '../calendar.js';
 
-/** The bound lets "not over yet" be answered from the index on the start. */
 export const LONGEST_DAYS = 90;
+
+/** Whatever ends after `instant` started no earlier, which bounds a search by start. */
+export const earliestStartUnended = (instant) =>
+  addMinutes(instant, -LONGEST_DAYS * 24 * 60);
 
 export const closesAt = (activity) =>
   activity.signUpClosesAt ?? activity.startsAt;

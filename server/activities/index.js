@@ -1,1 +1,42 @@
-export default {};
+import {commands} from './commands.js';
+import {feedRoutes} from './feed-routes.js';
+import {noticeView} from './notices.js';
+import {showNewHost} from './publishing.js';
+import {selectSignedUp, therapistView} from './read.js';
+import {reviewerRoutes} from './reviewer-routes.js';
+import {therapistRoutes} from './therapist-routes.js';
+
+async function myActivity({db, account}, ids) {
+  const rows = await selectSignedUp(db, account.id)
+    .where('a.id', 'in', ids)
+    .execute();
+  return rows.map(therapistView);
+}
+
+async function activityNotice(ctx, ids) {
+  const rows = await ctx
+    .own('activityNotices')
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute();
+  return rows.map(noticeView);
+}
+
+const isCoverForStaff = async ({db, account}, {url}) =>
+  account.role !== 'patient' &&
+  Boolean(
+    await db
+      .selectFrom('activities')
+      .select('id')
+      .where('coverUrl', '=', url)
+      .limit(1)
+      .executeTakeFirst(),
+  );
+
+export default {
+  routes: [...therapistRoutes, ...feedRoutes, ...reviewerRoutes],
+  synced: {myActivity, activityNotice},
+  listeners: {'expert-changed': showNewHost},
+  mayReadFile: isCoverForStaff,
+  commands,
+};

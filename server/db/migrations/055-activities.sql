@@ -63,6 +63,5 @@ create index "activityNoticesByTherapist" on "activityNotices" ("therapistId", "
 
 create table "calendarFeeds" (
   "therapistId" text primary key references accounts on delete cascade,
-  "secretHash" text not null unique,
-  "createdAt" text not null
+  secret text not null unique
 );

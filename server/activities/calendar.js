@@ -1,0 +1,62 @@
+import ical from 'ical-generator';
+import {maySeeJoinUrl} from '#domain/activities/seats.js';
+
+const FEED_REFRESH_SECONDS = 60 * 60;
+
+// iCalendar text cannot hold control characters, and the library passes them on.
+const plain = (text) => text.replace(/(?![\t\r\n])\p{Cc}/gu, ' ');
+
+const joined = (separator, parts) =>
+  plain(parts.filter(Boolean).join(separator));
+
+function statusOf(row) {
+  if (row.cancelledAt) return 'CANCELLED';
+  return row.state === 'waiting' ? 'TENTATIVE' : 'CONFIRMED';
+}
+
+// Times are in UTC, which every calendar reads without a zone table.
+function eventOf(row, now) {
+  const joinUrl = maySeeJoinUrl(row, row.state) && row.joinUrl;
+  const isWaiting = statusOf(row) === 'TENTATIVE';
+  return {
+    id: `${row.id}@remote-rehab`,
+    // A promotion changes this therapist's event as much as an edit does.
+    sequence: Math.max(row.editedIn, row.changedIn ?? 0),
+    stamp: new Date(now),
+    start: new Date(row.startsAt),
+    end: new Date(row.endsAt),
+    status: statusOf(row),
+    summary: plain(row.title),
+    location: row.online ? 'Online' : joined(', ', [row.location, row.address]),
+    description:
+      joined('\n\n', [
+        row.cancelReason && `Cancelled: ${row.cancelReason}`,
+        isWaiting && 'You are on the waiting list.',
+        joinUrl && `Join: ${joinUrl}`,
+        row.hostName && `Host: ${row.hostName}`,
+        row.description,
+      ]) || null,
+  };
+}
+
+function sendCalendar({reply, now}, rows, options) {
+  const calendar = ical({
+    prodId: {company: 'Remote Rehab', product: 'Activities', language: 'EN'},
+    events: rows.map((row) => eventOf(row, now)),
+    ...options,
+  });
+  reply.type('text/calendar; charset=utf-8');
+  // The library leaves off the last line ending, which the format requires.
+  return `${calendar}\r\n`;
+}
+
+export function calendarFile(ctx, row) {
+  ctx.reply.header('content-disposition', 'inline; filename="activity.ics"');
+  return sendCalendar(ctx, [row], {});
+}
+
+export const calendarFeed = (ctx, rows) =>
+  sendCalendar(ctx, rows, {
+    name: 'Remote Rehab activities',
+    ttl: FEED_REFRESH_SECONDS,
+  });
