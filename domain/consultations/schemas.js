@@ -19,21 +19,22 @@ export const requestSchema = z.object({reason: optional(text(LONGEST_REASON))});
 
 export const messageText = requiredText(LONGEST_TEXT);
 
-const inConsultation = {id: uuid, consultationId: reference};
-
 export const messageSchema = z.discriminatedUnion(
   'kind',
   [
-    z.object({...inConsultation, kind: z.literal('text'), body: messageText}),
-    z.object({...inConsultation, kind: z.literal('image'), body: uploadedFile}),
+    z.object({id: uuid, kind: z.literal('text'), body: messageText}),
+    z.object({id: uuid, kind: z.literal('image'), body: uploadedFile}),
   ],
   {error: 'Choose one of: text, image.'},
 );
 
 export const readSchema = z.object({
-  consultationId: reference,
   seq: wholeNumber(1, 2 ** 31 - 1),
 });
+
+/** A frame names the consultation that a route has in its path. */
+export const asFrame = (schema) =>
+  schema.and(z.object({consultationId: reference}));
 
 // Not trimmed: a session description must keep its final line break.
 const sdp = z

@@ -1,1 +1,22 @@
-export default {};
+import {endAbandonedCalls} from './callStore.js';
+import {chatEvents, chatRoutes, isChatImageOfReader} from './chat.js';
+import {loadConversations} from './conversations.js';
+import {
+  expireRequests,
+  followNewAccount,
+  settleOnDischarge,
+} from './lifecycle.js';
+import {consultationRoutes} from './routes.js';
+import {callEvents} from './signalling.js';
+
+export default {
+  routes: [...consultationRoutes, ...chatRoutes],
+  socketEvents: {...chatEvents, ...callEvents},
+  synced: {conversation: loadConversations},
+  jobs: [expireRequests, endAbandonedCalls],
+  listeners: {
+    'patient-linked': followNewAccount,
+    'patient-discharged': settleOnDischarge,
+  },
+  mayReadFile: isChatImageOfReader,
+};

@@ -2,6 +2,8 @@ create table consultations (
   id text primary key,
   "therapistId" text not null references accounts,
   "patientId" text not null references patients on delete cascade,
+  -- The patient's account, so that delivering a frame needs no look-up.
+  "appUserId" text not null references accounts,
   -- Counts a patient's consultations from 1. Only the last can be under way.
   position integer not null,
   status text not null,
@@ -42,6 +44,7 @@ create table calls (
   "therapistId" text not null references accounts,
   "patientId" text not null references patients on delete cascade,
   "consultationId" text not null references consultations on delete cascade,
+  "appUserId" text not null references accounts,
   caller text not null,
   "startedAt" text not null,
   "answeredAt" text,
