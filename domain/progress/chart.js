@@ -191,3 +191,14 @@ export function dayAt(days, {left, dayWidth}, x) {
   const index = Math.floor((x - left) / dayWidth);
   return days[Math.max(0, Math.min(days.length - 1, index))];
 }
+
+/** A role's mark in the key, as a path in a square of `size`. */
+export function keyMark(role, size) {
+  const middle = size / 2;
+  if (role === 'flag') return diamond([middle, middle], middle);
+  if (role !== 'planChange') return box(0, 0, size, size);
+  return polyline([
+    [middle, 0],
+    [middle, size],
+  ]);
+}

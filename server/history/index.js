@@ -1,5 +1,7 @@
 import {timelineFilterSchema} from '#domain/history/timeline.js';
+import {periodSchema} from '#domain/progress/periods.js';
 import {pageQuery} from '../http/paging.js';
+import {printSummary} from './summary.js';
 import {readTimeline, syncedTimelines} from './timeline.js';
 
 export default {
@@ -12,6 +14,16 @@ export default {
       owns: 'patients',
       query: pageQuery.extend(timelineFilterSchema.shape),
       handle: readTimeline,
+    },
+    {
+      method: 'GET',
+      path: '/patients/:id/summary',
+      summary: 'A printable summary of a period, for the referring doctor',
+      role: 'therapist',
+      owns: 'patients',
+      linkable: true,
+      query: periodSchema(),
+      handle: printSummary,
     },
   ],
   synced: {patientHistory: syncedTimelines},
