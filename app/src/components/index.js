@@ -3,6 +3,8 @@ export {default as Badge, Dot} from './Badge';
 export {default as Banner} from './Banner';
 export {default as Button} from './Button';
 export {default as Card} from './Card';
+export {default as ChartCanvas} from './Chart/ChartCanvas';
+export {default as LineChart} from './Chart/LineChart';
 export {default as Chips, Chip} from './Chips';
 export {default as DateCard} from './DateCard';
 export {default as EmptyState, ErrorState} from './EmptyState';
