@@ -15,9 +15,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-localize', () =>
-  require('react-native-localize/mock/jest'),
-);
+jest.mock('react-native-localize', () => ({
+  ...require('react-native-localize/mock/jest'),
+  getTimeZone: jest.fn(() => 'UTC'),
+}));
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
@@ -51,3 +52,14 @@ jest.mock('react-native-keychain', () => {
     ),
   };
 });
+
+// Lets a test cut the app's network while its own calls still reach the server.
+jest.mock('../src/store/thisDevice', () => ({
+  thisDevice: () => ({
+    ...jest.requireActual('../src/store/thisDevice').thisDevice(),
+    ...require('./network').appNetwork,
+  }),
+}));
+
+// React Native warns that the stack navigator uses a module that is on its way out.
+jest.mock('react-native/Libraries/Utilities/warnOnce');

@@ -95,6 +95,11 @@ export const credentials = z.object({
   licencePhotoUrl: uploadedFile,
 });
 
+const REVIEWED = ['name', 'licenceNo', 'licencePhotoUrl'];
+
+export const needsNewReview = (before, after) =>
+  REVIEWED.some((field) => after[field] !== before[field]);
+
 export const THERAPIST_STATUSES = ['pending', 'verified', 'rejected'];
 
 export const review = z

@@ -9,7 +9,6 @@ import {hashPassword, isPasswordOf, replacePassword} from './passwords.js';
 import {findAccount, presentAccount, updateAccount} from './store.js';
 
 const EVERYONE = ['therapist', 'patient', 'reviewer'];
-const REVIEWED = ['name', 'licenceNo', 'licencePhotoUrl'];
 const CHANGE_LIMIT = {name: 'password changes', most: 10, minutes: 15};
 
 const ownAccount = ({db, account}) => findAccount(db, 'id', account.id);
@@ -33,8 +32,7 @@ async function submitCredentials(ctx) {
   await requireOwnFile(ctx, body.licencePhotoUrl, 'licencePhotoUrl');
   const before = await ownAccount(ctx);
   const staysVerified =
-    before.status === 'verified' &&
-    REVIEWED.every((field) => body[field] === before[field]);
+    before.status === 'verified' && !schemas.needsNewReview(before, body);
   const status = staysVerified ? 'verified' : 'pending';
   const changes = {...body, status, rejectReason: null};
   return presentAccount(ctx, await updateAccount(ctx, before.id, changes));

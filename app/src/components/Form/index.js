@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import asField from './asField';
+import PasswordBox from './PasswordBox';
 import {DateBox, SelectBox, TimeBox} from './PickerBox';
 import {ChipsBox, PainScale, Weekdays} from './Scales';
 import TextBox, {NumberBox} from './TextBox';
@@ -27,6 +28,7 @@ export const useSchemaForm = (schema, defaultValues, options) =>
   useForm({resolver: zodResolver(schema), defaultValues, ...options});
 
 export const TextField = asField(TextBox);
+export const PasswordField = asField(PasswordBox);
 export const NumberField = asField(NumberBox);
 export const DateField = asField(DateBox);
 export const TimeField = asField(TimeBox);

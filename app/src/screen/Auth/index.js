@@ -1,7 +1,49 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {View} from 'react-native';
+import {layout} from '../../assets/styles';
+import {Banner, Screen, Segments} from '../../components';
+import {useSession} from '../../hook/data';
+import {useSignInMethodsQuery} from '../../services/account';
+import EmailForm from './_Partials/EmailForm';
+import PhoneForm from './_Partials/PhoneForm';
+import Welcome from './_Partials/Welcome';
+
+const FORMS = {email: EmailForm, phone: PhoneForm};
 
 export default function SignIn() {
-  const {t} = useTranslation();
-  return <Screen blue title={t('appName')} />;
+  const {t} = useTranslation('account');
+  const {expired} = useSession();
+  const {data: methods, error, refetch} = useSignInMethodsQuery();
+  const [method, setMethod] = useState('email');
+  const Form = FORMS[method];
+  return (
+    <Screen blue title={t('appName')}>
+      <Welcome />
+      {methods?.phone && (
+        <Segments
+          label={t('signIn.method')}
+          value={method}
+          onChange={setMethod}
+          options={Object.keys(FORMS).map((value) => ({
+            value,
+            label: t(`signIn.${value}`),
+          }))}
+        />
+      )}
+      <View style={[layout.padded, layout.loose]}>
+        {expired && (
+          <Banner title={t('signIn.expired')} message={t('signIn.editsKept')} />
+        )}
+        {error && (
+          <Banner
+            tone="warning"
+            message={error.message}
+            action={{title: t('retry'), onPress: refetch}}
+          />
+        )}
+        <Form />
+      </View>
+    </Screen>
+  );
 }

@@ -1,7 +1,91 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {formatMoney} from '#domain/money.js';
+import {Fact, Row, Screen, Section} from '../../components';
+import ReviewBanner from '../../components/Header/ReviewBanner';
+import {useAccount, useRefresh, useUnsentCounts} from '../../hook/data';
+import FeeDialog from './_Partials/FeeDialog';
+import Identity from './_Partials/Identity';
+import SignOutRow from './_Partials/SignOutRow';
 
-export default function Me() {
-  const {t} = useTranslation();
-  return <Screen reviewBanner title={t('tabs.Me')} />;
+export default function Me({navigation}) {
+  const {t} = useTranslation('account');
+  const account = useAccount();
+  const {onRefresh} = useRefresh();
+  const {waiting, refused} = useUnsentCounts();
+  const [isEditingFee, setEditingFee] = useState(false);
+  const {consultationFee: fee, currency} = account;
+  const unsent = waiting + refused;
+  const opening = (name) => () => navigation.navigate(name);
+
+  return (
+    <Screen blue title={t('tabs.Me')} onRefresh={onRefresh}>
+      <Identity account={account} />
+      <ReviewBanner />
+      {account.status && (
+        <Section
+          title={t('me.practice')}
+          action={{
+            title: t('edit'),
+            label: t('me.editCredentials'),
+            onPress: opening('Credentials'),
+          }}
+        >
+          <Fact
+            label={t('credentials.specialties')}
+            value={account.specialties
+              .map((field) => t(`fields.${field}`))
+              .join(', ')}
+          />
+          <Fact
+            label={t('credentials.sites')}
+            value={account.sites.join('\n')}
+          />
+          <Fact label={t('credentials.licenceNo')} value={account.licenceNo} />
+        </Section>
+      )}
+      <Section flush title={t('me.income')}>
+        <Row
+          icon="chart-box-outline"
+          title={t('me.earnings')}
+          onPress={opening('Earnings')}
+        />
+        <Row
+          icon="tag-outline"
+          title={t('fee.title')}
+          value={fee ? formatMoney(fee, currency) : t('fee.free')}
+          ruled={false}
+          onPress={() => setEditingFee(true)}
+        />
+      </Section>
+      <Section flush title={t('me.account')}>
+        <Row
+          icon="bell-outline"
+          title={t('notifications.title')}
+          onPress={opening('NotificationSettings')}
+        />
+        <Row
+          icon="cloud-upload-outline"
+          title={t('me.unsent')}
+          value={unsent || t('me.nothingUnsent')}
+          onPress={opening('UnsentEdits')}
+        />
+        {account.hasPassword && (
+          <Row
+            icon="lock-outline"
+            title={t('changePassword.title')}
+            onPress={opening('ChangePassword')}
+          />
+        )}
+        <Row
+          icon="cellphone-link"
+          title={t('devices.title')}
+          subtitle={account.email ?? account.phone}
+          onPress={opening('Devices')}
+        />
+        <SignOutRow unsent={unsent} />
+      </Section>
+      {isEditingFee && <FeeDialog onClose={() => setEditingFee(false)} />}
+    </Screen>
+  );
 }

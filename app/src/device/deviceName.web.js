@@ -1,0 +1,1 @@
+export const deviceName = () => `Browser on ${navigator.platform}`;

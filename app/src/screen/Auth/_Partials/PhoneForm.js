@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {codeRequest} from '#domain/accounts/schemas.js';
+import {
+  SubmitButton,
+  submitForm,
+  TextField,
+  useSchemaForm,
+} from '../../../components';
+import {useRequestCodeMutation} from '../../../services/account';
+
+export default function PhoneForm() {
+  const {t} = useTranslation('account');
+  const navigation = useNavigation();
+  const [requestCode] = useRequestCodeMutation();
+  const form = useSchemaForm(codeRequest, {phone: ''});
+  const send = async (values) => {
+    const {phone} = await requestCode(values).unwrap();
+    navigation.navigate('EnterCode', {phone});
+  };
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('phone.label')}
+        hint={t('phone.hint')}
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={() => submitForm(form, send)}
+      />
+      <SubmitButton form={form} title={t('code.send')} onSubmit={send} />
+    </>
+  );
+}

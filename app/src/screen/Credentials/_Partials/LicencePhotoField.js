@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../../assets/styles';
+import {
+  asField,
+  Button,
+  FieldFrame,
+  Photo,
+  usePhotoPicker,
+} from '../../../components';
+
+function LicencePhoto({value, onChange, error}) {
+  const {t} = useTranslation('account');
+  const pickPhoto = usePhotoPicker();
+  const label = t('credentials.photo');
+  return (
+    <FieldFrame label={label} hint={t('credentials.photoHint')} error={error}>
+      <View style={layout.wrap}>
+        {value ? <Photo url={value} label={label} /> : null}
+        <Button
+          variant="outline"
+          icon="camera-outline"
+          title={t(value ? 'credentials.replacePhoto' : 'credentials.addPhoto')}
+          onPress={() => pickPhoto(onChange)}
+          style={layout.shrink}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+export default asField(LicencePhoto);

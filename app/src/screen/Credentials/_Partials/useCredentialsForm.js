@@ -1,0 +1,64 @@
+import times from 'lodash/times';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {
+  credentials,
+  MOST_SITES,
+  needsNewReview,
+} from '#domain/accounts/schemas.js';
+import {useConfirm, useSchemaForm} from '../../../components';
+import {useSubmitCredentialsMutation} from '../../../services/account';
+import {useUploadPhotoMutation} from '../../../services/files';
+
+const startingValues = (account) => ({
+  name: account.name ?? '',
+  title: account.title ?? '',
+  specialties: account.specialties ?? [],
+  sites: times(MOST_SITES, (index) => account.sites?.[index] ?? ''),
+  licenceNo: account.licenceNo ?? '',
+  licencePhotoUrl: account.licencePhotoUrl ?? '',
+});
+
+/** A new photo stays in the form, as a data URI, until the form is submitted. */
+export default function useCredentialsForm(account, onSaved) {
+  const {t} = useTranslation('account');
+  const confirm = useConfirm();
+  const [uploadPhoto] = useUploadPhotoMutation();
+  const [submitCredentials] = useSubmitCredentialsMutation();
+  const form = useSchemaForm(
+    credentials.extend({
+      licencePhotoUrl: z.string().min(1, t('credentials.photoMissing')),
+    }),
+    startingValues(account),
+  );
+
+  async function uploaded(photo) {
+    if (!photo.startsWith('data:')) return photo;
+    const {data, error} = await uploadPhoto(photo);
+    if (error?.code === 'offline') throw error;
+    if (error)
+      throw {
+        ...error,
+        fields: {licencePhotoUrl: error.fields?.file ?? error.message},
+      };
+    form.setValue('licencePhotoUrl', data.url, {shouldDirty: true});
+    return data.url;
+  }
+
+  const acceptsNewReview = () =>
+    confirm({
+      title: t('credentials.reviewAgainTitle'),
+      message: t('credentials.reviewAgainMessage'),
+      confirmTitle: t('credentials.submit'),
+    });
+
+  async function save(values) {
+    const losesStatus =
+      account.status === 'verified' && needsNewReview(account, values);
+    if (losesStatus && !(await acceptsNewReview())) return;
+    const licencePhotoUrl = await uploaded(values.licencePhotoUrl);
+    onSaved(await submitCredentials({...values, licencePhotoUrl}).unwrap());
+  }
+
+  return {form, save};
+}

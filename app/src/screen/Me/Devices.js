@@ -1,0 +1,76 @@
+import orderBy from 'lodash/orderBy';
+import {useTranslation} from 'react-i18next';
+import {
+  Badge,
+  Button,
+  List,
+  Row,
+  Screen,
+  useConfirm,
+  useToast,
+} from '../../components';
+import {
+  useDevicesQuery,
+  useSignOutDeviceMutation,
+} from '../../services/account';
+import {formatDateTime} from '../../utils/format';
+
+function DeviceRow({device}) {
+  const {t} = useTranslation('account');
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [signOutDevice, {isLoading}] = useSignOutDeviceMutation();
+  const name = device.name ?? t('devices.unnamed');
+
+  const signOut = async () => {
+    const isSure = await confirm({
+      title: t('devices.question', {name}),
+      message: t('devices.effect'),
+      confirmTitle: t('signOut.action'),
+    });
+    if (!isSure) return;
+    const {error} = await signOutDevice(device.id);
+    if (error) toast(error.message, {tone: 'danger'});
+  };
+
+  return (
+    <Row
+      title={name}
+      subtitle={t('devices.lastUsed', {
+        time: formatDateTime(device.lastUsedAt),
+      })}
+      right={
+        device.current ? (
+          <Badge tone="info" label={t('devices.current')} />
+        ) : (
+          <Button
+            compact
+            variant="outline"
+            title={t('signOut.action')}
+            label={t('devices.signOut', {name})}
+            loading={isLoading}
+            onPress={signOut}
+          />
+        )
+      }
+    />
+  );
+}
+
+const renderDevice = ({item}) => <DeviceRow device={item} />;
+
+export default function Devices() {
+  const {t} = useTranslation('account');
+  const {data, isLoading, error, refetch} = useDevicesQuery();
+  return (
+    <Screen title={t('devices.title')} scroll={false}>
+      <List
+        data={orderBy(data?.items, ['current', 'lastUsedAt'], ['desc', 'desc'])}
+        renderItem={renderDevice}
+        loading={isLoading}
+        error={error}
+        onRefresh={refetch}
+      />
+    </Screen>
+  );
+}
