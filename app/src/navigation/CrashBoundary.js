@@ -27,7 +27,3 @@ export default class CrashBoundary extends Component {
     );
   }
 }
-
-export const withinCrashBoundary = ({children}) => (
-  <CrashBoundary>{children}</CrashBoundary>
-);

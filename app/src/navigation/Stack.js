@@ -2,7 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {colors, layout} from '../assets/styles';
 import {navigationRef} from '../utils/navigationRef';
-import {withinCrashBoundary} from './CrashBoundary';
+import screenLayout from './screenLayout';
 
 const {Navigator, Screen} = createStackNavigator();
 
@@ -25,7 +25,7 @@ export default function Stack({screens, initialState, children}) {
       documentTitle={NO_PAGE_TITLE}
       initialState={initialState}
     >
-      <Navigator screenOptions={OPTIONS} screenLayout={withinCrashBoundary}>
+      <Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
         {screens.map((screen) => (
           <Screen key={screen.name} {...screen} />
         ))}

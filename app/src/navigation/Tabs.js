@@ -6,7 +6,7 @@ import Academy from '../screen/Academy';
 import Consult from '../screen/Consult';
 import Me from '../screen/Me';
 import Patients from '../screen/Patients';
-import {withinCrashBoundary} from './CrashBoundary';
+import screenLayout from './screenLayout';
 import TabBar from './TabBar';
 
 const {Navigator, Screen} = createBottomTabNavigator();
@@ -38,7 +38,7 @@ const renderTabBar = (props) => <TabBar tabs={TABS} {...props} />;
 export default function Tabs() {
   return (
     <Navigator
-      screenLayout={withinCrashBoundary}
+      screenLayout={screenLayout}
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}
     >

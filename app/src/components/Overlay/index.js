@@ -49,7 +49,11 @@ export function OverlayProvider({children}) {
 
   return (
     <Overlays.Provider value={overlays}>
-      <View aria-hidden={Boolean(sheet)} style={layout.fill}>
+      <View
+        aria-hidden={Boolean(sheet)}
+        inert={Boolean(sheet)}
+        style={layout.fill}
+      >
         {children}
       </View>
       {sheet && <ActionSheet {...sheet} />}
