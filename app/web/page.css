@@ -41,3 +41,8 @@ textarea,
 select {
   outline: none;
 }
+
+/* Or focusing a button scrolls a sheet that is still sliding in. */
+[aria-modal] > div {
+  overflow: clip !important;
+}

@@ -15,16 +15,23 @@ export async function accessibilityFaults(page) {
   );
 }
 
-/** Scales the text and not the icons or the layout, as a phone's text size setting does. */
-export const scaleText = (page, factor) =>
-  page.evaluate((by) => {
+/** Scales text as a phone's text size setting does, with the limits that the app sets there. */
+export async function scaleText(page, factor) {
+  await page.evaluate(() => {
     const rules = [...document.styleSheets].flatMap((sheet) => [
       ...sheet.cssRules,
     ]);
     for (const {style} of rules) {
       for (const name of ['fontSize', 'lineHeight']) {
         if (style?.[name].endsWith('px'))
-          style[name] = `${parseFloat(style[name]) * by}px`;
+          style[name] = `calc(${style[name]} * var(--scale))`;
       }
     }
-  }, factor);
+  });
+  await page.addStyleTag({
+    content: `
+      :root { --scale: ${factor} }
+      h1, [role=tab][aria-label] { --scale: ${Math.min(factor, 1.4)} }
+      [role=img], [aria-hidden=true] { --scale: 1 }`,
+  });
+}

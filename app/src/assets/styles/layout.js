@@ -44,6 +44,7 @@ export const inputs = StyleSheet.create({
     boxShadow: `0 0 0 ${sizes.rule}px ${colors.primary}`,
   },
   invalid: {borderColor: colors.red},
+  focusedInvalid: {boxShadow: `0 0 0 ${sizes.rule}px ${colors.red}`},
   text: {
     flex: 1,
     minWidth: 0,

@@ -26,7 +26,7 @@ export default function TextBox({
         style={[
           inputs.box,
           error && inputs.invalid,
-          isFocused && inputs.focused,
+          isFocused && (error ? inputs.focusedInvalid : inputs.focused),
         ]}
       >
         <TextInput

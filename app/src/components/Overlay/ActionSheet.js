@@ -1,9 +1,10 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, space} from '../../assets/styles';
+import {onBackButton} from '../../device/backButton';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Text from '../Text';
@@ -38,13 +39,7 @@ export default function ActionSheet({title, actions, onClose}) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
 
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useEffect(() => onBackButton(onClose), [onClose]);
 
   return (
     <View
