@@ -1,12 +1,15 @@
 import academy from './academy/index.js';
 import accounts from './accounts/index.js';
 import activities from './activities/index.js';
+import audit from './audit/index.js';
+import backup from './backup/index.js';
 import consultations from './consultations/index.js';
 import upkeep from './core/upkeep.js';
 import earnings from './earnings/index.js';
 import experts from './experts/index.js';
 import files from './files/index.js';
 import followUps from './follow-ups/index.js';
+import gateways from './gateways/index.js';
 import history from './history/index.js';
 import links from './links/index.js';
 import patients from './patients/index.js';
@@ -22,6 +25,9 @@ export const features = [
   files,
   links,
   sync,
+  gateways,
+  audit,
+  backup,
   patients,
   plans,
   sessions,

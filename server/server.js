@@ -1,17 +1,10 @@
-import {BlockList, isIPv6} from 'node:net';
 import {createDueWork} from './core/due-work.js';
+import {isLoopback} from './core/loopback.js';
 import {OperatorError} from './core/operator-error.js';
 import {openServices} from './core/services.js';
 import {features} from './features.js';
 import {buildApp} from './http/app.js';
 import {commandRelay} from './live/sqlite-relay.js';
-
-const loopback = new BlockList();
-loopback.addSubnet('127.0.0.0', 8);
-loopback.addAddress('::1', 'ipv6');
-
-export const isLoopback = (host) =>
-  host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
 
 function refusePlainHttp({standIn, host, tls, trustedProxies}) {
   if (standIn || tls || trustedProxies || isLoopback(host)) return;

@@ -1,11 +1,20 @@
-import {chmodSync, mkdirSync} from 'node:fs';
+import {chmodSync, existsSync, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {Kysely} from 'kysely';
+import {OperatorError} from '../core/operator-error.js';
 
 export const sqlitePath = (dataDir) => join(dataDir, 'remote-rehab.sqlite');
 
 export const engineOf = ({databaseUrl}) =>
   databaseUrl ? 'postgres' : 'sqlite';
+
+/** Keeps a mistyped folder from quietly becoming a new, empty database. */
+export function requireDatabase({databaseUrl, dataDir}) {
+  if (databaseUrl || existsSync(sqlitePath(dataDir))) return;
+  throw new OperatorError(
+    `There is no database in ${dataDir}. Name its folder with --data, or start the server once.`,
+  );
+}
 
 // Each driver is loaded only when it is used, which saves start-up time and memory.
 async function dialectFor({databaseUrl, databasePoolSize, dataDir}) {

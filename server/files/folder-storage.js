@@ -1,4 +1,4 @@
-import {createWriteStream} from 'node:fs';
+import {createWriteStream, openAsBlob} from 'node:fs';
 import {mkdir, open, rm} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
@@ -16,6 +16,7 @@ export function folderStorage(root) {
   const remove = (key) => rm(pathOf(key), {force: true});
   return {
     remove,
+    blob: async (key) => openAsBlob(pathOf(key)),
     async put(key, blob) {
       const path = pathOf(key);
       const made = await mkdir(dirname(path), {recursive: true, mode: 0o700});

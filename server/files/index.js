@@ -1,14 +1,15 @@
 import parseRange from 'range-parser';
 import {z} from 'zod';
+import {addMinutes} from '#domain/calendar.js';
 import {oneOf} from '#domain/fields.js';
 import {ApiError, notFound} from '../http/errors.js';
 import {fileUrl, storageKeys, thumbnailKey} from './store.js';
-import {receiveUpload} from './upload.js';
+import {receiveUpload, removeAbandonedUploads} from './upload.js';
 
 const EVERYONE = ['therapist', 'patient', 'reviewer'];
 
 async function mayRead(ctx, file) {
-  if (file.discarded) return false;
+  if (file.discardedAt) return false;
   if (file.ownerId === ctx.account.id) return true;
   for (const rule of ctx.services.registry.fileRules) {
     if (await rule(ctx, {...file, url: fileUrl(file.id)})) return true;
@@ -52,11 +53,13 @@ async function recordUpload({db, account, now, prepared}) {
   return {url: fileUrl(file.id), kind: file.kind};
 }
 
-async function removeDiscarded({db, storage}) {
+async function removeDiscarded({db, storage, clock}) {
+  // A backup that began before the discard still needs the bytes.
+  const aDayAgo = addMinutes(clock.now(), -24 * 60);
   const files = await db
     .selectFrom('files')
     .selectAll()
-    .where((where) => where.ref('discarded'))
+    .where('discardedAt', '<', aDayAgo)
     .limit(500)
     .execute();
   for (const file of files) {
@@ -87,5 +90,8 @@ export default {
       handle: download,
     },
   ],
-  chores: [{name: 'discarded files', seconds: 60, run: removeDiscarded}],
+  chores: [
+    {name: 'discarded files', seconds: 600, run: removeDiscarded},
+    {name: 'abandoned uploads', seconds: 3600, run: removeAbandonedUploads},
+  ],
 };

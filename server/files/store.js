@@ -28,7 +28,7 @@ export async function requireOwnFile(
     .selectAll('files')
     .where('files.id', '=', fileIdOf(url))
     .where('kind', '=', kind)
-    .where('discarded', '=', false)
+    .where('discardedAt', 'is', null)
     .where((where) =>
       account.role === 'reviewer'
         ? where('role', '=', 'reviewer')
@@ -39,12 +39,12 @@ export async function requireOwnFile(
   return file;
 }
 
-/** Closes the files at once. A chore removes their bytes. */
-export async function discardFiles({db}, urls) {
+/** Closes the files at once. A chore removes their bytes a day later. */
+export async function discardFiles({db, now}, urls) {
   if (!urls.length) return;
   await db
     .updateTable('files')
-    .set({discarded: true})
+    .set({discardedAt: now})
     .where('id', 'in', urls.map(fileIdOf))
     .execute();
 }

@@ -1,5 +1,5 @@
-import {createWriteStream, openAsBlob} from 'node:fs';
-import {mkdir, rm} from 'node:fs/promises';
+import {createWriteStream, openAsBlob, statSync} from 'node:fs';
+import {mkdir, readdir, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {newId} from '../core/ids.js';
@@ -22,7 +22,20 @@ const VIDEO_TYPES = [
 const FORM_OVERHEAD = 16 * 1024;
 const UPLOAD_LIMIT = {name: 'uploads', most: 300, minutes: 60};
 
-export const uploadsFolder = ({dataDir}) => join(dataDir, 'uploads');
+const ABANDONED_AFTER_MS = 2 * 3_600_000;
+
+const uploadsFolder = ({dataDir}) => join(dataDir, 'uploads');
+
+/** Clears what a server that was killed had half received. */
+export async function removeAbandonedUploads({settings}) {
+  const folder = uploadsFolder(settings);
+  await mkdir(folder, {recursive: true});
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    const file = statSync(path, {throwIfNoEntry: false});
+    if (Date.now() - file?.mtimeMs > ABANDONED_AFTER_MS) await rm(path);
+  }
+}
 
 async function filePart(request) {
   const limits = {files: 1, fields: 5, fieldSize: 1000, fileSize: Infinity};

@@ -5,7 +5,7 @@ create table files (
   "contentType" text not null,
   bytes integer not null,
   "thumbnailBytes" integer,
-  discarded boolean not null default false,
+  "discardedAt" text,
   "createdAt" text not null
 );
-create index "filesDiscarded" on files (id) where discarded;
+create index "filesDiscarded" on files ("discardedAt") where "discardedAt" is not null;
