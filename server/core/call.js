@@ -53,10 +53,15 @@ async function loadScope(ctx, route) {
   if (patientId) ctx.audit([patientId]);
 }
 
+// Scope comes first, so that a stranger hears 404 whatever they sent.
+async function handleInScope(ctx, route) {
+  await loadScope(ctx, route);
+  return route.handle(Object.assign(ctx, ctx.readInput()));
+}
+
 export async function read(services, route, call) {
   const ctx = new Context(services, services.db, call);
-  await loadScope(ctx, route);
-  const answer = await route.handle(ctx);
+  const answer = await handleInScope(ctx, route);
   await services.readTrail.record(ctx, route.action);
   return answer;
 }
@@ -64,14 +69,13 @@ export async function read(services, route, call) {
 export async function write(services, route, call) {
   // Slow work, such as hashing or resizing, is done before any lock is held.
   const prepared = await route.prepare?.(
-    new Context(services, services.db, call),
+    new Context(services, services.db, {...call, ...call.readInput()}),
   );
   const answer = await transact(services, {...call, prepared}, async (ctx) => {
     const earlier = ctx.idempotencyKey && (await claimKey(ctx));
     if (earlier) return earlier.answer ?? undefined;
     if (ctx.account && route.lock !== false) await lockCaseload(ctx, route);
-    await loadScope(ctx, route);
-    const result = await route.handle(ctx);
+    const result = await handleInScope(ctx, route);
     if (ctx.idempotencyKey) await keepAnswer(ctx, result);
     await recordAudit(ctx, route.action, [...ctx.audited]);
     return result;

@@ -1,3 +1,4 @@
+import once from 'lodash/once.js';
 import {z} from 'zod';
 import {authenticate} from '../accounts/devices.js';
 import {checkRole, read, write} from '../core/call.js';
@@ -33,8 +34,10 @@ function callOf(route, request, reply) {
     request,
     reply,
     idempotencyKey: idempotencyKeyOf(request),
-    query: route.query && parseOrRefuse(route.query, request.query),
-    body: route.body && parseOrRefuse(route.body, request.body ?? {}),
+    readInput: once(() => ({
+      query: route.query && parseOrRefuse(route.query, request.query),
+      body: route.body && parseOrRefuse(route.body, request.body ?? {}),
+    })),
   };
 }
 

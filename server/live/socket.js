@@ -58,7 +58,8 @@ function converse(services, socket) {
     checkRole(action, account);
     const body = parseOrRefuse(action.data, data);
     const params = {id: body[action.idField ?? 'id']};
-    const result = await write(services, action, {account, body, params});
+    const call = {account, params, readInput: () => ({body})};
+    const result = await write(services, action, call);
     if (ref !== undefined) send('ack', {ref, result});
   }
 
