@@ -1,7 +1,6 @@
 import {Readable} from 'node:stream';
 import {issueToken} from '../accounts/devices.js';
-import {createAccount, findAccount} from '../accounts/store.js';
-import {transact} from '../core/context.js';
+
 import {apiClient} from './api-client.js';
 
 const OPERATOR_ID = 'operator';
@@ -28,10 +27,17 @@ export const inProcessClient = (app, token) =>
   });
 
 /** A token of the reviewer that commands act as. It has no way to sign in. */
-export const operatorToken = (services) =>
-  transact(services, {}, async (ctx) => {
-    if (!(await findAccount(ctx.db, 'id', OPERATOR_ID))) {
-      await createAccount(ctx, {id: OPERATOR_ID, role: 'reviewer'});
-    }
-    return issueToken(ctx, OPERATOR_ID);
-  });
+export async function operatorToken({db, clock}) {
+  const now = clock.now();
+  await db
+    .insertInto('accounts')
+    .values({
+      id: OPERATOR_ID,
+      role: 'reviewer',
+      timeZone: 'UTC',
+      createdAt: now,
+    })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  return issueToken({db, now}, OPERATOR_ID);
+}

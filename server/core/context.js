@@ -50,6 +50,9 @@ class WriteContext extends Context {
   }
 
   changed(therapistId, kind, id) {
+    if (!(kind in this.services.registry.synced)) {
+      throw new Error(`No feature syncs the kind "${kind}".`);
+    }
     this.feed.mark(therapistId, kind, id);
   }
 

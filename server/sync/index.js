@@ -24,7 +24,7 @@ async function withRecords(ctx, marks) {
     const ids = ofKind.map(({id}) => id);
     const wanted = isPatientSlice(kind) ? await stillThere(ctx, ids) : ids;
     const load = ctx.services.registry.synced[kind];
-    const records = load && wanted.length ? await load(ctx, wanted) : [];
+    const records = wanted.length ? await load(ctx, wanted) : [];
     const byId = new Map(records.map((record) => [record.id, record]));
     changes.push(
       ...ids.map((id) => ({kind, id, record: byId.get(id) ?? null})),
