@@ -4,6 +4,7 @@ import {
   adherenceOnEndedDays,
   careSummary,
   lastCompletedOn,
+  percentOf,
 } from '../care/index.js';
 import {fold, hasEveryWord, searchWords} from '../search.js';
 import {searchTextOf} from './searchText.js';
@@ -62,4 +63,15 @@ export function countByStatus(cases) {
   const counts = {active: 0, paused: 0, discharged: 0};
   for (const {summary} of cases) counts[summary.status] += 1;
   return counts;
+}
+
+/** Linked patients, and the share of all their week's sessions that were done. */
+export function caseloadTotals(cases) {
+  const linked = cases.filter(({patient}) => patient.linkedAppUserId);
+  const total = (field) =>
+    linked.reduce((sum, {summary}) => sum + summary.adherence[field], 0);
+  return {
+    inTherapy: linked.length,
+    percent: percentOf(total('completed'), total('scheduled')),
+  };
 }

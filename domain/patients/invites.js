@@ -16,3 +16,6 @@ export const plainCode = (typed) =>
 export const linkSchema = z.object({
   code: z.string('Enter the invite code.').transform(plainCode),
 });
+
+export const openInvite = ({invite}, now) =>
+  invite && invite.expiresAt > now ? invite : null;

@@ -86,8 +86,6 @@ export const dischargeSchema = z.object({
   keepFollowUp: z.boolean('Use true or false.').optional(),
 });
 
-export const holdSchema = z.object({reason: optional(text())});
-
 export const reviewSchema = z.object({reviewedContraindications: text()});
 
 export const MOST_PHOTOS = 200;

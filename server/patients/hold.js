@@ -5,7 +5,6 @@ import {
   withHold,
   withHoldLifted,
 } from '#domain/care/index.js';
-import {holdSchema} from '#domain/patients/schemas.js';
 import {transact} from '../core/context.js';
 import {conflict} from '../http/errors.js';
 import {patientAction, refuseIfDischarged} from './action.js';
@@ -15,7 +14,6 @@ import {rereadPatient, todayOf, updatePatient} from './store.js';
 const hold = patientAction({
   name: 'hold',
   summary: "Take electrotherapy off the patient's schedule",
-  body: holdSchema,
   async act(ctx, before, today) {
     refuseIfDischarged(before);
     if (holdOn(before.care, today)?.until === null) return before;
@@ -29,7 +27,7 @@ const hold = patientAction({
       care: withHold(before.care, today),
       holdReceivedAt: null,
     });
-    await recordStatus(ctx, patient, 'held', {reason: ctx.body.reason ?? null});
+    await recordStatus(ctx, patient, 'held');
     signalSchedule(ctx, patient);
     return patient;
   },

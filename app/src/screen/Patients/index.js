@@ -1,7 +1,103 @@
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {colors, space} from '../../assets/styles';
+import {List, Screen, SearchField} from '../../components';
+import {useHasSynced, useIsOnline, useRefresh} from '../../hook/data';
+import {useCaseload} from '../../hook/useCaseload';
+import useServerAccess from '../../hook/useServerAccess';
+import ListControls from './_Partials/ListControls';
+import NoPatients from './_Partials/NoPatients';
+import Overview from './_Partials/Overview';
+import PatientRow from './_Partials/PatientRow';
+import usePatientSections from './_Partials/usePatientSections';
 
-export default function Patients() {
-  const {t} = useTranslation();
-  return <Screen reviewBanner title={t('tabs.Patients')} />;
+const FIRST_VIEW = {status: 'active', order: 'name', site: null};
+
+const keyOfCase = ({patient}) => patient.id;
+const renderCase = ({item}) => <PatientRow {...item} />;
+
+export default function PatientList({navigation}) {
+  const {t} = useTranslation('patients');
+  const cases = useCaseload();
+  const hasSynced = useHasSynced();
+  const isOnline = useIsOnline();
+  const {onRefresh} = useRefresh();
+  const {isVerified} = useServerAccess();
+  const [view, setView] = useState(FIRST_VIEW);
+  const [typed, setTyped] = useState('');
+  // Typing is answered first, and the rows follow.
+  const query = useDeferredValue(typed).trim();
+  const {sections, counts} = usePatientSections(cases, view, query);
+
+  const isEmpty = cases.length === 0;
+  const isAwaited = isEmpty && !hasSynced;
+  const action = isVerified
+    ? {
+        title: t('list.invite'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('InvitePatient'),
+      }
+    : {
+        title: t('list.add'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('PatientEdit'),
+      };
+  const noRows = query
+    ? {
+        icon: 'magnify',
+        title: t('list.noMatch', {query}),
+        message: t('list.noMatchHelp'),
+      }
+    : {
+        title: t(`list.none.${view.status}`),
+        message: view.site && t('list.atSite', view),
+      };
+
+  return (
+    <Screen
+      blue
+      reviewBanner
+      scroll={false}
+      title={t('tabs.Patients')}
+      action={action}
+    >
+      {!isEmpty && (
+        <View style={styles.search}>
+          <SearchField
+            label={t('list.search')}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </View>
+      )}
+      <List
+        sections={sections}
+        keyExtractor={keyOfCase}
+        renderItem={renderCase}
+        keyboardDismissMode="on-drag"
+        onRefresh={onRefresh}
+        loading={isAwaited && isOnline}
+        error={isAwaited && !isOnline && {message: t('list.notDownloaded')}}
+        empty={isEmpty ? <NoPatients /> : noRows}
+        header={
+          isEmpty || query ? null : (
+            <>
+              <Overview cases={cases} />
+              <ListControls {...{cases, counts, view}} onChange={setView} />
+            </>
+          )
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: {
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,0 +1,106 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {dischargeSchema} from '#domain/patients/schemas.js';
+import {layout} from '../../assets/styles';
+import {
+  CheckboxField,
+  Chips,
+  Icon,
+  Screen,
+  SubmitButton,
+  Text,
+  TextField,
+  useLeaveGuard,
+  useToast,
+} from '../../components';
+import {useDraftForm, useRecord} from '../../hook/data';
+import useServerAccess from '../../hook/useServerAccess';
+import {useActOnPatientMutation} from '../../services/patients';
+import {formatDay} from '../../utils/format';
+import withCase from './withCase';
+
+const resolver = zodResolver(dischargeSchema);
+const USUAL_REASONS = ['goalsMet', 'ownChoice', 'referred', 'lostContact'];
+const CONSEQUENCES = [
+  ['plan', 'flag-checkered'],
+  ['link', 'link-off'],
+  ['history', 'history'],
+];
+
+function DischargePatient({patient, navigation}) {
+  const {t} = useTranslation('patients', {keyPrefix: 'discharge'});
+  const toast = useToast();
+  const {whyNotOnline} = useServerAccess();
+  const [act] = useActOnPatientMutation();
+  const nextFollowUp = useRecord('followUpState', patient.id)?.nextDate;
+  const {form, clearDraft} = useDraftForm(`discharge ${patient.id}`, {
+    resolver,
+    defaultValues: {reason: '', keepFollowUp: false},
+  });
+  useLeaveGuard(form, clearDraft);
+  const {control} = form;
+  const reason = useWatch({control, name: 'reason'});
+
+  async function save(body) {
+    await act({patientId: patient.id, action: 'discharge', body}).unwrap();
+    await clearDraft();
+    toast(t('done', {name: patient.name}));
+    navigation.goBack();
+  }
+
+  const reasons = USUAL_REASONS.map((key) => t(`reasons.${key}`));
+  return (
+    <Screen
+      padded
+      title={t('title')}
+      footer={
+        <SubmitButton
+          form={form}
+          title={t('save')}
+          disabledReason={whyNotOnline}
+          onSubmit={save}
+        />
+      }
+    >
+      <Text variant="heading">{t('question', {name: patient.name})}</Text>
+      <View style={layout.stack}>
+        {CONSEQUENCES.map(([key, icon]) => (
+          <View key={key} style={layout.columns}>
+            <Icon name={icon} tone="muted" />
+            <Text style={layout.fill}>{t(`consequences.${key}`)}</Text>
+          </View>
+        ))}
+      </View>
+      <View style={layout.stack}>
+        <TextField
+          optional
+          multiline
+          control={control}
+          name="reason"
+          label={t('reason')}
+        />
+        {(!reason || reasons.includes(reason)) && (
+          <Chips
+            label={t('usualReasons')}
+            options={reasons.map((label) => ({value: label, label}))}
+            value={reason}
+            onChange={(text) =>
+              form.setValue('reason', text, {shouldDirty: true})
+            }
+          />
+        )}
+      </View>
+      {nextFollowUp && (
+        <CheckboxField
+          control={control}
+          name="keepFollowUp"
+          label={t('keepFollowUp', {date: formatDay(nextFollowUp)})}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default withCase(DischargePatient);

@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../../assets/styles';
+import {Fact, Section, Text} from '../../../components';
+import {formatDate} from '../../../utils/format';
+
+const DATES = ['birthDate', 'surgeryDate', 'dischargeDate'];
+
+export default function Details({patient, onEdit}) {
+  const {t} = useTranslation('patients');
+  const label = (field) => t(`fields.${field}`);
+  const edit = (what) => ({title: t('edit'), label: t(what), onPress: onEdit});
+  return (
+    <>
+      <Section title={label('notes')} action={edit('profile.editNotes')}>
+        <Text selectable tone={patient.notes ? 'default' : 'muted'}>
+          {patient.notes || t('profile.noNotes')}
+        </Text>
+      </Section>
+      <Section
+        title={t('profile.details')}
+        action={edit('profile.editDetails')}
+      >
+        <Fact label={label('diagnosis')} value={patient.diagnosis} />
+        <View style={styles.pairs}>
+          {DATES.map((field) => (
+            <Fact
+              key={field}
+              label={label(field)}
+              value={patient[field] && formatDate(patient[field])}
+              style={styles.half}
+            />
+          ))}
+          <Fact
+            label={label('phone')}
+            value={patient.phone}
+            style={styles.half}
+          />
+          <Fact
+            label={label('site')}
+            value={patient.site}
+            style={styles.half}
+          />
+          {patient.contraindications ? null : (
+            <Fact
+              label={label('contraindications')}
+              value={t('profile.noneRecorded')}
+              style={styles.half}
+            />
+          )}
+        </View>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pairs: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.inset},
+  half: {minWidth: '50%', maxWidth: '100%', paddingRight: space.sm},
+});

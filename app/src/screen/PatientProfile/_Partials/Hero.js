@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ageOn, sinceSurgery} from '#domain/patients/elapsed.js';
+import {layout, sizes, space} from '../../../assets/styles';
+import {ProgressRing, Text} from '../../../components';
+
+export default function Hero({patient, summary, today}) {
+  const {t} = useTranslation('patients');
+  const {adherence, dueToday} = summary;
+  const hasFigure = adherence.percent !== null;
+  const inWords = (topic, {unit, count}) => t(`${topic}.${unit}`, {count});
+  const identity = [
+    patient.birthDate && inWords('age', ageOn(patient.birthDate, today)),
+    patient.sex && t(`sexes.${patient.sex}`),
+  ];
+  const lines = [
+    identity.filter(Boolean).join(' · '),
+    patient.surgeryDate &&
+      inWords('surgery', sinceSurgery(patient.surgeryDate, today)),
+  ];
+  return (
+    <View style={[layout.onBlue, styles.hero]}>
+      <ProgressRing
+        percent={adherence.percent}
+        title={t(hasFigure ? 'adherence.percent' : 'adherence.none', adherence)}
+        caption={hasFigure && t('adherence.fraction', adherence)}
+        label={t(
+          hasFigure ? 'adherence.spoken' : 'adherence.noneSpoken',
+          adherence,
+        )}
+      />
+      <View style={styles.words}>
+        <Text variant="subheading" tone="inverse" numberOfLines={3}>
+          {patient.diagnosis || t('profile.noDiagnosis')}
+        </Text>
+        {lines.filter(Boolean).map((line) => (
+          <Text key={line} variant="caption" tone="inverse">
+            {line}
+          </Text>
+        ))}
+        <Text variant="label" tone="inverse" style={styles.week}>
+          {hasFigure
+            ? t('adherence.week', {
+                ...adherence,
+                dueToday,
+                context: dueToday > 0 ? 'due' : undefined,
+              })
+            : t(
+                patient.linkedAppUserId
+                  ? 'adherence.nothingScheduled'
+                  : 'adherence.notTracked',
+              )}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingTop: space.xs,
+  },
+  words: {flex: 1, minWidth: sizes.ring, gap: space.hair},
+  week: {marginTop: space.xs},
+});

@@ -1,0 +1,28 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {fold} from '#domain/search.js';
+import {TextField} from '../../../components';
+import {useCaseload} from '../../../hook/useCaseload';
+
+/** Warns of a namesake, since a second record would split a patient's history. */
+export default function NameField({control, patientId, ...props}) {
+  const {t} = useTranslation('patients');
+  const folded = fold(useWatch({control, name: 'name'}));
+  const namesake = useCaseload().find(
+    ({sortName, patient}) => sortName === folded && patient.id !== patientId,
+  );
+  return (
+    <TextField
+      control={control}
+      name="name"
+      label={t('fields.name')}
+      hint={
+        namesake && t('editor.namesake', {context: namesake.summary.status})
+      }
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,161 @@
+import {useTranslation} from 'react-i18next';
+import {comingPause, isHeldOn} from '#domain/care/index.js';
+import {useConfirm, useToast} from '../../../components';
+import {dialNumber} from '../../../device/links';
+import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
+import usePatientAction from '../../../hook/usePatientAction';
+import useServerAccess from '../../../hook/useServerAccess';
+import {useDeletePatientMutation} from '../../../services/patients';
+
+const SHEET_ORDER = [
+  'followUp',
+  'message',
+  'call',
+  'phone',
+  'remind',
+  'newPlan',
+  'hold',
+  'liftHold',
+  'edit',
+  'invite',
+  'resume',
+  'pause',
+  'discharge',
+  'readmit',
+  'remove',
+];
+
+function useDeletion({patient, navigation}) {
+  const {t} = useTranslation('patients', {keyPrefix: 'actions.delete'});
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [deletePatient] = useDeletePatientMutation();
+  async function run() {
+    const question = {
+      title: t('question', {name: patient.name}),
+      message: t('consequence'),
+      confirmTitle: t('title'),
+      destructive: true,
+    };
+    if (!(await confirm(question))) return;
+    const {error} = await deletePatient(patient.id);
+    toast(error?.message ?? t('done'), error && {tone: 'danger'});
+    if (!error) navigation.popToTop();
+  }
+  return {title: t('title'), run};
+}
+
+/** The actions that go straight to the server. */
+function useServerActions(thisCase) {
+  const {patient, summary, today} = thisCase;
+  const {whyNotOnline, whyNotVerified} = useServerAccess();
+  const {canHold, hold, ...holding} = useHoldElectrotherapy(patient);
+  const liftHold = usePatientAction(patient, 'lift-hold', {asksFirst: true});
+  const resume = usePatientAction(patient, 'resume', {
+    context: summary.status === 'paused' ? undefined : 'planned',
+  });
+  const readmit = usePatientAction(patient, 'readmit', {asksFirst: true});
+  const review = usePatientAction(patient, 'review-contraindications');
+  const deletion = useDeletion(thisCase);
+  const online = ({run, ...button}, icon) => ({
+    ...button,
+    icon,
+    disabledReason: whyNotOnline,
+    onPress: () => run(),
+  });
+  return {
+    hold: canHold && online({...holding, run: hold}, 'flash-off'),
+    liftHold:
+      isHeldOn(patient.care, today) && online(liftHold, 'flash-outline'),
+    resume:
+      comingPause(patient.care, today) && online(resume, 'play-circle-outline'),
+    readmit:
+      summary.status === 'discharged' &&
+      online(readmit, 'account-reactivate-outline'),
+    remove: !patient.linkedAt && {
+      ...online(deletion, 'trash-can-outline'),
+      destructive: true,
+    },
+    review: {
+      ...online(review),
+      disabledReason: whyNotVerified,
+      onPress: () =>
+        review.run({reviewedContraindications: patient.contraindications}),
+    },
+  };
+}
+
+/** The actions that open another screen. */
+function useScreenActions({patient, summary, today, navigation}) {
+  const {t} = useTranslation('patients', {keyPrefix: 'actions'});
+  const {whyNotOnline, whyNotVerified} = useServerAccess();
+  const isLinked = Boolean(patient.linkedAppUserId);
+  const isCurrent = summary.status !== 'discharged';
+  const opens = (words, icon, screen, {params, disabledReason} = {}) => ({
+    title: t(words),
+    icon,
+    disabledReason,
+    onPress: () =>
+      navigation.navigate(screen, {patientId: patient.id, ...params}),
+  });
+  const pauseWords = comingPause(patient.care, today) ? 'changePause' : 'pause';
+  return {
+    edit: opens('edit', 'pencil-outline', 'PatientEdit'),
+    followUp: opens('followUp', 'clipboard-text-outline', 'FollowUpForm'),
+    newPlan:
+      isCurrent && opens('newPlan', 'clipboard-plus-outline', 'PlanEditor'),
+    message:
+      patient.linkedAt && opens('message', 'message-outline', 'Conversation'),
+    call:
+      isLinked &&
+      opens('call', 'video-outline', 'Conversation', {
+        params: {call: true},
+        disabledReason: whyNotVerified,
+      }),
+    phone: patient.phone && {
+      title: t('phone'),
+      icon: 'phone-outline',
+      onPress: () => dialNumber(patient.phone),
+    },
+    remind: isLinked && opens('remind', 'bell-outline', 'SendReminder'),
+    invite:
+      isCurrent &&
+      opens(
+        isLinked ? 'inviteAgain' : 'invite',
+        'link-variant',
+        'InvitePatient',
+        {
+          disabledReason: patient.invite ? undefined : whyNotVerified,
+        },
+      ),
+    pause:
+      isCurrent &&
+      opens(pauseWords, 'pause-circle-outline', 'PausePatient', {
+        disabledReason: whyNotOnline,
+      }),
+    discharge:
+      isCurrent &&
+      opens('discharge', 'exit-to-app', 'DischargePatient', {
+        disabledReason: whyNotOnline,
+      }),
+  };
+}
+
+function nextStep(actions, {summary, awaitsLink}) {
+  if (actions.readmit) return actions.readmit;
+  if (awaitsLink && !actions.invite.disabledReason) return actions.invite;
+  return summary.activePlan ? actions.followUp : actions.newPlan;
+}
+
+/** Each action that the patient's state allows, and the one most likely wanted. */
+export default function useProfileActions(thisCase) {
+  const actions = {
+    ...useScreenActions(thisCase),
+    ...useServerActions(thisCase),
+  };
+  return {
+    actions,
+    main: nextStep(actions, thisCase),
+    inSheet: SHEET_ORDER.map((name) => actions[name]),
+  };
+}

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {List, Screen} from '../../components';
+import {useRefresh} from '../../hook/data';
+import {useAttention, useCaseload} from '../../hook/useCaseload';
+import AttentionRow from './_Partials/AttentionRow';
+
+const renderRow = ({item}) => <AttentionRow {...item} />;
+
+export default function NeedsAttention() {
+  const {t} = useTranslation('patients');
+  const attention = useAttention(useCaseload());
+  const {onRefresh} = useRefresh();
+  return (
+    <Screen scroll={false} title={t('attention.title')}>
+      <List
+        data={attention}
+        renderItem={renderRow}
+        onRefresh={onRefresh}
+        empty={{icon: 'check-circle-outline', title: t('attention.nobody')}}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors, layout, sizes, space} from '../../../assets/styles';
+import {Button, Icon, Tappable, Text} from '../../../components';
+import {ATTENTION_KINDS} from './attentionKinds';
+
+function AttentionRow({patient, reasons: [reason, ...others]}) {
+  const {t} = useTranslation('patients', {keyPrefix: 'attention'});
+  const navigation = useNavigation();
+  const {id: patientId, name} = patient;
+  const {icon, tone, factsOf, next} = ATTENTION_KINDS[reason.kind];
+  const [screen, params] = next(reason);
+  const action = t(`${reason.kind}.action`);
+  const why = t(`${reason.kind}.reason`, factsOf(reason));
+  const also =
+    others.length > 0 &&
+    t('also', {reasons: others.map(({kind}) => t(`${kind}.short`)).join(', ')});
+  return (
+    <View style={styles.row}>
+      <Tappable
+        label={[name, why, also].filter(Boolean).join('. ')}
+        onPress={() => navigation.navigate('PatientProfile', {patientId})}
+        style={[layout.row, styles.who]}
+      >
+        <Icon name={icon} tone={tone} />
+        <View style={layout.fill}>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" tone={tone}>
+            {why}
+          </Text>
+          {also && (
+            <Text variant="caption" tone="muted">
+              {also}
+            </Text>
+          )}
+        </View>
+      </Tappable>
+      <Button
+        compact
+        variant="outline"
+        title={action}
+        label={t('actionFor', {action, name})}
+        onPress={() => navigation.navigate(screen, {patientId, ...params})}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+export default memo(AttentionRow);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingRight: space.md,
+    borderBottomWidth: sizes.rule,
+    borderBottomColor: colors.band,
+  },
+  who: {flex: 1, paddingVertical: space.sm, paddingLeft: space.md},
+  action: {minWidth: sizes.thumbnail - space.sm, maxWidth: '40%'},
+});

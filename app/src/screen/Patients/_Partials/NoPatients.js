@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components';
+import useServerAccess from '../../../hook/useServerAccess';
+
+export default function NoPatients() {
+  const {t} = useTranslation('patients');
+  const navigation = useNavigation();
+  const {isVerified} = useServerAccess();
+  return (
+    <EmptyState
+      icon="account-multiple-outline"
+      title={t('list.empty')}
+      message={t('list.emptyHelp')}
+      action={{
+        title: t('invite.title'),
+        disabledReason: isVerified ? undefined : t('needsVerification'),
+        onPress: () => navigation.navigate('InvitePatient'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {caseloadTotals} from '#domain/patients/caseload.js';
+import {layout, space} from '../../../assets/styles';
+import {Row, Section, Text} from '../../../components';
+import {useAttention} from '../../../hook/useCaseload';
+import DueSummary from '../../FollowUps/DueSummary';
+import AttentionRow from './AttentionRow';
+
+const MOST_SHOWN = 3;
+
+function Figure({value, label}) {
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="title" tone="inverse">
+        {value}
+      </Text>
+      <Text variant="caption" tone="inverse">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function Overview({cases}) {
+  const {t} = useTranslation('patients');
+  const navigation = useNavigation();
+  const attention = useAttention(cases);
+  const {inTherapy, percent} = useMemo(() => caseloadTotals(cases), [cases]);
+  const count = attention.length;
+  const showAll = {
+    title: t('attention.showAll', {count}),
+    onPress: () => navigation.navigate('NeedsAttention'),
+  };
+  return (
+    <>
+      <View style={[layout.onBlue, styles.figures]}>
+        <Figure value={inTherapy} label={t('list.inTherapy')} />
+        <Figure
+          value={t(percent === null ? 'adherence.none' : 'adherence.percent', {
+            percent,
+          })}
+          label={t('list.adherence')}
+        />
+        <Figure value={count} label={t('list.toSee', {count})} />
+      </View>
+      {count > 0 ? (
+        <Section
+          flush
+          title={t('attention.title')}
+          action={count > MOST_SHOWN && showAll}
+        >
+          {attention.slice(0, MOST_SHOWN).map((row) => (
+            <AttentionRow key={row.id} {...row} />
+          ))}
+        </Section>
+      ) : (
+        <Row
+          icon="check-circle-outline"
+          tone="success"
+          title={t('attention.nobody')}
+        />
+      )}
+      <DueSummary />
+    </>
+  );
+}
+
+export default memo(Overview);
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.inset,
+  },
+  figure: {flexGrow: 1},
+});

@@ -1,0 +1,113 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {comingPause} from '#domain/care/index.js';
+import {colors, radius, sizes, space} from '../../../assets/styles';
+import {Avatar, Dot, Row, Text} from '../../../components';
+import {formatShortDate} from '../../../utils/format';
+
+const BAND_TONES = {good: 'success', fair: 'default', low: 'warning'};
+
+function standingOf(t, {patient, summary, today, awaitsLink}) {
+  if (summary.status === 'discharged') {
+    return t('row.discharged', {date: formatShortDate(patient.dischargedAt)});
+  }
+  if (summary.status === 'paused') {
+    const {until} = comingPause(patient.care, today);
+    return until
+      ? t('row.pausedUntil', {date: formatShortDate(until)})
+      : t('status.paused');
+  }
+  if (awaitsLink && !summary.activePlan)
+    return t(patient.invite ? 'row.invited' : 'row.notInvited');
+  return summary.activePlan?.title ?? t('row.noPlan');
+}
+
+function PatientRow(thisCase) {
+  const {t} = useTranslation('patients');
+  const navigation = useNavigation();
+  const {patient, summary, band} = thisCase;
+  const {adherence, missed} = summary;
+  const hasFigure = adherence.percent !== null;
+  const standing = standingOf(t, thisCase);
+  const unsent = patient.unsent && t(`unsent.${patient.unsent}`);
+  const spoken = [
+    patient.name,
+    patient.diagnosis,
+    standing,
+    t(hasFigure ? 'adherence.spoken' : 'adherence.noneSpoken', adherence),
+    missed && t('row.missed'),
+    unsent,
+  ];
+  return (
+    <Row
+      chevron={false}
+      label={spoken.filter(Boolean).join('. ')}
+      onPress={() =>
+        navigation.navigate('PatientProfile', {patientId: patient.id})
+      }
+      left={
+        <View>
+          <Avatar
+            name={patient.name}
+            tone={patient.linkedAppUserId ? 'info' : 'muted'}
+          />
+          {missed && <Dot style={styles.dot} />}
+        </View>
+      }
+      right={
+        <View style={styles.figure}>
+          <Text variant="subheading" tone={BAND_TONES[band] ?? 'muted'}>
+            {t(hasFigure ? 'adherence.percent' : 'adherence.none', adherence)}
+          </Text>
+          {hasFigure && (
+            <Text variant="caption" tone="muted">
+              {t('adherence.fraction', adherence)}
+            </Text>
+          )}
+        </View>
+      }
+    >
+      <Text variant="strong" numberOfLines={2}>
+        {patient.name}
+      </Text>
+      {patient.diagnosis ? (
+        <Text variant="caption" numberOfLines={1}>
+          {patient.diagnosis}
+        </Text>
+      ) : null}
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {standing}
+      </Text>
+      {missed && (
+        <Text variant="label" tone="danger">
+          {t('row.missed')}
+        </Text>
+      )}
+      {unsent && (
+        <Text variant="label" tone="warning">
+          {unsent}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export default memo(PatientRow);
+
+const DOT = sizes.dot + 3 * sizes.stroke;
+
+const styles = StyleSheet.create({
+  figure: {alignItems: 'flex-end'},
+  dot: {
+    position: 'absolute',
+    top: -space.hair,
+    right: -space.hair,
+    width: DOT,
+    height: DOT,
+    borderWidth: sizes.stroke,
+    borderColor: colors.white,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,56 @@
+const openSession = ({alert}) => [
+  'SessionDetail',
+  {sessionId: alert.sessionId},
+];
+
+/** For each reason: its look, the facts that its sentence needs, and the screen of its next action. */
+export const ATTENTION_KINDS = {
+  'over-current': {
+    icon: 'flash-alert',
+    tone: 'danger',
+    factsOf: ({alert}) => alert,
+    next: openSession,
+  },
+  pain: {
+    icon: 'alert-circle',
+    tone: 'danger',
+    factsOf: ({alert}) => ({
+      ...alert,
+      context: alert.painBefore == null ? undefined : 'from',
+    }),
+    next: openSession,
+  },
+  review: {
+    icon: 'alert-octagon',
+    tone: 'danger',
+    factsOf: () => ({}),
+    next: () => ['PatientProfile'],
+  },
+  missed: {
+    icon: 'calendar-remove-outline',
+    tone: 'danger',
+    factsOf: ({days}) => ({count: days}),
+    next: () => ['SendReminder'],
+  },
+  'follow-up': {
+    icon: 'calendar-clock-outline',
+    tone: 'warning',
+    factsOf: ({days}) => ({count: days}),
+    next: () => ['FollowUpForm'],
+  },
+  'low-adherence': {
+    icon: 'trending-down',
+    tone: 'warning',
+    factsOf: (adherence) => adherence,
+    next: () => ['Conversation'],
+  },
+  'plan-ending': {
+    icon: 'flag-checkered',
+    tone: 'info',
+    factsOf: ({daysLeft}) => ({
+      count: Math.abs(daysLeft),
+      context: {'-1': 'ended', 0: 'today'}[Math.sign(daysLeft)],
+    }),
+    next: ({planId}) => ['PlanEditor', {copyOf: planId}],
+  },
+};

@@ -1,0 +1,20 @@
+import {api} from './api';
+
+export const {useActOnPatientMutation, useDeletePatientMutation} =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      actOnPatient: build.mutation({
+        query: ({patientId, action, body = {}}) => ({
+          method: 'POST',
+          path: `/patients/${patientId}/${action}`,
+          body,
+        }),
+      }),
+      deletePatient: build.mutation({
+        query: (patientId) => ({
+          method: 'DELETE',
+          path: `/patients/${patientId}`,
+        }),
+      }),
+    }),
+  });
