@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../Overlay';
 import {isSaving} from './submitForm';
 
-/** Asks before the screen closes on changes that are not saved. */
-export default function useLeaveGuard(form) {
+/** Asks before the screen closes on changes that are not saved. `onDiscard` clears a draft. */
+export default function useLeaveGuard(form, onDiscard) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -24,7 +24,9 @@ export default function useLeaveGuard(form) {
         cancelTitle: t('form.keepEditing'),
         destructive: true,
       });
-      if (discards) navigation.dispatch(event.data.action);
+      if (!discards) return;
+      await onDiscard?.();
+      navigation.dispatch(event.data.action);
     });
-  }, [isDirty, form, navigation, confirm, t]);
+  }, [isDirty, form, onDiscard, navigation, confirm, t]);
 }
