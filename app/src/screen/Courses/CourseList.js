@@ -1,3 +1,43 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
+import {Chips} from '../../components';
+import CourseCards from './_Partials/CourseCards';
+
+const EVERY_FIELD = 'all';
+
 export default function CourseList() {
-  return null;
+  const {t} = useTranslation('courses');
+  const [field, setField] = useState(EVERY_FIELD);
+  const isFiltered = field !== EVERY_FIELD;
+  return (
+    <>
+      <Chips
+        scroll
+        label={t('filter')}
+        value={field}
+        onChange={setField}
+        options={[
+          {value: EVERY_FIELD, label: t('everyField')},
+          ...FIELDS_OF_PRACTICE.map((value) => ({
+            value,
+            label: t(`fields.${value}`),
+          })),
+        ]}
+      />
+      <CourseCards
+        filter={isFiltered ? {field} : {}}
+        empty={{
+          icon: 'school-outline',
+          title: t(isFiltered ? 'empty.inField' : 'empty.title'),
+          message: t('empty.message'),
+          action: isFiltered && {
+            title: t('empty.showAll'),
+            variant: 'outline',
+            onPress: () => setField(EVERY_FIELD),
+          },
+        }}
+      />
+    </>
+  );
 }

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {NOT_STARTED, withPosition} from '#domain/courses/progress.js';
+import {useToast} from '../../../components';
+import {useQueueEdit, useRecord} from '../../../hook/data';
+
+export default function useCourseProgress({id, title}) {
+  const {t} = useTranslation('courses');
+  const queueEdit = useQueueEdit();
+  const toast = useToast();
+  const progress = useRecord('courseProgress', id) ?? NOT_STARTED;
+
+  function savePosition(lessonIndex, positionSec) {
+    const position = {lessonIndex, positionSec};
+    queueEdit({
+      label: t('unsentLabel', {title, lesson: lessonIndex + 1}),
+      method: 'PUT',
+      path: `/courses/${id}/progress`,
+      body: position,
+      supersedes: `position/${id}/${lessonIndex}`,
+      shows: [
+        {
+          kind: 'courseProgress',
+          id,
+          create: {id},
+          set: withPosition(progress, position),
+        },
+      ],
+    }).catch(({message}) => toast(message, {tone: 'danger'}));
+  }
+
+  return {progress, savePosition};
+}
