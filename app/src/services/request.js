@@ -7,7 +7,6 @@ const SLOW_MS = 8_000;
 const TIMEOUT_MS = 15_000;
 const PHOTO_TIMEOUT_MS = 180_000;
 const FILE_TIMEOUT_MS = 1_800_000;
-const GATEWAY_STATUSES = [502, 503, 504];
 
 function queryOf(params = {}) {
   const pairs = Object.entries(params)
@@ -50,7 +49,7 @@ function transferTimeOf({file, photo, asDataUri}) {
   return photo || asDataUri ? PHOTO_TIMEOUT_MS : null;
 }
 
-/** Throws on what our server would never send, such as a Wi-Fi portal's page. */
+/** Throws on what our server would never send, such as the page of a Wi-Fi portal or a proxy. */
 async function answerOf(response, asDataUri) {
   if (response.status === 204) return null;
   const type = response.headers.get('content-type');
@@ -116,7 +115,7 @@ export function createRequester({
 
   async function request(options) {
     const {response, answer} = await withDeadline(options);
-    onReachable(!GATEWAY_STATUSES.includes(response.status));
+    onReachable(true);
     if (response.ok) return answer;
     if (response.status === 401 && token) onRevoked();
     throw {...answer.error, status: response.status};

@@ -115,7 +115,11 @@ export function createSocket({WebSocket, origin, token}) {
     request,
     drop,
     /** Connects now, or checks that an open connection is still alive. */
-    wake: () => (isOpen() ? ping() : connect()),
+    wake() {
+      reconnect.reset();
+      if (isOpen()) ping();
+      else connect();
+    },
     stop() {
       stopped = true;
       reconnect.reset();

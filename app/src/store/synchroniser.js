@@ -62,6 +62,7 @@ export function createSynchroniser({outbox, replica, request}) {
     download,
     writeOnline,
     retryLater,
+    forgetFailures: retry.reset,
     stop() {
       stopped = true;
       retry.reset();

@@ -47,7 +47,6 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     if (!online) return;
     socket.wake();
     refetchLists();
-    refresh();
   }
 
   // Only once for each wake, or two devices in two zones would take turns for ever.
@@ -124,6 +123,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
       tick();
       zoneToReport = device.deviceTimeZone();
       socket.wake();
+      synchroniser.forgetFailures();
       return refresh();
     },
     loseNetwork() {

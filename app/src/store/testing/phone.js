@@ -60,6 +60,7 @@ export function createPhone({origin, socket = false, ...overrides} = {}) {
       serverAddress: () => origin,
       WebSocket: socket ? real.WebSocket : UnpluggedSocket,
       fetch: whileAlive((url, options) => phone.network(url, options)),
+      deviceTimeZone: () => 'UTC',
       ...overrides,
     };
   }
@@ -71,6 +72,9 @@ export function createPhone({origin, socket = false, ...overrides} = {}) {
 
     get client() {
       return run.client;
+    },
+    get isKilled() {
+      return run.killed;
     },
     get status() {
       return run.client.getState().status;
@@ -84,6 +88,11 @@ export function createPhone({origin, socket = false, ...overrides} = {}) {
     record: (kind, id) => selectRecord(phone.state, kind, id),
     records: (kind) => selectRecords(phone.state, kind),
     unsent: () => selectUnsentEdits(phone.state),
+    /** An online write, as a mutation makes it. */
+    write: (request) =>
+      phone.workspace.store.dispatch((_dispatch, _getState, {writeOnline}) =>
+        writeOnline(request),
+      ),
     async detail(kind, id) {
       await phone.workspace.loadDetail(kind, id);
       return phone.record(kind, id);
@@ -106,6 +115,8 @@ export function createPhone({origin, socket = false, ...overrides} = {}) {
       run.killed = true;
       return run.client.stop();
     },
+    /** Resolves once a sign-out that has begun is over. */
+    idle: () => run.client.start(),
     async restart() {
       await phone.kill();
       await phone.start();
@@ -118,6 +129,7 @@ export function createPhone({origin, socket = false, ...overrides} = {}) {
 
     storage: (name) => real.openStorage(onThisPhone(name)),
     secret: (name) => real.keychain.readSecret(onThisPhone(name)),
+    cipherOf: ({id}) => real.ciphers.loadCipher(onThisPhone(id)),
     async rawRows() {
       const rows = {};
       for (const storage of STORAGE_NAMES.map(phone.storage)) {
