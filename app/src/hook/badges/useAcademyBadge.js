@@ -1,3 +1,5 @@
+import {useRecords} from '../data';
+
 export default function useAcademyBadge() {
-  return false;
+  return useRecords('activityNotice').length > 0;
 }

@@ -1,0 +1,133 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {closesAt, daysOf, phaseOf} from '#domain/activities/timing.js';
+import {layout, space} from '../../../assets/styles';
+import {Button, Icon, Text, useToast} from '../../../components';
+import {useShortLinkMutation} from '../../../services/files';
+import {
+  dayAndTime,
+  placeOf,
+  seatsOf,
+  timesOf,
+  venueSpanOf,
+} from '../../../utils/activityWords';
+import {
+  formatDate,
+  formatLongDay,
+  formatShortDate,
+} from '../../../utils/format';
+import useOpenLink from './useOpenLink';
+
+function Detail({icon, title, lines, children}) {
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} tone="info" />
+      <View style={styles.words}>
+        <Text selectable variant="strong">
+          {title}
+        </Text>
+        {lines.filter(Boolean).map((line) => (
+          <Text key={line} selectable tone="muted">
+            {line}
+          </Text>
+        ))}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+function CalendarButton({activityId, isOnline}) {
+  const {t} = useTranslation('activities');
+  const toast = useToast();
+  const openLink = useOpenLink();
+  const [makeLink, {isLoading}] = useShortLinkMutation();
+
+  async function add() {
+    const {data, error} = await makeLink(
+      `/activities/${activityId}/calendar.ics`,
+    );
+    if (error) toast(error.message, {tone: 'danger'});
+    else openLink(data.url);
+  }
+
+  return (
+    <Button
+      compact
+      variant="outline"
+      icon="calendar-plus"
+      title={t('detail.addToCalendar')}
+      loading={isLoading}
+      disabledReason={!isOnline && t('needsConnection')}
+      onPress={add}
+      style={[layout.start, styles.calendar]}
+    />
+  );
+}
+
+function linkNote({signUp, joinUrl}) {
+  if (joinUrl) return null;
+  return signUp?.state === 'confirmed' ? 'join.noLink' : 'join.forAttendees';
+}
+
+/** When, where and how many. */
+export default function DetailFacts({activity, situation}) {
+  const {t} = useTranslation('activities');
+  const {now, timeZone, isOnline} = situation;
+  const {online, location, address, seatsLeft, capacity, hours} = activity;
+  const {first, last, count} = daysOf(activity, timeZone);
+  const phase = phaseOf(activity, now);
+  const isAhead = phase !== 'ended' && phase !== 'cancelled';
+  const note = online && isAhead && linkNote(activity);
+  const dates =
+    count > 1
+      ? `${formatShortDate(first)} – ${formatDate(last)} · ${t('time.days', {count})}`
+      : formatLongDay(first);
+
+  return (
+    <>
+      <Detail
+        icon="calendar-blank-outline"
+        title={dates}
+        lines={[
+          `${timesOf(activity, timeZone)} · ${t('hours.count', {count: hours})}`,
+          venueSpanOf(activity, timeZone),
+        ]}
+      >
+        {isAhead && (
+          <CalendarButton activityId={activity.id} isOnline={isOnline} />
+        )}
+      </Detail>
+      <Detail
+        icon={online ? 'video-outline' : 'map-marker-outline'}
+        title={placeOf(activity)}
+        lines={
+          online
+            ? [location !== t('online') && location, note && t(note)]
+            : [address]
+        }
+      />
+      {isAhead && (
+        <Detail
+          icon="seat-outline"
+          title={
+            seatsLeft > 0
+              ? t('seats.leftOf', {count: seatsLeft, capacity})
+              : seatsOf(activity)
+          }
+          lines={[
+            t(phase === 'open' ? 'detail.closes' : 'detail.closed', {
+              time: dayAndTime(closesAt(activity), timeZone),
+            }),
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: {flexDirection: 'row', gap: space.inset},
+  words: {flex: 1, gap: space.hair},
+  calendar: {marginTop: space.xs},
+});

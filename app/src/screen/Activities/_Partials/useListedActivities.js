@@ -1,0 +1,101 @@
+import isEmpty from 'lodash/isEmpty';
+import uniqBy from 'lodash/uniqBy';
+import {useEffect, useMemo, useState} from 'react';
+import {matcherFor} from '#domain/activities/filter.js';
+import {byStart, hasEnded} from '#domain/activities/timing.js';
+import {useHasSynced, useRecords, useRefresh} from '../../../hook/data';
+import {
+  useCatalogueInfiniteQuery,
+  useFoundActivitiesInfiniteQuery,
+} from '../../../services/activities';
+import useLatest from './useLatest';
+
+const TYPING_PAUSE_MS = 250;
+const EVERYTHING = {};
+
+// An activity that moves between two page loads can arrive in both.
+const itemsOf = (data) =>
+  uniqBy(
+    data?.pages.flatMap((page) => page.items),
+    'id',
+  );
+
+function useSettled(value) {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settled;
+}
+
+/** Until the server answers a search, and offline, the loaded catalogue is searched instead. */
+function useUpcoming(filter, matches, {isOnline, now}) {
+  const asked = useSettled(filter);
+  const isSearching = isOnline && !isEmpty(filter);
+  const catalogue = useCatalogueInfiniteQuery(EVERYTHING);
+  const found = useFoundActivitiesInfiniteQuery(asked, {
+    skip: !isSearching || asked !== filter,
+  });
+  const wanted = isSearching ? found : catalogue;
+  const shown = wanted.currentData ? wanted : catalogue;
+  const isFound = shown === found;
+  const {currentData} = shown;
+
+  const activities = useMemo(
+    () =>
+      itemsOf(currentData).filter(
+        (activity) =>
+          !hasEnded(activity, now) && (isFound || matches(activity)),
+      ),
+    [currentData, isFound, matches, now],
+  );
+  return {
+    activities,
+    error: isOnline || !currentData ? wanted.error : undefined,
+    loadedAt: shown.fulfilledTimeStamp,
+    loading: !wanted.currentData && !wanted.error,
+    loadingMore: wanted.isFetchingNextPage,
+    onEndReached() {
+      if (isOnline && wanted.hasNextPage && !wanted.isFetching)
+        wanted.fetchNextPage();
+    },
+    onRefresh: wanted.isUninitialized ? catalogue.refetch : wanted.refetch,
+  };
+}
+
+function useOwn(isPast, matches, now) {
+  const mine = useRecords('myActivity');
+  const loading = !useHasSynced();
+  const {onRefresh} = useRefresh();
+  const activities = useMemo(() => {
+    const inOrder = mine
+      .filter(
+        (activity) => hasEnded(activity, now) === isPast && matches(activity),
+      )
+      .sort(byStart);
+    return isPast ? inOrder.reverse() : inOrder;
+  }, [mine, isPast, matches, now]);
+  return {activities, loading, onRefresh};
+}
+
+/** The activities of one view, with the props that a List needs for its states. */
+export default function useListedActivities(view, filter, situation) {
+  const matches = useMemo(
+    () => matcherFor(filter, situation),
+    [filter, situation],
+  );
+  const upcoming = useUpcoming(
+    view === 'upcoming' ? filter : EVERYTHING,
+    matches,
+    situation,
+  );
+  const own = useOwn(view === 'past', matches, situation.now);
+  const latest = useLatest();
+  const listed = view === 'upcoming' ? upcoming : own;
+  const activities = useMemo(
+    () => listed.activities.map(latest),
+    [listed.activities, latest],
+  );
+  return {...listed, activities};
+}

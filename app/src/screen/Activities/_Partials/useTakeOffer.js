@@ -1,0 +1,66 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {clashesWith} from '#domain/activities/standing.js';
+import {phaseOf} from '#domain/activities/timing.js';
+import {useConfirm, useToast} from '../../../components';
+import {useRecords} from '../../../hook/data';
+import {
+  useSignUpForActivityMutation,
+  useWithdrawFromActivityMutation,
+} from '../../../services/activities';
+import {spanOf} from '../../../utils/activityWords';
+
+export const clashLines = (clashes, zone) =>
+  clashes.map((other) => `${other.title}\n${spanOf(other, zone)}`).join('\n\n');
+
+/** Gives `take(activity, action, situation)`, which asks what it must, sends, and reports. */
+export default function useTakeOffer() {
+  const {t} = useTranslation('activities');
+  const confirm = useConfirm();
+  const toast = useToast();
+  const mine = useRecords('myActivity');
+  const [signUp] = useSignUpForActivityMutation();
+  const [withdraw] = useWithdrawFromActivityMutation();
+
+  return useCallback(
+    async (activity, action, {now, timeZone}) => {
+      function acceptsClashes() {
+        const clashes = clashesWith(activity, mine, now);
+        return (
+          clashes.length === 0 ||
+          confirm({
+            title: t('clash.title', {count: clashes.length}),
+            message: clashLines(clashes, timeZone),
+            confirmTitle: t(`clash.${action}`),
+          })
+        );
+      }
+
+      function meansToLeave() {
+        const isOpen = phaseOf(activity, now) === 'open';
+        return (
+          action === 'remove' ||
+          confirm({
+            title: t(`ask.${action}.title`),
+            message: t(isOpen ? `ask.${action}.open` : 'ask.closed', {
+              title: activity.title,
+              position: activity.signUp.position,
+            }),
+            confirmTitle: t(`action.${action}`),
+            cancelTitle: t(`ask.${action}.cancel`),
+            destructive: true,
+          })
+        );
+      }
+
+      const isLeaving = Boolean(activity.signUp);
+      if (!(await (isLeaving ? meansToLeave() : acceptsClashes()))) return;
+      const {data, error} = await (isLeaving ? withdraw : signUp)(activity.id);
+      if (error) toast(error.message, {tone: 'danger'});
+      else if (isLeaving) toast(t(`done.${action}`));
+      else
+        toast(t(`done.${data.signUp.state}`, {position: data.signUp.position}));
+    },
+    [mine, confirm, toast, signUp, withdraw, t],
+  );
+}
