@@ -20,7 +20,8 @@ const LONGEST_NAME = 200;
 const LARGEST_DRAFT_NUMBER = 1_000_000_000;
 
 /** Empty, missing and null all become null, so that equal drafts compare equal. */
-const orNull = (schema) => optional(schema).transform((value) => value ?? null);
+export const orNull = (schema) =>
+  optional(schema).transform((value) => value ?? null);
 const orEmpty = (schema, empty) =>
   schema.nullish().transform((value) => value ?? empty);
 

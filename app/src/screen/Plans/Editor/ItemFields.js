@@ -1,0 +1,93 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {MODES, SIDES} from '#domain/plans/limits.js';
+import {layout} from '../../../assets/styles';
+import {ChipsField, TextField, WeekdaysField} from '../../../components';
+import {useEditor} from './EditorContext';
+import ExerciseSuggestions from './ExerciseSuggestions';
+import {FieldRow, PlanField, RangeField} from './PlanField';
+import VideoField from './VideoField';
+
+const MODE_OPTIONS = MODES.map((mode) => ({value: mode, label: mode}));
+
+function SharedFields({index}) {
+  const {t} = useTranslation('plans');
+  const sides = ['', ...SIDES].map((value) => ({
+    value,
+    label: t(`sides.${value || 'none'}`),
+  }));
+  return (
+    <>
+      <PlanField as={WeekdaysField} field="days" index={index} />
+      <PlanField as={ChipsField} field="side" index={index} options={sides} />
+      <PlanField
+        as={TextField}
+        field="instructions"
+        index={index}
+        multiline
+        optional
+      />
+    </>
+  );
+}
+
+export function ExerciseFields({id, index}) {
+  return (
+    <>
+      <View style={layout.tight}>
+        <PlanField as={TextField} field="name" index={index} />
+        <ExerciseSuggestions index={index} />
+      </View>
+      <FieldRow>
+        <RangeField field="sets" index={index} />
+        <RangeField field="reps" index={index} />
+        <RangeField field="holdSec" index={index} />
+      </FieldRow>
+      <SharedFields index={index} />
+      <PlanField as={VideoField} field="videoUrl" index={index} itemId={id} />
+    </>
+  );
+}
+
+export function ElectroFields({index}) {
+  const {form} = useEditor();
+  const mode = useWatch({
+    control: form.control,
+    name: `items.${index}.mode`,
+    exact: true,
+  });
+  return (
+    <>
+      <PlanField as={TextField} field="name" index={index} />
+      <PlanField
+        as={ChipsField}
+        field="mode"
+        index={index}
+        options={MODE_OPTIONS}
+      />
+      <FieldRow>
+        <RangeField field="maxMa" index={index} decimal />
+        <RangeField field="minutes" index={index} />
+      </FieldRow>
+      <FieldRow>
+        <RangeField field="freqHz" index={index} />
+        <RangeField field="pulseUs" index={index} />
+      </FieldRow>
+      {mode === 'NMES' && (
+        <FieldRow>
+          <RangeField field="onSec" index={index} optional />
+          <RangeField field="offSec" index={index} optional />
+        </FieldRow>
+      )}
+      <PlanField
+        as={TextField}
+        field="placement"
+        index={index}
+        multiline
+        optional
+      />
+      <SharedFields index={index} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components';
+
+export function RefusedNotice({refusal, onKeep}) {
+  const {t} = useTranslation('plans');
+  return (
+    <Banner
+      tone="warning"
+      title={t('editor.refusedTitle')}
+      message={t('editor.refusedMessage', {reason: refusal.message})}
+      action={{title: t('editor.keepBoth'), onPress: onKeep}}
+    />
+  );
+}
+
+export function RestoredNotice({onDiscard}) {
+  const {t} = useTranslation('plans');
+  return (
+    <Banner
+      icon="history"
+      message={t('editor.restored')}
+      action={{title: t('editor.startAgain'), onPress: onDiscard}}
+    />
+  );
+}

@@ -1,0 +1,180 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {layout, space} from '../../../assets/styles';
+import {
+  Button,
+  FormError,
+  NumberField,
+  Screen,
+  Text,
+  useLeaveGuard,
+  useToast,
+} from '../../../components';
+import {useAccount, useRecord} from '../../../hook/data';
+import Contraindications from '../_Partials/Contraindications';
+import TemplateDialog from '../_Partials/TemplateDialog';
+import {EditorContext} from './EditorContext';
+import ItemList from './ItemList';
+import {RefusedNotice, RestoredNotice} from './Notices';
+import {PlanField} from './PlanField';
+import PlanHead from './PlanHead';
+import useAnchors from './useAnchors';
+import useDraftEdits from './useDraftEdits';
+import useEditorMenu from './useEditorMenu';
+import useItems from './useItems';
+import usePlanForm from './usePlanForm';
+
+function FeeField() {
+  const {t} = useTranslation('plans');
+  const {currency} = useAccount();
+  return (
+    <PlanField
+      as={NumberField}
+      field="fee"
+      decimal
+      optional
+      unit={currency}
+      hint={t('editor.feeHint')}
+      style={[layout.gutters, styles.fee]}
+    />
+  );
+}
+
+function useChosenTemplate(templateId, addTemplate) {
+  const navigation = useNavigation();
+  const template = useRecord('planTemplate', templateId);
+  useEffect(() => {
+    if (!template) return;
+    navigation.setParams({templateId: undefined});
+    addTemplate(template);
+  }, [template, navigation, addTemplate]);
+}
+
+export default function PlanForm({title, params, patient, initial, stored}) {
+  const {t} = useTranslation('plans');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const {patientId, planId, copyOf, templateId} = params;
+  const {form, restored, clearDraft, readBase, submit, markSaved} = usePlanForm(
+    `plan/${patientId}/${planId ?? copyOf ?? 'new'}`,
+    {initial, stored},
+  );
+  const {refusal, saveDraft, deleteDraft} = useDraftEdits(patient, stored);
+  const {scrollRef, pageRef, anchor, reveal} = useAnchors();
+  const items = useItems(form, reveal);
+  const [isRestored, setRestored] = useState(restored);
+  const [templateDraft, setTemplateDraft] = useState(null);
+  const [uploads, setUploads] = useState(0);
+  useLeaveGuard(form, clearDraft);
+  useChosenTemplate(templateId, items.actions.addTemplate);
+
+  const editor = useMemo(
+    () => ({
+      form,
+      anchor,
+      whileUploading(upload) {
+        setUploads((count) => count + 1);
+        return upload.finally(() => setUploads((count) => count - 1));
+      },
+    }),
+    [form, anchor],
+  );
+
+  const checkedAs = (kind, then) => async () => {
+    Keyboard.dismiss();
+    const bad = await submit(kind, then);
+    if (bad.length === 0) return;
+    const all = form.getValues('items');
+    items.actions.open(bad.flatMap(([, index]) => all[index]?.id ?? []));
+    reveal(bad.map((path) => path.join('.')));
+  };
+
+  async function save(draft) {
+    const id = await saveDraft(draft, readBase());
+    await markSaved(draft);
+    setRestored(false);
+    return id;
+  }
+
+  const saveAndClose = checkedAs('draft', async (draft) => {
+    await save(draft);
+    toast(t('editor.saved'));
+    navigation.goBack();
+  });
+
+  const review = checkedAs('publishable', async (draft) => {
+    const saved = {patientId, planId: await save(draft)};
+    navigation.setParams(saved);
+    navigation.navigate('PlanReview', saved);
+  });
+
+  async function deleteAndClose() {
+    await deleteDraft();
+    form.reset();
+    await clearDraft();
+    navigation.goBack();
+  }
+
+  function startAgain() {
+    form.reset(initial);
+    setRestored(false);
+  }
+
+  const menu = useEditorMenu({
+    onSaveTemplate:
+      items.fields.length > 0 && checkedAs('draft', setTemplateDraft),
+    onDelete: stored && deleteAndClose,
+  });
+  const button = {disabled: uploads > 0, style: layout.fill};
+  return (
+    <EditorContext.Provider value={editor}>
+      <Screen
+        title={title}
+        action={menu}
+        scrollRef={scrollRef}
+        footer={
+          <>
+            <FormError form={form} />
+            {uploads > 0 && <Text tone="muted">{t('video.uploading')}</Text>}
+            <View style={layout.columns}>
+              <Button
+                {...button}
+                variant="outline"
+                title={t('editor.saveDraft')}
+                onPress={saveAndClose}
+              />
+              <Button {...button} title={t('editor.review')} onPress={review} />
+            </View>
+          </>
+        }
+      >
+        <View ref={pageRef} collapsable={false}>
+          <View style={styles.head}>
+            <Text tone="muted">{t('editor.for', {name: patient.name})}</Text>
+            {refusal && (
+              <RefusedNotice refusal={refusal} onKeep={saveAndClose} />
+            )}
+            {isRestored && <RestoredNotice onDiscard={startAgain} />}
+            <Contraindications patient={patient} />
+            <PlanHead />
+          </View>
+          <ItemList {...items} />
+          <FeeField />
+        </View>
+        {templateDraft && (
+          <TemplateDialog
+            plan={templateDraft}
+            onClose={() => setTemplateDraft(null)}
+          />
+        )}
+      </Screen>
+    </EditorContext.Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {padding: space.md, paddingTop: 0, gap: space.inset},
+  fee: {paddingBottom: space.md},
+});

@@ -1,0 +1,20 @@
+import {StyleSheet} from 'react-native';
+import {sizes} from '../../../assets/styles';
+import {DateField, TextField} from '../../../components';
+import {FieldRow, PlanField, RangeField} from './PlanField';
+
+export default function PlanHead() {
+  return (
+    <>
+      <PlanField as={TextField} field="title" />
+      <FieldRow>
+        <PlanField as={DateField} field="startDate" style={styles.date} />
+        <RangeField field="weeks" />
+      </FieldRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: {flexGrow: 2, flexBasis: sizes.ring + sizes.dateBlock},
+});

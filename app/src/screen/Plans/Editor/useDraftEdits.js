@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {
+  newId,
+  useQueueEdit,
+  useRefusedEditActions,
+  useUnsentEdits,
+} from '../../../hook/data';
+import {titleOf} from '../../../utils/planWords';
+
+/** Saves and deletes a draft through the outbox. `stored` is the draft as the phone has it, if it does. */
+export default function useDraftEdits(patient, stored) {
+  const {t} = useTranslation('plans');
+  const queueEdit = useQueueEdit();
+  const {discardEdit} = useRefusedEditActions();
+  const refused = useUnsentEdits().find(
+    ({state, fix}) =>
+      state === 'refused' && stored && fix?.params?.planId === stored.id,
+  );
+  const inDrafts = {kind: 'patientPlans', id: patient.id, list: 'drafts'};
+  const wordsFor = (draft) => ({title: titleOf(draft), name: patient.name});
+
+  /**
+   * Resolves with the draft's id. Work that cannot go into the stored draft,
+   * as that has changed, gone or been published, becomes a draft of its own.
+   */
+  async function saveDraft(draft, base) {
+    const isEdit = stored && !refused;
+    const id = isEdit ? stored.id : newId();
+    await queueEdit({
+      label: t('editor.unsentLabel', wordsFor(draft)),
+      method: isEdit ? 'PUT' : 'POST',
+      path: isEdit ? `/plans/${id}` : `/patients/${patient.id}/plans`,
+      body: isEdit ? {...draft, base} : {...draft, id},
+      shows: [{...inDrafts, put: {...draft, id}}],
+      fix: {name: 'PlanEditor', params: {patientId: patient.id, planId: id}},
+    });
+    if (refused) await discardEdit(refused.id);
+    return id;
+  }
+
+  /** Deleting a refused version leaves the other device's version alone. */
+  const deleteDraft = () =>
+    refused
+      ? discardEdit(refused.id)
+      : queueEdit({
+          label: t('editor.unsentDeletion', wordsFor(stored)),
+          method: 'DELETE',
+          path: `/plans/${stored.id}`,
+          shows: [{...inDrafts, drop: stored.id}],
+        });
+
+  return {refusal: refused?.error, saveDraft, deleteDraft};
+}

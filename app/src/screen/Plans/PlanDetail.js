@@ -1,0 +1,161 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {isHeldOn} from '#domain/care/index.js';
+import {formatMoney} from '#domain/money.js';
+import {weekAtAGlance} from '#domain/plans/week.js';
+import {layout} from '../../assets/styles';
+import {
+  Button,
+  Fact,
+  List,
+  Screen,
+  Section,
+  Text,
+  useActionSheet,
+  useToast,
+} from '../../components';
+import {openLink} from '../../device/links';
+import {useAccount, useIsOnline} from '../../hook/data';
+import {useShortLinkMutation} from '../../services/files';
+import {formatDateTime} from '../../utils/format';
+import ItemDetails from './_Partials/ItemDetails';
+import Missing from './_Partials/Missing';
+import StatusBadge from './_Partials/StatusBadge';
+import TemplateDialog from './_Partials/TemplateDialog';
+import WeekAtAGlance from './_Partials/WeekAtAGlance';
+import {datesText, planHeadings} from './_Partials/timing';
+import {usePatientPlans, usePublishedPlan} from './_Partials/usePlans';
+
+function Overview({heading, plan, patient}) {
+  const {t} = useTranslation('plans');
+  return (
+    <>
+      <View style={[layout.padded, layout.loose]}>
+        <View style={layout.tight}>
+          <StatusBadge status={heading.status} />
+          <Text heading={2} variant="heading">
+            {plan.title}
+          </Text>
+          <Text tone="muted">{t('editor.for', {name: patient.name})}</Text>
+          <Text tone="muted">{heading.timing}</Text>
+        </View>
+        <WeekAtAGlance week={weekAtAGlance(plan.items)} />
+      </View>
+      <Section title={t('detail.items')} />
+    </>
+  );
+}
+
+function Provenance({heading, plan}) {
+  const {t} = useTranslation('plans');
+  const {currency} = useAccount();
+  const publishedAt = formatDateTime(plan.publishedAt);
+  return (
+    <View style={[layout.padded, layout.stack]}>
+      <Fact
+        label={t('detail.writtenFor')}
+        value={datesText(heading.startDate, heading.endDate)}
+      />
+      <Fact label={t('detail.published')} value={publishedAt} />
+      <Fact
+        label={t('labels.fee')}
+        value={plan.fee ? formatMoney(plan.fee, currency) : null}
+      />
+      <Fact
+        label={t('detail.reviewed')}
+        value={plan.reviewedContraindications}
+      />
+    </View>
+  );
+}
+
+export default function PlanDetail({navigation, route}) {
+  const {t} = useTranslation('plans');
+  const {patientId, planId} = route.params;
+  const {patient, today} = usePatientPlans(patientId);
+  const {plan, isLoading, error, retry} = usePublishedPlan(patientId, planId);
+  const [isNaming, setNaming] = useState(false);
+  const [askForLink] = useShortLinkMutation();
+  const isOnline = useIsOnline();
+  const showActions = useActionSheet();
+  const toast = useToast();
+  if (!patient) return <Missing title={t('detail.title')} what="patient" />;
+
+  const heading = planHeadings(patient.care, today).find(
+    ({id}) => id === planId,
+  );
+  if (!plan || !heading) {
+    return (
+      <Screen
+        title={t('detail.title')}
+        loading={isLoading || !error}
+        error={error}
+        onRetry={retry}
+      />
+    );
+  }
+
+  const print = () =>
+    askForLink(`/plans/${planId}/handout`)
+      .unwrap()
+      .then(({url}) => openLink(url))
+      .catch(({message}) => toast(message, {tone: 'danger'}));
+  const actions = [
+    {
+      title: t('detail.print'),
+      icon: 'printer-outline',
+      disabledReason: !isOnline && t('needsConnection'),
+      onPress: print,
+    },
+    {
+      title: t('templates.saveAs'),
+      icon: 'bookmark-plus-outline',
+      onPress: () => setNaming(true),
+    },
+  ];
+  const isHeld =
+    heading.runsUntil >= today &&
+    isHeldOn(
+      patient.care,
+      heading.startDate > today ? heading.startDate : today,
+    );
+  const held = {label: t('onHold'), tone: 'warning', icon: 'pause'};
+  return (
+    <Screen
+      title={t('detail.title')}
+      scroll={false}
+      action={{
+        icon: 'dots-horizontal',
+        label: t('moreActions'),
+        onPress: () => showActions({title: plan.title, actions}),
+      }}
+      footer={
+        !patient.dischargedAt && (
+          <Button
+            title={t(heading.status === 'active' ? 'progressPlan' : 'copyPlan')}
+            onPress={() =>
+              navigation.replace('PlanEditor', {patientId, copyOf: planId})
+            }
+          />
+        )
+      }
+    >
+      <List
+        cards
+        data={plan.items}
+        header={<Overview {...{heading, plan, patient}} />}
+        footer={<Provenance {...{heading, plan}} />}
+        renderItem={({item}) => (
+          <ItemDetails
+            item={item}
+            badge={isHeld && item.type === 'electro' && held}
+          />
+        )}
+      />
+      {isNaming && (
+        <TemplateDialog plan={plan} onClose={() => setNaming(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState, Screen} from '../../../components';
+
+/** For a `patient` or a `draft` that went away on another device. */
+export default function Missing({title, what}) {
+  const {t} = useTranslation('plans');
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="clipboard-off-outline"
+        title={t(`missing.${what}`)}
+        message={t('missing.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../../components';
+
+const TONES = {active: 'success', waiting: 'warning', refused: 'danger'};
+
+export default function StatusBadge({status}) {
+  const {t} = useTranslation('plans');
+  return <Badge label={t(`status.${status}`)} tone={TONES[status]} />;
+}

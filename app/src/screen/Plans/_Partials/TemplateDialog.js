@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {planTemplate} from '#domain/plans/schemas.js';
+import {
+  Button,
+  Dialog,
+  SubmitButton,
+  TextField,
+  useSchemaForm,
+  useToast,
+} from '../../../components';
+import {useTemplateEdits} from './useTemplates';
+
+const naming = planTemplate.pick({title: true});
+
+export default function TemplateDialog({plan, onClose}) {
+  const {t} = useTranslation('plans');
+  const toast = useToast();
+  const {keepTemplate} = useTemplateEdits();
+  const form = useSchemaForm(naming, {title: plan.title});
+
+  async function save({title}) {
+    await keepTemplate({...plan, title});
+    onClose();
+    toast(t('templates.saved'));
+  }
+
+  return (
+    <Dialog
+      title={t('templates.saveAs')}
+      message={t('templates.explanation')}
+      onClose={onClose}
+      footer={
+        <>
+          <SubmitButton form={form} title={t('save')} onSubmit={save} />
+          <Button variant="text" title={t('cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('templates.name')}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors, layout, radius, sizes, space} from '../../../assets/styles';
+import {Icon, Text} from '../../../components';
+import {shortWeekdayName, weekdayName} from '../../../utils/format';
+import {TYPE_ICONS} from './ItemLine';
+
+const TYPES = Object.keys(TYPE_ICONS);
+
+function Day({load}) {
+  const {t} = useTranslation('plans');
+  const due = TYPES.filter((type) => load[type] > 0);
+  const words = due.map((type) => t(`glance.${type}`, {count: load[type]}));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('glance.day', {
+        day: weekdayName(load.day),
+        load: words.join(', ') || t('glance.rest'),
+      })}
+      style={[styles.day, due.length > 0 && styles.busy]}
+    >
+      <Text variant="tiny">{shortWeekdayName(load.day)}</Text>
+      {due.map((type) => (
+        <View key={type} style={styles.count}>
+          <Icon name={TYPE_ICONS[type]} tone="info" size={space.inset} />
+          <Text variant="label" tone="info">
+            {load[type]}
+          </Text>
+        </View>
+      ))}
+      {due.length === 0 && (
+        <Text variant="tiny" tone="muted" style={styles.rest}>
+          {t('glance.rest')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** `week` comes from `weekAtAGlance`. */
+export default function WeekAtAGlance({week}) {
+  const {t} = useTranslation('plans');
+  return (
+    <View style={layout.tight}>
+      <Text variant="label">{t('glance.title')}</Text>
+      <View style={styles.week}>
+        {week.map((load) => (
+          <Day key={load.day} load={load} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: {flexDirection: 'row', flexWrap: 'wrap', gap: space.hair},
+  day: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.hair,
+    minWidth: sizes.target - space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.input,
+    backgroundColor: colors.surface,
+  },
+  busy: {backgroundColor: colors.blueTint},
+  count: {flexDirection: 'row', alignItems: 'center'},
+  rest: {paddingVertical: space.hair},
+});
