@@ -52,8 +52,8 @@ test('raw storage holds no name and no token, and nothing at all after sign-out'
 test('a sign-out that a kill cuts short is finished at the next start', async () => {
   const {phone} = await withUnsentWork();
   phone.beforeStorage = ({method}) => {
- if (method === 'clear') phone.kill();
-};
+    if (method === 'clear') phone.kill();
+  };
   await phone.client.signOut();
   expect(await phone.rawRows()).not.toEqual({});
   phone.beforeStorage = () => {};

@@ -127,23 +127,30 @@ function heal(phone) {
   phone.beforeStorage = () => {};
 }
 
-async function pickUp(phone, therapist) {
-  while (phone.isKilled || phone.status !== 'signedIn') {
+const isRunning = (phone) => !phone.isKilled && phone.status === 'signedIn';
+
+/** Starts the app and signs in as needed, then acts at once: a kill can come at any await. */
+async function onRunning(phone, therapist, act) {
+  while (!isRunning(phone)) {
     if (phone.isKilled) {
       await phone.restart();
     } else {
       heal(phone);
-      await phone.signIn(therapist.login);
+      await phone.signIn(therapist.login).catch((error) => {
+        if (!phone.isKilled) throw error;
+      });
     }
   }
+  return act();
 }
 
 async function settle(run, phone) {
   for (let round = 0; round < 20; round++) {
-    await pickUp(phone, run.therapist);
-    const isThrough = await phone.workspace.refresh();
+    const isThrough = await onRunning(phone, run.therapist, () =>
+      phone.workspace.refresh(),
+    );
     await phone.idle();
-    if (phone.status !== 'signedIn') continue;
+    if (!isRunning(phone)) continue;
     if (isThrough && !phone.state.outbox.length) return;
     await STEPS.decide({run, phone});
   }
@@ -164,8 +171,9 @@ async function play(schedule) {
 
   for (const step of schedule) {
     const phone = phones[step.phone];
-    await pickUp(phone, therapist);
-    await STEPS[step.action]({run, phone, step});
+    await onRunning(phone, therapist, () =>
+      STEPS[step.action]({run, phone, step}),
+    );
   }
   phones.forEach(heal);
   for (const phone of phones) await settle(run, phone);

@@ -1,7 +1,14 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {memo} from 'react';
 import {AppState, Text} from 'react-native';
-import {DataProvider, useDraftForm, useQueueEdit, useRecords, useSession, useToday} from '.';
+import {
+  DataProvider,
+  useDraftForm,
+  useQueueEdit,
+  useRecords,
+  useSession,
+  useToday,
+} from '.';
 import {withServer} from '../../../testing';
 import {profileEdit} from '../../store/testing/edits';
 
@@ -26,20 +33,33 @@ async function launch(children, therapist) {
 }
 
 const appBecomes = (state) =>
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+  AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+    listener(state),
+  );
 
 beforeEach(() => AppState.addEventListener.mockClear());
 afterEach(() => jest.useRealTimers());
 
 function Today() {
-  return <Text>{`${useToday('Europe/Berlin')} ${useToday('Asia/Kathmandu')}`}</Text>;
+  return (
+    <Text>{`${useToday('Europe/Berlin')} ${useToday('Asia/Kathmandu')}`}</Text>
+  );
 }
 
 test('today moves on after a background from 23:50 to 00:10', async () => {
   const timers = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'];
-  const turns = ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask', 'performance'];
+  const turns = [
+    'setImmediate',
+    'clearImmediate',
+    'nextTick',
+    'queueMicrotask',
+    'performance',
+  ];
   const therapist = await server.register();
-  jest.useFakeTimers({now: new Date('2027-01-06T22:50:00Z'), doNotFake: [...timers, ...turns]});
+  jest.useFakeTimers({
+    now: new Date('2027-01-06T22:50:00Z'),
+    doNotFake: [...timers, ...turns],
+  });
   await launch(<Today />, therapist);
   await screen.findByText('2027-01-06 2027-01-07');
   appBecomes('background');
@@ -51,7 +71,10 @@ test('today moves on after a background from 23:50 to 00:10', async () => {
 test("today moves on at a zone's midnight while the app is open", async () => {
   await launch(<Today />, await server.register());
   await screen.unmountAsync();
-  jest.useFakeTimers({now: new Date('2027-01-06T18:14:00Z'), doNotFake: ['setImmediate', 'nextTick']});
+  jest.useFakeTimers({
+    now: new Date('2027-01-06T18:14:00Z'),
+    doNotFake: ['setImmediate', 'nextTick'],
+  });
   await launch(<Today />);
   await screen.findByText('2027-01-06 2027-01-06');
   await jest.advanceTimersByTimeAsync(60_000);
@@ -61,7 +84,8 @@ test("today moves on at a zone's midnight while the app is open", async () => {
 test('a change to one patient, from either side, renders one row', async () => {
   const therapist = await server.register();
   const patients = [];
-  for (const name of ['Ana', 'Bo', 'Cy']) patients.push(await therapist.post('/patients', {name}));
+  for (const name of ['Ana', 'Bo', 'Cy'])
+    patients.push(await therapist.post('/patients', {name}));
   const rendered = new Set();
   const Row = memo(({patient: {name, notes, unsent = 'sent'}}) => {
     rendered.add(name);
@@ -70,7 +94,9 @@ test('a change to one patient, from either side, renders one row', async () => {
   let queueEdit;
   function Rows() {
     queueEdit = useQueueEdit();
-    return useRecords('patient').map((each) => <Row key={each.id} patient={each} />);
+    return useRecords('patient').map((each) => (
+      <Row key={each.id} patient={each} />
+    ));
   }
   await launch(<Rows />, therapist);
   await screen.findByText(/^Cy/);
