@@ -27,3 +27,9 @@ export const {
     }),
   }),
 });
+
+/** A course from a list then opens at once, offline too. */
+export const cacheCourse = (course) =>
+  api.util.upsertQueryEntries([
+    {endpointName: 'course', arg: course.id, value: course},
+  ]);

@@ -15,7 +15,9 @@ const {endpoints} = api.injectEndpoints({
 async function withUnsentWork() {
   const caseload = await bench.caseload();
   const {phone, id} = caseload;
-  await phone.workspace.store.dispatch(endpoints.anyList.initiate('/patients'));
+  await phone.workspace.store.dispatch(
+    endpoints.anyList.initiate('/patients?q=Zofia'),
+  );
   await until(async () => (await phone.storage('lists').getAllKeys()).length);
   await phone.workspace.queueEdit(followUp(id, 'Zofia walks well'));
   await phone.workspace.refresh();
@@ -113,7 +115,7 @@ test('storage that takes a minute at start-up is waited for', async () => {
   await started;
   expect(phone.unsent()).toHaveLength(1);
   expect(
-    endpoints.anyList.select('/patients')(phone.state).data.items,
+    endpoints.anyList.select('/patients?q=Zofia')(phone.state).data.items,
   ).toHaveLength(1);
   phone.beforeStorage = () => {};
   const killed = phone.kill();

@@ -2,13 +2,12 @@
 import orderBy from 'lodash/orderBy';
 import {persistReducer} from 'redux-persist';
 import {api} from '../services/api';
+import {newId} from '../utils/newId';
 import {UNREADABLE} from './vault';
 
 const MOST_LISTS = 60;
 const WRITE_EVERY_MS = 300;
 const NEVER_STORED = ['photoData'];
-
-const rowOf = (cacheKey) => `list/${encodeURIComponent(cacheKey)}`;
 
 const isWorthKeeping = ({data, endpointName, error}) =>
   data !== undefined &&
@@ -30,14 +29,15 @@ function storedForm({data, endpointName, originalArgs, fulfilledTimeStamp}) {
 }
 
 function rowPerList(vault) {
+  // Rows get random names, since a cache key can hold the words of a search.
   let onDisk = new Map();
   return {
     async getItem() {
       const queries = {};
-      for (const [name, query] of await vault.readFolder('list')) {
-        const cacheKey = decodeURIComponent(name);
-        onDisk.set(cacheKey, query.data);
-        if (query !== UNREADABLE) queries[cacheKey] = query;
+      for (const [name, stored] of await vault.readFolder('list')) {
+        const {cacheKey = name, query} = stored === UNREADABLE ? {} : stored;
+        onDisk.set(cacheKey, {row: `list/${name}`, data: query?.data});
+        if (query) queries[cacheKey] = query;
       }
       return {queries};
     },
@@ -48,15 +48,17 @@ function rowPerList(vault) {
         'desc',
       ).slice(0, MOST_LISTS);
       const before = onDisk;
-      onDisk = new Map(kept.map(([cacheKey, {data}]) => [cacheKey, data]));
+      onDisk = new Map();
 
       const changes = {};
-      for (const cacheKey of before.keys()) {
-        if (!onDisk.has(cacheKey)) changes[rowOf(cacheKey)] = null;
-      }
       for (const [cacheKey, query] of kept) {
-        if (before.get(cacheKey) === query.data) continue;
-        changes[rowOf(cacheKey)] = storedForm(query);
+        const {row = `list/${newId()}`, data} = before.get(cacheKey) ?? {};
+        onDisk.set(cacheKey, {row, data: query.data});
+        if (data !== query.data)
+          changes[row] = {cacheKey, query: storedForm(query)};
+      }
+      for (const [cacheKey, {row}] of before) {
+        if (!onDisk.has(cacheKey)) changes[row] = null;
       }
       // Losing a cached list costs only a fetch.
       await vault.write(changes).catch(() => {});

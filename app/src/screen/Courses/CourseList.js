@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
+import {space} from '../../assets/styles';
 import {Chips} from '../../components';
 import CourseCards from './_Partials/CourseCards';
 
@@ -14,6 +16,7 @@ export default function CourseList() {
     <>
       <Chips
         scroll
+        style={styles.filter}
         label={t('filter')}
         value={field}
         onChange={setField}
@@ -41,3 +44,5 @@ export default function CourseList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({filter: {paddingTop: space.sm}});

@@ -54,7 +54,7 @@ async function playerSays(event, data) {
 const positionsOf = async (therapist) =>
   (await therapist.get(`/courses/${courseId}/progress`)).positions;
 
-test('filters courses by field', async () => {
+test('filters courses by field, and opens a listed one offline', async () => {
   await renderApp(await server.therapist(), 'Academy', {segment: 'courses'});
   await see('After stroke');
   fireEvent.press(screen.getByRole('radio', {name: 'Sports'}));
@@ -63,7 +63,9 @@ test('filters courses by field', async () => {
   await tap('Postpartum');
   await see('No courses in this field yet');
   await tap('Show all courses');
-  await see('After stroke');
+  await setOffline(true);
+  await tap(/After stroke/);
+  await see('2. Week two');
 });
 
 test('check 10: a lesson stopped at 3:20 resumes at 3:20, and each lesson keeps its own place', async () => {

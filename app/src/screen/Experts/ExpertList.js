@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, layout, sizes, space} from '../../assets/styles';
+import {colors, sizes, space} from '../../assets/styles';
 import {Avatar, List, Row} from '../../components';
 import {usePagedRows} from '../../hook/data';
 import {useExpertsInfiniteQuery} from '../../services/academy';
@@ -14,7 +14,7 @@ const ExpertRow = memo(({expert}) => {
   const courses = t('courseCount', {count: expert.courseCount});
   return (
     <View style={styles.line}>
-      <View style={layout.fill}>
+      <View style={styles.person}>
         <Row
           left={<Avatar name={expert.name} />}
           title={expert.name}
@@ -52,10 +52,14 @@ export default function ExpertList() {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingRight: space.md,
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.band,
   },
-  follow: {minWidth: sizes.thumbnail - space.sm},
+  // On a narrow screen, or with large text, the button goes under the name.
+  person: {flexGrow: 1, flexShrink: 1, flexBasis: 2 * sizes.ring},
+  follow: {minWidth: sizes.thumbnail - space.sm, marginBottom: space.sm},
 });

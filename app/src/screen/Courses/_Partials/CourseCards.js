@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
 import {percentPlayed, totalSeconds} from '#domain/courses/progress.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Card, Icon, List, Text} from '../../../components';
 import {usePagedRows, useRecord} from '../../../hook/data';
-import {useCoursesInfiniteQuery} from '../../../services/academy';
+import {cacheCourse, useCoursesInfiniteQuery} from '../../../services/academy';
 
 const FIELD_ICONS = {
   sports: 'run-fast',
@@ -43,8 +44,15 @@ const CourseCard = memo(({course}) => {
   const navigation = useNavigation();
   const progress = useRecord('courseProgress', course.id);
   const {id, field, title, expert, lessons} = course;
+  const dispatch = useDispatch();
+
+  function openCourse() {
+    dispatch(cacheCourse(course));
+    navigation.navigate('CourseDetail', {courseId: id});
+  }
+
   return (
-    <Card onPress={() => navigation.navigate('CourseDetail', {courseId: id})}>
+    <Card onPress={openCourse}>
       <View style={styles.summary}>
         <View style={[layout.centered, layout.onBlue, styles.cover]}>
           <Icon name={FIELD_ICONS[field]} tone="inverse" size={space.lg} />
