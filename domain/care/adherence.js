@@ -25,6 +25,14 @@ function adherenceOverDays(care, first, last) {
 export const adherenceBetween = (care, from, to) =>
   adherenceOverDays(care, dayNumber(from), dayNumber(to));
 
+/** From the first day of the first plan. */
+export const adherenceOverall = (care, today) =>
+  adherenceOverDays(
+    care,
+    Math.min(...care.plans.map(({first}) => first)),
+    dayNumber(today),
+  );
+
 /** The window without today, whose sessions can still be done. */
 export const adherenceOnEndedDays = (care, today) =>
   adherenceOverDays(

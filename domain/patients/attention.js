@@ -39,8 +39,10 @@ function overdueFollowUp({nextFollowUp, therapistToday}) {
 const isInTherapy = ({patient, summary}) =>
   summary.status === 'active' && Boolean(patient.linkedAppUserId);
 
+// Missed sessions say the same thing more sharply.
 function lowAdherence(facts) {
-  if (!isInTherapy(facts) || !facts.summary.activePlan) return null;
+  const {activePlan: plan, missed: isMissing} = facts.summary;
+  if (!isInTherapy(facts) || !plan || isMissing) return null;
   const ended = adherenceOnEndedDays(facts.patient.care, facts.today);
   return (
     adherenceBand(ended.percent) === 'low' && {

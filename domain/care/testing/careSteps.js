@@ -119,7 +119,7 @@ export async function playCourse(steps, subject, check) {
       plain.pause(from, until);
     },
     resume: () => plain.pauseToResume(today()) && onBoth('resume'),
-    hold: () => subject.canHold(today()) && onBoth('hold'),
+    hold: async () => (await subject.canHold(today())) && onBoth('hold'),
     lift: () => plain.held.has(today()) && onBoth('lift'),
     discharge: () => onBoth('discharge'),
     readmit: () => plain.isDischarged && onBoth('readmit'),

@@ -27,7 +27,7 @@ import withCase from './withCase';
 
 const resolver = zodResolver(profileSchema);
 
-function ProfileForm({patient, navigation}) {
+function ProfileForm({patient, navigation, route}) {
   const {t} = useTranslation('patients');
   const toast = useToast();
   const today = useToday();
@@ -100,6 +100,7 @@ function ProfileForm({patient, navigation}) {
           {...field('notes')}
           optional
           multiline
+          autoFocus={route.params?.focus === 'notes'}
           hint={t('editor.notesHint')}
         />
       </Section>

@@ -55,7 +55,7 @@ function PatientProfile(thisCase) {
       <ProgressSection patientId={patientId} />
       <PlanSection patientId={patientId} />
       <FollowUpSection patientId={patientId} />
-      <Details patient={patient} onEdit={actions.edit.onPress} />
+      <Details patient={patient} />
       <Photos patient={patient} />
       <RecentHistorySection patientId={patientId} />
     </Screen>

@@ -14,7 +14,7 @@ export default function withCase(PatientScreen) {
         <PatientScreen
           key={thisCase.patient.id}
           {...thisCase}
-          navigation={navigation}
+          {...{navigation, route}}
         />
       );
     }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../assets/styles';
@@ -6,13 +7,22 @@ import {formatDate} from '../../../utils/format';
 
 const DATES = ['birthDate', 'surgeryDate', 'dischargeDate'];
 
-export default function Details({patient, onEdit}) {
+export default function Details({patient}) {
+  const navigation = useNavigation();
   const {t} = useTranslation('patients');
   const label = (field) => t(`fields.${field}`);
-  const edit = (what) => ({title: t('edit'), label: t(what), onPress: onEdit});
+  const edit = (what, focus) => ({
+    title: t('edit'),
+    label: t(what),
+    onPress: () =>
+      navigation.navigate('PatientEdit', {patientId: patient.id, focus}),
+  });
   return (
     <>
-      <Section title={label('notes')} action={edit('profile.editNotes')}>
+      <Section
+        title={label('notes')}
+        action={edit('profile.editNotes', 'notes')}
+      >
         <Text selectable tone={patient.notes ? 'default' : 'muted'}>
           {patient.notes || t('profile.noNotes')}
         </Text>

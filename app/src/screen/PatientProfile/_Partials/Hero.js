@@ -1,12 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {adherenceOverall} from '#domain/care/index.js';
 import {ageOn, sinceSurgery} from '#domain/patients/elapsed.js';
 import {layout, sizes, space} from '../../../assets/styles';
 import {ProgressRing, Text} from '../../../components';
 
+function periodOf({linkedAppUserId}, {status, dueToday}, hasFigure) {
+  if (status === 'discharged') return hasFigure ? 'overall' : 'neverScheduled';
+  if (!linkedAppUserId) return 'notTracked';
+  if (!hasFigure) return 'nothingScheduled';
+  return dueToday > 0 ? 'weekWithDue' : 'week';
+}
+
 export default function Hero({patient, summary, today}) {
   const {t} = useTranslation('patients');
-  const {adherence, dueToday} = summary;
+  const adherence =
+    summary.status === 'discharged'
+      ? adherenceOverall(patient.care, today)
+      : summary.adherence;
   const hasFigure = adherence.percent !== null;
   const inWords = (topic, {unit, count}) => t(`${topic}.${unit}`, {count});
   const identity = [
@@ -39,17 +50,7 @@ export default function Hero({patient, summary, today}) {
           </Text>
         ))}
         <Text variant="label" tone="inverse" style={styles.week}>
-          {hasFigure
-            ? t('adherence.week', {
-                ...adherence,
-                dueToday,
-                context: dueToday > 0 ? 'due' : undefined,
-              })
-            : t(
-                patient.linkedAppUserId
-                  ? 'adherence.nothingScheduled'
-                  : 'adherence.notTracked',
-              )}
+          {t(`adherence.${periodOf(patient, summary, hasFigure)}`, summary)}
         </Text>
       </View>
     </View>

@@ -32,18 +32,9 @@ function PatientRow(thisCase) {
   const hasFigure = adherence.percent !== null;
   const standing = standingOf(t, thisCase);
   const unsent = patient.unsent && t(`unsent.${patient.unsent}`);
-  const spoken = [
-    patient.name,
-    patient.diagnosis,
-    standing,
-    t(hasFigure ? 'adherence.spoken' : 'adherence.noneSpoken', adherence),
-    missed && t('row.missed'),
-    unsent,
-  ];
   return (
     <Row
       chevron={false}
-      label={spoken.filter(Boolean).join('. ')}
       onPress={() =>
         navigation.navigate('PatientProfile', {patientId: patient.id})
       }

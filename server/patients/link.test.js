@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {refusalOf, startClinic} from '../plans/testing/clinic.js';
+
+const {server, therapist, admit} = await startClinic();
+
+async function invited(owner = therapist) {
+  const {id} = await owner.post('/patients', {name: 'Ada'});
+  const path = `/patients/${id}`;
+  return {id, path, ...(await owner.post(`${path}/invites`))};
+}
+const newAccount = (timeZone) => server.register('patient', timeZone);
+const enter = (account, code) =>
+  account.send('POST', '/companion/link', {code});
+
+async function assertInvalid(account, code) {
+  const {status, body} = await enter(account, code);
+  assert.deepEqual([status, body.error.message], [422, 'code invalid']);
+}
+
+test('a code links as it is typed, and only once', async () => {
+  const {id, path, code} = await invited();
+  const account = await newAccount('Asia/Tokyo');
+  const typed = ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase();
+  assert.deepEqual((await enter(account, typed)).body, {
+    patientId: id,
+    therapistName: 'Test Therapist',
+  });
+  const {linkedAppUserId, timeZone} = await therapist.get(path);
+  assert.deepEqual([linkedAppUserId, timeZone], [account.id, 'Asia/Tokyo']);
+  await assertInvalid(account, code);
+  await assertInvalid(await newAccount(), code);
+});
+
+test('a code is invalid at exactly 72 hours', async () => {
+  const [first, second] = [await invited(), await invited()];
+  assert.equal(first.expiresAt, '2027-01-13T12:00:00.000Z');
+  await server.clock('2027-01-13T11:59:59.999Z');
+  assert.ok((await enter(await newAccount(), first.code)).ok);
+  await server.clock(second.expiresAt);
+  await assertInvalid(await newAccount(), second.code);
+});
+
+test('unknown, replaced and discharged codes get the same answer', async () => {
+  const [replaced, discharged] = [await invited(), await invited()];
+  await therapist.post(`${replaced.path}/invites`);
+  await therapist.post(`${discharged.path}/discharge`);
+  const account = await newAccount();
+  for (const code of ['', '000000', 'a\0b', replaced.code, discharged.code]) {
+    await assertInvalid(account, code);
+  }
+});
+
+test('ten wrong codes block that account for the hour, even when sent at once', async () => {
+  const {code} = await invited();
+  const account = await newAccount();
+  const answers = await Promise.all(
+    Array.from({length: 14}, () => enter(account, '000000')),
+  );
+  assert.equal(answers.filter(({status}) => status === 422).length, 10);
+  await server.clock('2027-01-10T12:59:00Z');
+  assert.equal((await enter(account, code)).status, 429);
+  await assertInvalid(await newAccount(), '000000');
+  await server.clock('2027-01-10T13:00:00Z');
+  assert.ok((await enter(account, code)).ok);
+});
+
+test('one code in many hands links one account', async () => {
+  const {code} = await invited();
+  const accounts = await Promise.all([1, 2, 3, 4].map(() => newAccount()));
+  const answers = await Promise.all(
+    accounts.map((account) => enter(account, code)),
+  );
+  assert.deepEqual(
+    answers.map(({status}) => status).filter((status) => status !== 422).length,
+    1,
+  );
+});
+
+test('an account has one link, and the second code stays unused', async () => {
+  const invites = [await invited(), await invited(await server.therapist())];
+  const account = await newAccount();
+  const answers = await Promise.all(
+    invites.map(({code}) => enter(account, code)),
+  );
+  const refused = answers.findIndex(({ok}) => !ok);
+  assert.deepEqual(refusalOf(answers[refused]), [409, 'already-linked']);
+  assert.ok((await enter(await newAccount(), invites[refused].code)).ok);
+});
+
+test('a new invite moves the record from a lost account', async () => {
+  const patient = await admit();
+  const {items} = await patient.publish();
+  const session = {planItemId: items[0].id, date: '2027-01-10', done: true};
+  await patient.companion.post('/companion/sessions', session);
+  const {code} = await therapist.post(`${patient.path}/invites`);
+  const found = await newAccount();
+  await found.post('/companion/link', {code});
+
+  assert.equal((await found.list('/companion/sessions')).length, 1);
+  assert.deepEqual(await patient.companion.list('/companion/sessions'), []);
+  assert.deepEqual(await patient.scheduleOn(), []);
+  assert.ok(
+    !(await patient.companion.send('POST', '/companion/sessions', session)).ok,
+  );
+  assert.equal((await therapist.get(patient.path)).adherence.percent, 100);
+});
+
+test('a readmitted record is closed to its former account until it is linked again', async () => {
+  const former = await admit();
+  await therapist.post(`${former.path}/discharge`);
+  await therapist.post(`${former.path}/readmit`);
+  const {items} = await former.publish();
+  const session = {planItemId: items[0].id, date: '2027-01-10', done: true};
+  assert.deepEqual(await former.scheduleOn(), []);
+  assert.equal(
+    (await former.companion.send('POST', '/companion/sessions', session))
+      .status,
+    409,
+  );
+});
+
+test("an account's live link comes before its readmitted former record", async () => {
+  const {path, companion} = await admit();
+  await therapist.post(`${path}/discharge`);
+  await therapist.post(`${path}/readmit`);
+  const next = await server.therapist();
+  const record = await invited(next);
+  await companion.post('/companion/link', {code: record.code});
+  await next.post(`${record.path}/reminders`, {text: 'Welcome'});
+  assert.equal((await companion.list('/companion/reminders')).length, 1);
+});
