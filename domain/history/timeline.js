@@ -1,6 +1,8 @@
 // The timeline joins recorded entries with sessions, which are read where they are stored.
+import uniqBy from 'lodash/uniqBy.js';
 import {z} from 'zod';
 import {oneOf, optional, text} from '../fields.js';
+import {fold, hasEveryWord, searchWords} from '../search.js';
 
 export const HISTORY_KINDS = [
   'follow-up',
@@ -13,11 +15,12 @@ export const HISTORY_KINDS = [
   'status',
 ];
 
+export const LONGEST_SEARCH = 200;
 const EXCERPT_LENGTH = 200;
 
 export const timelineFilterSchema = z.object({
   kind: optional(oneOf(HISTORY_KINDS)),
-  q: optional(text(200)),
+  q: optional(text(LONGEST_SEARCH)),
 });
 
 /** The start of a text, never cut inside a character. */
@@ -65,3 +68,40 @@ export const acknowledgementEntry = ({alert, note, at}) => ({
     note: excerpt(note),
   },
 });
+
+const SEARCHED_FIELDS = [
+  'findings',
+  'comment',
+  'feedback',
+  'note',
+  'reason',
+  'text',
+  'title',
+  'itemName',
+  'contraindications',
+];
+
+/** The phone's own filter. It sees excerpts, where the server sees whole texts. */
+export function entryFilter({kind, q}) {
+  const words = searchWords(q ?? '');
+  const textOf = ({data}) =>
+    fold(SEARCHED_FIELDS.map((field) => data[field]).join(' '));
+  return (entry) =>
+    (!kind || entry.kind === kind) &&
+    (words.length === 0 || hasEveryWord(textOf(entry), words));
+}
+
+/**
+ * Fetched pages brought up to date by the entries on the phone. While more pages
+ * follow, nothing older than the last shows, so that the list has no holes.
+ */
+export function mergeTimeline({onPhone, fetched = [], hasMore, matches}) {
+  const fetchedIds = new Set(fetched.map(({id}) => id));
+  const oldest = hasMore ? fetched.at(-1) : null;
+  const fresh = onPhone.filter(
+    (entry) =>
+      fetchedIds.has(entry.id) ||
+      (matches(entry) && !(oldest && newestFirst(entry, oldest) > 0)),
+  );
+  return uniqBy([...fresh, ...fetched], 'id').sort(newestFirst);
+}

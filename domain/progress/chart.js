@@ -1,11 +1,13 @@
 // The progress chart as paths and labels. The app and the printed summary only
 // choose a colour for each role.
-import {painConcern} from '../sessions/alerts.js';
+import {HIGH_PAIN} from '../sessions/alerts.js';
 import {box, diamond, dot, joinByRole, labelWidth, polyline} from './shapes.js';
 
 const PLOT_HEIGHTS = {sessions: 56, pain: 80, electro: 48};
 const WIDEST_BAR = 22;
 const LABEL_STEPS = [1, 2, 7, 14, 28, 56, 91, 182, 364];
+
+export const hasHighPain = (day) => day.pain >= HIGH_PAIN;
 
 function stackPanels(days, fontSize) {
   const highest = (read) => Math.max(...days.map(read));
@@ -55,14 +57,13 @@ function painMarks(days, {yOf}, dayWidth) {
   const at = (day) => [day.x, yOf(day.pain)];
   const radius = Math.max(1.8, Math.min(4, dayWidth / 3));
   const runs = runsOf(days, (day) => day.pain !== null);
-  const isHigh = (day) => painConcern({painAfter: day.pain}) !== null;
   return {
     line: runs.map((run) => polyline(run.map(at))),
     point: runs
       .flat()
-      .filter((day) => !isHigh(day))
+      .filter((day) => !hasHighPain(day))
       .map((day) => dot(at(day), radius)),
-    flag: days.filter(isHigh).map((day) => diamond(at(day), radius + 2.5)),
+    flag: days.filter(hasHighPain).map((day) => diamond(at(day), radius + 2.5)),
   };
 }
 
@@ -190,15 +191,4 @@ export function progressChart({days, width, fontSize, titles, formatDate}) {
 export function dayAt(days, {left, dayWidth}, x) {
   const index = Math.floor((x - left) / dayWidth);
   return days[Math.max(0, Math.min(days.length - 1, index))];
-}
-
-/** A role's mark in the key, as a path in a square of `size`. */
-export function keyMark(role, size) {
-  const middle = size / 2;
-  if (role === 'flag') return diamond([middle, middle], middle);
-  if (role !== 'planChange') return box(0, 0, size, size);
-  return polyline([
-    [middle, 0],
-    [middle, size],
-  ]);
 }

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {addDays, datesFrom} from '../calendar.js';
 import {isPausedOn, isScheduled, planIdOn, sessionsOn} from '../care/index.js';
+import {isFlagged} from '../sessions/alerts.js';
 
 /** Each date's highest pain-after score. A date with no score is absent. */
 export function painByDate(sessions) {
@@ -49,6 +50,7 @@ export function daySeries(care, {items, sessions}, {from, to}) {
       ),
       electroMinutes: minutesRun(recorded),
       overCurrent: recorded.some((session) => session.overCurrent),
+      flagged: recorded.some(isFlagged),
       paused: isPausedOn(care, date),
       planStarts: startsPlan(care, date),
     };

@@ -18,3 +18,7 @@ export const isOverCurrent = ({peakMa}, {maxMa}) =>
 export const byUrgency = (a, b) =>
   (b.kind === 'over-current') - (a.kind === 'over-current') ||
   b.raisedAt.localeCompare(a.raisedAt);
+
+/** A red session. */
+export const isFlagged = (session) =>
+  session.overCurrent || painConcern(session) !== null;

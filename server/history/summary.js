@@ -1,8 +1,9 @@
 import moment from 'moment';
 import {dateIn} from '#domain/calendar.js';
 import {holdsOf, pausesOf, publishedPlans} from '#domain/care/index.js';
-import {keyMark, progressChart} from '#domain/progress/chart.js';
+import {progressChart} from '#domain/progress/chart.js';
 import {progressOf} from '#domain/progress/index.js';
+import {keyedRoles, keyMark} from '#domain/progress/key.js';
 import {doseInFigures} from '#domain/sessions/dose.js';
 import {invalid} from '../http/errors.js';
 import {todayOf} from '../patients/store.js';
@@ -105,5 +106,6 @@ export async function printSummary(ctx) {
     formatDate,
     doseInFigures,
     keyMark,
+    keyedRoles: keyedRoles(progress.days),
   });
 }

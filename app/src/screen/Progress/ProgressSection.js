@@ -1,3 +1,56 @@
-export default function ProgressSection() {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {periodNamed} from '#domain/progress/periods.js';
+import {Section, Text} from '../../components';
+import {useRecord, useToday} from '../../hook/data';
+import {useProgress} from '../../hook/useJournal';
+import DayBrowser from './_Partials/DayBrowser';
+import MissingDays from './_Partials/MissingDays';
+import ProgressChart from './_Partials/ProgressChart';
+
+const CARDS_AT_FIRST = 4;
+
+function LatestDays({patient}) {
+  const {t} = useTranslation('progress');
+  const navigation = useNavigation();
+  const today = useToday(patient.timeZone);
+  const period = periodNamed('week', patient.care, today);
+  const {progress, ...reading} = useProgress(patient, period);
+  const open = (screen, params) =>
+    navigation.navigate(screen, {patientId: patient.id, ...params});
+  return (
+    <>
+      <Section flush title={t('sessions')}>
+        <DayBrowser
+          patient={patient}
+          today={today}
+          startOn={period.to}
+          most={CARDS_AT_FIRST}
+        />
+      </Section>
+      <Section
+        title={t(period.to === today ? 'lastWeek' : 'finalWeek')}
+        action={{title: t('seeProgress'), onPress: () => open('Progress')}}
+      >
+        <ProgressChart
+          progress={progress}
+          onOpenDay={(date) => open('ProgressDay', {date})}
+        />
+        <MissingDays {...reading} />
+      </Section>
+    </>
+  );
+}
+
+export default function ProgressSection({patientId}) {
+  const {t} = useTranslation('progress');
+  const patient = useRecord('patient', patientId);
+  if (!patient) return null;
+  const hasPlan = patient.care.plans.length > 0;
+  if (hasPlan && patient.linkedAt) return <LatestDays patient={patient} />;
+  return (
+    <Section title={t('sessions')}>
+      <Text tone="muted">{t(hasPlan ? 'needsLink' : 'needsPlan')}</Text>
+    </Section>
+  );
 }

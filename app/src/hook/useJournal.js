@@ -1,0 +1,89 @@
+// A patient's recent sessions are on the phone. Older ones are asked for, and cached.
+import {useEffect, useMemo, useRef} from 'react';
+import {progressOf} from '#domain/progress/index.js';
+import {
+  useJournalQuery,
+  useProgressQuery,
+  useSessionQuery,
+} from '../services/sessions';
+import {useRecord} from './data';
+
+const NOTHING_RECORDED = {from: '', items: [], sessions: []};
+
+/** Undefined while it is read from disk. */
+export function useRecentJournal(patientId) {
+  const journal = useRecord('patientSessions', patientId);
+  return journal === null ? NOTHING_RECORDED : journal;
+}
+
+/** Asks again when the synced facts that the answer rests on have changed. */
+function useRefetchOn({refetch, isUninitialized}, recent, care) {
+  const seen = useRef({recent, care});
+  useEffect(() => {
+    const before = seen.current;
+    seen.current = {recent, care};
+    const hasChanged = before.recent !== recent || before.care !== care;
+    if (before.recent && hasChanged && !isUninitialized) refetch();
+  }, [recent, care, isUninitialized, refetch]);
+}
+
+function useBeyondThePhone(useQuery, {id: patientId, care}, {from, to}) {
+  const recent = useRecentJournal(patientId);
+  const isOnPhone = Boolean(recent) && recent.from <= from;
+  const query = useQuery({patientId, from, to}, {skip: !recent || isOnPhone});
+  useRefetchOn(query, recent, care);
+  const fetched = isOnPhone ? undefined : query.currentData;
+  return {
+    recent,
+    fetched,
+    isWhole: isOnPhone || Boolean(fetched),
+    error: query.error,
+    retry: query.refetch,
+  };
+}
+
+/** Until `isWhole`, `journal` lacks the days that the phone does not hold. */
+export function useJournal(patient, period) {
+  const {recent, fetched, ...state} = useBeyondThePhone(
+    useJournalQuery,
+    patient,
+    period,
+  );
+  return {journal: fetched ?? recent ?? NOTHING_RECORDED, ...state};
+}
+
+/** Until `isWhole`, the counts are right but older pain, minutes and items are missing. */
+export function useProgress(patient, period) {
+  const {recent, fetched, ...state} = useBeyondThePhone(
+    useProgressQuery,
+    patient,
+    period,
+  );
+  const {care} = patient;
+  const {from, to} = period;
+  const progress = useMemo(
+    () => fetched ?? progressOf(care, recent ?? NOTHING_RECORDED, {from, to}),
+    [fetched, care, recent, from, to],
+  );
+  return {progress, ...state};
+}
+
+export const withItem = (session, {items}) => ({
+  ...session,
+  item: items.find(({id}) => id === session.planItemId),
+});
+
+/** A session with its `item`. Its acknowledged `alerts` come from the server only. */
+export function useSessionRecord(patientId, sessionId) {
+  const recent = useRecentJournal(patientId);
+  const query = useSessionQuery(sessionId);
+  useRefetchOn(query, recent);
+  const onPhone = recent?.sessions.find(({id}) => id === sessionId);
+  const fetched = query.currentData;
+  return {
+    session: onPhone ? withItem(onPhone, recent) : fetched,
+    alerts: fetched?.alerts ?? [],
+    error: recent && query.error,
+    retry: query.refetch,
+  };
+}

@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {layout, radius, sizes, space, tones} from '../../../assets/styles';
+import {Badge, Icon, Photo, Row, Text} from '../../../components';
+import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
+import {describeEntry} from './describeEntry';
+
+const DISC = sizes.icon + space.sm;
+
+/** `dated` shows the day, for a list that has no day headings. */
+function EntryRow({entry, patientId, dated, ruled}) {
+  const {t} = useTranslation('history');
+  const navigation = useNavigation();
+  const {at, data, unsent} = entry;
+  const {icon, tone, title, detail, text, isStruck, photoUrl, opens} =
+    describeEntry(entry, formatAs('YYYY-MM-DD', at));
+  const open = () => navigation.navigate(opens[0], {patientId, ...opens[1]});
+  // What was entered late has a day, but no true time.
+  const time = data.late ? null : formatTime(at);
+
+  return (
+    <Row ruled={ruled} onPress={opens && open} chevron={false}>
+      <View style={styles.entry}>
+        <View style={[styles.disc, {backgroundColor: tones[tone].tint}]}>
+          <Icon name={icon} tone={tone} size={sizes.iconSmall} />
+        </View>
+        <View style={styles.words}>
+          <View style={layout.columns}>
+            <Text
+              variant={entry.kind === 'session' ? 'body' : 'strong'}
+              tone={tone === 'danger' ? tone : 'default'}
+              style={layout.fill}
+            >
+              {title}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {dated ? formatShortDate(at) : time}
+            </Text>
+          </View>
+          {text ? (
+            <Text
+              variant="caption"
+              numberOfLines={4}
+              style={isStruck && styles.struck}
+            >
+              {text}
+            </Text>
+          ) : null}
+          {detail ? (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+          {photoUrl && (
+            <Photo
+              url={photoUrl}
+              label={t('photo.label', {date: formatShortDate(at)})}
+            />
+          )}
+          {unsent && (
+            <Badge
+              tone={unsent === 'refused' ? 'danger' : 'warning'}
+              label={t(`unsent.${unsent}`)}
+            />
+          )}
+        </View>
+      </View>
+    </Row>
+  );
+}
+
+export default memo(EntryRow);
+
+const styles = StyleSheet.create({
+  entry: {flexDirection: 'row', alignItems: 'flex-start', gap: space.inset},
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: DISC,
+    height: DISC,
+    borderRadius: radius.pill,
+  },
+  words: {flex: 1, alignSelf: 'center', gap: space.hair},
+  struck: {textDecorationLine: 'line-through'},
+});

@@ -1,0 +1,186 @@
+// What a timeline entry says, how it looks, and where a tap on it leads.
+import i18next from 'i18next';
+import {isFlagged} from '#domain/sessions/alerts.js';
+import {
+  formatDate,
+  formatDay,
+  formatDuration,
+  formatShortDate,
+} from '../../../utils/format';
+import {joined} from '../../../utils/planWords';
+import {alertFacts, alertTitle, painChange} from '../../../utils/sessionWords';
+
+const t = (key, values) => i18next.t(`history:${key}`, values);
+const quoted = (text) => text && i18next.t('progress:quoted', {text});
+
+function followUp(data) {
+  const {event, outcome, channel, painScore, measurement, nextDate} = data;
+  const isStruck = event === 'entered-in-error';
+  const isUnanswered = outcome === 'no-answer';
+  return {
+    icon: isUnanswered ? 'phone-missed-outline' : 'clipboard-text-outline',
+    tone: isStruck || isUnanswered ? 'muted' : 'info',
+    title: t(`followUp.${channel}`),
+    detail: joined([
+      event !== 'recorded' && t(`followUp.${event}`),
+      isUnanswered && t('followUp.noAnswer'),
+      painChange({painAfter: painScore}),
+      measurement &&
+        t('followUp.measurement', {
+          ...measurement,
+          unit: measurement.unit ?? '',
+        }).trim(),
+      nextDate &&
+        !isStruck &&
+        t('followUp.next', {date: formatShortDate(nextDate)}),
+    ]),
+    text: data.findings,
+    isStruck,
+    opens: ['FollowUpDetail', {followUpId: data.followUpId}],
+  };
+}
+
+function session(data, day) {
+  const isDone = data.event === 'done';
+  const calmTone = isDone ? 'success' : 'muted';
+  const calmIcon = isDone ? 'check' : 'close';
+  return {
+    icon: isFlagged(data) ? 'alert-circle-outline' : calmIcon,
+    tone: isFlagged(data) ? 'danger' : calmTone,
+    title: data.itemName,
+    detail: joined([
+      i18next.t(`progress:states.${data.event}`),
+      // The patient's day can differ from the therapist's.
+      data.date !== day && t('session.for', {date: formatShortDate(data.date)}),
+      data.overCurrent && alertTitle('over-current'),
+      painChange(data),
+      data.feedback && t('session.feedback'),
+    ]),
+    text: quoted(data.comment),
+    opens: ['SessionDetail', {sessionId: data.sessionId}],
+  };
+}
+
+function alert(data) {
+  const {alertKind, itemName, deviceSerial} = data;
+  const opens = ['SessionDetail', {sessionId: data.sessionId}];
+  if (data.event === 'acknowledged') {
+    return {
+      icon: 'shield-check-outline',
+      title: t(`acknowledged.${alertKind}`),
+      detail: itemName,
+      text: data.note,
+      opens,
+    };
+  }
+  return {
+    icon: deviceSerial ? 'flash-alert-outline' : 'alert-circle-outline',
+    tone: 'danger',
+    title: alertTitle(alertKind),
+    detail: joined([
+      itemName,
+      deviceSerial && i18next.t('progress:device.serial', data),
+    ]),
+    text: alertFacts(alertKind, data),
+    opens,
+  };
+}
+
+const plan = ({planId, title, startDate, weeks}) => ({
+  icon: 'run',
+  title: t('plan.published'),
+  detail: t('plan.span', {count: weeks, date: formatDate(startDate)}),
+  text: title,
+  opens: ['PlanDetail', {planId}],
+});
+
+function reminder({event, text, origin, nextDate, previousDate}) {
+  if (!event.startsWith('follow-up')) {
+    return {
+      icon: 'bell-outline',
+      title: t(`reminder.origins.${origin}`),
+      detail: t(`reminder.${event}`),
+      text,
+      opens: ['SendReminder'],
+    };
+  }
+  return {
+    icon: 'calendar-clock-outline',
+    title: t(`reminder.${event}`),
+    detail: joined([
+      nextDate && t('reminder.due', {date: formatDay(nextDate)}),
+      previousDate && t('reminder.was', {date: formatDay(previousDate)}),
+    ]),
+    opens: ['DueFollowUps'],
+  };
+}
+
+const consultation = ({event, callSeconds, reason}) => ({
+  icon: callSeconds ? 'video-outline' : 'message-text-outline',
+  title: t(`consultation.${event}`),
+  detail:
+    callSeconds > 0 &&
+    t('consultation.call', {length: formatDuration(callSeconds)}),
+  text: reason,
+  opens: ['Conversation'],
+});
+
+const photo = ({event, url}) => ({
+  icon: 'image-outline',
+  tone: url ? 'info' : 'muted',
+  title: t(`photo.${event}`),
+  photoUrl: url,
+});
+
+const STATUS_LOOKS = {
+  linked: {icon: 'link-variant'},
+  relinked: {icon: 'link-variant'},
+  paused: {icon: 'pause', tone: 'warning'},
+  resumed: {icon: 'play-outline'},
+  'pause-cancelled': {icon: 'play-outline'},
+  discharged: {icon: 'flag-checkered'},
+  readmitted: {icon: 'account-arrow-left-outline'},
+  held: {icon: 'flash-off-outline', tone: 'warning'},
+  'hold-lifted': {icon: 'flash-outline'},
+  'contraindications-changed': {icon: 'alert-outline', tone: 'warning'},
+  'contraindications-reviewed': {icon: 'clipboard-check-outline'},
+};
+
+const status = ({
+  event,
+  from,
+  until,
+  reason,
+  contraindications,
+  reviewedBy,
+}) => ({
+  ...STATUS_LOOKS[event],
+  title: t(`status.${event}`),
+  detail: joined([
+    from &&
+      t(until ? 'status.between' : 'status.from', {
+        from: formatDate(from),
+        until: until && formatDate(until),
+      }),
+    reviewedBy && t('status.by', {name: reviewedBy}),
+    contraindications === '' && t('status.noneLeft'),
+  ]),
+  text: reason ?? contraindications,
+});
+
+const DESCRIBERS = {
+  'follow-up': followUp,
+  session,
+  alert,
+  plan,
+  reminder,
+  consultation,
+  photo,
+  status,
+};
+
+/** `day` is the date under which the entry is listed. */
+export const describeEntry = ({kind, data}, day) => ({
+  tone: 'info',
+  ...DESCRIBERS[kind](data, day),
+});

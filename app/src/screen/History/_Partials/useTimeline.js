@@ -1,0 +1,85 @@
+import uniqBy from 'lodash/uniqBy';
+import {useEffect, useMemo, useState} from 'react';
+import {followUpEntry} from '#domain/follow-ups/history.js';
+import {
+  entryFilter,
+  mergeTimeline,
+  newestFirst,
+  sessionEntry,
+} from '#domain/history/timeline.js';
+import {useAccount, usePagedRows, useRecord} from '../../../hook/data';
+import {useRecentJournal, withItem} from '../../../hook/useJournal';
+import {useTimelineInfiniteQuery} from '../../../services/history';
+
+const TYPING_PAUSE_MS = 300;
+
+/** The entries on the phone, unsent ones included and sessions aside. Undefined while read. */
+export function useRecentEntries(patientId) {
+  const history = useRecord('patientHistory', patientId);
+  const followUps = useRecord('patientFollowUps', patientId);
+  const timeZone = useAccount()?.timeZone;
+  return useMemo(() => {
+    if (history === undefined || followUps === undefined) return undefined;
+    const recorded = history?.items ?? [];
+    // These reach further back than the history does, and show edits at once.
+    const fromFollowUps = (followUps?.items ?? []).map((followUp) => ({
+      ...followUpEntry(followUp, timeZone),
+      serial: recorded.find(({id}) => id === followUp.id)?.serial,
+      unsent: followUp.unsent,
+    }));
+    return uniqBy([...fromFollowUps, ...recorded], 'id').sort(newestFirst);
+  }, [history, followUps, timeZone]);
+}
+
+function useEntriesOnPhone(patientId) {
+  const entries = useRecentEntries(patientId);
+  const journal = useRecentJournal(patientId);
+  return useMemo(() => {
+    const sessions = (journal?.sessions ?? []).map((session) => ({
+      ...sessionEntry(withItem(session, journal)),
+      unsent: session.unsent,
+    }));
+    return [...(entries ?? []), ...sessions];
+  }, [entries, journal]);
+}
+
+function useSettled(typed) {
+  const [settled, setSettled] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return typed && settled;
+}
+
+/** What the phone holds shows at once and stays live; the server's pages fill in the rest. */
+export function useTimeline(patientId, {kind, search}) {
+  const onPhone = useEntriesOnPhone(patientId);
+  const typed = search.trim();
+  const q = useSettled(typed);
+  const query = useTimelineInfiniteQuery({patientId, kind, q});
+  const {data, error, ...paging} = usePagedRows(query);
+  const fetched = q === typed ? data : undefined;
+  const isOffline = query.error?.code === 'offline';
+  const hasMore = Boolean(fetched) && query.hasNextPage;
+
+  const entries = useMemo(
+    () =>
+      mergeTimeline({
+        onPhone,
+        fetched,
+        hasMore: hasMore && !isOffline,
+        matches: entryFilter({kind, q: typed}),
+      }),
+    [onPhone, fetched, hasMore, isOffline, kind, typed],
+  );
+  const isAsking = !fetched && !query.error;
+  return {
+    ...paging,
+    entries,
+    loading: isAsking,
+    loadingMore: paging.loadingMore || (isAsking && entries.length > 0),
+    error: isOffline ? undefined : error,
+    isCutShort: isOffline && (!fetched || hasMore),
+  };
+}

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {adherenceBand} from '#domain/care/index.js';
+import {colors, layout, radius, space} from '../../../assets/styles';
+import {Text} from '../../../components';
+import {joined} from '../../../utils/planWords';
+import {fractionOf} from '../../../utils/sessionWords';
+
+/** A week's or an item's share of sessions done, over a bar. */
+export default function AdherenceRow({title, adherence}) {
+  const {t} = useTranslation('progress');
+  const {percent} = adherence;
+  const isLow = adherenceBand(percent) === 'low';
+  const detail =
+    percent === null
+      ? t('day.rest')
+      : joined([isLow && t('low'), fractionOf(adherence)]);
+  return (
+    <View accessible style={layout.tight}>
+      <View style={layout.row}>
+        <Text style={layout.fill}>{title}</Text>
+        <Text
+          variant="caption"
+          tone={isLow ? 'warning' : 'muted'}
+          style={styles.detail}
+        >
+          {detail}
+        </Text>
+        {percent !== null && (
+          <Text variant="strong">{t('percent', {percent})}</Text>
+        )}
+      </View>
+      <View style={styles.track}>
+        <View
+          style={[styles.bar, isLow && styles.low, {width: `${percent ?? 0}%`}]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: {maxWidth: '40%', textAlign: 'right'},
+  track: {
+    borderRadius: radius.pill,
+    backgroundColor: colors.band,
+    overflow: 'hidden',
+  },
+  bar: {height: space.xs, backgroundColor: colors.primary},
+  low: {backgroundColor: colors.amber},
+});

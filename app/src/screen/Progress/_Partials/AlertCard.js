@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {layout, space} from '../../../assets/styles';
+import {Button, Card, Icon, Text} from '../../../components';
+import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
+import {formatDay} from '../../../utils/format';
+import {joined} from '../../../utils/planWords';
+import {alertFacts, alertTitle} from '../../../utils/sessionWords';
+
+export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
+  const {t} = useTranslation('progress');
+  const {canHold, hold} = useHoldElectrotherapy(patient);
+  const {kind, itemName, date, deviceSerial} = alert;
+  const isOverCurrent = kind === 'over-current';
+
+  const actions = (
+    <View style={[layout.wrap, styles.actions]}>
+      {isOverCurrent && canHold && (
+        <Button
+          compact
+          tone="danger"
+          title={t('alerts.hold')}
+          onPress={hold}
+          style={styles.action}
+        />
+      )}
+      <Button
+        compact
+        variant="outline"
+        tone="danger"
+        title={t('alerts.acknowledge')}
+        onPress={onAcknowledge}
+        style={styles.action}
+      />
+    </View>
+  );
+  return (
+    <Card tone="danger" onPress={onPress} footer={actions}>
+      <View style={layout.columns}>
+        <Icon
+          name={isOverCurrent ? 'flash-alert-outline' : 'alert-circle-outline'}
+          tone="danger"
+        />
+        <View style={[layout.fill, styles.words]}>
+          <Text variant="strong" tone="danger">
+            {alertTitle(kind)}
+          </Text>
+          <Text>{alertFacts(kind, alert)}</Text>
+          <Text variant="caption" tone="muted">
+            {joined([itemName, formatDay(date)])}
+          </Text>
+          {isOverCurrent && (
+            <Text variant="caption" tone="muted">
+              {t('device.serial', {deviceSerial})}
+            </Text>
+          )}
+        </View>
+        {onPress && <Icon name="chevron-right" tone="muted" />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: {gap: space.hair},
+  actions: {paddingHorizontal: space.inset, paddingBottom: space.inset},
+  action: {flexGrow: 1, maxWidth: '100%'},
+});

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components';
+
+/** Says so when a chart lacks days that are not on the phone, lest they read as gaps. */
+export default function MissingDays({isWhole, error, retry}) {
+  const {t} = useTranslation('progress');
+  if (isWhole || !error) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={t('partial.title')}
+      message={error.code === 'offline' ? t('partial.offline') : error.message}
+      action={{title: t('retry'), onPress: retry}}
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {PERIOD_NAMES, periodNamed} from '#domain/progress/periods.js';
+import {layout} from '../../assets/styles';
+import {
+  Button,
+  List,
+  Loading,
+  Row,
+  Screen,
+  Section,
+  Segments,
+  Text,
+} from '../../components';
+import {useRecord, useToday} from '../../hook/data';
+import {useProgress} from '../../hook/useJournal';
+import {formatDate, formatDay, formatShortDate} from '../../utils/format';
+import {fieldText, joined} from '../../utils/planWords';
+import AdherenceRow from './_Partials/AdherenceRow';
+import {dayInWords} from './_Partials/dayWords';
+import Figures from './_Partials/Figures';
+import MissingDays from './_Partials/MissingDays';
+import ProgressChart from './_Partials/ProgressChart';
+
+const dateOf = ({date}) => date;
+
+function Breakdown({progress: {items, weeks}, isWhole, error}) {
+  const {t} = useTranslation('progress');
+  const weekTitle = ({from, to}) =>
+    from === to
+      ? formatShortDate(to)
+      : t('range', {from: formatShortDate(from), to: formatShortDate(to)});
+  return (
+    <>
+      {!isWhole && !error && <Loading size="small" />}
+      {isWhole && items.length > 0 && (
+        <Section title={t('byItem')}>
+          {items.map((item) => (
+            <AdherenceRow
+              key={item.id}
+              title={joined([item.name, fieldText('side', item.side)])}
+              adherence={item}
+            />
+          ))}
+        </Section>
+      )}
+      {weeks.length > 1 && (
+        <Section title={t('byWeek')}>
+          {weeks.map((week) => (
+            <AdherenceRow
+              key={week.to}
+              title={weekTitle(week)}
+              adherence={week}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+function PeriodReport({patient, periodName, onOpenDay}) {
+  const {t} = useTranslation('progress');
+  const today = useToday(patient.timeZone);
+  const period = periodNamed(periodName, patient.care, today);
+  const {progress, ...reading} = useProgress(patient, period);
+  const [asText, setAsText] = useState(false);
+  const days = useMemo(() => [...progress.days].reverse(), [progress]);
+
+  const header = (
+    <View style={[layout.padded, layout.loose]}>
+      <View>
+        <Text variant="subheading">{patient.name}</Text>
+        <Text variant="caption" tone="muted">
+          {t('range', {
+            from: formatDate(period.from),
+            to: formatDate(period.to),
+          })}
+        </Text>
+      </View>
+      <Figures progress={progress} isWhole={reading.isWhole} />
+      <MissingDays {...reading} />
+      {!asText && <ProgressChart progress={progress} onOpenDay={onOpenDay} />}
+      <Button
+        compact
+        variant="outline"
+        icon={asText ? 'chart-bar' : 'format-list-bulleted'}
+        title={t(asText ? 'chart.show' : 'chart.asText')}
+        onPress={() => setAsText(!asText)}
+      />
+    </View>
+  );
+  return (
+    <List
+      data={asText ? days : []}
+      keyExtractor={dateOf}
+      header={header}
+      footer={<Breakdown progress={progress} {...reading} />}
+      renderItem={({item: day}) => (
+        <Row
+          title={formatDay(day.date)}
+          subtitle={dayInWords(day)}
+          tone={day.flagged ? 'danger' : undefined}
+          onPress={() => onOpenDay(day.date)}
+        />
+      )}
+    />
+  );
+}
+
+export default function Progress({navigation, route}) {
+  const {t} = useTranslation('progress');
+  const {patientId} = route.params;
+  const patient = useRecord('patient', patientId);
+  const [periodName, setPeriodName] = useState('month');
+  return (
+    <Screen
+      scroll={false}
+      title={t('title')}
+      action={{
+        icon: 'printer-outline',
+        label: t('history:summary.title'),
+        onPress: () => navigation.navigate('DoctorSummary', {patientId}),
+      }}
+      error={!patient && {message: t('patientGone')}}
+    >
+      <Segments
+        label={t('period')}
+        options={PERIOD_NAMES.map((value) => ({
+          value,
+          label: t(`periods.${value}`),
+        }))}
+        value={periodName}
+        onChange={setPeriodName}
+      />
+      <PeriodReport
+        patient={patient}
+        periodName={periodName}
+        onOpenDay={(date) =>
+          navigation.navigate('ProgressDay', {patientId, date})
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {isScheduled} from '#domain/care/index.js';
+import {layout} from '../../assets/styles';
+import {Badge, Fact, Screen, Section, Text} from '../../components';
+import {useRecord} from '../../hook/data';
+import {useSessionRecord} from '../../hook/useJournal';
+import {formatDateTime, formatLongDay} from '../../utils/format';
+import {fieldText, joined} from '../../utils/planWords';
+import {alertTitle} from '../../utils/sessionWords';
+import AlertsSection from '../Progress/AlertsSection';
+import DeviceLog from './_Partials/DeviceLog';
+import Feedback from './_Partials/Feedback';
+import PainReading from './_Partials/PainReading';
+import Prescribed from './_Partials/Prescribed';
+
+function Heading({patient, session}) {
+  const {t} = useTranslation('progress');
+  const {item, date, done, overCurrent} = session;
+  return (
+    <View style={[layout.padded, layout.stack]}>
+      <View>
+        <Text heading={2} variant="heading">
+          {joined([item.name, fieldText('side', item.side)])}
+        </Text>
+        <Text tone="muted">{patient.name}</Text>
+        <Text tone="muted">{formatLongDay(date)}</Text>
+      </View>
+      <View style={layout.wrap}>
+        <Badge
+          tone={done ? 'success' : 'muted'}
+          icon={done ? 'check' : 'close'}
+          label={t(done ? 'states.done' : 'states.not-done')}
+        />
+        {overCurrent && (
+          <Badge
+            tone="danger"
+            icon="flash-alert-outline"
+            label={alertTitle('over-current')}
+          />
+        )}
+        {!isScheduled(patient.care, item, date) && (
+          <Badge label={t('session.extra')} />
+        )}
+      </View>
+      <Prescribed session={session} />
+    </View>
+  );
+}
+
+function Acknowledged({alerts}) {
+  const {t} = useTranslation('progress');
+  const closed = alerts.filter(({acknowledgedAt}) => acknowledgedAt);
+  if (closed.length === 0) return null;
+  return (
+    <Section title={t('session.acknowledged')}>
+      {closed.map(({id, kind, acknowledgedAt, note}) => (
+        <Fact
+          key={id}
+          label={joined([alertTitle(kind), formatDateTime(acknowledgedAt)])}
+          value={note ?? t('session.noNote')}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export default function SessionDetail({route}) {
+  const {t} = useTranslation('progress');
+  const {patientId, sessionId} = route.params;
+  const patient = useRecord('patient', patientId);
+  const {session, alerts, error, retry} = useSessionRecord(
+    patientId,
+    sessionId,
+  );
+  if (!patient || !session) {
+    return (
+      <Screen
+        title={t('session.title')}
+        loading={!error}
+        error={error}
+        onRetry={retry}
+      />
+    );
+  }
+  return (
+    <Screen title={t('session.title')}>
+      <Heading patient={patient} session={session} />
+      <AlertsSection patientId={patientId} sessionId={sessionId} />
+      <DeviceLog session={session} />
+      <Section title={t('session.pain')}>
+        <PainReading session={session} />
+      </Section>
+      {session.comment ? (
+        <Section title={t('session.comment')}>
+          <Text selectable>{session.comment}</Text>
+        </Section>
+      ) : null}
+      <Acknowledged alerts={alerts} />
+      <Feedback key={sessionId} patient={patient} session={session} />
+    </Screen>
+  );
+}

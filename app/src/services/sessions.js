@@ -1,0 +1,17 @@
+import {api} from './api';
+
+const ofPeriod =
+  (resource) =>
+  ({patientId, ...period}) => ({
+    path: `/patients/${patientId}/${resource}`,
+    params: period,
+  });
+
+export const {useJournalQuery, useProgressQuery, useSessionQuery} =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      journal: build.query({query: ofPeriod('journal')}),
+      progress: build.query({query: ofPeriod('progress')}),
+      session: build.query({query: (id) => ({path: `/sessions/${id}`})}),
+    }),
+  });

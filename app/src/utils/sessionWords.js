@@ -1,0 +1,32 @@
+import i18next from 'i18next';
+import {fieldText} from './planWords';
+
+const t = (key, values) => i18next.t(`progress:${key}`, values);
+
+export const milliamps = (value) => fieldText('maxMa', value);
+
+export const minutes = (value) =>
+  fieldText('minutes', Math.round(value * 10) / 10);
+
+/** Such as "Pain 3 → 5", or '' with no score. */
+export function painChange({painBefore, painAfter}) {
+  if (painAfter == null) {
+    return painBefore == null ? '' : t('pain.beforeOnly', {painBefore});
+  }
+  const key = painBefore == null ? 'pain.afterOnly' : 'pain.change';
+  return t(key, {painBefore, painAfter});
+}
+
+export const alertTitle = (kind) => t(`alerts.kinds.${kind}`);
+
+/** What raised an alert, in a sentence. */
+export function alertFacts(kind, {peakMa, maxMa, painBefore, painAfter}) {
+  if (kind === 'over-current') {
+    return t('alerts.peak', {peak: milliamps(peakMa), cap: milliamps(maxMa)});
+  }
+  const key = painBefore == null ? 'alerts.painAfter' : 'alerts.painChange';
+  return t(key, {painBefore, painAfter});
+}
+
+export const fractionOf = ({completed, scheduled}) =>
+  t('fraction', {completed, scheduled});
