@@ -9,7 +9,7 @@ import {alertFacts, alertTitle} from '../../../utils/sessionWords';
 
 export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
   const {t} = useTranslation('progress');
-  const {canHold, hold} = useHoldElectrotherapy(patient);
+  const {canHold, hold, title, loading} = useHoldElectrotherapy(patient);
   const {kind, itemName, date, deviceSerial} = alert;
   const isOverCurrent = kind === 'over-current';
 
@@ -19,7 +19,8 @@ export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
         <Button
           compact
           tone="danger"
-          title={t('alerts.hold')}
+          title={title}
+          loading={loading}
           onPress={hold}
           style={styles.action}
         />
