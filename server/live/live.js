@@ -35,7 +35,10 @@ export class Live {
   deliver(frames) {
     for (const frame of frames) {
       if (frame.key) {
-        this.#latest.set(`${frame.event} ${frame.key}`, frame);
+        const name = `${frame.event} ${frame.key}`;
+        // Another process's frame can arrive after a later one of our own.
+        if (this.#latest.get(name)?.data.version > frame.data.version) continue;
+        this.#latest.set(name, frame);
         this.#sendLatest();
       } else {
         this.#send(frame);
