@@ -16,7 +16,9 @@ function recordOfPatient({db, account, params}, {owns}) {
   const records = db
     .selectFrom('patients')
     .where('appUserId', '=', account.id)
-    .orderBy('dischargedAt', (order) => order.desc().nullsFirst())
+    .orderBy('linkedAppUserId', (order) => order.asc().nullsLast())
+    .orderBy('linkedAt', 'desc')
+    .orderBy('id', 'desc')
     .limit(1);
   if (!owns) return records;
   const owner = db
