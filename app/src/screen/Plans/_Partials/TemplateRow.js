@@ -8,7 +8,6 @@ export default function TemplateRow({template, onChoose, ...row}) {
   return (
     <Row
       title={title}
-      label={t('templates.use', {title})}
       onPress={() => onChoose(template)}
       {...row}
     >
