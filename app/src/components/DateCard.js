@@ -2,7 +2,24 @@ import {StyleSheet, View} from 'react-native';
 import {colors, sizes, space, tones} from '../assets/styles';
 import {formatAs} from '../utils/format';
 import Card from './Card';
+import Icon from './Icon';
 import Text from './Text';
+
+function Day({date}) {
+  return (
+    <>
+      <Text variant="label" tone="inverse">
+        {formatAs('MMM', date)}
+      </Text>
+      <Text variant="title" tone="inverse">
+        {formatAs('D', date)}
+      </Text>
+      <Text variant="tiny" tone="inverse">
+        {formatAs('ddd', date)}
+      </Text>
+    </>
+  );
+}
 
 /** A card that starts with a block of its date. `actions` go in a row under it. */
 export default function DateCard({date, tone, actions, children, ...props}) {
@@ -15,15 +32,11 @@ export default function DateCard({date, tone, actions, children, ...props}) {
     >
       <View style={styles.columns}>
         <View style={[styles.block, {backgroundColor}]}>
-          <Text variant="label" tone="inverse">
-            {formatAs('MMM', date)}
-          </Text>
-          <Text variant="title" tone="inverse">
-            {formatAs('D', date)}
-          </Text>
-          <Text variant="tiny" tone="inverse">
-            {formatAs('ddd', date)}
-          </Text>
+          {date ? (
+            <Day date={date} />
+          ) : (
+            <Icon name="calendar-question" tone="inverse" />
+          )}
         </View>
         <View style={styles.body}>{children}</View>
       </View>

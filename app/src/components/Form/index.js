@@ -8,6 +8,7 @@ import TextBox, {NumberBox} from './TextBox';
 import {Checkbox, Switch} from './Toggles';
 
 export {default as FieldFrame, FieldError} from './FieldFrame';
+export {Cell} from './Scales';
 export {default as SubmitButton, FormError} from './SubmitButton';
 export {showServerError, submitForm} from './submitForm';
 export {default as useLeaveGuard} from './useLeaveGuard';

@@ -8,4 +8,5 @@ export * from './session';
 export * from './time';
 export * from './useDraftForm';
 export * from './useImageSource';
+export * from './useLatest';
 export * from './usePagedRows';
