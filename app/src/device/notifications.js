@@ -5,7 +5,6 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
-import {Linking} from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
@@ -18,8 +17,6 @@ export const notificationPermission = async () =>
 
 export const askNotificationPermission = async () =>
   permissionIn(await notifee.requestPermission());
-
-export const openNotificationSettings = () => Linking.openSettings();
 
 // One change at a time, so that a slow one cannot undo a sign-out's clearing.
 let lastChange = Promise.resolve();

@@ -3,7 +3,6 @@ const nothing = () => {};
 
 export const notificationPermission = async () => 'unavailable';
 export const askNotificationPermission = notificationPermission;
-export const openNotificationSettings = nothing;
 export const setTriggers = async () => {};
 export const clearNotifications = async () => {};
 export const listenForNotificationPresses = nothing;

@@ -1,3 +1,93 @@
-export default function DueSummary() {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors, layout, sizes, space} from '../../assets/styles';
+import {Badge, Dot, Icon, Row, Tappable} from '../../components';
+import useDueList from '../../hook/useDueList';
+import useRingingCount from '../../hook/useRingingCount';
+import {formatDay} from '../../utils/format';
+
+function summaryOf({overdue, today, upcoming, none}, t) {
+  const counted = (key, rows) =>
+    rows.length > 0 && t(`summary.${key}`, {count: rows.length});
+  const due = [counted('overdue', overdue), counted('today', today)].filter(
+    Boolean,
+  );
+  const next =
+    upcoming[0] &&
+    t('summary.next', {date: formatDay(upcoming[0].state.nextDate)});
+  const parts =
+    due.length > 0 ? due : [next, counted('none', none)].filter(Boolean);
+  return parts.join(' · ') || t('summary.nothing');
 }
+
+function Bell() {
+  const {t} = useTranslation('followUps');
+  const navigation = useNavigation();
+  const count = useRingingCount();
+  return (
+    <Tappable
+      label={t('summary.reminders', {count})}
+      onPress={() => navigation.navigate('Reminders')}
+      style={[layout.centered, styles.bell]}
+    >
+      <Icon
+        name={count > 0 ? 'bell-ring-outline' : 'bell-outline'}
+        tone="info"
+      />
+      {count > 0 && <Dot style={styles.dot} />}
+    </Tappable>
+  );
+}
+
+/** The way into the due list and the reminders, on the Patients tab. */
+export default function DueSummary() {
+  const {t} = useTranslation('followUps');
+  const navigation = useNavigation();
+  const list = useDueList();
+  const count = list.overdue.length + list.today.length;
+  const summary = summaryOf(list, t);
+  const quietView = list.upcoming.length > 0 ? 'upcoming' : 'none';
+  return (
+    <View style={styles.line}>
+      <View style={layout.fill}>
+        <Row
+          ruled={false}
+          icon="calendar-clock-outline"
+          title={t('list.title')}
+          subtitle={summary}
+          label={`${t('list.title')}: ${summary}`}
+          right={
+            count > 0 && (
+              <Badge
+                solid
+                tone={list.overdue.length > 0 ? 'danger' : 'info'}
+                label={String(count)}
+              />
+            )
+          }
+          onPress={() =>
+            navigation.navigate('DueFollowUps', {
+              view: count > 0 ? 'due' : quietView,
+            })
+          }
+        />
+      </View>
+      <Bell />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    borderBottomWidth: sizes.rule,
+    borderBottomColor: colors.band,
+  },
+  bell: {
+    width: sizes.dateBlock,
+    borderLeftWidth: sizes.rule,
+    borderLeftColor: colors.band,
+  },
+  dot: {position: 'absolute', top: space.inset, right: space.inset},
+});

@@ -1,3 +1,108 @@
-export default function FollowUpSection() {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {newestFirst, stands} from '#domain/follow-ups/notes.js';
+import {NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
+import {layout} from '../../assets/styles';
+import {Row, Section, Text} from '../../components';
+import {useRecord, useToday} from '../../hook/data';
+import DueCard from './_Partials/DueCard';
+import MeasurementChart from './_Partials/MeasurementChart';
+import UnsentMark from './_Partials/UnsentMark';
+import useDueActions from './_Partials/useDueActions';
+import useFollowUps from './_Partials/useFollowUps';
+import {CHANNEL_ICONS, nearDate} from './_Partials/words';
+
+const NOTES_SHOWN = 2;
+
+function NoteRow({
+  followUp: {id, patientId, date, channel, outcome, findings, unsent},
+}) {
+  const {t} = useTranslation('followUps');
+  const navigation = useNavigation();
+  const today = useToday();
+  const isReached = outcome === 'reached';
+  return (
+    <Row
+      icon={isReached ? CHANNEL_ICONS[channel] : 'phone-missed-outline'}
+      title={`${nearDate(date, today)} · ${t(isReached ? `channels.${channel}` : `outcomes.${outcome}`)}`}
+      onPress={() =>
+        navigation.navigate('FollowUpDetail', {patientId, followUpId: id})
+      }
+    >
+      {findings ? (
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {findings}
+        </Text>
+      ) : null}
+      {unsent && <UnsentMark state={unsent} />}
+    </Row>
+  );
+}
+
+function RemindersRow({patientId}) {
+  const {t} = useTranslation('followUps');
+  const navigation = useNavigation();
+  const {
+    scheduled = [],
+    earlier = [],
+    nudgeText,
+  } = useRecord('patientReminders', patientId) ?? {};
+  const summary = [
+    t('section.scheduled', {count: scheduled.length}),
+    t(nudgeText ? 'section.nudgeOn' : 'section.nudgeOff'),
+  ];
+  const view = scheduled.length + earlier.length > 0 ? 'status' : 'compose';
+  return (
+    <Row
+      icon="bell-outline"
+      title={t('section.reminders')}
+      subtitle={summary.join(' · ')}
+      onPress={() => navigation.navigate('SendReminder', {patientId, view})}
+    />
+  );
+}
+
+export default function FollowUpSection({patientId}) {
+  const {t} = useTranslation('followUps');
+  const navigation = useNavigation();
+  const patient = useRecord('patient', patientId);
+  const state = useRecord('followUpState', patientId) ?? NO_FOLLOW_UPS;
+  const {followUps} = useFollowUps(patientId);
+  const {actions, dialog} = useDueActions();
+  if (!patient) return null;
+  const latest = followUps
+    .filter(stands)
+    .sort(newestFirst)
+    .slice(0, NOTES_SHOWN);
+  return (
+    <Section
+      flush
+      title={t('title')}
+      action={{
+        title: t('section.add'),
+        label: t('section.addLabel'),
+        onPress: () => actions.record(patient),
+      }}
+    >
+      <View style={[layout.padded, layout.loose]}>
+        <DueCard inProfile patient={patient} state={state} actions={actions} />
+        <MeasurementChart followUps={followUps} />
+      </View>
+      {latest.map((followUp) => (
+        <NoteRow key={followUp.id} followUp={followUp} />
+      ))}
+      {followUps.length > latest.length && (
+        <Row
+          icon="history"
+          title={t('section.all')}
+          onPress={() =>
+            navigation.navigate('History', {patientId, kind: 'follow-up'})
+          }
+        />
+      )}
+      {patient.linkedAt && <RemindersRow patientId={patientId} />}
+      {dialog}
+    </Section>
+  );
 }

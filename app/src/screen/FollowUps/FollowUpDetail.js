@@ -1,0 +1,119 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../assets/styles';
+import {Banner, Button, Fact, Screen, Section, Text} from '../../components';
+import {formatDateTime} from '../../utils/format';
+import InErrorDialog from './_Partials/InErrorDialog';
+import NoteFacts from './_Partials/NoteFacts';
+import PatientStrip from './_Partials/PatientStrip';
+import UnsentMark from './_Partials/UnsentMark';
+import useFollowUps from './_Partials/useFollowUps';
+import withPatient from './_Partials/withPatient';
+
+function EarlierVersions({versions}) {
+  const {t} = useTranslation('followUps');
+  return versions
+    .map((version, index) => (
+      <Section
+        key={index}
+        title={
+          index === 0
+            ? t('detail.original')
+            : t('detail.version', {number: index + 1})
+        }
+      >
+        <NoteFacts note={version} />
+        <Fact
+          label={t('detail.replacedBecause')}
+          value={version.replacedBecause}
+        />
+        <Text variant="caption" tone="muted">
+          {t('detail.savedAt', {time: formatDateTime(version.savedAt)})}
+        </Text>
+      </Section>
+    ))
+    .reverse();
+}
+
+function FollowUpDetail({navigation, route, patient}) {
+  const {t} = useTranslation('followUps');
+  const {followUpId} = route.params;
+  const {followUp, isReady, waiting} = useFollowUps(patient.id, followUpId);
+  const [isMarking, setMarking] = useState(false);
+  if (!isReady) return <Screen title={t('title')} {...waiting} />;
+
+  const {enteredInErrorAt, errorReason, amendedAt, createdAt, unsent} =
+    followUp;
+  const isRefused = unsent === 'refused';
+  const canCorrect = !enteredInErrorAt && !isRefused;
+  const amend = () =>
+    navigation.navigate('FollowUpForm', {patientId: patient.id, followUpId});
+
+  return (
+    <Screen
+      title={t('title')}
+      pinned={<PatientStrip patient={patient} />}
+      footer={
+        canCorrect && (
+          <View style={layout.tight}>
+            <Button
+              icon="pencil-outline"
+              title={t('detail.amend')}
+              onPress={amend}
+            />
+            <Button
+              compact
+              variant="text"
+              tone="danger"
+              title={t('inError.open')}
+              onPress={() => setMarking(true)}
+            />
+          </View>
+        )
+      }
+    >
+      <View style={[layout.padded, layout.loose]}>
+        {isRefused && (
+          <Banner
+            tone="danger"
+            message={t('detail.refused')}
+            action={{
+              title: t('detail.openUnsent'),
+              onPress: () => navigation.navigate('UnsentEdits'),
+            }}
+          />
+        )}
+        {enteredInErrorAt && (
+          <Banner
+            tone="danger"
+            title={t('inError.mark')}
+            message={[
+              t('inError.markedAt', {time: formatDateTime(enteredInErrorAt)}),
+              errorReason,
+            ]
+              .filter(Boolean)
+              .join(' ')}
+          />
+        )}
+        <NoteFacts note={followUp} />
+        <Text variant="caption" tone="muted">
+          {t(amendedAt ? 'detail.amendedAt' : 'detail.savedAt', {
+            time: formatDateTime(amendedAt ?? createdAt),
+          })}
+        </Text>
+        {unsent === 'waiting' && <UnsentMark state={unsent} />}
+      </View>
+      <EarlierVersions versions={followUp.earlierVersions} />
+      {isMarking && (
+        <InErrorDialog
+          patient={patient}
+          followUp={followUp}
+          onClose={() => setMarking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default withPatient(FollowUpDetail);

@@ -1,0 +1,121 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {dueStateOf} from '#domain/follow-ups/due.js';
+import {layout} from '../../../assets/styles';
+import {Badge, Button, DateCard, Text} from '../../../components';
+import {useNow, useToday} from '../../../hook/data';
+import {formatRecent} from '../../../utils/format';
+import CallButton from './CallButton';
+import UnsentMark from './UnsentMark';
+import useAdherence from './useAdherence';
+import {dueWords, lastContactWords} from './words';
+
+const TONES = {overdue: 'danger', none: 'muted'};
+
+function SnoozeBadge({until}) {
+  const {t} = useTranslation('followUps');
+  if (until <= useNow()) return null;
+  return (
+    <Badge
+      icon="alarm-snooze"
+      label={t('due.snoozed', {time: formatRecent(until)})}
+    />
+  );
+}
+
+function Flags({patient, state: {unanswered, snoozedUntil, unsent}}) {
+  const {t} = useTranslation('followUps');
+  return (
+    <>
+      {unanswered.length > 0 && (
+        <Badge
+          tone="warning"
+          icon="phone-missed-outline"
+          label={t('due.unanswered', {count: unanswered.length})}
+        />
+      )}
+      {snoozedUntil && <SnoozeBadge until={snoozedUntil} />}
+      {patient.dischargedAt && <Badge tone="info" label={t('due.checkIn')} />}
+      {unsent && <UnsentMark state={unsent} />}
+    </>
+  );
+}
+
+function Adherence({patient}) {
+  const {t} = useTranslation('followUps');
+  const {percent, tone} = useAdherence(patient);
+  return (
+    <Text variant="caption" tone={percent === null ? 'muted' : tone}>
+      {percent === null ? t('due.noAdherence') : t('due.adherence', {percent})}
+    </Text>
+  );
+}
+
+/** A patient's next follow-up. `inProfile` leaves out what the profile says already. */
+function DueCard({patient, state, actions, canSnooze, inProfile}) {
+  const {t} = useTranslation('followUps');
+  const today = useToday();
+  const {nextDate} = state;
+  const due = dueStateOf(nextDate, today);
+  const when = nextDate ? dueWords(nextDate, today, t) : t('due.notBooked');
+  const button = (words, act) => (
+    <Button
+      compact
+      variant="text"
+      title={t(`actions.${words}`)}
+      label={t(`actions.${words}Label`, {name: patient.name})}
+      onPress={() => act(patient, state)}
+    />
+  );
+  return (
+    <DateCard
+      date={nextDate}
+      tone={TONES[due]}
+      onPress={() => actions.record(patient)}
+      actions={
+        <>
+          {!inProfile && !canSnooze && (
+            <CallButton patient={patient} style={styles.apart} />
+          )}
+          {canSnooze && button('snooze', actions.snooze)}
+          {button(nextDate ? 'move' : 'book', actions.move)}
+          {nextDate && button('cancel', actions.cancel)}
+        </>
+      }
+    >
+      <Text
+        variant="strong"
+        tone={inProfile && due === 'overdue' ? 'danger' : 'default'}
+      >
+        {inProfile ? when : patient.name}
+      </Text>
+      <View>
+        {!inProfile && (
+          <View style={[layout.wrap, styles.line]}>
+            {nextDate && (
+              <Text
+                variant="label"
+                tone={due === 'overdue' ? 'danger' : 'info'}
+              >
+                {when}
+              </Text>
+            )}
+            <Adherence patient={patient} />
+          </View>
+        )}
+        <Text variant="caption" tone="muted">
+          {lastContactWords(state.lastContact, today, t)}
+        </Text>
+      </View>
+      <Flags patient={patient} state={state} />
+    </DateCard>
+  );
+}
+
+export default memo(DueCard);
+
+const styles = StyleSheet.create({
+  apart: {marginRight: 'auto'},
+  line: {rowGap: 0},
+});

@@ -1,0 +1,93 @@
+import groupBy from 'lodash/groupBy';
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {List, Screen, Segments} from '../../components';
+import {useHasSynced, useLatest, useRefresh} from '../../hook/data';
+import useDueList from '../../hook/useDueList';
+import {formatMonth} from '../../utils/format';
+import DueCard from './_Partials/DueCard';
+import useDueActions from './_Partials/useDueActions';
+
+const VIEWS = {
+  due: {icon: 'check-all', rows: ({overdue, today}) => [...overdue, ...today]},
+  upcoming: {icon: 'calendar-blank-outline', rows: ({upcoming}) => upcoming},
+  none: {icon: 'calendar-check-outline', rows: ({none}) => none},
+};
+
+function sectionsOf(view, list, t) {
+  if (view === 'none') return [{key: view, data: list.none}];
+  if (view === 'due') {
+    return ['overdue', 'today'].map((key) => ({
+      key,
+      title: t(`list.${key}`),
+      data: list[key],
+    }));
+  }
+  const months = groupBy(list.upcoming, ({state}) =>
+    state.nextDate.slice(0, 7),
+  );
+  return Object.entries(months).map(([key, data]) => ({
+    key,
+    title: formatMonth(`${key}-01`),
+    data,
+  }));
+}
+
+export default function DueFollowUps({navigation, route}) {
+  const {t} = useTranslation('followUps');
+  const [view, setView] = useState(route.params?.view ?? 'due');
+  const list = useDueList();
+  const hasSynced = useHasSynced();
+  const {onRefresh} = useRefresh();
+  const sections = useMemo(() => sectionsOf(view, list, t), [view, list, t]);
+
+  // "Save and next" goes down from the tapped patient, then round to those above.
+  const shown = useLatest(() => VIEWS[view].rows(list).map(({id}) => id));
+  const onRecord = useCallback(
+    ({id}) => {
+      const ids = shown();
+      const start = ids.indexOf(id);
+      navigation.navigate('FollowUpForm', {
+        patientId: id,
+        round: [...ids.slice(start), ...ids.slice(0, start)],
+      });
+    },
+    [navigation, shown],
+  );
+  const {actions, dialog} = useDueActions({onRecord});
+
+  return (
+    <Screen title={t('list.title')} scroll={false}>
+      <Segments
+        label={t('list.title')}
+        options={Object.entries(VIEWS).map(([value, {rows}]) => ({
+          value,
+          label: t(`list.views.${value}`, {count: rows(list).length}),
+        }))}
+        value={view}
+        onChange={setView}
+      />
+      <List
+        key={view}
+        cards
+        initialNumToRender={7}
+        sections={sections}
+        renderItem={({item}) => (
+          <DueCard
+            patient={item.patient}
+            state={item.state}
+            actions={actions}
+          />
+        )}
+        loading={!hasSynced}
+        onRefresh={onRefresh}
+        empty={{
+          icon: VIEWS[view].icon,
+          title: t(`list.empty.${view}.title`),
+          message: t(`list.empty.${view}.message`),
+        }}
+      />
+      {dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {NUDGE_HOURS} from '#domain/reminders/nudges.js';
+import {nudgeSchema} from '#domain/reminders/schemas.js';
+import {layout} from '../../../assets/styles';
+import {
+  FormError,
+  SubmitButton,
+  submitForm,
+  showServerError,
+  Switch,
+  Text,
+  TextField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '../../../components';
+import {useSetNudgeMutation} from '../../../services/reminders';
+
+export default function NudgeSettings({patientId, savedText, blockedReason}) {
+  const {t} = useTranslation('reminders');
+  const [setNudge] = useSetNudgeMutation();
+  const [switchingTo, setSwitchingTo] = useState(null);
+  const form = useSchemaForm(nudgeSchema, {
+    text: savedText ?? t('nudge.defaultText'),
+  });
+  const {isDirty} = useFormState({control: form.control});
+  const isOn = switchingTo ?? Boolean(savedText);
+  useLeaveGuard(form);
+
+  async function save({text}) {
+    await setNudge({patientId, text}).unwrap();
+    form.reset({text});
+  }
+
+  async function switchTo(wanted) {
+    setSwitchingTo(wanted);
+    if (wanted) {
+      await submitForm(form, save);
+    } else {
+      const {error} = await setNudge({patientId, text: null});
+      if (error) showServerError(form, error);
+    }
+    setSwitchingTo(null);
+  }
+
+  return (
+    <View style={[layout.padded, layout.loose]}>
+      <Switch
+        label={t('nudge.switch')}
+        hint={blockedReason}
+        value={isOn}
+        disabled={Boolean(blockedReason) || switchingTo !== null}
+        onChange={switchTo}
+      />
+      <Text tone="muted">{t('nudge.explanation', NUDGE_HOURS)}</Text>
+      <TextField
+        multiline
+        control={form.control}
+        name="text"
+        label={t('nudge.text')}
+      />
+      <FormError form={form} />
+      {Boolean(savedText) && isDirty && (
+        <SubmitButton
+          quiet
+          form={form}
+          title={t('nudge.saveText')}
+          disabledReason={blockedReason}
+          onSubmit={save}
+        />
+      )}
+    </View>
+  );
+}

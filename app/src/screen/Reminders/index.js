@@ -1,0 +1,105 @@
+import partition from 'lodash/partition';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ringing} from '#domain/follow-ups/due.js';
+import {triggerPlan} from '#domain/reminders/triggers.js';
+import {Card, List, Row, Screen, Text} from '../../components';
+import {useAccount, useHasSynced, useNow, useRefresh} from '../../hook/data';
+import useActivityTriggers from '../../hook/useActivityTriggers';
+import useDueList from '../../hook/useDueList';
+import {formatDateTime} from '../../utils/format';
+import {openScreen} from '../../utils/navigationRef';
+import DueCard from '../FollowUps/_Partials/DueCard';
+import useDueActions from '../FollowUps/_Partials/useDueActions';
+import PermissionNotice from './_Partials/PermissionNotice';
+
+function ActivityReminder({title, body, at, route}) {
+  return (
+    <Card onPress={() => openScreen(route.name, route.params)}>
+      <Text variant="strong">{title}</Text>
+      <Text variant="caption">{body}</Text>
+      <Text variant="caption" tone="muted">
+        {formatDateTime(at)}
+      </Text>
+    </Card>
+  );
+}
+
+/** The therapist's own reminders. It stands in for notifications where they are off. */
+export default function Reminders({navigation}) {
+  const {t} = useTranslation('reminders');
+  const account = useAccount();
+  const now = useNow();
+  const {overdue, today, upcoming} = useDueList();
+  const activities = useActivityTriggers();
+  const {actions, dialog} = useDueActions();
+  const {onRefresh} = useRefresh();
+  const hasSynced = useHasSynced();
+
+  const sections = useMemo(() => {
+    const due = [...overdue, ...today];
+    const rung = new Set(
+      ringing(
+        due.map(({state}) => state),
+        account,
+        now,
+      ),
+    );
+    const [waiting, later] = partition(due, ({state}) => rung.has(state));
+    return [
+      {key: 'now', title: t('list.now'), data: waiting},
+      {key: 'later', title: t('list.later'), data: later},
+      {
+        key: 'activities',
+        title: t('list.activities'),
+        data: triggerPlan(activities, now),
+      },
+      {key: 'upcoming', title: t('list.upcoming'), data: upcoming},
+    ];
+  }, [overdue, today, upcoming, activities, account, now, t]);
+
+  const renderItem = ({item, section}) =>
+    section.key === 'activities' ? (
+      <ActivityReminder {...item} />
+    ) : (
+      <DueCard
+        patient={item.patient}
+        state={item.state}
+        actions={actions}
+        canSnooze={section.key !== 'upcoming'}
+      />
+    );
+
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <List
+        cards
+        sections={sections}
+        renderItem={renderItem}
+        loading={!hasSynced}
+        onRefresh={onRefresh}
+        header={
+          <>
+            <PermissionNotice />
+            <Row
+              icon="clock-outline"
+              title={t('list.time')}
+              value={account.reminderTime}
+              onPress={() =>
+                navigation.navigate('NotificationSettings', undefined, {
+                  pop: true,
+                })
+              }
+            />
+          </>
+        }
+        empty={{
+          icon: 'bell-outline',
+          title: t('list.emptyTitle'),
+          message: t('list.emptyMessage'),
+        }}
+      />
+      {dialog}
+    </Screen>
+  );
+}
