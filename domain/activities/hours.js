@@ -19,7 +19,7 @@ export function hoursOf(activity) {
 export function hoursByYear(activities, timeZone) {
   const years = new Map();
   for (const activity of activities) {
-    if (!activity.attended || activity.cancelledAt) continue;
+    if (!activity.attended) continue;
     const year = Number(dateIn(timeZone, activity.startsAt).slice(0, 4));
     const {hours, count} = years.get(year) ?? {hours: 0, count: 0};
     years.set(year, {

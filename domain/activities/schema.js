@@ -89,15 +89,19 @@ export const attendanceMarks = z.object({
     .max(LARGEST_CAPACITY, `Mark at most ${LARGEST_CAPACITY} therapists.`),
 });
 
-const queryFlag = z.stringbool({error: 'Use true or false.'});
+const queryFlag = z.union([z.boolean(), z.stringbool()], 'Use true or false.');
 
-export const activityFilter = z.object({
-  view: oneOf(['upcoming', 'mine', 'past']).default('upcoming'),
-  q: optional(text(200)),
-  field: optional(oneOf(FIELDS_OF_PRACTICE)),
-  hostId: optional(reference),
-  online: optional(queryFlag),
-  seatsFree: optional(queryFlag),
-  from: optional(calendarDate),
-  to: optional(calendarDate),
-});
+export const activityFilter = z
+  .object({
+    q: optional(text(200)),
+    field: optional(oneOf(FIELDS_OF_PRACTICE)),
+    hostId: optional(reference),
+    online: optional(queryFlag),
+    seatsFree: optional(queryFlag),
+    from: optional(calendarDate),
+    to: optional(calendarDate),
+  })
+  .refine(({from, to}) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'Choose a date on or after the first.',
+  });

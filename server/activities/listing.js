@@ -1,8 +1,10 @@
 import {spanOfDates} from '#domain/activities/filter.js';
+import {activityFilter} from '#domain/activities/schema.js';
 import {earliestStartUnended} from '#domain/activities/timing.js';
+import {oneOf} from '#domain/fields.js';
 import {searchWords} from '#domain/search.js';
 import {matchesSearch} from '../db/portable.js';
-import {page} from '../http/paging.js';
+import {page, pageQuery} from '../http/paging.js';
 import {
   reviewerView,
   selectActivities,
@@ -10,6 +12,12 @@ import {
   selectSignedUp,
   therapistView,
 } from './read.js';
+
+export const listQuery = (views) =>
+  activityFilter.safeExtend({
+    ...pageQuery.shape,
+    view: oneOf(views).default('upcoming'),
+  });
 
 const endingAfter = (instant) => (where) =>
   where('a.endsAt', '>', instant).and(

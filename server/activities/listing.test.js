@@ -87,17 +87,19 @@ test('the phone’s filter agrees with the server’s', async () => {
     '2027-03-10',
     '2027-03-12',
   );
-  const filters = fc.record(
-    {
-      q: fc.constantFrom('clinic', 'test ø', 'l'),
-      field: fc.constantFrom('sports', 'other'),
-      online: fc.boolean(),
-      seatsFree: fc.boolean(),
-      from: date,
-      to: date,
-    },
-    {requiredKeys: []},
-  );
+  const filters = fc
+    .record(
+      {
+        q: fc.constantFrom('clinic', 'test ø', 'l'),
+        field: fc.constantFrom('sports', 'other'),
+        online: fc.boolean(),
+        seatsFree: fc.boolean(),
+        from: date,
+        to: date,
+      },
+      {requiredKeys: []},
+    )
+    .filter(({from, to}) => !(from > to));
   const agrees = async (filter) =>
     assert.deepEqual(
       await list(filter),
@@ -114,6 +116,10 @@ test('a bad filter names itself', async () => {
   assert.deepEqual(
     [status, Object.keys(body.error.fields)],
     [422, ['online', 'from']],
+  );
+  await assert.rejects(
+    list({from: '2027-03-10', to: '2027-03-09'}),
+    /on or after/,
   );
 });
 

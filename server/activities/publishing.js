@@ -6,7 +6,7 @@ import {ACTIVITY_DEFAULTS, activityFaults} from '#domain/activities/schema.js';
 import {hasEnded} from '#domain/activities/timing.js';
 import {newId} from '../core/ids.js';
 import {requireOwnFile} from '../files/store.js';
-import {invalid} from '../http/errors.js';
+import {conflict, invalid} from '../http/errors.js';
 import {noticeCancellation, noticeMove} from './notices.js';
 import {
   fillSeats,
@@ -31,8 +31,18 @@ async function refuseFaults(ctx, activity, moreFaults) {
   if (body.coverUrl) await requireOwnFile(ctx, body.coverUrl, 'coverUrl');
 }
 
-function editFaults(before, after, now) {
+const hasMarks = (db, {id}) =>
+  selectSignUps(db, id)
+    .select('attended')
+    .where('attended', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+
+async function editFaults({db, now}, before, after) {
   const faults = {};
+  if (after.startsAt > now && (await hasMarks(db, before))) {
+    faults.startsAt = 'Attendance is marked. Publish a new activity instead.';
+  }
   if (after.capacity < after.confirmed) {
     faults.capacity = `${after.confirmed} seats are confirmed, so the capacity cannot be lower.`;
   }
@@ -77,7 +87,7 @@ export async function editActivity(ctx, id) {
   refuseIfCancelled(before);
   if (isMatch(before, ctx.body)) return;
   const after = {...before, ...ctx.body};
-  await refuseFaults(ctx, after, editFaults(before, after, ctx.now));
+  await refuseFaults(ctx, after, await editFaults(ctx, before, after));
   const everyone = await saveEdit(ctx, await fillSeats(ctx, after), {
     ...ctx.body,
     searchText: searchTextOf(after),
@@ -90,6 +100,13 @@ export async function editActivity(ctx, id) {
 export async function cancelActivity(ctx, id) {
   const activity = await lockActivity(ctx, id);
   if (activity.cancelledAt) return;
+  // It cannot be undone, and would take away hours that people have earned.
+  if (await hasMarks(ctx.db, activity)) {
+    throw conflict(
+      'marked',
+      'Attendance is marked, so this activity took place.',
+    );
+  }
   const everyone = await saveEdit(ctx, activity, {
     cancelledAt: ctx.now,
     cancelReason: ctx.body.reason ?? null,

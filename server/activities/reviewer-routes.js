@@ -1,13 +1,11 @@
 import {
   activityChanges,
-  activityFilter,
   attendanceMarks,
   cancellation,
   newActivity,
 } from '#domain/activities/schema.js';
-import {oneOf} from '#domain/fields.js';
 import {pageQuery} from '../http/paging.js';
-import {listForReviewer} from './listing.js';
+import {listForReviewer, listQuery} from './listing.js';
 import {cancelActivity, editActivity, publishActivity} from './publishing.js';
 import {readForReviewer} from './read.js';
 import {markAttendance, rosterCsv, rosterPage, wholeRoster} from './roster.js';
@@ -37,10 +35,7 @@ export const reviewerRoutes = [
     method: 'GET',
     path: '/review/activities',
     summary: 'Activities by start, cancelled ones too',
-    query: pageQuery.extend({
-      ...activityFilter.shape,
-      view: oneOf(['upcoming', 'past']).default('upcoming'),
-    }),
+    query: listQuery(['upcoming', 'past']),
     handle: listForReviewer,
   },
   {

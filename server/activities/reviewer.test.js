@@ -120,6 +120,11 @@ test('attendance is marked from the start, for seat holders, and can be taken ba
   await activity.mark(formula, true);
   assert.equal((await formula.get(activity.path)).attended, true);
   await assert.rejects(activity.withdraw(formula), {status: 409});
+  await assert.rejects(activity.cancel(), {status: 409});
+  await assert.rejects(
+    activity.edit({startsAt: '2027-03-10T11:00:00Z'}),
+    /Attendance is marked/,
+  );
   await activity.mark(formula, null);
   assert.equal((await formula.get(activity.path)).attended, null);
 });

@@ -103,7 +103,7 @@ export async function withdraw(ctx, id) {
   const activity = await lockActivity(ctx, id);
   const own = await ownSignUp(ctx, activity);
   if (!own) return;
-  if (own.attended !== null && !activity.cancelledAt) {
+  if (own.attended !== null) {
     throw conflict('marked', 'Your attendance has already been marked.');
   }
   const key = {activityId: id, therapistId: own.therapistId};

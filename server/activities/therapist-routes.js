@@ -1,7 +1,6 @@
-import {activityFilter} from '#domain/activities/schema.js';
 import {page, pageQuery} from '../http/paging.js';
 import {calendarFile} from './calendar.js';
-import {listForTherapist} from './listing.js';
+import {listForTherapist, listQuery} from './listing.js';
 import {dropNotices, noticeView} from './notices.js';
 import {oneActivity, readForTherapist, selectActivitiesFor} from './read.js';
 import {signUp, withdraw} from './seating.js';
@@ -39,7 +38,7 @@ export const therapistRoutes = [
     method: 'GET',
     path: '/activities',
     summary: 'Activities by start, with the caller’s place in each',
-    query: pageQuery.extend(activityFilter.shape),
+    query: listQuery(['upcoming', 'mine', 'past']),
     handle: listForTherapist,
   },
   {
