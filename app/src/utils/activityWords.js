@@ -1,4 +1,5 @@
-import {daysOf} from '#domain/activities/timing.js';
+import {daysOf, phaseOf} from '#domain/activities/timing.js';
+import {addDays, dateIn} from '#domain/calendar.js';
 import i18next from '../assets/translations';
 import {formatAs, formatDay, formatTime} from './format';
 
@@ -20,6 +21,18 @@ export const spanOf = (activity, zone) =>
   daysOf(activity, zone).count > 1
     ? timesOf(activity, zone)
     : `${formatDay(activity.startsAt, zone)}, ${timesOf(activity, zone)}`;
+
+/** The times, led by "Now", "Today" or "Tomorrow" where one of them holds. */
+export function timesFromNow(activity, zone, now) {
+  const times = timesOf(activity, zone);
+  const phase = phaseOf(activity, now);
+  const {first, count} = daysOf(activity, zone);
+  const today = dateIn(zone, now);
+  if (count > 1 || phase === 'ended' || phase === 'cancelled') return times;
+  if (phase === 'running') return t('time.running', {times});
+  if (first === today) return t('time.today', {times});
+  return first === addDays(today, 1) ? t('time.tomorrow', {times}) : times;
+}
 
 const zoneName = (zone) =>
   zone.startsWith('Etc/') ? zone : zone.split('/').pop().replace(/_/g, ' ');

@@ -88,7 +88,7 @@ export default function ActivityDetail({navigation, route}) {
       <View style={[layout.padded, layout.loose]}>
         <View style={layout.tight}>
           <Text variant="label" tone="info">
-            {t(`fields.${activity.field}`)}
+            {`${t(`fields.${activity.field}`)} · ${t('hours.count', {count: activity.hours})}`}
           </Text>
           <Text selectable heading={2} variant="title">
             {activity.title}

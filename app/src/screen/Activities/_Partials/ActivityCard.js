@@ -9,7 +9,7 @@ import {DateCard, Icon, Text} from '../../../components';
 import {
   placeOf,
   seatsOf,
-  timesOf,
+  timesFromNow,
   venueSpanOf,
 } from '../../../utils/activityWords';
 import JoinButton, {isJoinable} from './JoinButton';
@@ -95,7 +95,7 @@ function ActivityCard({activity, situation, onOpen, onTakeOffer}) {
           tone={cancelledAt ? 'muted' : 'info'}
           style={layout.shrink}
         >
-          {timesOf(activity, timeZone)}
+          {timesFromNow(activity, timeZone, now)}
         </Text>
         <StandingBadge activity={activity} now={now} />
       </View>
@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xs,
-    paddingVertical: space.xs,
+    padding: space.xs,
   },
-  seats: {flexGrow: 1, paddingLeft: space.sm},
+  seats: {flexGrow: 1, paddingLeft: space.xs},
 });

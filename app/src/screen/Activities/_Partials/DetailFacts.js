@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {closesAt, daysOf, phaseOf} from '#domain/activities/timing.js';
+import {
+  closesAt,
+  daysOf,
+  hasEnded,
+  phaseOf,
+} from '#domain/activities/timing.js';
 import {layout, space} from '../../../assets/styles';
 import {Button, Icon, Text, useToast} from '../../../components';
 import {useShortLinkMutation} from '../../../services/files';
@@ -8,7 +13,7 @@ import {
   dayAndTime,
   placeOf,
   seatsOf,
-  timesOf,
+  timesFromNow,
   venueSpanOf,
 } from '../../../utils/activityWords';
 import {
@@ -37,7 +42,7 @@ function Detail({icon, title, lines, children}) {
   );
 }
 
-function CalendarButton({activityId, isOnline}) {
+function CalendarButton({activity, isOnline}) {
   const {t} = useTranslation('activities');
   const toast = useToast();
   const openLink = useOpenLink();
@@ -45,7 +50,7 @@ function CalendarButton({activityId, isOnline}) {
 
   async function add() {
     const {data, error} = await makeLink(
-      `/activities/${activityId}/calendar.ics`,
+      `/activities/${activity.id}/calendar.ics`,
     );
     if (error) toast(error.message, {tone: 'danger'});
     else openLink(data.url);
@@ -56,7 +61,9 @@ function CalendarButton({activityId, isOnline}) {
       compact
       variant="outline"
       icon="calendar-plus"
-      title={t('detail.addToCalendar')}
+      title={t(
+        activity.cancelledAt ? 'detail.updateCalendar' : 'detail.addToCalendar',
+      )}
       loading={isLoading}
       disabledReason={!isOnline && t('needsConnection')}
       onPress={add}
@@ -74,7 +81,7 @@ function linkNote({signUp, joinUrl}) {
 export default function DetailFacts({activity, situation}) {
   const {t} = useTranslation('activities');
   const {now, timeZone, isOnline} = situation;
-  const {online, location, address, seatsLeft, capacity, hours} = activity;
+  const {online, location, address, seatsLeft, capacity} = activity;
   const {first, last, count} = daysOf(activity, timeZone);
   const phase = phaseOf(activity, now);
   const isAhead = phase !== 'ended' && phase !== 'cancelled';
@@ -90,12 +97,12 @@ export default function DetailFacts({activity, situation}) {
         icon="calendar-blank-outline"
         title={dates}
         lines={[
-          `${timesOf(activity, timeZone)} · ${t('hours.count', {count: hours})}`,
+          timesFromNow(activity, timeZone, now),
           venueSpanOf(activity, timeZone),
         ]}
       >
-        {isAhead && (
-          <CalendarButton activityId={activity.id} isOnline={isOnline} />
+        {!hasEnded(activity, now) && (
+          <CalendarButton activity={activity} isOnline={isOnline} />
         )}
       </Detail>
       <Detail

@@ -1,31 +1,34 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {activityFilter} from '#domain/activities/schema.js';
 import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
 import {layout} from '../../../assets/styles';
 import {
   Button,
-  Chips,
-  DateBox,
+  ChipsField,
+  DateField,
   Dialog,
-  FieldFrame,
-  SelectBox,
-  Switch,
+  SelectField,
+  SubmitButton,
+  SwitchField,
+  useSchemaForm,
 } from '../../../components';
 
-const FORMATS = {any: null, online: true, inPerson: false};
+// The form holds what a query string would, so that the route's own schema reads it.
+const asTyped = ({field, online, from, to, seatsFree}) => ({
+  field: field ?? '',
+  online: String(online ?? ''),
+  from: from ?? null,
+  to: to ?? null,
+  seatsFree: Boolean(seatsFree),
+});
 
 export default function FilterDialog({filter, onApply, onClose}) {
   const {t} = useTranslation('activities');
-  const [chosen, setChosen] = useState(filter);
-  const choose = (changes) => setChosen({...chosen, ...changes});
-  const {
-    field = null,
-    online = null,
-    from = null,
-    to = null,
-    seatsFree,
-  } = chosen;
+  const form = useSchemaForm(activityFilter, asTyped(filter));
+  const {control} = form;
+  const apply = (chosen) =>
+    onApply({...chosen, seatsFree: chosen.seatsFree || null});
 
   return (
     <Dialog
@@ -33,7 +36,11 @@ export default function FilterDialog({filter, onApply, onClose}) {
       onClose={onClose}
       footer={
         <>
-          <Button title={t('filter.apply')} onPress={() => onApply(chosen)} />
+          <SubmitButton
+            form={form}
+            title={t('filter.apply')}
+            onSubmit={apply}
+          />
           <Button
             variant="text"
             title={t('filter.clear')}
@@ -43,50 +50,44 @@ export default function FilterDialog({filter, onApply, onClose}) {
       }
     >
       <View style={layout.stack}>
-        <SelectBox
+        <SelectField
+          control={control}
+          name="field"
           label={t('filter.field')}
           options={[
-            {value: 'any', label: t('filter.any')},
+            {value: '', label: t('filter.any')},
             ...FIELDS_OF_PRACTICE.map((value) => ({
               value,
               label: t(`fields.${value}`),
             })),
           ]}
-          value={field ?? 'any'}
-          onChange={(value) => choose({field: value === 'any' ? null : value})}
         />
-        <FieldFrame label={t('filter.format')}>
-          <Chips
-            label={t('filter.format')}
-            options={Object.keys(FORMATS).map((value) => ({
-              value,
-              label: t(value === 'any' ? 'filter.any' : value),
-            }))}
-            value={Object.keys(FORMATS).find((key) => FORMATS[key] === online)}
-            onChange={(value) => choose({online: FORMATS[value]})}
-          />
-        </FieldFrame>
-        {/* A date that would leave the range backwards takes the other end along. */}
-        <DateBox
+        <ChipsField
+          control={control}
+          name="online"
+          label={t('filter.format')}
+          options={[
+            {value: '', label: t('filter.any')},
+            {value: 'true', label: t('online')},
+            {value: 'false', label: t('inPerson')},
+          ]}
+        />
+        <DateField
           clearable
+          control={control}
+          name="from"
           label={t('filter.from')}
-          value={from}
-          onChange={(date) =>
-            choose({from: date, to: date && to && to < date ? date : to})
-          }
         />
-        <DateBox
+        <DateField
           clearable
+          control={control}
+          name="to"
           label={t('filter.to')}
-          value={to}
-          onChange={(date) =>
-            choose({to: date, from: date && from && from > date ? date : from})
-          }
         />
-        <Switch
+        <SwitchField
+          control={control}
+          name="seatsFree"
           label={t('filter.seatsFree')}
-          value={seatsFree}
-          onChange={(isOn) => choose({seatsFree: isOn || null})}
         />
       </View>
     </Dialog>

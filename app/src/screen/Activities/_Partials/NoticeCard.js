@@ -2,11 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {whatMoved} from '#domain/activities/moves.js';
 import {clashesWith} from '#domain/activities/standing.js';
-import {layout, space} from '../../../assets/styles';
+import {colors, layout, radius, space} from '../../../assets/styles';
 import {Button, Card, Icon, Text} from '../../../components';
 import {useRecords} from '../../../hook/data';
-import {placeOf, spanOf} from '../../../utils/activityWords';
+import {placeOf, spanOf, timesOf} from '../../../utils/activityWords';
+import {formatAs} from '../../../utils/format';
 import OfferButton from './OfferButton';
+import {StandingBadge} from './Standing';
 
 const LOOKS = {
   promoted: {tone: 'success', icon: 'check-circle-outline'},
@@ -20,24 +22,33 @@ function headingOf(kind, moved) {
   return moved.time ? 'time' : 'place';
 }
 
-function Side({label, of, moved, zone, isOld}) {
-  const address = !of.online && of.address;
-  const lines = [
-    moved.time && spanOf(of, zone),
-    moved.place && placeOf(of),
-    moved.place && address,
+function timeLines(activity, zone) {
+  const day = formatAs('ddd D MMM YYYY', activity.startsAt, zone);
+  return `${day}\n${timesOf(activity, zone)}`;
+}
+
+const placeLines = (activity) =>
+  [placeOf(activity), !activity.online && activity.address]
+    .filter(Boolean)
+    .join('\n');
+
+function OldBesideNew({before, after, moved, zone}) {
+  const {t} = useTranslation('activities');
+  const sides = [
+    {label: t('notice.was'), of: before, variant: 'caption', tone: 'muted'},
+    {label: t('notice.now'), of: after, variant: 'label'},
   ];
   return (
-    <View style={layout.fill}>
-      <Text variant="tiny" tone="muted">
-        {label}
-      </Text>
-      <Text
-        variant={isOld ? 'caption' : 'label'}
-        tone={isOld ? 'muted' : 'default'}
-      >
-        {lines.filter(Boolean).join('\n')}
-      </Text>
+    <View style={styles.comparison}>
+      {sides.map(({label, of, ...look}) => (
+        <View accessible key={label} style={styles.side}>
+          <Text variant="tiny" tone="muted">
+            {label}
+          </Text>
+          {moved.time && <Text {...look}>{timeLines(of, zone)}</Text>}
+          {moved.place && <Text {...look}>{placeLines(of)}</Text>}
+        </View>
+      ))}
     </View>
   );
 }
@@ -88,9 +99,14 @@ export default function NoticeCard({
       <View style={layout.columns}>
         <Icon name={icon} tone={tone} />
         <View style={layout.fill}>
-          <Text variant="strong" tone={tone}>
-            {t(`notice.${headingOf(kind, moved)}`)}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="strong" tone={tone} style={layout.shrink}>
+              {t(`notice.${headingOf(kind, moved)}`)}
+            </Text>
+            {moved && !onOpen && (
+              <StandingBadge activity={activity} now={now} />
+            )}
+          </View>
           {onOpen && <Text>{activity.title}</Text>}
           {onOpen && !moved && (
             <Text variant="caption" tone="muted">
@@ -103,21 +119,12 @@ export default function NoticeCard({
         </View>
       </View>
       {moved && (
-        <View style={layout.columns}>
-          <Side
-            isOld
-            label={t('notice.was')}
-            of={before}
-            moved={moved}
-            zone={timeZone}
-          />
-          <Side
-            label={t('notice.now')}
-            of={activity}
-            moved={moved}
-            zone={timeZone}
-          />
-        </View>
+        <OldBesideNew
+          before={before}
+          after={activity}
+          moved={moved}
+          zone={timeZone}
+        />
       )}
       {onOpen && clashes.length > 0 && (
         <Text variant="label" tone="warning">
@@ -129,14 +136,28 @@ export default function NoticeCard({
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  comparison: {flexDirection: 'row', gap: space.xs},
+  side: {
+    flex: 1,
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.input,
+    backgroundColor: colors.white,
+  },
   answers: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.xs,
     marginTop: -space.xs,
-    paddingHorizontal: space.sm,
-    paddingBottom: space.sm,
+    paddingHorizontal: space.inset,
+    paddingBottom: space.inset,
   },
   answer: {minWidth: space.lg * 3},
 });

@@ -1,6 +1,9 @@
 import sortBy from 'lodash/sortBy';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../../components';
+import {View} from 'react-native';
+import {layout} from '../../../assets/styles';
+import {Button, useToast} from '../../../components';
 import {useQueueEdit, useRecords} from '../../../hook/data';
 import NoticeCard from './NoticeCard';
 
@@ -9,6 +12,7 @@ export default function Notices({activityId, otherwise = null, ...props}) {
   const {t} = useTranslation('activities');
   const toast = useToast();
   const queueEdit = useQueueEdit();
+  const [showsAll, setShowsAll] = useState(false);
   const mine = useRecords('myActivity');
   const unseen = sortBy(useRecords('activityNotice'), ['createdAt', 'id'])
     .reverse()
@@ -28,13 +32,29 @@ export default function Notices({activityId, otherwise = null, ...props}) {
     }).catch((error) => toast(error.message, {tone: 'danger'}));
 
   if (unseen.length === 0) return otherwise;
-  return unseen.map(({notice, activity}) => (
-    <NoticeCard
-      key={notice.id}
-      notice={notice}
-      activity={activity}
-      onSeen={() => markSeen(notice, activity)}
-      {...props}
-    />
-  ));
+  // One at a time in a list, so that notices never push the activities out of sight.
+  const shown = activityId || showsAll ? unseen : unseen.slice(0, 1);
+  const more = unseen.length - shown.length;
+  return (
+    <View style={layout.tight}>
+      {shown.map(({notice, activity}) => (
+        <NoticeCard
+          key={notice.id}
+          notice={notice}
+          activity={activity}
+          onSeen={() => markSeen(notice, activity)}
+          {...props}
+        />
+      ))}
+      {more > 0 && (
+        <Button
+          compact
+          variant="text"
+          icon="chevron-down"
+          title={t('notice.more', {count: more})}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </View>
+  );
 }

@@ -32,8 +32,7 @@ export default function OfferButton({activity, situation, compact, onTake}) {
     });
 
   async function take() {
-    setBusy(true);
-    await onTake(activity, action, situation);
+    await onTake(activity, action, situation, () => setBusy(true));
     setBusy(false);
   }
 
