@@ -36,6 +36,13 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(async () => ({didCancel: true})),
 }));
 jest.mock('react-native-video', () => ({__esModule: true, default: 'Video'}));
+jest.mock('react-native-webrtc', () => require('./webrtc'));
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
+}));
 jest.mock('react-native-keychain', () => {
   const items = new Map();
   return {

@@ -1,3 +1,72 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {useToast} from '../../components';
+import {newId, useSocket, useSocketEvent} from '../../hook/data';
+import useOpenConsultation from '../../hook/useOpenConsultation';
+import CallSession from '../../services/calls/CallSession';
+import {useRelayAccessMutation} from '../../services/consultations';
+import CallScreen from './CallScreen';
+import {onCallRequest} from './callRequests';
+
+/** Holds this device's one call, and shows it over whatever screen is open. */
 export default function CallAgent() {
-  return null;
+  const {t} = useTranslation('consult');
+  const toast = useToast();
+  const {request} = useSocket();
+  const openConsultation = useOpenConsultation();
+  const [relayAccess] = useRelayAccessMutation();
+  const session = useRef(null);
+  const [view, setView] = useState(null);
+
+  const begin = useCallback(
+    (callId, patientId) => {
+      Keyboard.dismiss();
+      session.current = new CallSession({
+        callId,
+        patientId,
+        send: request,
+        loadIceServers: async (id) =>
+          (await relayAccess(id).unwrap()).iceServers,
+        onChange(next) {
+          const isComplete = next.outcome === 'completed';
+          if (isComplete) toast(t('call.over'));
+          setView(isComplete || next.isQuiet ? null : next);
+        },
+      });
+      return session.current;
+    },
+    [request, relayAccess, toast, t],
+  );
+
+  useEffect(
+    () =>
+      onCallRequest((patientId, consultation) => {
+        if (session.current?.isOver === false) return;
+        begin(newId(), patientId).place(() =>
+          openConsultation(patientId, consultation),
+        );
+      }),
+    [begin, openConsultation],
+  );
+  useEffect(() => () => session.current?.hangUp(), []);
+
+  useSocketEvent('call-offer', (offer) => {
+    // The server rings only a free line, so a call held here has not reached it.
+    session.current?.hangUp();
+    begin(offer.callId, offer.patientId).ring(offer);
+  });
+  const passOn = (event) => (data) => session.current?.receive(event, data);
+  useSocketEvent('call-answer', passOn('call-answer'));
+  useSocketEvent('ice', passOn('ice'));
+  useSocketEvent('call-end', passOn('call-end'));
+
+  if (!view) return null;
+  return (
+    <CallScreen
+      view={view}
+      controls={session.current}
+      onClose={() => setView(null)}
+    />
+  );
 }

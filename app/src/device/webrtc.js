@@ -1,0 +1,22 @@
+import {RTCPeerConnection, RTCView, mediaDevices} from 'react-native-webrtc';
+
+export const createPeerConnection = (configuration) =>
+  new RTCPeerConnection(configuration);
+
+export const captureMedia = (constraints) =>
+  mediaDevices.getUserMedia(constraints);
+
+// Stopping a track only pauses its capturer; release frees the camera.
+export const releaseMedia = (stream) => stream.release();
+
+export function StreamView({stream, isOwn = false, style}) {
+  return (
+    <RTCView
+      streamURL={stream.toURL()}
+      objectFit={isOwn ? 'cover' : 'contain'}
+      mirror={isOwn}
+      zOrder={isOwn ? 1 : 0}
+      style={style}
+    />
+  );
+}
