@@ -9,12 +9,13 @@ export default function IconButton({
   style,
   ...props
 }) {
+  const isGreyed = props.disabled && tone !== 'inverse';
   return (
     <Tappable
       {...props}
       style={[layout.centered, props.disabled && layout.pressed, style]}
     >
-      <Icon name={icon} tone={props.disabled ? 'muted' : tone} size={size} />
+      <Icon name={icon} tone={isGreyed ? 'muted' : tone} size={size} />
     </Tappable>
   );
 }

@@ -1,3 +1,8 @@
+import {useRecords} from '../data';
+
 export default function useConsultBadge() {
-  return false;
+  return useRecords('conversation').some(
+    ({consultation, unread}) =>
+      unread > 0 || consultation?.status === 'requested',
+  );
 }

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import max from 'lodash/max';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../../assets/styles';
+import {Avatar, Badge, Row, Text} from '../../../components';
+import {useRecord, useToday} from '../../../hook/data';
+import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
+import {previewText} from './wording';
+
+const STATUS_TONES = {open: 'success', expired: 'warning', declined: 'muted'};
+
+export const lastActivity = ({consultation, lastMessage}) =>
+  max([lastMessage?.sentAt, consultation.openedAt, consultation.requestedAt]);
+
+function ConversationRow({conversation}) {
+  const {t} = useTranslation('consult');
+  const navigation = useNavigation();
+  const {id: patientId, consultation, unread} = conversation;
+  const name = useRecord('patient', patientId)?.name ?? '';
+  const at = lastActivity(conversation);
+  const isToday = useToday() === formatAs('YYYY-MM-DD', at);
+  const when = isToday ? formatTime(at) : formatShortDate(at);
+  const status = t(`status.${consultation.status}`);
+  const tone = STATUS_TONES[consultation.status];
+  const preview = previewText(t, conversation);
+
+  return (
+    <Row
+      chevron={false}
+      left={<Avatar name={name} />}
+      onPress={() => navigation.navigate('Conversation', {patientId})}
+    >
+      <View style={layout.row}>
+        <View style={[layout.row, layout.fill]}>
+          <Text variant="strong" numberOfLines={1} style={layout.shrink}>
+            {name}
+          </Text>
+          {tone && <Badge label={status} tone={tone} />}
+        </View>
+        <Text variant="caption" tone={unread ? 'info' : 'muted'}>
+          {when}
+        </Text>
+      </View>
+      <View style={layout.row}>
+        <Text
+          variant={unread ? 'label' : 'caption'}
+          tone={unread ? 'default' : 'muted'}
+          numberOfLines={2}
+          style={layout.fill}
+        >
+          {preview}
+        </Text>
+        {unread > 0 && (
+          <Badge solid tone="info" label={t('inbox.unread', {count: unread})} />
+        )}
+      </View>
+    </Row>
+  );
+}
+
+export default memo(ConversationRow);

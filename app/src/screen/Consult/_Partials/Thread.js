@@ -1,0 +1,128 @@
+import uniqBy from 'lodash/uniqBy';
+import {useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {GiftedChat} from 'react-native-gifted-chat';
+import {colors, space} from '../../../assets/styles';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Loading,
+  Text,
+} from '../../../components';
+import {useToday} from '../../../hook/data';
+import {formatAs, formatLongDay} from '../../../utils/format';
+import ChatLine from './ChatLine';
+import Composer from './Composer';
+import useChatHistory from './useChatHistory';
+import useChatSender from './useChatSender';
+
+const ME = {_id: 'therapist'};
+// The library assumes that the chat starts right under the status bar.
+const KEYBOARD = {automaticOffset: true, keyboardVerticalOffset: 0};
+const LIST = {tabIndex: 0, initialNumToRender: 15, windowSize: 7};
+
+const forGiftedChat = (message) => ({
+  _id: message.id,
+  createdAt: Date.parse(message.sentAt),
+  user: {_id: message.sender},
+  message,
+});
+
+function DayLabel({createdAt}) {
+  const {t} = useTranslation();
+  const day = formatAs('YYYY-MM-DD', createdAt);
+  const isToday = useToday() === day;
+  return (
+    <Text center variant="label" tone="muted" style={styles.day}>
+      {isToday ? t('today') : formatLongDay(day)}
+    </Text>
+  );
+}
+
+const renderDay = ({createdAt}) => <DayLabel createdAt={createdAt} />;
+const renderLine = ({currentMessage}) => (
+  <ChatLine message={currentMessage.message} />
+);
+
+function Blank({history, hasMessages}) {
+  const {t} = useTranslation('consult');
+  if (!hasMessages) {
+    return (
+      <EmptyState icon="message-text-outline" title={t('chat.nothingYet')} />
+    );
+  }
+  if (!history.error) return <Loading />;
+  return <ErrorState error={history.error} onRetry={history.refetch} />;
+}
+
+export default function Thread({patient, conversation, note, disabled}) {
+  const {t} = useTranslation('consult');
+  const list = useRef(null);
+  const history = useChatHistory(patient.id, conversation);
+  const {sending, send} = useChatSender(patient, conversation?.consultation);
+  const {messages} = history;
+  const queued = conversation?.queued;
+
+  const lines = useMemo(() => {
+    const stored = new Set(messages.map(({id}) => id));
+    const unstored = [...sending, ...(queued ?? [])].filter(
+      ({id}) => !stored.has(id),
+    );
+    return [...uniqBy(unstored, 'id'), ...messages].map(forGiftedChat);
+  }, [messages, sending, queued]);
+
+  function sendAndShow(kind, body) {
+    list.current?.scrollToOffset({offset: 0});
+    return send(kind, body);
+  }
+
+  return (
+    <GiftedChat
+      user={ME}
+      messages={lines}
+      messagesContainerRef={list}
+      messagesContainerStyle={styles.ground}
+      keyboardAvoidingViewProps={KEYBOARD}
+      listProps={LIST}
+      isDayAnimationEnabled={false}
+      renderDay={renderDay}
+      renderMessage={renderLine}
+      loadEarlierMessagesProps={{
+        isAvailable: history.hasNextPage,
+        isInfiniteScrollEnabled: !history.error,
+        isLoading: history.isFetching,
+        onPress: history.fetchNextPage,
+      }}
+      renderLoadEarlier={() => (
+        <Button
+          variant="text"
+          title={t('chat.earlier')}
+          loading={history.isFetchingNextPage}
+          onPress={() => history.fetchNextPage()}
+        />
+      )}
+      renderChatFooter={() =>
+        lines.length === 0 && (
+          <View style={StyleSheet.absoluteFill}>
+            <Blank history={history} hasMessages={conversation?.lastMessage} />
+          </View>
+        )
+      }
+      renderInputToolbar={() => (
+        <Composer
+          patientId={patient.id}
+          note={note}
+          disabled={disabled}
+          onSend={sendAndShow}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: {backgroundColor: colors.band},
+  day: {paddingTop: space.sm, paddingBottom: space.inset},
+});
