@@ -19,6 +19,7 @@ export function followUpEntry(followUp, timeZone) {
       event: eventOf(followUp),
       followUpId: id,
       date,
+      late: isLate,
       channel,
       outcome,
       findings: excerpt(findings),

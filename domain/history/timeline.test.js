@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {foldRoutineSessions} from './routine.js';
 import {entryFilter, excerpt, mergeTimeline} from './timeline.js';
 
 const entry = (day, findings = '', kind = 'follow-up') => ({
@@ -39,4 +40,28 @@ test('a search keeps what only the server could match', () => {
     {kind: 'follow-up', q: 'oedema'},
   );
   assert.deepEqual(found, [onPhone[0], onPhone[2]]);
+});
+
+test('uneventful sessions fold by date, and the others stay apart', () => {
+  const session = (itemName, changes) => ({
+    id: itemName,
+    kind: 'session',
+    data: {event: 'done', date: '2027-01-05', itemName, ...changes},
+  });
+  const apart = [
+    session('Hurt', {painAfter: 7}),
+    session('Commented', {comment: 'Stiff'}),
+    session('Skipped', {event: 'not-done'}),
+    session('Alone', {date: '2027-01-04'}),
+  ];
+  const [folded, ...rest] = foldRoutineSessions([
+    session('Second', {painAfter: null}),
+    ...apart,
+    session('First', {painAfter: 0}),
+  ]);
+  assert.deepEqual(rest, apart);
+  assert.deepEqual(
+    [folded.data.itemNames, folded.data.highestPain],
+    [['First', 'Second'], 0],
+  );
 });

@@ -30,7 +30,7 @@ function stackPanels(days, fontSize) {
     const top = titleY + fontSize + 4;
     const bottom = top + PLOT_HEIGHTS[name];
     const most = tops[name] || 10;
-    cursor = bottom + fontSize;
+    cursor = bottom + fontSize + 4;
     return {
       name,
       titleY,

@@ -25,6 +25,10 @@ const CHART = {
 
 const formatDate = (date) => date && moment.utc(date).format('D MMM YYYY');
 
+/** Every character is escaped, so that a name cannot end the string or the style. */
+const cssString = (text) =>
+  `"${[...text].map((character) => `\\${character.codePointAt(0).toString(16)} `).join('')}"`;
+
 const overlapping = (spans, {from, to}) =>
   spans.filter((span) => span.from <= to && (span.until ?? to) >= from);
 
@@ -103,6 +107,9 @@ export async function printSummary(ctx) {
     holds: overlapping(holdsOf(care), period),
     alerts: (await alertsIn(db, id, period)).map(alertView),
     followUps: await followUpsIn(db, id, period),
+    pageFooter: cssString(
+      [patient.name, formatDate(patient.birthDate)].filter(Boolean).join(' · '),
+    ),
     formatDate,
     doseInFigures,
     keyMark,

@@ -8,12 +8,12 @@ import {
 } from '../services/sessions';
 import {useRecord} from './data';
 
-const NOTHING_RECORDED = {from: '', items: [], sessions: []};
+const NO_DAYS = {from: '9999-12-31', items: [], sessions: []};
 
 /** Undefined while it is read from disk. */
 export function useRecentJournal(patientId) {
   const journal = useRecord('patientSessions', patientId);
-  return journal === null ? NOTHING_RECORDED : journal;
+  return journal === null ? NO_DAYS : journal;
 }
 
 /** Asks again when the synced facts that the answer rests on have changed. */
@@ -49,7 +49,7 @@ export function useJournal(patient, period) {
     patient,
     period,
   );
-  return {journal: fetched ?? recent ?? NOTHING_RECORDED, ...state};
+  return {journal: fetched ?? recent ?? NO_DAYS, ...state};
 }
 
 /** Until `isWhole`, the counts are right but older pain, minutes and items are missing. */
@@ -62,7 +62,7 @@ export function useProgress(patient, period) {
   const {care} = patient;
   const {from, to} = period;
   const progress = useMemo(
-    () => fetched ?? progressOf(care, recent ?? NOTHING_RECORDED, {from, to}),
+    () => fetched ?? progressOf(care, recent ?? NO_DAYS, {from, to}),
     [fetched, care, recent, from, to],
   );
   return {progress, ...state};

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Path, Text} from 'react-native-svg';
 import {colors, fonts, sizes, space, type} from '../../assets/styles';
 import Tappable from '../Tappable';
@@ -40,9 +40,9 @@ export default function ChartCanvas({layOut, label, hint, onPressAt}) {
     [layOut, width, fontSize],
   );
 
-  const drawing = (
+  return (
     <View
-      pointerEvents="none"
+      {...(!onPressAt && {accessible: true, role: 'img', 'aria-label': label})}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}
     >
       <Svg aria-hidden width={width} height={chart.height}>
@@ -60,25 +60,22 @@ export default function ChartCanvas({layOut, label, hint, onPressAt}) {
           </Text>
         ))}
       </Svg>
+      {onPressAt && (
+        <Tappable
+          label={label}
+          accessibilityHint={hint}
+          style={StyleSheet.absoluteFill}
+          pressedStyle={styles.pressed}
+          // A key or a screen reader has no position, and gets the right-hand end.
+          onPress={({nativeEvent: {locationX, offsetX}}) =>
+            onPressAt(chart, locationX ?? offsetX ?? width)
+          }
+        />
+      )}
     </View>
   );
-  if (!onPressAt) {
-    return (
-      <View accessible role="img" aria-label={label}>
-        {drawing}
-      </View>
-    );
-  }
-  return (
-    <Tappable
-      label={label}
-      accessibilityHint={hint}
-      // A key or a screen reader has no position, and gets the right-hand end.
-      onPress={({nativeEvent}) =>
-        onPressAt(chart, nativeEvent.locationX ?? nativeEvent.offsetX ?? width)
-      }
-    >
-      {drawing}
-    </Tappable>
-  );
 }
+
+const styles = StyleSheet.create({
+  pressed: {backgroundColor: colors.white, opacity: 0.4},
+});

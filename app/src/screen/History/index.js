@@ -3,6 +3,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
+import {foldRoutineSessions} from '#domain/history/routine.js';
 import {HISTORY_KINDS, LONGEST_SEARCH} from '#domain/history/timeline.js';
 import {layout, space} from '../../assets/styles';
 import {Banner, Chips, List, Screen, SearchField} from '../../components';
@@ -13,7 +14,7 @@ import {useTimeline} from './_Partials/useTimeline';
 
 const EVERY_KIND = '';
 
-function useDaySections(entries) {
+function useDaySections(entries, isFiltered) {
   const {t} = useTranslation('history');
   const today = useToday();
   return useMemo(() => {
@@ -22,9 +23,9 @@ function useDaySections(entries) {
     return Object.entries(byDay).map(([day, data]) => ({
       key: day,
       title: named[day] ?? formatLongDay(day),
-      data,
+      data: isFiltered ? data : foldRoutineSessions(data),
     }));
-  }, [entries, today, t]);
+  }, [entries, isFiltered, today, t]);
 }
 
 export default function History({navigation, route}) {
@@ -34,7 +35,8 @@ export default function History({navigation, route}) {
   const [kind, setKind] = useState(route.params.kind ?? EVERY_KIND);
   const [search, setSearch] = useState('');
   const {entries, isCutShort, ...list} = useTimeline(patientId, {kind, search});
-  const sections = useDaySections(entries);
+  const isFiltered = Boolean(kind || search.trim());
+  const sections = useDaySections(entries, isFiltered);
   const renderEntry = useCallback(
     ({item}) => <EntryRow entry={item} patientId={patientId} />,
     [patientId],
@@ -44,18 +46,17 @@ export default function History({navigation, route}) {
     setKind(EVERY_KIND);
     setSearch('');
   }
-  const empty =
-    kind || search.trim()
-      ? {
-          icon: 'magnify',
-          title: t('noMatch'),
-          action: {
-            title: t('showEverything'),
-            variant: 'outline',
-            onPress: showEverything,
-          },
-        }
-      : {icon: 'history', title: t('empty'), message: t('emptyHint')};
+  const empty = isFiltered
+    ? {
+        icon: 'magnify',
+        title: t('noMatch'),
+        action: {
+          title: t('showEverything'),
+          variant: 'outline',
+          onPress: showEverything,
+        },
+      }
+    : {icon: 'history', title: t('empty'), message: t('emptyHint')};
 
   return (
     <Screen

@@ -31,7 +31,10 @@ export default function AlertsSection({patientId, sessionId}) {
       sessionId: alert.sessionId,
     });
   return (
-    <View aria-live="polite" style={styles.alerts}>
+    <View
+      aria-live="polite"
+      style={[styles.alerts, sessionId && styles.underHeading]}
+    >
       {shown.map((alert) => (
         <AlertCard
           key={alert.id}
@@ -65,4 +68,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.inset,
     paddingHorizontal: space.md,
   },
+  underHeading: {paddingTop: 0},
 });

@@ -2,7 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isScheduled} from '#domain/care/index.js';
 import {layout} from '../../assets/styles';
-import {Badge, Fact, Screen, Section, Text} from '../../components';
+import {
+  Badge,
+  Fact,
+  Screen,
+  Section,
+  SubmitButton,
+  Text,
+} from '../../components';
 import {useRecord} from '../../hook/data';
 import {useSessionRecord} from '../../hook/useJournal';
 import {formatDateTime, formatLongDay} from '../../utils/format';
@@ -13,6 +20,7 @@ import DeviceLog from './_Partials/DeviceLog';
 import Feedback from './_Partials/Feedback';
 import PainReading from './_Partials/PainReading';
 import Prescribed from './_Partials/Prescribed';
+import useFeedback from './_Partials/useFeedback';
 
 function Heading({patient, session}) {
   const {t} = useTranslation('progress');
@@ -65,6 +73,39 @@ function Acknowledged({alerts}) {
   );
 }
 
+function Report({patient, session, alerts}) {
+  const {t} = useTranslation('progress');
+  const feedback = useFeedback(patient, session);
+  return (
+    <Screen
+      title={t('session.title')}
+      footer={
+        feedback.isDirty && (
+          <SubmitButton
+            form={feedback.form}
+            title={t(feedback.saved ? 'feedback.update' : 'feedback.send')}
+            onSubmit={feedback.send}
+          />
+        )
+      }
+    >
+      <Heading patient={patient} session={session} />
+      <AlertsSection patientId={patient.id} sessionId={session.id} />
+      <DeviceLog session={session} />
+      <Section title={t('session.pain')}>
+        <PainReading session={session} />
+      </Section>
+      {session.comment ? (
+        <Section title={t('session.comment')}>
+          <Text selectable>{session.comment}</Text>
+        </Section>
+      ) : null}
+      <Acknowledged alerts={alerts} />
+      <Feedback {...feedback} sentAt={session.feedbackAt} />
+    </Screen>
+  );
+}
+
 export default function SessionDetail({route}) {
   const {t} = useTranslation('progress');
   const {patientId, sessionId} = route.params;
@@ -83,21 +124,5 @@ export default function SessionDetail({route}) {
       />
     );
   }
-  return (
-    <Screen title={t('session.title')}>
-      <Heading patient={patient} session={session} />
-      <AlertsSection patientId={patientId} sessionId={sessionId} />
-      <DeviceLog session={session} />
-      <Section title={t('session.pain')}>
-        <PainReading session={session} />
-      </Section>
-      {session.comment ? (
-        <Section title={t('session.comment')}>
-          <Text selectable>{session.comment}</Text>
-        </Section>
-      ) : null}
-      <Acknowledged alerts={alerts} />
-      <Feedback key={sessionId} patient={patient} session={session} />
-    </Screen>
-  );
+  return <Report key={sessionId} {...{patient, session, alerts}} />;
 }

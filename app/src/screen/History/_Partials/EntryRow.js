@@ -14,7 +14,7 @@ function EntryRow({entry, patientId, dated, ruled}) {
   const {t} = useTranslation('history');
   const navigation = useNavigation();
   const {at, data, unsent} = entry;
-  const {icon, tone, title, detail, text, isStruck, photoUrl, opens} =
+  const {icon, tone, title, detail, text, isQuiet, isStruck, photoUrl, opens} =
     describeEntry(entry, formatAs('YYYY-MM-DD', at));
   const open = () => navigation.navigate(opens[0], {patientId, ...opens[1]});
   // What was entered late has a day, but no true time.
@@ -29,7 +29,7 @@ function EntryRow({entry, patientId, dated, ruled}) {
         <View style={styles.words}>
           <View style={layout.columns}>
             <Text
-              variant={entry.kind === 'session' ? 'body' : 'strong'}
+              variant={isQuiet ? 'body' : 'strong'}
               tone={tone === 'danger' ? tone : 'default'}
               style={layout.fill}
             >

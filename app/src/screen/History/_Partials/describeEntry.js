@@ -40,6 +40,23 @@ function followUp(data) {
   };
 }
 
+// The patient's day can differ from the therapist's.
+const otherDay = ({date}, day) =>
+  date !== day && t('session.for', {date: formatShortDate(date)});
+
+const routine = (data, day) => ({
+  icon: 'check-all',
+  tone: 'success',
+  isQuiet: true,
+  title: t('session.routine', {count: data.itemNames.length}),
+  detail: joined([
+    data.itemNames.join(', '),
+    otherDay(data, day),
+    painChange({painAfter: data.highestPain}),
+  ]),
+  opens: ['ProgressDay', {date: data.date}],
+});
+
 function session(data, day) {
   const isDone = data.event === 'done';
   const calmTone = isDone ? 'success' : 'muted';
@@ -47,11 +64,11 @@ function session(data, day) {
   return {
     icon: isFlagged(data) ? 'alert-circle-outline' : calmIcon,
     tone: isFlagged(data) ? 'danger' : calmTone,
+    isQuiet: true,
     title: data.itemName,
     detail: joined([
       i18next.t(`progress:states.${data.event}`),
-      // The patient's day can differ from the therapist's.
-      data.date !== day && t('session.for', {date: formatShortDate(data.date)}),
+      otherDay(data, day),
       data.overCurrent && alertTitle('over-current'),
       painChange(data),
       data.feedback && t('session.feedback'),
@@ -171,6 +188,7 @@ const status = ({
 const DESCRIBERS = {
   'follow-up': followUp,
   session,
+  routine,
   alert,
   plan,
   reminder,

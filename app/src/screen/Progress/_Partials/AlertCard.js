@@ -43,9 +43,12 @@ export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
           tone="danger"
         />
         <View style={[layout.fill, styles.words]}>
-          <Text variant="strong" tone="danger">
-            {alertTitle(kind)}
-          </Text>
+          <View style={layout.spread}>
+            <Text variant="strong" tone="danger" style={layout.shrink}>
+              {alertTitle(kind)}
+            </Text>
+            {onPress && <Icon name="chevron-right" tone="muted" />}
+          </View>
           <Text>{alertFacts(kind, alert)}</Text>
           <Text variant="caption" tone="muted">
             {joined([itemName, formatDay(date)])}
@@ -56,7 +59,6 @@ export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
             </Text>
           )}
         </View>
-        {onPress && <Icon name="chevron-right" tone="muted" />}
       </View>
     </Card>
   );

@@ -64,14 +64,14 @@ export default function DayBrowser({patient, today, startOn = today, most}) {
   const [chosen, setChosen] = useState(null);
   const date = chosen ?? startOn;
   const {from, to} = weekAround(date);
-  const {journal, isWhole, error, retry} = useJournal(patient, {from, to});
+  const {journal, error, retry} = useJournal(patient, {from, to});
   const days = useMemo(
     () => daySeries(patient.care, journal, {from, to}),
     [patient.care, journal, from, to],
   );
 
   let content = <Loading size="small" />;
-  if (isWhole || (journal.from && journal.from <= date)) {
+  if (journal.from <= date) {
     content = <Agenda {...{patient, journal, date, today, most}} />;
   } else if (error) {
     content = (

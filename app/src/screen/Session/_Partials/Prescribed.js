@@ -21,13 +21,9 @@ export default function Prescribed({session}) {
     deviceRuns.length && minutes(minutesRun([session])),
   ]);
   return (
-    <View style={layout.columns}>
-      <Fact
-        label={t('session.prescribed')}
-        value={prescribed}
-        style={layout.fill}
-      />
-      <Fact label={t('session.reported')} value={done} style={layout.fill} />
+    <View style={layout.stack}>
+      <Fact label={t('session.prescribed')} value={prescribed} />
+      <Fact label={t('session.reported')} value={done} />
     </View>
   );
 }
