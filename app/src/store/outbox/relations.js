@@ -42,8 +42,9 @@ function requestOfBoth(earlier, later) {
     const base = earlier.body?.base;
     return base ? {...later, body: {...later.body, base}} : later;
   }
-  const base = {...later.body.base, ...earlier.body?.base};
-  return {...later, body: {...earlier.body, ...later.body, base}};
+  const body = {...earlier.body, ...later.body};
+  if (body.base) body.base = {...later.body.base, ...earlier.body?.base};
+  return {...later, body};
 }
 
 // Keeps a draft that is saved a hundred times offline from showing a hundred times.

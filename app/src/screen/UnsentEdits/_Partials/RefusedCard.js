@@ -24,7 +24,7 @@ export default function RefusedCard({edit, dependents}) {
   const {id, label, error, fix} = edit;
   const showFailure = ({message}) => toast(message, {tone: 'danger'});
   const reasons = {404: t('gone'), 422: t('invalid')};
-  const isFixable = Boolean(fix) && error.status !== 404;
+  const isHopeless = error.status === 404 || error.code === 'unreadable';
 
   async function discard() {
     const isSure = await confirm({
@@ -58,14 +58,14 @@ export default function RefusedCard({edit, dependents}) {
         />
       ))}
       <View style={layout.wrap}>
-        {isFixable && (
+        {fix && !isHopeless && (
           <Button
             compact
             title={t('fix')}
             onPress={() => navigation.navigate(fix.name, fix.params)}
           />
         )}
-        {error.code !== 'unreadable' && (
+        {!isHopeless && (
           <Button
             compact
             variant="outline"
