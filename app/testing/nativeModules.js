@@ -70,3 +70,21 @@ jest.mock('../src/store/thisDevice', () => ({
 
 // React Native warns that the stack navigator uses a module that is on its way out.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+// Android's date dialogs are looked up at import.
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);

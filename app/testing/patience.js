@@ -3,3 +3,7 @@ import {configure} from '@testing-library/react-native';
 // Tests wait for a real server, on machines that may be slow and busy.
 jest.setTimeout(120_000);
 configure({asyncUtilTimeout: 20_000});
+
+// A cache entry that expires minutes from now must not keep Jest from exiting.
+const startTimer = setTimeout;
+global.setTimeout = (...parameters) => startTimer(...parameters).unref();
