@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, sizes, space, tones} from '../../assets/styles';
@@ -7,6 +7,8 @@ import {formatRecent} from '../../utils/format';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 import Text from '../Text';
+
+const REVIEW_SCREENS = ['UnsentEdits', 'EditConflict'];
 
 function Strip({tone, icon, message, onPress}) {
   const Frame = onPress ? Tappable : View;
@@ -49,11 +51,14 @@ export default function OfflineNotice() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const {waiting, refused} = useUnsentCounts();
-  const openUnsent = () => navigation.navigate('UnsentEdits');
+  const isReviewing = REVIEW_SCREENS.includes(useRoute().name);
+  const openUnsent = isReviewing
+    ? undefined
+    : () => navigation.navigate('UnsentEdits');
   return (
     <>
       {!isOnline && <Offline waiting={waiting} onPress={openUnsent} />}
-      {refused > 0 && (
+      {refused > 0 && openUnsent && (
         <Strip
           tone="danger"
           icon="alert-circle-outline"
