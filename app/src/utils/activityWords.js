@@ -5,8 +5,9 @@ import {formatAs, formatDay, formatTime} from './format';
 
 const t = i18next.getFixedT(null, 'activities');
 
+// No-break spaces keep a day on one line when a long span wraps.
 export const dayAndTime = (instant, zone) =>
-  `${formatDay(instant, zone)}, ${formatTime(instant, zone)}`;
+  formatAs('ddd\u00a0D\u00a0MMM, HH:mm', instant, zone);
 
 /** "09:00–12:00", or for several days "Wed 17 Feb, 09:00 – Fri 19 Feb, 16:00". */
 export function timesOf(activity, zone) {
