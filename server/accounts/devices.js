@@ -1,5 +1,7 @@
+import keyBy from 'lodash/keyBy.js';
 import {addMinutes} from '#domain/calendar.js';
 import {hashSecret, newId, newSecret} from '../core/ids.js';
+import {together} from '../db/together.js';
 import {unauthorised} from '../http/errors.js';
 
 const TOKEN_MINUTES = 30 * 24 * 60;
@@ -27,20 +29,39 @@ export const selectSignedIn = (db) =>
       'lastUsedAt',
     ]);
 
+const accountOfToken = together(
+  async (db, hashes) => {
+    const accounts = await selectSignedIn(db)
+      .select('tokenHash')
+      .where('tokenHash', 'in', hashes)
+      .execute();
+    const byHash = keyBy(accounts, 'tokenHash');
+    return hashes.map((hash) => byHash[hash]);
+  },
+  // Long enough for the other requests that have arrived to ask too.
+  {wait: setImmediate},
+);
+
+const noteUse = together(async (db, uses) => {
+  await db
+    .updateTable('devices')
+    .set({lastUsedAt: uses.at(-1).now})
+    .where(
+      'id',
+      'in',
+      uses.map(({deviceId}) => deviceId),
+    )
+    .execute();
+});
+
 export async function authenticate({db, clock}, token) {
   if (!token) throw unauthorised();
   const now = clock.now();
-  const account = await selectSignedIn(db)
-    .where('tokenHash', '=', hashSecret(token))
-    .executeTakeFirst();
+  const account = await accountOfToken(db, hashSecret(token));
   const idleMs = account && Date.parse(now) - Date.parse(account.lastUsedAt);
   if (!account || idleMs >= TOKEN_MINUTES * 60_000) throw unauthorised();
   if (Math.abs(idleMs) >= NOTE_USE_AFTER_MS) {
-    await db
-      .updateTable('devices')
-      .set({lastUsedAt: now})
-      .where('id', '=', account.deviceId)
-      .execute();
+    await noteUse(db, {deviceId: account.deviceId, now});
   }
   return account;
 }

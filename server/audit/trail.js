@@ -1,13 +1,17 @@
 import {LRUCache} from 'lru-cache';
 import {newId} from '../core/ids.js';
 import {insertAll} from '../db/portable.js';
+import {together} from '../db/together.js';
 
 const REPEAT_MS = 10 * 60_000;
 
+const insertEntries = together((db, lots) =>
+  insertAll(db, 'audit', lots.flat()),
+);
+
 export const recordAudit = ({db, account, now}, action, patientIds) =>
-  insertAll(
+  insertEntries(
     db,
-    'audit',
     patientIds.map((patientId) => ({
       id: newId(),
       patientId,

@@ -38,8 +38,16 @@ export class Context {
 
 /** What a handler inside a transaction is given. */
 class WriteContext extends Context {
-  frames = [];
-  feed = new Feed(this.db);
+  constructor(services, db, call, {feed = new Feed(db), frames = []} = {}) {
+    super(services, db, call);
+    this.feed = feed;
+    this.frames = frames;
+  }
+
+  /** The context of another call in this same transaction. */
+  sharedWith(call) {
+    return new WriteContext(this.services, this.db, call, this);
+  }
 
   /**
    * Takes the lock on a therapist's caseload. It returns a number that rises

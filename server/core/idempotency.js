@@ -1,4 +1,6 @@
+import {sql} from 'kysely';
 import {addMinutes} from '#domain/calendar.js';
+import {together} from '../db/together.js';
 import {ApiError} from '../http/errors.js';
 
 // Longer than a token's 30 days, so that an edit held through a 401 is still known.
@@ -9,30 +11,61 @@ const thisKey =
   (where) =>
     where.and({accountId: account.id, key: idempotencyKey});
 
-/** Returns the earlier use of the key, after waiting for one that is under way. */
-export async function claimKey(ctx) {
-  const {db, account, idempotencyKey, now} = ctx;
-  const {numInsertedOrUpdatedRows} = await db
+const keyRow = ({account, idempotencyKey, now}) => ({
+  accountId: account.id,
+  key: idempotencyKey,
+  createdAt: now,
+});
+
+// Calls in one transaction never come from the same account.
+const insertKeys = together(async (db, calls) => {
+  const rows = calls.filter((ctx) => ctx.idempotencyKey).map(keyRow);
+  if (!rows.length) return calls.map(() => true);
+  const inserted = await db
     .insertInto('idempotencyKeys')
-    .values({accountId: account.id, key: idempotencyKey, createdAt: now})
+    .values(rows)
     .onConflict((clash) => clash.doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows) return null;
-  return db
+    .returning('accountId')
+    .execute();
+  const isNew = new Set(inserted.map(({accountId}) => accountId));
+  return calls.map((ctx) => !ctx.idempotencyKey || isNew.has(ctx.account.id));
+});
+
+const storeAnswers = together(async (db, rows) => {
+  await db
+    .insertInto('idempotencyKeys')
+    .values(rows)
+    .onConflict((clash) =>
+      clash
+        .columns(['accountId', 'key'])
+        .doUpdateSet({answer: sql`excluded.answer`}),
+    )
+    .execute();
+});
+
+/**
+ * Returns the earlier use of the call's key, after waiting for one that is under
+ * way. Calls without a key pass through here too, which keeps a group in step.
+ */
+export async function claimKey(ctx) {
+  if (await insertKeys(ctx.db, ctx)) return null;
+  return ctx.db
     .selectFrom('idempotencyKeys')
     .select('answer')
     .where(thisKey(ctx))
     .executeTakeFirst();
 }
 
-export function keepAnswer(ctx, answer) {
-  const query =
-    answer instanceof ApiError
-      ? ctx.db.deleteFrom('idempotencyKeys')
-      : ctx.db
-          .updateTable('idempotencyKeys')
-          .set({answer: JSON.stringify(answer ?? null)});
-  return query.where(thisKey(ctx)).execute();
+export async function keepAnswer(ctx, answer) {
+  if (!ctx.idempotencyKey) return;
+  if (answer instanceof ApiError) {
+    await ctx.db.deleteFrom('idempotencyKeys').where(thisKey(ctx)).execute();
+  } else {
+    await storeAnswers(ctx.db, {
+      ...keyRow(ctx),
+      answer: JSON.stringify(answer ?? null),
+    });
+  }
 }
 
 export const forgetOldKeys = (db, now) =>

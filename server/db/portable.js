@@ -28,6 +28,31 @@ export function matchesSearch(column, query) {
 export const statementSized = (rows) =>
   chunk(rows, Math.floor(MOST_PARAMETERS / Object.keys(rows[0] ?? [0]).length));
 
+/** Gives each row, by its `id`, its own values in one statement. Later rows win. */
+export async function updateAll(db, table, rows) {
+  const columns = new Set(rows.flatMap(Object.keys));
+  columns.delete('id');
+  const byRow = (column) => {
+    const cases = rows
+      .filter((row) => row[column] !== undefined)
+      .reverse()
+      .map((row) => sql`when ${row.id} then ${row[column]}`);
+    if (!cases.length) return undefined;
+    return sql`case id ${sql.join(cases, sql` `)} else ${sql.ref(column)} end`;
+  };
+  await db
+    .updateTable(table)
+    .set(
+      Object.fromEntries([...columns].map((column) => [column, byRow(column)])),
+    )
+    .where(
+      'id',
+      'in',
+      rows.map(({id}) => id),
+    )
+    .execute();
+}
+
 export async function insertAll(db, table, rows) {
   for (const group of statementSized(rows)) {
     await db.insertInto(table).values(group).execute();

@@ -1,7 +1,7 @@
 import once from 'lodash/once.js';
 import {z} from 'zod';
 import {authenticate} from '../accounts/devices.js';
-import {checkRole, read, write} from '../core/call.js';
+import {checkRole, readerOf, writerOf} from '../core/call.js';
 import {accountOfLink} from '../links/index.js';
 import {invalid, notFound, parseOrRefuse} from './errors.js';
 
@@ -61,7 +61,7 @@ export function mountRoutes(app, services) {
   // Schemas are given to Fastify for the OpenAPI document; callOf applies them.
   app.setValidatorCompiler(() => () => true);
   for (const route of services.registry.routes) {
-    const run = route.method === 'GET' ? read : write;
+    const run = (route.method === 'GET' ? readerOf : writerOf)(services, route);
     app.route({
       method: route.method,
       url: `/api${route.path}`,
@@ -69,11 +69,7 @@ export function mountRoutes(app, services) {
       onRequest: route.role === 'guest' ? [] : admit(services, route),
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
-        const answer = await run(
-          services,
-          route,
-          callOf(route, request, reply),
-        );
+        const answer = await run(callOf(route, request, reply));
         return answer === undefined ? reply.code(204).send() : answer;
       },
     });

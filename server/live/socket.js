@@ -1,7 +1,8 @@
 import websocket from '@fastify/websocket';
+import memoize from 'lodash/memoize.js';
 import {z} from 'zod';
 import {authenticate} from '../accounts/devices.js';
-import {checkRole, write} from '../core/call.js';
+import {checkRole, writerOf} from '../core/call.js';
 import {Context} from '../core/context.js';
 import {throttle} from '../core/tries.js';
 import {toApiError} from '../http/error-answer.js';
@@ -32,7 +33,7 @@ function readFrame(bytes) {
   }
 }
 
-function converse(services, socket) {
+function converse(services, writerFor, socket) {
   let token = null;
   let accountId = null;
   let received = 0;
@@ -59,7 +60,7 @@ function converse(services, socket) {
     const body = parseOrRefuse(action.data, data);
     const params = {id: body[action.idField ?? 'id']};
     const call = {account, params, readInput: () => ({body})};
-    const result = await write(services, action, call);
+    const result = await writerFor(action)(call);
     if (ref !== undefined) send('ack', {ref, result});
   }
 
@@ -115,7 +116,8 @@ export async function mountSocket(app, services) {
     options: {maxPayload: LARGEST_FRAME, closeTimeout: 2000},
   });
   dropSilentSockets(app);
+  const writerFor = memoize((action) => writerOf(services, action));
   app.get('/api/socket', {websocket: true, schema: {hide: true}}, (socket) =>
-    receiveInOrder(socket, converse(services, socket)),
+    receiveInOrder(socket, converse(services, writerFor, socket)),
   );
 }

@@ -2,7 +2,7 @@ import {PATIENT_STATUSES} from '#domain/care/index.js';
 import {oneOf, optional, text} from '#domain/fields.js';
 import {matchesSearch} from '../db/portable.js';
 import {page, pageQuery} from '../http/paging.js';
-import {patientView} from './view.js';
+import {VERSION_COLUMNS, viewsAsJson} from './view-cache.js';
 
 const ORDERS = {
   name: {by: ['sortName', 'id'], direction: 'asc'},
@@ -39,16 +39,17 @@ export const listPatients = {
   }),
   async handle(ctx) {
     const {status, q, site, sort} = ctx.query;
-    let patients = ctx.own('patients').selectAll();
+    const order = ORDERS[sort ?? 'name'];
+    let patients = ctx
+      .own('patients')
+      .select([...VERSION_COLUMNS, order.by[0]]);
     if (status) patients = withStatus(ctx, patients, status);
     if (site) patients = patients.where('site', '=', site);
     if (q) patients = patients.where(matchesSearch('searchText', q));
-    const {items, next} = await page(
-      patients,
-      ctx.query,
-      ORDERS[sort ?? 'name'],
-    );
+    const {items, next} = await page(patients, ctx.query, order);
     ctx.audit(items.map(({id}) => id));
-    return {items: items.map((row) => patientView(row, ctx.now)), next};
+    const views = await viewsAsJson(ctx, items);
+    ctx.reply.type('application/json');
+    return `{"items":[${views}],"next":${JSON.stringify(next)}}`;
   },
 };

@@ -2,12 +2,15 @@ import {addDays, dateIn, instantAt} from '#domain/calendar.js';
 import {lastCompletedOn, pausesOf} from '#domain/care/index.js';
 import {SEARCHED_FIELDS, searchTextOf} from '#domain/patients/searchText.js';
 import {fold} from '#domain/search.js';
+import {newId} from '../core/ids.js';
+import {updateAll} from '../db/portable.js';
+import {together} from '../db/together.js';
 
 export const todayOf = (patient, now) => dateIn(patient.timeZone, now);
 
 /** The columns to write for `changes`, with those that are derived from them. */
 function columnsFor(patient, changes) {
-  const columns = {...changes};
+  const columns = {...changes, revision: newId()};
   if (SEARCHED_FIELDS.some((field) => field in changes)) {
     columns.sortName = fold(patient.name);
     columns.searchText = searchTextOf(patient);
@@ -43,19 +46,22 @@ export async function insertPatient(ctx, fields) {
   return patient;
 }
 
-/** The one way to change a patient's row. It returns the row as it now stands. */
-export async function updatePatient(ctx, patient, changes) {
-  const updated = await ctx.db
-    .updateTable('patients')
-    .set(columnsFor({...patient, ...changes}, changes))
-    .where('id', '=', patient.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  if (pauseTimes(updated) !== pauseTimes(patient)) {
-    await rewritePauses(ctx.db, updated);
+const updateRows = together((db, rows) => updateAll(db, 'patients', rows));
+
+/** The one way to change a patient's row. */
+export async function changePatient(ctx, patient, changes) {
+  const changed = {...patient, ...changes};
+  await updateRows(ctx.db, {id: patient.id, ...columnsFor(changed, changes)});
+  if (pauseTimes(changed) !== pauseTimes(patient)) {
+    await rewritePauses(ctx.db, changed);
   }
   ctx.changed(patient.therapistId, 'patient', patient.id);
-  return updated;
+}
+
+/** Changes the row, and returns it as it now stands. */
+export async function updatePatient(ctx, patient, changes) {
+  await changePatient(ctx, patient, changes);
+  return rereadPatient(ctx, patient);
 }
 
 export const rereadPatient = ({db}, {id}) =>

@@ -58,6 +58,7 @@ const companionRoutes = [
     path: '/companion/sessions',
     summary: 'Record the session of an item on a date, or update it',
     body: sessionSchema,
+    grouped: true,
     handle: recordSession,
   },
   {

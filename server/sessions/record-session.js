@@ -1,5 +1,7 @@
 // The server's most frequent write. A first post takes three statements here:
-// the item, the session and the patient's digest.
+// the item, the session and the patient's digest. A group of posts shares them.
+import {sql} from 'kysely';
+import keyBy from 'lodash/keyBy.js';
 import {instantAt} from '#domain/calendar.js';
 import {
   publishedPlans,
@@ -8,8 +10,10 @@ import {
 } from '#domain/care/index.js';
 import {painConcern} from '#domain/sessions/alerts.js';
 import {newId} from '../core/ids.js';
+import {insertAll} from '../db/portable.js';
+import {together} from '../db/together.js';
 import {conflict, invalid, notFound} from '../http/errors.js';
-import {todayOf, updatePatient} from '../patients/store.js';
+import {changePatient, todayOf} from '../patients/store.js';
 import {raiseAlert} from './alerts.js';
 import {ITEM_COLUMNS, runsOf, searchTextOf, sessionView} from './views.js';
 
@@ -25,18 +29,35 @@ const UNREPORTED = {
 };
 const ITEM_FIELDS = ITEM_COLUMNS.map((column) => `planItems.${column}`);
 
-const findItem = ({db, patient, body}) =>
-  db
-    .selectFrom('planItems')
+const findItems = together(async (db, posts) => {
+  const pairs = posts.map(
+    ({planItemId, date}) => sql`(${planItemId}, ${date})`,
+  );
+  const items = await db
+    .selectFrom(sql`(values ${sql.join(pairs)})`.as('post'))
+    .innerJoin('planItems', 'planItems.id', 'post.column1')
     .leftJoin('sessions', (join) =>
       join
-        .onRef('sessions.planItemId', '=', 'planItems.id')
-        .on('sessions.date', '=', body.date),
+        .onRef('sessions.planItemId', '=', 'post.column1')
+        .onRef('sessions.date', '=', 'post.column2'),
     )
-    .select([...ITEM_FIELDS, 'sessions.id as sessionId'])
-    .where('planItems.id', '=', body.planItemId)
-    .where('planItems.patientId', '=', patient.id)
-    .executeTakeFirst();
+    .select([
+      ...ITEM_FIELDS,
+      'planItems.patientId',
+      'post.column2 as date',
+      'sessions.id as sessionId',
+    ])
+    .execute();
+  const byPost = keyBy(items, ({id, date}) => `${id} ${date}`);
+  return posts.map(({planItemId, date}) => byPost[`${planItemId} ${date}`]);
+});
+
+async function findItem({db, patient, body}) {
+  const item = await findItems(db, body);
+  return item?.patientId === patient.id ? item : null;
+}
+
+const insertSessions = together((db, rows) => insertAll(db, 'sessions', rows));
 
 function checkAllowed({account, patient, body: {date}}, item, today) {
   if (patient.linkedAppUserId !== account.id) {
@@ -67,7 +88,7 @@ async function insertSession({db, patient, body, now}, item, today) {
     ...body,
     searchText: searchTextOf(item, body),
   };
-  await db.insertInto('sessions').values(session).execute();
+  await insertSessions(db, session);
   return {session, wasDone: false, deviceRuns: []};
 }
 
@@ -112,7 +133,7 @@ export async function recordSession(ctx) {
   const {session, wasDone, deviceRuns} = await store(ctx, item, today);
   if (session.done !== wasDone) {
     const care = await careAfter(ctx, item, session);
-    await updatePatient(ctx, patient, {care});
+    await changePatient(ctx, patient, {care});
   }
   if (painConcern(session)) {
     const {painBefore, painAfter} = session;

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import chunk from 'lodash/chunk.js';
 import {statementSized} from '../db/portable.js';
 
 /**
@@ -15,19 +16,35 @@ export class Feed {
   }
 
   async lock(therapistId) {
-    if (!this.#sequences.has(therapistId)) await this.lockFound(therapistId);
+    if (!this.#sequences.has(therapistId)) await this.#advance([therapistId]);
     return this.#sequences.get(therapistId);
   }
 
-  /** Locks the feed of an id, or of the id that a subquery finds. */
-  async lockFound(therapistId) {
-    const feed = await this.#db
+  /** Locks in one fixed order, so that transactions never wait on each other. */
+  lockAll(therapistIds) {
+    return this.#advance(
+      this.#db
+        .selectFrom('feeds')
+        .select('therapistId')
+        .where('therapistId', 'in', therapistIds)
+        .orderBy('therapistId')
+        .forUpdate(),
+    );
+  }
+
+  holds(therapistId) {
+    return this.#sequences.has(therapistId);
+  }
+
+  async #advance(therapistIds) {
+    const feeds = await this.#db
       .updateTable('feeds')
       .set({sequence: sql`sequence + 1`})
-      .where('therapistId', '=', therapistId)
+      .where('therapistId', 'in', therapistIds)
       .returningAll()
-      .executeTakeFirst();
-    if (feed) this.#sequences.set(feed.therapistId, feed.sequence);
+      .execute();
+    for (const feed of feeds)
+      this.#sequences.set(feed.therapistId, feed.sequence);
   }
 
   mark(therapistId, kind, id) {
@@ -37,9 +54,9 @@ export class Feed {
   /** Stores the marks, and returns the therapists whose feeds grew. */
   async write() {
     const marks = [...this.#marks.values()];
-    // Locking in one fixed order keeps transactions from waiting on each other.
-    const therapistIds = [...new Set(marks.map((m) => m.therapistId))].sort();
-    for (const therapistId of therapistIds) await this.lock(therapistId);
+    const therapistIds = [...new Set(marks.map((mark) => mark.therapistId))];
+    const unlocked = therapistIds.filter((id) => !this.holds(id)).sort();
+    for (const some of chunk(unlocked, 10_000)) await this.lockAll(some);
     const rows = marks.map((mark) => ({
       ...mark,
       sequence: this.#sequences.get(mark.therapistId),

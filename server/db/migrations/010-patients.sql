@@ -28,6 +28,7 @@ create table patients (
   "dischargeReason" text,
 
   -- Derived on every write, for searching and sorting.
+  revision text not null,
   "sortName" text not null default '',
   "searchText" text not null default '',
   "lastSessionOn" text not null default ''

@@ -1,0 +1,62 @@
+// Group commit: calls that arrive during one transaction share the next.
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import chunk from 'lodash/chunk.js';
+import {transact} from './context.js';
+
+const LARGEST_GROUP = 100;
+
+/** Takes the next group. An account's later calls wait, which keeps their order. */
+function takeGroup(waiting) {
+  const group = new Map();
+  const rest = [];
+  for (const entry of waiting.splice(0)) {
+    const {id} = entry.call.account;
+    if (group.has(id) || group.size === LARGEST_GROUP) rest.push(entry);
+    else group.set(id, entry);
+  }
+  waiting.push(...rest);
+  return [...group.values()];
+}
+
+const runShared = (services, group, work) =>
+  transact(services, {}, async (ctx) => {
+    const outcomes = await Promise.allSettled(
+      group.map(({call}) => work(ctx.sharedWith(call))),
+    );
+    const failure = outcomes.find(({status}) => status === 'rejected');
+    if (failure) throw failure.reason;
+    return outcomes.map(({value}) => value);
+  });
+
+/** Returns a function that runs `work` for a call, and resolves after the commit. */
+export function inGroups(services, work) {
+  const waiting = [];
+  let isDraining = false;
+
+  async function settle(group) {
+    try {
+      const answers = await runShared(services, group, work);
+      group.forEach(({resolve}, index) => resolve(answers[index]));
+    } catch (error) {
+      if (group.length === 1) return group[0].reject(error);
+      // One refusal undoes the whole group, so each half tries without the other.
+      for (const half of chunk(group, Math.ceil(group.length / 2)))
+        await settle(half);
+    }
+  }
+
+  async function drain() {
+    isDraining = true;
+    while (waiting.length) {
+      await nextTurn();
+      await settle(takeGroup(waiting));
+    }
+    isDraining = false;
+  }
+
+  return (call) =>
+    new Promise((resolve, reject) => {
+      waiting.push({call, resolve, reject});
+      if (!isDraining) drain();
+    });
+}

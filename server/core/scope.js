@@ -1,0 +1,64 @@
+// Which caseload a call is about: its lock, its patient and its record.
+import groupBy from 'lodash/groupBy.js';
+import {together} from '../db/together.js';
+import {notFound} from '../http/errors.js';
+
+const recordsLinkedTo = (db, accountIds) =>
+  db.selectFrom('patients').where('appUserId', 'in', accountIds);
+
+const lockTherapistsOf = together((db, calls) => {
+  const accountIds = calls.map(({account}) => account.id);
+  const records = recordsLinkedTo(db, accountIds);
+  return calls[0].feed.lockAll(records.select('therapistId'));
+});
+
+/** An account's records, the live one first and then the latest. */
+const recordsOf = together(async (db, accountIds) => {
+  const records = await recordsLinkedTo(db, accountIds)
+    .selectAll()
+    .orderBy('dischargedAt', (order) => order.desc().nullsFirst())
+    .execute();
+  const byAccount = groupBy(records, 'appUserId');
+  return accountIds.map((id) => byAccount[id] ?? []);
+});
+
+export async function lockCaseload(ctx) {
+  const {id, role} = ctx.account;
+  if (role === 'therapist') await ctx.lock(id);
+  if (role === 'patient') await lockTherapistsOf(ctx.db, ctx);
+  ctx.isLocked = true;
+  // The wait for the lock must not put this call before the one that held it.
+  ctx.now = ctx.services.clock.now();
+}
+
+async function findRecord(ctx, {owns, finds}) {
+  const record = await (owns ? ctx.own(owns) : ctx.db.selectFrom(finds))
+    .selectAll()
+    .where('id', '=', ctx.params.id)
+    .executeTakeFirst();
+  if (!record) throw notFound();
+  return record;
+}
+
+async function findPatient(ctx, patientId) {
+  const records = await recordsOf(ctx.db, ctx.account.id);
+  // A link made since the lock was taken belongs to a later moment than this call.
+  const isInScope = ({id, therapistId}) =>
+    (!patientId || id === patientId) &&
+    (!ctx.isLocked || ctx.feed.holds(therapistId));
+  const patient = records.find(isInScope);
+  if (patientId && !patient) throw notFound();
+  return patient ?? null;
+}
+
+/** Sets `ctx.record` and, for a patient's token, `ctx.patient`. */
+export async function loadScope(ctx, route) {
+  if (route.owns || route.finds) ctx.record = await findRecord(ctx, route);
+  let patientId =
+    route.owns === 'patients' ? ctx.record.id : ctx.record?.patientId;
+  if (ctx.account?.role === 'patient') {
+    ctx.patient = await findPatient(ctx, patientId);
+    patientId = ctx.patient?.id;
+  }
+  if (patientId) ctx.audit([patientId]);
+}
