@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#0077C8</color>
+</resources>
