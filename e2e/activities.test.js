@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
+import {addDays} from '#domain/calendar.js';
 import {
   BEFORE_ACTIVITY,
   publishActivity,
 } from '../server/testing/activities.js';
 import {PHOTO} from '../server/testing/people.js';
+import {until} from '../server/testing/until.js';
 import {startApp} from './support/index.js';
 
 const {server, openPhone} = await startApp();
@@ -110,4 +112,25 @@ test('the detail fits a small phone, and gives its calendar file', async (t) => 
   await phone.setOffline(true);
   await phone.see('Signing up and withdrawing need a connection.');
   await phone.shot('activity-offline');
+});
+
+test('scrolling loads the next page, and search finds what is not loaded yet', async (t) => {
+  for (let day = 1; day <= 60; day++) {
+    const date = addDays('2027-07-01', day);
+    await publishActivity(reviewer, {
+      title: `Study day ${day}`,
+      startsAt: `${date}T09:00:00Z`,
+      endsAt: `${date}T12:00:00Z`,
+    });
+  }
+  const phone = await openActivities(t, 'Europe/Berlin');
+  await phone.fill('Search activities', 'day 59');
+  await phone.see('Study day 59');
+  await phone.tap('Clear search');
+  await phone.see('Study day 1');
+  await phone.page.mouse.move(150, 500);
+  await until(async () => {
+    await phone.page.mouse.wheel(0, 800);
+    return phone.text('Study day 60').count();
+  });
 });
