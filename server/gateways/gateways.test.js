@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {publishActivity} from '../testing/activities.js';
 import {startGateways} from '../testing/gateways.js';
 import {startServerProcess} from '../testing/process.js';
 import {until} from '../testing/until.js';
@@ -55,6 +56,18 @@ test('an outage blocks no request, and the message goes once afterwards', async 
   assert.equal(sentTo(gateways.texts, '447700900222').length, 1);
   assert.equal(sentTo(gateways.mails, login.email).length, 1);
   assert.doesNotMatch(real.log(), /7700900|example\.org/);
+});
+
+test('a moved activity sends a notice to those who signed up', async () => {
+  const therapist = await standIn.therapist();
+  const activity = await publishActivity(await standIn.reviewer(), {
+    startsAt: '2099-03-10T09:00:00Z',
+    endsAt: '2099-03-10T12:00:00Z',
+  });
+  await activity.signUp(therapist);
+  await activity.edit({location: 'Hall B'});
+  const {body} = await firstTo(gateways.mails, therapist.login.email);
+  assert.match(body, /activities has changed/);
 });
 
 test('a notice names no patient, and follows the settings', async () => {
