@@ -56,7 +56,6 @@ export default function DueSummary() {
           icon="calendar-clock-outline"
           title={t('list.title')}
           subtitle={summary}
-          label={`${t('list.title')}: ${summary}`}
           right={
             count > 0 && (
               <Badge

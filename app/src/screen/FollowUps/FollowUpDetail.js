@@ -1,15 +1,16 @@
+import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../assets/styles';
 import {Banner, Button, Fact, Screen, Section, Text} from '../../components';
 import {formatDateTime} from '../../utils/format';
+import withCase from '../PatientProfile/withCase';
 import InErrorDialog from './_Partials/InErrorDialog';
 import NoteFacts from './_Partials/NoteFacts';
 import PatientStrip from './_Partials/PatientStrip';
 import UnsentMark from './_Partials/UnsentMark';
 import useFollowUps from './_Partials/useFollowUps';
-import withPatient from './_Partials/withPatient';
 
 function EarlierVersions({versions}) {
   const {t} = useTranslation('followUps');
@@ -36,9 +37,9 @@ function EarlierVersions({versions}) {
     .reverse();
 }
 
-function FollowUpDetail({navigation, route, patient}) {
+function FollowUpDetail({navigation, patient}) {
   const {t} = useTranslation('followUps');
-  const {followUpId} = route.params;
+  const {followUpId} = useRoute().params;
   const {followUp, isReady, waiting} = useFollowUps(patient.id, followUpId);
   const [isMarking, setMarking] = useState(false);
   if (!isReady) return <Screen title={t('title')} {...waiting} />;
@@ -116,4 +117,4 @@ function FollowUpDetail({navigation, route, patient}) {
   );
 }
 
-export default withPatient(FollowUpDetail);
+export default withCase(FollowUpDetail);

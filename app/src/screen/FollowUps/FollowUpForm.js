@@ -1,10 +1,11 @@
+import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components';
 import {useRecord} from '../../hook/data';
+import withCase from '../PatientProfile/withCase';
 import CorrectNote from './_Partials/CorrectNote';
 import NewNote from './_Partials/NewNote';
 import useFollowUps from './_Partials/useFollowUps';
-import withPatient from './_Partials/withPatient';
 
 /** Reads the next patient's notes from disk meanwhile, so that their form opens whole. */
 function ReadAhead({patientId}) {
@@ -13,9 +14,9 @@ function ReadAhead({patientId}) {
   return null;
 }
 
-function FollowUpForm({navigation, route, patient}) {
+function FollowUpForm({navigation, patient}) {
   const {t} = useTranslation('followUps');
-  const {followUpId, resend, round, savedName} = route.params;
+  const {followUpId, resend, round, savedName} = useRoute().params;
   const {followUps, followUp, isReady, waiting} = useFollowUps(
     patient.id,
     followUpId,
@@ -32,4 +33,4 @@ function FollowUpForm({navigation, route, patient}) {
   );
 }
 
-export default withPatient(FollowUpForm);
+export default withCase(FollowUpForm);

@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +14,7 @@ import {
 } from '../../hook/data';
 import {useSendReminderMutation} from '../../services/reminders';
 import PatientStrip from '../FollowUps/_Partials/PatientStrip';
-import withPatient from '../FollowUps/_Partials/withPatient';
+import withCase from '../PatientProfile/withCase';
 import ComposeFields from './_Partials/ComposeFields';
 import NudgeSettings from './_Partials/NudgeSettings';
 import ReminderCard from './_Partials/ReminderCard';
@@ -65,10 +66,10 @@ function StatusList({reminders, timeZone}) {
   );
 }
 
-function SendReminder({patient, route}) {
+function SendReminder({patient}) {
   const {t} = useTranslation('reminders');
   const toast = useToast();
-  const [view, setView] = useState(route.params.view ?? 'compose');
+  const [view, setView] = useState(useRoute().params.view ?? 'compose');
   const reminders = useRecord('patientReminders', patient.id);
   const blockedReason = useBlockedReason(patient);
   const [sendReminder] = useSendReminderMutation();
@@ -132,4 +133,4 @@ function SendReminder({patient, route}) {
   );
 }
 
-export default withPatient(SendReminder);
+export default withCase(SendReminder);

@@ -1,12 +1,9 @@
-import {adherenceBand, careSummary} from '#domain/care/index.js';
-import {useToday} from '../../../hook/data';
+import {useCase} from '../../../hook/useCaseload';
 
-const TONES = {good: 'success', low: 'danger'};
+const TONES = {good: 'success', low: 'warning'};
 
-export default function useAdherence(patient) {
-  const {adherence} = careSummary(patient, useToday(patient.timeZone));
-  return {
-    ...adherence,
-    tone: TONES[adherenceBand(adherence.percent)] ?? 'default',
-  };
+export default function useAdherence({id}) {
+  // A card can outlast its deleted patient by one render.
+  const {summary, band} = useCase(id) ?? {};
+  return {percent: null, ...summary?.adherence, tone: TONES[band] ?? 'default'};
 }

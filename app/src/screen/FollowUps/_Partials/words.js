@@ -22,10 +22,13 @@ export function dueWords(nextDate, today, t) {
 
 export const lastContactWords = (lastContact, today, t) =>
   lastContact
-    ? t('due.lastContact', {
-        date: nearDate(lastContact.date, today),
-        channel: t(`by.${lastContact.channel}`),
-      })
+    ? t(
+        lastContact.date === today ? 'due.lastContactToday' : 'due.lastContact',
+        {
+          date: nearDate(lastContact.date, today),
+          channel: t(`by.${lastContact.channel}`),
+        },
+      )
     : t('due.noContact');
 
 /** Degrees and per cent sit against their number. */

@@ -1,3 +1,4 @@
+import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,25 +14,25 @@ import {
   Switch,
   Text,
   TextField,
-  useLeaveGuard,
-  useSchemaForm,
 } from '../../../components';
+import {useDraftForm} from '../../../hook/data';
 import {useSetNudgeMutation} from '../../../services/reminders';
 
 export default function NudgeSettings({patientId, savedText, blockedReason}) {
   const {t} = useTranslation('reminders');
   const [setNudge] = useSetNudgeMutation();
   const [switchingTo, setSwitchingTo] = useState(null);
-  const form = useSchemaForm(nudgeSchema, {
-    text: savedText ?? t('nudge.defaultText'),
+  const {form, clearDraft} = useDraftForm(`nudge ${patientId}`, {
+    resolver: zodResolver(nudgeSchema),
+    defaultValues: {text: savedText ?? t('nudge.defaultText')},
   });
   const {isDirty} = useFormState({control: form.control});
   const isOn = switchingTo ?? Boolean(savedText);
-  useLeaveGuard(form);
 
   async function save({text}) {
     await setNudge({patientId, text}).unwrap();
     form.reset({text});
+    clearDraft();
   }
 
   async function switchTo(wanted) {
