@@ -31,4 +31,11 @@ const runningAs = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/testing/patience.js'],
 });
 
-module.exports = {projects: [runningAs('ios'), runningAs('android')]};
+const projectFiles = {
+  displayName: 'files',
+  roots: ['<rootDir>/testing/projects'],
+};
+
+module.exports = {
+  projects: [runningAs('ios'), runningAs('android'), projectFiles],
+};

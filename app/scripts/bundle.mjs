@@ -18,6 +18,9 @@ const HERMESC = {
 };
 const PLATFORMS = ['android', 'ios'];
 
+// These bundles are only checked, never run, so any address will do.
+process.env.REMOTE_REHAB_SERVER ??= 'https://checked.example.org';
+
 const run = (program, args) =>
   execFileSync(program, args, {cwd: app, encoding: 'utf8', maxBuffer: 2 ** 26});
 const runScript = (script, args) =>
@@ -65,6 +68,10 @@ function compileBundle(platform, folder) {
       HERMESC[process.platform],
     ),
     ['-O', '-w', '-emit-binary', '-out', bytecode, source],
+  );
+  assert(
+    readFileSync(source, 'utf8').includes(process.env.REMOTE_REHAB_SERVER),
+    "The server's address is not in the bundle.",
   );
   const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
   console.log(`${platform}: ${megabytes} MB of Hermes bytecode`);

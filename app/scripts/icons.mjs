@@ -7,11 +7,16 @@ const inApp = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 const rounded = readFileSync(inApp('web/icon.svg'), 'utf8');
 const IOS_IMAGES = 'ios/RemoteRehab/Images.xcassets';
 
-const drawing = (svg, size) => sharp(Buffer.from(svg), {density: 720}).resize(size);
+const drawing = (svg, size) =>
+  sharp(Buffer.from(svg), {density: 720}).resize(size);
 
-await drawing(rounded, 192).toFile(inApp('android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png'));
+await drawing(rounded, 192).toFile(
+  inApp('android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png'),
+);
 // iOS rounds the corners itself, and refuses an icon with transparency.
 await drawing(rounded.replace(/ rx="\d+"/, ''), 1024)
   .removeAlpha()
   .toFile(inApp(`${IOS_IMAGES}/AppIcon.appiconset/icon.png`));
-await drawing(rounded.replace(/<rect .*?>/, ''), 480).toFile(inApp(`${IOS_IMAGES}/LaunchMark.imageset/mark.png`));
+await drawing(rounded.replace(/<rect .*?>/, ''), 480).toFile(
+  inApp(`${IOS_IMAGES}/LaunchMark.imageset/mark.png`),
+);

@@ -36,7 +36,11 @@ async function addTrigger(trigger) {
       title,
       body,
       data: {trigger: JSON.stringify(trigger)},
-      android: {channelId: CHANNEL_ID, pressAction: {id: 'default'}},
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'app_mark',
+        pressAction: {id: 'default'},
+      },
       ios: {sound: 'default'},
     },
     // No exact alarm is asked for: Android 14 denies those by default.
