@@ -1,5 +1,5 @@
 import {createReadStream, existsSync, readFileSync} from 'node:fs';
-import {createInterface} from 'node:readline';
+import {pipeline} from 'node:stream';
 import {createGunzip} from 'node:zlib';
 import {newId} from '../core/ids.js';
 import {OperatorError} from '../core/operator-error.js';
@@ -48,11 +48,16 @@ async function clearUnused(db, engine) {
 }
 
 async function* rowsIn(folder, table) {
-  const input = createReadStream(tablePath(folder, table)).compose(
-    createGunzip(),
-  );
+  const file = createReadStream(tablePath(folder, table));
+  // A failure of either stream surfaces in the loop below.
+  const chunks = pipeline(file, createGunzip(), () => {}).setEncoding('utf8');
+  let unfinished = '';
   try {
-    for await (const line of createInterface({input})) yield JSON.parse(line);
+    for await (const chunk of chunks) {
+      const lines = (unfinished + chunk).split('\n');
+      unfinished = lines.pop();
+      for (const line of lines) yield JSON.parse(line);
+    }
   } catch {
     throw damaged(`the table ${table} cannot be read`);
   }

@@ -16,7 +16,6 @@ const VARIABLES = {
   PORT: wholeNumber(0, 65535),
   HOST: z.string(),
   DATA_DIR: z.string(),
-  PUBLIC_URL: address(/^https?$/, 'https://rehab.example.org'),
   CURRENCY: z.enum(
     Intl.supportedValuesOf('currency'),
     'Use an ISO 4217 code, such as EUR.',
@@ -59,7 +58,7 @@ const TOGETHER = [
   ['TURN_URLS', 'TURN_SECRET'],
 ];
 
-export const SETTING_NAMES = Object.keys(VARIABLES);
+const SETTING_NAMES = Object.keys(VARIABLES);
 
 const environmentSchema = z
   .object(
@@ -97,7 +96,6 @@ export function readSettings(environment, {port, host, data, standIn} = {}) {
     dataDir,
     port: env.PORT ?? 8080,
     host: host ?? env.HOST ?? '127.0.0.1',
-    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
     currency: env.CURRENCY,
     phoneCountry: env.PHONE_COUNTRY ?? undefined,
     databaseUrl: env.DATABASE_URL,
