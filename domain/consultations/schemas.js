@@ -29,7 +29,7 @@ export const messageSchema = z.discriminatedUnion(
 );
 
 export const readSchema = z.object({
-  seq: wholeNumber(1, 2 ** 31 - 1),
+  seq: wholeNumber(1, 2 ** 31 - 1).optional(),
 });
 
 /** A frame names the consultation that a route has in its path. */

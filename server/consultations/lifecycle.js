@@ -4,6 +4,7 @@ import {newId} from '../core/ids.js';
 import {recordHistory} from '../history/record.js';
 import {conflict} from '../http/errors.js';
 import {endCallsWith} from './callStore.js';
+import {appendMessage, markRead} from './messageStore.js';
 import {emitToBoth, latestConsultation, presentConsultation} from './store.js';
 
 const STATE_IN_WORDS = {
@@ -52,6 +53,20 @@ async function change(ctx, row, event, changes) {
 const expire = (ctx, row) =>
   change(ctx, row, 'expired', {status: 'expired', closedAt: row.expiresAt});
 
+/** The reason opens the conversation, so that it stays in view after accepting. */
+async function announceRequest(ctx, row) {
+  const {id: consultationId, therapistId, reason} = row;
+  await ctx.announce('notify', {therapistId, topic: 'consultations'});
+  if (!reason) return;
+  await appendMessage(ctx, row, {
+    id: newId(),
+    consultationId,
+    sender: 'patient',
+    kind: 'text',
+    body: reason,
+  });
+}
+
 /** Asking again while one in the same state stands gives that one. */
 async function begin(ctx, patient, event, fields) {
   if (!patient?.linkedAppUserId) {
@@ -81,10 +96,7 @@ async function begin(ctx, patient, event, fields) {
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (event === 'requested') {
-    const {therapistId} = patient;
-    await ctx.announce('notify', {therapistId, topic: 'consultations'});
-  }
+  if (event === 'requested') await announceRequest(ctx, row);
   return publish(ctx, row, event);
 }
 
@@ -114,8 +126,13 @@ export const acceptRequest = step('requested', 'open', (ctx, row, next) =>
   change(ctx, row, 'accepted', {...next, openedAt: ctx.now}),
 );
 
-export const declineRequest = step('requested', 'declined', (ctx, row, next) =>
-  change(ctx, row, 'declined', {...next, closedAt: ctx.now}),
+export const declineRequest = step(
+  'requested',
+  'declined',
+  async (ctx, row, next) => {
+    await markRead(ctx, row, 'therapist');
+    return change(ctx, row, 'declined', {...next, closedAt: ctx.now});
+  },
 );
 
 export const closeConsultation = step(

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import maxBy from 'lodash/maxBy.js';
 import {otherParty} from '#domain/consultations/status.js';
 import {emitToBoth} from './store.js';
 
@@ -39,22 +40,21 @@ export async function appendMessage(ctx, parties, fields) {
   return message;
 }
 
-/** Marks what the other party sent, up to `seq`, as seen by `reader`. */
-export async function markRead(ctx, parties, reader, seq) {
+/** Marks what the other party sent as seen by `reader`: all, or up to `upTo`. */
+export async function markRead(ctx, parties, reader, upTo) {
   const {therapistId, patientId} = parties;
-  const {numUpdatedRows} = await ctx.db
+  const seen = await ctx.db
     .updateTable('messages')
     .set({readAt: ctx.now})
     .where('patientId', '=', patientId)
     .where('sender', '=', otherParty(reader))
-    .where('seq', '<=', seq)
     .where('readAt', 'is', null)
-    .executeTakeFirst();
-  const receipt = {patientId, reader, seq, readAt: ctx.now};
-  if (numUpdatedRows > 0) {
-    emitToBoth(ctx, parties, 'read', receipt);
-    if (reader === 'therapist')
-      ctx.changed(therapistId, 'conversation', patientId);
-  }
-  return receipt;
+    .$if(upTo !== undefined, (unread) => unread.where('seq', '<=', upTo))
+    .returning('seq')
+    .execute();
+  if (seen.length === 0) return;
+  const {seq} = maxBy(seen, 'seq');
+  emitToBoth(ctx, parties, 'read', {patientId, reader, seq, readAt: ctx.now});
+  if (reader === 'therapist')
+    ctx.changed(therapistId, 'conversation', patientId);
 }
