@@ -119,7 +119,7 @@ test('the patient’s call rings, connects, and a declined call says so', async 
   await bothDecodeFrames(clinic, home);
   await home.shot('stand-in-call');
   await home.tap('Hang up');
-  await clinic.see('Call ended');
+  await clinic.see(/^Video call · /);
 
   await clinic.tap('Start a video call');
   await home.see('Your therapist is calling.');

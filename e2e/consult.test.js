@@ -30,9 +30,9 @@ test('the sample therapist chats with an echo, accepts, closes and earns', async
 
   await phone.tap('Accept the request from Amira Mansour');
   await phone.see('Consultation open');
+  await phone.see(/^My shoulder woke me/);
   await phone.shot('consult-accepted');
   await phone.tap('Back');
-  await phone.control('Consult').waitFor();
 
   await phone.tap('Me');
   await phone.tap(/^Earnings/);

@@ -1,7 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {useToast} from '../../components';
 import {newId, useSocket, useSocketEvent} from '../../hook/data';
 import useOpenConsultation from '../../hook/useOpenConsultation';
 import CallSession from '../../services/calls/CallSession';
@@ -11,8 +9,6 @@ import {onCallRequest} from './callRequests';
 
 /** Holds this device's one call, and shows it over whatever screen is open. */
 export default function CallAgent() {
-  const {t} = useTranslation('consult');
-  const toast = useToast();
   const {request} = useSocket();
   const openConsultation = useOpenConsultation();
   const [relayAccess] = useRelayAccessMutation();
@@ -28,15 +24,12 @@ export default function CallAgent() {
         send: request,
         loadIceServers: async (id) =>
           (await relayAccess(id).unwrap()).iceServers,
-        onChange(next) {
-          const isComplete = next.outcome === 'completed';
-          if (isComplete) toast(t('call.over'));
-          setView(isComplete || next.isQuiet ? null : next);
-        },
+        onChange: (next) =>
+          setView(next.isQuiet || next.outcome === 'completed' ? null : next),
       });
       return session.current;
     },
-    [request, relayAccess, toast, t],
+    [request, relayAccess],
   );
 
   useEffect(

@@ -177,10 +177,11 @@ export default class CallSession {
 
   end(reason, ending) {
     if (this.isOver) return;
-    const isRefusal =
-      this.offer && !this.hasAnswered && reason !== 'unanswered';
+    const isRefusal = this.offer && !this.hasAnswered;
     const wasLost = this.view.connectedAt ? 'dropped' : 'failed';
     this.release({outcome: reason === 'dropped' ? wasLost : reason, ...ending});
+    // The ring ran out here, but another device may have taken the call.
+    if (this.offer && reason === 'unanswered') return;
     if (this.isKnownToServer) {
       this.signalIfPossible('call-end', {
         reason: isRefusal ? 'declined' : reason,

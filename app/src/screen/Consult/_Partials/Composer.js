@@ -1,4 +1,3 @@
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, TextInput, View} from 'react-native';
 import {
@@ -55,16 +54,17 @@ export default function Composer({patientId, note, disabled, onSend}) {
   const {t} = useTranslation('consult');
   const toast = useToast();
   const {form} = useDraftForm(`chat/${patientId}`, BLANK);
-  const {field} = useController({control: form.control, name: 'text'});
+  const typed = form.watch('text');
+  const setTyped = (text) => form.setValue('text', text);
 
   async function sendText() {
     const text = form.getValues('text').trim();
     if (!text) return;
-    field.onChange('');
+    setTyped('');
     try {
       await onSend('text', text);
     } catch (error) {
-      field.onChange(`${text}\n${form.getValues('text')}`.trim());
+      setTyped(`${text}\n${form.getValues('text')}`.trim());
       toast(error.fields?.body ?? error.message, {tone: 'danger'});
     }
   }
@@ -87,7 +87,7 @@ export default function Composer({patientId, note, disabled, onSend}) {
         <View style={[inputs.box, styles.box]}>
           {/* An unseen copy of the text makes the box grow with it. */}
           <Text aria-hidden style={[styles.text, styles.unseen]}>
-            {`${field.value} `}
+            {`${typed} `}
           </Text>
           <TextInput
             multiline
@@ -95,15 +95,15 @@ export default function Composer({patientId, note, disabled, onSend}) {
             placeholder={t('chat.placeholder')}
             placeholderTextColor={colors.placeholder}
             maxFontSizeMultiplier={2}
-            value={field.value}
-            onChangeText={field.onChange}
+            value={typed}
+            onChangeText={setTyped}
             style={[inputs.text, styles.text, StyleSheet.absoluteFill]}
           />
         </View>
         <IconButton
           icon="send"
           label={t('chat.send')}
-          disabled={disabled || !field.value.trim()}
+          disabled={disabled || !typed.trim()}
           onPress={sendText}
         />
       </View>

@@ -24,7 +24,7 @@ function ConversationRow({conversation}) {
   const when = isToday ? formatTime(at) : formatShortDate(at);
   const status = t(`status.${consultation.status}`);
   const tone = STATUS_TONES[consultation.status];
-  const preview = previewText(t, conversation);
+  const preview = previewText(t, conversation.lastMessage);
 
   return (
     <Row

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {GiftedChat} from 'react-native-gifted-chat';
 import {colors, space} from '../../../assets/styles';
 import {
+  Banner,
   Button,
   EmptyState,
   ErrorState,
@@ -46,15 +47,25 @@ const renderLine = ({currentMessage}) => (
   <ChatLine message={currentMessage.message} />
 );
 
-function Blank({history, hasMessages}) {
+/** What stands in for messages that are not there, or not here yet. */
+function Missing({history: {isIncomplete, error, refetch}, isBlank}) {
   const {t} = useTranslation('consult');
-  if (!hasMessages) {
+  if (!isBlank) {
+    if (!isIncomplete || !error) return null;
+    const action = {title: t('retry'), onPress: refetch};
     return (
-      <EmptyState icon="message-text-outline" title={t('chat.nothingYet')} />
+      <Banner flush tone="warning" message={t('chat.behind')} action={action} />
     );
   }
-  if (!history.error) return <Loading />;
-  return <ErrorState error={history.error} onRetry={history.refetch} />;
+  let content = <Loading />;
+  if (!isIncomplete) {
+    content = (
+      <EmptyState icon="message-text-outline" title={t('chat.nothingYet')} />
+    );
+  } else if (error) {
+    content = <ErrorState error={error} onRetry={refetch} />;
+  }
+  return <View style={StyleSheet.absoluteFill}>{content}</View>;
 }
 
 export default function Thread({patient, conversation, note, disabled}) {
@@ -103,13 +114,9 @@ export default function Thread({patient, conversation, note, disabled}) {
           onPress={() => history.fetchNextPage()}
         />
       )}
-      renderChatFooter={() =>
-        lines.length === 0 && (
-          <View style={StyleSheet.absoluteFill}>
-            <Blank history={history} hasMessages={conversation?.lastMessage} />
-          </View>
-        )
-      }
+      renderChatFooter={() => (
+        <Missing history={history} isBlank={lines.length === 0} />
+      )}
       renderInputToolbar={() => (
         <Composer
           patientId={patient.id}

@@ -57,5 +57,5 @@ export default function useChatHistory(patientId, conversation) {
   }, [isIncomplete, isFetching, lastSeq, refetch]);
 
   useReadReceipts(conversation, messages[0]?.seq);
-  return {...query, messages};
+  return {...query, messages, isIncomplete};
 }

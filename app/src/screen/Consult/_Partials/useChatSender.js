@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import noop from 'lodash/noop';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {newId, useQueueEdit, useSocket} from '../../../hook/data';
@@ -13,6 +14,7 @@ export default function useChatSender(patient, consultation) {
   const openConsultation = useOpenConsultation();
   const {request} = useSocket();
   const [sending, setSending] = useState([]);
+  const previous = useRef(Promise.resolve());
 
   // The connection broke before the acknowledgement. The outbox sends the
   // message again under its id, even if this screen has been left by then.
@@ -43,8 +45,11 @@ export default function useChatSender(patient, consultation) {
     const sentAt = new Date().toISOString();
     const shown = {...content, sender: 'therapist', sentAt};
     setSending((others) => [shown, ...others]);
+    // One at a time, or a message could overtake the one that starts the consultation.
+    const turn = previous.current.then(() => deliver(content, shown));
+    previous.current = turn.catch(noop);
     try {
-      await deliver(content, shown);
+      await turn;
     } finally {
       setSending((all) => all.filter((each) => each !== shown));
     }

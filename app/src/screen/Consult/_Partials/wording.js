@@ -14,8 +14,8 @@ export function callText(t, message) {
   return callSeconds > 0 ? `${words} · ${formatDuration(callSeconds)}` : words;
 }
 
-export function previewText(t, {lastMessage, consultation}) {
-  if (!lastMessage) return consultation.reason ?? t('chat.nothingYet');
+export function previewText(t, lastMessage) {
+  if (!lastMessage) return t('chat.nothingYet');
   const {kind, sender, body} = lastMessage;
   if (kind === 'call') return callText(t, lastMessage);
   const text = kind === 'image' ? t('chat.photo') : body.replace(/\s+/g, ' ');
