@@ -30,7 +30,7 @@ export async function postgresRelay({settings, live, logError}) {
   let client = null;
   let isClosed = false;
   let waiting = [];
-  let sending = null;
+  let sending = Promise.resolve();
 
   async function connect() {
     const next = new pg.Client({
@@ -55,25 +55,24 @@ export async function postgresRelay({settings, live, logError}) {
   }
 
   // What gathers while one statement is under way goes out in the next.
-  async function drain() {
-    while (waiting.length && client) {
-      const pieces = piecesOf(waiting);
-      waiting = [];
-      await client
-        .query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, pieces])
-        .catch((error) => logError(error, 'frame relay'));
-    }
+  async function notify() {
+    if (!waiting.length || !client || isClosed) return;
+    const pieces = piecesOf(waiting.splice(0));
+    await client
+      .query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, pieces])
+      .catch((error) => logError(error, 'frame relay'));
   }
 
   await connect();
   return {
     send(frames) {
-      waiting.push(...frames);
-      sending ??= drain().finally(() => (sending = null));
+      waiting = waiting.concat(frames);
+      sending = sending.then(notify);
     },
     async close() {
       await sending;
       isClosed = true;
+      await sending;
       await client?.end();
     },
   };
