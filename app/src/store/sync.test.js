@@ -50,6 +50,27 @@ test('a refresh fetches only what changed, keeps the other records as they are, 
   expect(Object.keys(await phone.rawRows()).join()).not.toContain(id);
 });
 
+test.each(['goes on', 'is killed'])(
+  'a download that breaks off midway is completed if the app %s',
+  async (fate) => {
+    const {therapist, phone} = await bench.caseload();
+    for (const name of ['Ana', 'Bo', 'Cy'])
+      await therapist.post('/patients', {name});
+    phone.network = (url, options) => {
+      phone.cutNetwork();
+      return fetch(`${url}&limit=1`, options);
+    };
+    expect(await phone.workspace.refresh()).toBe(false);
+    if (fate === 'is killed') await phone.restart();
+    phone.restoreNetwork();
+    await phone.workspace.refresh();
+
+    phone.cutNetwork();
+    await phone.restart();
+    expect(phone.records('patient')).toHaveLength(4);
+  },
+);
+
 test('after the database is restored, the copy starts over and unsent edits stay', async () => {
   const {therapist, phone, id, path} = await bench.caseload();
   const lost = await therapist.post('/patients', {name: 'Not in the backup'});

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
+import pick from 'lodash/pick';
 import {coalesced} from '../../utils/scheduling';
 import {UNREADABLE} from '../vault';
 import {
@@ -12,6 +12,8 @@ import {
 
 const SHARDS = Array.from({length: 64}, (_, index) => `shard/${index}`);
 const PAGE_TIMEOUT_MS = 60_000;
+// Every page of a long download touches most shards, so they are not written for each.
+const PAGES_PER_CHECKPOINT = 15;
 const FROM_THE_START = {cursor: null, updatedAt: null};
 
 function shardOf({id}) {
@@ -32,6 +34,7 @@ const changesIn = (shard) =>
 /** The device's copy of the synced records, kept equal on disk and in the store. */
 export function createReplica({store, vaults, request}) {
   const askedFor = new Set();
+  const unwritten = new Set();
   let shards = {};
   let position = FROM_THE_START;
   let damaged = false;
@@ -41,6 +44,7 @@ export function createReplica({store, vaults, request}) {
     position = FROM_THE_START;
     await Promise.all([vaults.records.clear(), vaults.details.clear()]);
     shards = {};
+    unwritten.clear();
     askedFor.clear();
     damaged = false;
     store.dispatch(recordsCleared());
@@ -61,15 +65,13 @@ export function createReplica({store, vaults, request}) {
   async function accept({changes, cursor, more}) {
     const [details, eager] = partition(changes, ({kind}) => isPerPatient(kind));
     const updatedAt = more ? position.updatedAt : new Date().toISOString();
-    const rewritten = mapValues(groupBy(eager, shardOf), (group, key) =>
-      withChanges(shards[key] ?? {}, group),
-    );
-    // The cursor is written last, so a kill in between only repeats this page.
     await vaults.details.write(
       Object.fromEntries(details.map((each) => [detailKey(each), each.record])),
     );
-    await vaults.records.write({...rewritten, position: {cursor, updatedAt}});
-    Object.assign(shards, rewritten);
+    for (const [key, group] of Object.entries(groupBy(eager, shardOf))) {
+      shards[key] = withChanges(shards[key] ?? {}, group);
+      unwritten.add(key);
+    }
     position = {cursor, updatedAt};
 
     const inMemory = details.filter((each) => askedFor.has(detailKey(each)));
@@ -78,9 +80,16 @@ export function createReplica({store, vaults, request}) {
     );
   }
 
+  // The cursor is written with the shards and after the details, so a kill only repeats pages.
+  async function checkpoint() {
+    await vaults.records.write({...pick(shards, [...unwritten]), position});
+    unwritten.clear();
+  }
+
   async function pullAll() {
     if (damaged) await startOver();
     let page;
+    let pages = 0;
     do {
       page = await request({
         path: '/sync',
@@ -89,6 +98,8 @@ export function createReplica({store, vaults, request}) {
       });
       if (page.reset) await startOver();
       await accept(page);
+      if (!page.more || ++pages % PAGES_PER_CHECKPOINT === 0)
+        await checkpoint();
     } while (page.more);
   }
 
