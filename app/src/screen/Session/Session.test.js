@@ -1,0 +1,110 @@
+import {dateIn} from '#domain/calendar.js';
+import {patientOnPlan} from '../../../../server/sessions/testing/story';
+import {
+  field,
+  fill,
+  open,
+  renderApp,
+  restartApp,
+  see,
+  seeNo,
+  setOffline,
+  tap,
+  waitFor,
+  withServer,
+} from '../../../testing';
+
+const server = withServer();
+const start = () =>
+  patientOnPlan(server, dateIn('UTC', new Date()), {began: -30});
+const paramsOf = ({patientId, id}) => ({patientId, sessionId: id});
+const feedbackOn = async ({therapist}, {id}) =>
+  (await therapist.get(`/sessions/${id}`)).feedback;
+const expectMessage = (text) =>
+  waitFor(async () =>
+    expect(await field('Your message')).toHaveDisplayValue(text),
+  );
+
+test('shows the device log, pain, comment and an acknowledged note', async () => {
+  const story = await start();
+  const session = await story.record(story.electro, 0, {
+    painBefore: 2,
+    painAfter: 4,
+    comment: 'It stung.',
+  });
+  await story.reportRun(session, {peakMa: 90, minutes: 4.5, aborted: true});
+  const [{id}] = await story.therapist.list('/alerts');
+  await story.therapist.post(`/alerts/${id}/acknowledge`, {note: 'New pads'});
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+
+  await see('Peak 90 mA, above the cap of 40 mA');
+  await see(/4\.5 min · Stopped early$/);
+  await see('Risen · 4 of 10');
+  await see('It stung.');
+  await see('New pads');
+  await see('Pain alert');
+});
+
+test('feedback survives a restart as a draft, and goes out on reconnecting', async () => {
+  const story = await start();
+  const session = await story.record(story.exercise, 0, {setsDone: 1});
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+  await see('1 set');
+  await setOffline(true);
+  await fill('Your message', 'Try two');
+  await restartApp('SessionDetail', paramsOf(session));
+  await expectMessage('Try two');
+  await tap('Send feedback');
+  await see('Waiting to be sent');
+  await fill('Your message', 'Try two sets');
+  await tap('Update feedback');
+  await see('Waiting to be sent');
+
+  await setOffline(false);
+  await see(/^Sent \d/);
+  expect(await feedbackOn(story, session)).toBe('Try two sets');
+});
+
+test("an older session is fetched, and follows another phone's feedback", async () => {
+  const story = await start();
+  const session = await story.record(story.exercise, -25);
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+  await fill('Your message', 'Good start');
+  await tap('Send feedback');
+  await see(/^Sent \d/);
+  await expectMessage('Good start');
+
+  await story.therapist.put(`/sessions/${session.id}/feedback`, {
+    feedback: 'Very good start',
+  });
+  await expectMessage('Very good start');
+});
+
+test('feedback written on two phones keeps both texts', async () => {
+  const story = await start();
+  const session = await story.record(story.exercise, 0);
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+  await setOffline(true);
+  await fill('Your message', 'From this phone');
+  await tap('Send feedback');
+  await story.therapist.put(`/sessions/${session.id}/feedback`, {
+    feedback: 'From the other',
+  });
+  await setOffline(false);
+
+  await see('Not sent. Review it in unsent edits');
+  await expectMessage('From this phone');
+  expect(await feedbackOn(story, session)).toBe('From the other');
+});
+
+test('an older session that was never opened needs a connection', async () => {
+  const story = await start();
+  const session = await story.record(story.exercise, -25);
+  await renderApp(story.therapist);
+  await setOffline(true);
+  await open('SessionDetail', paramsOf(session));
+  await see('This could not be loaded');
+  await setOffline(false);
+  await seeNo('This could not be loaded');
+  await see('Bridge');
+});
