@@ -93,7 +93,7 @@ test('pages on to the oldest entry, and offline says where it stops', async () =
     await story.record(story.exercise, offset);
     await story.record(story.electro, offset);
   }
-  const list = () => screen.UNSAFE_getByType(SectionList).props;
+  const list = () => screen.UNSAFE_getAllByType(SectionList).at(-1).props;
   const expectRows = (count) =>
     waitFor(() =>
       expect(list().sections.flatMap(({data}) => data)).toHaveLength(count),

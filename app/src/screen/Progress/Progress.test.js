@@ -46,10 +46,10 @@ test('an alert is acknowledged offline, and its note is kept until then', async 
   await openOn('PatientProfile', story);
   await setOffline(true);
   await tap('Acknowledge');
-  await fill('Note (optional)', 'Phoned. Settling.');
+  await fill('Note', 'Phoned. Settling.');
   await tap('Cancel');
   await tap('Acknowledge');
-  expect(await field('Note (optional)')).toHaveDisplayValue('Phoned. Settling.');
+  expect(await field('Note')).toHaveDisplayValue('Phoned. Settling.');
   await tap('Acknowledge alert');
 
   await seeNo('Pain alert');
