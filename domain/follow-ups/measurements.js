@@ -22,3 +22,7 @@ export function measurementSeries(followUps) {
       .reverse(),
   }));
 }
+
+/** Degrees and per cent sit against their number. */
+export const amountWords = ({value, unit}) =>
+  /^[°%]$/.test(unit) ? `${value}${unit}` : `${value} ${unit}`;

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import {dateIn} from '#domain/calendar.js';
 import {holdsOf, pausesOf, publishedPlans} from '#domain/care/index.js';
+import {amountWords} from '#domain/follow-ups/measurements.js';
 import {progressChart} from '#domain/progress/chart.js';
 import {progressOf} from '#domain/progress/index.js';
 import {keyedRoles, keyMark} from '#domain/progress/key.js';
@@ -111,6 +112,7 @@ export async function printSummary(ctx) {
       [patient.name, formatDate(patient.birthDate)].filter(Boolean).join(' · '),
     ),
     formatDate,
+    amountWords,
     doseInFigures,
     keyMark,
     keyedRoles: keyedRoles(progress.days),

@@ -31,6 +31,4 @@ export const lastContactWords = (lastContact, today, t) =>
       )
     : t('due.noContact');
 
-/** Degrees and per cent sit against their number. */
-export const amountWords = ({value, unit}) =>
-  /^[°%]$/.test(unit) ? `${value}${unit}` : `${value} ${unit}`;
+export {amountWords} from '#domain/follow-ups/measurements.js';

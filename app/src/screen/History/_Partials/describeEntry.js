@@ -1,5 +1,6 @@
 // What a timeline entry says, how it looks, and where a tap on it leads.
 import i18next from 'i18next';
+import {amountWords} from '#domain/follow-ups/measurements.js';
 import {isFlagged} from '#domain/sessions/alerts.js';
 import {
   formatDate,
@@ -25,11 +26,7 @@ function followUp(data) {
       event !== 'recorded' && t(`followUp.${event}`),
       isUnanswered && t('followUp.noAnswer'),
       painChange({painAfter: painScore}),
-      measurement &&
-        t('followUp.measurement', {
-          ...measurement,
-          unit: measurement.unit ?? '',
-        }).trim(),
+      measurement && `${measurement.name} ${amountWords(measurement)}`,
       nextDate &&
         !isStruck &&
         t('followUp.next', {date: formatShortDate(nextDate)}),
