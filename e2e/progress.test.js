@@ -65,8 +65,9 @@ test('the chart marks a pause and a new plan, and a tap opens that day', async (
   await phone.tap('See progress');
   await phone.tap('Whole plan');
   await phone.see('7 → 0');
-  await phone.see('Paused');
-  await phone.see('Plan starts');
+  for (const key of ['Paused', 'Plan starts']) {
+    await phone.page.getByText(key, {exact: true}).last().waitFor();
+  }
   await phone.shot('progress-chart');
 
   await phone.tap('7 days');
