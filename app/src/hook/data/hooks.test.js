@@ -1,5 +1,6 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {memo} from 'react';
+import {useWatch} from 'react-hook-form';
 import {AppState, Text} from 'react-native';
 import {
   DataProvider,
@@ -116,7 +117,8 @@ test('a half-filled form comes back with the values that it started from, until 
   let draft;
   function Form({notes}) {
     draft = useDraftForm('notes', {defaultValues: {notes}});
-    return <Text>{draft.form.watch('notes')}</Text>;
+    const {control} = draft.form;
+    return <Text>{useWatch({control, name: 'notes'})}</Text>;
   }
   await launch(<Form notes="Week 1" />, await server.register());
   await screen.findByText('Week 1');

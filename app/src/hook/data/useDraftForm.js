@@ -1,6 +1,12 @@
 import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
-import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {useForm} from 'react-hook-form';
 import {AppState} from 'react-native';
 import {useClient, useWorkspace} from './DataProvider';
@@ -34,6 +40,10 @@ export function useDraftForm(key, options) {
   useLayoutEffect(() => {
     if (draft) reset(draft.values, {keepDefaultValues: true});
   }, [draft, reset]);
+  // The caller's own useWatch and useController subscribe after that, so they are told again.
+  useEffect(() => {
+    if (draft) reset(getValues(), {keepDefaultValues: true});
+  }, [draft, reset, getValues]);
 
   useLayoutEffect(() => {
     const typing = watch(() => keep());
