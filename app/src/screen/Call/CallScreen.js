@@ -54,7 +54,7 @@ export default function CallScreen({view, controls, onClose}) {
         {hasPicture && (
           <StreamView stream={remoteStream} style={StyleSheet.absoluteFill} />
         )}
-        <View style={styles.top}>
+        <View style={[styles.top, {top}]}>
           {hasPicture && (
             <View style={styles.plate}>
               <Text
@@ -101,16 +101,15 @@ export default function CallScreen({view, controls, onClose}) {
   );
 }
 
-const OWN_HEIGHT = (sizes.thumbnail * 4) / 3;
-
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.black},
   top: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.sm,
-    height: OWN_HEIGHT,
-    flexShrink: 1,
     margin: space.inset,
   },
   plate: {
@@ -122,7 +121,7 @@ const styles = StyleSheet.create({
   },
   own: {
     width: sizes.thumbnail,
-    height: OWN_HEIGHT,
+    height: (sizes.thumbnail * 4) / 3,
     marginLeft: 'auto',
     borderRadius: radius.card,
     overflow: 'hidden',

@@ -87,12 +87,12 @@ export default function Composer({patientId, note, disabled, onSend}) {
         <View style={[inputs.box, styles.box]}>
           {/* An unseen copy of the text makes the box grow with it. */}
           <Text aria-hidden style={[styles.text, styles.unseen]}>
-            {`${typed} `}
+            {`${typed}\u200b`}
           </Text>
           <TextInput
             multiline
             aria-label={t('chat.field')}
-            placeholder={t('chat.placeholder')}
+            placeholder={t('chat.field')}
             placeholderTextColor={colors.placeholder}
             maxFontSizeMultiplier={2}
             value={typed}

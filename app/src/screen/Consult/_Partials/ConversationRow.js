@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import max from 'lodash/max';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {layout} from '../../../assets/styles';
+import {StyleSheet, View} from 'react-native';
+import {layout, space} from '../../../assets/styles';
 import {Avatar, Badge, Row, Text} from '../../../components';
 import {useRecord, useToday} from '../../../hook/data';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
@@ -33,7 +33,7 @@ function ConversationRow({conversation}) {
       onPress={() => navigation.navigate('Conversation', {patientId})}
     >
       <View style={layout.row}>
-        <View style={[layout.row, layout.fill]}>
+        <View style={[layout.wrap, layout.fill, styles.title]}>
           <Text variant="strong" numberOfLines={1} style={layout.shrink}>
             {name}
           </Text>
@@ -61,3 +61,5 @@ function ConversationRow({conversation}) {
 }
 
 export default memo(ConversationRow);
+
+const styles = StyleSheet.create({title: {rowGap: space.hair}});

@@ -99,9 +99,9 @@ export default function MonthSummary({month, thisMonth, totals, onChoose}) {
       >
         {money(totals?.total)}
       </Text>
-      <View style={layout.columns}>
+      <View style={[layout.wrap, styles.shares]}>
         {['consultation', 'plan'].map((source) => (
-          <View key={source} style={layout.fill}>
+          <View key={source}>
             <Text center variant="strong" tone="inverse">
               {money(totals?.bySource[source].total)}
             </Text>
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingBottom: space.inset,
   },
+  shares: {justifyContent: 'space-evenly'},
   bars: {flexDirection: 'row', marginTop: space.sm},
   column: {flex: 1, alignItems: 'center', gap: space.xs},
   track: {height: sizes.dateBlock, justifyContent: 'flex-end'},
