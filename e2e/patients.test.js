@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {dateIn} from '#domain/calendar.js';
+import {anExercise} from '#domain/plans/testing/items.js';
+import {patientOnPlan} from '../server/sessions/testing/story.js';
+import {startApp} from './support/index.js';
+
+const {server, openPhone} = await startApp();
+const today = () => dateIn('UTC', Date.now());
+
+test('checks 2 and 3: an empty list, an invite, and a code that works once', async (t) => {
+  const phone = await openPhone(t, await server.therapist());
+  await phone.see('No patients yet');
+  await phone.shot('patients-empty');
+  await phone.tap('Invite a patient');
+  await phone.fill('Name', 'Ada Lovelace');
+  await phone.tap('Create invite code');
+  const code = await phone.text(/^[A-Z\d]{6}$/).innerText();
+  await phone.shot('invite-code');
+  await phone.tap('Back');
+  await phone.see('Not linked yet');
+
+  await (await server.register('patient')).post('/companion/link', {code});
+  await phone.seeNo('Not linked yet');
+  await phone.see('Active 1');
+  await phone.see('Ada Lovelace');
+  const reused = await (
+    await server.register('patient')
+  ).send('POST', '/companion/link', {code});
+  assert.equal(reused.body.error.message, 'code invalid');
+});
+
+test('check 7: 5 of 7 sessions show as 71%', async (t) => {
+  const patient = await patientOnPlan(server, today(), {items: [anExercise()]});
+  for (const offset of [-6, -5, -3, -2, -1])
+    await patient.record(patient.exercise, offset);
+  const phone = await openPhone(t, patient.therapist);
+  await phone.tap(/Test Patient.*71% 5 of 7/);
+  await phone.see('Last 7 days, 1 due today');
+  await phone.see('71%');
+  await phone.shot('profile');
+});
+
+test('check 11: discharge refuses new sessions and keeps the history', async (t) => {
+  const patient = await patientOnPlan(server, today(), {
+    items: [anExercise()],
+    began: -1,
+  });
+  await patient.record(patient.exercise, -1, {comment: 'Felt steady'});
+  const phone = await openPhone(t, patient.therapist);
+  await phone.tap(/^Test Patient/);
+  await phone.tap('Actions');
+  await phone.tap('Discharge');
+  await phone.tap('Goals met');
+  await phone.shot('discharge');
+  await phone.tap('Discharge patient');
+  await phone.see(/^Discharged on/);
+  await assert.rejects(patient.record(patient.exercise, 0), {status: 409});
+
+  await phone.tap('Back');
+  await phone.see('No active patients');
+  await phone.tap('Discharged 1');
+  await phone.tap(/^Test Patient/);
+  await phone.see('1 of 1');
+  await phone.shot('profile-discharged');
+  await phone.tap(/Bridge/);
+  await phone.see(/Felt steady/);
+});
+
+test('long and non-Latin names fit a small phone and large text', async (t) => {
+  const profile = {
+    name: 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Łukasiewicz 王芳',
+    diagnosis:
+      'Revision of a left total knee replacement after a periprosthetic infection',
+    birthDate: '1951-03-01',
+    sex: 'female',
+    surgeryDate: '2026-01-05',
+  };
+  const {therapist, path} = await patientOnPlan(server, today(), {profile});
+  await therapist.patch(path, {
+    contraindications: 'Implanted electronic device',
+  });
+  const phone = await openPhone(t, therapist);
+  await phone.resize(320, 640);
+  await phone.see('Contraindications changed under electrotherapy');
+  await phone.shot('patients-small');
+  await phone.scaleText(2);
+  await phone.shot('patients-large-text');
+  await phone.tap(/^Review:/);
+  await phone.see('Implanted electronic device');
+  await phone.shot('profile-small');
+  await phone.scaleText(2);
+  await phone.shot('profile-large-text');
+  const {x, width} = await phone.control('Add follow-up').boundingBox();
+  assert.ok(x + width <= 320);
+});
