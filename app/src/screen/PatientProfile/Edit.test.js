@@ -98,8 +98,7 @@ test('a photo added offline is sent later, and can be removed', async () => {
 
   await tap(/^Open Photo of/);
   await tap('Remove');
-  await see('Remove this photo?');
-  await tap('Remove');
+  await tap('Remove it for good');
   await see(/^No photos yet/);
   await serverHas({items: []}, '/attachments');
 });

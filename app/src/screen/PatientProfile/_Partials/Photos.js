@@ -6,7 +6,7 @@ import {
   Photo,
   Section,
   Text,
-  useConfirm,
+  useActionSheet,
   usePhotoPicker,
   useToast,
 } from '../../../components';
@@ -21,20 +21,23 @@ export default function Photos({patient}) {
   const record = useRecord('patientPhotos', patient.id);
   const {addPhoto, removePhoto} = usePatientEdits();
   const pickPhoto = usePhotoPicker();
-  const confirm = useConfirm();
+  const showActions = useActionSheet();
   const toast = useToast();
   const report = (error) => toast(error.message, {tone: 'danger'});
 
-  async function remove(photoId) {
-    const question = {
+  // A sheet, since iOS may refuse a dialog while the full view is still closing.
+  const remove = (photoId) =>
+    showActions({
       title: t('photos.removeTitle'),
-      message: t('photos.removeHelp'),
-      confirmTitle: t('remove'),
-      destructive: true,
-    };
-    if (await confirm(question))
-      await removePhoto(patient, photoId).catch(report);
-  }
+      actions: [
+        {
+          title: t('photos.removeForGood'),
+          icon: 'trash-can-outline',
+          destructive: true,
+          onPress: () => removePhoto(patient, photoId).catch(report),
+        },
+      ],
+    });
 
   const renderPhoto = ({item: {id, url, createdAt, unsent}}) => (
     <View style={layout.tight}>
