@@ -33,6 +33,8 @@ test('check 1: a new therapist is under review and cannot invite', async (t) => 
   await phone.tap('Submit for review');
 
   await phone.see('Your credentials are under review');
+  await phone.see('Available once your credentials are verified.');
+  assert(await phone.control('Invite a patient').isDisabled());
   await phone.shot('under-review');
   await phone.tap('Me');
   await phone.see('Under review');

@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -34,8 +34,9 @@ export default function Header({title, action, blue}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
-  const {type, index} = navigation.getState();
-  const isInner = type === 'stack' && index > 0;
+  const {key} = useRoute();
+  const {type, routes} = navigation.getState();
+  const isInner = type === 'stack' && routes[0].key !== key;
   const ink = blue ? 'inverse' : 'default';
   return (
     <View style={[{paddingTop: top}, blue && layout.onBlue]}>

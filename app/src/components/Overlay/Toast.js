@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import Button from '../Button';
@@ -22,43 +23,42 @@ export default function Toast({message, tone, action, onClose}) {
   }, [message, lifetime, onClose]);
 
   return (
-    <View
-      role="status"
+    <KeyboardStickyView
+      offset={{opened: bottom}}
       style={[
-        styles.toast,
-        isFailure && styles.failure,
+        styles.place,
         !action && styles.untouchable,
         {bottom: bottom + ABOVE_BARS},
       ]}
     >
-      <Icon
-        name={isFailure ? 'alert-circle-outline' : 'check'}
-        tone="inverse"
-      />
-      <Text tone="inverse" style={layout.fill}>
-        {message}
-      </Text>
-      {action && (
-        <Button
-          compact
-          variant="outline"
+      <View role="status" style={[styles.toast, isFailure && styles.failure]}>
+        <Icon
+          name={isFailure ? 'alert-circle-outline' : 'check'}
           tone="inverse"
-          title={action.title}
-          onPress={() => {
-            onClose();
-            action.onPress();
-          }}
         />
-      )}
-    </View>
+        <Text tone="inverse" style={layout.fill}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            compact
+            variant="outline"
+            tone="inverse"
+            title={action.title}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  place: {position: 'absolute', left: space.md, right: space.md},
   toast: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

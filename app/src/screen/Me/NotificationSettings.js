@@ -10,6 +10,7 @@ import {
   TimeBox,
   useToast,
 } from '../../components';
+import PermissionNotice from '../Reminders/_Partials/PermissionNotice';
 import usePreferences from './_Partials/usePreferences';
 
 export default function NotificationSettings({navigation}) {
@@ -34,6 +35,7 @@ export default function NotificationSettings({navigation}) {
 
   return (
     <Screen title={t('notifications.title')}>
+      <PermissionNotice />
       <Section title={t('notifications.tellMe')}>
         {NOTIFICATION_TOPICS.map((topic) => (
           <Switch
