@@ -1,5 +1,5 @@
 import {addDays} from '../calendar.js';
-import {planIdOn, publishedPlans} from '../care/index.js';
+import {isHeldOn, planIdOn, publishedPlans} from '../care/index.js';
 
 export const lastDayOf = ({startDate, weeks}) =>
   addDays(startDate, weeks * 7 - 1);
@@ -38,3 +38,9 @@ export const precedingPlanId = (care, plan, today) =>
   planIdOn(care, later(addDays(plan.startDate, -1), today)) ??
   care.plans.at(-1)?.id ??
   null;
+
+/** Whether a published plan's electrotherapy is on hold on the next day that it runs. */
+export const isPlanHeld = (care, {startDate, runsUntil}, today) => {
+  const next = later(startDate, today);
+  return next <= runsUntil && isHeldOn(care, next);
+};

@@ -1,5 +1,6 @@
 import moment from 'moment';
-import {isHeldOn, publishedPlans} from '#domain/care/index.js';
+import {publishedPlans} from '#domain/care/index.js';
+import {isPlanHeld} from '#domain/plans/changeover.js';
 import {EVERY_DAY} from '#domain/plans/limits.js';
 import {conflict} from '../http/errors.js';
 import {todayOf} from '../patients/store.js';
@@ -21,7 +22,6 @@ async function printHandout(ctx) {
     ({id}) => id === plan.id,
   );
   const hasEnded = runsUntil < today || runsUntil < plan.startDate;
-  const firstDayAhead = plan.startDate > today ? plan.startDate : today;
   return renderPage(ctx, TEMPLATE, {
     title: plan.title,
     items: plan.items,
@@ -30,7 +30,7 @@ async function printHandout(ctx) {
     from: longDate(plan.startDate),
     until: runsUntil < plan.startDate ? null : longDate(runsUntil),
     hasEnded,
-    isHeld: isHeldOn(patient.care, firstDayAhead),
+    isHeld: isPlanHeld(patient.care, {...plan, runsUntil}, today),
     weekdays: EVERY_DAY.map((day) => ({
       day,
       name: moment.weekdaysShort(day % 7),

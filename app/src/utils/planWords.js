@@ -5,7 +5,7 @@ import {shortWeekdayName} from './format';
 const t = (key, values) => i18next.t(`plans:${key}`, values);
 const isGiven = (value) => value != null && value !== '';
 
-export const joined = (parts) => parts.filter(Boolean).join(' · ');
+export const joined = (parts) => parts.filter(Boolean).join('\u00a0· ');
 
 export const titleOf = (plan) => plan.title.trim() || t('untitled');
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {isHeldOn} from '#domain/care/index.js';
 import {formatMoney} from '#domain/money.js';
+import {isPlanHeld} from '#domain/plans/changeover.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
 import {layout} from '../../assets/styles';
 import {
@@ -114,12 +114,7 @@ export default function PlanDetail({navigation, route}) {
       onPress: () => setNaming(true),
     },
   ];
-  const isHeld =
-    heading.runsUntil >= today &&
-    isHeldOn(
-      patient.care,
-      heading.startDate > today ? heading.startDate : today,
-    );
+  const isHeld = isPlanHeld(patient.care, heading, today);
   const held = {label: t('onHold'), tone: 'warning', icon: 'pause'};
   return (
     <Screen

@@ -11,22 +11,22 @@ import {ElectroFields, ExerciseFields} from './ItemFields';
 
 const FIELDS = {exercise: ExerciseFields, electro: ElectroFields};
 
-/** Found by id, since its index is a render behind while items move. */
-function useItemWords(id) {
+/** Read by id, since the index is a render behind while items move. */
+function useItemWords(id, index) {
   const {form} = useEditor();
   return useWatch({
     control: form.control,
-    name: 'items',
-    compute(items) {
-      const item = items.find((each) => each.id === id);
+    name: `items.${index}`,
+    compute() {
+      const item = form.getValues('items').find((each) => each.id === id);
       return item ? {name: nameOf(item), summary: summaryOf(item)} : {};
     },
   });
 }
 
-function MovableItem({id, type, isFirst, isLast, actions}) {
+function MovableItem({id, type, index, isLast, actions}) {
   const {t} = useTranslation('plans');
-  const {name, summary} = useItemWords(id);
+  const {name, summary} = useItemWords(id, index);
   return (
     <View style={[layout.row, styles.head]}>
       <ItemLine {...{type, name, summary}} style={layout.fill} />
@@ -34,7 +34,7 @@ function MovableItem({id, type, isFirst, isLast, actions}) {
         <IconButton
           icon="arrow-up"
           label={t('editor.moveUp', {name})}
-          disabled={isFirst}
+          disabled={index === 0}
           onPress={() => actions.move(id, -1)}
         />
         <IconButton
@@ -48,8 +48,8 @@ function MovableItem({id, type, isFirst, isLast, actions}) {
   );
 }
 
-function ItemHead({id, type, isOpen, actions}) {
-  const {name, summary} = useItemWords(id);
+function ItemHead({id, type, index, isOpen, actions}) {
+  const {name, summary} = useItemWords(id, index);
   return (
     <Tappable
       aria-expanded={isOpen}
@@ -87,21 +87,21 @@ function ItemActions({id, isFull, actions}) {
 }
 
 /** Closed, it mounts no inputs, which keeps a plan of 50 items light. */
-function ItemCard({index, isOpen, isMovable, isLast, isFull, ...item}) {
+function ItemCard({isOpen, isMovable, isLast, isFull, ...item}) {
   const {anchor} = useEditor();
   const Fields = FIELDS[item.type];
   return (
-    <View ref={anchor(item.id)} collapsable={false} testID="plan-item">
-      <Card flush>
+    <View ref={anchor(item.id)} collapsable={false}>
+      <Card flush style={isOpen && styles.open}>
         {isMovable ? (
-          <MovableItem {...item} isFirst={index === 0} isLast={isLast} />
+          <MovableItem {...item} isLast={isLast} />
         ) : (
           <ItemHead {...item} isOpen={isOpen} />
         )}
         {isOpen && (
           <>
             <View style={styles.fields}>
-              <Fields key={index} id={item.id} index={index} />
+              <Fields key={item.index} id={item.id} index={item.index} />
             </View>
             <ItemActions {...item} isFull={isFull} />
           </>
@@ -115,12 +115,19 @@ export default memo(ItemCard);
 
 const styles = StyleSheet.create({
   head: {paddingVertical: space.sm, paddingHorizontal: space.inset},
-  openHead: {backgroundColor: colors.blueTint},
+  // From edge to edge, so that seven weekdays fit on one line of a narrow phone.
+  open: {
+    marginHorizontal: -space.md,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
+  openHead: {paddingHorizontal: space.md, backgroundColor: colors.blueTint},
   arrows: {flexDirection: 'row', marginRight: -space.sm},
-  fields: {padding: space.inset, gap: space.inset},
+  fields: {padding: space.md, gap: space.inset},
   actions: {
     justifyContent: 'space-between',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderTopWidth: sizes.rule,
     borderTopColor: colors.band,
   },

@@ -33,6 +33,7 @@ function SharedFields({index}) {
 }
 
 export function ExerciseFields({id, index}) {
+  const {t} = useTranslation('plans');
   return (
     <>
       <View style={layout.tight}>
@@ -42,7 +43,7 @@ export function ExerciseFields({id, index}) {
       <FieldRow>
         <RangeField field="sets" index={index} />
         <RangeField field="reps" index={index} />
-        <RangeField field="holdSec" index={index} />
+        <RangeField field="holdSec" index={index} hint={t('editor.optional')} />
       </FieldRow>
       <SharedFields index={index} />
       <PlanField as={VideoField} field="videoUrl" index={index} itemId={id} />

@@ -95,6 +95,7 @@ export default function PlanForm({title, params, patient, initial, stored}) {
     const id = await saveDraft(draft, readBase());
     await markSaved(draft);
     setRestored(false);
+    navigation.setParams({planId: id});
     return id;
   }
 
@@ -105,9 +106,7 @@ export default function PlanForm({title, params, patient, initial, stored}) {
   });
 
   const review = checkedAs('publishable', async (draft) => {
-    const saved = {patientId, planId: await save(draft)};
-    navigation.setParams(saved);
-    navigation.navigate('PlanReview', saved);
+    navigation.navigate('PlanReview', {patientId, planId: await save(draft)});
   });
 
   async function deleteAndClose() {

@@ -6,11 +6,7 @@ export default function TemplateRow({template, onChoose, ...row}) {
   const {t} = useTranslation('plans');
   const {title, weeks, items} = template;
   return (
-    <Row
-      title={title}
-      onPress={() => onChoose(template)}
-      {...row}
-    >
+    <Row title={title} onPress={() => onChoose(template)} {...row}>
       <Text variant="caption" tone="muted" numberOfLines={2}>
         {joined([
           weeks && t('weeks', {count: weeks}),
