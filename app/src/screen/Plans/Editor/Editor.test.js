@@ -1,3 +1,5 @@
+import {act} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {
   currentScreen,
@@ -20,6 +22,13 @@ const server = withServer();
 const valueOf = async (label) => (await field(label)).props.value;
 const eventually = (read, expected) =>
   waitFor(async () => expect(await read()).toMatchObject(expected));
+
+const sendToBackground = () =>
+  act(async () => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) {
+      if (event === 'change') listener('background');
+    }
+  });
 
 async function editing(changes) {
   const caseload = await caseloadOn(server);
@@ -95,9 +104,10 @@ test('a half-filled editor survives a kill, and a discarded one does not return'
   await fill('Title', 'Shoulder');
   await tap('Add electrotherapy');
   await fill('Intensity cap', '12,');
+  await sendToBackground();
   await restartApp('PlanEditor', {patientId});
   await see(/what you were typing/);
-  await tap(/^Electrotherapy/);
+  await tap(/^up\sto\s12,/);
   expect(await valueOf('Title')).toBe('Shoulder');
   expect(await valueOf('Intensity cap')).toBe('12,');
 
@@ -159,16 +169,29 @@ test('an untouched editor follows another device, and different edits merge', as
   await eventually(plans, [{title: 'Later', weeks: 9, items: [{reps: 20}]}]);
 });
 
+test('an open item that another device removes leaves nothing behind', async () => {
+  const {therapist, plan, plans} = await editing({
+    items: [anExercise(), anElectro()],
+  });
+  await tap(/^Thigh stimulation/);
+  await therapist.put(`/plans/${plan.id}`, {...plan, items: [plan.items[0]]});
+  await seeNo('Thigh stimulation');
+  await fill('Title', 'Shorter');
+  await tap('Save draft');
+  await eventually(plans, [{title: 'Shorter', items: [{name: 'Bridge'}]}]);
+});
+
 describe('an offline edit is kept as a second draft', () => {
-  async function afterMeanwhile(act) {
+  async function afterMeanwhile(change) {
     const caseload = await editing();
     await setOffline(true);
     await fill('Title', 'Mine');
     await tap('Save draft');
     await see('Draft saved');
-    await act(caseload.therapist, caseload.plan);
+    await change(caseload.therapist, caseload.plan);
     await setOffline(false);
-    await tap(/^Mine.*Not saved/);
+    await see('Not saved');
+    await tap('Mine');
     await tap('Save as a separate draft');
     await seeNo(/not saved/i);
     return caseload.plans;

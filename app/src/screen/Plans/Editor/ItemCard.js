@@ -24,41 +24,44 @@ function useItemWords(id, index) {
   });
 }
 
-function MovableItem({id, type, index, isLast, actions}) {
+function Arrows({id, name, isFirst, isLast, actions}) {
   const {t} = useTranslation('plans');
-  const {name, summary} = useItemWords(id, index);
   return (
-    <View style={[layout.row, styles.head]}>
-      <ItemLine {...{type, name, summary}} style={layout.fill} />
-      <View style={styles.arrows}>
-        <IconButton
-          icon="arrow-up"
-          label={t('editor.moveUp', {name})}
-          disabled={index === 0}
-          onPress={() => actions.move(id, -1)}
-        />
-        <IconButton
-          icon="arrow-down"
-          label={t('editor.moveDown', {name})}
-          disabled={isLast}
-          onPress={() => actions.move(id, 1)}
-        />
-      </View>
-    </View>
+    <>
+      <IconButton
+        icon="arrow-up"
+        label={t('editor.moveUp', {name})}
+        disabled={isFirst}
+        onPress={() => actions.move(id, -1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={t('editor.moveDown', {name})}
+        disabled={isLast}
+        onPress={() => actions.move(id, 1)}
+      />
+    </>
   );
 }
 
-function ItemHead({id, type, index, isOpen, actions}) {
+function ItemHead({id, type, index, isOpen, isMovable, isLast, actions}) {
   const {name, summary} = useItemWords(id, index);
   return (
-    <Tappable
-      aria-expanded={isOpen}
-      onPress={() => actions.toggle(id)}
-      style={[layout.row, styles.head, isOpen && styles.openHead]}
-    >
-      <ItemLine {...{type, name, summary}} style={layout.fill} />
-      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
-    </Tappable>
+    <View style={[styles.line, isOpen && styles.openLine]}>
+      <Tappable
+        aria-expanded={isOpen}
+        onPress={() => actions.toggle(id)}
+        style={[layout.row, layout.fill, styles.head]}
+      >
+        <ItemLine {...{type, name, summary}} style={layout.fill} />
+        {!isMovable && (
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
+        )}
+      </Tappable>
+      {isMovable && (
+        <Arrows {...{id, name, isLast, actions}} isFirst={index === 0} />
+      )}
+    </View>
   );
 }
 
@@ -87,23 +90,19 @@ function ItemActions({id, isFull, actions}) {
 }
 
 /** Closed, it mounts no inputs, which keeps a plan of 50 items light. */
-function ItemCard({isOpen, isMovable, isLast, isFull, ...item}) {
+function ItemCard(item) {
   const {anchor} = useEditor();
   const Fields = FIELDS[item.type];
   return (
     <View ref={anchor(item.id)} collapsable={false}>
-      <Card flush style={isOpen && styles.open}>
-        {isMovable ? (
-          <MovableItem {...item} isLast={isLast} />
-        ) : (
-          <ItemHead {...item} isOpen={isOpen} />
-        )}
-        {isOpen && (
+      <Card flush style={item.isOpen && styles.open}>
+        <ItemHead {...item} />
+        {item.isOpen && (
           <>
             <View style={styles.fields}>
               <Fields key={item.index} id={item.id} index={item.index} />
             </View>
-            <ItemActions {...item} isFull={isFull} />
+            <ItemActions {...item} />
           </>
         )}
       </Card>
@@ -122,8 +121,8 @@ const styles = StyleSheet.create({
     borderRightWidth: 0,
     borderRadius: 0,
   },
-  openHead: {paddingHorizontal: space.md, backgroundColor: colors.blueTint},
-  arrows: {flexDirection: 'row', marginRight: -space.sm},
+  line: {flexDirection: 'row', alignItems: 'center'},
+  openLine: {paddingHorizontal: space.xs, backgroundColor: colors.blueTint},
   fields: {padding: space.md, gap: space.inset},
   actions: {
     justifyContent: 'space-between',

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -14,6 +14,7 @@ import {useEditor} from './EditorContext';
 import ItemCard from './ItemCard';
 
 const TEMPLATES_SHOWN = 3;
+const FIRST_SCREENFUL = 8;
 
 function TemplateStart({onChoose}) {
   const {t} = useTranslation('plans');
@@ -77,6 +78,9 @@ export default function ItemList({fields, openIds, actions}) {
   const {t} = useTranslation('plans');
   const [wantsReorder, setReorder] = useState(false);
   const isMovable = wantsReorder && openIds.length === 0 && fields.length > 1;
+  // A tap is answered first, and the rest of a long plan is drawn behind it.
+  const drawnCount = useDeferredValue(MOST_ITEMS, FIRST_SCREENFUL);
+  const hasArrows = useDeferredValue(isMovable);
   const isFull = fields.length >= MOST_ITEMS;
   const reorder = {
     title: t(isMovable ? 'done' : 'editor.reorder'),
@@ -98,10 +102,11 @@ export default function ItemList({fields, openIds, actions}) {
         {fields.length === 0 && <NoItemsError />}
         {fields.length > 0 && (
           <View style={layout.stack}>
-            {fields.map(({id, type}, index) => (
+            {fields.slice(0, drawnCount).map(({id, type}, index) => (
               <ItemCard
                 key={id}
-                {...{id, type, index, actions, isMovable, isFull}}
+                {...{id, type, index, actions, isFull}}
+                isMovable={hasArrows}
                 isOpen={openIds.includes(id)}
                 isLast={index === fields.length - 1}
               />

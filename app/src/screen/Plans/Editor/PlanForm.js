@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {layout, space} from '../../../assets/styles';
+import {layout, sizes, space} from '../../../assets/styles';
 import {
   Button,
   FormError,
@@ -25,6 +25,8 @@ import useDraftEdits from './useDraftEdits';
 import useEditorMenu from './useEditorMenu';
 import useItems from './useItems';
 import usePlanForm from './usePlanForm';
+
+const ROOM_FOR_ITEM_NAME = 3 * sizes.row;
 
 function FeeField() {
   const {t} = useTranslation('plans');
@@ -67,7 +69,12 @@ export default function PlanForm({title, params, patient, initial, stored}) {
   const [isRestored, setRestored] = useState(restored);
   const [templateDraft, setTemplateDraft] = useState(null);
   const [uploads, setUploads] = useState(0);
+  const [isDeleted, setDeleted] = useState(false);
   useLeaveGuard(form, clearDraft);
+  // In an effect, so that the guard has let go by then.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
   useChosenTemplate(templateId, items.actions.addTemplate);
 
   const editor = useMemo(
@@ -88,7 +95,10 @@ export default function PlanForm({title, params, patient, initial, stored}) {
     if (bad.length === 0) return;
     const all = form.getValues('items');
     items.actions.open(bad.flatMap(([, index]) => all[index]?.id ?? []));
-    reveal(bad.map((path) => path.join('.')));
+    reveal(
+      bad.map((path) => path.join('.')),
+      ROOM_FOR_ITEM_NAME,
+    );
   };
 
   async function save(draft) {
@@ -113,7 +123,7 @@ export default function PlanForm({title, params, patient, initial, stored}) {
     await deleteDraft();
     form.reset();
     await clearDraft();
-    navigation.goBack();
+    setDeleted(true);
   }
 
   function startAgain() {

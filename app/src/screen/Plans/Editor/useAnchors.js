@@ -24,14 +24,14 @@ export default function useAnchors() {
         return () => views.delete(name);
       },
       /** Shows the highest of the named parts, once they have been laid out. */
-      reveal: (names) =>
+      reveal: (names, headroom = space.lg) =>
         requestAnimationFrame(async () => {
           const tops = await Promise.all(
             names
               .filter((name) => views.has(name))
               .map((name) => topWithin(pageRef.current, views.get(name))),
           );
-          const y = Math.max(0, Math.min(...tops) - space.lg);
+          const y = Math.max(0, Math.min(...tops) - headroom);
           if (Number.isFinite(y)) scrollRef.current?.scrollTo({y});
         }),
     };
