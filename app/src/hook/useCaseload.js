@@ -1,7 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {attentionReasons, byAttention} from '#domain/patients/attention.js';
 import {caseOf} from '#domain/patients/caseload.js';
 import {
@@ -50,7 +50,8 @@ export function useCase(patientId) {
 /** `[{id, patient, reasons}]`, the most urgent first. */
 export function useAttention(cases) {
   const alerts = useRecords('alert');
-  const followUps = useRecords('followUpState');
+  // Deferred, so that saving a follow-up does not wait for this ranking.
+  const followUps = useDeferredValue(useRecords('followUpState'));
   const therapistToday = useToday(useAccount()?.timeZone);
   return useMemo(() => {
     const alertsOf = groupBy(alerts, 'patientId');

@@ -1,4 +1,5 @@
 import {useRoute} from '@react-navigation/native';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components';
 import {useRecord} from '../../hook/data';
@@ -14,22 +15,39 @@ function ReadAhead({patientId}) {
   return null;
 }
 
-function FollowUpForm({navigation, patient}) {
-  const {t} = useTranslation('followUps');
-  const {followUpId, resend, round, savedName} = useRoute().params;
-  const {followUps, followUp, isReady, waiting} = useFollowUps(
-    patient.id,
-    followUpId,
-  );
-  if (!isReady) return <Screen title={t('title')} {...waiting} />;
-  const shared = {navigation, patient, followUps};
-  if (followUp)
-    return <CorrectNote {...shared} followUp={followUp} resend={resend} />;
+function Form({followUps, followUp, resend, round, savedName, ...shared}) {
+  // Saving changes this list, and the form need not draw again just to close.
+  const settled = useDeferredValue(followUps);
+  if (followUp) {
+    return (
+      <CorrectNote
+        {...shared}
+        followUps={settled}
+        followUp={followUp}
+        resend={resend}
+      />
+    );
+  }
   return (
     <>
-      <NewNote {...shared} round={round} savedName={savedName} />
-      <ReadAhead patientId={round?.[round.indexOf(patient.id) + 1]} />
+      <NewNote
+        {...shared}
+        followUps={settled}
+        round={round}
+        savedName={savedName}
+      />
+      <ReadAhead patientId={round?.[round.indexOf(shared.patient.id) + 1]} />
     </>
+  );
+}
+
+function FollowUpForm({navigation, patient}) {
+  const {t} = useTranslation('followUps');
+  const {patientId, followUpId, ...params} = useRoute().params;
+  const {isReady, waiting, ...notes} = useFollowUps(patientId, followUpId);
+  if (!isReady) return <Screen title={t('title')} {...waiting} />;
+  return (
+    <Form navigation={navigation} patient={patient} {...params} {...notes} />
   );
 }
 

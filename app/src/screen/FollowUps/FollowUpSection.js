@@ -69,7 +69,7 @@ export default function FollowUpSection({patientId}) {
   const patient = useRecord('patient', patientId);
   const state = useRecord('followUpState', patientId) ?? NO_FOLLOW_UPS;
   const {followUps} = useFollowUps(patientId);
-  const {actions, dialog} = useDueActions();
+  const {onAction, dialog} = useDueActions();
   if (!patient) return null;
   const latest = followUps
     .filter(stands)
@@ -82,11 +82,16 @@ export default function FollowUpSection({patientId}) {
       action={{
         title: t('section.add'),
         label: t('section.addLabel'),
-        onPress: () => actions.record(patient),
+        onPress: () => onAction('record', patient),
       }}
     >
       <View style={[layout.padded, layout.loose]}>
-        <DueCard inProfile patient={patient} state={state} actions={actions} />
+        <DueCard
+          inProfile
+          patient={patient}
+          state={state}
+          onAction={onAction}
+        />
         <MeasurementChart followUps={followUps} />
       </View>
       {latest.map((followUp) => (

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
-import {useCallback, useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {List, Screen, Segments} from '../../components';
-import {useHasSynced, useLatest, useRefresh} from '../../hook/data';
+import {useHasSynced, useRefresh} from '../../hook/data';
 import useDueList from '../../hook/useDueList';
 import {formatMonth} from '../../utils/format';
 import DueCard from './_Partials/DueCard';
@@ -33,28 +33,20 @@ function sectionsOf(view, list, t) {
   }));
 }
 
-export default function DueFollowUps({navigation, route}) {
+function DueTabs({firstView = 'due', list}) {
   const {t} = useTranslation('followUps');
-  const [view, setView] = useState(route.params?.view ?? 'due');
-  const list = useDueList();
+  const [view, setView] = useState(firstView);
   const hasSynced = useHasSynced();
   const {onRefresh} = useRefresh();
   const sections = useMemo(() => sectionsOf(view, list, t), [view, list, t]);
 
   // "Save and next" goes down from the tapped patient, then round to those above.
-  const shown = useLatest(() => VIEWS[view].rows(list).map(({id}) => id));
-  const onRecord = useCallback(
-    ({id}) => {
-      const ids = shown();
-      const start = ids.indexOf(id);
-      navigation.navigate('FollowUpForm', {
-        patientId: id,
-        round: [...ids.slice(start), ...ids.slice(0, start)],
-      });
-    },
-    [navigation, shown],
-  );
-  const {actions, dialog} = useDueActions({onRecord});
+  function roundFrom(patientId) {
+    const ids = VIEWS[view].rows(list).map(({id}) => id);
+    const start = ids.indexOf(patientId);
+    return [...ids.slice(start), ...ids.slice(0, start)];
+  }
+  const {onAction, dialog} = useDueActions({roundFrom});
 
   return (
     <Screen title={t('list.title')} scroll={false}>
@@ -76,7 +68,7 @@ export default function DueFollowUps({navigation, route}) {
           <DueCard
             patient={item.patient}
             state={item.state}
-            actions={actions}
+            onAction={onAction}
           />
         )}
         loading={!hasSynced}
@@ -90,4 +82,10 @@ export default function DueFollowUps({navigation, route}) {
       {dialog}
     </Screen>
   );
+}
+
+const SteadyDueTabs = memo(DueTabs);
+
+export default function DueFollowUps({route}) {
+  return <SteadyDueTabs firstView={route.params?.view} list={useDueList()} />;
 }

@@ -32,7 +32,7 @@ export default function Reminders({navigation}) {
   const now = useNow();
   const {overdue, today, upcoming} = useDueList();
   const activities = useActivityTriggers();
-  const {actions, dialog} = useDueActions();
+  const {onAction, dialog} = useDueActions();
   const {onRefresh} = useRefresh();
   const hasSynced = useHasSynced();
 
@@ -65,7 +65,7 @@ export default function Reminders({navigation}) {
       <DueCard
         patient={item.patient}
         state={item.state}
-        actions={actions}
+        onAction={onAction}
         canSnooze={section.key !== 'upcoming'}
       />
     );

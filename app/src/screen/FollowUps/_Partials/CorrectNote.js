@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import isEmpty from 'lodash/isEmpty';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,7 +14,7 @@ import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import NextDateBar from './NextDateBar';
 import NoteFields from './NoteFields';
-import {noteFormSchema, noteToCorrect} from './noteForm';
+import {noteResolver, noteToCorrect} from './noteForm';
 import PatientStrip from './PatientStrip';
 
 /** Amends a saved follow-up, or with `resend` mends one that the server refused. */
@@ -35,9 +34,8 @@ export default function CorrectNote({
   const {form, restored, clearDraft} = useDraftForm(
     `amendment ${followUp.id}`,
     {
-      resolver: zodResolver(
-        noteFormSchema({today: latestDate, usual: followUp.measurement}),
-      ),
+      resolver: noteResolver,
+      context: {today: latestDate, usual: followUp.measurement},
       defaultValues: noteToCorrect(followUp),
     },
   );
@@ -59,7 +57,11 @@ export default function CorrectNote({
       pinned={<PatientStrip patient={patient} />}
       footer={
         <>
-          <NextDateBar control={form.control} today={today} />
+          <NextDateBar
+            patientId={patient.id}
+            control={form.control}
+            today={today}
+          />
           <SubmitButton
             form={form}
             title={t(resend ? 'save' : 'form.saveAmendment')}

@@ -53,34 +53,34 @@ function Adherence({patient}) {
 }
 
 /** A patient's next follow-up. `inProfile` leaves out what the profile says already. */
-function DueCard({patient, state, actions, canSnooze, inProfile}) {
+function DueCard({patient, state, onAction, canSnooze, inProfile}) {
   const {t} = useTranslation('followUps');
   const today = useToday();
   const {nextDate} = state;
   const due = dueStateOf(nextDate, today);
   const when = nextDate ? dueWords(nextDate, today, t) : t('due.notBooked');
-  const button = (words, act) => (
+  const button = (name) => (
     <Button
       compact
       variant="text"
-      title={t(`actions.${words}`)}
-      label={t(`actions.${words}Label`, {name: patient.name})}
-      onPress={() => act(patient, state)}
+      title={t(`actions.${name}`)}
+      label={t(`actions.${name}Label`, {name: patient.name})}
+      onPress={() => onAction(name, patient, nextDate)}
     />
   );
   return (
     <DateCard
       date={nextDate}
       tone={TONES[due]}
-      onPress={() => actions.record(patient)}
+      onPress={() => onAction('record', patient)}
       actions={
         <>
           {!inProfile && !canSnooze && (
             <CallButton patient={patient} style={styles.apart} />
           )}
-          {canSnooze && button('snooze', actions.snooze)}
-          {button(nextDate ? 'move' : 'book', actions.move)}
-          {nextDate && button('cancel', actions.cancel)}
+          {canSnooze && button('snooze')}
+          {button(nextDate ? 'move' : 'book')}
+          {nextDate && button('cancel')}
         </>
       }
     >

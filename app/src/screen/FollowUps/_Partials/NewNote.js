@@ -1,9 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {measurementSeries} from '#domain/follow-ups/measurements.js';
-import {NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
 import {layout} from '../../../assets/styles';
 import {
   Banner,
@@ -13,34 +11,28 @@ import {
   Text,
   useToast,
 } from '../../../components';
-import {useDraftForm, useRecord, useToday} from '../../../hook/data';
+import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {formatDay} from '../../../utils/format';
 import Briefing from './Briefing';
 import CallButton from './CallButton';
 import NextDateBar from './NextDateBar';
 import NoteFields from './NoteFields';
-import {blankNote, noteFormSchema} from './noteForm';
+import {blankNote, noteResolver} from './noteForm';
 import PatientStrip from './PatientStrip';
 import useLastChannel from './useLastChannel';
 
 /** `round` holds the ids of the patients that "Save and next" goes through. */
-export default function NewNote({
-  navigation,
-  patient,
-  followUps,
-  round = [],
-  savedName,
-}) {
+function NewNote({navigation, patient, followUps, round = [], savedName}) {
   const {t} = useTranslation('followUps');
   const toast = useToast();
   const today = useToday();
   const edits = useFollowUpEdits();
-  const state = useRecord('followUpState', patient.id) ?? NO_FOLLOW_UPS;
   const series = useMemo(() => measurementSeries(followUps), [followUps]);
   const blank = blankNote({today, channel: useLastChannel(), usual: series[0]});
   const {form, restored, clearDraft} = useDraftForm(`follow-up ${patient.id}`, {
-    resolver: zodResolver(noteFormSchema({today, usual: series[0]})),
+    resolver: noteResolver,
+    context: {today, usual: series[0]},
     defaultValues: blank,
   });
   const [isRestored, setRestored] = useState(restored);
@@ -97,7 +89,7 @@ export default function NewNote({
           <NextDateBar
             isNew
             control={form.control}
-            state={state}
+            patientId={patient.id}
             today={today}
           />
           <FormError form={form} />
@@ -137,5 +129,7 @@ export default function NewNote({
     </Screen>
   );
 }
+
+export default memo(NewNote);
 
 const styles = StyleSheet.create({button: {flexGrow: 1}, main: {flexGrow: 3}});

@@ -1,17 +1,20 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
-import {afterFollowUp} from '#domain/follow-ups/state.js';
+import {afterFollowUp, NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
 import {layout} from '../../../assets/styles';
 import {FieldError, IconButton, Text} from '../../../components';
+import {useRecord} from '../../../hook/data';
 import {formatDay} from '../../../utils/format';
 import DateChoices, {NEXT_GAPS, RETRY_GAPS} from './DateChoices';
 import DateDialog from './DateDialog';
 
 /** What saving will do to the reminder, so that none is dropped unawares. */
-function consequence({state, note, isNew}, t) {
+function useConsequence(patientId, note, isNew) {
+  const {t} = useTranslation('followUps');
+  const state = useRecord('followUpState', patientId) ?? NO_FOLLOW_UPS;
   const result = isNew ? afterFollowUp(state, {id: 'new', ...note}) : note;
   if (result.nextDate !== note.nextDate) {
     return result.nextDate
@@ -22,8 +25,20 @@ function consequence({state, note, isNew}, t) {
   return t(`next.${note.outcome}`, {date: formatDay(note.nextDate)});
 }
 
+function Consequence({patientId, note, isNew}) {
+  return (
+    <Text
+      variant="label"
+      aria-live="polite"
+      tone={note.nextDate ? 'info' : 'default'}
+    >
+      {useConsequence(patientId, note, isNew)}
+    </Text>
+  );
+}
+
 /** It sits in the footer, so that it is in reach while the keyboard is open. */
-export default function NextDateBar({control, state, today, isNew}) {
+function NextDateBar({control, patientId, today, isNew}) {
   const {t} = useTranslation('followUps');
   const {field, fieldState} = useController({control, name: 'nextDate'});
   const [typedDate, outcome] = useWatch({control, name: ['date', 'outcome']});
@@ -32,13 +47,11 @@ export default function NextDateBar({control, state, today, isNew}) {
   const nextDate = field.value;
   return (
     <View style={layout.tight}>
-      <Text
-        variant="label"
-        aria-live="polite"
-        tone={nextDate ? 'info' : 'default'}
-      >
-        {consequence({state, note: {date, outcome, nextDate}, isNew}, t)}
-      </Text>
+      <Consequence
+        patientId={patientId}
+        note={{date, outcome, nextDate}}
+        isNew={isNew}
+      />
       <View style={[layout.row, layout.tight]}>
         <DateChoices
           label={t('fields.nextDate')}
@@ -68,3 +81,5 @@ export default function NextDateBar({control, state, today, isNew}) {
     </View>
   );
 }
+
+export default memo(NextDateBar);

@@ -1,3 +1,4 @@
+import {memo, useDeferredValue} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {addDays, daysBetween} from '#domain/calendar.js';
@@ -7,10 +8,12 @@ import MeasurementFields from './MeasurementFields';
 
 const OUTCOME_ICONS = {reached: 'check', 'no-answer': 'phone-missed-outline'};
 
-export default function NoteFields({form, today, series, isNew}) {
+function NoteFields({form, today, series, isNew}) {
   const {t} = useTranslation('followUps');
   const {control} = form;
   const isReached = useWatch({control, name: 'outcome'}) === 'reached';
+  // The fields below the fold are drawn a moment later, so that the form opens at once.
+  const hasOpened = useDeferredValue(true, false);
 
   // No answer offers tomorrow for the retry, and takes the offer back if that was a slip.
   function offerRetry(outcome) {
@@ -57,7 +60,7 @@ export default function NoteFields({form, today, series, isNew}) {
         label={t('fields.date')}
         max={today}
       />
-      {isReached && (
+      {isReached && hasOpened && (
         <>
           <PainField
             optional
@@ -71,3 +74,5 @@ export default function NoteFields({form, today, series, isNew}) {
     </>
   );
 }
+
+export default memo(NoteFields);

@@ -1,6 +1,8 @@
 // What the form holds, and how it becomes a follow-up.
+import {toNestErrors} from '@hookform/resolvers';
+import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
-import {z} from 'zod';
+import {fieldErrors} from '#domain/fields.js';
 import {
   amendmentSchema,
   followUpSchema,
@@ -36,16 +38,15 @@ function withoutBlanks(values, usual) {
   return isUnmeasured ? {...values, measurement: null} : values;
 }
 
-export const noteFormSchema = ({today, usual}) =>
-  z.preprocess(
-    (values) => withoutBlanks(values, usual),
-    followUpSchema
-      .extend({reason: amendmentSchema.shape.reason})
-      .superRefine((note, context) => {
-        for (const [field, message] of Object.entries(
-          noteProblems(note, today),
-        )) {
-          context.addIssue({code: 'custom', path: [field], message});
-        }
-      }),
-  );
+const schema = followUpSchema.extend({reason: amendmentSchema.shape.reason});
+
+/** The form's resolver. It names every bad field at once, as the server's rules have them. */
+export function noteResolver(values, {today, usual}, options) {
+  const {data, error} = schema.safeParse(withoutBlanks(values, usual));
+  const problems = {
+    ...noteProblems(values, today),
+    ...(error && fieldErrors(error)),
+  };
+  const errors = mapValues(problems, (message) => ({type: 'invalid', message}));
+  return {values: data ?? {}, errors: toNestErrors(errors, options)};
+}

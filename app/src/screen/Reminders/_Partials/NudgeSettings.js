@@ -1,6 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
-import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {NUDGE_HOURS} from '#domain/reminders/nudges.js';
@@ -26,7 +25,7 @@ export default function NudgeSettings({patientId, savedText, blockedReason}) {
     resolver: zodResolver(nudgeSchema),
     defaultValues: {text: savedText ?? t('nudge.defaultText')},
   });
-  const {isDirty} = useFormState({control: form.control});
+  const {isDirty} = form.formState;
   const isOn = switchingTo ?? Boolean(savedText);
 
   async function save({text}) {
