@@ -27,11 +27,11 @@ function EntryRow({entry, patientId, dated, ruled}) {
           <Icon name={icon} tone={tone} size={sizes.iconSmall} />
         </View>
         <View style={styles.words}>
-          <View style={layout.columns}>
+          <View style={[layout.spread, styles.heading]}>
             <Text
               variant={isQuiet ? 'body' : 'strong'}
               tone={tone === 'danger' ? tone : 'default'}
-              style={layout.fill}
+              style={layout.shrink}
             >
               {title}
             </Text>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     height: DISC,
     borderRadius: radius.pill,
   },
+  heading: {flexWrap: 'wrap', rowGap: 0},
   words: {flex: 1, alignSelf: 'center', gap: space.hair},
   struck: {textDecorationLine: 'line-through'},
 });

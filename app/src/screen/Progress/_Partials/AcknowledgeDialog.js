@@ -4,7 +4,7 @@ import {acknowledgementEntry} from '#domain/history/timeline.js';
 import {acknowledgementSchema} from '#domain/sessions/schemas.js';
 import {Button, Dialog, SubmitButton, TextField} from '../../../components';
 import {useDraftForm, useQueueEdit} from '../../../hook/data';
-import {alertFacts} from '../../../utils/sessionWords';
+import {alertFacts, alertTitle} from '../../../utils/sessionWords';
 
 const resolver = zodResolver(acknowledgementSchema);
 
@@ -40,7 +40,7 @@ export default function AcknowledgeDialog({alert, patient, onClose}) {
 
   return (
     <Dialog
-      title={t(`alerts.acknowledgeTitle.${alert.kind}`)}
+      title={alertTitle(alert.kind)}
       message={alertFacts(alert.kind, alert)}
       onClose={onClose}
       footer={

@@ -17,18 +17,20 @@ export default function AdherenceRow({title, adherence}) {
       : joined([isLow && t('low'), fractionOf(adherence)]);
   return (
     <View accessible style={layout.tight}>
-      <View style={layout.row}>
-        <Text style={layout.fill}>{title}</Text>
-        <Text
-          variant="caption"
-          tone={isLow ? 'warning' : 'muted'}
-          style={styles.detail}
-        >
-          {detail}
-        </Text>
-        {percent !== null && (
-          <Text variant="strong">{t('percent', {percent})}</Text>
-        )}
+      <View style={[layout.spread, styles.words]}>
+        <Text style={layout.shrink}>{title}</Text>
+        <View style={[layout.row, layout.shrink]}>
+          <Text
+            variant="caption"
+            tone={isLow ? 'warning' : 'muted'}
+            style={layout.shrink}
+          >
+            {detail}
+          </Text>
+          {percent !== null && (
+            <Text variant="strong">{t('percent', {percent})}</Text>
+          )}
+        </View>
       </View>
       <View style={styles.track}>
         <View
@@ -40,7 +42,7 @@ export default function AdherenceRow({title, adherence}) {
 }
 
 const styles = StyleSheet.create({
-  detail: {maxWidth: '40%', textAlign: 'right'},
+  words: {flexWrap: 'wrap', rowGap: 0},
   track: {
     borderRadius: radius.pill,
     backgroundColor: colors.band,
