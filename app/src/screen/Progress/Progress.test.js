@@ -131,3 +131,12 @@ test('offline, a long period keeps its counts and says what is missing', async (
   await see('Highest 6');
   await seeNo('Older pain scores and minutes are missing');
 });
+
+test("a discharged patient's profile opens on their last day of therapy", async () => {
+  const story = await start();
+  await story.record(story.exercise, -1, {painAfter: 1});
+  await story.therapist.post(`${story.path}/discharge`);
+  await openOn('PatientProfile', story);
+  await see('Final 7 days');
+  await see('Done · Pain 1');
+});
