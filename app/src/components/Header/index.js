@@ -60,7 +60,7 @@ export default function Header({title, action, blue}) {
           tone={ink}
           numberOfLines={2}
           maxFontSizeMultiplier={TITLE_SCALE}
-          style={isInner ? layout.shrink : styles.rootTitle}
+          style={isInner ? styles.innerTitle : styles.rootTitle}
         >
           {title}
         </Text>
@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
   side: {flexGrow: 1, flexDirection: 'row', minWidth: sizes.target},
   end: {justifyContent: 'flex-end'},
   action: {marginRight: space.inset},
+  innerTitle: {flexShrink: 1, minWidth: 0},
   rootTitle: {flexShrink: 1, marginLeft: space.inset},
 });

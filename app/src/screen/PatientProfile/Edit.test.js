@@ -96,7 +96,7 @@ test('a photo added offline is sent later, and can be removed', async () => {
   await serverHas({items: [{kind: 'photo'}]}, '/attachments');
   await seeNo('Not sent yet');
 
-  await tap(/^Open Photo of/);
+  await tap(/^Open Photo of .* \d{4}$/);
   await tap('Remove');
   await tap('Remove it for good');
   await see(/^No photos yet/);

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {layout} from '../../assets/styles';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../assets/styles';
 import {Button, Screen, useActionSheet} from '../../components';
 import {useRefresh} from '../../hook/data';
 import FollowUpSection from '../FollowUps/FollowUpSection';
@@ -25,14 +25,15 @@ function PatientProfile(thisCase) {
   const patientId = patient.id;
 
   const footer = (
-    <View style={layout.columns}>
+    <View style={styles.buttons}>
       <Button
         variant="outline"
         icon="dots-horizontal"
+        style={styles.more}
         title={t('profile.actions')}
         onPress={() => showActions({title: patient.name, actions: inSheet})}
       />
-      <Button {...main} icon={undefined} style={layout.fill} />
+      <Button {...main} icon={undefined} style={styles.main} />
     </View>
   );
 
@@ -63,3 +64,9 @@ function PatientProfile(thisCase) {
 }
 
 export default withCase(PatientProfile);
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  more: {flexGrow: 1},
+  main: {flexGrow: 4, maxWidth: '100%'},
+});

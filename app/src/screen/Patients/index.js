@@ -71,7 +71,9 @@ export default function PatientList({navigation}) {
           />
         </View>
       )}
+      {/* A new search starts at the top, with only a screenful to draw. */}
       <List
+        key={query}
         sections={sections}
         keyExtractor={keyOfCase}
         renderItem={renderCase}

@@ -13,11 +13,9 @@ import {
   Section,
   Text,
   useActionSheet,
-  useToast,
 } from '../../components';
-import {openLink} from '../../device/links';
 import {useAccount, useIsOnline} from '../../hook/data';
-import {useShortLinkMutation} from '../../services/files';
+import useOpenDocument from '../../hook/useOpenDocument';
 import {formatDateTime} from '../../utils/format';
 import ItemDetails from './_Partials/ItemDetails';
 import Missing from './_Partials/Missing';
@@ -76,10 +74,9 @@ export default function PlanDetail({navigation, route}) {
   const {patient, today} = usePatientPlans(patientId);
   const {plan, isLoading, error, retry} = usePublishedPlan(patientId, planId);
   const [isNaming, setNaming] = useState(false);
-  const [askForLink] = useShortLinkMutation();
+  const openDocument = useOpenDocument();
   const isOnline = useIsOnline();
   const showActions = useActionSheet();
-  const toast = useToast();
   if (!patient) return <Missing title={t('detail.title')} what="patient" />;
 
   const heading = planHeadings(patient.care, today).find(
@@ -96,11 +93,7 @@ export default function PlanDetail({navigation, route}) {
     );
   }
 
-  const print = () =>
-    askForLink(`/plans/${planId}/handout`)
-      .unwrap()
-      .then(({url}) => openLink(url))
-      .catch(({message}) => toast(message, {tone: 'danger'}));
+  const print = () => openDocument(`/plans/${planId}/handout`);
   const actions = [
     {
       title: t('detail.print'),

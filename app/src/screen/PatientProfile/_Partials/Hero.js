@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {adherenceOverall} from '#domain/care/index.js';
 import {ageOn, sinceSurgery} from '#domain/patients/elapsed.js';
-import {layout, sizes, space} from '../../../assets/styles';
+import {layout, space} from '../../../assets/styles';
 import {ProgressRing, Text} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 
 function periodOf({linkedAppUserId}, {status, dueToday}, hasFigure) {
   if (status === 'discharged') return hasFigure ? 'overall' : 'neverScheduled';
@@ -14,6 +15,7 @@ function periodOf({linkedAppUserId}, {status, dueToday}, hasFigure) {
 
 export default function Hero({patient, summary, today}) {
   const {t} = useTranslation('patients');
+  const isCramped = useIsCramped();
   const adherence =
     summary.status === 'discharged'
       ? adherenceOverall(patient.care, today)
@@ -30,7 +32,7 @@ export default function Hero({patient, summary, today}) {
       inWords('surgery', sinceSurgery(patient.surgeryDate, today)),
   ];
   return (
-    <View style={[layout.onBlue, styles.hero]}>
+    <View style={[layout.onBlue, styles.hero, !isCramped && styles.sideBySide]}>
       <ProgressRing
         percent={adherence.percent}
         title={t(hasFigure ? 'adherence.percent' : 'adherence.none', adherence)}
@@ -40,7 +42,7 @@ export default function Hero({patient, summary, today}) {
           adherence,
         )}
       />
-      <View style={styles.words}>
+      <View style={[styles.words, !isCramped && layout.fill]}>
         <Text variant="subheading" tone="inverse" numberOfLines={3}>
           {patient.diagnosis || t('profile.noDiagnosis')}
         </Text>
@@ -58,13 +60,8 @@ export default function Hero({patient, summary, today}) {
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    paddingTop: space.xs,
-  },
-  words: {flex: 1, minWidth: sizes.ring, gap: space.hair},
+  hero: {gap: space.md, padding: space.md, paddingTop: space.xs},
+  sideBySide: {flexDirection: 'row', alignItems: 'center'},
+  words: {gap: space.hair},
   week: {marginTop: space.xs},
 });

@@ -3,6 +3,7 @@ import {comingPause, isHeldOn} from '#domain/care/index.js';
 import {useConfirm, useToast} from '../../../components';
 import {dialNumber} from '../../../device/links';
 import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
+import useOpenDocument from '../../../hook/useOpenDocument';
 import usePatientAction from '../../../hook/usePatientAction';
 import useServerAccess from '../../../hook/useServerAccess';
 import {useDeletePatientMutation} from '../../../services/patients';
@@ -17,6 +18,7 @@ const SHEET_ORDER = [
   'hold',
   'liftHold',
   'edit',
+  'exportRecord',
   'invite',
   'resume',
   'pause',
@@ -85,10 +87,12 @@ function useServerActions(thisCase) {
   };
 }
 
-/** The actions that open another screen. */
+/** The actions that open another screen, or another app. */
 function useScreenActions({patient, summary, today, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'actions'});
   const {whyNotOnline, whyNotVerified} = useServerAccess();
+  const openDocument = useOpenDocument();
+  const toast = useToast();
   const isLinked = Boolean(patient.linkedAppUserId);
   const isCurrent = summary.status !== 'discharged';
   const opens = (words, icon, screen, {params, disabledReason} = {}) => ({
@@ -101,6 +105,12 @@ function useScreenActions({patient, summary, today, navigation}) {
   const pauseWords = comingPause(patient.care, today) ? 'changePause' : 'pause';
   return {
     edit: opens('edit', 'pencil-outline', 'PatientEdit'),
+    exportRecord: {
+      title: t('export'),
+      icon: 'download-outline',
+      disabledReason: whyNotOnline,
+      onPress: () => openDocument(`/patients/${patient.id}/export`),
+    },
     followUp: opens('followUp', 'clipboard-text-outline', 'FollowUpForm'),
     newPlan:
       isCurrent && opens('newPlan', 'clipboard-plus-outline', 'PlanEditor'),
@@ -115,7 +125,10 @@ function useScreenActions({patient, summary, today, navigation}) {
     phone: patient.phone && {
       title: t('phone'),
       icon: 'phone-outline',
-      onPress: () => dialNumber(patient.phone),
+      onPress: () =>
+        dialNumber(patient.phone).catch(() =>
+          toast(t('cannotDial', {phone: patient.phone}), {tone: 'danger'}),
+        ),
     },
     remind: isLinked && opens('remind', 'bell-outline', 'SendReminder'),
     invite:

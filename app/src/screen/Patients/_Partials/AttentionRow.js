@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {Button, Icon, Tappable, Text} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 import {ATTENTION_KINDS} from './attentionKinds';
 
 function AttentionRow({patient, reasons: [reason, ...others]}) {
   const {t} = useTranslation('patients', {keyPrefix: 'attention'});
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const {id: patientId, name} = patient;
   const {icon, tone, factsOf, next} = ATTENTION_KINDS[reason.kind];
   const [screen, params] = next(reason);
@@ -18,11 +20,11 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
     others.length > 0 &&
     t('also', {reasons: others.map(({kind}) => t(`${kind}.short`)).join(', ')});
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isCramped && layout.row]}>
       <Tappable
         label={[name, why, also].filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('PatientProfile', {patientId})}
-        style={[layout.row, styles.who]}
+        style={[layout.row, styles.who, !isCramped && layout.fill]}
       >
         <Icon name={icon} tone={tone} />
         <View style={layout.fill}>
@@ -45,7 +47,7 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
         title={action}
         label={t('actionFor', {action, name})}
         onPress={() => navigation.navigate(screen, {patientId, ...params})}
-        style={styles.action}
+        style={isCramped ? styles.actionBelow : styles.action}
       />
     </View>
   );
@@ -55,13 +57,11 @@ export default memo(AttentionRow);
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
     paddingRight: space.md,
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.band,
   },
-  who: {flex: 1, paddingVertical: space.sm, paddingLeft: space.md},
+  actionBelow: {marginLeft: space.md, marginBottom: space.sm},
+  who: {paddingVertical: space.sm, paddingLeft: space.md},
   action: {minWidth: sizes.thumbnail - space.sm, maxWidth: '40%'},
 });

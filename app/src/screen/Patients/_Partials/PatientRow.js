@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {comingPause} from '#domain/care/index.js';
 import {colors, radius, sizes, space} from '../../../assets/styles';
 import {Avatar, Dot, Row, Text} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 import {formatShortDate} from '../../../utils/format';
 
 const BAND_TONES = {good: 'success', fair: 'default', low: 'warning'};
@@ -27,6 +28,7 @@ function standingOf(t, {patient, summary, today, awaitsLink}) {
 function PatientRow(thisCase) {
   const {t} = useTranslation('patients');
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const {patient, summary, band} = thisCase;
   const {adherence, missed} = summary;
   const hasFigure = adherence.percent !== null;
@@ -39,13 +41,15 @@ function PatientRow(thisCase) {
         navigation.navigate('PatientProfile', {patientId: patient.id})
       }
       left={
-        <View>
-          <Avatar
-            name={patient.name}
-            tone={patient.linkedAppUserId ? 'info' : 'muted'}
-          />
-          {missed && <Dot style={styles.dot} />}
-        </View>
+        !isCramped && (
+          <View>
+            <Avatar
+              name={patient.name}
+              tone={patient.linkedAppUserId ? 'info' : 'muted'}
+            />
+            {missed && <Dot style={styles.dot} />}
+          </View>
+        )
       }
       right={
         <View style={styles.figure}>
