@@ -186,7 +186,7 @@ test('long and non-Latin names fit a small phone', async (t) => {
   await phone.shot('plans-reorder-small');
   await phone.tap('Done');
   await phone.tap(new RegExp(`^${name}`));
-  await phone.field('Instructions').scrollIntoViewIfNeeded();
+  await phone.control('Sunday').scrollIntoViewIfNeeded();
   await phone.shot('plans-item-small');
   const {width} = await phone.field('Reps').boundingBox();
   assert.ok(width >= 44, `${width} points wide`);

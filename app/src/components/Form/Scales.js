@@ -9,7 +9,8 @@ import Tappable from '../Tappable';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
 
-const WEEK = range(1, 8);
+// Where seven do not fit on a line, the weekend wraps as one.
+const WEEK_PARTS = [range(1, 6), range(6, 8)];
 const PAIN_SCORES = range(0, 11);
 
 export function Cell({title, selected, style, ...props}) {
@@ -30,16 +31,23 @@ export function Weekdays({value, onChange, ...frame}) {
   return (
     <FieldFrame {...frame}>
       <View role="group" aria-label={frame.label} style={styles.cells}>
-        {WEEK.map((day) => (
-          <Cell
-            key={day}
-            role="checkbox"
-            label={weekdayName(day)}
-            title={shortWeekdayName(day)}
-            selected={Boolean(value?.includes(day))}
-            onPress={() => onChange(xor(value, [day]).sort())}
-            style={styles.day}
-          />
+        {WEEK_PARTS.map((days) => (
+          <View
+            key={days[0]}
+            style={[styles.cells, layout.shrink, {flexGrow: days.length}]}
+          >
+            {days.map((day) => (
+              <Cell
+                key={day}
+                role="checkbox"
+                label={weekdayName(day)}
+                title={shortWeekdayName(day)}
+                selected={Boolean(value?.includes(day))}
+                onPress={() => onChange(xor(value, [day]).sort())}
+                style={styles.day}
+              />
+            ))}
+          </View>
         ))}
       </View>
     </FieldFrame>
