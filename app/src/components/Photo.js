@@ -1,6 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Image,
+  Modal,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../assets/styles';
 import {useImageSource} from '../hook/data';
@@ -18,6 +25,7 @@ function FullView({url, label, preview, action, onClose}) {
   const source = useImageSource(url) ?? preview;
   return (
     <Modal aria-label={label} animationType="fade" onRequestClose={onClose}>
+      <StatusBar barStyle="light-content" />
       <View style={[styles.viewer, {paddingTop: top, paddingBottom: bottom}]}>
         <View style={[layout.row, styles.bar]}>
           <IconButton

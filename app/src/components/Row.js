@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, sizes, space} from '../assets/styles';
+import {colors, layout, sizes, space} from '../assets/styles';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -24,7 +24,18 @@ export default function Row({
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'info'} /> : left}
       <View style={styles.words}>
-        {title ? <Text tone={tone}>{title}</Text> : null}
+        {title ? (
+          <View style={styles.firstLine}>
+            <Text tone={tone} style={layout.shrink}>
+              {title}
+            </Text>
+            {value != null && (
+              <Text tone="muted" style={layout.shrink}>
+                {value}
+              </Text>
+            )}
+          </View>
+        ) : null}
         {subtitle ? (
           <Text variant="caption" tone="muted">
             {subtitle}
@@ -32,11 +43,6 @@ export default function Row({
         ) : null}
         {children}
       </View>
-      {value != null && (
-        <Text tone="muted" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {right}
       {chevron && (
         <Icon name="chevron-right" tone="muted" style={styles.chevron} />
@@ -68,6 +74,13 @@ const styles = StyleSheet.create({
   ruled: {borderBottomWidth: sizes.rule, borderBottomColor: colors.band},
   pressed: {backgroundColor: colors.band},
   words: {flex: 1, gap: space.hair},
-  value: {maxWidth: '50%', textAlign: 'right'},
+  // With large text the value drops under the title, instead of squeezing it.
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+
   chevron: {marginLeft: -space.sm, marginRight: -space.xs},
 });

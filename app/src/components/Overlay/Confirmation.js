@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import TopLayer from '../../device/TopLayer';
 import Button from '../Button';
 import Dialog from './Dialog';
 
@@ -14,6 +15,7 @@ export default function Confirmation({
   const decline = () => onAnswer(false);
   return (
     <Dialog
+      ModalComponent={TopLayer}
       title={title}
       message={message}
       onClose={decline}

@@ -7,13 +7,21 @@ import Text from '../Text';
 const SILENT_BACKDROP = {accessible: false, tabIndex: -1};
 
 /** Shown while it is mounted. `footer` holds its buttons, main one first. */
-export default function Dialog({title, message, onClose, footer, children}) {
+export default function Dialog({
+  title,
+  message,
+  onClose,
+  footer,
+  children,
+  ...overlay
+}) {
   return (
     <Overlay
       isVisible
       aria-label={title}
       onBackdropPress={onClose}
       pressableProps={SILENT_BACKDROP}
+      {...overlay}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"

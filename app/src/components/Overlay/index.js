@@ -30,6 +30,7 @@ export function OverlayProvider({children}) {
             setQuestion(null);
             resolve(answer);
           };
+          Keyboard.dismiss();
           setQuestion({...props, onAnswer});
         }),
       toast: (message, options) =>
