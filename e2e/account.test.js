@@ -83,6 +83,7 @@ test('Me: settings, devices and signing out', async (t) => {
   await phone.tap('Back');
   await phone.resize(320, 640);
   await phone.scaleText(2);
+  await phone.control('Change password').scrollIntoViewIfNeeded();
   await phone.shot('me-large-text');
   await phone.see('None');
   assert.equal((await therapist.get('/me')).reminderTime, '07:30');

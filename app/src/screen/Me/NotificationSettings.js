@@ -10,7 +10,7 @@ import {
   TimeBox,
   useToast,
 } from '../../components';
-import PermissionNotice from '../Reminders/_Partials/PermissionNotice';
+import PermissionNotice from '../Reminders/PermissionNotice';
 import usePreferences from './_Partials/usePreferences';
 
 export default function NotificationSettings({navigation}) {

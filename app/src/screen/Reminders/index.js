@@ -11,7 +11,7 @@ import {formatDateTime} from '../../utils/format';
 import {openScreen} from '../../utils/navigationRef';
 import DueCard from '../FollowUps/_Partials/DueCard';
 import useDueActions from '../FollowUps/_Partials/useDueActions';
-import PermissionNotice from './_Partials/PermissionNotice';
+import PermissionNotice from './PermissionNotice';
 
 function ActivityReminder({title, body, at, route}) {
   return (
