@@ -17,10 +17,11 @@ export const isDeadlock = ({code}) => code === '40P01';
 
 /** A condition: the folded `column` holds every word of `query`, literally. */
 export function matchesSearch(column, query) {
-  const conditions = searchWords(query).map((word) => {
-    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    return sql`${sql.ref(column)} like ${pattern} escape '!'`;
-  });
+  // PostgreSQL expects a LIKE to match little, and then sorts every match of a long list.
+  const conditions = searchWords(query).map(
+    (word) =>
+      sql`replace(${sql.ref(column)}, ${word}, '') <> ${sql.ref(column)}`,
+  );
   return sql`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
 
