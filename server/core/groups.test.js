@@ -56,3 +56,15 @@ test('sessions that share a transaction each get their own outcome', async () =>
     assert.equal((await therapist.get(path)).adherence.completed, stored);
   }
 });
+
+test('bad input in a shared transaction is refused with its field', async () => {
+  const answers = await Promise.all(
+    patients.map((patient) => post(patient, '2027-02-30')),
+  );
+  for (const {status, body} of answers) {
+    assert.deepEqual(
+      [status, Object.keys(body.error.fields ?? {})],
+      [422, ['date']],
+    );
+  }
+});

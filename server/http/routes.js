@@ -1,4 +1,4 @@
-import once from 'lodash/once.js';
+import memoize from 'lodash/memoize.js';
 import {z} from 'zod';
 import {authenticate} from '../accounts/devices.js';
 import {checkRole, readerOf, writerOf} from '../core/call.js';
@@ -34,7 +34,8 @@ function callOf(route, request, reply) {
     request,
     reply,
     idempotencyKey: idempotencyKeyOf(request),
-    readInput: once(() => ({
+    // A group's calls can run twice, and bad input must be refused both times.
+    readInput: memoize(() => ({
       query: route.query && parseOrRefuse(route.query, request.query),
       body: route.body && parseOrRefuse(route.body, request.body ?? {}),
     })),
