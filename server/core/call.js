@@ -3,18 +3,21 @@ import {recordAudit} from '../audit/trail.js';
 import {ApiError, forbidden, unverified} from '../http/errors.js';
 import {Context, transact} from './context.js';
 import {inGroups} from './groups.js';
-import {claimKey, keepAnswer} from './idempotency.js';
+import {claimKey, earlierUse, keepAnswer} from './idempotency.js';
 import {loadScope, lockCaseload} from './scope.js';
 
-export function checkRole({role, verified}, account) {
+export function checkRole({role}, account) {
   if (![role].flat().includes(account.role)) throw forbidden();
-  if (verified && account.role === 'therapist') {
-    if (account.status !== 'verified') throw unverified();
-  }
+}
+
+function checkVerified({verified}, account) {
+  if (!verified || account.role !== 'therapist') return;
+  if (account.status !== 'verified') throw unverified();
 }
 
 // Scope comes first, so that a stranger hears 404 whatever they sent.
 async function handleInScope(ctx, route) {
+  checkVerified(route, ctx.account);
   await loadScope(ctx, route);
   return route.handle(Object.assign(ctx, ctx.readInput()));
 }
@@ -47,6 +50,10 @@ export function writerOf(services, route) {
     ? inGroups(services, work)
     : (call) => transact(services, call, work);
   return async (call) => {
+    if (route.prepare && call.idempotencyKey) {
+      const earlier = await earlierUse(services.db, call);
+      if (earlier) return earlier.answer ?? undefined;
+    }
     // Slow work, such as hashing or resizing, is done before any lock is held.
     call.prepared = await route.prepare?.(
       new Context(services, services.db, {...call, ...call.readInput()}),

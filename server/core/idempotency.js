@@ -43,17 +43,20 @@ const storeAnswers = together(async (db, rows) => {
     .execute();
 });
 
+export const earlierUse = (db, call) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select('answer')
+    .where(thisKey(call))
+    .executeTakeFirst();
+
 /**
  * Returns the earlier use of the call's key, after waiting for one that is under
  * way. Calls without a key pass through here too, which keeps a group in step.
  */
 export async function claimKey(ctx) {
   if (await insertKeys(ctx.db, ctx)) return null;
-  return ctx.db
-    .selectFrom('idempotencyKeys')
-    .select('answer')
-    .where(thisKey(ctx))
-    .executeTakeFirst();
+  return earlierUse(ctx.db, ctx);
 }
 
 export async function keepAnswer(ctx, answer) {
