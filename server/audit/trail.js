@@ -22,6 +22,17 @@ export const recordAudit = ({db, account, now}, action, patientIds) =>
     })),
   );
 
+/** Whether a record has had this id, which holds for a deleted one too. */
+export const hasTrail = async (db, patientId) =>
+  Boolean(
+    await db
+      .selectFrom('audit')
+      .select('id')
+      .where('patientId', '=', patientId)
+      .limit(1)
+      .executeTakeFirst(),
+  );
+
 /** Records reads. One device repeating one read makes an entry per ten minutes. */
 export class ReadTrail {
   #recorded = new LRUCache({

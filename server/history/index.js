@@ -1,6 +1,7 @@
 import {timelineFilterSchema} from '#domain/history/timeline.js';
 import {periodSchema} from '#domain/progress/periods.js';
 import {pageQuery} from '../http/paging.js';
+import {eraseHistory} from './record.js';
 import {printSummary} from './summary.js';
 import {readTimeline, syncedTimelines} from './timeline.js';
 
@@ -27,4 +28,5 @@ export default {
     },
   ],
   synced: {patientHistory: syncedTimelines},
+  listeners: {'patient-deleting': eraseHistory},
 };

@@ -22,3 +22,6 @@ export async function recordHistory(ctx, entry) {
     .execute();
   ctx.changed(therapistId, 'patientHistory', patientId);
 }
+
+export const eraseHistory = ({db}, {patient}) =>
+  db.deleteFrom('history').where('patientId', '=', patient.id).execute();

@@ -7,6 +7,7 @@ import {
   patientEditSchema,
   profileDateErrors,
 } from '#domain/patients/schemas.js';
+import {hasTrail} from '../audit/trail.js';
 import {newId} from '../core/ids.js';
 import {conflict, invalid} from '../http/errors.js';
 import {discardPhotosOf} from './attachments.js';
@@ -30,6 +31,9 @@ const createPatient = {
   body: newPatientSchema,
   async handle(ctx) {
     checkDates(ctx, ctx.body);
+    if (ctx.body.id && (await hasTrail(ctx.db, ctx.body.id))) {
+      throw conflict('exists', 'A record has had this id already.');
+    }
     const patient = await insertPatient(ctx, {
       ...BLANK_PROFILE,
       ...ctx.body,
