@@ -16,7 +16,8 @@ const lockTherapistsOf = together((db, calls) => {
 const recordsOf = together(async (db, accountIds) => {
   const records = await recordsLinkedTo(db, accountIds)
     .selectAll()
-    .orderBy('dischargedAt', (order) => order.desc().nullsFirst())
+    .orderBy('linkedAppUserId', (order) => order.asc().nullsLast())
+    .orderBy('linkedAt', 'desc')
     .execute();
   const byAccount = groupBy(records, 'appUserId');
   return accountIds.map((id) => byAccount[id] ?? []);

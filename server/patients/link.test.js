@@ -130,3 +130,13 @@ test("an account's live link comes before its readmitted former record", async (
   await next.post(`${record.path}/reminders`, {text: 'Welcome'});
   assert.equal((await companion.list('/companion/reminders')).length, 1);
 });
+
+test('a readmission by a former therapist leaves the live link in charge', async () => {
+  const former = await server.linkedPatient(therapist);
+  await therapist.post(`${former.path}/discharge`);
+  const current = await invited(await server.therapist());
+  await enter(former.companion, current.code);
+  await therapist.post(`${former.path}/readmit`);
+  const request = await former.companion.post('/companion/consultations');
+  assert.equal(request.patientId, current.id);
+});
