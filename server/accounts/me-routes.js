@@ -24,7 +24,7 @@ async function changePreferences(ctx) {
     const {notifications} = await ownAccount(ctx);
     changes.notifications = {...notifications, ...changes.notifications};
   }
-  return presentAccount(ctx, await updateAccount(ctx, account.id, changes));
+  return presentAccount(ctx, await updateAccount(ctx, account, changes));
 }
 
 async function submitCredentials(ctx) {
@@ -35,7 +35,7 @@ async function submitCredentials(ctx) {
     before.status === 'verified' && !schemas.needsNewReview(before, body);
   const status = staysVerified ? 'verified' : 'pending';
   const changes = {...body, status, rejectReason: null};
-  return presentAccount(ctx, await updateAccount(ctx, before.id, changes));
+  return presentAccount(ctx, await updateAccount(ctx, before, changes));
 }
 
 async function hashReplacement(ctx) {

@@ -32,7 +32,7 @@ async function setStatus(ctx) {
     const message = 'This therapist has not submitted credentials yet.';
     throw conflict('no-credentials', message);
   }
-  const account = await updateAccount(ctx, record.id, {
+  const account = await updateAccount(ctx, record, {
     status: body.status,
     rejectReason: body.status === 'rejected' ? body.reason : null,
   });

@@ -40,7 +40,7 @@ async function signInAs(ctx, found) {
   }
   const hasMoved = timeZone && timeZone !== found.timeZone;
   const account = hasMoved
-    ? await updateAccount(ctx, found.id, {timeZone})
+    ? await updateAccount(ctx, found, {timeZone})
     : found;
   return {
     token: await issueToken(ctx, account.id, deviceName),

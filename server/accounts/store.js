@@ -1,6 +1,7 @@
 import pick from 'lodash/pick.js';
 import {NOTIFICATION_TOPICS} from '#domain/accounts/schemas.js';
 import {newId} from '../core/ids.js';
+import {lockCaseloadOf} from '../core/scope.js';
 
 const SHOWN = [
   'id',
@@ -68,8 +69,8 @@ export async function createAccount(ctx, {role, timeZone, ...login}) {
   return account;
 }
 
-export async function updateAccount(ctx, id, changes) {
-  await ctx.lock(id);
+export async function updateAccount(ctx, {id, role}, changes) {
+  await lockCaseloadOf(ctx, {id, role});
   const before = await findAccount(ctx.db, 'id', id);
   const values = Object.entries(changes).map(([column, value]) => [
     column,

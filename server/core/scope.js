@@ -7,7 +7,7 @@ const recordsLinkedTo = (db, accountIds) =>
   db.selectFrom('patients').where('appUserId', 'in', accountIds);
 
 const lockTherapistsOf = together((db, calls) => {
-  const accountIds = calls.map(({account}) => account.id);
+  const accountIds = calls.map(({id}) => id);
   const records = recordsLinkedTo(db, accountIds);
   return calls[0].feed.lockAll(records.select('therapistId'));
 });
@@ -23,10 +23,14 @@ const recordsOf = together(async (db, accountIds) => {
   return accountIds.map((id) => byAccount[id] ?? []);
 });
 
-export async function lockCaseload(ctx) {
-  const {id, role} = ctx.account;
+/** Locks every caseload that holds records of this account. */
+export async function lockCaseloadOf(ctx, {id, role}) {
   if (role === 'therapist') await ctx.lock(id);
-  if (role === 'patient') await lockTherapistsOf(ctx.db, ctx);
+  if (role === 'patient') await lockTherapistsOf(ctx.db, {id, feed: ctx.feed});
+}
+
+export async function lockCaseload(ctx) {
+  await lockCaseloadOf(ctx, ctx.account);
   ctx.isLocked = true;
   // The wait for the lock must not put this call before the one that held it.
   ctx.now = ctx.services.clock.now();

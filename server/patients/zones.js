@@ -1,6 +1,6 @@
 import {dateIn} from '#domain/calendar.js';
 import {withTodayMoved} from '#domain/care/index.js';
-import {updatePatient} from './store.js';
+import {changePatient} from './store.js';
 
 /** The changes that make `timeZone` decide this patient's "today". */
 export const moveToZone = (patient, timeZone, now) => ({
@@ -21,11 +21,14 @@ const recordsFollowing = (db, {id, role}) => {
 /** A linked record follows its patient's zone, and an unlinked one its therapist's. */
 export async function followAccountZone(ctx, {account, before}) {
   if (account.timeZone === before.timeZone) return;
-  for (const patient of await recordsFollowing(ctx.db, account).execute()) {
-    await updatePatient(
-      ctx,
-      patient,
-      moveToZone(patient, account.timeZone, ctx.now),
-    );
-  }
+  const patients = await recordsFollowing(ctx.db, account).execute();
+  await Promise.all(
+    patients.map((patient) =>
+      changePatient(
+        ctx,
+        patient,
+        moveToZone(patient, account.timeZone, ctx.now),
+      ),
+    ),
+  );
 }

@@ -35,7 +35,6 @@ async function followPatientZone(ctx, {account, before}) {
     .where('linkedAppUserId', '=', account.id)
     .executeTakeFirst();
   if (!record) return;
-  await ctx.lock(record.therapistId);
   const patient = {...record, timeZone: account.timeZone};
   await moveRepeats(ctx, patient, before.timeZone);
   await checkNudgeSoon(ctx, {patient});
