@@ -87,7 +87,7 @@ export const linkRoute = {
       patient,
       before.linkedAppUserId ? 'relinked' : 'linked',
     );
-    await ctx.announce('patient-linked', {patient});
+    await ctx.announce('patient-linked', {patient, before});
     const therapist = await rowOf(db, 'accounts', patient.therapistId);
     return {patientId: patient.id, therapistName: therapist.name};
   },

@@ -40,6 +40,18 @@ async function followPatientZone(ctx, {account, before}) {
   await checkNudgeSoon(ctx, {patient});
 }
 
+/** What is still to be sent goes to the account that has replaced a lost one. */
+async function followNewAccount(ctx, {patient, before}) {
+  if (!before.linkedAppUserId) return;
+  await ctx.db
+    .updateTable('reminders')
+    .set({appUserId: patient.linkedAppUserId})
+    .where('patientId', '=', patient.id)
+    .where('status', '=', 'scheduled')
+    .execute();
+  await moveRepeats(ctx, patient, before.timeZone);
+}
+
 export default {
   routes: [...therapistRoutes, ...companionRoutes, setNudge, setStockTexts],
   synced: {patientReminders: syncedReminders, stockTexts: syncedStockTexts},
@@ -47,6 +59,7 @@ export default {
   listeners: {
     'account-changed': followPatientZone,
     'patient-discharged': stopAtDischarge,
+    'patient-linked': followNewAccount,
     'patient-resumed': checkNudgeSoon,
     'plan-published': checkNudgeSoon,
   },

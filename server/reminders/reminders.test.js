@@ -189,3 +189,17 @@ test('another patient neither sees nor acknowledges a reminder', async () => {
     {status: 404},
   );
 });
+
+test('scheduled reminders follow a patient to a new account and its zone', async () => {
+  await remind({dueAt: '2027-03-23T10:00:00Z'});
+  await remind(daily('2027-03-23'));
+  const lost = patient.companion;
+  patient.companion = await server.register('patient', 'America/New_York');
+  await patient.companion.post(
+    '/companion/link',
+    await therapist.post(`${patient.path}/invites`),
+  );
+  await liveThrough('2027-03-23', '2027-03-24');
+  assert.deepEqual(await sentTimes(), ['03-23T10:00', '03-23T13:00']);
+  assert.deepEqual(await lost.list('/companion/reminders'), []);
+});
