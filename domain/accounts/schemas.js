@@ -102,9 +102,7 @@ export const needsNewReview = (before, after) =>
 
 export const THERAPIST_STATUSES = ['pending', 'verified', 'rejected'];
 
-export const review = z
-  .object({status: oneOf(THERAPIST_STATUSES), reason: optional(text())})
-  .refine(({status, reason}) => status !== 'rejected' || reason, {
-    path: ['reason'],
-    message: 'Say why, so that the therapist can put it right.',
-  });
+export const review = z.object({
+  status: oneOf(THERAPIST_STATUSES),
+  reason: optional(text()),
+});

@@ -34,7 +34,7 @@ async function setStatus(ctx) {
   }
   const account = await updateAccount(ctx, record, {
     status: body.status,
-    rejectReason: body.status === 'rejected' ? body.reason : null,
+    rejectReason: body.status === 'rejected' ? (body.reason ?? null) : null,
   });
   return pick(account, FOR_REVIEW);
 }

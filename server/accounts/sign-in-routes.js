@@ -72,10 +72,8 @@ async function checkPassword(ctx) {
   return account;
 }
 
-function phoneOf(ctx) {
-  requireWay(ctx, 'phone', 'This server sends no SMS. Sign in by e-mail.');
-  return internationalNumber(ctx.body.phone, ctx.settings.phoneCountry);
-}
+const phoneOf = ({body, settings}) =>
+  internationalNumber(body.phone, settings.phoneCountry);
 
 const sendCode = async (ctx, channel, recipient, purpose) =>
   dispatch(ctx, {
@@ -150,7 +148,10 @@ export const signInRoutes = [
   }),
   guestPost('/auth/code', 'Send a sign-in code by SMS', {
     body: schemas.codeRequest,
-    prepare: (ctx) => throttleCodes(ctx, phoneOf(ctx)),
+    prepare(ctx) {
+      requireWay(ctx, 'phone', 'This server sends no SMS. Sign in by e-mail.');
+      return throttleCodes(ctx, phoneOf(ctx));
+    },
     async handle(ctx) {
       const phone = phoneOf(ctx);
       await sendCode(ctx, 'sms', phone, 'sign-in');

@@ -33,7 +33,7 @@ test('the real server has no stand-in routes, and no SMS without a gateway', asy
   );
   assert.equal((await guest.get('/auth/methods')).phone, false);
   const code = {phone: '+447700900123', code: '000000'};
-  assert.equal((await guest.send('POST', '/auth/verify', code)).status, 409);
+  assert.equal((await guest.send('POST', '/auth/verify', code)).status, 422);
 });
 
 test("each server refuses the other's database", async (t) => {
