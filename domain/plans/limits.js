@@ -1,5 +1,5 @@
 export const MOST_ITEMS = 50;
-export const MOST_DRAFTS = 20;
+export const MOST_DRAFTS = 100;
 export const MOST_TEMPLATES = 200;
 export const MODES = ['TENS', 'NMES'];
 export const SIDES = ['left', 'right', 'both'];

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {isScheduled, planIdOn} from '#domain/care/index.js';
-import {calendarDate} from '#domain/fields.js';
+import {calendarDate, optional} from '#domain/fields.js';
+import {decodeCursor, encodeCursor, pageQuery} from '../http/paging.js';
 import {noteScheduleRead} from '../patients/hold.js';
 import {todayOf} from '../patients/store.js';
 import {itemView, itemsOfPlans} from './read.js';
@@ -16,7 +17,26 @@ async function scheduledItems(ctx) {
   const planTitle = patient.care.plans.find(({id}) => id === planId)?.title;
   return items
     .filter((item) => isScheduled(patient.care, item, date))
-    .map((item) => ({...itemView(item), planId, planTitle, date}));
+    .map((item) => ({
+      ...itemView(item),
+      planId,
+      planTitle,
+      date,
+      position: item.position,
+    }));
+}
+
+async function listSchedule(ctx) {
+  const {cursor, limit} = ctx.query;
+  const [last] = cursor ? decodeCursor(cursor, z.tuple([z.int32()])) : [-1];
+  const rest = (await scheduledItems(ctx)).filter(
+    ({position}) => position > last,
+  );
+  const items = rest.slice(0, limit);
+  return {
+    items,
+    next: rest.length > limit ? encodeCursor([items.at(-1).position]) : null,
+  };
 }
 
 export const scheduleRoute = {
@@ -24,6 +44,6 @@ export const scheduleRoute = {
   path: '/companion/schedule',
   summary: 'List the plan items that are scheduled on a date',
   role: 'patient',
-  query: z.object({date: calendarDate.optional()}),
-  handle: async (ctx) => ({items: await scheduledItems(ctx), next: null}),
+  query: pageQuery.extend({date: optional(calendarDate)}),
+  handle: listSchedule,
 };
