@@ -21,7 +21,9 @@ export const datesFrom = (first, last) =>
     addDays(first, index),
   );
 
-export const isTimeZone = (name) => moment.tz.zone(name) !== null;
+// Moment alone would also take "europe_berlin", which other programs refuse.
+export const isTimeZone = (name) =>
+  moment.tz.zone(name)?.name.toLowerCase() === name.toLowerCase();
 
 /** The date on the wall in `timeZone` at `instant`. */
 export function dateIn(timeZone, instant) {

@@ -29,9 +29,13 @@ export const text = (longest = LONGEST_TEXT) =>
       'Remove the broken character.',
     );
 
+const INVISIBLE = /^[\s\p{Cf}]+$/u;
+
 /** Text that must not be blank, such as a name or a title. */
 export const requiredText = (longest = LONGEST_LINE) =>
-  text(longest).min(1, 'This is required.');
+  text(longest)
+    .min(1, 'This is required.')
+    .refine((value) => !INVISIBLE.test(value), 'This is required.');
 
 export const uuid = z.uuid(missingOr('Use a UUID.'));
 

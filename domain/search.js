@@ -1,9 +1,13 @@
 import deburr from 'lodash/deburr.js';
 
+// Accents, the vowel points of Hebrew and Arabic, and characters with no width.
+const MARKS =
+  /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\p{Cf}/gu;
+
 /** Text as search compares it: without case, accents or repeated spaces. */
 export const fold = (value) =>
   deburr(value.normalize('NFKD').toLowerCase())
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(MARKS, '')
     .replace(/ς/g, 'σ')
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')

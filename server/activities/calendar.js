@@ -21,7 +21,8 @@ function eventOf(row, now) {
   return {
     id: `${row.id}@remote-rehab`,
     // A promotion changes this therapist's event as much as an edit does.
-    sequence: Math.max(row.editedIn, row.changedIn ?? 0),
+    // So does leaving, and only the version is sure to be past that.
+    sequence: row.state ? Math.max(row.editedIn, row.changedIn) : row.version,
     stamp: new Date(now),
     start: new Date(row.startsAt),
     end: new Date(row.endsAt),

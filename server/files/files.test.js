@@ -84,6 +84,12 @@ test('a licence photo opens for its owner and reviewers only', async () => {
   ]);
 });
 
+test('a video that is sent without a type is known by its name', async () => {
+  const form = new FormData();
+  form.append('file', new Blob([MP4]), 'Lesson.MP4');
+  assert.equal((await therapist.post('/files', form)).kind, 'video');
+});
+
 test('a video is served in ranges', async () => {
   const url = await therapist.upload(MP4, 'video/mp4');
   const part = (range) => therapist.send('GET', url, undefined, {range});

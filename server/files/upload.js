@@ -19,6 +19,8 @@ const VIDEO_TYPES = [
   'video/webm',
   'video/x-m4v',
 ];
+// Tools such as curl name no type for a video.
+const VIDEO_NAME = /\.(mp4|m4v|mov|webm)$/i;
 const FORM_OVERHEAD = 16 * 1024;
 const UPLOAD_LIMIT = {name: 'uploads', most: 300, minutes: 60};
 
@@ -90,7 +92,8 @@ export async function receiveUpload(ctx) {
   const {account, request, services, settings} = ctx;
   await throttle(ctx, UPLOAD_LIMIT, account.id);
   const part = await filePart(request);
-  const isVideo = part.mimetype.startsWith('video/');
+  const isVideo =
+    part.mimetype.startsWith('video/') || VIDEO_NAME.test(part.filename);
   const limit = isVideo ? VIDEO_LIMITS[account.role] : PHOTO_LIMIT;
   const id = newId();
   const path = join(uploadsFolder(settings), id);
