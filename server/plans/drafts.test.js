@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {MOST_DRAFTS} from '#domain/plans/limits.js';
 import {aPlan, anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {refusalOf, startClinic} from './testing/clinic.js';
 
@@ -92,9 +93,9 @@ test('a copy that still has the ids of published items gets its own', async () =
   assert.equal(new Set([...items, ...copy.items].map(({id}) => id)).size, 3);
 });
 
-test('the 21st draft is refused with the reason', async () => {
+test('one draft too many is refused with the reason', async () => {
   const patient = await admit();
-  for (let count = 0; count < 20; count++) await patient.draft();
+  for (let count = 0; count < MOST_DRAFTS; count++) await patient.draft();
   const answer = await therapist.send('POST', `${patient.path}/plans`, {});
   assert.deepEqual(refusalOf(answer), [409, 'too-many-drafts']);
 });
