@@ -52,7 +52,7 @@ test('an alert is acknowledged offline, and its note is kept until then', async 
   expect(await field('Note')).toHaveDisplayValue('Phoned. Settling.');
   await tap('Acknowledge alert');
 
-  await seeNo('Pain alert');
+  await seeNo('Acknowledge');
   await see('Pain alert acknowledged');
   await setOffline(false);
   await waitFor(async () => {
