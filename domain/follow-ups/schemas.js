@@ -12,7 +12,7 @@ import {
 } from '../fields.js';
 
 export const CHANNELS = ['phone', 'message', 'video', 'in-clinic'];
-export const OUTCOMES = ['reached', 'no-answer'];
+const OUTCOMES = ['reached', 'no-answer'];
 
 const LONGEST_REASON = 500;
 

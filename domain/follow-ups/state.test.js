@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {addDays} from '../calendar.js';
-import {dueStateOf, remindAt} from './due.js';
+import {dueStateOf, remindAt, ringing} from './due.js';
 import {measurementSeries} from './measurements.js';
 import {amended, enteredInError, newestFirst, savedFollowUp} from './notes.js';
+import {painTrend} from './pain.js';
 import {
   afterBooking,
   afterCorrection,
@@ -121,6 +122,36 @@ test('a snooze only ever delays the reminder', () => {
   const at = (nextDate) => remindAt({nextDate, snoozedUntil: NOW}, account);
   assert.equal(at('2027-01-10'), NOW);
   assert.equal(at('2027-01-11'), '2027-01-11T09:00:00.000Z');
+});
+
+test('a reminder rings from its exact instant', () => {
+  const account = {timeZone: 'Europe/Berlin', reminderTime: '09:00'};
+  const states = [
+    {nextDate: '2027-01-10', snoozedUntil: null},
+    {nextDate: '2027-01-02', snoozedUntil: NOW},
+    NO_FOLLOW_UPS,
+  ];
+  const times = ['2027-01-10T07:59:59.999Z', '2027-01-10T08:00:00.000Z', NOW];
+  assert.deepEqual(
+    times.map((now) => ringing(states, account, now).length),
+    [0, 1, 2],
+  );
+});
+
+test('the pain trend joins sessions and follow-ups, and a zero is a score', () => {
+  const sessions = [
+    {date: '2027-01-06', painAfter: 4},
+    {date: '2027-01-09', painAfter: null},
+  ];
+  const followUps = saved([
+    {date: '2027-01-08', painScore: 0},
+    {date: '2027-01-02', painScore: 7},
+  ]);
+  assert.deepEqual(painTrend(sessions, followUps), {
+    first: {date: '2027-01-02', score: 7},
+    last: {date: '2027-01-08', score: 0},
+  });
+  assert.equal(painTrend([], saved([{date: '2027-01-08'}])), null);
 });
 
 test('measurements join one series by name and unit, without those in error', () => {

@@ -7,7 +7,6 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {
   amended,
-  changesTo,
   enteredInError,
   savedFollowUp,
 } from '#domain/follow-ups/notes.js';
@@ -83,7 +82,7 @@ function followUpEdits(store, queueEdit, t) {
       queue(patient, 'amend', {
         ...corrected(patient, amended(followUp, values, now())),
         path: `/follow-ups/${followUp.id}/amendments`,
-        body: {...changesTo(followUp, values), reason: values.reason},
+        body: values,
       }),
 
     markInError: (patient, followUp, body) =>

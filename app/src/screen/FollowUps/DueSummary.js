@@ -31,11 +31,13 @@ function Bell() {
       onPress={() => navigation.navigate('Reminders')}
       style={[layout.centered, styles.bell]}
     >
-      <Icon
-        name={count > 0 ? 'bell-ring-outline' : 'bell-outline'}
-        tone="info"
-      />
-      {count > 0 && <Dot style={styles.dot} />}
+      <View>
+        <Icon
+          name={count > 0 ? 'bell-ring-outline' : 'bell-outline'}
+          tone="info"
+        />
+        {count > 0 && <Dot style={styles.dot} />}
+      </View>
     </Tappable>
   );
 }
@@ -53,6 +55,7 @@ export default function DueSummary() {
       <View style={layout.fill}>
         <Row
           ruled={false}
+          chevron={count === 0}
           icon="calendar-clock-outline"
           title={t('list.title')}
           subtitle={summary}
@@ -84,9 +87,9 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.band,
   },
   bell: {
-    width: sizes.dateBlock,
+    width: sizes.row,
     borderLeftWidth: sizes.rule,
     borderLeftColor: colors.band,
   },
-  dot: {position: 'absolute', top: space.inset, right: space.inset},
+  dot: {position: 'absolute', top: -space.xs, right: -space.xs},
 });

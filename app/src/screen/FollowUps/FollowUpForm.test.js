@@ -154,6 +154,21 @@ test('offline, an amendment keeps the original and an error gives the reminder b
   await untilReminder(day(0));
 });
 
+test('amendments to different fields from two phones are both kept', async () => {
+  const {id: patientId, followUpId} = patient;
+  await renderApp(therapist, 'FollowUpDetail', {patientId, followUpId});
+  await tap('Amend');
+  await fill('Findings', 'Walks with a frame');
+  await therapist.post(`/follow-ups/${followUpId}/amendments`, {
+    measurement: {name: 'Knee flexion', value: 95, unit: '°'},
+  });
+  await see(/^Last: 95°/);
+  await tap('Save amendment');
+  await untilSaved([
+    {findings: 'Walks with a frame', measurement: {value: 95}},
+  ]);
+});
+
 test('a note too old to be on the phone is fetched, and can be amended', async () => {
   for (let count = 0; count < 30; count++) {
     await therapist.post(`${patient.path}/follow-ups`, {

@@ -28,17 +28,15 @@ function Figure({label, value, tone, detail}) {
 }
 
 function painFigure(trend, today, t) {
-  if (!trend) return {value: '—'};
+  if (!trend) return {label: t('briefing.pain'), value: '—'};
   const {first, last} = trend;
+  const date = nearDate(first.date, today);
   if (first === last)
-    return {
-      value: String(last.score),
-      detail: t('briefing.on', {date: nearDate(last.date, today)}),
-    };
+    return {label: t('briefing.painOn', {date}), value: String(last.score)};
   return {
+    label: t('briefing.painSince', {date}),
     value: `${first.score} → ${last.score}`,
     tone: last.score > first.score ? 'danger' : 'default',
-    detail: t('briefing.since', {date: nearDate(first.date, today)}),
   };
 }
 
@@ -64,10 +62,7 @@ function Briefing({patient, followUps}) {
     <Card tone="default" onPress={last && (() => setOpen(!isOpen))}>
       <View style={layout.columns}>
         <Figure label={t('briefing.adherence')} {...adherence} />
-        <Figure
-          label={t('briefing.pain')}
-          {...painFigure(painTrend(sessions, followUps), today, t)}
-        />
+        <Figure {...painFigure(painTrend(sessions, followUps), today, t)} />
       </View>
       <View>
         <Text variant="label" tone="muted">

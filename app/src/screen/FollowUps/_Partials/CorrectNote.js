@@ -3,18 +3,11 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {measurementSeries} from '#domain/follow-ups/measurements.js';
 import {changesTo} from '#domain/follow-ups/notes.js';
-import {
-  Banner,
-  Screen,
-  SubmitButton,
-  TextField,
-  useToast,
-} from '../../../components';
+import {Banner, SubmitButton, TextField, useToast} from '../../../components';
 import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
-import NextDateBar from './NextDateBar';
-import NoteFields from './NoteFields';
-import {noteResolver, noteToCorrect} from './noteForm';
+import {noteResolver, noteToCorrect, withoutBlanks} from './noteForm';
+import NoteScreen from './NoteScreen';
 import PatientStrip from './PatientStrip';
 
 /** Amends a saved follow-up, or with `resend` mends one that the server refused. */
@@ -41,9 +34,14 @@ export default function CorrectNote({
   );
 
   async function save({reason, ...note}) {
+    // Against what the form opened with, so that another phone's amendment is not undone.
+    const changes = changesTo(
+      withoutBlanks(form.formState.defaultValues),
+      note,
+    );
     if (resend) await edits.record(patient, note, followUp);
-    else if (!isEmpty(changesTo(followUp, note))) {
-      await edits.amend(patient, followUp, {...note, reason});
+    else if (!isEmpty(changes)) {
+      await edits.amend(patient, followUp, {...changes, reason});
       toast(t('form.amended'));
     }
     clearDraft();
@@ -51,31 +49,28 @@ export default function CorrectNote({
   }
 
   return (
-    <Screen
-      padded
+    <NoteScreen
+      form={form}
+      patientId={patient.id}
+      today={latestDate}
+      series={series}
       title={t(resend ? 'title' : 'form.amendTitle')}
       pinned={<PatientStrip patient={patient} />}
-      footer={
-        <>
-          <NextDateBar
-            patientId={patient.id}
-            control={form.control}
-            today={today}
+      above={
+        !resend && (
+          <Banner
+            message={t(restored ? 'form.amendRestored' : 'form.amendNotice')}
           />
-          <SubmitButton
-            form={form}
-            title={t(resend ? 'save' : 'form.saveAmendment')}
-            onSubmit={save}
-          />
-        </>
+        )
+      }
+      buttons={
+        <SubmitButton
+          form={form}
+          title={t(resend ? 'save' : 'form.saveAmendment')}
+          onSubmit={save}
+        />
       }
     >
-      {!resend && (
-        <Banner
-          message={t(restored ? 'form.amendRestored' : 'form.amendNotice')}
-        />
-      )}
-      <NoteFields form={form} today={latestDate} series={series} />
       {!resend && (
         <TextField
           optional
@@ -84,6 +79,6 @@ export default function CorrectNote({
           label={t('form.reason')}
         />
       )}
-    </Screen>
+    </NoteScreen>
   );
 }

@@ -6,7 +6,6 @@ import {layout} from '../../../assets/styles';
 import {
   Banner,
   FormError,
-  Screen,
   SubmitButton,
   Text,
   useToast,
@@ -16,9 +15,8 @@ import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {formatDay} from '../../../utils/format';
 import Briefing from './Briefing';
 import CallButton from './CallButton';
-import NextDateBar from './NextDateBar';
-import NoteFields from './NoteFields';
 import {blankNote, noteResolver} from './noteForm';
+import NoteScreen from './NoteScreen';
 import PatientStrip from './PatientStrip';
 import useLastChannel from './useLastChannel';
 
@@ -71,8 +69,10 @@ function NewNote({navigation, patient, followUps, round = [], savedName}) {
   const submit = {form, quiet: true};
 
   return (
-    <Screen
-      padded
+    <NoteScreen
+      isNew
+      patientId={patient.id}
+      {...{form, today, series}}
       title={
         round.length > 1
           ? t('form.titleInRound', {place: place + 1, count: round.length})
@@ -84,14 +84,8 @@ function NewNote({navigation, patient, followUps, round = [], savedName}) {
           <CallButton patient={patient} variant="outline" />
         </PatientStrip>
       }
-      footer={
+      buttons={
         <>
-          <NextDateBar
-            isNew
-            control={form.control}
-            patientId={patient.id}
-            today={today}
-          />
           <FormError form={form} />
           <View style={layout.wrap}>
             <SubmitButton
@@ -112,21 +106,28 @@ function NewNote({navigation, patient, followUps, round = [], savedName}) {
           </View>
         </>
       }
-    >
-      {savedName && (
-        <Text role="status" aria-live="polite" variant="label" tone="success">
-          {t('form.savedFor', {name: savedName})}
-        </Text>
-      )}
-      {isRestored && (
-        <Banner
-          message={t('form.restored')}
-          action={{title: t('form.startAgain'), onPress: startAgain}}
-        />
-      )}
-      <Briefing patient={patient} followUps={followUps} />
-      <NoteFields isNew form={form} today={today} series={series} />
-    </Screen>
+      above={
+        <>
+          {savedName && (
+            <Text
+              role="status"
+              aria-live="polite"
+              variant="label"
+              tone="success"
+            >
+              {t('form.savedFor', {name: savedName})}
+            </Text>
+          )}
+          {isRestored && (
+            <Banner
+              message={t('form.restored')}
+              action={{title: t('form.startAgain'), onPress: startAgain}}
+            />
+          )}
+          <Briefing patient={patient} followUps={followUps} />
+        </>
+      }
+    />
   );
 }
 

@@ -37,7 +37,6 @@ function Consequence({patientId, note, isNew}) {
   );
 }
 
-/** It sits in the footer, so that it is in reach while the keyboard is open. */
 function NextDateBar({control, patientId, today, isNew}) {
   const {t} = useTranslation('followUps');
   const {field, fieldState} = useController({control, name: 'nextDate'});

@@ -1,50 +1,46 @@
 import {memo, useDeferredValue} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {addDays, daysBetween} from '#domain/calendar.js';
-import {CHANNELS, OUTCOMES} from '#domain/follow-ups/schemas.js';
-import {ChipsField, DateField, PainField, TextField} from '../../../components';
+import {View} from 'react-native';
+import {CHANNELS} from '#domain/follow-ups/schemas.js';
+import {layout} from '../../../assets/styles';
+import {
+  ChipsField,
+  DateField,
+  PainField,
+  Text,
+  TextField,
+} from '../../../components';
 import MeasurementFields from './MeasurementFields';
+import NoAnswerToggle from './NoAnswerToggle';
 
-const OUTCOME_ICONS = {reached: 'check', 'no-answer': 'phone-missed-outline'};
-
-function NoteFields({form, today, series, isNew}) {
+function NoteFields({form, today, series, isNew, children}) {
   const {t} = useTranslation('followUps');
   const {control} = form;
   const isReached = useWatch({control, name: 'outcome'}) === 'reached';
   // The fields below the fold are drawn a moment later, so that the form opens at once.
   const hasOpened = useDeferredValue(true, false);
 
-  // No answer offers tomorrow for the retry, and takes the offer back if that was a slip.
-  function offerRetry(outcome) {
-    const {nextDate} = form.getValues();
-    const isOffered = nextDate && daysBetween(today, nextDate) === 1;
-    if (outcome === 'no-answer' && !nextDate)
-      form.setValue('nextDate', addDays(today, 1));
-    if (outcome === 'reached' && isOffered) form.setValue('nextDate', null);
-  }
+  const findings = t('fields.findings');
 
   return (
     <>
-      <ChipsField
-        control={control}
-        name="outcome"
-        label={t('fields.outcome')}
-        options={OUTCOMES.map((value) => ({
-          value,
-          label: t(`outcomes.${value}`),
-          icon: OUTCOME_ICONS[value],
-        }))}
-        onChange={isNew ? offerRetry : undefined}
-      />
-      <TextField
-        multiline
-        autoFocus={isNew}
-        optional={!isReached}
-        control={control}
-        name="findings"
-        label={t('fields.findings')}
-      />
+      <View>
+        <View style={layout.spread}>
+          <Text variant="label" style={layout.shrink}>
+            {isReached ? findings : t('optional', {label: findings})}
+          </Text>
+          <NoAnswerToggle form={form} today={today} offersRetry={isNew} />
+        </View>
+        <TextField
+          multiline
+          autoFocus={isNew}
+          control={control}
+          name="findings"
+          aria-label={findings}
+        />
+      </View>
+      {children}
       <ChipsField
         control={control}
         name="channel"

@@ -29,7 +29,7 @@ export const noteToCorrect = (followUp) => ({
   reason: '',
 });
 
-function withoutBlanks(values, usual) {
+export function withoutBlanks(values, usual) {
   if (values.outcome !== 'reached')
     return {...values, painScore: null, measurement: null};
   const {name, value} = values.measurement;

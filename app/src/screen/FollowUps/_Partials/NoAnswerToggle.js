@@ -1,0 +1,31 @@
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {addDays} from '#domain/calendar.js';
+import {Chip} from '../../../components';
+
+export default function NoAnswerToggle({form, today, offersRetry}) {
+  const {t} = useTranslation('followUps');
+  const {field} = useController({control: form.control, name: 'outcome'});
+  const isOn = field.value === 'no-answer';
+
+  function toggle() {
+    field.onChange(isOn ? 'reached' : 'no-answer');
+    if (!offersRetry) return;
+    // Tomorrow is offered for the retry, and taken back if the tap was a slip.
+    const tomorrow = addDays(today, 1);
+    const {nextDate} = form.getValues();
+    if (!isOn && !nextDate) form.setValue('nextDate', tomorrow);
+    if (isOn && nextDate === tomorrow) form.setValue('nextDate', null);
+  }
+
+  return (
+    <Chip
+      role="checkbox"
+      aria-checked={isOn}
+      selected={isOn}
+      icon="phone-missed-outline"
+      title={t('outcomes.no-answer')}
+      onPress={toggle}
+    />
+  );
+}
