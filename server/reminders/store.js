@@ -1,6 +1,8 @@
 // Reminders to patients: scheduled, then sent and received, or cancelled or ended.
+import {sql} from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
 import {excerpt} from '#domain/history/timeline.js';
 import {newId} from '../core/ids.js';
 import {recordHistory} from '../history/record.js';
@@ -26,8 +28,9 @@ export const viewOf = (reminder) => ({
   ...pick(reminder, ['origin', 'status', 'repeat']),
 });
 
+// A literal, so that the partial indexes apply.
 export const scheduledReminders = (db) =>
-  db.selectFrom('reminders').where('status', '=', 'scheduled');
+  db.selectFrom('reminders').where('status', '=', sql.lit('scheduled'));
 
 export const markChanged = (ctx, {therapistId, patientId}) =>
   ctx.changed(therapistId, 'patientReminders', patientId);
@@ -98,7 +101,6 @@ export async function syncedReminders(ctx, ids) {
     await ofPatients('reminders')
       .selectAll()
       .where('status', '=', 'scheduled')
-      .orderBy('dueAt')
       .execute(),
     'patientId',
   );
@@ -115,7 +117,7 @@ export async function syncedReminders(ctx, ids) {
   );
   return ids.map((id) => ({
     id,
-    scheduled: (scheduled[id] ?? []).map(viewOf),
+    scheduled: sortBy(scheduled[id], 'dueAt').map(viewOf),
     earlier: (earlier[id] ?? []).map(viewOf),
     nudgeText: nudgeTexts.get(id) ?? null,
   }));

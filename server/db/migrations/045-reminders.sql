@@ -14,7 +14,8 @@ create table "reminders" (
   -- When it was scheduled, and then when it was sent or stopped.
   "listedAt" text not null
 );
-create index "remindersToSend" on "reminders" ("status", "dueAt");
+create index "remindersToSend" on "reminders" ("dueAt") where "status" = 'scheduled';
+create index "remindersToSendByTherapist" on "reminders" ("therapistId", "dueAt") where "status" = 'scheduled';
 create index "remindersByStatus" on "reminders" ("patientId", "status");
 create index "remindersByPatient" on "reminders" ("patientId", "listedAt", "id");
 create index "remindersByRecipient" on "reminders" ("appUserId", "sentAt", "id");
@@ -28,6 +29,7 @@ create table "nudges" (
   "sentOn" text
 );
 create index "nudgesToCheck" on "nudges" ("checkAt");
+create index "nudgesByTherapist" on "nudges" ("therapistId", "checkAt");
 
 create table "stockTexts" (
   "therapistId" text primary key references accounts,

@@ -1,4 +1,5 @@
-import {Linking} from 'react-native';
+import {Dimensions, Linking} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {formatDay} from '../../utils/format';
 import {
   control,
@@ -9,11 +10,13 @@ import {
   pickDate,
   renderApp,
   restartApp,
+  screen,
   see,
   seeNo,
   setOffline,
   tap,
   waitFor,
+  within,
   withServer,
 } from '../../../testing';
 import {day, patientDue} from './testing/caseload';
@@ -89,6 +92,20 @@ test('no answer offers a retry, and without one leaves the reminder alone', asyn
   await open('DueFollowUps');
   await see('No answer once');
   await untilReminder(day(0));
+});
+
+test('on a short screen with large text, the next date is chosen in the page', async () => {
+  const screenSize = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 2});
+  await openForm();
+  await fill('Findings', 'Walks unaided');
+  const page = screen.UNSAFE_getAllByType(KeyboardAwareScrollView).at(-1);
+  expect(within(page).getByText('3 days')).toBeTruthy();
+  await tap('3 days');
+  await tap('Save');
+  await untilReminder(day(3));
+  screenSize.mockRestore();
 });
 
 test('a half-written note survives a restart, and saved offline it is sent once', async () => {

@@ -10,6 +10,7 @@ export default function NoAnswerToggle({form, today, offersRetry}) {
 
   function toggle() {
     field.onChange(isOn ? 'reached' : 'no-answer');
+    form.clearErrors('findings');
     if (!offersRetry) return;
     // Tomorrow is offered for the retry, and taken back if the tap was a slip.
     const tomorrow = addDays(today, 1);
