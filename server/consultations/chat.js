@@ -53,12 +53,14 @@ export const chatEvents = {
     ...asParty,
     idField: 'consultationId',
     data: asFrame(messageSchema),
+    grouped: true,
     handle: send,
   },
   read: {
     ...asParty,
     idField: 'consultationId',
     data: asFrame(readSchema),
+    grouped: true,
     handle: read,
   },
 };

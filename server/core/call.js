@@ -42,7 +42,7 @@ async function writeOnce(ctx, route) {
 
 /**
  * Returns the function that answers a call to a route that writes. A `grouped`
- * route touches only its caller's own rows, so calls can share a transaction.
+ * route's calls interleave in one transaction, so the lock does not order them.
  */
 export function writerOf(services, route) {
   const work = (ctx) => writeOnce(ctx, route);

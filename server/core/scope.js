@@ -6,10 +6,18 @@ import {notFound} from '../http/errors.js';
 const recordsLinkedTo = (db, accountIds) =>
   db.selectFrom('patients').where('appUserId', 'in', accountIds);
 
-const lockTherapistsOf = together((db, calls) => {
-  const accountIds = calls.map(({id}) => id);
-  const records = recordsLinkedTo(db, accountIds);
-  return calls[0].feed.lockAll(records.select('therapistId'));
+const lockCaseloads = together(async (db, calls) => {
+  const [{feed, id, role}] = calls;
+  if (calls.length === 1 && role === 'therapist') {
+    await feed.lock(id);
+    return;
+  }
+  const accountIds = calls.map((call) => call.id);
+  const own = db.selectFrom('feeds').where('therapistId', 'in', accountIds);
+  const linked = recordsLinkedTo(db, accountIds);
+  await feed.lockAll(
+    own.select('therapistId').unionAll(linked.select('therapistId')),
+  );
 });
 
 /** An account's records, the live one first and then the latest. */
@@ -24,10 +32,8 @@ const recordsOf = together(async (db, accountIds) => {
 });
 
 /** Locks every caseload that holds records of this account. */
-export async function lockCaseloadOf(ctx, {id, role}) {
-  if (role === 'therapist') await ctx.lock(id);
-  if (role === 'patient') await lockTherapistsOf(ctx.db, {id, feed: ctx.feed});
-}
+export const lockCaseloadOf = ({db, feed}, {id, role}) =>
+  lockCaseloads(db, {feed, id, role});
 
 export async function lockCaseload(ctx) {
   await lockCaseloadOf(ctx, ctx.account);
