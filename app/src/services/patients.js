@@ -8,6 +8,8 @@ export const {useActOnPatientMutation, useDeletePatientMutation} =
           method: 'POST',
           path: `/patients/${patientId}/${action}`,
           body,
+          // No slow photo or refused edit may stand in the way of a hold.
+          isUrgent: action === 'hold',
         }),
       }),
       deletePatient: build.mutation({

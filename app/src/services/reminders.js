@@ -7,7 +7,8 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     sendReminder: build.mutation({
-      query: ({patientId, ...body}) => ({
+      query: ({patientId, idempotencyKey, body}) => ({
+        idempotencyKey,
         method: 'POST',
         path: `/patients/${patientId}/reminders`,
         body,

@@ -17,11 +17,24 @@ export function diskOf({openStorage, ciphers}, accountId) {
   const wipeCaches = () =>
     Promise.all(CACHES.map((name) => openStorage(name).clear()));
 
+  async function wipe() {
+    await wipeCaches();
+    const rows = await ownWork.getAllKeys();
+    const own = rows.filter((row) => row.startsWith(`${accountId}/`));
+    if (own.length) await ownWork.removeMany(own);
+    await ciphers.destroyKey(accountId);
+  }
+
   return {
     exists,
+    wipe,
     wipeCaches,
     async create() {
-      if (await exists()) return;
+      if (await exists()) {
+        if (await ciphers.loadCipher(accountId)) return;
+        // A new iPhone gets the old one's files from its backup, but never their key.
+        await wipe();
+      }
       await ciphers.createKey(accountId);
       await ownWork.setItem(formatRow, FORMAT_VERSION);
     },
@@ -38,13 +51,6 @@ export function diskOf({openStorage, ciphers}, accountId) {
           createVault(openStorage(name), cipher, accountId),
         ]),
       );
-    },
-    async wipe() {
-      await wipeCaches();
-      const rows = await ownWork.getAllKeys();
-      const own = rows.filter((row) => row.startsWith(`${accountId}/`));
-      if (own.length) await ownWork.removeMany(own);
-      await ciphers.destroyKey(accountId);
     },
   };
 }

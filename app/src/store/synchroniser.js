@@ -5,8 +5,9 @@ import {overtakes} from './outbox/relations';
 import {createSender} from './outbox/sender';
 
 /** Sends the outbox and downloads changes, and keeps trying until both have worked. */
-export function createSynchroniser({outbox, replica, request}) {
+export function createSynchroniser({outbox, replica, request, beforeSending}) {
   const sender = createSender({outbox, request});
+  const send = () => beforeSending().then(sender.send);
   const retry = retrying(refresh);
   let stopped = false;
 
@@ -34,18 +35,22 @@ export function createSynchroniser({outbox, replica, request}) {
 
   /** Never rejects. Resolves to whether everything got through. */
   async function refresh() {
-    const hasSent = await succeeds(sender.send);
+    const hasSent = await succeeds(send);
     const hasDownloaded = await download();
     if (hasSent && hasDownloaded) retry.reset();
     else if (hasDownloaded) await succeeds(sender.setAsideFaulty);
     return hasSent && hasDownloaded;
   }
 
-  /** Keeps its place behind earlier edits, and resolves once the records show its result. */
-  async function writeOnline(options) {
-    await sender.send();
+  async function waitForTurn(options) {
+    await send();
     const isAhead = (edit) => edit.state !== 'sent' && overtakes(options, edit);
     if (outbox.all().some(isAhead)) throw failure('unsent');
+  }
+
+  /** Keeps its place behind earlier edits, and resolves once the records show its result. */
+  async function writeOnline({isUrgent, ...options}) {
+    if (!isUrgent) await waitForTurn(options);
     try {
       const answer = await request({idempotencyKey: newId(), ...options});
       await download();

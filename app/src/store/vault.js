@@ -1,6 +1,9 @@
+import chunk from 'lodash/chunk';
 import {takingTurns} from '../utils/scheduling';
 
 const LONGEST_ROW = 500_000;
+// Before Android 12, SQLite takes at most 999 values in one statement.
+const MOST_ROWS_PER_QUERY = 900;
 // Sealed text is base64, so it never holds this mark.
 const PART_MARK = '#';
 // Storage cannot write and delete in one transaction, so a row is blanked first.
@@ -106,7 +109,12 @@ export function createVault(storage, cipher, accountId) {
     /** Stores all of `{key: value}` or none of it. Null deletes. */
     write: (changes) =>
       whileOpen(() => Object.keys(changes).length && commit(changes)),
-    clear: () => whileOpen(async () => storage.removeMany(await ownRows())),
+    clear: () =>
+      whileOpen(async () => {
+        for (const rows of chunk(await ownRows(), MOST_ROWS_PER_QUERY)) {
+          await storage.removeMany(rows);
+        }
+      }),
     /** Lets the writes already asked for finish, and refuses later ones. */
     close: () =>
       inTurn(() => {

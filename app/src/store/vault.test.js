@@ -56,3 +56,15 @@ test('a closed vault writes nothing', async () => {
   await expect(vault.write({late: 'answer'})).rejects.toThrow('closed');
   expect(await rows()).toEqual({});
 });
+
+test('a large caseload is cleared in statements that an old SQLite takes', async () => {
+  const {vault, storage, rows} = await newVault();
+  const keys = Array.from({length: 1200}, (_, index) => [index, 'record']);
+  await vault.write(Object.fromEntries(keys));
+  const removals = jest.spyOn(storage, 'removeMany');
+  await vault.clear();
+  expect(await rows()).toEqual({});
+  for (const [removed] of removals.mock.calls) {
+    expect(removed.length).toBeLessThan(1000);
+  }
+});

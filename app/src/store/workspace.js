@@ -1,4 +1,5 @@
 import {persistStore} from 'redux-persist';
+import {dateIn} from '#domain/calendar.js';
 import {api} from '../services/api';
 import {failure} from '../services/failure';
 import {createRequester} from '../services/request';
@@ -27,7 +28,12 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   const replica = createReplica({store, vaults, request});
   const outbox = createOutbox({store, vault: vaults.edits});
   const drafts = createDrafts(vaults.edits);
-  const synchroniser = createSynchroniser({outbox, replica, request});
+  const synchroniser = createSynchroniser({
+    outbox,
+    replica,
+    request,
+    beforeSending: reportZoneIfAhead,
+  });
   let closed = false;
   let zoneToReport = null;
   let persistor;
@@ -49,14 +55,26 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     refetchLists();
   }
 
+  const knownZone = () =>
+    store.getState().records.byKind.me?.[account.id]?.timeZone;
+
   // Only once for each wake, or two devices in two zones would take turns for ever.
   async function reportZone() {
-    const me = store.getState().records.byKind.me?.[account.id];
-    if (zoneToReport && me && me.timeZone !== zoneToReport) {
+    if (zoneToReport && knownZone() && knownZone() !== zoneToReport) {
       const body = {timeZone: zoneToReport};
       await request({method: 'PATCH', path: '/me', body});
     }
     zoneToReport = null;
+  }
+
+  // After a flight east, the server would take an edit dated today to be from the future.
+  async function reportZoneIfAhead() {
+    if (!zoneToReport || !knownZone()) return;
+    const today = (zone) => dateIn(zone, Date.now());
+    if (today(zoneToReport) <= today(knownZone())) return;
+    await reportZone().catch((error) => {
+      if (error.code === 'offline') throw error;
+    });
   }
 
   async function refresh() {

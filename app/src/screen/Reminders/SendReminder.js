@@ -1,11 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useRoute} from '@react-navigation/native';
-import {useState} from 'react';
+import isEqual from 'lodash/isEqual';
+import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {List, Screen, Segments, SubmitButton, useToast} from '../../components';
 import {
+  newId,
   useDraftForm,
   useIsOnline,
   useRecord,
@@ -73,6 +75,7 @@ function SendReminder({patient}) {
   const reminders = useRecord('patientReminders', patient.id);
   const blockedReason = useBlockedReason(patient);
   const [sendReminder] = useSendReminderMutation();
+  const attempt = useRef(null);
   const blank = blankReminder(useToday(patient.timeZone));
   const {form, clearDraft} = useDraftForm(`reminder ${patient.id}`, {
     resolver: zodResolver(reminderFormSchema(patient.timeZone)),
@@ -80,10 +83,12 @@ function SendReminder({patient}) {
   });
 
   async function send(body) {
-    const {status} = await sendReminder({
-      patientId: patient.id,
-      ...body,
-    }).unwrap();
+    // If only the answer was lost, sending the same again must not remind twice.
+    if (!isEqual(attempt.current?.body, body)) {
+      attempt.current = {patientId: patient.id, idempotencyKey: newId(), body};
+    }
+    const {status} = await sendReminder(attempt.current).unwrap();
+    attempt.current = null;
     form.reset(blank);
     clearDraft();
     setView('status');

@@ -98,3 +98,21 @@ test('sending says why it cannot, and keeps the text', async () => {
   expect(await control('Send now')).toBeDisabled();
   expect((await field('Message')).props.value).toBe('Stretch');
 });
+
+test('sending again after a lost answer reminds the patient once', async () => {
+  await fill('Message', 'Measure the swelling');
+  const realFetch = fetch;
+  const network = jest
+    .spyOn(global, 'fetch')
+    .mockImplementation(async (url, options) => {
+      const response = await realFetch(url, options);
+      if (!url.endsWith('/reminders')) return response;
+      network.mockRestore();
+      throw new TypeError('Lost.');
+    });
+  await tap('Send now');
+  await see(/^The server could not be reached/);
+  await tap('Send now');
+  await see('Sent');
+  expect(await reminders()).toHaveLength(1);
+});

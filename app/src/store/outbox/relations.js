@@ -39,8 +39,10 @@ function requestOfBoth(earlier, later) {
   }
   if (!isPartial) {
     // The server has never seen the earlier edit, which the later one took as its base.
+    // A later edit with no base means to overwrite.
     const base = earlier.body?.base;
-    return base ? {...later, body: {...later.body, base}} : later;
+    const isCompared = base !== undefined && later.body?.base !== undefined;
+    return isCompared ? {...later, body: {...later.body, base}} : later;
   }
   const body = {...earlier.body, ...later.body};
   if (body.base) body.base = {...later.body.base, ...earlier.body?.base};
@@ -69,13 +71,16 @@ export const folded = (earlier, amendment) => ({
 /** The edit with the therapist's choice for each field that clashed. */
 export function withChoices(edit, choices) {
   const base = {...edit.body.base, ...edit.error.current};
-  const chosenIn = (set) => ({...set, ...pick(choices, Object.keys(set))});
+  const chosenIn = (fields) =>
+    fields && {...fields, ...pick(choices, Object.keys(fields))};
   return {
     ...edit,
     body: {...edit.body, ...choices, base},
-    shows: edit.shows.map((effect) =>
-      effect.set ? {...effect, set: chosenIn(effect.set)} : effect,
-    ),
+    shows: edit.shows.map((effect) => ({
+      ...effect,
+      set: chosenIn(effect.set),
+      update: chosenIn(effect.update),
+    })),
   };
 }
 

@@ -18,7 +18,10 @@ function editedList(items = [], {put, update, drop}, edit) {
 
 function withEffect(stored, effect, edit) {
   const {id, list, put, create = put && {id}} = effect;
-  const record = stored ?? create;
+  // What the server would not remove is still there, such as an open alert.
+  if (edit.state === 'refused' && (effect.remove || effect.drop)) return stored;
+  // Nothing is made up for a patient whom the server no longer has.
+  const record = stored ?? (edit.error?.status === 404 ? null : create);
   if (effect.remove || !record) return null;
   return marked(
     {

@@ -130,6 +130,10 @@ export function createPhone({origin, socket = false, ...overrides} = {}) {
     storage: (name) => real.openStorage(onThisPhone(name)),
     secret: (name) => real.keychain.readSecret(onThisPhone(name)),
     cipherOf: ({id}) => real.ciphers.loadCipher(onThisPhone(id)),
+    async loseKeychain({id}) {
+      await real.keychain.removeSecret(onThisPhone('session'));
+      await real.ciphers.destroyKey(onThisPhone(id));
+    },
     async rawRows() {
       const rows = {};
       for (const storage of STORAGE_NAMES.map(phone.storage)) {
