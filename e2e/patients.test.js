@@ -38,7 +38,17 @@ test('check 7: 5 of 7 sessions show as 71%', async (t) => {
   await phone.tap(/Test Patient.*71% 5 of 7/);
   await phone.see('Last 7 days, 1 due today');
   await phone.see('71%');
+  await phone.see('Details');
   await phone.shot('profile');
+
+  await phone.tap('Go to Plan');
+  const band = await phone.page
+    .getByRole('heading', {name: 'Plan', exact: true})
+    .elementHandle();
+  await phone.page.waitForFunction((element) => {
+    const {top} = element.getBoundingClientRect();
+    return top > 60 && top < 100;
+  }, band);
 });
 
 test('check 11: discharge refuses new sessions and keeps the history', async (t) => {
@@ -65,6 +75,27 @@ test('check 11: discharge refuses new sessions and keeps the history', async (t)
   await phone.shot('profile-discharged');
   await phone.tap(/Bridge/);
   await phone.see(/Felt steady/);
+});
+
+test('an over-current run reaches the open list, and a hold answers it', async (t) => {
+  const patient = await patientOnPlan(server, today(), {began: 0});
+  const session = await patient.record(patient.electro, 0);
+  const phone = await openPhone(t, patient.therapist);
+  await phone.see('Nobody needs attention');
+  await patient.reportRun(session, {peakMa: 90});
+  await phone.see('Over-current: 90 mA, cap 40 mA');
+  await phone.tap(/^Test Patient\. Over-current/);
+  await phone.shot('profile-alert');
+  await phone.tap('Hold electrotherapy');
+  await phone.see('Hold electrotherapy for Test Patient?');
+  await phone.tap('Hold electrotherapy');
+  await phone.see(/^Not received by the patient's app yet/);
+  await phone.shot('profile-hold');
+  assert.deepEqual(
+    (await patient.companion.list('/companion/schedule')).map(({type}) => type),
+    ['exercise'],
+  );
+  await phone.see(/^Received by the patient's app/);
 });
 
 test('long and non-Latin names fit a small phone and large text', async (t) => {

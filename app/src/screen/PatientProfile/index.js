@@ -1,17 +1,13 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/styles';
 import {Button, Screen, useActionSheet} from '../../components';
 import {useRefresh} from '../../hook/data';
-import FollowUpSection from '../FollowUps/FollowUpSection';
-import RecentHistorySection from '../History/RecentHistorySection';
-import PlanSection from '../Plans/PlanSection';
 import AlertsSection from '../Progress/AlertsSection';
-import ProgressSection from '../Progress/ProgressSection';
 import Cautions from './_Partials/Cautions';
-import Details from './_Partials/Details';
+import Chapters from './_Partials/Chapters';
 import Hero from './_Partials/Hero';
-import Photos from './_Partials/Photos';
 import Standing from './_Partials/Standing';
 import useProfileActions from './_Partials/useProfileActions';
 import withCase from './withCase';
@@ -22,7 +18,7 @@ function PatientProfile(thisCase) {
   const {onRefresh} = useRefresh();
   const showActions = useActionSheet();
   const {actions, main, inSheet} = useProfileActions(thisCase);
-  const patientId = patient.id;
+  const scrollRef = useRef(null);
 
   const footer = (
     <View style={styles.buttons}>
@@ -48,17 +44,16 @@ function PatientProfile(thisCase) {
       }}
       onRefresh={onRefresh}
       footer={footer}
+      scrollRef={scrollRef}
     >
-      <Hero {...thisCase} />
-      <Cautions {...thisCase} actions={actions} />
-      <AlertsSection patientId={patientId} />
-      <Standing {...thisCase} actions={actions} />
-      <ProgressSection patientId={patientId} />
-      <PlanSection patientId={patientId} />
-      <FollowUpSection patientId={patientId} />
-      <Details patient={patient} />
-      <Photos patient={patient} />
-      <RecentHistorySection patientId={patientId} />
+      <Chapters patient={patient} scrollRef={scrollRef}>
+        <Hero {...thisCase} />
+        <View style={styles.notices}>
+          <Cautions {...thisCase} actions={actions} />
+          <AlertsSection patientId={patient.id} />
+          <Standing {...thisCase} actions={actions} />
+        </View>
+      </Chapters>
     </Screen>
   );
 }
@@ -67,6 +62,7 @@ export default withCase(PatientProfile);
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  notices: {gap: space.hair},
   more: {flexGrow: 1},
   main: {flexGrow: 4, maxWidth: '100%'},
 });
