@@ -8,7 +8,7 @@ import Fastify from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {mountSocket} from '../live/socket.js';
 import {toApiError} from './error-answer.js';
-import {notFound} from './errors.js';
+import {ApiError, notFound} from './errors.js';
 import {mountRoutes} from './routes.js';
 
 const manifest = JSON.parse(
@@ -49,13 +49,21 @@ function answerErrors(app, services) {
   });
 }
 
-function acceptEmptyJson(app) {
+// Many clients name a type, often a form's, even when they send no body.
+function acceptEmptyBodies(app) {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeContentTypeParser('text/plain');
   app.addContentTypeParser(
     'application/json',
     {parseAs: 'string'},
     (request, body, done) => (body ? parse(request, body, done) : done(null)),
+  );
+  app.addContentTypeParser('*', {parseAs: 'string'}, (_request, body, done) =>
+    done(
+      body
+        ? new ApiError(415, 'invalid', 'Send the body as application/json.')
+        : null,
+    ),
   );
 }
 
@@ -90,7 +98,7 @@ export async function buildApp(services) {
       reply.code(404).send({error: notFound('There is no such address.')}),
   });
   answerErrors(app, services);
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(multipart);
   await describeApi(app);
