@@ -52,17 +52,28 @@ const findItems = together(async (db, posts) => {
   return posts.map(({planItemId, date}) => byPost[`${planItemId} ${date}`]);
 });
 
-async function findItem({db, patient, body}) {
-  const item = await findItems(db, body);
-  return item?.patientId === patient.id ? item : null;
+const therapyEnded = () =>
+  conflict('discharged', 'Therapy has ended. No session can be added.');
+
+async function findItem(ctx) {
+  const item = await findItems(ctx.db, ctx.body);
+  if (item && item.patientId === ctx.patient?.id) return item;
+  const formerRecord =
+    item &&
+    (await ctx
+      .own('patients')
+      .select('id')
+      .where('id', '=', item.patientId)
+      .executeTakeFirst());
+  throw formerRecord
+    ? therapyEnded()
+    : notFound('That item is in none of your plans.');
 }
 
 const insertSessions = together((db, rows) => insertAll(db, 'sessions', rows));
 
 function checkAllowed({account, patient, body: {date}}, item, today) {
-  if (patient.linkedAppUserId !== account.id) {
-    throw conflict('discharged', 'Therapy has ended. No session can be added.');
-  }
+  if (patient.linkedAppUserId !== account.id) throw therapyEnded();
   if (date > today) {
     throw invalid({date: `Use a date up to today, ${today}.`});
   }
@@ -124,8 +135,7 @@ async function careAfter({db, patient}, item, {done, date}) {
 /** Stores the one session of an item on a date, or updates it. */
 export async function recordSession(ctx) {
   const {patient} = ctx;
-  const item = patient && (await findItem(ctx));
-  if (!item) throw notFound('That item is in none of your plans.');
+  const item = await findItem(ctx);
   const today = todayOf(patient, ctx.now);
   checkAllowed(ctx, item, today);
 

@@ -127,6 +127,19 @@ test('discharge refuses sessions, also after readmission, and keeps them readabl
   assert.equal((await companion.list('/companion/sessions')).length, 1);
 });
 
+test('a session for a former therapist is refused as discharged', async () => {
+  const story = await start();
+  await story.therapist.post(`${story.path}/discharge`);
+  const next = await server.therapist();
+  const {id} = await next.post('/patients', {name: 'Ada'});
+  await story.companion.post(
+    '/companion/link',
+    await next.post(`/patients/${id}/invites`),
+  );
+  const {status, body} = await tryPost(story, story.exercise, -1);
+  assert.deepEqual([status, body.error.code], [409, 'discharged']);
+});
+
 test('the list pages newest first, and narrows to dates', async () => {
   const story = await start();
   const {therapist, path, day} = story;
