@@ -1,4 +1,5 @@
 import {findAccount, notificationsOf} from '../accounts/store.js';
+import {countTries} from '../core/tries.js';
 import {deliveryChores} from './deliver.js';
 import {dispatch} from './dispatch.js';
 
@@ -9,11 +10,18 @@ const NOTICES = {
   activities: 'One of your activities has changed',
 };
 
+// A patient's app can raise any number of alerts at once, when it catches up.
+const ALERT_NOTICES = {name: 'alert notices', most: 10, minutes: 60};
+
 async function notify(ctx, {therapistId, topic}) {
   const {sms, mail} = ctx.settings;
   if (!sms && !mail) return;
   const account = await findAccount(ctx.db, 'id', therapistId);
   if (!notificationsOf(account)[topic]) return;
+  if (topic === 'alerts') {
+    const {isAllowed} = await countTries(ctx, ALERT_NOTICES, therapistId);
+    if (!isAllowed) return;
+  }
   await dispatch(ctx, {
     channel: account.phone ? 'sms' : 'mail',
     recipient: account.phone ?? account.email,

@@ -23,6 +23,7 @@ export async function startTestServer({sample, env, browserAppDir} = {}) {
     services: server.services,
     db: server.services.db,
     socket: ({token}) => openSocket(server.origin, token),
+    pauseDueWork: server.dueWork.stop,
     /** The statements that ran during `action`. Jobs are paused meanwhile. */
     async queriesDuring(action) {
       await server.dueWork.stop();
