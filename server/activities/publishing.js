@@ -1,4 +1,3 @@
-import isEmpty from 'lodash/isEmpty.js';
 import isMatch from 'lodash/isMatch.js';
 import {searchTextOf} from '#domain/activities/filter.js';
 import {hasMoved} from '#domain/activities/moves.js';
@@ -6,7 +5,7 @@ import {ACTIVITY_DEFAULTS, activityFaults} from '#domain/activities/schema.js';
 import {hasEnded} from '#domain/activities/timing.js';
 import {newId} from '../core/ids.js';
 import {requireOwnFile} from '../files/store.js';
-import {conflict, invalid} from '../http/errors.js';
+import {conflict, refuseFields} from '../http/errors.js';
 import {noticeCancellation, noticeMove} from './notices.js';
 import {
   fillSeats,
@@ -27,7 +26,7 @@ async function refuseFaults(ctx, activity, moreFaults) {
   if (body.hostId && !(await findExpert(db, body.hostId))) {
     faults.hostId = 'No expert has this id.';
   }
-  if (!isEmpty(faults)) throw invalid(faults);
+  refuseFields(faults);
   if (body.coverUrl) await requireOwnFile(ctx, body.coverUrl, 'coverUrl');
 }
 

@@ -1,6 +1,5 @@
 import {stringify} from 'csv-stringify/sync';
-import isEmpty from 'lodash/isEmpty.js';
-import {conflict, invalid} from '../http/errors.js';
+import {conflict, refuseFields} from '../http/errors.js';
 import {page} from '../http/paging.js';
 import {
   lockActivity,
@@ -82,7 +81,7 @@ async function refuseMarksWithoutSeat(db, activityId, marks) {
     if (seated.has(therapistId)) return;
     faults[`marks.${index}.therapistId`] = 'This therapist has no seat.';
   });
-  if (!isEmpty(faults)) throw invalid(faults);
+  refuseFields(faults);
 }
 
 export async function markAttendance(ctx, id) {

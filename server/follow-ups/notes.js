@@ -13,7 +13,7 @@ import {
 } from '#domain/follow-ups/schemas.js';
 import {afterCorrection, afterFollowUp} from '#domain/follow-ups/state.js';
 import {newId} from '../core/ids.js';
-import {conflict, invalid} from '../http/errors.js';
+import {conflict, refuseFields} from '../http/errors.js';
 import {page, pageQuery} from '../http/paging.js';
 import {changeState} from './states.js';
 import {
@@ -30,8 +30,7 @@ function checkNote(ctx, note, acceptedDate) {
   const today = dateIn(ctx.account.timeZone, ctx.now);
   // After a flight west, a date that was accepted can lie ahead of today.
   const latest = acceptedDate > today ? acceptedDate : today;
-  const problems = noteProblems(note, latest);
-  if (Object.keys(problems).length > 0) throw invalid(problems);
+  refuseFields(noteProblems(note, latest));
 }
 
 async function record(ctx) {

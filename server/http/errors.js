@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty.js';
 import {fieldErrors} from '#domain/fields.js';
 
 /** A refusal with a sentence for the user. `details` join the answer's `error`. */
@@ -40,6 +41,11 @@ export function invalid(fields, message) {
     ? `${first} (and ${others.length} more)`
     : first;
   return new ApiError(422, 'invalid', message ?? summary, {fields});
+}
+
+/** Throws a 422 if `fields` names any. */
+export function refuseFields(fields) {
+  if (!isEmpty(fields)) throw invalid(fields);
 }
 
 export function tooManyTries(now, resetsAt) {

@@ -9,18 +9,16 @@ import {
 } from '#domain/patients/schemas.js';
 import {hasTrail} from '../audit/trail.js';
 import {newId} from '../core/ids.js';
-import {conflict, invalid} from '../http/errors.js';
+import {conflict, refuseFields} from '../http/errors.js';
 import {discardPhotosOf} from './attachments.js';
 import {recordStatus} from './events.js';
 import {insertPatient, updatePatient} from './store.js';
 import {patientView} from './view.js';
 
 function checkDates(ctx, fields) {
-  const errors = profileDateErrors(
-    fields,
-    dateIn(ctx.account.timeZone, ctx.now),
+  refuseFields(
+    profileDateErrors(fields, dateIn(ctx.account.timeZone, ctx.now)),
   );
-  if (errors) throw invalid(errors);
 }
 
 const createPatient = {

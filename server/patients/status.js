@@ -25,7 +25,6 @@ const pause = patientAction({
     });
     await recordStatus(ctx, patient, 'paused', {from, until});
     signalSchedule(ctx, patient);
-    await ctx.announce('patient-paused', {patient});
     return patient;
   },
 });
@@ -51,12 +50,6 @@ const resume = patientAction({
   },
 });
 
-// Listeners may write to the row, so the answer is read after them.
-async function announceAndReread(ctx, name, payload) {
-  await ctx.announce(name, payload);
-  return rereadPatient(ctx, payload.patient);
-}
-
 const discharge = patientAction({
   name: 'discharge',
   summary: 'End therapy',
@@ -74,10 +67,9 @@ const discharge = patientAction({
     await voidInvites(ctx, patient);
     await recordStatus(ctx, patient, 'discharged', {reason});
     signalSchedule(ctx, before);
-    return announceAndReread(ctx, 'patient-discharged', {
-      patient,
-      keepFollowUp,
-    });
+    await ctx.announce('patient-discharged', {patient, keepFollowUp});
+    // Listeners may write to the row, so the answer is read after them.
+    return rereadPatient(ctx, patient);
   },
 });
 
@@ -95,7 +87,7 @@ const readmit = patientAction({
       timeZone,
     });
     await recordStatus(ctx, patient, 'readmitted');
-    return announceAndReread(ctx, 'patient-readmitted', {patient});
+    return patient;
   },
 });
 

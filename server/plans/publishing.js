@@ -7,7 +7,7 @@ import {
   reviewProblem,
 } from '#domain/plans/schemas.js';
 import {recordHistory} from '../history/record.js';
-import {conflict, invalid} from '../http/errors.js';
+import {conflict, refuseFields} from '../http/errors.js';
 import {refuseIfDischarged} from '../patients/action.js';
 import {signalSchedule} from '../patients/events.js';
 import {todayOf, updatePatient} from '../patients/store.js';
@@ -38,7 +38,7 @@ async function checked(ctx, draft, patient) {
     ...(await videoProblems(ctx, draft.items)),
     ...(review && {reviewedContraindications: review}),
   };
-  if (Object.keys(fields).length > 0) throw invalid(fields);
+  refuseFields(fields);
   return {...data, items: await withOwnIds(ctx, data.items)};
 }
 

@@ -1,6 +1,6 @@
 import {nextOccurrence} from '#domain/reminders/repeats.js';
 import {reminderProblems, reminderSchema} from '#domain/reminders/schemas.js';
-import {conflict, invalid} from '../http/errors.js';
+import {conflict, refuseFields} from '../http/errors.js';
 import {page, pageQuery} from '../http/paging.js';
 import {sendNew} from './sending.js';
 import {
@@ -28,8 +28,7 @@ async function checkRoom(ctx, patient) {
 async function create(ctx) {
   const {record: patient, body, now} = ctx;
   requireLink(patient);
-  const problems = reminderProblems(body, patient.timeZone, now);
-  if (Object.keys(problems).length > 0) throw invalid(problems);
+  refuseFields(reminderProblems(body, patient.timeZone, now));
   const {id, text, repeat} = body;
   const dueAt = repeat
     ? nextOccurrence(repeat, patient.timeZone, now).at
