@@ -1,6 +1,7 @@
 // Which local notifications the phone should have pending.
 import countBy from 'lodash/countBy.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {dateIn} from '../calendar.js';
 import {remindAt} from '../follow-ups/due.js';
@@ -15,7 +16,10 @@ export const MOST_TRIGGERS = 48;
 export function reminderDays(states, account, now) {
   const booked = states.filter(({nextDate}) => nextDate);
   const perDate = countBy(booked, 'nextDate');
-  const times = uniqBy(booked, (state) => state.nextDate + state.snoozedUntil)
+  const dates = Object.keys(perDate);
+  const times = uniqBy(booked, (state) =>
+    state.snoozedUntil ? state : state.nextDate,
+  )
     .map((state) => remindAt(state, account))
     .filter((at) => at > now)
     .sort()
@@ -26,7 +30,7 @@ export function reminderDays(states, account, now) {
       at,
       date,
       due: perDate[date] ?? 0,
-      overdue: booked.filter(({nextDate}) => nextDate < date).length,
+      overdue: sumBy(dates, (each) => (each < date ? perDate[each] : 0)),
     }));
 }
 
