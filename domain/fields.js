@@ -122,8 +122,14 @@ export const weekdays = z
   .max(7, 'Choose each day once.')
   .transform((days) => [...new Set(days)].sort());
 
+const NOT_HTTPS = 'Use an address that starts with https.';
+const HTTPS_AND_HOST = /^https:\/\/[^\s/?#:.][^\s/?#]*([/?#]|$)/i;
+
+// React Native's URL takes any text and keeps its case, so the pattern does the checking there.
 export const httpsAddress = text(2000).pipe(
-  z.url({protocol: /^https$/, error: 'Use an address that starts with https.'}),
+  z
+    .url({protocol: /^https$/i, error: NOT_HTTPS, abort: true})
+    .refine((address) => HTTPS_AND_HOST.test(address), NOT_HTTPS),
 );
 
 export const uploadedFile = z

@@ -61,6 +61,10 @@ test('Me: settings, devices and signing out', async (t) => {
   const phone = await openPhone(t, therapist);
   await phone.tap('Me');
   await phone.tap(/Consultation fee/);
+  await phone.see('Cancel');
+  await phone.page.mouse.click(5, 5);
+  await phone.seeNo('Cancel');
+  await phone.tap(/Consultation fee/);
   await phone.fill('Fee', '45,5');
   await phone.shot('fee');
   await phone.tap('Save');

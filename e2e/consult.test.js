@@ -5,7 +5,7 @@ import {
   textIn,
   withConsultation,
 } from '../server/consultations/testing/consulting.js';
-import {SAMPLE_LOGIN} from '../server/stand-in/sample/therapists.js';
+import {SAMPLE_LOGIN} from '../server/stand-in/sample/login.js';
 import {startApp} from './support/index.js';
 
 const {server, openPhone} = await startApp({sample: true});

@@ -80,3 +80,11 @@ export async function pickPhoto(bytes = PHOTO) {
   });
   await tap('Choose from library');
 }
+
+/** GiftedChat draws nothing until it has been measured. */
+export async function layOutChat() {
+  const layout = {width: 390, height: 600};
+  fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
+    nativeEvent: {layout},
+  });
+}

@@ -9,6 +9,10 @@ Intl.DateTimeFormat = function (locales, options) {
 };
 
 delete global.TextDecoder;
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+delete Intl.ListFormat;
+delete Intl.Segmenter;
 
 // React Native has a WebSocket, and Node 20 does not.
 global.WebSocket = WebSocket;

@@ -21,16 +21,5 @@ export const kitTheme = createTheme({
         gap: space.xs + space.hair,
       },
     },
-    Overlay: {
-      animationType: 'fade',
-      backdropStyle: {backgroundColor: colors.scrim},
-      overlayStyle: {
-        width: '90%',
-        maxWidth: sizes.dialog,
-        maxHeight: '88%',
-        padding: 0,
-        borderRadius: radius.card,
-      },
-    },
   },
 });

@@ -1,4 +1,5 @@
 import {render} from '@testing-library/react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {z} from 'zod';
 import * as fields from '#domain/fields.js';
 import {
@@ -94,6 +95,9 @@ test("the server's refusal is shown on its field, and the form can be sent again
   await tap('Save');
   await see('Too high.');
   await see('Not saved.');
+  expect(AccessibilityInfo.announceForAccessibility.mock.lastCall).toEqual(
+    Platform.select({ios: ['Not saved.']}),
+  );
 
   await tap('Save');
   await seeNo('Not saved.');

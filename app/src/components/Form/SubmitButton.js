@@ -1,7 +1,7 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, Platform, View} from 'react-native';
 import {layout} from '../../assets/styles';
 import Button from '../Button';
 import {FieldError} from './FieldFrame';
@@ -13,10 +13,17 @@ export function FormError({form}) {
   const {errors} = useFormState({control: form.control});
   const {root, ...fields} = errors;
   const hasMarks = Object.keys(fields).length > 0;
-  const message = root?.save?.message ?? root?.message;
-  return (
-    <FieldError message={message ?? (hasMarks && t('form.checkFields'))} />
-  );
+  const message =
+    root?.save?.message ?? root?.message ?? (hasMarks && t('form.checkFields'));
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return <FieldError message={message} />;
 }
 
 /** `quiet` leaves out the error line, for a form with a second submit button. */

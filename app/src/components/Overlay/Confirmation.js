@@ -15,7 +15,7 @@ export default function Confirmation({
   const decline = () => onAnswer(false);
   return (
     <Dialog
-      ModalComponent={TopLayer}
+      Layer={TopLayer}
       title={title}
       message={message}
       onClose={decline}

@@ -1,10 +1,8 @@
-import {Overlay} from '@rneui/themed';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {layout, space} from '../../assets/styles';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import Text from '../Text';
-
-// Screen readers and keyboards leave by the dialog's own buttons.
-const SILENT_BACKDROP = {accessible: false, tabIndex: -1};
 
 /** Shown while it is mounted. `footer` holds its buttons, main one first. */
 export default function Dialog({
@@ -13,31 +11,58 @@ export default function Dialog({
   onClose,
   footer,
   children,
-  ...overlay
+  Layer = Modal,
 }) {
+  const {top, bottom} = useSafeAreaInsets();
+  const clearance = {
+    paddingTop: top + space.md,
+    paddingBottom: bottom + space.md,
+  };
   return (
-    <Overlay
-      isVisible
+    <Layer
+      transparent
+      animationType="fade"
       aria-label={title}
-      onBackdropPress={onClose}
-      pressableProps={SILENT_BACKDROP}
-      {...overlay}
+      onRequestClose={onClose}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      >
-        <View style={layout.stack}>
-          <Text heading={2} variant="heading">
-            {title}
-          </Text>
-          {message ? <Text>{message}</Text> : null}
+      {/* Android does not resize a dialog's window, and only this library follows the keyboard there. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[layout.fill, layout.centered, clearance]}>
+          {/* Screen readers and keyboards leave by the dialog's own buttons. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.card}
+            contentContainerStyle={styles.body}
+          >
+            <View style={layout.stack}>
+              <Text heading={2} variant="heading">
+                {title}
+              </Text>
+              {message ? <Text>{message}</Text> : null}
+            </View>
+            {children}
+            <View style={layout.tight}>{footer}</View>
+          </ScrollView>
         </View>
-        {children}
-        <View style={layout.tight}>{footer}</View>
-      </ScrollView>
-    </Overlay>
+      </KeyboardAvoidingView>
+    </Layer>
   );
 }
 
-const styles = StyleSheet.create({body: {padding: space.md, gap: space.md}});
+const styles = StyleSheet.create({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  card: {
+    flexGrow: 0,
+    width: '90%',
+    maxWidth: sizes.dialog,
+    borderRadius: radius.card,
+    backgroundColor: colors.white,
+  },
+  body: {padding: space.md, gap: space.md},
+});

@@ -50,7 +50,9 @@ export function OverlayProvider({children}) {
 
   return (
     <Overlays.Provider value={overlays}>
+      {/* Not collapsable, or hiding it would move every native view to a new parent. */}
       <View
+        collapsable={false}
         aria-hidden={Boolean(sheet)}
         inert={Boolean(sheet)}
         style={layout.fill}

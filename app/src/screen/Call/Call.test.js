@@ -1,3 +1,4 @@
+import {Modal, Platform} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {openSettings} from 'react-native-permissions';
 import {
@@ -71,6 +72,10 @@ function expectAllReleased() {
 test('a call goes out through our relay, on the loudspeaker, with both pictures', async () => {
   await meet();
   const callId = await placeCall();
+  // iOS would not show a Modal while a dialog or a photo is open.
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(
+    Platform.OS === 'ios' ? 0 : 1,
+  );
   expect((await home.next('ice')).candidate.candidate).toBe('candidate:own');
   expect(connections[0].configuration.iceServers).toMatchObject([
     {urls: ['turn:127.0.0.1:3478']},

@@ -1,9 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import {Avatar, Text} from '../../components';
+import TopLayer from '../../device/TopLayer';
 import {StreamView} from '../../device/webrtc';
 import {useRecord} from '../../hook/data';
 import {formatDuration} from '../../utils/format';
@@ -42,7 +43,7 @@ export default function CallScreen({view, controls, onClose}) {
   const hasPicture = Boolean(remoteStream && connectedAt);
 
   return (
-    <Modal
+    <TopLayer
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('call.title')}
@@ -97,7 +98,7 @@ export default function CallScreen({view, controls, onClose}) {
           <CallControls view={view} controls={controls} />
         )}
       </View>
-    </Modal>
+    </TopLayer>
   );
 }
 

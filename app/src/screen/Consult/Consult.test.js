@@ -1,4 +1,3 @@
-import {fireEvent} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {
   inboxRow,
@@ -11,6 +10,7 @@ import {
   currentScreen,
   field,
   fill,
+  layOutChat,
   open,
   pickPhoto,
   renderApp,
@@ -26,14 +26,6 @@ import {
 import {appNetwork} from '../../../testing/network';
 
 const server = withServer();
-
-/** GiftedChat draws nothing until it has been measured. */
-async function layOutChat() {
-  const layout = {width: 390, height: 600};
-  fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
-    nativeEvent: {layout},
-  });
-}
 
 async function openChat({therapist, patient}) {
   await renderApp(therapist, 'Conversation', {patientId: patient.id});

@@ -11,7 +11,12 @@ import {
 import {joinedTexts} from '../../utils/joinedTexts';
 import VersionChoice from './_Partials/VersionChoice';
 
-const FREE_TEXT_FIELDS = ['diagnosis', 'contraindications', 'notes'];
+const FREE_TEXT_FIELDS = [
+  'diagnosis',
+  'contraindications',
+  'notes',
+  'feedback',
+];
 
 const canMerge = (field, mine, theirs) =>
   FREE_TEXT_FIELDS.includes(field) && Boolean(mine && theirs);

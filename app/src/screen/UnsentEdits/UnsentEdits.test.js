@@ -12,6 +12,7 @@ import {
   waitFor,
   withServer,
 } from '../../../testing';
+import {caseloadOn} from '../Plans/testing/caseload';
 
 const server = withServer();
 afterEach(() => server.clock(null));
@@ -107,4 +108,23 @@ test('an edit that the server finds invalid is fixed in its own form, and nothin
   await tap('Save');
   await see('Everything is sent');
   await serverHas({birthDate: '2019-05-01', notes: 'Keep these notes.'});
+});
+
+test('a draft that was deleted elsewhere reads as it was typed, and can be kept', async () => {
+  const {therapist, patientId, draft, plans} = await caseloadOn(server);
+  const {id: planId, items} = await draft({fee: 4550});
+  await renderApp(therapist, 'PlanEditor', {patientId, planId});
+  await setOffline(true);
+  await fill(/^Title/, 'Phase two');
+  await tap('Save draft');
+  await therapist.delete(`/plans/${planId}`);
+  await setOffline(false);
+  await open('UnsentEdits');
+  await see(/^\D+45\.50$/);
+  await see(new RegExp(`^${items[0].name} `));
+
+  await tap('Fix');
+  await tap('Save draft');
+  await see('Everything is sent');
+  expect(await plans()).toMatchObject([{title: 'Phase two', fee: 4550}]);
 });

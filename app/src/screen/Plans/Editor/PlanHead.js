@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {sizes} from '../../../assets/styles';
 import {DateField, TextField} from '../../../components';
 import {FieldRow, PlanField, RangeField} from './PlanField';
@@ -16,5 +16,9 @@ export default function PlanHead() {
 }
 
 const styles = StyleSheet.create({
-  date: {flexGrow: 2, flexBasis: sizes.ring + sizes.dateBlock},
+  date: {
+    flexGrow: 2,
+    // On iOS the calendar opens under its field, and needs the whole line.
+    flexBasis: Platform.OS === 'ios' ? '100%' : sizes.ring + sizes.dateBlock,
+  },
 });

@@ -10,7 +10,7 @@ import {
   useConfirm,
   useToast,
 } from '../../../components';
-import {useRefusedEditActions} from '../../../hook/data';
+import {useAccount, useRecord, useRefusedEditActions} from '../../../hook/data';
 import EditHeading from './EditHeading';
 import {enteredIn, fieldName, valueInWords} from './fieldWords';
 
@@ -22,9 +22,13 @@ export default function RefusedCard({edit, dependents}) {
   const toast = useToast();
   const {retryEdit, discardEdit} = useRefusedEditActions();
   const {id, label, error, fix} = edit;
+  const {currency} = useAccount();
+  const patient = useRecord('patient', fix?.params?.patientId);
   const showFailure = ({message}) => toast(message, {tone: 'danger'});
   const reasons = {404: t('gone'), 422: t('invalid')};
   const isHopeless = error.status === 404 || error.code === 'unreadable';
+  // A draft that was deleted elsewhere can be kept as a new one, while its patient is there.
+  const canFix = fix && (!isHopeless || Boolean(patient));
 
   async function discard() {
     const isSure = await confirm({
@@ -54,11 +58,11 @@ export default function RefusedCard({edit, dependents}) {
         <Fact
           key={field}
           label={fieldName(field)}
-          value={valueInWords(value)}
+          value={valueInWords(field, value, currency)}
         />
       ))}
       <View style={layout.wrap}>
-        {fix && !isHopeless && (
+        {canFix && (
           <Button
             compact
             title={t('fix')}

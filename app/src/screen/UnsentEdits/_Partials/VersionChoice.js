@@ -48,8 +48,8 @@ export default function VersionChoice({
   });
   const name = fieldName(field);
   const versions = {
-    mine: valueInWords(mine),
-    theirs: valueInWords(theirs),
+    mine: valueInWords(field, mine),
+    theirs: valueInWords(field, theirs),
     ...(canMerge && {merged: t('conflict.mergedHint')}),
   };
   return (

@@ -1,0 +1,100 @@
+// Draws each screen on the sample, and looks for what a browser forgives and a phone does not.
+import {act} from '@testing-library/react-native';
+import {ScrollView, StyleSheet, VirtualizedList} from 'react-native';
+// eslint-disable-next-line @react-native/no-deep-imports
+import STYLE_NAMES from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
+import {SAMPLE_LOGIN} from '../../../server/stand-in/sample/login';
+import {
+  currentScreen,
+  layOutChat,
+  open,
+  renderApp,
+  screen,
+  waitFor,
+  withServer,
+} from '../../testing';
+import {navigationRef} from '../utils/navigationRef';
+import innerScreens from './screens';
+
+const server = withServer({command: ['stand-in']});
+
+// It needs a clash, which UnsentEdits.test.js makes.
+const TESTED_ELSEWHERE = ['EditConflict'];
+// The navigator sets this one on covered screens, for browsers.
+const STYLES = {...STYLE_NAMES, visibility: true};
+const TEXT_HOSTS = /^(Text|RNSVG(Text|TSpan))$/;
+
+function faultsIn(node, parent) {
+  if (typeof node === 'string') {
+    return TEXT_HOSTS.test(parent.type) ? [] : [`"${node}" is outside a Text`];
+  }
+  const style = StyleSheet.flatten(node.props.style) ?? {};
+  const unknown = Object.keys(style).filter((name) => !(name in STYLES));
+  return [
+    ...unknown.map((name) => `${node.type} has the style ${name}`),
+    ...(node.children ?? []).flatMap((child) => faultsIn(child, node)),
+  ];
+}
+
+function isInScrollView({parent}) {
+  if (!parent) return false;
+  const scrollsDown = parent.type === ScrollView && !parent.props.horizontal;
+  return scrollsDown || isInScrollView(parent);
+}
+
+async function expectFitForAPhone(name) {
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  const nestedLists = screen
+    .UNSAFE_queryAllByType(VirtualizedList)
+    .filter((list) => !list.props.horizontal && isInScrollView(list));
+  expect({
+    name: currentScreen(),
+    faults: [screen.toJSON()].flat().flatMap(faultsIn),
+    nestedLists: nestedLists.length,
+    hasFailed: screen.queryAllByText('Try again').length > 0,
+  }).toEqual({name, faults: [], nestedLists: 0, hasFailed: false});
+}
+
+async function paramsFromTheSample() {
+  const {token} = await server.guest.post('/auth/sign-in', SAMPLE_LOGIN);
+  const therapist = server.as(token);
+  const first = async (path) => (await therapist.get(path)).items[0];
+  const {patientId, sessionId, date} = await first('/alerts');
+  const path = `/patients/${patientId}`;
+  const plan = await first(`${path}/plans`);
+  const note = {date, channel: 'phone', findings: 'Walks well'};
+  const draft = await therapist.post(`${path}/plans`, {
+    ...plan,
+    id: undefined,
+    items: plan.items.map((item) => ({...item, id: undefined})),
+  });
+  const params = {
+    patientId,
+    sessionId,
+    date,
+    followUpId: (await therapist.post(`${path}/follow-ups`, note)).id,
+    activityId: (await first('/activities')).id,
+    courseId: (await first('/courses')).id,
+    expertId: (await first('/experts')).id,
+  };
+  return (name) => ({
+    ...params,
+    planId: name === 'PlanDetail' ? plan.id : draft.id,
+  });
+}
+
+test('every tab and inner screen', async () => {
+  const paramsOf = await paramsFromTheSample();
+  await renderApp({login: SAMPLE_LOGIN});
+  for (const name of ['Consult', 'Academy', 'Me', 'Patients']) {
+    await open(name);
+    await expectFitForAPhone(name);
+  }
+  for (const {name} of innerScreens) {
+    if (TESTED_ELSEWHERE.includes(name)) continue;
+    await open(name, paramsOf(name));
+    if (name === 'Conversation') await layOutChat();
+    await expectFitForAPhone(name);
+    await act(async () => navigationRef.reset({routes: [{name: 'Tabs'}]}));
+  }
+}, 600_000);
