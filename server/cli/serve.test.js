@@ -3,9 +3,10 @@ import {get} from 'node:https';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {execFileSync} from 'node:child_process';
-import {readFileSync, statSync} from 'node:fs';
+import {readdirSync, readFileSync, statSync} from 'node:fs';
 import {openDatabase} from '../db/index.js';
 import {createTestDatabase} from '../testing/database.js';
+import {PHOTO} from '../testing/people.js';
 import {runCommand, startServerProcess} from '../testing/process.js';
 
 const server = await startServerProcess({command: ['serve']});
@@ -105,6 +106,16 @@ test('a flood of frames closes the socket', async () => {
   socket.raw.on('message', () => socket.send('ping'));
   socket.send('ping');
   assert.equal(await socket.closed, 1008);
+});
+
+test('every file in the data folder is private', async () => {
+  await (await server.register()).upload(PHOTO);
+  for (const name of readdirSync(database.dataDir, {recursive: true})) {
+    assert.match(
+      statSync(join(database.dataDir, name)).mode.toString(8),
+      /00$/,
+    );
+  }
 });
 
 test('answers are not cached or framed, and the data folder is private', async () => {

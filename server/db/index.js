@@ -1,4 +1,4 @@
-import {chmodSync, existsSync, mkdirSync} from 'node:fs';
+import {chmodSync, existsSync, mkdirSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {Kysely} from 'kysely';
 import {OperatorError} from '../core/operator-error.js';
@@ -28,7 +28,8 @@ async function dialectFor({databaseUrl, databasePoolSize, dataDir}) {
 
 export async function openDatabase(settings) {
   mkdirSync(settings.dataDir, {recursive: true});
-  chmodSync(settings.dataDir, 0o700);
+  // A folder that holds other things is left as it is: our files are private anyway.
+  if (!readdirSync(settings.dataDir).length) chmodSync(settings.dataDir, 0o700);
   return new Kysely({
     dialect: await dialectFor(settings),
     log: settings.onQuery,

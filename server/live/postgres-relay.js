@@ -4,6 +4,7 @@ import pg from 'pg';
 
 const CHANNEL = 'remote_rehab_frames';
 const RETRY_MS = 500;
+const MOST_WAITING = 100_000;
 // A payload must stay under 8,000 bytes.
 const PIECES = /.{1,7900}/g;
 
@@ -50,25 +51,33 @@ export async function postgresRelay({settings, live, logError}) {
   async function reconnect() {
     client = null;
     while (!client && !isClosed) await connect().catch(() => sleep(RETRY_MS));
-    if (isClosed) await client?.end();
-    else live.dropAll();
+    if (isClosed) return client?.end();
+    live.dropAll();
+    send([]);
   }
 
   // What gathers while one statement is under way goes out in the next.
   async function notify() {
     if (!waiting.length || !client || isClosed) return;
-    const pieces = piecesOf(waiting.splice(0));
-    await client
-      .query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, pieces])
-      .catch((error) => logError(error, 'frame relay'));
+    const frames = waiting.splice(0);
+    try {
+      const values = [CHANNEL, piecesOf(frames)];
+      await client.query('select pg_notify($1, unnest($2::text[]))', values);
+    } catch (error) {
+      logError(error, 'frame relay');
+      // They go again once the connection is back.
+      waiting = frames.concat(waiting);
+    }
+  }
+
+  function send(frames) {
+    waiting = waiting.concat(frames).slice(-MOST_WAITING);
+    sending = sending.then(notify);
   }
 
   await connect();
   return {
-    send(frames) {
-      waiting = waiting.concat(frames);
-      sending = sending.then(notify);
-    },
+    send,
     async close() {
       await sending;
       isClosed = true;
