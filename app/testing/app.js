@@ -41,7 +41,7 @@ export const open = (name, params) => act(async () => openScreen(name, params));
 
 export const currentScreen = () => navigationRef.getCurrentRoute().name;
 
-async function launch() {
+export async function launch() {
   // The server answers at any moment, which React would report as updates outside act().
   global.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App />);

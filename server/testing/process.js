@@ -7,10 +7,12 @@ import {createTestDatabase} from './database.js';
 import {peopleOn} from './people.js';
 import {openSocket} from './socket.js';
 
-function commandPath(folder = process.cwd()) {
-  const path = join(folder, 'server/cli/main.js');
-  return existsSync(path) ? path : commandPath(dirname(folder));
-}
+const COMMAND = 'server/cli/main.js';
+
+export const projectRoot = (folder = process.cwd()) =>
+  existsSync(join(folder, COMMAND)) ? folder : projectRoot(dirname(folder));
+
+const commandPath = () => join(projectRoot(), COMMAND);
 
 // Settings of the machine that runs the tests must not reach the server.
 const environment = ({databaseUrl}, env) => ({

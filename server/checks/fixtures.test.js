@@ -1,0 +1,58 @@
+// Today's server on the databases that releases wrote. Each holds its own clock.
+import assert from 'node:assert/strict';
+import {join} from 'node:path';
+import {test} from 'node:test';
+import isPlainObject from 'lodash/isPlainObject.js';
+import mapValues from 'lodash/mapValues.js';
+import {createTestDatabase} from '../testing/database.js';
+import {
+  fixtureDatabase,
+  fixtureVersions,
+  lastingAnswer,
+  readRecording,
+} from '../testing/fixtures.js';
+import {runCommand, startServerProcess} from '../testing/process.js';
+
+function withoutNewFields(answer, recorded) {
+  if (Array.isArray(answer) && Array.isArray(recorded)) {
+    return answer.map((item, index) => withoutNewFields(item, recorded[index]));
+  }
+  if (!isPlainObject(answer) || !isPlainObject(recorded)) return answer;
+  return mapValues(recorded, (old, key) => withoutNewFields(answer[key], old));
+}
+
+async function assertAnswersHold(t, version, database) {
+  const server = await startServerProcess({database});
+  t.after(() => server.stop().then(database.drop));
+  for (const {token, answers} of readRecording(version, 'answers').readers) {
+    assert.ok(Object.keys(answers).length > 0);
+    for (const [path, recorded] of Object.entries(answers)) {
+      const answer = await lastingAnswer(server.as(token), path);
+      assert.deepEqual(
+        {[path]: withoutNewFields(answer, recorded)},
+        {[path]: recorded},
+      );
+    }
+  }
+}
+
+async function assertCommandWorks(database, ...parameters) {
+  const {code, stderr} = await runCommand(database, parameters);
+  assert.equal(code, 0, stderr);
+}
+
+for (const version of fixtureVersions()) {
+  test(`the database of ${version} opens and answers as it did`, async (t) => {
+    await assertAnswersHold(t, version, await fixtureDatabase(version));
+  });
+
+  test(`a backup of the database of ${version} restores to the same answers`, async (t) => {
+    const original = await fixtureDatabase(version);
+    t.after(original.drop);
+    const backup = join(original.dataDir, 'backup');
+    const restored = await createTestDatabase();
+    await assertCommandWorks(original, 'backup', backup);
+    await assertCommandWorks(restored, 'restore', backup);
+    await assertAnswersHold(t, version, restored);
+  });
+}
