@@ -24,13 +24,23 @@ const TESTED_ELSEWHERE = ['EditConflict'];
 const STYLES = {...STYLE_NAMES, visibility: true};
 const TEXT_HOSTS = /^(Text|RNSVG(Text|TSpan))$/;
 
+const isControl = ({type, props}) =>
+  type === 'TextInput' || (props?.accessible && props.onClick);
+const holdsControl = ({children}) =>
+  children?.some((child) => isControl(child) || holdsControl(child));
+
 function faultsIn(node, parent) {
   if (typeof node === 'string') {
     return TEXT_HOSTS.test(parent.type) ? [] : [`"${node}" is outside a Text`];
   }
   const style = StyleSheet.flatten(node.props.style) ?? {};
   const unknown = Object.keys(style).filter((name) => !(name in STYLES));
+  // VoiceOver reads an accessible view as one thing, and reaches nothing inside it.
+  const hidesControl = node.props.accessible && holdsControl(node);
   return [
+    ...(hidesControl
+      ? [`${node.props.accessibilityLabel} holds a control`]
+      : []),
     ...unknown.map((name) => `${node.type} has the style ${name}`),
     ...(node.children ?? []).flatMap((child) => faultsIn(child, node)),
   ];

@@ -132,8 +132,18 @@ test('a half-filled form comes back with the values that it started from, until 
   expect(draft.form.formState.defaultValues).toEqual({notes: 'Week 1'});
 
   await draft.clearDraft();
+  draft.form.setValue('notes', 'Autocorrected while the form closes');
+  appBecomes('background');
   await screen.unmountAsync();
   await launch(<Form notes="Changed elsewhere" />);
   await screen.findByText('Changed elsewhere');
   expect(draft.restored).toBe(false);
+
+  draft.form.reset({notes: 'Saved'});
+  await draft.clearDraft();
+  draft.form.setValue('notes', 'Saved, and written on');
+  appBecomes('background');
+  await screen.unmountAsync();
+  await launch(<Form notes="Saved" />);
+  await screen.findByText('Saved, and written on');
 });

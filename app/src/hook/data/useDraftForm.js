@@ -5,6 +5,7 @@ import {
   useEffect,
   useLayoutEffect,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import {useForm} from 'react-hook-form';
@@ -13,6 +14,14 @@ import {useClient, useWorkspace} from './DataProvider';
 
 const PAUSE_MS = 300;
 const LONGEST_UNSAVED_MS = 2000;
+
+/** Null while the form holds what it started from. */
+function draftIn(getValues, control) {
+  const values = JSON.parse(JSON.stringify(getValues()));
+  // The form's own state holds these only as of its last render.
+  const defaults = JSON.parse(JSON.stringify(control._defaultValues));
+  return isEqual(values, defaults) ? null : {values, defaults};
+}
 
 /** `useForm`, with what was typed kept on disk under `key` until `clearDraft` is called. */
 export function useDraftForm(key, options) {
@@ -24,15 +33,13 @@ export function useDraftForm(key, options) {
     defaultValues: draft?.defaults ?? options.defaultValues,
   });
   const {getValues, reset, watch, control} = form;
+  const isFinished = useRef(false);
 
   const keep = useMemo(() => {
     function write() {
-      const values = JSON.parse(JSON.stringify(getValues()));
-      // The form's own state holds these only as of its last render.
-      const defaults = JSON.parse(JSON.stringify(control._defaultValues));
-      const next = isEqual(values, defaults) ? null : {values, defaults};
+      if (isFinished.current) return;
       // The text is still in the form, and saving it reports a storage fault.
-      drafts.set(key, next).catch(() => {});
+      drafts.set(key, draftIn(getValues, control)).catch(() => {});
     }
     return debounce(write, PAUSE_MS, {maxWait: LONGEST_UNSAVED_MS});
   }, [drafts, key, getValues, control]);
@@ -59,8 +66,11 @@ export function useDraftForm(key, options) {
 
   const clearDraft = useCallback(() => {
     keep.cancel();
+    // A form that stays open has been reset by now. Any other is closing, when iOS may
+    // still commit an autocorrection, which must not bring saved text back as a draft.
+    isFinished.current = draftIn(getValues, control) !== null;
     return drafts.set(key, null).catch(() => {});
-  }, [drafts, key, keep]);
+  }, [drafts, key, keep, getValues, control]);
 
   return {form, restored: draft !== null, clearDraft};
 }
