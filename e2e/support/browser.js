@@ -11,10 +11,13 @@ const CALL_FLAGS = [
   '--allow-loopback-in-peer-connection',
 ];
 
-export function launchBrowser() {
+export function chromiumPath() {
   const executablePath = process.env.PATH.split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)))
     .find(existsSync);
   if (!executablePath) throw new Error('Install Chromium to run these tests.');
-  return chromium.launch({executablePath, args: CALL_FLAGS});
+  return executablePath;
 }
+
+export const launchBrowser = () =>
+  chromium.launch({executablePath: chromiumPath(), args: CALL_FLAGS});
