@@ -1,4 +1,7 @@
+import {readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {gzipSync} from 'node:zlib';
 import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
 
@@ -23,9 +26,21 @@ const worklets = {
   },
 };
 
+/** The server sends the .gz twin of a file to a browser that accepts it. */
+const compressed = {
+  name: 'compressed',
+  writeBundle({dir}, files) {
+    for (const name of Object.keys(files)) {
+      if (!/\.(js|css|ttf)$/.test(name)) continue;
+      const path = join(dir, name);
+      writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+    }
+  },
+};
+
 export default defineConfig({
   root: beside('web'),
-  plugins: [worklets],
+  plugins: [worklets, compressed],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     alias: {'react-native': 'react-native-web', '#domain': beside('../domain')},

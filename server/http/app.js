@@ -1,4 +1,5 @@
 import {existsSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -81,7 +82,19 @@ async function describeApi(app) {
 
 async function serveBrowserApp(app, root = BROWSER_APP) {
   if (!existsSync(root)) return;
-  await app.register(staticFiles, {root, preCompressed: true});
+  await app.register(staticFiles, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    // The name of an asset holds a hash of its content.
+    setHeaders: (response, path) =>
+      response.setHeader(
+        'cache-control',
+        path.startsWith(join(root, 'assets'))
+          ? 'public, max-age=31536000, immutable'
+          : 'no-cache',
+      ),
+  });
 }
 
 export async function buildApp(services) {
