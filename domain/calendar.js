@@ -1,12 +1,24 @@
 // A date is 'YYYY-MM-DD' and an instant is ISO 8601 in UTC, so both compare as text.
+import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 const DAY_MS = 86_400_000;
+const MOST_REMEMBERED = 2000;
 
-export const dayNumber = (date) => Date.parse(date) / DAY_MS;
+// A caseload asks about the same few days thousands of times.
+function remembering(convert) {
+  const remembered = memoize(convert);
+  return (value) => {
+    if (remembered.cache.size > MOST_REMEMBERED) remembered.cache.clear();
+    return remembered(value);
+  };
+}
 
-export const dateOfDayNumber = (day) =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const dayNumber = remembering((date) => Date.parse(date) / DAY_MS);
+
+export const dateOfDayNumber = remembering((day) =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 
 export const addDays = (date, days) => dateOfDayNumber(dayNumber(date) + days);
 

@@ -4,12 +4,17 @@ import deburr from 'lodash/deburr.js';
 const MARKS =
   /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\p{Cf}/gu;
 
-/** Text as search compares it: without case, accents or repeated spaces. */
-export const fold = (value) =>
+const NOT_ASCII = /[^ -~]/;
+
+const withoutMarks = (value) =>
   deburr(value.normalize('NFKD').toLowerCase())
     .replace(MARKS, '')
     .replace(/ς/g, 'σ')
-    .replace(/[‘’]/g, "'")
+    .replace(/[‘’]/g, "'");
+
+/** Text as search compares it: without case, accents or repeated spaces. */
+export const fold = (value) =>
+  (NOT_ASCII.test(value) ? withoutMarks(value) : value.toLowerCase())
     .replace(/\s+/g, ' ')
     .trim();
 

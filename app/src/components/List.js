@@ -51,8 +51,8 @@ export default function List({
   const shared = {
     tabIndex: 0,
     keyExtractor: idOf,
-    initialNumToRender: 12,
-    windowSize: 7,
+    initialNumToRender: 10,
+    windowSize: 5,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, cards && styles.cards],
     refreshControl,

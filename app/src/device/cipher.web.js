@@ -1,5 +1,4 @@
 import {del, get, set} from 'idb-keyval';
-import {base64OfBytes, bytesOfBase64} from '../utils/bytes';
 
 const NONCE_BYTES = 12;
 const EXTRACTABLE = false;
@@ -30,10 +29,10 @@ export async function loadCipher(name) {
         utf8(text),
       );
       // Twelve bytes need no padding, so the two parts join into one base64 text.
-      return base64OfBytes(nonce) + base64OfBytes(new Uint8Array(sealed));
+      return nonce.toBase64() + new Uint8Array(sealed).toBase64();
     },
     async open(sealed, label) {
-      const bytes = bytesOfBase64(sealed);
+      const bytes = Uint8Array.fromBase64(sealed);
       const plain = await crypto.subtle.decrypt(
         gcm(bytes.subarray(0, NONCE_BYTES), label),
         key,
