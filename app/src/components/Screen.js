@@ -1,12 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, sizes, space} from '../assets/styles';
+import {KeyboardAwareScrollView, KeyboardStickyView} from '../device/keyboard';
 import {ErrorState} from './EmptyState';
 import Header from './Header';
 import OfflineNotice from './Header/OfflineNotice';

@@ -2,35 +2,36 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import useAcademyBadge from '../hook/badges/useAcademyBadge';
 import useConsultBadge from '../hook/badges/useConsultBadge';
 import usePatientsBadge from '../hook/badges/usePatientsBadge';
-import Academy from '../screen/Academy';
-import Consult from '../screen/Consult';
-import Me from '../screen/Me';
-import Patients from '../screen/Patients';
 import screenLayout from './screenLayout';
 import TabBar from './TabBar';
 
 const {Navigator, Screen} = createBottomTabNavigator();
 
-const TABS = [
+export const TABS = [
   {
     name: 'Patients',
-    component: Patients,
+    getComponent: () => require('../screen/Patients').default,
     icon: 'account-group',
     useBadge: usePatientsBadge,
   },
   {
     name: 'Consult',
-    component: Consult,
+    getComponent: () => require('../screen/Consult').default,
     icon: 'message-text',
     useBadge: useConsultBadge,
   },
   {
     name: 'Academy',
-    component: Academy,
+    getComponent: () => require('../screen/Academy').default,
     icon: 'school',
     useBadge: useAcademyBadge,
   },
-  {name: 'Me', component: Me, icon: 'account-circle', useBadge: () => false},
+  {
+    name: 'Me',
+    getComponent: () => require('../screen/Me').default,
+    icon: 'account-circle',
+    useBadge: () => false,
+  },
 ];
 
 const renderTabBar = (props) => <TabBar tabs={TABS} {...props} />;
@@ -42,8 +43,8 @@ export default function Tabs() {
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}
     >
-      {TABS.map(({name, component}) => (
-        <Screen key={name} name={name} component={component} />
+      {TABS.map(({name, getComponent}) => (
+        <Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Navigator>
   );

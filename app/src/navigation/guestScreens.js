@@ -1,13 +1,19 @@
-import SignIn from '../screen/Auth';
-import EnterCode from '../screen/Auth/EnterCode';
-import NewPassword from '../screen/Auth/NewPassword';
-import Register from '../screen/Auth/Register';
-import ResetPassword from '../screen/Auth/ResetPassword';
-
 export default [
-  {name: 'SignIn', component: SignIn},
-  {name: 'Register', component: Register},
-  {name: 'EnterCode', component: EnterCode},
-  {name: 'ResetPassword', component: ResetPassword},
-  {name: 'NewPassword', component: NewPassword},
+  {name: 'SignIn', getComponent: () => require('../screen/Auth').default},
+  {
+    name: 'Register',
+    getComponent: () => require('../screen/Auth/Register').default,
+  },
+  {
+    name: 'EnterCode',
+    getComponent: () => require('../screen/Auth/EnterCode').default,
+  },
+  {
+    name: 'ResetPassword',
+    getComponent: () => require('../screen/Auth/ResetPassword').default,
+  },
+  {
+    name: 'NewPassword',
+    getComponent: () => require('../screen/Auth/NewPassword').default,
+  },
 ];

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {Loading} from '../components';
 import {OverlayProvider} from '../components/Overlay';
 import {useAccount, useSession} from '../hook/data';
@@ -8,9 +8,11 @@ import ReminderAgent from '../screen/Reminders/ReminderAgent';
 import guestScreens from './guestScreens';
 import innerScreens from './screens';
 import Stack from './Stack';
-import Tabs from './Tabs';
+import Tabs, {TABS} from './Tabs';
+import usePreloading from './usePreloading';
 
 const SCREENS = [{name: 'Tabs', component: Tabs}, ...innerScreens];
+const LOADED_LATER = [...TABS, ...innerScreens];
 
 function SignedIn() {
   const {status} = useAccount();
@@ -19,9 +21,12 @@ function SignedIn() {
       ? undefined
       : {index: 1, routes: [{name: 'Tabs'}, {name: 'Credentials'}]},
   );
+  usePreloading(LOADED_LATER);
+  // The list is drawn before the notifications are planned.
+  const isDrawn = useDeferredValue(true, false);
   return (
     <Stack screens={SCREENS} initialState={start}>
-      <ReminderAgent />
+      {isDrawn && <ReminderAgent />}
       <CallAgent />
     </Stack>
   );

@@ -2,6 +2,7 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, space} from '../../assets/styles';
 import {onBackButton} from '../../device/backButton';
@@ -42,7 +43,7 @@ export default function ActionSheet({title, actions, onClose}) {
   useEffect(() => onBackButton(onClose), [onClose]);
 
   return (
-    <View
+    <GestureHandlerRootView
       role="dialog"
       aria-modal
       aria-label={title}
@@ -89,7 +90,7 @@ export default function ActionSheet({title, actions, onClose}) {
           ))}
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

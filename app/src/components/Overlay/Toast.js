@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import {KeyboardStickyView} from '../../device/keyboard';
 import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';

@@ -2,11 +2,16 @@ import uniqueId from 'lodash/uniqueId';
 import {createContext, useContext, useMemo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {layout} from '../../assets/styles';
-import ActionSheet from './ActionSheet';
 import Confirmation from './Confirmation';
 import Toast from './Toast';
 
 const Overlays = createContext(null);
+
+// Its gesture and animation libraries are too large to load at the start.
+function ActionSheet(props) {
+  const Sheet = require('./ActionSheet').default;
+  return <Sheet {...props} />;
+}
 
 /** `await confirm({title, message, confirmTitle, destructive})` gives true or false. */
 export const useConfirm = () => useContext(Overlays).confirm;

@@ -1,7 +1,10 @@
-import CourseDetail from '../../screen/Courses/CourseDetail';
-import ExpertDetail from '../../screen/Experts/ExpertDetail';
-
 export default [
-  {name: 'CourseDetail', component: CourseDetail},
-  {name: 'ExpertDetail', component: ExpertDetail},
+  {
+    name: 'CourseDetail',
+    getComponent: () => require('../../screen/Courses/CourseDetail').default,
+  },
+  {
+    name: 'ExpertDetail',
+    getComponent: () => require('../../screen/Experts/ExpertDetail').default,
+  },
 ];

@@ -1,11 +1,18 @@
-import Credentials from '../../screen/Credentials';
-import ChangePassword from '../../screen/Me/ChangePassword';
-import Devices from '../../screen/Me/Devices';
-import NotificationSettings from '../../screen/Me/NotificationSettings';
-
 export default [
-  {name: 'Credentials', component: Credentials},
-  {name: 'NotificationSettings', component: NotificationSettings},
-  {name: 'ChangePassword', component: ChangePassword},
-  {name: 'Devices', component: Devices},
+  {
+    name: 'Credentials',
+    getComponent: () => require('../../screen/Credentials').default,
+  },
+  {
+    name: 'NotificationSettings',
+    getComponent: () => require('../../screen/Me/NotificationSettings').default,
+  },
+  {
+    name: 'ChangePassword',
+    getComponent: () => require('../../screen/Me/ChangePassword').default,
+  },
+  {
+    name: 'Devices',
+    getComponent: () => require('../../screen/Me/Devices').default,
+  },
 ];

@@ -1,7 +1,11 @@
-import ActivityDetail from '../../screen/Activities/ActivityDetail';
-import CalendarFeed from '../../screen/Activities/CalendarFeed';
-
 export default [
-  {name: 'ActivityDetail', component: ActivityDetail},
-  {name: 'CalendarFeed', component: CalendarFeed},
+  {
+    name: 'ActivityDetail',
+    getComponent: () =>
+      require('../../screen/Activities/ActivityDetail').default,
+  },
+  {
+    name: 'CalendarFeed',
+    getComponent: () => require('../../screen/Activities/CalendarFeed').default,
+  },
 ];

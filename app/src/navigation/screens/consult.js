@@ -1,7 +1,10 @@
-import Conversation from '../../screen/Consult/Conversation';
-import Earnings from '../../screen/Earnings';
-
 export default [
-  {name: 'Conversation', component: Conversation},
-  {name: 'Earnings', component: Earnings},
+  {
+    name: 'Conversation',
+    getComponent: () => require('../../screen/Consult/Conversation').default,
+  },
+  {
+    name: 'Earnings',
+    getComponent: () => require('../../screen/Earnings').default,
+  },
 ];

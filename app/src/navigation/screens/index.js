@@ -8,7 +8,7 @@ import patients from './patients';
 import plans from './plans';
 import progress from './progress';
 
-/** The inner screens, as {name, component, options?}. Any tab can open any of them. */
+/** The inner screens, as {name, getComponent, options?}. Any tab can open any of them. */
 export default [
   academy,
   account,

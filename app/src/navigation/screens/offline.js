@@ -1,7 +1,11 @@
-import UnsentEdits from '../../screen/UnsentEdits';
-import EditConflict from '../../screen/UnsentEdits/EditConflict';
-
 export default [
-  {name: 'UnsentEdits', component: UnsentEdits},
-  {name: 'EditConflict', component: EditConflict},
+  {
+    name: 'UnsentEdits',
+    getComponent: () => require('../../screen/UnsentEdits').default,
+  },
+  {
+    name: 'EditConflict',
+    getComponent: () =>
+      require('../../screen/UnsentEdits/EditConflict').default,
+  },
 ];

@@ -1,13 +1,22 @@
-import PatientPlans from '../../screen/Plans';
-import PlanEditor from '../../screen/Plans/Editor';
-import PlanDetail from '../../screen/Plans/PlanDetail';
-import PlanTemplates from '../../screen/Plans/PlanTemplates';
-import PlanReview from '../../screen/Plans/Review';
-
 export default [
-  {name: 'PatientPlans', component: PatientPlans},
-  {name: 'PlanDetail', component: PlanDetail},
-  {name: 'PlanEditor', component: PlanEditor},
-  {name: 'PlanReview', component: PlanReview},
-  {name: 'PlanTemplates', component: PlanTemplates},
+  {
+    name: 'PatientPlans',
+    getComponent: () => require('../../screen/Plans').default,
+  },
+  {
+    name: 'PlanDetail',
+    getComponent: () => require('../../screen/Plans/PlanDetail').default,
+  },
+  {
+    name: 'PlanEditor',
+    getComponent: () => require('../../screen/Plans/Editor').default,
+  },
+  {
+    name: 'PlanReview',
+    getComponent: () => require('../../screen/Plans/Review').default,
+  },
+  {
+    name: 'PlanTemplates',
+    getComponent: () => require('../../screen/Plans/PlanTemplates').default,
+  },
 ];

@@ -1,13 +1,22 @@
-import History from '../../screen/History';
-import DoctorSummary from '../../screen/History/DoctorSummary';
-import Progress from '../../screen/Progress';
-import ProgressDay from '../../screen/Progress/Day';
-import SessionDetail from '../../screen/Session';
-
 export default [
-  {name: 'Progress', component: Progress},
-  {name: 'ProgressDay', component: ProgressDay},
-  {name: 'SessionDetail', component: SessionDetail},
-  {name: 'History', component: History},
-  {name: 'DoctorSummary', component: DoctorSummary},
+  {
+    name: 'Progress',
+    getComponent: () => require('../../screen/Progress').default,
+  },
+  {
+    name: 'ProgressDay',
+    getComponent: () => require('../../screen/Progress/Day').default,
+  },
+  {
+    name: 'SessionDetail',
+    getComponent: () => require('../../screen/Session').default,
+  },
+  {
+    name: 'History',
+    getComponent: () => require('../../screen/History').default,
+  },
+  {
+    name: 'DoctorSummary',
+    getComponent: () => require('../../screen/History/DoctorSummary').default,
+  },
 ];
