@@ -1,13 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import {layout} from '../assets/styles';
+import {RestWhile} from '../hook/data';
 import CrashBoundary from './CrashBoundary';
 
 /** A browser keeps covered screens in the page, where `inert` puts them out of the keyboard's reach. */
 function Surround({children}) {
+  const isCovered = !useIsFocused();
   return (
-    <View inert={!useIsFocused()} style={layout.fill}>
-      <CrashBoundary>{children}</CrashBoundary>
+    <View inert={isCovered} style={layout.fill}>
+      <RestWhile resting={isCovered}>
+        <CrashBoundary>{children}</CrashBoundary>
+      </RestWhile>
     </View>
   );
 }

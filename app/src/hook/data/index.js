@@ -10,3 +10,4 @@ export * from './useDraftForm';
 export * from './useImageSource';
 export * from './useLatest';
 export * from './usePagedRows';
+export {RestWhile} from './RestWhile';
