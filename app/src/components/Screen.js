@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, sizes, space} from '../assets/styles';
@@ -72,7 +72,7 @@ export default function Screen({
           <View
             style={styles.footer}
             onLayout={({nativeEvent}) =>
-              setFooterHeight(nativeEvent.layout.height)
+              startTransition(() => setFooterHeight(nativeEvent.layout.height))
             }
           >
             {footer}

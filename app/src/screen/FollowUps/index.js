@@ -62,7 +62,7 @@ function DueTabs({firstView = 'due', list}) {
       <List
         key={view}
         cards
-        initialNumToRender={7}
+        initialNumToRender={6}
         sections={sections}
         renderItem={({item}) => (
           <DueCard

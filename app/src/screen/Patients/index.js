@@ -1,8 +1,6 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {colors, space} from '../../assets/styles';
-import {List, Screen, SearchField} from '../../components';
+import {List, Screen} from '../../components';
 import {useHasSynced, useIsOnline, useRefresh} from '../../hook/data';
 import {useCaseload} from '../../hook/useCaseload';
 import useServerAccess from '../../hook/useServerAccess';
@@ -10,9 +8,13 @@ import ListControls from './_Partials/ListControls';
 import NoPatients from './_Partials/NoPatients';
 import Overview from './_Partials/Overview';
 import PatientRow from './_Partials/PatientRow';
+import SearchBar from './_Partials/SearchBar';
 import usePatientSections from './_Partials/usePatientSections';
 
 const FIRST_VIEW = {status: 'active', order: 'name', site: null};
+// Both count the section's heading.
+const ROWS_IN_VIEW = 8;
+const ROWS_UNDER_OVERVIEW = 5;
 
 const keyOfCase = ({patient}) => patient.id;
 const renderCase = ({item}) => <PatientRow {...item} />;
@@ -25,9 +27,7 @@ export default function PatientList({navigation}) {
   const {onRefresh} = useRefresh();
   const {isVerified} = useServerAccess();
   const [view, setView] = useState(FIRST_VIEW);
-  const [typed, setTyped] = useState('');
-  // Typing is answered first, and the rows follow.
-  const query = useDeferredValue(typed).trim();
+  const [query, setQuery] = useState('');
   const {sections, counts} = usePatientSections(cases, view, query);
 
   const isEmpty = cases.length === 0;
@@ -62,18 +62,11 @@ export default function PatientList({navigation}) {
       title={t('tabs.Patients')}
       action={action}
     >
-      {!isEmpty && (
-        <View style={styles.search}>
-          <SearchField
-            label={t('list.search')}
-            value={typed}
-            onChangeText={setTyped}
-          />
-        </View>
-      )}
+      {!isEmpty && <SearchBar onSearch={setQuery} />}
       {/* A new search starts at the top, with only a screenful to draw. */}
       <List
         key={query}
+        initialNumToRender={query ? ROWS_IN_VIEW : ROWS_UNDER_OVERVIEW}
         sections={sections}
         keyExtractor={keyOfCase}
         renderItem={renderCase}
@@ -94,12 +87,3 @@ export default function PatientList({navigation}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: space.md,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-    backgroundColor: colors.primary,
-  },
-});

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {periodNamed} from '#domain/progress/periods.js';
 import {Section, Text} from '../../components';
@@ -10,14 +11,32 @@ import ProgressChart from './_Partials/ProgressChart';
 
 const CARDS_AT_FIRST = 4;
 
-function LatestDays({patient}) {
+function LastWeek({patient, period, today}) {
   const {t} = useTranslation('progress');
   const navigation = useNavigation();
-  const today = useToday(patient.timeZone);
-  const period = periodNamed('week', patient.care, today);
   const {progress, ...reading} = useProgress(patient, period);
   const open = (screen, params) =>
     navigation.navigate(screen, {patientId: patient.id, ...params});
+  return (
+    <Section
+      title={t(period.to === today ? 'lastWeek' : 'finalWeek')}
+      action={{title: t('seeProgress'), onPress: () => open('Progress')}}
+    >
+      <ProgressChart
+        progress={progress}
+        onOpenDay={(date) => open('ProgressDay', {date})}
+      />
+      <MissingDays {...reading} />
+    </Section>
+  );
+}
+
+function LatestDays({patient}) {
+  const {t} = useTranslation('progress');
+  const today = useToday(patient.timeZone);
+  const period = periodNamed('week', patient.care, today);
+  // The chart is below the fold, so it is drawn a moment later.
+  const hasOpened = useDeferredValue(true, false);
   return (
     <>
       <Section flush title={t('sessions')}>
@@ -28,16 +47,7 @@ function LatestDays({patient}) {
           most={CARDS_AT_FIRST}
         />
       </Section>
-      <Section
-        title={t(period.to === today ? 'lastWeek' : 'finalWeek')}
-        action={{title: t('seeProgress'), onPress: () => open('Progress')}}
-      >
-        <ProgressChart
-          progress={progress}
-          onOpenDay={(date) => open('ProgressDay', {date})}
-        />
-        <MissingDays {...reading} />
-      </Section>
+      {hasOpened && <LastWeek {...{patient, period, today}} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
@@ -40,7 +42,7 @@ function Day({load}) {
 }
 
 /** `week` comes from `weekAtAGlance`. */
-export default function WeekAtAGlance({week}) {
+function WeekAtAGlance({week}) {
   const {t} = useTranslation('plans');
   return (
     <View style={layout.tight}>
@@ -53,6 +55,8 @@ export default function WeekAtAGlance({week}) {
     </View>
   );
 }
+
+export default memo(WeekAtAGlance, isEqual);
 
 const styles = StyleSheet.create({
   week: {flexDirection: 'row', flexWrap: 'wrap', gap: space.hair},

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isHeldOn, isPausedOn, planIdOn} from '#domain/care/index.js';
@@ -63,6 +63,10 @@ export default function DayBrowser({patient, today, startOn = today, most}) {
   // With none chosen, it moves on at midnight.
   const [chosen, setChosen] = useState(null);
   const date = chosen ?? startOn;
+  const choose = useCallback(
+    (next) => setChosen(next === startOn ? null : next),
+    [startOn],
+  );
   const {from, to} = weekAround(date);
   const {journal, error, retry} = useJournal(patient, {from, to});
   const days = useMemo(
@@ -84,10 +88,7 @@ export default function DayBrowser({patient, today, startOn = today, most}) {
   }
   return (
     <View>
-      <WeekStrip
-        {...{days, date, today}}
-        onChange={(next) => setChosen(next === startOn ? null : next)}
-      />
+      <WeekStrip {...{days, date, today}} onChange={choose} />
       <View style={[layout.padded, layout.stack]}>{content}</View>
     </View>
   );

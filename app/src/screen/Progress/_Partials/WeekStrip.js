@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
@@ -20,7 +22,7 @@ function markOf({date, scheduled, completed, extra, paused, flagged}, today) {
   return {name: date < today ? 'close' : 'circle-medium', tone: 'muted'};
 }
 
-function DayCell({day, today, selected, onPress}) {
+const DayCell = memo(({day, today, selected, onChoose}) => {
   const mark = markOf(day, today);
   const isToday = day.date === today;
   const ink = (tone) => (selected ? 'inverse' : tone);
@@ -29,7 +31,7 @@ function DayCell({day, today, selected, onPress}) {
       role="radio"
       aria-checked={selected}
       label={`${formatLongDay(day.date)}. ${dayInWords(day)}`}
-      onPress={onPress}
+      onPress={() => onChoose(day.date)}
       style={[styles.day, isToday && styles.today, selected && styles.selected]}
     >
       <Text
@@ -53,10 +55,10 @@ function DayCell({day, today, selected, onPress}) {
       </View>
     </Tappable>
   );
-}
+}, isEqual);
 
 /** Monday to Sunday, each with a mark for how it went. */
-export default function WeekStrip({days, date, today, onChange}) {
+function WeekStrip({days, date, today, onChange}) {
   const {t} = useTranslation('progress');
   return (
     <View style={styles.strip}>
@@ -89,13 +91,16 @@ export default function WeekStrip({days, date, today, onChange}) {
             day={day}
             today={today}
             selected={day.date === date}
-            onPress={() => onChange(day.date)}
+            onChoose={onChange}
           />
         ))}
       </View>
     </View>
   );
 }
+
+// The sessions arrive from disk after the first drawing, and change few of the days.
+export default memo(WeekStrip, isEqual);
 
 const styles = StyleSheet.create({
   strip: {paddingHorizontal: space.xs, paddingTop: space.xs},
