@@ -1,6 +1,7 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
@@ -114,6 +115,7 @@ export async function buildApp(services) {
   acceptEmptyBodies(app);
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(multipart);
+  await app.register(compress, {global: false});
   await describeApi(app);
   await mountSocket(app, services);
   mountRoutes(app, services);

@@ -67,6 +67,7 @@ export function mountRoutes(app, services) {
       method: route.method,
       url: `/api${route.path}`,
       schema: documentation(route),
+      compress: route.compressed ? {encodings: ['gzip']} : false,
       onRequest: route.role === 'guest' ? [] : admit(services, route),
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');

@@ -35,7 +35,7 @@ async function withRecords(ctx, marks) {
 }
 
 async function pull(ctx) {
-  const {cursor, limit} = ctx.query;
+  const {cursor, limit, kinds, id} = ctx.query;
   const {epoch} = ctx.services;
   const [cursorEpoch, ...seen] = cursor
     ? decodeCursor(cursor, cursorParts)
@@ -47,6 +47,10 @@ async function pull(ctx) {
     .own('changes')
     .select(ORDER)
     .where(after(ORDER, 'asc', start))
+    .$if(Boolean(kinds), (select) =>
+      select.where('kind', 'in', kinds.split(',')),
+    )
+    .$if(Boolean(id), (select) => select.where('id', '=', id))
     .orderBy('sequence')
     .orderBy('kind')
     .orderBy('id')
@@ -76,8 +80,14 @@ export default {
       path: '/sync',
       summary: 'What changed since the cursor, for the copy on the phone',
       role: 'therapist',
+      compressed: true,
       query: z.object({
         cursor: z.string().max(500).optional(),
+        kinds: z
+          .string()
+          .regex(/^[a-zA-Z,]{1,200}$/, 'List kinds with commas.')
+          .optional(),
+        id: z.uuid().optional(),
         limit: wholeNumber(1, 500).default(200),
       }),
       handle: pull,

@@ -71,6 +71,31 @@ test.each(['goes on', 'is killed'])(
   },
 );
 
+test('the list and an opened patient do not wait for the end of a first download', async () => {
+  const {therapist, phone} = await bench.caseload();
+  const {id} = await therapist.post('/patients', {name: 'Last'});
+  await therapist.post(`/patients/${id}/follow-ups`, {
+    date: '2026-01-05',
+    channel: 'phone',
+    findings: 'Walks well',
+  });
+  // The download starts over, and gets no further than its first record.
+  let pages = 0;
+  phone.network = async (url, options) => {
+    if (url.includes('kinds=')) return fetch(url, options);
+    if (pages++ > 0) throw new TypeError('No network.');
+    const page = await therapist.get('/sync?limit=1');
+    return Response.json({...page, reset: true});
+  };
+  expect(await phone.workspace.refresh()).toBe(false);
+
+  expect(phone.state.records.updatedAt).toBeNull();
+  expect(phone.records('patient')).toHaveLength(2);
+  expect((await phone.detail('patientFollowUps', id)).items).toMatchObject([
+    {findings: 'Walks well'},
+  ]);
+});
+
 test('after the database is restored, the copy starts over and unsent edits stay', async () => {
   const {therapist, phone, id, path} = await bench.caseload();
   const lost = await therapist.post('/patients', {name: 'Not in the backup'});

@@ -14,6 +14,8 @@ const SHARDS = Array.from({length: 64}, (_, index) => `shard/${index}`);
 const PAGE_TIMEOUT_MS = 60_000;
 // Every page of a long download touches most shards, so they are not written for each.
 const PAGES_PER_CHECKPOINT = 15;
+const LIST_KINDS = 'me,patient,alert,followUpState';
+const LARGEST_PAGE = 500;
 const FROM_THE_START = {cursor: null, updatedAt: null};
 
 function shardOf({id}) {
@@ -86,28 +88,54 @@ export function createReplica({store, vaults, request}) {
     unwritten.clear();
   }
 
+  const fetchPage = (params) =>
+    request({path: '/sync', params, timeout: PAGE_TIMEOUT_MS});
+
+  /** Fills the patient list ahead of a long first download, which brings these records again, for the disk. */
+  async function preview() {
+    const changes = [];
+    let page = {};
+    do {
+      const {cursor} = page;
+      page = await fetchPage({kinds: LIST_KINDS, limit: LARGEST_PAGE, cursor});
+      changes.push(...page.changes);
+    } while (page.more);
+    store.dispatch(recordsReceived({changes}));
+  }
+
   async function pullAll() {
     if (damaged) await startOver();
     let page;
     let pages = 0;
     do {
-      page = await request({
-        path: '/sync',
-        params: {cursor: position.cursor},
-        timeout: PAGE_TIMEOUT_MS,
-      });
+      page = await fetchPage({cursor: position.cursor});
       if (page.reset) await startOver();
       await accept(page);
+      if (page.more && pages === 0 && !position.updatedAt) await preview();
       if (!page.more || ++pages % PAGES_PER_CHECKPOINT === 0)
         await checkpoint();
     } while (page.more);
+  }
+
+  /** Until the first download ends, a record that is not on disk may only be late. */
+  async function readDetail(kind, id) {
+    const isComplete = Boolean(position.updatedAt);
+    const [stored] = await vaults.details
+      .read([detailKey({kind, id})])
+      .catch(() => [UNREADABLE]);
+    if (stored || isComplete) return stored;
+    const page = await request({
+      path: '/sync',
+      params: {kinds: kind, id},
+    }).catch(() => null);
+    return page?.changes[0]?.record ?? null;
   }
 
   async function loadDetail(kind, id) {
     const key = detailKey({kind, id});
     if (askedFor.has(key)) return;
     askedFor.add(key);
-    const [stored] = await vaults.details.read([key]).catch(() => [UNREADABLE]);
+    const stored = await readDetail(kind, id);
     damaged ||= stored === UNREADABLE;
     // A pull that landed meanwhile is newer.
     if (store.getState().records.byKind[kind]?.[id] !== undefined) return;
