@@ -3,6 +3,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {kitTheme} from './src/assets/styles/kitTheme';
 import './src/assets/translations';
 import {KeyboardProvider} from './src/device/keyboard';
+import './src/services/endpoints';
 import {DataProvider} from './src/hook/data';
 import useDeviceZone from './src/hook/useDeviceZone';
 import Navigation from './src/navigation';
