@@ -41,7 +41,7 @@ async function onProfile(t, {plan, template, ...profile} = {}) {
   return {phone, patient, plans};
 }
 
-test('progressing a plan by one number takes 6 taps, and supersedes it', async (t) => {
+test('check 5: progressing a plan by one number takes 6 taps, and supersedes it', async (t) => {
   const {phone, patient, plans} = await onProfile(t, {
     plan: KNEE,
     contraindications: 'Reduced sensation',
@@ -100,12 +100,12 @@ test('a plan of exercises from a template takes at most 6 taps', async (t) => {
   assert.equal(item.name, 'Heel slides');
 });
 
-test('200 Hz saves as a draft, and blocks publishing with an error in view', async (t) => {
+test('check 4: 200 Hz saves as a draft, and blocks publishing with an error in view', async (t) => {
   const {phone, plans} = await onProfile(t);
   await phone.tap('New plan');
   await phone.fill('Title', 'Pain relief');
   await phone.tap('Add electrotherapy');
-  await phone.tap('NMES');
+  await phone.pickOption('Mode', 'NMES');
   await phone.fill('Intensity cap', '12,5');
   await phone.fill('Duration', '20');
   await phone.fill('Frequency', '200');

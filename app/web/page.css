@@ -42,6 +42,24 @@ select {
   outline: none;
 }
 
+/* A date shows in the app's words, and turns into the browser's field while it is edited. */
+input:is([type='date'], [type='time']) {
+  position: absolute;
+  inset: 0;
+  box-sizing: border-box;
+  width: 100%;
+  border: 0;
+  border-radius: 5px;
+}
+input:is([type='date'], [type='time']):not(:focus) {
+  opacity: 0;
+}
+
+/* A list's arrow keeps the margin of the other fields' icons. */
+select {
+  margin-right: 12px;
+}
+
 /* Or focusing a button scrolls a sheet that is still sliding in. */
 [aria-modal] > div {
   overflow: clip !important;

@@ -15,23 +15,18 @@ export async function accessibilityFaults(page) {
   );
 }
 
-/** Scales text as a phone's text size setting does, with the limits that the app sets there. */
-export async function scaleText(page, factor) {
-  await page.evaluate(() => {
-    const rules = [...document.styleSheets].flatMap((sheet) => [
-      ...sheet.cssRules,
-    ]);
-    for (const {style} of rules) {
-      for (const name of ['fontSize', 'lineHeight']) {
-        if (style?.[name].endsWith('px'))
-          style[name] = `calc(${style[name]} * var(--scale))`;
-      }
-    }
+/** The texts that reach past the side of the screen, where no sideways scrolling brings them in. */
+export const spillingText = (page) =>
+  page.evaluate(() => {
+    const scrollsSideways = (node) =>
+      node &&
+      (getComputedStyle(node).overflowX === 'auto' ||
+        scrollsSideways(node.parentElement));
+    return [...document.querySelectorAll('[dir]:not([inert] *)')]
+      .filter((node) => {
+        const {left, right} = node.getBoundingClientRect();
+        return left < -1 || right > window.innerWidth + 1;
+      })
+      .filter((node) => !scrollsSideways(node))
+      .map((node) => node.textContent);
   });
-  await page.addStyleTag({
-    content: `
-      :root { --scale: ${factor} }
-      h1, [role=tab][aria-label] { --scale: ${Math.min(factor, 1.4)} }
-      [role=img], [aria-hidden=true] { --scale: 1 }`,
-  });
-}

@@ -4,6 +4,7 @@ import {after} from 'node:test';
 import {startServerProcess} from '../../server/testing/process.js';
 import {launchBrowser} from './browser.js';
 import {phoneOf} from './phone.js';
+import {setTextSize} from './text-size.js';
 
 const PATIENCE_MS = 30_000;
 
@@ -22,20 +23,27 @@ function collectErrors(page) {
 }
 
 /** A stand-in server and a browser for one test file. `sample` loads the sample caseload. */
-export async function startApp({sample, ...options} = {}) {
+export async function startApp({sample, ...settings} = {}) {
   assert(
     existsSync(new URL('../../app/dist/index.html', import.meta.url)),
     'Build the browser app first: npm run build -w app',
   );
   const command = sample ? ['stand-in'] : undefined;
-  const server = await startServerProcess({command, ...options});
+  const server = await startServerProcess({command, ...settings});
   const browser = await launchBrowser();
   after(() => Promise.all([browser.close(), server.stop()]));
 
   /** A fresh install for test `t`, signed in if `account` is given. A page error fails the test. */
-  async function openPhone(t, account, {timeZone = 'UTC', now} = {}) {
+  async function openPhone(t, account, options = {}) {
+    const {
+      timeZone = 'UTC',
+      now,
+      width = 390,
+      height = 844,
+      textSize,
+    } = options;
     const context = await browser.newContext({
-      viewport: {width: 390, height: 844},
+      viewport: {width, height},
       timezoneId: timeZone,
       locale: 'en-GB',
       permissions: [
@@ -47,6 +55,7 @@ export async function startApp({sample, ...options} = {}) {
     });
     context.setDefaultTimeout(PATIENCE_MS);
     if (now) await context.clock.setSystemTime(now);
+    if (textSize) await setTextSize(context, textSize);
     const page = await context.newPage();
     const errors = collectErrors(page);
     t.after(async () => {

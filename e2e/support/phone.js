@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {fileURLToPath} from 'node:url';
 import {PHOTO} from '../../server/testing/people.js';
-import {accessibilityFaults, scaleText} from './accessibility.js';
+import {accessibilityFaults} from './accessibility.js';
 
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots/', import.meta.url));
 const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
@@ -57,8 +57,6 @@ export function phoneOf(page) {
     setOffline: (offline) => page.context().setOffline(offline),
 
     resize: (width, height = 844) => page.setViewportSize({width, height}),
-
-    scaleText: (factor) => scaleText(page, factor),
 
     async signIn({email, password}) {
       await phone.fill('E-mail', email);

@@ -16,7 +16,7 @@ export default function Avatar({name, tone = 'info', size = sizes.target}) {
   return (
     <View aria-hidden style={[styles.circle, circle]}>
       <Text
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         variant={size > sizes.control ? 'title' : 'strong'}
         tone={tone}
       >

@@ -29,14 +29,14 @@ export default function ProgressRing({
         {() => (
           <>
             <Text
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
               variant={size < sizes.thumbnail ? 'label' : 'title'}
               tone={tone}
             >
               {title}
             </Text>
             {caption ? (
-              <Text allowFontScaling={false} variant="label" tone={tone}>
+              <Text maxFontSizeMultiplier={1} variant="label" tone={tone}>
                 {caption}
               </Text>
             ) : null}

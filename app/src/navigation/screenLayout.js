@@ -5,10 +5,10 @@ import {RestWhile} from '../hook/data';
 import CrashBoundary from './CrashBoundary';
 
 /** A browser keeps covered screens in the page, where `inert` puts them out of the keyboard's reach. */
-function Surround({children}) {
+function Surround({name, children}) {
   const isCovered = !useIsFocused();
   return (
-    <View inert={isCovered} style={layout.fill}>
+    <View testID={name} inert={isCovered} style={layout.fill}>
       <RestWhile resting={isCovered}>
         <CrashBoundary>{children}</CrashBoundary>
       </RestWhile>
@@ -16,6 +16,6 @@ function Surround({children}) {
   );
 }
 
-export default function screenLayout({children}) {
-  return <Surround>{children}</Surround>;
+export default function screenLayout({route, children}) {
+  return <Surround name={route.name}>{children}</Surround>;
 }

@@ -37,6 +37,22 @@ function PickerBox({
       ) : null}
     </View>
   );
+  const face = (
+    <>
+      <Text tone={shown ? 'default' : 'muted'} style={layout.fill}>
+        {shown || t('choose')}
+      </Text>
+      <Icon name={icon} tone="muted" />
+    </>
+  );
+  const renderFace = (cover) => (
+    <View style={layout.fill}>
+      <View aria-hidden style={[layout.row, styles.face]}>
+        {face}
+      </View>
+      {cover}
+    </View>
+  );
   const renderOpener = (open, isOpen) => (
     <Tappable
       label={label}
@@ -46,17 +62,14 @@ function PickerBox({
         Keyboard.dismiss();
         open();
       }}
-      style={[layout.row, styles.opener]}
+      style={[layout.row, layout.fill, styles.face]}
     >
-      <Text tone={shown ? 'default' : 'muted'} style={layout.fill}>
-        {shown || t('choose')}
-      </Text>
-      <Icon name={icon} tone="muted" />
+      {face}
     </Tappable>
   );
   return (
     <FieldFrame {...{label, optional, hint, error, style}}>
-      <Picker {...picker} renderBox={renderBox} renderOpener={renderOpener} />
+      <Picker {...picker} {...{renderBox, renderOpener, renderFace}} />
     </FieldFrame>
   );
 }
@@ -102,4 +115,4 @@ export function SelectBox({options, placeholder, ...props}) {
   );
 }
 
-const styles = StyleSheet.create({opener: {flex: 1, padding: space.sm}});
+const styles = StyleSheet.create({face: {padding: space.sm}});

@@ -1,17 +1,20 @@
 import {unstable_createElement as createElement} from 'react-native';
 import {inputs} from '../../assets/styles';
 
+/** Until it has the focus, the browser's field lies unseen over our wording of the date (page.css). */
 export default function DatePicker(props) {
-  const {mode, label, value, min, max, onChange, renderBox} = props;
+  const {mode, label, value, min, max, onChange, renderBox, renderFace} = props;
   return renderBox(
-    createElement('input', {
-      type: mode,
-      'aria-label': label,
-      value: value ?? '',
-      min,
-      max,
-      onChange: (event) => onChange(event.target.value),
-      style: [inputs.text, inputs.bare, {boxSizing: 'border-box'}],
-    }),
+    renderFace(
+      createElement('input', {
+        type: mode,
+        'aria-label': label,
+        value: value ?? '',
+        min,
+        max,
+        onChange: (event) => onChange(event.target.value),
+        style: inputs.text,
+      }),
+    ),
   );
 }

@@ -1,5 +1,6 @@
 import {
   fill,
+  pickOption,
   renderApp,
   see,
   seeNo,
@@ -29,7 +30,7 @@ test('a round goes on from the tapped patient, keeps the channel, and can skip',
   await tap(/^Ben Okoro$/);
   await see('Follow-up 1 of 3');
   await fill('Findings', 'Fine');
-  await tap('Message');
+  await pickOption('Channel', 'Message');
   await tap('1 week');
   await tap('Save and next');
   await see('Saved for Ben Okoro.');

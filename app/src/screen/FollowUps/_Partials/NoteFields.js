@@ -5,9 +5,9 @@ import {View} from 'react-native';
 import {CHANNELS} from '#domain/follow-ups/schemas.js';
 import {layout} from '../../../assets/styles';
 import {
-  ChipsField,
   DateField,
   PainField,
+  SelectField,
   Text,
   TextField,
 } from '../../../components';
@@ -41,7 +41,7 @@ function NoteFields({form, today, series, isNew, children}) {
         />
       </View>
       {children}
-      <ChipsField
+      <SelectField
         control={control}
         name="channel"
         label={t('fields.channel')}

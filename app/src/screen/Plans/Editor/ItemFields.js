@@ -3,7 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MODES, SIDES} from '#domain/plans/limits.js';
 import {layout} from '../../../assets/styles';
-import {ChipsField, TextField, WeekdaysField} from '../../../components';
+import {
+  ChipsField,
+  SelectField,
+  TextField,
+  WeekdaysField,
+} from '../../../components';
 import {useEditor} from './EditorContext';
 import ExerciseSuggestions from './ExerciseSuggestions';
 import {FieldRow, PlanField, RangeField} from './PlanField';
@@ -62,7 +67,7 @@ export function ElectroFields({index}) {
     <>
       <PlanField as={TextField} field="name" index={index} />
       <PlanField
-        as={ChipsField}
+        as={SelectField}
         field="mode"
         index={index}
         options={MODE_OPTIONS}
