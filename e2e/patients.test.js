@@ -36,7 +36,7 @@ test('check 7: 5 of 7 sessions show as 71%', async (t) => {
     await patient.record(patient.exercise, offset);
   const phone = await openPhone(t, patient.therapist);
   await phone.tap(/Test Patient.*71% 5 of 7/);
-  await phone.see('Last 7 days, 1 due today');
+  await phone.see('7-day adherence · 1 due today');
   await phone.see('71%');
   await phone.see('Details');
   await phone.shot('profile');

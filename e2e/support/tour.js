@@ -1,4 +1,4 @@
-import {SAMPLE_LOGIN} from '../../server/stand-in/sample/index.js';
+import {SAMPLE_LOGIN} from '../../server/stand-in/sample/login.js';
 
 /** Sample patients get names that are hard to lay out. */
 const NAMES = {

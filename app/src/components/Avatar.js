@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {radius, sizes, tones} from '../assets/styles';
+import useIsCramped from '../hook/useIsCramped';
 import Text from './Text';
 
 function initialsOf(name) {
@@ -11,7 +12,9 @@ function initialsOf(name) {
     .toUpperCase();
 }
 
+/** Only a decoration, so it leaves its room to large text. */
 export default function Avatar({name, tone = 'info', size = sizes.target}) {
+  if (useIsCramped()) return null;
   const circle = {width: size, height: size, backgroundColor: tones[tone].tint};
   return (
     <View aria-hidden style={[styles.circle, circle]}>

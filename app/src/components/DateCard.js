@@ -1,11 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, sizes, space, tones} from '../assets/styles';
-import {formatAs} from '../utils/format';
+import useIsCramped from '../hook/useIsCramped';
+import {formatAs, formatDay} from '../utils/format';
 import Card from './Card';
 import Icon from './Icon';
 import Text from './Text';
 
-function Day({date}) {
+function Day({date, isInline}) {
+  if (isInline) {
+    return (
+      <Text variant="label" tone="inverse">
+        {formatDay(date)}
+      </Text>
+    );
+  }
   return (
     <>
       <Text variant="label" tone="inverse">
@@ -23,6 +31,7 @@ function Day({date}) {
 
 /** A card that starts with a block of its date. `actions` go in a row under it. */
 export default function DateCard({date, tone, actions, children, ...props}) {
+  const isCramped = useIsCramped();
   const backgroundColor = tone ? tones[tone].ink : colors.primary;
   return (
     <Card
@@ -30,10 +39,12 @@ export default function DateCard({date, tone, actions, children, ...props}) {
       flush
       footer={actions ? <View style={styles.actions}>{actions}</View> : null}
     >
-      <View style={styles.columns}>
-        <View style={[styles.block, {backgroundColor}]}>
+      <View style={!isCramped && styles.columns}>
+        <View
+          style={[isCramped ? styles.band : styles.block, {backgroundColor}]}
+        >
           {date ? (
-            <Day date={date} />
+            <Day date={date} isInline={isCramped} />
           ) : (
             <Icon name="calendar-question" tone="inverse" />
           )}
@@ -52,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  band: {paddingVertical: space.hair, paddingHorizontal: space.inset},
   body: {
     flex: 1,
     justifyContent: 'center',

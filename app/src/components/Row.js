@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
+import useIsCramped from '../hook/useIsCramped';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -19,6 +20,7 @@ export default function Row({
   children,
   ...props
 }) {
+  const isCramped = useIsCramped();
   const style = [styles.row, ruled && styles.ruled];
   const content = (
     <>
@@ -42,8 +44,9 @@ export default function Row({
           </Text>
         ) : null}
         {children}
+        {isCramped && right ? <View style={layout.start}>{right}</View> : null}
       </View>
-      {right}
+      {!isCramped && right}
       {chevron && (
         <Icon name="chevron-right" tone="muted" style={styles.chevron} />
       )}

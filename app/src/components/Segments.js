@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
 import {Dot} from './Badge';
 import Tappable from './Tappable';
-import Text from './Text';
+import Text, {BarText} from './Text';
 
 /** Tabs within a screen. An option's `dot` is the spoken label of its red dot. */
 export default function Segments({label, options, value, onChange, style}) {
@@ -18,14 +18,16 @@ export default function Segments({label, options, value, onChange, style}) {
             onPress={() => onChange(option.value)}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text
-              center
-              variant={selected ? 'strong' : 'body'}
-              tone={selected ? 'info' : 'muted'}
-              style={layout.shrink}
-            >
-              {option.label}
-            </Text>
+            <BarText>
+              <Text
+                center
+                variant={selected ? 'strong' : 'body'}
+                tone={selected ? 'info' : 'muted'}
+                style={layout.shrink}
+              >
+                {option.label}
+              </Text>
+            </BarText>
             {option.dot ? <Dot label={option.dot} /> : null}
           </Tappable>
         );

@@ -1,8 +1,17 @@
+import {createContext, useContext} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import mapValues from 'lodash/mapValues';
 import {tones, type} from '../assets/styles';
 
-const LARGEST_SCALE = 2;
+const PAGE_SCALE = 2;
+const BAR_SCALE = 1.4;
+
+const LargestScale = createContext(PAGE_SCALE);
+
+/** Text in bars and grids grows less than the page's, so that the page keeps its room. */
+export const BarText = ({children}) => (
+  <LargestScale value={BAR_SCALE}>{children}</LargestScale>
+);
 
 /** `heading` is a level, for screen readers. `dataSet` tells browser tests how far the text may grow. */
 export default function Text({
@@ -10,14 +19,16 @@ export default function Text({
   tone = 'default',
   center,
   heading,
-  maxFontSizeMultiplier: largestScale = LARGEST_SCALE,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
+  const usualScale = useContext(LargestScale);
+  const largestScale = maxFontSizeMultiplier ?? usualScale;
   return (
     <NativeText
       maxFontSizeMultiplier={largestScale}
-      {...(largestScale < LARGEST_SCALE && {dataSet: {largestScale}})}
+      {...(largestScale < PAGE_SCALE && {dataSet: {largestScale}})}
       {...(heading && {role: 'heading', 'aria-level': heading})}
       {...props}
       style={[variants[variant], inks[tone], center && styles.center, style]}
@@ -25,6 +36,12 @@ export default function Text({
   );
 }
 
-const variants = StyleSheet.create(type);
+// A name in a right-to-left script lines up with the rest of its row.
+const aligned = {textAlign: 'left'};
+const variants = StyleSheet.create({
+  ...type,
+  strong: {...type.strong, ...aligned},
+  subheading: {...type.subheading, ...aligned},
+});
 const inks = StyleSheet.create(mapValues(tones, ({ink}) => ({color: ink})));
 const styles = StyleSheet.create({center: {textAlign: 'center'}});

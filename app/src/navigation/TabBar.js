@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
-import {Dot, Icon, Tappable, Text} from '../components';
-
-const LABEL_SCALE = 1.4;
+import {BarText, Dot, Icon, Tappable, Text} from '../components';
 
 function Tab({name, icon, useBadge, selected, onPress}) {
   const {t} = useTranslation();
@@ -26,9 +24,11 @@ function Tab({name, icon, useBadge, selected, onPress}) {
         />
         {hasNews && <Dot style={styles.dot} />}
       </View>
-      <Text variant="tiny" tone={tone} maxFontSizeMultiplier={LABEL_SCALE}>
-        {title}
-      </Text>
+      <BarText>
+        <Text variant="tiny" tone={tone}>
+          {title}
+        </Text>
+      </BarText>
     </Tappable>
   );
 }

@@ -2,6 +2,8 @@ import i18next from 'i18next';
 import {EVERY_DAY} from '#domain/plans/limits.js';
 import {shortWeekdayName} from './format';
 
+const SHORTEST_RUN = 4;
+
 const t = (key, values) => i18next.t(`plans:${key}`, values);
 const isGiven = (value) => value != null && value !== '';
 
@@ -13,7 +15,11 @@ export const nameOf = (item) => item.name.trim() || t(`types.${item.type}`);
 
 export function daysOf(days) {
   if (days.length === EVERY_DAY.length) return t('everyDay');
-  return days.map(shortWeekdayName).join(', ');
+  const names = days.map(shortWeekdayName);
+  const isRun = days.every((day, index) => day === days[0] + index);
+  return isRun && days.length >= SHORTEST_RUN
+    ? t('dayRange', {from: names[0], to: names[names.length - 1]})
+    : names.join(', ');
 }
 
 const UNITS = {

@@ -7,8 +7,6 @@ import Button from '../Button';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
-const TITLE_SCALE = 1.4;
-
 function StatusBarInk({blue}) {
   if (!useIsFocused()) return null;
   return <StatusBar barStyle={blue ? 'light-content' : 'dark-content'} />;
@@ -59,7 +57,6 @@ export default function Header({title, action, blue}) {
           variant={isInner ? 'subheading' : 'title'}
           tone={ink}
           numberOfLines={2}
-          maxFontSizeMultiplier={TITLE_SCALE}
           style={isInner ? styles.innerTitle : styles.rootTitle}
         >
           {title}

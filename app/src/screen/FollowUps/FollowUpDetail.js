@@ -3,12 +3,19 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../assets/styles';
-import {Banner, Button, Fact, Screen, Section, Text} from '../../components';
+import {
+  Banner,
+  Button,
+  Fact,
+  PatientStrip,
+  Screen,
+  Section,
+  Text,
+} from '../../components';
 import {formatDateTime} from '../../utils/format';
 import withCase from '../PatientProfile/withCase';
 import InErrorDialog from './_Partials/InErrorDialog';
 import NoteFacts from './_Partials/NoteFacts';
-import PatientStrip from './_Partials/PatientStrip';
 import UnsentMark from './_Partials/UnsentMark';
 import useFollowUps from './_Partials/useFollowUps';
 

@@ -1,17 +1,16 @@
 import isEqual from 'lodash/isEqual';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   daysEndingOn,
   periodSchema,
   wholePlan,
 } from '#domain/progress/periods.js';
-import {layout} from '../../assets/styles';
 import {
   Banner,
   Chips,
   DateField,
+  PatientStrip,
   Screen,
   SubmitButton,
   Text,
@@ -55,6 +54,7 @@ export default function DoctorSummary({route}) {
     <Screen
       padded
       title={t('summary.title')}
+      pinned={<PatientStrip patient={patient} />}
       footer={
         <SubmitButton
           form={form}
@@ -65,10 +65,7 @@ export default function DoctorSummary({route}) {
         />
       }
     >
-      <View style={layout.tight}>
-        <Text variant="subheading">{patient?.name}</Text>
-        <Text tone="muted">{t('summary.contents')}</Text>
-      </View>
+      <Text tone="muted">{t('summary.contents')}</Text>
       <Chips
         label={t('progress:period')}
         options={names.map((value) => ({

@@ -6,7 +6,14 @@ import {addDays} from '#domain/calendar.js';
 import {foldRoutineSessions} from '#domain/history/routine.js';
 import {HISTORY_KINDS, LONGEST_SEARCH} from '#domain/history/timeline.js';
 import {layout, space} from '../../assets/styles';
-import {Banner, Chips, List, Screen, SearchField} from '../../components';
+import {
+  Banner,
+  Chips,
+  List,
+  PatientStrip,
+  Screen,
+  SearchField,
+} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
 import {formatAs, formatLongDay} from '../../utils/format';
 import EntryRow from './_Partials/EntryRow';
@@ -61,7 +68,8 @@ export default function History({navigation, route}) {
   return (
     <Screen
       scroll={false}
-      title={patient?.name ?? t('title')}
+      title={t('title')}
+      pinned={<PatientStrip patient={patient} />}
       action={{
         icon: 'printer-outline',
         label: t('summary.title'),
@@ -108,5 +116,5 @@ export default function History({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  filters: {gap: space.xs, paddingBottom: space.xs},
+  filters: {gap: space.xs, paddingTop: space.sm, paddingBottom: space.xs},
 });

@@ -30,7 +30,7 @@ test('adherence and the missed flag follow sessions as they arrive', async () =>
   await see('No session on 6 scheduled days');
   await record(exercise, 0);
   await see('1 of 14');
-  await see('Last 7 days, 1 due today');
+  await see('7-day adherence · 1 due today');
   await seeNo(/^No session on/);
 });
 

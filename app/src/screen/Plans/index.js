@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, List, Screen} from '../../components';
+import {Button, List, PatientStrip, Screen} from '../../components';
 import {useRefresh} from '../../hook/data';
 import Missing from './_Partials/Missing';
 import {DraftRow, PublishedRow} from './_Partials/PlanRows';
@@ -20,6 +20,7 @@ export default function PatientPlans({navigation, route}) {
   return (
     <Screen
       title={t('list.title')}
+      pinned={<PatientStrip patient={patient} />}
       scroll={false}
       footer={
         !patient.dischargedAt && (

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {PatientStrip, Screen} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
 import DayBrowser from './_Partials/DayBrowser';
 
@@ -11,7 +11,8 @@ export default function ProgressDay({route}) {
   const today = useToday(patient?.timeZone);
   return (
     <Screen
-      title={patient?.name ?? t('sessions')}
+      title={t('sessions')}
+      pinned={<PatientStrip patient={patient} />}
       error={!patient && {message: t('patientGone')}}
     >
       <DayBrowser patient={patient} today={today} startOn={date} />

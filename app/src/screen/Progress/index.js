@@ -7,6 +7,7 @@ import {
   Button,
   List,
   Loading,
+  PatientStrip,
   Row,
   Screen,
   Section,
@@ -70,15 +71,12 @@ function PeriodReport({patient, periodName, onOpenDay}) {
 
   const header = (
     <View style={[layout.padded, layout.loose]}>
-      <View>
-        <Text variant="subheading">{patient.name}</Text>
-        <Text variant="caption" tone="muted">
-          {t('range', {
-            from: formatDate(period.from),
-            to: formatDate(period.to),
-          })}
-        </Text>
-      </View>
+      <Text variant="strong">
+        {t('range', {
+          from: formatDate(period.from),
+          to: formatDate(period.to),
+        })}
+      </Text>
       <Figures progress={progress} isWhole={reading.isWhole} />
       <MissingDays {...reading} />
       {!asText && <ProgressChart progress={progress} onOpenDay={onOpenDay} />}
@@ -118,6 +116,7 @@ export default function Progress({navigation, route}) {
     <Screen
       scroll={false}
       title={t('title')}
+      pinned={<PatientStrip patient={patient} />}
       action={{
         icon: 'printer-outline',
         label: t('history:summary.title'),

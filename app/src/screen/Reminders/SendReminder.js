@@ -5,7 +5,14 @@ import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {List, Screen, Segments, SubmitButton, useToast} from '../../components';
+import {
+  List,
+  PatientStrip,
+  Screen,
+  Segments,
+  SubmitButton,
+  useToast,
+} from '../../components';
 import {
   newId,
   useDraftForm,
@@ -15,7 +22,6 @@ import {
   useToday,
 } from '../../hook/data';
 import {useSendReminderMutation} from '../../services/reminders';
-import PatientStrip from '../FollowUps/_Partials/PatientStrip';
 import withCase from '../PatientProfile/withCase';
 import ComposeFields from './_Partials/ComposeFields';
 import NudgeSettings from './_Partials/NudgeSettings';

@@ -5,6 +5,7 @@ import {layout} from '../../assets/styles';
 import {
   Badge,
   Fact,
+  PatientStrip,
   Screen,
   Section,
   SubmitButton,
@@ -31,7 +32,6 @@ function Heading({patient, session}) {
         <Text heading={2} variant="heading">
           {joined([item.name, fieldText('side', item.side)])}
         </Text>
-        <Text tone="muted">{patient.name}</Text>
         <Text tone="muted">{formatLongDay(date)}</Text>
       </View>
       <View style={layout.wrap}>
@@ -79,6 +79,7 @@ function Report({patient, session, alerts}) {
   return (
     <Screen
       title={t('session.title')}
+      pinned={<PatientStrip callable patient={patient} />}
       footer={
         feedback.isDirty && (
           <SubmitButton

@@ -2,15 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {colors, layout, sizes, space} from '../../../assets/styles';
-import {Text} from '../../../components';
+import {BarText, Text} from '../../../components';
 
 export default function Welcome() {
   const {t} = useTranslation('account');
   return (
     <View style={[layout.onBlue, styles.banner]}>
-      <Text variant="subheading" tone="inverse" style={layout.fill}>
-        {t('welcome')}
-      </Text>
+      <BarText>
+        <Text variant="subheading" tone="inverse" style={layout.fill}>
+          {t('welcome')}
+        </Text>
+      </BarText>
       <Svg
         width={sizes.thumbnail}
         height={sizes.thumbnail}

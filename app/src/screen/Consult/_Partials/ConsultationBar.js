@@ -3,7 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatMoney} from '#domain/money.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
-import {Button, IconButton, Text, useConfirm} from '../../../components';
+import {
+  BarText,
+  Button,
+  IconButton,
+  Text,
+  useConfirm,
+} from '../../../components';
 import {useAccount, useIsOnline} from '../../../hook/data';
 import {formatDuration, formatShortDate} from '../../../utils/format';
 import RequestAnswer, {useRequestTerms} from './RequestAnswer';
@@ -68,36 +74,38 @@ export default function ConsultationBar({patient, consultation}) {
   const shared = {consultation, name: patient.name};
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.line}>
-        <View style={layout.fill}>
-          <Text
-            variant="label"
-            tone={status === 'open' ? 'success' : 'default'}
-          >
-            {t(`summary.${status}`)}
-          </Text>
-          {consultation && (
-            <Text variant="caption" tone="muted">
-              <Caption consultation={consultation} />
+    <BarText>
+      <View style={styles.bar}>
+        <View style={styles.line}>
+          <View style={layout.fill}>
+            <Text
+              variant="label"
+              tone={status === 'open' ? 'success' : 'default'}
+            >
+              {t(`summary.${status}`)}
             </Text>
-          )}
+            {consultation && (
+              <Text variant="caption" tone="muted">
+                <Caption consultation={consultation} />
+              </Text>
+            )}
+          </View>
+          {status === 'open' && <CloseButton {...shared} />}
+          <IconButton
+            icon="card-account-details-outline"
+            label={t('summary.profile')}
+            onPress={() =>
+              navigation.navigate(
+                'PatientProfile',
+                {patientId: patient.id},
+                {pop: true},
+              )
+            }
+          />
         </View>
-        {status === 'open' && <CloseButton {...shared} />}
-        <IconButton
-          icon="card-account-details-outline"
-          label={t('summary.profile')}
-          onPress={() =>
-            navigation.navigate(
-              'PatientProfile',
-              {patientId: patient.id},
-              {pop: true},
-            )
-          }
-        />
+        {isRequest && <RequestAnswer {...shared} style={styles.answer} />}
       </View>
-      {isRequest && <RequestAnswer {...shared} style={styles.answer} />}
-    </View>
+    </BarText>
   );
 }
 

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {Avatar, Badge, Row, Text} from '../../../components';
 import {useRecord, useToday} from '../../../hook/data';
+import useIsCramped from '../../../hook/useIsCramped';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
 import {previewText} from './wording';
 
@@ -24,6 +25,9 @@ function ConversationRow({conversation}) {
   const when = isToday ? formatTime(at) : formatShortDate(at);
   const status = t(`status.${consultation.status}`);
   const tone = STATUS_TONES[consultation.status];
+  const isCramped = useIsCramped();
+  const line = isCramped ? styles.stacked : layout.row;
+  const grown = !isCramped && layout.fill;
   const preview = previewText(t, conversation.lastMessage);
 
   return (
@@ -32,8 +36,8 @@ function ConversationRow({conversation}) {
       left={<Avatar name={name} />}
       onPress={() => navigation.navigate('Conversation', {patientId})}
     >
-      <View style={layout.row}>
-        <View style={[layout.wrap, layout.fill, styles.title]}>
+      <View style={line}>
+        <View style={[layout.wrap, grown, styles.title]}>
           <Text variant="strong" numberOfLines={1} style={layout.shrink}>
             {name}
           </Text>
@@ -43,12 +47,12 @@ function ConversationRow({conversation}) {
           {when}
         </Text>
       </View>
-      <View style={layout.row}>
+      <View style={line}>
         <Text
           variant={unread ? 'label' : 'caption'}
           tone={unread ? 'default' : 'muted'}
           numberOfLines={2}
-          style={layout.fill}
+          style={grown}
         >
           {preview}
         </Text>
@@ -62,4 +66,7 @@ function ConversationRow({conversation}) {
 
 export default memo(ConversationRow);
 
-const styles = StyleSheet.create({title: {rowGap: space.hair}});
+const styles = StyleSheet.create({
+  stacked: {gap: space.hair},
+  title: {rowGap: space.hair},
+});

@@ -7,6 +7,7 @@ import {percentPlayed, totalSeconds} from '#domain/courses/progress.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Card, Icon, List, Text} from '../../../components';
 import {usePagedRows, useRecord} from '../../../hook/data';
+import useIsCramped from '../../../hook/useIsCramped';
 import {cacheCourse, useCoursesInfiniteQuery} from '../../../services/academy';
 
 const FIELD_ICONS = {
@@ -44,6 +45,7 @@ const CourseCard = memo(({course}) => {
   const navigation = useNavigation();
   const progress = useRecord('courseProgress', course.id);
   const {id, field, title, expert, lessons} = course;
+  const isCramped = useIsCramped();
   const dispatch = useDispatch();
 
   function openCourse() {
@@ -53,11 +55,11 @@ const CourseCard = memo(({course}) => {
 
   return (
     <Card onPress={openCourse}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, !isCramped && styles.sideBySide]}>
         <View style={[layout.centered, layout.onBlue, styles.cover]}>
           <Icon name={FIELD_ICONS[field]} tone="inverse" size={space.lg} />
         </View>
-        <View style={layout.fill}>
+        <View style={layout.shrink}>
           <Text variant="label" tone="info">
             {t(`fields.${field}`)}
           </Text>
@@ -87,7 +89,8 @@ export default function CourseCards({filter, ...listProps}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', gap: space.inset},
+  summary: {gap: space.inset},
+  sideBySide: {flexDirection: 'row'},
   cover: {
     width: sizes.dateBlock,
     height: sizes.dateBlock,

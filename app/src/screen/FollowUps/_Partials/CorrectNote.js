@@ -3,12 +3,17 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {measurementSeries} from '#domain/follow-ups/measurements.js';
 import {changesTo} from '#domain/follow-ups/notes.js';
-import {Banner, SubmitButton, TextField, useToast} from '../../../components';
+import {
+  Banner,
+  PatientStrip,
+  SubmitButton,
+  TextField,
+  useToast,
+} from '../../../components';
 import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {noteResolver, noteToCorrect, withoutBlanks} from './noteForm';
 import NoteScreen from './NoteScreen';
-import PatientStrip from './PatientStrip';
 
 /** Amends a saved follow-up, or with `resend` mends one that the server refused. */
 export default function CorrectNote({

@@ -64,7 +64,7 @@ export default function DateDialog({
               onPress={clear}
             />
           )}
-          <Button variant="text" title={t('close')} onPress={onClose} />
+          <Button variant="text" title={t('cancel')} onPress={onClose} />
         </>
       }
     >

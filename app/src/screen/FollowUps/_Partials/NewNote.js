@@ -6,6 +6,7 @@ import {layout} from '../../../assets/styles';
 import {
   Banner,
   FormError,
+  PatientStrip,
   SubmitButton,
   Text,
   useToast,
@@ -14,10 +15,8 @@ import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {formatDay} from '../../../utils/format';
 import Briefing from './Briefing';
-import CallButton from './CallButton';
 import {blankNote, noteResolver} from './noteForm';
 import NoteScreen from './NoteScreen';
-import PatientStrip from './PatientStrip';
 import useLastChannel from './useLastChannel';
 
 /** `round` holds the ids of the patients that "Save and next" goes through. */
@@ -79,11 +78,7 @@ function NewNote({navigation, patient, followUps, round = [], savedName}) {
           : t('title')
       }
       action={nextId && {title: t('form.skip'), onPress: skip}}
-      pinned={
-        <PatientStrip patient={patient}>
-          <CallButton patient={patient} variant="outline" />
-        </PatientStrip>
-      }
+      pinned={<PatientStrip callable patient={patient} />}
       buttons={
         <>
           <FormError form={form} />

@@ -1,7 +1,7 @@
 import {memo, useDeferredValue} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CHANNELS} from '#domain/follow-ups/schemas.js';
 import {layout} from '../../../assets/styles';
 import {
@@ -26,7 +26,7 @@ function NoteFields({form, today, series, isNew, children}) {
   return (
     <>
       <View>
-        <View style={layout.spread}>
+        <View style={[layout.spread, styles.findings]}>
           <Text variant="label" style={layout.shrink}>
             {isReached ? findings : t('optional', {label: findings})}
           </Text>
@@ -72,3 +72,5 @@ function NoteFields({form, today, series, isNew, children}) {
 }
 
 export default memo(NoteFields);
+
+const styles = StyleSheet.create({findings: {flexWrap: 'wrap', rowGap: 0}});

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {holdOn} from '#domain/care/index.js';
 import {needsReview} from '#domain/patients/contraindications.js';
 import {layout, space} from '../../../assets/styles';
-import {Banner, Button, Text} from '../../../components';
+import {Banner, Button, CallButton, Text} from '../../../components';
 import {formatDay, formatRecent} from '../../../utils/format';
 
 function ReviewRequest({patient, actions}) {
@@ -41,13 +41,24 @@ function HoldNotice({patient, hold, actions}) {
           ? t('untilNewPlan', {date: formatDay(hold.until)})
           : t('since', {date: formatDay(hold.from)})
       }
-      action={{...actions.liftHold, icon: undefined}}
     >
       <Text variant="label" tone={holdReceivedAt ? 'success' : 'danger'}>
         {holdReceivedAt
           ? t('received', {time: formatRecent(holdReceivedAt)})
           : t('notReceived')}
       </Text>
+      <View style={[layout.wrap, styles.buttons]}>
+        {!holdReceivedAt && (
+          <CallButton patient={patient} variant="solid" tone="warning" />
+        )}
+        <Button
+          compact
+          variant="outline"
+          tone="warning"
+          {...actions.liftHold}
+          icon={undefined}
+        />
+      </View>
     </Banner>
   );
 }
@@ -77,4 +88,7 @@ export default function Cautions({patient, today, actions}) {
   );
 }
 
-const styles = StyleSheet.create({review: {marginTop: space.sm}});
+const styles = StyleSheet.create({
+  review: {marginTop: space.sm},
+  buttons: {marginTop: space.xs},
+});

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {comingPause, isHeldOn} from '#domain/care/index.js';
-import {useConfirm, useToast} from '../../../components';
-import {dialNumber} from '../../../device/links';
+import {useConfirm, useDialler, useToast} from '../../../components';
 import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
 import useOpenDocument from '../../../hook/useOpenDocument';
 import usePatientAction from '../../../hook/usePatientAction';
@@ -92,7 +91,7 @@ function useScreenActions({patient, summary, today, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'actions'});
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const openDocument = useOpenDocument();
-  const toast = useToast();
+  const dial = useDialler();
   const isLinked = Boolean(patient.linkedAppUserId);
   const isCurrent = summary.status !== 'discharged';
   const opens = (words, icon, screen, {params, disabledReason} = {}) => ({
@@ -125,10 +124,7 @@ function useScreenActions({patient, summary, today, navigation}) {
     phone: patient.phone && {
       title: t('phone'),
       icon: 'phone-outline',
-      onPress: () =>
-        dialNumber(patient.phone).catch(() =>
-          toast(t('cannotDial', {phone: patient.phone}), {tone: 'danger'}),
-        ),
+      onPress: () => dial(patient.phone),
     },
     remind: isLinked && opens('remind', 'bell-outline', 'SendReminder'),
     invite:

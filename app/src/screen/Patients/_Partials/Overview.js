@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {caseloadTotals} from '#domain/patients/caseload.js';
 import {layout, space} from '../../../assets/styles';
-import {Row, Section, Text} from '../../../components';
+import {BarText, Row, Section, Text} from '../../../components';
 import {useAttention} from '../../../hook/useCaseload';
 import DueSummary from '../../FollowUps/DueSummary';
 import AttentionRow from './AttentionRow';
@@ -14,12 +14,14 @@ const MOST_SHOWN = 3;
 function Figure({value, label}) {
   return (
     <View accessible style={styles.figure}>
-      <Text variant="title" tone="inverse">
-        {value}
-      </Text>
-      <Text variant="caption" tone="inverse">
-        {label}
-      </Text>
+      <BarText>
+        <Text variant="title" tone="inverse">
+          {value}
+        </Text>
+        <Text variant="caption" tone="inverse">
+          {label}
+        </Text>
+      </BarText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {comingPause} from '#domain/care/index.js';
-import {colors, radius, sizes, space} from '../../../assets/styles';
+import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Avatar, Dot, Row, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
 import {formatShortDate} from '../../../utils/format';
@@ -52,7 +52,7 @@ function PatientRow(thisCase) {
         )
       }
       right={
-        <View style={styles.figure}>
+        <View style={isCramped ? layout.row : styles.figure}>
           <Text variant="subheading" tone={BAND_TONES[band] ?? 'muted'}>
             {t(hasFigure ? 'adherence.percent' : 'adherence.none', adherence)}
           </Text>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {RANGES} from '#domain/plans/limits.js';
 import {sizes, space} from '../../../assets/styles';
 import {NumberField} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 import {unitOf} from '../../../utils/planWords';
 import {useEditor} from './EditorContext';
 
@@ -24,16 +25,17 @@ export function PlanField({as: Field, field, index, style, ...props}) {
 }
 
 /** A number with its unit, and its allowed range under it. */
-export function RangeField({field, style = styles.half, ...props}) {
+export function RangeField({field, ...props}) {
   const {t} = useTranslation('plans');
   const [least, most] = RANGES[field];
+  const isCramped = useIsCramped();
   return (
     <PlanField
       as={NumberField}
       field={field}
       unit={unitOf(field)}
       hint={t('editor.range', {least, most})}
-      style={style}
+      style={isCramped ? styles.whole : styles.half}
       {...props}
     />
   );
@@ -50,5 +52,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.inset,
   },
+  whole: {width: '100%'},
   half: {flexGrow: 1, flexBasis: sizes.dateBlock},
 });

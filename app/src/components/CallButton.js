@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import Button from './Button';
+import IconButton from './IconButton';
+import useDialler from './useDialler';
+
+export default function CallButton({
+  patient: {name, phone},
+  iconOnly,
+  ...button
+}) {
+  const {t} = useTranslation();
+  const dial = useDialler();
+  if (!phone) return null;
+  const call = {
+    icon: 'phone-outline',
+    label: t('dial.label', {name}),
+    onPress: () => dial(phone),
+  };
+  if (iconOnly) return <IconButton {...call} />;
+  return (
+    <Button
+      compact
+      variant="text"
+      title={t('dial.title')}
+      {...call}
+      {...button}
+    />
+  );
+}
