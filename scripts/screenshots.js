@@ -9,11 +9,11 @@ import {startServerProcess} from '../server/testing/process.js';
 
 const FOLDER = fileURLToPath(new URL('../docs/screenshots/', import.meta.url));
 const VIEWPORT = {width: 390, height: 844};
-const SCALE = 1.5;
+const SCALE = 2;
 const [WIDTH, HEIGHT] = [VIEWPORT.width * SCALE, VIEWPORT.height * SCALE];
-const GAP = 36;
+const GAP = 48;
 const CORNERS = Buffer.from(
-  `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="30"/></svg>`,
+  `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="40"/></svg>`,
 );
 
 const PICTURES = {

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.blueTint,
   },
-  action: {marginTop: space.sm, maxWidth: '100%'},
+  action: {marginTop: space.sm, minWidth: '60%', maxWidth: '100%'},
 });

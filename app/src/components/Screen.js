@@ -9,6 +9,8 @@ import Header from './Header';
 import OfflineNotice from './Header/OfflineNotice';
 import ReviewBanner from './Header/ReviewBanner';
 import Loading from './Loading';
+import {useToastFloor} from './Overlay';
+import {BarText} from './Text';
 import usePullToRefresh from './usePullToRefresh';
 
 /** The frame of every screen. Pass `scroll={false}` when the content is a List. */
@@ -34,6 +36,9 @@ export default function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = usePullToRefresh(onRefresh);
 
+  const hasFooter = Boolean(footer) && !loading && !error;
+  useToastFloor(hasFooter ? footerHeight : 0);
+
   let content = children;
   if (loading) content = <Loading />;
   else if (error) content = <ErrorState error={error} onRetry={onRetry} />;
@@ -49,10 +54,12 @@ export default function Screen({
         },
       ]}
     >
-      <Header title={title} action={action} blue={blue} />
-      <OfflineNotice />
-      {reviewBanner && <ReviewBanner />}
-      {pinned}
+      <BarText>
+        <Header title={title} action={action} blue={blue} />
+        <OfflineNotice />
+        {reviewBanner && <ReviewBanner />}
+        {pinned}
+      </BarText>
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -67,7 +74,7 @@ export default function Screen({
       ) : (
         <View style={[layout.fill, padded && styles.padded]}>{content}</View>
       )}
-      {footer && !loading && !error ? (
+      {hasFooter ? (
         <KeyboardStickyView offset={{opened: bottom}}>
           <View
             style={styles.footer}
@@ -75,7 +82,7 @@ export default function Screen({
               startTransition(() => setFooterHeight(nativeEvent.layout.height))
             }
           >
-            {footer}
+            <BarText>{footer}</BarText>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -20,9 +20,8 @@ function ActionRow({action, onClose}) {
   return (
     <Row
       title={title}
-      label={title}
+      label={[title, disabledReason].filter(Boolean).join(' ')}
       subtitle={disabledReason}
-      accessibilityHint={disabledReason || undefined}
       icon={icon}
       tone={disabledReason ? 'muted' : enabledTone}
       disabled={Boolean(disabledReason)}

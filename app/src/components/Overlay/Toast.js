@@ -9,9 +9,9 @@ import Text from '../Text';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
-const ABOVE_BARS = sizes.control + space.lg + space.xs;
+const ABOVE_TABS = sizes.row + space.sm;
 
-export default function Toast({message, tone, action, onClose}) {
+export default function Toast({message, tone, action, floor, onClose}) {
   const {bottom} = useSafeAreaInsets();
   const isFailure = tone === 'danger';
   const lifetime = isFailure || action ? LONG_MS : BRIEF_MS;
@@ -28,7 +28,7 @@ export default function Toast({message, tone, action, onClose}) {
       style={[
         styles.place,
         !action && styles.untouchable,
-        {bottom: bottom + ABOVE_BARS},
+        {bottom: bottom + Math.max(floor, ABOVE_TABS) + space.sm},
       ]}
     >
       <View role="status" style={[styles.toast, isFailure && styles.failure]}>

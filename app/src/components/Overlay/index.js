@@ -1,5 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import uniqueId from 'lodash/uniqueId';
-import {createContext, useContext, useMemo, useState} from 'react';
+import {createContext, useCallback, useContext, useMemo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {layout} from '../../assets/styles';
 import Confirmation from './Confirmation';
@@ -22,13 +23,21 @@ export const useToast = () => useContext(Overlays).toast;
 /** `showActions({title, actions: [{title, icon, onPress, destructive, disabledReason}]})` */
 export const useActionSheet = () => useContext(Overlays).showActions;
 
+/** Keeps toasts above the bottom `height` points of the screen in view. */
+export function useToastFloor(height) {
+  const {setFloor} = useContext(Overlays);
+  useFocusEffect(useCallback(() => setFloor(height), [setFloor, height]));
+}
+
 export function OverlayProvider({children}) {
   const [question, setQuestion] = useState(null);
   const [notice, setNotice] = useState(null);
   const [sheet, setSheet] = useState(null);
+  const [floor, setFloor] = useState(0);
 
   const overlays = useMemo(
     () => ({
+      setFloor,
       confirm: (props) =>
         new Promise((resolve) => {
           const onAnswer = (answer) => {
@@ -66,7 +75,7 @@ export function OverlayProvider({children}) {
       </View>
       {sheet && <ActionSheet {...sheet} />}
       {question && <Confirmation {...question} />}
-      {notice && <Toast key={notice.id} {...notice} />}
+      {notice && <Toast key={notice.id} floor={floor} {...notice} />}
     </Overlays.Provider>
   );
 }

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
-import {Icon, Text} from '../../../components';
+import {BarText, Icon, Text} from '../../../components';
 import {shortWeekdayName, weekdayName} from '../../../utils/format';
 import {TYPE_ICONS} from './ItemLine';
 
@@ -48,9 +48,11 @@ function WeekAtAGlance({week}) {
     <View style={layout.tight}>
       <Text variant="label">{t('glance.title')}</Text>
       <View style={styles.week}>
-        {week.map((load) => (
-          <Day key={load.day} load={load} />
-        ))}
+        <BarText>
+          {week.map((load) => (
+            <Day key={load.day} load={load} />
+          ))}
+        </BarText>
       </View>
     </View>
   );
