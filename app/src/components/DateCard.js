@@ -4,7 +4,7 @@ import useIsCramped from '../hook/useIsCramped';
 import {formatAs, formatDay} from '../utils/format';
 import Card from './Card';
 import Icon from './Icon';
-import Text from './Text';
+import Text, {BarText} from './Text';
 
 function Day({date, isInline}) {
   if (isInline) {
@@ -37,7 +37,13 @@ export default function DateCard({date, tone, actions, children, ...props}) {
     <Card
       {...props}
       flush
-      footer={actions ? <View style={styles.actions}>{actions}</View> : null}
+      footer={
+        actions ? (
+          <View style={styles.actions}>
+            <BarText>{actions}</BarText>
+          </View>
+        ) : null
+      }
     >
       <View style={!isCramped && styles.columns}>
         <View

@@ -5,6 +5,8 @@ export default [
   },
   {
     name: 'FollowUpForm',
+    // A note has one form, so that a detour through the profile cannot save it twice.
+    getId: ({params}) => [params.patientId, params.followUpId].join(),
     getComponent: () => require('../../screen/FollowUps/FollowUpForm').default,
   },
   {

@@ -1,3 +1,4 @@
+import {Linking} from 'react-native';
 import {dateIn} from '#domain/calendar.js';
 import {patientOnPlan} from '../../../../server/sessions/testing/story';
 import {
@@ -8,6 +9,7 @@ import {
   seeNo,
   setOffline,
   tap,
+  waitFor,
   withServer,
 } from '../../../testing';
 
@@ -118,4 +120,18 @@ test('an unlinked record is deleted, but not while offline', async () => {
   await see('Delete the record of Ada?');
   await tap('Delete record');
   await see('No patients yet');
+});
+
+test('the actions dial the patient, and export their record', async () => {
+  Linking.openURL.mockReset().mockResolvedValue();
+  await openProfile(({therapist, path}) =>
+    therapist.patch(path, {phone: '+447700900123', notes: 'Walks unaided'}),
+  );
+  await choose('Phone');
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+447700900123');
+
+  await choose('Export record');
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledTimes(2));
+  const exported = await fetch(Linking.openURL.mock.lastCall[0]);
+  expect(await exported.text()).toContain('Walks unaided');
 });

@@ -19,7 +19,7 @@ const server = withServer();
 test('the profile shows the plan as it is published, and none to write after discharge', async () => {
   const {therapist, patient, patientId, publish} = await caseloadOn(server);
   await renderApp(therapist, 'PatientProfile', {patientId});
-  await see(/^No plan yet/);
+  await see(/^No plan is published yet/);
   await publish({startDate: addDays(today(), -7)});
   await see(/^Week 2 of 4/);
   await see('Progress plan');

@@ -136,7 +136,7 @@ export default function PlanForm({title, params, patient, initial, stored}) {
       items.fields.length > 0 && checkedAs('draft', setTemplateDraft),
     onDelete: stored && deleteAndClose,
   });
-  const button = {disabled: uploads > 0, style: layout.fill};
+  const button = {disabled: uploads > 0, style: styles.button};
   return (
     <EditorContext.Provider value={editor}>
       <Screen
@@ -185,5 +185,6 @@ export default function PlanForm({title, params, patient, initial, stored}) {
 
 const styles = StyleSheet.create({
   head: {padding: space.md, paddingTop: 0, gap: space.inset},
+  button: {flexGrow: 1, flexShrink: 1},
   fee: {paddingBottom: space.md},
 });
