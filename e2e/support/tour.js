@@ -27,17 +27,16 @@ export async function prepareSample(server) {
 }
 
 async function signedOut({phone, stop, look}) {
+  // An address or a number gets only one code at a time, so each phone has its own.
+  const {width} = phone.page.viewportSize();
   await look('SignIn');
   await stop('Create an account', 'Register');
   await stop('Forgot your password?', 'ResetPassword', async () => {
-    await phone.fill('E-mail', 'nobody@example.org');
+    await phone.fill('E-mail', `nobody${width}@example.org`);
     await stop('Send code', 'NewPassword');
   });
   await phone.tap('With phone');
-  await phone.fill(
-    'Phone number',
-    `+4915123456${phone.page.viewportSize().width}`,
-  );
+  await phone.fill('Phone number', `+4915123456${width}`);
   await stop('Send code', 'EnterCode');
   await phone.tap('With e-mail');
 }
