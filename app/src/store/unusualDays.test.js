@@ -29,6 +29,10 @@ test('a follow-up that was rebooked elsewhere can be moved again', async () => {
     book('2099-01-03'),
   );
   expect(phone.unsent()[0].error.code).toBe('rebooked');
+  expect(phone.record('followUpState', id)).toMatchObject({
+    nextDate: '2099-01-03',
+    unsent: 'refused',
+  });
 
   await phone.workspace.queueEdit(booking(id, '2099-01-04'));
   await phone.workspace.refresh();

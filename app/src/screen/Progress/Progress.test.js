@@ -40,6 +40,29 @@ test('an over-current appears on an open profile, and leads to the hold', async 
   await see('Electrotherapy is on hold on this day.');
 });
 
+test('a hold does not wait behind an edit that cannot get through', async () => {
+  const story = await start();
+  await story.reportRun(await story.record(story.electro, 0), {peakMa: 90});
+  await openOn('PatientProfile', story);
+  const realFetch = fetch;
+  const network = jest
+    .spyOn(global, 'fetch')
+    .mockImplementation(async (url, options) =>
+      options.method === 'PATCH'
+        ? Response.json({error: {code: 'busy'}}, {status: 503})
+        : realFetch(url, options),
+    );
+  await tap('Edit profile');
+  await fill(/^Notes/, 'Skin is red');
+  await tap('Save');
+
+  await tap('Hold electrotherapy');
+  await see(/^Hold electrotherapy for/);
+  await tap('Hold electrotherapy');
+  await see('Electrotherapy is on hold on this day.');
+  network.mockRestore();
+});
+
 test('an alert is acknowledged offline, and its note is kept until then', async () => {
   const story = await start();
   await story.record(story.exercise, 0, {painBefore: 3, painAfter: 8});

@@ -18,8 +18,12 @@ function editedList(items = [], {put, update, drop}, edit) {
 
 function withEffect(stored, effect, edit) {
   const {id, list, put, create = put && {id}} = effect;
-  // What the server would not remove is still there, such as an open alert.
-  if (edit.state === 'refused' && (effect.remove || effect.drop)) return stored;
+  if (edit.state === 'refused') {
+    // What the server would not remove is still there, such as an open alert.
+    if (effect.remove || effect.drop) return stored;
+    // Refused values are for a form to open on. Otherwise they would hide the true date.
+    if (effect.set && !edit.fix) return stored && marked(stored, edit);
+  }
   // Nothing is made up for a patient whom the server no longer has.
   const record = stored ?? (edit.error?.status === 404 ? null : create);
   if (effect.remove || !record) return null;

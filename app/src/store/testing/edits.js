@@ -19,6 +19,7 @@ export const profileEdit = (patient, changes) => ({
   path: `/patients/${patient.id}`,
   body: {...changes, base: pick(patient, Object.keys(changes))},
   shows: [{kind: 'patient', id: patient.id, set: changes}],
+  fix: {name: 'PatientEdit', params: {patientId: patient.id}},
 });
 
 /** It carries no id of its own, so only the Idempotency-Key keeps it from doubling. */
