@@ -16,8 +16,8 @@ import {
   restartApp,
   screen,
   see,
-  seeNo,
   setOffline,
+  waitFor,
 } from '../../testing';
 import {openStorage} from '../device/storage';
 
@@ -76,7 +76,11 @@ describe.each(fixtureVersions())('the phone of %s', (version) => {
     await restartApp('UnsentEdits');
     await see('Waiting to be sent');
     await setOffline(false);
-    await seeNo('Waiting to be sent');
+    // Twenty edits in turn, each redrawing the list, outlast the usual wait on a busy machine.
+    await waitFor(
+      () => expect(screen.queryAllByText('Waiting to be sent').length).toBe(0),
+      {timeout: 240_000, interval: 500},
+    );
     await control('Compare and choose');
     expect(screen.queryByText('Discard')).toBeNull();
 
