@@ -30,6 +30,8 @@ export default function Text({
       maxFontSizeMultiplier={largestScale}
       {...(largestScale < PAGE_SCALE && {dataSet: {largestScale}})}
       {...(heading && {role: 'heading', 'aria-level': heading})}
+      // Unlike View, the native Text does not read aria-live.
+      accessibilityLiveRegion={props['aria-live']}
       {...props}
       style={[variants[variant], inks[tone], center && styles.center, style]}
     />

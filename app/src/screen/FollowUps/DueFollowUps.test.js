@@ -90,6 +90,7 @@ test('a cancellation made offline does not wipe a date that another phone has si
   await tap('Not booked 1');
   await therapist.put(`${path}/next-follow-up`, {nextDate: day(9)});
   await setOffline(false);
+  await tap('Upcoming 1');
   await see('Not saved');
   await untilDue(therapist, [['Ana Reyes', day(9)]]);
 });
