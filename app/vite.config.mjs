@@ -59,6 +59,8 @@ export default defineConfig({
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
       checks: {moduleLevelDirective: false},
+      // Or every part of the kit is bundled, and compiles its styles at the start.
+      treeshake: {moduleSideEffects: [{test: /@rneui/, sideEffects: false}]},
     },
   },
 });
