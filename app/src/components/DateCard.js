@@ -2,9 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {colors, sizes, space, tones} from '../assets/styles';
 import useIsCramped from '../hook/useIsCramped';
 import {formatAs, formatDay} from '../utils/format';
+import BarText from './BarText';
 import Card from './Card';
 import Icon from './Icon';
-import Text, {BarText} from './Text';
+import Text from './Text';
 
 function Day({date, isInline}) {
   if (isInline) {

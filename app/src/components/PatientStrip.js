@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useNavigationState} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
@@ -17,13 +17,15 @@ export default function PatientStrip({patient, callable}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isCramped = useIsCramped();
+  const isLink = useNavigationState(
+    ({routes}) => !routes.some(isProfileOf(patient?.id)),
+  );
   if (!patient) return null;
   const {id, name, birthDate, diagnosis} = patient;
   const details = [
     birthDate && t('born', {date: formatDate(birthDate)}),
     !isCramped && diagnosis,
   ].filter(Boolean);
-  const isLink = !navigation.getState().routes.some(isProfileOf(id));
   const Frame = isLink ? Tappable : View;
   const link = isLink && {
     accessibilityHint: t('opensProfile'),

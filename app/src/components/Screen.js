@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, sizes, space} from '../assets/styles';
 import {KeyboardAwareScrollView, KeyboardStickyView} from '../device/keyboard';
+import BarText from './BarText';
 import {ErrorState} from './EmptyState';
 import Header from './Header';
 import OfflineNotice from './Header/OfflineNotice';
 import ReviewBanner from './Header/ReviewBanner';
 import Loading from './Loading';
 import {useToastFloor} from './Overlay';
-import {BarText} from './Text';
 import usePullToRefresh from './usePullToRefresh';
 
 /** The frame of every screen. Pass `scroll={false}` when the content is a List. */

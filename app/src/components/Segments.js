@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
 import {Dot} from './Badge';
+import BarText from './BarText';
 import Tappable from './Tappable';
-import Text, {BarText} from './Text';
+import Text from './Text';
 
 /** Tabs within a screen. An option's `dot` is the spoken label of its red dot. */
 export default function Segments({label, options, value, onChange, style}) {

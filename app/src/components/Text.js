@@ -1,17 +1,8 @@
-import {createContext, useContext} from 'react';
+import {useContext} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import mapValues from 'lodash/mapValues';
 import {tones, type} from '../assets/styles';
-
-const PAGE_SCALE = 2;
-const BAR_SCALE = 1.4;
-
-const LargestScale = createContext(PAGE_SCALE);
-
-/** Text in bars and grids grows less than the page's, so that the page keeps its room. */
-export const BarText = ({children}) => (
-  <LargestScale value={BAR_SCALE}>{children}</LargestScale>
-);
+import {LargestScale, PAGE_SCALE} from './BarText';
 
 /** `heading` is a level, for screen readers. `dataSet` tells browser tests how far the text may grow. */
 export default function Text({

@@ -1,6 +1,7 @@
 export {default as Avatar} from './Avatar';
 export {default as Badge, Dot} from './Badge';
 export {default as Banner} from './Banner';
+export {default as BarText} from './BarText';
 export {default as Button} from './Button';
 export {default as CallButton} from './CallButton';
 export {default as Card} from './Card';
@@ -26,7 +27,7 @@ export {default as SearchField} from './SearchField';
 export {default as Section} from './Section';
 export {default as Segments} from './Segments';
 export {default as Tappable} from './Tappable';
-export {default as Text, BarText} from './Text';
+export {default as Text} from './Text';
 export {default as useDialler} from './useDialler';
 export {default as usePhotoPicker} from './usePhotoPicker';
 export {default as VideoPlayer} from './VideoPlayer';
