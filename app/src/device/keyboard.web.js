@@ -2,5 +2,6 @@
 export {Fragment as KeyboardProvider} from 'react';
 export {
   ScrollView as KeyboardAwareScrollView,
+  View as KeyboardAvoidingView,
   View as KeyboardStickyView,
 } from 'react-native';

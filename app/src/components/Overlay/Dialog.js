@@ -1,7 +1,7 @@
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import {KeyboardAvoidingView} from '../../device/keyboard';
 import Text from '../Text';
 
 /** Shown while it is mounted. `footer` holds its buttons, main one first. */
