@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../assets/styles';
 import {Badge, Dot, Icon, Row, Tappable} from '../../components';
 import useDueList from '../../hook/useDueList';
+import useIsCramped from '../../hook/useIsCramped';
 import useRingingCount from '../../hook/useRingingCount';
 import {formatDay} from '../../utils/format';
 
@@ -46,6 +47,7 @@ function Bell() {
 export default function DueSummary() {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const list = useDueList();
   const count = list.overdue.length + list.today.length;
   const summary = summaryOf(list, t);
@@ -60,7 +62,8 @@ export default function DueSummary() {
           title={t('list.title')}
           subtitle={summary}
           right={
-            count > 0 && (
+            count > 0 &&
+            !isCramped && (
               <Badge
                 solid
                 tone={list.overdue.length > 0 ? 'danger' : 'info'}

@@ -5,6 +5,7 @@ import {clashesWith} from '#domain/activities/standing.js';
 import {colors, layout, radius, space} from '../../../assets/styles';
 import {Button, Card, Icon, Text} from '../../../components';
 import {useRecords} from '../../../hook/data';
+import useIsCramped from '../../../hook/useIsCramped';
 import {placeOf, spanOf, timesOf} from '../../../utils/activityWords';
 import {formatAs} from '../../../utils/format';
 import OfferButton from './OfferButton';
@@ -34,14 +35,19 @@ const placeLines = (activity) =>
 
 function OldBesideNew({before, after, moved, zone}) {
   const {t} = useTranslation('activities');
+  const isCramped = useIsCramped();
   const sides = [
     {label: t('notice.was'), of: before, variant: 'caption', tone: 'muted'},
     {label: t('notice.now'), of: after, variant: 'label'},
   ];
   return (
-    <View style={styles.comparison}>
+    <View style={[layout.tight, !isCramped && styles.sideBySide]}>
       {sides.map(({label, of, ...look}) => (
-        <View accessible key={label} style={styles.side}>
+        <View
+          accessible
+          key={label}
+          style={[styles.side, !isCramped && layout.fill]}
+        >
           <Text variant="tiny" tone="muted">
             {label}
           </Text>
@@ -142,9 +148,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
-  comparison: {flexDirection: 'row', gap: space.xs},
+  sideBySide: {flexDirection: 'row'},
   side: {
-    flex: 1,
     gap: space.xs,
     padding: space.sm,
     borderRadius: radius.input,
