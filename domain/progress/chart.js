@@ -1,7 +1,15 @@
 // The progress chart as paths and labels. The app and the printed summary only
 // choose a colour for each role.
 import {HIGH_PAIN} from '../sessions/alerts.js';
-import {box, diamond, dot, joinByRole, labelWidth, polyline} from './shapes.js';
+import {
+  box,
+  diamond,
+  dot,
+  joinByRole,
+  labelWidth,
+  polyline,
+  tickLabels,
+} from './shapes.js';
 
 const PLOT_HEIGHTS = {sessions: 56, pain: 80, electro: 48};
 const WIDEST_BAR = 22;
@@ -168,13 +176,7 @@ export function progressChart({days, width, fontSize, titles, formatDate}) {
     labels: [
       ...panels.flatMap(({name, titleY, ticks, yOf}) => [
         {role: 'title', text: titles[name], x: 0, y: titleY, anchor: 'start'},
-        ...ticks.map((tick) => ({
-          role: 'axis',
-          text: `${tick}`,
-          x: left - 6,
-          y: yOf(tick) + fontSize / 3,
-          anchor: 'end',
-        })),
+        ...tickLabels(ticks, {left, yOf, fontSize}),
       ]),
       ...dateLabels(placed, {
         y: bottom + fontSize + 6,

@@ -86,10 +86,9 @@ test('dates never overlap or leave the chart, and a touch finds its day', () => 
 });
 
 test('a line chart has round ticks around its values', () => {
-  const ticks = (values, range) =>
+  const ticks = (values) =>
     lineChart({
       ...LAYOUT,
-      range,
       points: values.map((value, day) => ({
         date: addDays('2027-01-04', day),
         value,
@@ -101,5 +100,4 @@ test('a line chart has round ticks around its values', () => {
   assert.deepEqual(ticks([0.1, 0.3]), ['0.1', '0.2', '0.3']);
   assert.deepEqual(ticks([-5, 0]), ['-6', '-4', '-2', '0']);
   assert.deepEqual(ticks([0]), ['0', '0.5']);
-  assert.deepEqual(ticks([3, 4], [0, 10]), ['0', '5', '10']);
 });

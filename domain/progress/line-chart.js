@@ -1,5 +1,12 @@
 import {dayNumber} from '../calendar.js';
-import {dot, joinByRole, labelWidth, polyline, roundStep} from './shapes.js';
+import {
+  dot,
+  joinByRole,
+  labelWidth,
+  polyline,
+  roundStep,
+  tickLabels,
+} from './shapes.js';
 
 const PLOT_HEIGHT = 110;
 const DOT_RADIUS = 4;
@@ -17,12 +24,9 @@ function ticksAround(lowest, highest) {
   );
 }
 
-/**
- * Lays out `{date, value}` points, oldest first, on a true time axis. `range`
- * fixes the ends of the value axis, as `[0, 10]` does for pain.
- */
-export function lineChart({points, range, width, fontSize, formatDate}) {
-  const values = [...points.map(({value}) => value), ...(range ?? [])];
+/** Lays out `{date, value}` points, oldest first, on a true time axis. */
+export function lineChart({points, width, fontSize, formatDate}) {
+  const values = points.map(({value}) => value);
   const ticks = ticksAround(Math.min(...values), Math.max(...values));
   const left =
     Math.max(...ticks.map((tick) => labelWidth(`${tick}`, fontSize))) + 6;
@@ -58,13 +62,7 @@ export function lineChart({points, range, width, fontSize, formatDate}) {
       point: placed.map((point) => dot(point, DOT_RADIUS)),
     }),
     labels: [
-      ...ticks.map((tick) => ({
-        role: 'axis',
-        text: `${tick}`,
-        x: left - 6,
-        y: yOf(tick) + fontSize / 3,
-        anchor: 'end',
-      })),
+      ...tickLabels(ticks, {left, yOf, fontSize}),
       ...(span
         ? [dateLabel(first, left, 'start'), dateLabel(last, width, 'end')]
         : [dateLabel(first, xOf(first), 'middle')]),

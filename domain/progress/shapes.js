@@ -37,3 +37,13 @@ export function roundStep(value) {
 
 /** About how wide a label is, since neither renderer can measure ahead. */
 export const labelWidth = (text, fontSize) => text.length * fontSize * 0.58;
+
+/** A value axis's numbers, to the left of a plot that starts at `left`. */
+export const tickLabels = (ticks, {left, yOf, fontSize}) =>
+  ticks.map((tick) => ({
+    role: 'axis',
+    text: `${tick}`,
+    x: left - 6,
+    y: yOf(tick) + fontSize / 3,
+    anchor: 'end',
+  }));

@@ -3,11 +3,11 @@ import {lineChart} from '#domain/progress/line-chart.js';
 import {formatShortDate} from '../../utils/format';
 import ChartCanvas from './ChartCanvas';
 
-/** `points` are `{date, value}`, oldest first. `range` fixes the axis, as `[0, 10]`. */
-export default function LineChart({points, unit, label, range}) {
+/** `points` are `{date, value}`, oldest first. */
+export default function LineChart({points, unit, label}) {
   const layOut = useCallback(
-    (size) => lineChart({...size, points, range, formatDate: formatShortDate}),
-    [points, range],
+    (size) => lineChart({...size, points, formatDate: formatShortDate}),
+    [points],
   );
   if (points.length === 0) return null;
   const spoken = points.map(({date, value}) =>
