@@ -9,7 +9,7 @@ const APP_LAYERS = [
   ['components', 'hook'],
   ['store', 'services'],
   ['device'],
-  ['utils', 'variables', 'assets'],
+  ['utils', 'assets'],
 ];
 const TESTS = ['**/*.test.js', '**/testing/**'];
 

@@ -1,7 +1,7 @@
 import {dayNumber} from '../calendar.js';
 import {activePlan, patientStatus, sessionsOnDay} from './schedule.js';
 
-export const WINDOW_DAYS = 7;
+const WINDOW_DAYS = 7;
 const GOOD_FROM_PERCENT = 80;
 const LOW_UNDER_PERCENT = 50;
 export const MISSED_DAYS_FOR_FLAG = 2;

@@ -17,7 +17,7 @@ const LONGEST_SDP = 40_000;
 
 export const requestSchema = z.object({reason: optional(text(LONGEST_REASON))});
 
-export const messageText = requiredText(LONGEST_TEXT);
+const messageText = requiredText(LONGEST_TEXT);
 
 export const messageSchema = z.discriminatedUnion(
   'kind',

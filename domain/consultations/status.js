@@ -1,6 +1,6 @@
 import {addMinutes} from '../calendar.js';
 
-export const REQUEST_HOURS = 24;
+const REQUEST_HOURS = 24;
 
 export const CONSULTATION_STATUSES = [
   'requested',

@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import {fold, hasEveryWord, searchWords} from '../search.js';
 
 /** Names only: the dose is the therapist's to decide. */
-export const STARTER_EXERCISES = {
+const STARTER_EXERCISES = {
   sports: [
     'Calf raises',
     'Single-leg balance',

@@ -3,7 +3,7 @@ import {addDays, daysBetween, weekdayOf} from '../calendar.js';
 import {patientStatus, publishedPlans} from '../care/index.js';
 import {calendarDate} from '../fields.js';
 
-export const LONGEST_PERIOD_DAYS = 1100;
+const LONGEST_PERIOD_DAYS = 1100;
 export const PERIOD_NAMES = ['week', 'month', 'plan'];
 
 // A plan that starts within this many days of the last one continues it.
@@ -42,7 +42,7 @@ const lastDayOf = (plans) =>
     .at(-1);
 
 /** Today, or for a discharged patient the last day that a plan ran. */
-export function latestDayOfCare(care, today) {
+function latestDayOfCare(care, today) {
   if (patientStatus(care, today) !== 'discharged') return today;
   return lastDayOf(plansThatRan(care, today)) ?? today;
 }

@@ -1,6 +1,6 @@
 // The pain levels are product defaults, not clinical standards.
 export const HIGH_PAIN = 7;
-export const PAIN_RISE = 2;
+const PAIN_RISE = 2;
 
 /** 'high', 'rise', or null when the scores raise no alert. */
 export function painConcern({painBefore, painAfter}) {

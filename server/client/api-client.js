@@ -1,4 +1,4 @@
-export class RefusedError extends Error {
+class RefusedError extends Error {
   constructor(call, {status, body}) {
     super(`${call} answered ${status}: ${JSON.stringify(body)}`);
     Object.assign(this, {status, refusal: body.error});

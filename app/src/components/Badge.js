@@ -28,11 +28,11 @@ export default function Badge({label, tone = 'muted', icon, solid, style}) {
 }
 
 /** A red dot. Give it a `label` unless words beside it say the same. */
-export function Dot({label, color = colors.red, style}) {
+export function Dot({label, style}) {
   return (
     <View
       {...(label && {accessible: true, role: 'img', 'aria-label': label})}
-      style={[styles.dot, {backgroundColor: color}, style]}
+      style={[styles.dot, style]}
     />
   );
 }
@@ -48,5 +48,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm - space.hair,
     borderRadius: radius.bubble,
   },
-  dot: {width: sizes.dot, height: sizes.dot, borderRadius: radius.pill},
+  dot: {
+    width: sizes.dot,
+    height: sizes.dot,
+    borderRadius: radius.pill,
+    backgroundColor: colors.red,
+  },
 });

@@ -5,38 +5,26 @@ import Text from './Text';
 
 const THICKNESS = 1 / 12;
 
-/** White for a blue ground; give it a `color` on a white one. `label` is what is spoken. */
-export default function ProgressRing({
-  percent,
-  title,
-  caption,
-  label,
-  color,
-  size = sizes.ring,
-}) {
-  const tone = color ? 'default' : 'inverse';
+/** White, for a blue ground. `label` is what is spoken. */
+export default function ProgressRing({percent, title, caption, label}) {
   return (
     <View accessible role="img" aria-label={label}>
       <CircularProgress
-        size={size}
-        width={size * THICKNESS}
+        size={sizes.ring}
+        width={sizes.ring * THICKNESS}
         fill={percent ?? 0}
         rotation={0}
         lineCap="round"
-        tintColor={color ?? colors.white}
-        backgroundColor={color ? colors.band : colors.lightBlue}
+        tintColor={colors.white}
+        backgroundColor={colors.lightBlue}
       >
         {() => (
           <>
-            <Text
-              maxFontSizeMultiplier={1}
-              variant={size < sizes.thumbnail ? 'label' : 'title'}
-              tone={tone}
-            >
+            <Text maxFontSizeMultiplier={1} variant="title" tone="inverse">
               {title}
             </Text>
             {caption ? (
-              <Text maxFontSizeMultiplier={1} variant="label" tone={tone}>
+              <Text maxFontSizeMultiplier={1} variant="label" tone="inverse">
                 {caption}
               </Text>
             ) : null}
