@@ -22,7 +22,7 @@ export const selectSignedIn = (db) =>
       'accounts.name',
       'title',
       'sites',
-      'timeZone',
+      'accounts.timeZone',
       'reminderTime',
       'consultationFee',
       'devices.id as deviceId',
@@ -32,7 +32,8 @@ export const selectSignedIn = (db) =>
 const accountOfToken = together(
   async (db, hashes) => {
     const accounts = await selectSignedIn(db)
-      .select('tokenHash')
+      .leftJoin('patients', 'patients.linkedAppUserId', 'accounts.id')
+      .select(['tokenHash', 'patients.therapistId'])
       .where('tokenHash', 'in', hashes)
       .execute();
     const byHash = keyBy(accounts, 'tokenHash');

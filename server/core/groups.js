@@ -4,6 +4,7 @@ import chunk from 'lodash/chunk.js';
 import {transact} from './context.js';
 
 const LARGEST_GROUP = 100;
+const LANES = 2;
 
 /** Takes the next group. An account's later calls wait, which keeps their order. */
 function takeGroup(waiting) {
@@ -28,8 +29,7 @@ const runShared = (services, group, work) =>
     return outcomes.map(({value}) => value);
   });
 
-/** Returns a function that runs `work` for a call, and resolves after the commit. */
-export function inGroups(services, work) {
+function laneOf(services, work) {
   const waiting = [];
   let isDraining = false;
 
@@ -59,4 +59,17 @@ export function inGroups(services, work) {
       waiting.push({call, resolve, reject});
       if (!isDraining) drain();
     });
+}
+
+/**
+ * Returns a function that runs `work` for a call, and resolves after the commit.
+ * Lanes work while others wait for the database. A caseload keeps to one lane,
+ * so they never wait for each other's locks.
+ */
+export function inGroups(services, work) {
+  const lanes = Array.from({length: LANES}, () => laneOf(services, work));
+  return (call) => {
+    const {id, therapistId} = call.account;
+    return lanes[parseInt((therapistId ?? id).slice(-2), 16) % LANES](call);
+  };
 }

@@ -2,7 +2,7 @@ import {existsSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -113,7 +113,11 @@ export async function buildApp(services) {
   });
   answerErrors(app, services);
   acceptEmptyBodies(app);
-  await app.register(helmet, SECURITY_HEADERS);
+  // Built once: Fastify's own plugin builds it again for every request.
+  const addSecurityHeaders = helmet(SECURITY_HEADERS);
+  app.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, done),
+  );
   await app.register(multipart);
   await app.register(compress, {global: false});
   await describeApi(app);
