@@ -71,6 +71,15 @@ export async function keepAnswer(ctx, answer) {
   }
 }
 
+/** Empties the caller's answers that name a record. Their keys stay used. */
+export const eraseAnswersNaming = ({db, account}, id) =>
+  db
+    .updateTable('idempotencyKeys')
+    .set({answer: null})
+    .where('accountId', '=', account.id)
+    .where(sql`cast(answer as text)`, 'like', `%"${id}"%`)
+    .execute();
+
 export const forgetOldKeys = (db, now) =>
   db
     .deleteFrom('idempotencyKeys')

@@ -8,6 +8,7 @@ import {
   profileDateErrors,
 } from '#domain/patients/schemas.js';
 import {hasTrail} from '../audit/trail.js';
+import {eraseAnswersNaming} from '../core/idempotency.js';
 import {newId} from '../core/ids.js';
 import {conflict, refuseFields} from '../http/errors.js';
 import {discardPhotosOf} from './attachments.js';
@@ -100,6 +101,7 @@ const deletePatient = {
     }
     await ctx.announce('patient-deleting', {patient});
     await discardPhotosOf(ctx, patient);
+    await eraseAnswersNaming(ctx, patient.id);
     await ctx.db.deleteFrom('patients').where('id', '=', patient.id).execute();
     ctx.changed(patient.therapistId, 'patient', patient.id);
   },

@@ -211,6 +211,22 @@ test('a photo taken offline survives a kill, is attached once, and then leaves t
   expect(await phone.workspace.readPhoto(url)).toBeNull();
 });
 
+test('a patient whose answer was lost, and who was then deleted, does not come back', async () => {
+  const {therapist, phone} = await bench.caseload();
+  const edit = newPatient('Short Lived');
+  const deliver = phone.network;
+  phone.network = (...request) =>
+    deliver(...request).then(() => Promise.reject(new TypeError('Lost.')));
+  await phone.workspace.queueEdit(edit);
+  await phone.workspace.refresh();
+  await therapist.delete(`/patients/${edit.body.id}`);
+
+  await reconnect(phone);
+  expect(phone.state.outbox).toEqual([]);
+  expect(phone.record('patient', edit.body.id)).toBeNull();
+  expect(await therapist.list('/patients')).toHaveLength(1);
+});
+
 test('edits that supersede one another are sent as one, from the first base', async () => {
   const {therapist, phone, id, path} = await bench.caseload();
   phone.cutNetwork();
