@@ -1,3 +1,4 @@
+import {namedIn} from '../files/store.js';
 import {courseRoutes, isLessonVideo} from './courses.js';
 import {expertRoutes, loadFollows} from './follows.js';
 import {loadProgress, progressRoutes} from './progress.js';
@@ -13,4 +14,5 @@ export default {
   synced: {courseProgress: loadProgress, expertFollow: loadFollows},
   listeners: {'expert-changed': refreshLists},
   mayReadFile: isLessonVideo,
+  fileUse: namedIn('courseVideos', 'url'),
 };

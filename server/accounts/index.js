@@ -1,4 +1,4 @@
-import {fileUrl} from '../files/store.js';
+import {fileUrl, namedIn} from '../files/store.js';
 import {commands} from './commands.js';
 import {meRoutes, presentMe} from './me-routes.js';
 import {reviewRoutes} from './review-routes.js';
@@ -11,9 +11,16 @@ async function isLicenceForReview({db, account}, file) {
   return owner.licencePhotoUrl === fileUrl(file.id);
 }
 
+const asLicence = (select) =>
+  namedIn(
+    'accounts',
+    'licencePhotoUrl',
+  )(select).whereRef('accounts.id', '=', 'files.ownerId');
+
 export default {
   routes: [...signInRoutes, ...meRoutes, ...reviewRoutes],
   synced: {me: async (ctx) => [await presentMe(ctx)]},
   mayReadFile: isLicenceForReview,
+  fileUse: asLicence,
   commands,
 };

@@ -1,3 +1,4 @@
+import {namedIn} from '../files/store.js';
 import {commands} from './commands.js';
 import {feedRoutes} from './feed-routes.js';
 import {noticeView} from './notices.js';
@@ -38,5 +39,6 @@ export default {
   synced: {myActivity, activityNotice},
   listeners: {'expert-changed': showNewHost},
   mayReadFile: isCoverForStaff,
+  fileUse: namedIn('activities', 'coverUrl'),
   commands,
 };

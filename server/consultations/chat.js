@@ -4,7 +4,7 @@ import {
   messageSchema,
   readSchema,
 } from '#domain/consultations/schemas.js';
-import {requireOwnFile} from '../files/store.js';
+import {namedIn, requireOwnFile} from '../files/store.js';
 import {page, pageQuery} from '../http/paging.js';
 import {requireOpen} from './lifecycle.js';
 import {appendMessage, markRead, presentMessage} from './messageStore.js';
@@ -100,6 +100,12 @@ export const chatRoutes = [
     handle: (ctx) => listMessages(ctx, ctx.patient),
   },
 ];
+
+export const asChatImage = (select) =>
+  namedIn(
+    'messages',
+    'body',
+  )(select).where('messages.kind', '=', sql.lit('image'));
 
 export async function isChatImageOfReader(ctx, file) {
   const message = await ctx

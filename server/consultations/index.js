@@ -1,5 +1,10 @@
 import {endAbandonedCalls} from './callStore.js';
-import {chatEvents, chatRoutes, isChatImageOfReader} from './chat.js';
+import {
+  asChatImage,
+  chatEvents,
+  chatRoutes,
+  isChatImageOfReader,
+} from './chat.js';
 import {loadConversations} from './conversations.js';
 import {
   expireRequests,
@@ -19,4 +24,5 @@ export default {
     'patient-discharged': settleOnDischarge,
   },
   mayReadFile: isChatImageOfReader,
+  fileUse: asChatImage,
 };

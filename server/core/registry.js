@@ -33,5 +33,6 @@ export function createRegistry(features) {
     jobs: all('jobs'),
     chores: all('chores'),
     fileRules: all('mayReadFile'),
+    fileUses: all('fileUse'),
   };
 }

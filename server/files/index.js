@@ -1,9 +1,9 @@
 import parseRange from 'range-parser';
 import {z} from 'zod';
-import {addMinutes} from '#domain/calendar.js';
 import {oneOf} from '#domain/fields.js';
 import {ApiError, notFound} from '../http/errors.js';
-import {fileUrl, storageKeys, thumbnailKey} from './store.js';
+import {discardUnused, removeDiscarded} from './removal.js';
+import {fileUrl, thumbnailKey} from './store.js';
 import {receiveUpload, removeAbandonedUploads} from './upload.js';
 
 const EVERYONE = ['therapist', 'patient', 'reviewer'];
@@ -47,25 +47,13 @@ async function download(ctx) {
   return stream;
 }
 
-async function recordUpload({db, account, now, prepared}) {
-  const file = {...prepared, ownerId: account.id, createdAt: now};
-  await db.insertInto('files').values(file).execute();
-  return {url: fileUrl(file.id), kind: file.kind};
-}
-
-async function removeDiscarded({db, storage, clock}) {
-  // A backup that began before the discard still needs the bytes.
-  const aDayAgo = addMinutes(clock.now(), -24 * 60);
-  const files = await db
-    .selectFrom('files')
-    .selectAll()
-    .where('discardedAt', '<', aDayAgo)
-    .limit(500)
+async function keepUpload({db, prepared: {id, kind}}) {
+  await db
+    .updateTable('files')
+    .set({discardedAt: null})
+    .where('id', '=', id)
     .execute();
-  for (const file of files) {
-    await Promise.all(storageKeys(file).map(storage.remove));
-    await db.deleteFrom('files').where('id', '=', file.id).execute();
-  }
+  return {url: fileUrl(id), kind};
 }
 
 export default {
@@ -77,7 +65,7 @@ export default {
       role: EVERYONE,
       lock: false,
       prepare: receiveUpload,
-      handle: recordUpload,
+      handle: keepUpload,
     },
     {
       method: 'GET',
@@ -91,6 +79,7 @@ export default {
     },
   ],
   chores: [
+    {name: 'unused files', seconds: 60, run: discardUnused},
     {name: 'discarded files', seconds: 600, run: removeDiscarded},
     {name: 'abandoned uploads', seconds: 3600, run: removeAbandonedUploads},
   ],

@@ -1,8 +1,11 @@
+import {sql} from 'kysely';
 import {invalid} from '../http/errors.js';
 
 const PREFIX = '/api/files/';
 
 export const fileUrl = (id) => `${PREFIX}${id}`;
+
+const FILE_URL = sql`${sql.lit(PREFIX)} || files.id`;
 
 export const fileIdOf = (url) => url.slice(PREFIX.length);
 
@@ -23,28 +26,24 @@ export async function requireOwnFile(
   kind = 'photo',
 ) {
   const file = await db
-    .selectFrom('files')
-    .innerJoin('accounts', 'accounts.id', 'files.ownerId')
-    .selectAll('files')
-    .where('files.id', '=', fileIdOf(url))
+    .updateTable('files')
+    // The row's lock settles a race with the chore that discards unused files.
+    .set({unusedSince: null})
+    .where('id', '=', fileIdOf(url))
     .where('kind', '=', kind)
     .where('discardedAt', 'is', null)
-    .where((where) =>
+    .where(
+      'ownerId',
+      'in',
       account.role === 'reviewer'
-        ? where('role', '=', 'reviewer')
-        : where('ownerId', '=', account.id),
+        ? db.selectFrom('accounts').select('id').where('role', '=', 'reviewer')
+        : [account.id],
     )
+    .returning('id')
     .executeTakeFirst();
   if (!file) throw invalid({[field]: `Upload the ${kind} first.`});
-  return file;
 }
 
-/** Closes the files at once. A chore removes their bytes a day later. */
-export async function discardFiles({db, now}, urls) {
-  if (!urls.length) return;
-  await db
-    .updateTable('files')
-    .set({discardedAt: now})
-    .where('id', 'in', urls.map(fileIdOf))
-    .execute();
-}
+/** A feature's `fileUse`, for a column that holds files' addresses. */
+export const namedIn = (table, column) => (select) =>
+  select.selectFrom(table).whereRef(`${table}.${column}`, '=', FILE_URL);

@@ -5,7 +5,7 @@ import {pipeline} from 'node:stream/promises';
 import {newId} from '../core/ids.js';
 import {throttle} from '../core/tries.js';
 import {forbidden, invalid, tooLarge} from '../http/errors.js';
-import {thumbnailKey} from './store.js';
+import {storageKeys} from './store.js';
 
 const MB = 1024 * 1024;
 const PHOTO_LIMIT = {bytes: 20 * MB, sentence: 'A photo may be at most 20 MB.'};
@@ -61,35 +61,50 @@ function refuseBrokenForm(error) {
   throw invalid({file: 'The upload stopped before the end of the file.'});
 }
 
-async function storePhoto(storage, id, path) {
+async function readPhoto(path) {
   const {cleanPhoto} = await import('./photos.js');
   const {photo, thumbnail} = await cleanPhoto(path);
-  await Promise.all([
-    storage.put(id, new Blob([photo])),
-    storage.put(thumbnailKey(id), new Blob([thumbnail])),
-  ]);
   return {
     kind: 'photo',
     contentType: 'image/jpeg',
-    bytes: photo.length,
-    thumbnailBytes: thumbnail.length,
+    blobs: [new Blob([photo]), new Blob([thumbnail])],
   };
 }
 
-async function storeVideo(storage, id, path) {
+async function readVideo(path) {
   const {fileTypeFromFile} = await import('file-type');
   const type = await fileTypeFromFile(path);
   if (!VIDEO_TYPES.includes(type?.mime)) {
     throw invalid({file: 'This is not an MP4, QuickTime or WebM video.'});
   }
-  const video = await openAsBlob(path);
-  await storage.put(id, video);
-  return {kind: 'video', contentType: type.mime, bytes: video.size};
+  const blobs = [await openAsBlob(path)];
+  return {kind: 'video', contentType: type.mime, blobs};
 }
 
-/** Streams the upload to storage, and returns what its row should say. */
+// The row comes first, as discarded, so that bytes which a failure leaves behind are removed.
+async function store({db, account, services}, id, {blobs, ...content}) {
+  const now = services.clock.now();
+  const file = {
+    id,
+    ...content,
+    ownerId: account.id,
+    bytes: blobs[0].size,
+    thumbnailBytes: blobs[1]?.size,
+    createdAt: now,
+    discardedAt: now,
+  };
+  await db.insertInto('files').values(file).execute();
+  await Promise.all(
+    storageKeys(file).map((key, index) =>
+      services.storage.put(key, blobs[index]),
+    ),
+  );
+  return file;
+}
+
+/** Streams the upload to storage, and returns its row. */
 export async function receiveUpload(ctx) {
-  const {account, request, services, settings} = ctx;
+  const {account, request, settings} = ctx;
   await throttle(ctx, UPLOAD_LIMIT, account.id);
   const part = await filePart(request);
   const isVideo =
@@ -107,8 +122,8 @@ export async function receiveUpload(ctx) {
     await pipeline(part.file, refusingPast(limit), spool).catch(
       refuseBrokenForm,
     );
-    const store = isVideo ? storeVideo : storePhoto;
-    return {id, ...(await store(services.storage, id, path))};
+    const read = isVideo ? readVideo : readPhoto;
+    return await store(ctx, id, await read(path));
   } catch (error) {
     // The rest is thrown away as it comes, so the client can finish and hear why.
     request.raw.unpipe().resume();

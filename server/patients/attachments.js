@@ -1,6 +1,7 @@
 import {attachmentSchema, MOST_PHOTOS} from '#domain/patients/schemas.js';
 import {newId} from '../core/ids.js';
-import {discardFiles, requireOwnFile} from '../files/store.js';
+import {discardFiles} from '../files/removal.js';
+import {requireOwnFile} from '../files/store.js';
 import {recordHistory} from '../history/record.js';
 import {conflict} from '../http/errors.js';
 import {page, pageQuery} from '../http/paging.js';
@@ -99,7 +100,11 @@ export const attachmentRoutes = [
 ];
 
 export async function discardPhotosOf(ctx, patient) {
-  const photos = await attachmentsOf(ctx, patient).select('url').execute();
+  const photos = await ctx.db
+    .deleteFrom('attachments')
+    .where('patientId', '=', patient.id)
+    .returning('url')
+    .execute();
   await discardFiles(
     ctx,
     photos.map(({url}) => url),

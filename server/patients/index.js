@@ -1,3 +1,4 @@
+import {namedIn} from '../files/store.js';
 import {attachmentRoutes} from './attachments.js';
 import {holdRoutes} from './hold.js';
 import {inviteRoute} from './invites.js';
@@ -21,6 +22,7 @@ export default {
     reviewRoute,
   ],
   synced,
+  fileUse: namedIn('attachments', 'url'),
   listeners: {
     'account-changed': followAccountZone,
     'plan-published': markReviewed,

@@ -6,7 +6,7 @@ import {planView, planViews} from './read.js';
 import {scheduleRoute} from './schedule.js';
 import {synced} from './synced.js';
 import {templateRoutes} from './templates.js';
-import {isPrescribedVideo} from './videos.js';
+import {asExerciseVideo, isPrescribedVideo} from './videos.js';
 
 async function listPlans(ctx) {
   const patient = ctx.record;
@@ -45,4 +45,5 @@ export default {
   ],
   synced,
   mayReadFile: isPrescribedVideo,
+  fileUse: asExerciseVideo,
 };

@@ -27,6 +27,17 @@ export async function videoProblems({db, account}, items) {
   );
 }
 
+/**
+ * Every video of a therapist counts as in use: a draft that waits on a phone may
+ * name it, for any length of time, and the phone keeps no copy to send again.
+ */
+export const asExerciseVideo = (select) =>
+  select
+    .selectFrom('accounts')
+    .whereRef('accounts.id', '=', 'files.ownerId')
+    .where('accounts.role', '=', 'therapist')
+    .where('files.kind', '=', 'video');
+
 export async function isPrescribedVideo({db, account}, file) {
   if (account.role !== 'patient') return false;
   const item = await db

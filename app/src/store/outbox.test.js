@@ -211,6 +211,30 @@ test('a photo taken offline survives a kill, is attached once, and then leaves t
   expect(await phone.workspace.readPhoto(url)).toBeNull();
 });
 
+test('a photo is uploaded again if the server has removed it meanwhile', async () => {
+  const {therapist, phone, path} = await bench.caseload();
+  const attachments = `${path}/attachments`;
+  const deliver = phone.network;
+  phone.network = (url, options) =>
+    url.endsWith('/files')
+      ? deliver(url, options)
+      : Promise.reject(new TypeError('No network.'));
+  await phone.workspace.queueEdit({
+    method: 'POST',
+    path: attachments,
+    photo: `data:image/png;base64,${PHOTO.toString('base64')}`,
+  });
+  const url = await until(() => phone.state.outbox[0].body?.url);
+  const {id} = await therapist.post(attachments, {url});
+  await therapist.delete(`/attachments/${id}`);
+
+  await reconnect(phone);
+  expect(phone.unsent()).toEqual([]);
+  const [attached, ...others] = await therapist.list(attachments);
+  expect(others).toEqual([]);
+  expect((await therapist.send('GET', attached.url)).status).toBe(200);
+});
+
 test('a patient whose answer was lost, and who was then deleted, does not come back', async () => {
   const {therapist, phone} = await bench.caseload();
   const edit = newPatient('Short Lived');

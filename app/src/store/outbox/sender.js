@@ -12,18 +12,30 @@ const isRefusal = ({status, code}) =>
 export function createSender({outbox, request}) {
   let faulty = null;
 
-  async function bodyWithPhoto({id, body, photoUrl}) {
-    if (!photoUrl || body?.url) return body;
+  async function uploadPhoto({id, body, photoUrl}) {
     const photo = await outbox.readPhoto(photoUrl);
     if (!photo) throw failure('unreadable');
     const {url} = await request({
       method: 'POST',
       path: '/files',
       photo,
-      idempotencyKey: `${id}-photo`,
+      idempotencyKey: `${id}-photo${body?.url ?? ''}`,
     });
     await outbox.update(id, {body: {...body, url}});
     return {...body, url};
+  }
+
+  async function deliver(edit) {
+    const {id, method, path, photoUrl} = edit;
+    const sendWith = (body) =>
+      request({method, path, body, idempotencyKey: id});
+    if (!photoUrl) return sendWith(edit.body);
+    const sendWithUpload = async () => sendWith(await uploadPhoto(edit));
+    if (!edit.body?.url) return sendWithUpload();
+    // The server removes an upload that has waited for months.
+    return sendWith(edit.body).catch((error) =>
+      error.fields?.url ? sendWithUpload() : Promise.reject(error),
+    );
   }
 
   function countFault(id, error) {
@@ -32,10 +44,9 @@ export function createSender({outbox, request}) {
   }
 
   async function verdictOn(edit) {
-    const {id, method, path} = edit;
+    const {id, method} = edit;
     try {
-      const body = await bodyWithPhoto(edit);
-      await request({method, path, body, idempotencyKey: id});
+      await deliver(edit);
       return {state: 'sent'};
     } catch (error) {
       if (method === 'DELETE' && error.status === 404) return {state: 'sent'};
