@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../hook/useTranslation';
 import Button from './Button';
 import IconButton from './IconButton';
 import useDialler from './useDialler';

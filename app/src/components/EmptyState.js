@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../assets/styles';
+import {useTranslation} from '../hook/useTranslation';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';

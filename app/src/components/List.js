@@ -1,7 +1,7 @@
 import {isValidElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, SectionList, StyleSheet, View} from 'react-native';
 import {layout, space} from '../assets/styles';
+import {useTranslation} from '../hook/useTranslation';
 import Banner from './Banner';
 import EmptyState, {ErrorState} from './EmptyState';
 import Loading from './Loading';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {colors, space} from '../assets/styles';
+import {useTranslation} from '../hook/useTranslation';
 
 export default function Loading({size = 'large'}) {
   const {t} = useTranslation();

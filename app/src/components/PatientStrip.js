@@ -1,8 +1,8 @@
 import {useNavigation, useNavigationState} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
 import useIsCramped from '../hook/useIsCramped';
+import {useTranslation} from '../hook/useTranslation';
 import {formatDate} from '../utils/format';
 import CallButton from './CallButton';
 import Icon from './Icon';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Image,
   Modal,
@@ -11,6 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../assets/styles';
 import {useImageSource} from '../hook/data';
+import {useTranslation} from '../hook/useTranslation';
 import Button from './Button';
 import Icon from './Icon';
 import IconButton from './IconButton';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {colors, inputs, radius, space} from '../assets/styles';
+import {useTranslation} from '../hook/useTranslation';
 import Icon from './Icon';
 import IconButton from './IconButton';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {dialNumber} from '../device/links';
+import {useTranslation} from '../hook/useTranslation';
 import {useToast} from './Overlay';
 
 /** Dials a number, or shows it on a device that cannot. */

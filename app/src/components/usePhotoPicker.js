@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {choosePhoto, takePhoto} from '../device/mediaPicker';
 import {askPermission, openSettings} from '../device/permissions';
+import {useTranslation} from '../hook/useTranslation';
 import {useActionSheet, useToast} from './Overlay';
 
 /** `pickPhoto(onPicked)` offers the camera and the library, then calls `onPicked(dataUri)`. */

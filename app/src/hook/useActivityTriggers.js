@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {remindersFor} from '#domain/activities/timing.js';
 import {placeOf} from '../utils/activityWords';
 import {formatDay, formatTime} from '../utils/format';
 import {useAccount, useNow, useRecords} from './data';
+import {useTranslation} from './useTranslation';
 
 /** The reminders that the therapist's seats call for, as local notifications. */
 export default function useActivityTriggers() {

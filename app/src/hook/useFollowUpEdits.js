@@ -3,7 +3,6 @@
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {
   amended,
@@ -20,6 +19,7 @@ import {
 import {selectRecord} from '../store/records/selectors';
 import {newId} from '../utils/newId';
 import {useQueueEdit} from './data';
+import {useTranslation} from './useTranslation';
 
 const facts = (record) => omit(record, 'unsent');
 const now = () => new Date().toISOString();

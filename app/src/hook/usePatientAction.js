@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm, useToast} from '../components';
 import {useActOnPatientMutation} from '../services/patients';
+import {useTranslation} from './useTranslation';
 
 /**
  * One of the server's actions on a patient, with its words from `actions.<action>`.

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick';
-import {useTranslation} from 'react-i18next';
 import {NO_CARE} from '#domain/care/index.js';
 import {changedFields} from '#domain/patients/edits.js';
 import {BLANK_PROFILE} from '#domain/patients/schemas.js';
 import {newId, useAccount, useQueueEdit} from './data';
+import {useTranslation} from './useTranslation';
 
 const editScreen = (patientId) => ({name: 'PatientEdit', params: {patientId}});
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useAccount, useIsOnline} from './data';
+import {useTranslation} from './useTranslation';
 
 /** A button's `disabledReason`, for what needs a connection, and for what also needs verifying. */
 export default function useServerAccess() {

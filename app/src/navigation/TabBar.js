@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
 import {BarText, Dot, Icon, Tappable, Text} from '../components';
+import {useTranslation} from '../hook/useTranslation';
 
 function Tab({name, icon, useBadge, selected, onPress}) {
   const {t} = useTranslation();

@@ -1,8 +1,7 @@
 import i18next from 'i18next';
-import {initReactI18next} from 'react-i18next';
 import en from './en';
 
-i18next.use(initReactI18next).init({
+i18next.init({
   lng: 'en',
   resources: {en},
   defaultNS: 'common',

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout, sizes} from '../../assets/styles';
+import {useTranslation} from '../../hook/useTranslation';
 import Icon from '../Icon';
 import Text from '../Text';
 

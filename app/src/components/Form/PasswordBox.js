@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hook/useTranslation';
 import IconButton from '../IconButton';
 import TextBox from './TextBox';
 

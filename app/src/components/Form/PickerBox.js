@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {inputs, layout, space} from '../../assets/styles';
 import ChoicePicker from '../../device/ChoicePicker';
 import DatePicker from '../../device/DatePicker';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatAs} from '../../utils/format';
 import Icon from '../Icon';
 import IconButton from '../IconButton';

@@ -1,8 +1,8 @@
 import range from 'lodash/range';
 import xor from 'lodash/xor';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import {useTranslation} from '../../hook/useTranslation';
 import {shortWeekdayName, weekdayName} from '../../utils/format';
 import Chips from '../Chips';
 import Tappable from '../Tappable';

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 import {layout} from '../../assets/styles';
+import {useTranslation} from '../../hook/useTranslation';
 import Button from '../Button';
 import {FieldError} from './FieldFrame';
 import {submitForm} from './submitForm';

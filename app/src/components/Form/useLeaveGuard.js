@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hook/useTranslation';
 import {useConfirm} from '../Overlay';
 import {isSaving} from './submitForm';
 

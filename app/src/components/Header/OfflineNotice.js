@@ -1,8 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, sizes, space, tones} from '../../assets/styles';
 import {useIsOnline, useLastUpdated, useUnsentCounts} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatRecent} from '../../utils/format';
 import Icon from '../Icon';
 import Tappable from '../Tappable';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import Banner from '../Banner';
 
 /** Shown until a reviewer has verified the therapist. */

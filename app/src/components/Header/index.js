@@ -1,8 +1,8 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout, sizes, space} from '../../assets/styles';
+import {useTranslation} from '../../hook/useTranslation';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import Text from '../Text';

@@ -1,11 +1,11 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, space} from '../../assets/styles';
 import {onBackButton} from '../../device/backButton';
+import {useTranslation} from '../../hook/useTranslation';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Text from '../Text';

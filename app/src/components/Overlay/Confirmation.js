@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import TopLayer from '../../device/TopLayer';
+import {useTranslation} from '../../hook/useTranslation';
 import Button from '../Button';
 import Dialog from './Dialog';
 

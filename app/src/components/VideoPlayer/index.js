@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, layout, space} from '../../assets/styles';
 import {useIsOnline} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useShortLinkMutation} from '../../services/files';
 import Button from '../Button';
 import Text from '../Text';

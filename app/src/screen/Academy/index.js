@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Screen, Segments} from '../../components';
 import useAcademyBadge from '../../hook/badges/useAcademyBadge';
+import {useTranslation} from '../../hook/useTranslation';
 import ActivityList from '../Activities/ActivityList';
 import CourseList from '../Courses/CourseList';
 import ExpertList from '../Experts/ExpertList';

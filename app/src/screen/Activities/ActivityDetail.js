@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {clashesWith} from '#domain/activities/standing.js';
 import {layout} from '../../assets/styles';
 import {Avatar, Banner, Row, Screen, Section, Text} from '../../components';
 import {useRecords} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {
   selectListedActivity,
   useActivityQuery,

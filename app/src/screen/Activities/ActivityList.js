@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import {useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/styles';
 import {Card, List, Row, Text} from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatMonth, formatRecent} from '../../utils/format';
 import ActivityCard from './_Partials/ActivityCard';
 import HoursSummary from './_Partials/HoursSummary';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../assets/styles';
 import {
@@ -15,6 +14,7 @@ import {
 import {serverAddress} from '../../device/serverAddress';
 import {shareText} from '../../device/share';
 import {useIsOnline} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {
   useCalendarFeedQuery,
   useChangeCalendarFeedMutation,

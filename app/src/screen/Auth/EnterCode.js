@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {CODE_LENGTH, codeSignIn} from '#domain/accounts/schemas.js';
 import {
   Screen,
@@ -7,6 +6,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {useRequestCodeMutation} from '../../services/account';
 import CodeField from './_Partials/CodeField';
 import ResendButton from './_Partials/ResendButton';

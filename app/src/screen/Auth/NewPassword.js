@@ -1,5 +1,4 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {passwordReset, SHORTEST_PASSWORD} from '#domain/accounts/schemas.js';
 import {
   PasswordField,
@@ -8,6 +7,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {
   useRequestResetMutation,
   useResetPasswordMutation,

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {registration, SHORTEST_PASSWORD} from '#domain/accounts/schemas.js';
 import {
   PasswordField,
@@ -8,6 +7,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import EmailField from './_Partials/EmailField';
 import useSignIn from './_Partials/useSignIn';
 

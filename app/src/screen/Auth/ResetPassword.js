@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {resetRequest} from '#domain/accounts/schemas.js';
 import {
   EmptyState,
@@ -8,6 +7,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {
   useRequestResetMutation,
   useSignInMethodsQuery,

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, useConfirm} from '../../components';
 import {useSession} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 
 export default function StorageFailed() {
   const {t} = useTranslation('account');

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../assets/styles';
 import {Banner, Screen, Segments} from '../../components';
 import {useSession} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useSignInMethodsQuery} from '../../services/account';
 import EmailForm from './_Partials/EmailForm';
 import PhoneForm from './_Partials/PhoneForm';

@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
@@ -7,6 +6,7 @@ import {Avatar, Text} from '../../components';
 import TopLayer from '../../device/TopLayer';
 import {StreamView} from '../../device/webrtc';
 import {useRecord} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatDuration} from '../../utils/format';
 import CallControls from './_Partials/CallControls';
 import CallEnding from './_Partials/CallEnding';

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen} from '../../components';
 import {useAccount, useRecord, useSocket} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {requestCall} from '../Call/callRequests';
 import ConsultationBar from './_Partials/ConsultationBar';
 import Thread from './_Partials/Thread';

@@ -1,9 +1,9 @@
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner, List, Screen} from '../../components';
 import {useHasSynced, useRecords, useRefresh, useSocket} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import ConversationRow, {lastActivity} from './_Partials/ConversationRow';
 import RequestRow from './_Partials/RequestRow';
 

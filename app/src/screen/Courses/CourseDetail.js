@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   isWatched,
@@ -18,6 +17,7 @@ import {
   VideoPlayer,
 } from '../../components';
 import {useHasSynced, useIsOnline} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useCourseQuery} from '../../services/academy';
 import {formatDuration} from '../../utils/format';
 import useCourseProgress from './_Partials/useCourseProgress';

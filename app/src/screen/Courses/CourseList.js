@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
 import {space} from '../../assets/styles';
 import {Chips} from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import CourseCards from './_Partials/CourseCards';
 
 const EVERY_FIELD = 'all';

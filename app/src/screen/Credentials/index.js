@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
 import {layout} from '../../assets/styles';
@@ -14,6 +13,7 @@ import {
   useToast,
 } from '../../components';
 import {useAccount} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import LicencePhotoField from './_Partials/LicencePhotoField';
 import SiteFields from './_Partials/SiteFields';
 import useCredentialsForm from './_Partials/useCredentialsForm';

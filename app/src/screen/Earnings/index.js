@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {List, Screen, Section} from '../../components';
 import {usePagedRows, useToday} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useEarningsInfiniteQuery} from '../../services/earnings';
 import {formatMonth} from '../../utils/format';
 import EarningRow from './_Partials/EarningRow';

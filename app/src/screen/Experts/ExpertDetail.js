@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout, sizes} from '../../assets/styles';
 import {Avatar, Screen, Section, Text} from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {useExpertQuery} from '../../services/academy';
 import CourseCards from '../Courses/_Partials/CourseCards';
 import FollowButton from './_Partials/FollowButton';

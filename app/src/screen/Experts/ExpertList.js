@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, sizes, space} from '../../assets/styles';
 import {Avatar, List, Row} from '../../components';
 import {usePagedRows} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useExpertsInfiniteQuery} from '../../services/academy';
 import FollowButton from './_Partials/FollowButton';
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../assets/styles';
 import {Badge, Dot, Icon, Row, Tappable} from '../../components';
 import useDueList from '../../hook/useDueList';
 import useIsCramped from '../../hook/useIsCramped';
 import useRingingCount from '../../hook/useRingingCount';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatDay} from '../../utils/format';
 
 function summaryOf({overdue, today, upcoming, none}, t) {

@@ -1,6 +1,5 @@
 import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../assets/styles';
 import {
@@ -12,6 +11,7 @@ import {
   Section,
   Text,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatDateTime} from '../../utils/format';
 import withCase from '../PatientProfile/withCase';
 import InErrorDialog from './_Partials/InErrorDialog';

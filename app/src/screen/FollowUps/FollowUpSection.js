@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {newestFirst, stands} from '#domain/follow-ups/notes.js';
 import {NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
 import {layout} from '../../assets/styles';
 import {Row, Section, Text} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import DueCard from './_Partials/DueCard';
 import MeasurementChart from './_Partials/MeasurementChart';
 import UnsentMark from './_Partials/UnsentMark';

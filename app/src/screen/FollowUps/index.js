@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import {memo, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {List, Screen, Segments} from '../../components';
 import {useHasSynced, useRefresh} from '../../hook/data';
 import useDueList from '../../hook/useDueList';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatMonth} from '../../utils/format';
 import DueCard from './_Partials/DueCard';
 import useDueActions from './_Partials/useDueActions';

@@ -1,6 +1,5 @@
 import isEqual from 'lodash/isEqual';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   daysEndingOn,
   periodSchema,
@@ -18,6 +17,7 @@ import {
 } from '../../components';
 import {openLink} from '../../device/links';
 import {useIsOnline, useRecord, useToday} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useShortLinkMutation} from '../../services/files';
 
 const schema = periodSchema();

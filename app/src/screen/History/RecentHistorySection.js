@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Section, Text} from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import EntryRow from './_Partials/EntryRow';
 import {useRecentEntries} from './_Partials/useTimeline';
 

@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import {useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {foldRoutineSessions} from '#domain/history/routine.js';
@@ -15,6 +14,7 @@ import {
   SearchField,
 } from '../../components';
 import {useRecord, useToday} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatAs, formatLongDay} from '../../utils/format';
 import EntryRow from './_Partials/EntryRow';
 import {useTimeline} from './_Partials/useTimeline';

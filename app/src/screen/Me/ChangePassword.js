@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {passwordChange, SHORTEST_PASSWORD} from '#domain/accounts/schemas.js';
 import {
   PasswordField,
@@ -9,6 +8,7 @@ import {
   useToast,
 } from '../../components';
 import {useIsOnline} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useChangePasswordMutation} from '../../services/account';
 
 export default function ChangePassword({navigation}) {

@@ -1,5 +1,4 @@
 import orderBy from 'lodash/orderBy';
-import {useTranslation} from 'react-i18next';
 import {
   Badge,
   Button,
@@ -9,6 +8,7 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {
   useDevicesQuery,
   useSignOutDeviceMutation,

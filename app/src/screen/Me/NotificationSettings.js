@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {NOTIFICATION_TOPICS} from '#domain/accounts/schemas.js';
 import {
   Row,
@@ -10,6 +9,7 @@ import {
   TimeBox,
   useToast,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import PermissionNotice from '../Reminders/PermissionNotice';
 import usePreferences from './_Partials/usePreferences';
 

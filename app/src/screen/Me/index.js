@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {formatMoney} from '#domain/money.js';
 import {Fact, Row, Screen, Section} from '../../components';
 import ReviewBanner from '../../components/Header/ReviewBanner';
 import {useAccount, useRefresh, useUnsentCounts} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import FeeDialog from './_Partials/FeeDialog';
 import Identity from './_Partials/Identity';
 import SignOutRow from './_Partials/SignOutRow';

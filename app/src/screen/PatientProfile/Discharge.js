@@ -1,6 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {dischargeSchema} from '#domain/patients/schemas.js';
 import {layout} from '../../assets/styles';
@@ -17,6 +16,7 @@ import {
 } from '../../components';
 import {useDraftForm, useRecord} from '../../hook/data';
 import useServerAccess from '../../hook/useServerAccess';
+import {useTranslation} from '../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../services/patients';
 import {formatDay} from '../../utils/format';
 import withCase from './withCase';

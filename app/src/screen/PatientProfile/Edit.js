@@ -1,6 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import pick from 'lodash/pick';
-import {useTranslation} from 'react-i18next';
 import {
   BLANK_PROFILE,
   PROFILE_FIELDS,
@@ -21,6 +20,7 @@ import {
 } from '../../components';
 import {useAccount, useDraftForm, useToday} from '../../hook/data';
 import usePatientEdits from '../../hook/usePatientEdits';
+import {useTranslation} from '../../hook/useTranslation';
 import ContraindicationsField from './_Partials/ContraindicationsField';
 import NameField from './_Partials/NameField';
 import withCase from './withCase';

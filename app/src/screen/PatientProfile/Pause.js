@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {addDays} from '#domain/calendar.js';
 import {comingPause} from '#domain/care/index.js';
 import {pauseSchema} from '#domain/patients/schemas.js';
@@ -14,6 +13,7 @@ import {
   useToast,
 } from '../../components';
 import useServerAccess from '../../hook/useServerAccess';
+import {useTranslation} from '../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../services/patients';
 import withCase from './withCase';
 

@@ -1,9 +1,9 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/styles';
 import {Button, Screen, useActionSheet} from '../../components';
 import {useRefresh} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import AlertsSection from '../Progress/AlertsSection';
 import Cautions from './_Partials/Cautions';
 import Chapters from './_Partials/Chapters';

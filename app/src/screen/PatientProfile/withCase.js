@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen} from '../../components';
 import {useHasSynced} from '../../hook/data';
 import {useCase} from '../../hook/useCaseload';
+import {useTranslation} from '../../hook/useTranslation';
 
 /** Gives a screen the case of its route's `patientId`, or says that the record is gone. */
 export default function withCase(PatientScreen) {

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {List, Screen} from '../../components';
 import {useRefresh} from '../../hook/data';
 import {useAttention, useCaseload} from '../../hook/useCaseload';
+import {useTranslation} from '../../hook/useTranslation';
 import AttentionRow from './_Partials/AttentionRow';
 
 const renderRow = ({item}) => <AttentionRow {...item} />;

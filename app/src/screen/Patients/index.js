@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {List, Screen} from '../../components';
 import {useHasSynced, useIsOnline, useRefresh} from '../../hook/data';
 import {useCaseload} from '../../hook/useCaseload';
 import useServerAccess from '../../hook/useServerAccess';
+import {useTranslation} from '../../hook/useTranslation';
 import ListControls from './_Partials/ListControls';
 import NoPatients from './_Partials/NoPatients';
 import Overview from './_Partials/Overview';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatMoney} from '#domain/money.js';
 import {isPlanHeld} from '#domain/plans/changeover.js';
@@ -16,6 +15,7 @@ import {
 } from '../../components';
 import {useAccount, useIsOnline} from '../../hook/data';
 import useOpenDocument from '../../hook/useOpenDocument';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatDateTime} from '../../utils/format';
 import ItemDetails from './_Partials/ItemDetails';
 import Missing from './_Partials/Missing';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {planIdOn} from '#domain/care/index.js';
 import {layout} from '../../assets/styles';
 import {Button, Card, Section, Text} from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import {nameOf, summaryOf} from '../../utils/planWords';
 import ItemLine from './_Partials/ItemLine';
 import {DraftRow, PublishedRow} from './_Partials/PlanRows';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {fold, hasEveryWord, searchWords} from '#domain/search.js';
 import {colors, layout, sizes, space} from '../../assets/styles';
@@ -11,6 +10,7 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 import TemplateRow from './_Partials/TemplateRow';
 import {useTemplateEdits, useTemplates} from './_Partials/useTemplates';
 

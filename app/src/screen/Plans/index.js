@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button, List, PatientStrip, Screen} from '../../components';
 import {useRefresh} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import Missing from './_Partials/Missing';
 import {DraftRow, PublishedRow} from './_Partials/PlanRows';
 import {planHeadings} from './_Partials/timing';

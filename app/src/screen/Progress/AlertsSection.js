@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {byUrgency} from '#domain/sessions/alerts.js';
 import {space} from '../../assets/styles';
 import {Button} from '../../components';
 import {useRecord, useRecords} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import AcknowledgeDialog from './_Partials/AcknowledgeDialog';
 import AlertCard from './_Partials/AlertCard';
 

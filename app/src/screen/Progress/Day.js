@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {PatientStrip, Screen} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import DayBrowser from './_Partials/DayBrowser';
 
 /** A day of the chart. Its week strip puts a tap that just missed right. */

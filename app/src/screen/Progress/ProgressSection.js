@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {periodNamed} from '#domain/progress/periods.js';
 import {Section, Text} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
 import {useProgress} from '../../hook/useJournal';
+import {useTranslation} from '../../hook/useTranslation';
 import DayBrowser from './_Partials/DayBrowser';
 import MissingDays from './_Partials/MissingDays';
 import ProgressChart from './_Partials/ProgressChart';

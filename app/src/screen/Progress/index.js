@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PERIOD_NAMES, periodNamed} from '#domain/progress/periods.js';
 import {layout} from '../../assets/styles';
@@ -16,6 +15,7 @@ import {
 } from '../../components';
 import {useRecord, useToday} from '../../hook/data';
 import {useProgress} from '../../hook/useJournal';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatDate, formatDay, formatShortDate} from '../../utils/format';
 import {fieldText, joined} from '../../utils/planWords';
 import AdherenceRow from './_Partials/AdherenceRow';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components';
 import {openSettings} from '../../device/permissions';
 import useNotificationPermission, {
   askToNotify,
 } from '../../hook/useNotificationPermission';
+import {useTranslation} from '../../hook/useTranslation';
 
 async function turnOn() {
   // Once it has been refused, only the system's settings can allow it.

@@ -1,5 +1,4 @@
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {triggerPlan} from '#domain/reminders/triggers.js';
 import {
   clearNotifications,
@@ -16,6 +15,7 @@ import useNotificationPermission, {
   askToNotify,
   recheckPermission,
 } from '../../hook/useNotificationPermission';
+import {useTranslation} from '../../hook/useTranslation';
 import {openScreen} from '../../utils/navigationRef';
 import useTriggers from './_Partials/useTriggers';
 

@@ -3,7 +3,6 @@ import {useRoute} from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   List,
@@ -21,6 +20,7 @@ import {
   useRefresh,
   useToday,
 } from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {useSendReminderMutation} from '../../services/reminders';
 import withCase from '../PatientProfile/withCase';
 import ComposeFields from './_Partials/ComposeFields';

@@ -1,5 +1,4 @@
 import {useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {LONGEST_REMINDER, MOST_STOCK_TEXTS} from '#domain/reminders/schemas.js';
 import {text} from '#domain/fields.js';
@@ -14,6 +13,7 @@ import {
   useSchemaForm,
 } from '../../components';
 import {useAccount, useQueueEdit} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import useStockTexts from './_Partials/useStockTexts';
 
 // A blank line is dropped on saving, not refused.

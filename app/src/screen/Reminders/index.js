@@ -1,12 +1,12 @@
 import partition from 'lodash/partition';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ringing} from '#domain/follow-ups/due.js';
 import {triggerPlan} from '#domain/reminders/triggers.js';
 import {Card, List, Row, Screen, Text} from '../../components';
 import {useAccount, useHasSynced, useNow, useRefresh} from '../../hook/data';
 import useActivityTriggers from '../../hook/useActivityTriggers';
 import useDueList from '../../hook/useDueList';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatDateTime} from '../../utils/format';
 import {openScreen} from '../../utils/navigationRef';
 import DueCard from '../FollowUps/_Partials/DueCard';

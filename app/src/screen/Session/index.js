@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isScheduled} from '#domain/care/index.js';
 import {layout} from '../../assets/styles';
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import {useRecord} from '../../hook/data';
 import {useSessionRecord} from '../../hook/useJournal';
+import {useTranslation} from '../../hook/useTranslation';
 import {formatDateTime, formatLongDay} from '../../utils/format';
 import {fieldText, joined} from '../../utils/planWords';
 import {alertTitle} from '../../utils/sessionWords';

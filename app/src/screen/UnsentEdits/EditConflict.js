@@ -1,6 +1,5 @@
 import mapValues from 'lodash/mapValues';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {layout} from '../../assets/styles';
 import {Screen, SubmitButton, Text} from '../../components';
 import {
@@ -8,6 +7,7 @@ import {
   useRefusedEditActions,
   useUnsentEdits,
 } from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {joinedTexts} from '../../utils/joinedTexts';
 import VersionChoice from './_Partials/VersionChoice';
 

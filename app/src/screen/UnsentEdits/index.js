@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {List, Screen} from '../../components';
 import {useRefresh, useUnsentEdits} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {dependentsOf} from '../../store/outbox/relations';
 import ConflictCard from './_Partials/ConflictCard';
 import RefusedCard from './_Partials/RefusedCard';

@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {phaseOf} from '#domain/activities/timing.js';
 import {dateIn} from '#domain/calendar.js';
 import {layout, sizes, space} from '../../../assets/styles';
 import {DateCard, Icon, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {
   placeOf,
   seatsOf,

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   closesAt,
@@ -8,6 +7,7 @@ import {
 } from '#domain/activities/timing.js';
 import {layout, space} from '../../../assets/styles';
 import {Button, Icon, Text, useToast} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useShortLinkMutation} from '../../../services/files';
 import {
   dayAndTime,

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {activityFilter} from '#domain/activities/schema.js';
 import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
@@ -13,6 +12,7 @@ import {
   SwitchField,
   useSchemaForm,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 // The form holds what a query string would, so that the route's own schema reads it.
 const asTyped = ({field, online, from, to, seatsFree}) => ({

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hoursByYear} from '#domain/activities/hours.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Text} from '../../../components';
 import {useRecords} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function HoursSummary({timeZone}) {
   const {t} = useTranslation('activities');

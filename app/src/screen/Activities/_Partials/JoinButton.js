@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {hasEnded} from '#domain/activities/timing.js';
 import {Button} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import useOpenLink from './useOpenLink';
 
 export const isJoinable = (activity, now) =>

@@ -1,10 +1,10 @@
 import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {Chip, Chips, IconButton, SearchField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';
 import FilterDialog from './FilterDialog';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {whatMoved} from '#domain/activities/moves.js';
 import {clashesWith} from '#domain/activities/standing.js';
@@ -6,6 +5,7 @@ import {colors, layout, radius, space} from '../../../assets/styles';
 import {Button, Card, Icon, Text} from '../../../components';
 import {useRecords} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 import {placeOf, spanOf, timesOf} from '../../../utils/activityWords';
 import {formatAs} from '../../../utils/format';
 import OfferButton from './OfferButton';

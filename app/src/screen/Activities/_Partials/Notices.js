@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {Button, useToast} from '../../../components';
 import {useQueueEdit, useRecords} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import NoticeCard from './NoticeCard';
 
 /** The unseen notices, newest first: all of them, or with `activityId` that one's. */

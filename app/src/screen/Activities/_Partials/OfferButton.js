@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {offerFor} from '#domain/activities/standing.js';
 import {closesAt} from '#domain/activities/timing.js';
 import {Button} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {dayAndTime} from '../../../utils/activityWords';
 
 const LOOKS = {

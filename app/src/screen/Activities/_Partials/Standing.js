@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {standingOf} from '#domain/activities/standing.js';
 import {Badge, Banner} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const LOOKS = {
   confirmed: {tone: 'success', icon: 'check'},

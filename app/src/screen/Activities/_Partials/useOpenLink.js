@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components';
 import {openLink} from '../../../device/links';
+import {useTranslation} from '../../../hook/useTranslation';
 
 /** Opens an address in another app, and says so if none takes it. */
 export default function useOpenLink() {

@@ -1,9 +1,9 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {clashesWith} from '#domain/activities/standing.js';
 import {phaseOf} from '#domain/activities/timing.js';
 import {useConfirm, useToast} from '../../../components';
 import {useRecords} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {
   useSignUpForActivityMutation,
   useWithdrawFromActivityMutation,

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import * as schemas from '#domain/accounts/schemas.js';
 import {layout} from '../../../assets/styles';
@@ -10,6 +9,7 @@ import {
   submitForm,
   useSchemaForm,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import EmailField from './EmailField';
 import useSignIn from './useSignIn';
 

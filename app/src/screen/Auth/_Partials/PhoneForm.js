@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {codeRequest} from '#domain/accounts/schemas.js';
 import {
   SubmitButton,
@@ -7,6 +6,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useRequestCodeMutation} from '../../../services/account';
 
 export default function PhoneForm() {

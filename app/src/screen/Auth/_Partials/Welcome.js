@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {BarText, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function Welcome() {
   const {t} = useTranslation('account');

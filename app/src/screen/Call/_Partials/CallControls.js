@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Icon, Tappable, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const LABEL_SCALE = 1.4;
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {Button, Text} from '../../../components';
 import {openSettings} from '../../../device/permissions';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function CallEnding({view: {outcome, error}, onClose}) {
   const {t} = useTranslation('consult');

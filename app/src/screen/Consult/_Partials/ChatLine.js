@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Icon, Photo, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDateTime, formatTime} from '../../../utils/format';
 import {callText, isMissedCall} from './wording';
 

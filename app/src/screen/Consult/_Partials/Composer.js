@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, TextInput, View} from 'react-native';
 import {
   colors,
@@ -11,6 +10,7 @@ import {
 } from '../../../assets/styles';
 import {IconButton, Text, usePhotoPicker, useToast} from '../../../components';
 import {useDraftForm} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useUploadPhotoMutation} from '../../../services/files';
 
 const BLANK = {defaultValues: {text: ''}};

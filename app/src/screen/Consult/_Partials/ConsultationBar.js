@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatMoney} from '#domain/money.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
@@ -11,6 +10,7 @@ import {
   useConfirm,
 } from '../../../components';
 import {useAccount, useIsOnline} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDuration, formatShortDate} from '../../../utils/format';
 import RequestAnswer, {useRequestTerms} from './RequestAnswer';
 import useConsultationStep from './useConsultationStep';

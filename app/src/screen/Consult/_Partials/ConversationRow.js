@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import max from 'lodash/max';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {Avatar, Badge, Row, Text} from '../../../components';
 import {useRecord, useToday} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
 import {previewText} from './wording';
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {Button, useConfirm} from '../../../components';
 import {useAccount, useIsOnline} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatRecent} from '../../../utils/format';
 import useConsultationStep from './useConsultationStep';
 import {feeText} from './wording';

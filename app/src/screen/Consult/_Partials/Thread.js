@@ -1,6 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
 import {useMemo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GiftedChat} from 'react-native-gifted-chat';
 import {colors, space} from '../../../assets/styles';
@@ -13,6 +12,7 @@ import {
   Text,
 } from '../../../components';
 import {useToday} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatLongDay} from '../../../utils/format';
 import ChatLine from './ChatLine';
 import Composer from './Composer';

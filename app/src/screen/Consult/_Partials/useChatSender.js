@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {newId, useQueueEdit, useSocket} from '../../../hook/data';
 import useOpenConsultation from '../../../hook/useOpenConsultation';
+import {useTranslation} from '../../../hook/useTranslation';
 import {messageArrived} from '../../../services/consultations';
 
 /** `send(kind, body)` rejects if the message was neither stored nor queued. */

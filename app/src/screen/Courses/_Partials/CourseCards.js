@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {percentPlayed, totalSeconds} from '#domain/courses/progress.js';
@@ -8,6 +7,7 @@ import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Card, Icon, List, Text} from '../../../components';
 import {usePagedRows, useRecord} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 import {cacheCourse, useCoursesInfiniteQuery} from '../../../services/academy';
 
 const FIELD_ICONS = {

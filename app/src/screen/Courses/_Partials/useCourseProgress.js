@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {NOT_STARTED, withPosition} from '#domain/courses/progress.js';
 import {useToast} from '../../../components';
 import {useQueueEdit, useRecord} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function useCourseProgress({id, title}) {
   const {t} = useTranslation('courses');

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {
@@ -8,6 +7,7 @@ import {
   Photo,
   usePhotoPicker,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 function LicencePhoto({value, onChange, error}) {
   const {t} = useTranslation('account');

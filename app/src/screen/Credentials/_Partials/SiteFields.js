@@ -1,9 +1,9 @@
 import times from 'lodash/times';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {MOST_SITES} from '#domain/accounts/schemas.js';
 import {layout} from '../../../assets/styles';
 import {Button, TextField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 /** A site is removed by clearing its field. */
 export default function SiteFields({control, savedCount}) {

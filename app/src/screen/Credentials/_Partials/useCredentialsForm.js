@@ -1,5 +1,4 @@
 import times from 'lodash/times';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
   credentials,
@@ -7,6 +6,7 @@ import {
   needsNewReview,
 } from '#domain/accounts/schemas.js';
 import {useConfirm, useSchemaForm} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useSubmitCredentialsMutation} from '../../../services/account';
 import {useUploadPhotoMutation} from '../../../services/files';
 

@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {formatMoney} from '#domain/money.js';
 import {Row, Text} from '../../../components';
 import {useAccount, useRecord} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';
 
 const ICONS = {

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addMonths, monthsUpTo} from '#domain/earnings/months.js';
 import {formatMoney} from '#domain/money.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {IconButton, Tappable, Text} from '../../../components';
 import {useAccount} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useEarningTotalsQuery} from '../../../services/earnings';
 import {formatAs, formatMonth} from '../../../utils/format';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button, useToast} from '../../../components';
 import {useQueueEdit, useRecord} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function FollowButton({expert: {id, name}, ...button}) {
   const {t} = useTranslation('experts');

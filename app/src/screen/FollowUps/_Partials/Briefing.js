@@ -1,11 +1,11 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {newestFirst, stands} from '#domain/follow-ups/notes.js';
 import {painTrend} from '#domain/follow-ups/pain.js';
 import {layout} from '../../../assets/styles';
 import {Card, Text} from '../../../components';
 import {useRecord, useToday} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import useAdherence from './useAdherence';
 import {lastContactWords, nearDate} from './words';
 

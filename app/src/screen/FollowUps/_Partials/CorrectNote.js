@@ -1,6 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {measurementSeries} from '#domain/follow-ups/measurements.js';
 import {changesTo} from '#domain/follow-ups/notes.js';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../../components';
 import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
+import {useTranslation} from '../../../hook/useTranslation';
 import {noteResolver, noteToCorrect, withoutBlanks} from './noteForm';
 import NoteScreen from './NoteScreen';
 

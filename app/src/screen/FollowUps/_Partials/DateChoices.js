@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {space} from '../../../assets/styles';
 import {Cell} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const WEEK = 7;
 

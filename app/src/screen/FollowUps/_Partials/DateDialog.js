@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {calendarDate} from '#domain/fields.js';
 import {
@@ -9,6 +8,7 @@ import {
   SubmitButton,
   useSchemaForm,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate} from '../../../utils/format';
 import DateChoices from './DateChoices';
 

@@ -1,10 +1,10 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {dueStateOf} from '#domain/follow-ups/due.js';
 import {layout} from '../../../assets/styles';
 import {Badge, Button, CallButton, DateCard, Text} from '../../../components';
 import {useNow, useToday} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatRecent} from '../../../utils/format';
 import UnsentMark from './UnsentMark';
 import useAdherence from './useAdherence';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {enteredInErrorSchema} from '#domain/follow-ups/schemas.js';
 import {
   Button,
@@ -8,6 +7,7 @@ import {
   useSchemaForm,
 } from '../../../components';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function InErrorDialog({patient, followUp, onClose}) {
   const {t} = useTranslation('followUps');

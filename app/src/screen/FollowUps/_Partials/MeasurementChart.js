@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {measurementSeries} from '#domain/follow-ups/measurements.js';
 import {layout} from '../../../assets/styles';
 import {Chips, LineChart, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {amountWords} from './words';
 
 export default function MeasurementChart({followUps}) {

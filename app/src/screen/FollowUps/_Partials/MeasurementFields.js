@@ -1,8 +1,8 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {Chip, TextField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';
 import {amountWords} from './words';
 

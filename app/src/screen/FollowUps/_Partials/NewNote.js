@@ -1,5 +1,4 @@
 import {memo, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {measurementSeries} from '#domain/follow-ups/measurements.js';
 import {layout} from '../../../assets/styles';
@@ -13,6 +12,7 @@ import {
 } from '../../../components';
 import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
 import Briefing from './Briefing';
 import {blankNote, noteResolver} from './noteForm';

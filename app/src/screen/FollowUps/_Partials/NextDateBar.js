@@ -1,12 +1,12 @@
 import {memo, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {afterFollowUp, NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
 import {layout} from '../../../assets/styles';
 import {FieldError, IconButton, Text} from '../../../components';
 import {useRecord} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
 import DateChoices, {NEXT_GAPS, RETRY_GAPS} from './DateChoices';
 import DateDialog from './DateDialog';

@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {addDays} from '#domain/calendar.js';
 import {Chip} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function NoAnswerToggle({form, today, offersRetry}) {
   const {t} = useTranslation('followUps');

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Fact} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs} from '../../../utils/format';
 import {amountWords} from './words';
 

@@ -1,6 +1,5 @@
 import {memo, useDeferredValue} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CHANNELS} from '#domain/follow-ups/schemas.js';
 import {layout} from '../../../assets/styles';
@@ -11,6 +10,7 @@ import {
   Text,
   TextField,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import MeasurementFields from './MeasurementFields';
 import NoAnswerToggle from './NoAnswerToggle';
 

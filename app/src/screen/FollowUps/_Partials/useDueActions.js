@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {addDays, addMinutes} from '#domain/calendar.js';
 import {remindAt} from '#domain/follow-ups/due.js';
 import {useActionSheet, useToast} from '../../../components';
 import {useAccount, useLatest, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay, formatRecent} from '../../../utils/format';
 import DateDialog from './DateDialog';
 

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, radius, sizes, space, tones} from '../../../assets/styles';
 import {Badge, Icon, Photo, Row, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
 import {describeEntry} from './describeEntry';
 

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../../assets/styles';
 import {Card, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDateTime} from '../../../utils/format';
 
 export default function CodeCard({invite: {code, expiresAt}, name}) {

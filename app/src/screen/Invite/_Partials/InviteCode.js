@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {openInvite} from '#domain/patients/invites.js';
 import {
   Banner,
@@ -13,6 +12,7 @@ import {
 import {shareText} from '../../../device/share';
 import {useAccount, useNow} from '../../../hook/data';
 import useServerAccess from '../../../hook/useServerAccess';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../../services/patients';
 import {formatDateTime} from '../../../utils/format';
 import CodeCard from './CodeCard';

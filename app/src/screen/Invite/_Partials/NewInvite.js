@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useTranslation} from 'react-i18next';
 import {profileSchema} from '#domain/patients/schemas.js';
 import {
   Screen,
@@ -11,6 +10,7 @@ import {
 import {useDraftForm} from '../../../hook/data';
 import usePatientEdits from '../../../hook/usePatientEdits';
 import useServerAccess from '../../../hook/useServerAccess';
+import {useTranslation} from '../../../hook/useTranslation';
 import NameField from '../../PatientProfile/_Partials/NameField';
 
 const resolver = zodResolver(profileSchema);

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {moneyText, typedMoney} from '#domain/money.js';
 import {
@@ -8,6 +7,7 @@ import {
   SubmitButton,
   useSchemaForm,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import usePreferences from './usePreferences';
 
 export default function FeeDialog({onClose}) {

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, sizes, space} from '../../../assets/styles';
 import {Avatar, Badge, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const BADGES = {
   missing: {tone: 'warning', icon: 'alert-outline'},

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Row, useConfirm} from '../../../components';
 import {useSession} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function SignOutRow({unsent}) {
   const {t} = useTranslation('account');

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {holdOn} from '#domain/care/index.js';
 import {needsReview} from '#domain/patients/contraindications.js';
 import {layout, space} from '../../../assets/styles';
 import {Banner, Button, CallButton, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay, formatRecent} from '../../../utils/format';
 
 function ReviewRequest({patient, actions}) {

@@ -1,9 +1,9 @@
 import sum from 'lodash/sum';
 import {useDeferredValue, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../../../assets/styles';
 import {Chip} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import FollowUpSection from '../../FollowUps/FollowUpSection';
 import RecentHistorySection from '../../History/RecentHistorySection';
 import PlanSection from '../../Plans/PlanSection';

@@ -1,5 +1,4 @@
 import xor from 'lodash/xor';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   hasPick,
@@ -8,6 +7,7 @@ import {
 } from '#domain/patients/contraindications.js';
 import {layout} from '../../../assets/styles';
 import {asField, Chips, TextBox} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const OPTIONS = USUAL_CONTRAINDICATIONS.map((label) => ({value: label, label}));
 

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../assets/styles';
 import {Fact, Section, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate} from '../../../utils/format';
 
 const DATES = ['birthDate', 'surgeryDate', 'dischargeDate'];

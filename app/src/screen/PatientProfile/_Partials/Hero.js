@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {adherenceOverall} from '#domain/care/index.js';
 import {ageOn, sinceSurgery} from '#domain/patients/elapsed.js';
 import {layout, space} from '../../../assets/styles';
 import {ProgressRing, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 
 function periodOf({linkedAppUserId}, {status, dueToday}, hasFigure) {
   if (status === 'discharged') return hasFigure ? 'overall' : 'neverScheduled';

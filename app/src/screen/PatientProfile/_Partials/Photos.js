@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../../components';
 import {useRecord} from '../../../hook/data';
 import usePatientEdits from '../../../hook/usePatientEdits';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate} from '../../../utils/format';
 
 const idOf = ({id}) => id;

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {comingPause, missedDays} from '#domain/care/index.js';
 import {openInvite} from '#domain/patients/invites.js';
 import {Banner} from '../../../components';
 import {useNow} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate, formatDateTime, formatDay} from '../../../utils/format';
 
 const plain = (action) => action && {...action, icon: undefined};

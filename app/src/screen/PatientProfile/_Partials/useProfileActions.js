@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {comingPause, isHeldOn} from '#domain/care/index.js';
 import {useConfirm, useDialler, useToast} from '../../../components';
 import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
 import useOpenDocument from '../../../hook/useOpenDocument';
 import usePatientAction from '../../../hook/usePatientAction';
 import useServerAccess from '../../../hook/useServerAccess';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useDeletePatientMutation} from '../../../services/patients';
 
 const SHEET_ORDER = [

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {Button, Icon, Tappable, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 import {ATTENTION_KINDS} from './attentionKinds';
 
 function AttentionRow({patient, reasons: [reason, ...others]}) {

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PATIENT_STATUSES} from '#domain/care/index.js';
 import {CASE_ORDERS} from '#domain/patients/caseload.js';
 import {colors, layout, space} from '../../../assets/styles';
 import {Chip, Segments, useActionSheet} from '../../../components';
 import {useAccount} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 function Choice({title, icon, options, value, onChange}) {
   const {t} = useTranslation('patients');

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components';
 import useServerAccess from '../../../hook/useServerAccess';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function NoPatients() {
   const {t} = useTranslation('patients');

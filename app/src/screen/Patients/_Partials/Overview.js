@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {caseloadTotals} from '#domain/patients/caseload.js';
 import {layout, space} from '../../../assets/styles';
 import {BarText, Row, Section, Text} from '../../../components';
 import {useAttention} from '../../../hook/useCaseload';
+import {useTranslation} from '../../../hook/useTranslation';
 import DueSummary from '../../FollowUps/DueSummary';
 import AttentionRow from './AttentionRow';
 

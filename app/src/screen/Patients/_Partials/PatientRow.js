@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {comingPause} from '#domain/care/index.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Avatar, Dot, Row, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';
 
 const BAND_TONES = {good: 'success', fair: 'default', low: 'warning'};

@@ -1,8 +1,8 @@
 import {startTransition, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../../../assets/styles';
 import {SearchField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 /** Typing is answered first, and the rows follow. */
 export default function SearchBar({onSearch}) {

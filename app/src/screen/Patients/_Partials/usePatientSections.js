@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   countByStatus,
   searchCases,
   sortCases,
 } from '#domain/patients/caseload.js';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const GROUPS = ['active', 'paused', 'unlinked', 'discharged'];
 

@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {exerciseList, matchingExercises} from '#domain/plans/exercises.js';
 import {fold} from '#domain/search.js';
 import {layout, space} from '../../../assets/styles';
 import {Chip} from '../../../components';
 import {useAccount, useRecords} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useEditor} from './EditorContext';
 import {asText} from './values';
 

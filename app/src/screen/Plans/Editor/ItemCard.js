@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {Button, Card, Icon, IconButton, Tappable} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {nameOf, summaryOf} from '../../../utils/planWords';
 import ItemLine from '../_Partials/ItemLine';
 import {useEditor} from './EditorContext';

@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MODES, SIDES} from '#domain/plans/limits.js';
 import {layout} from '../../../assets/styles';
@@ -9,6 +8,7 @@ import {
   TextField,
   WeekdaysField,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useEditor} from './EditorContext';
 import ExerciseSuggestions from './ExerciseSuggestions';
 import {FieldRow, PlanField, RangeField} from './PlanField';

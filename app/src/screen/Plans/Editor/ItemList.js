@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useState} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MOST_ITEMS} from '#domain/plans/limits.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
 import {layout} from '../../../assets/styles';
 import {Button, FieldError, Section, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import TemplateRow from '../_Partials/TemplateRow';
 import WeekAtAGlance from '../_Partials/WeekAtAGlance';
 import {useTemplates} from '../_Partials/useTemplates';

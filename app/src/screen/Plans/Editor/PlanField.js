@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RANGES} from '#domain/plans/limits.js';
 import {sizes, space} from '../../../assets/styles';
 import {NumberField} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 import {unitOf} from '../../../utils/planWords';
 import {useEditor} from './EditorContext';
 

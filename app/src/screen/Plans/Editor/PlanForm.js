@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {layout, sizes, space} from '../../../assets/styles';
 import {
@@ -13,6 +12,7 @@ import {
   useToast,
 } from '../../../components';
 import {useAccount, useRecord} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import Contraindications from '../_Partials/Contraindications';
 import TemplateDialog from '../_Partials/TemplateDialog';
 import {EditorContext} from './EditorContext';

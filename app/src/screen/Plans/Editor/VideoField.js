@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../../../components';
 import {chooseVideo} from '../../../device/mediaPicker';
 import {useIsOnline} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useUploadVideoMutation} from '../../../services/files';
 import ExerciseVideo, {isUpload} from '../_Partials/ExerciseVideo';
 import {useEditor} from './EditorContext';

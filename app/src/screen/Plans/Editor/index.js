@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {progressionOf} from '#domain/plans/copies.js';
 import {Screen} from '../../../components';
 import {useAccount} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import Missing from '../_Partials/Missing';
 import {usePatientPlans, usePublishedPlan} from '../_Partials/usePlans';
 import PlanForm from './PlanForm';

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {
   newId,
   useQueueEdit,
   useRefusedEditActions,
   useUnsentEdits,
 } from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {titleOf} from '../../../utils/planWords';
 
 /** Saves and deletes a draft through the outbox. `stored` is the draft as the phone has it, if it does. */

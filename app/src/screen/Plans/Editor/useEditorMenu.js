@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useActionSheet, useConfirm, useToast} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 /** The header's action. Leave a handler out to leave its entry out. */
 export default function useEditorMenu({onSaveTemplate, onDelete}) {

@@ -1,10 +1,10 @@
 import xor from 'lodash/xor';
 import {useMemo, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {MOST_ITEMS} from '#domain/plans/limits.js';
 import {useToast} from '../../../components';
 import {newId} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {nameOf} from '../../../utils/planWords';
 import {asText, itemValues} from './values';
 

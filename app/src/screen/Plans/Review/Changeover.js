@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {addDays} from '#domain/calendar.js';
 import {isHeldOn, isPausedOn, planIdOn} from '#domain/care/index.js';
 import {changeover} from '#domain/plans/changeover.js';
 import {Banner} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
 
 function startKeyOf(day, today) {

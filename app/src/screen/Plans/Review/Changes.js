@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {itemChanges} from '#domain/plans/changes.js';
 import {layout, sizes} from '../../../assets/styles';
 import {Badge, Banner, Card, Icon, Section, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {fieldText, nameOf, summaryOf} from '../../../utils/planWords';
 import ItemDetails from '../_Partials/ItemDetails';
 import ItemLine from '../_Partials/ItemLine';

@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatMoney} from '#domain/money.js';
 import {precedingPlanId} from '#domain/plans/changeover.js';
@@ -23,6 +22,7 @@ import {
   useToast,
 } from '../../../components';
 import {useAccount, useIsOnline} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {usePublishPlanMutation} from '../../../services/plans';
 import {joined} from '../../../utils/planWords';
 import Contraindications from '../_Partials/Contraindications';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function Contraindications({patient}) {
   const {t} = useTranslation('plans');

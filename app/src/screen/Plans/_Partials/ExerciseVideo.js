@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {httpsAddress, uploadedFile} from '#domain/fields.js';
 import {layout} from '../../../assets/styles';
 import {Button, VideoPlayer, useToast} from '../../../components';
 import {openLink} from '../../../device/links';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export const isUpload = (url) => uploadedFile.safeParse(url).success;
 

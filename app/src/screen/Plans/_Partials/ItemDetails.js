@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../assets/styles';
 import {Badge, Card, Fact} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {fieldText, nameOf, summaryOf} from '../../../utils/planWords';
 import ExerciseVideo from './ExerciseVideo';
 import ItemLine from './ItemLine';

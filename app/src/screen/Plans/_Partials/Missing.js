@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 /** For a `patient` or a `draft` that went away on another device. */
 export default function Missing({title, what}) {

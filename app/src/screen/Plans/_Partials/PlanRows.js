@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Row} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {titleOf} from '../../../utils/planWords';
 import StatusBadge from './StatusBadge';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const TONES = {active: 'success', waiting: 'warning', refused: 'danger'};
 

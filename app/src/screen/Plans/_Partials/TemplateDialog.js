@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {planTemplate} from '#domain/plans/schemas.js';
 import {
   Button,
@@ -8,6 +7,7 @@ import {
   useSchemaForm,
   useToast,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useTemplateEdits} from './useTemplates';
 
 const naming = planTemplate.pick({title: true});

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Row, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {joined, nameOf} from '../../../utils/planWords';
 
 export default function TemplateRow({template, onChoose, ...row}) {

@@ -1,9 +1,9 @@
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {BarText, Icon, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {shortWeekdayName, weekdayName} from '../../../utils/format';
 import {TYPE_ICONS} from './ItemLine';
 

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {templateOf} from '#domain/plans/copies.js';
 import {fold} from '#domain/search.js';
 import {newId, useQueueEdit, useRecords} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export function useTemplates() {
   const templates = useRecords('planTemplate');

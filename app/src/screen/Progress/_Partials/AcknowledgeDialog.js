@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useTranslation} from 'react-i18next';
 import {acknowledgementEntry} from '#domain/history/timeline.js';
 import {acknowledgementSchema} from '#domain/sessions/schemas.js';
 import {Button, Dialog, SubmitButton, TextField} from '../../../components';
 import {useDraftForm, useQueueEdit} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {alertFacts, alertTitle} from '../../../utils/sessionWords';
 
 const resolver = zodResolver(acknowledgementSchema);

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {adherenceBand} from '#domain/care/index.js';
 import {colors, layout, radius, space} from '../../../assets/styles';
 import {Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {joined} from '../../../utils/planWords';
 import {fractionOf} from '../../../utils/sessionWords';
 

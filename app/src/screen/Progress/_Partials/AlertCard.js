@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {Button, Card, Icon, Text} from '../../../components';
 import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
 import {alertFacts, alertTitle} from '../../../utils/sessionWords';

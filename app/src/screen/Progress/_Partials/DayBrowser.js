@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isHeldOn, isPausedOn, planIdOn} from '#domain/care/index.js';
 import {dayAgenda, daySeries} from '#domain/progress/days.js';
@@ -8,6 +7,7 @@ import {weekAround} from '#domain/progress/periods.js';
 import {layout} from '../../../assets/styles';
 import {Banner, Button, Loading, Text} from '../../../components';
 import {useJournal} from '../../../hook/useJournal';
+import {useTranslation} from '../../../hook/useTranslation';
 import ItemCard from './ItemCard';
 import WeekStrip from './WeekStrip';
 

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {fractionOf, minutes} from '../../../utils/sessionWords';
 
 const Figure = ({label, value, detail}) => (

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {minutesRun} from '#domain/progress/days.js';
 import {isFlagged} from '#domain/sessions/alerts.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {Card, Icon, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {doseOf, fieldText, joined} from '../../../utils/planWords';
 import {alertTitle, minutes, painChange} from '../../../utils/sessionWords';
 

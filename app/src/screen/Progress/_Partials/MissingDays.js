@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 
 /** Says so when a chart lacks days that are not on the phone, lest they read as gaps. */
 export default function MissingDays({isWhole, error, retry}) {

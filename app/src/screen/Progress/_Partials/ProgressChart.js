@@ -1,5 +1,4 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {dayAt, progressChart} from '#domain/progress/chart.js';
@@ -7,6 +6,7 @@ import {keyedRoles, keyMark} from '#domain/progress/key.js';
 import {layout, sizes, space} from '../../../assets/styles';
 import {ChartCanvas, Text} from '../../../components';
 import {PAINTS} from '../../../components/Chart/ChartCanvas';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatShortDate} from '../../../utils/format';
 import {fractionOf, minutes} from '../../../utils/sessionWords';
 

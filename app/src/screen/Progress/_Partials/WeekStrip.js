@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {colors, radius, sizes, space} from '../../../assets/styles';
 import {Button, Icon, IconButton, Tappable, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatLongDay} from '../../../utils/format';
 import {dayInWords} from './dayWords';
 

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {
@@ -14,6 +13,7 @@ import {
   WeekdaysField,
 } from '../../../components';
 import {useNow, useToday} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatTime} from '../../../utils/format';
 import {TIMINGS} from './reminderForm';
 import useStockTexts from './useStockTexts';

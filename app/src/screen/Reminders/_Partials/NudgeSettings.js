@@ -1,6 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {NUDGE_HOURS} from '#domain/reminders/nudges.js';
 import {nudgeSchema} from '#domain/reminders/schemas.js';
@@ -15,6 +14,7 @@ import {
   TextField,
 } from '../../../components';
 import {useDraftForm} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useSetNudgeMutation} from '../../../services/reminders';
 
 export default function NudgeSettings({patientId, savedText, blockedReason}) {

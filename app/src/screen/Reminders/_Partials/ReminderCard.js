@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {dateIn} from '#domain/calendar.js';
 import {
   Badge,
@@ -10,6 +9,7 @@ import {
   useToast,
 } from '../../../components';
 import {useIsOnline} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import {useCancelReminderMutation} from '../../../services/reminders';
 import {formatAs, formatDate, formatTime} from '../../../utils/format';
 import {daysOf} from '../../../utils/planWords';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useAccount, useRecord} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 export default function useStockTexts() {
   const {t} = useTranslation('reminders');

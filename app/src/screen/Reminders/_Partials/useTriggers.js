@@ -1,8 +1,8 @@
 import {useDeferredValue, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {reminderDays} from '#domain/reminders/triggers.js';
 import {useAccount, useNow, useRecords} from '../../../hook/data';
 import useActivityTriggers from '../../../hook/useActivityTriggers';
+import {useTranslation} from '../../../hook/useTranslation';
 
 // Counts only: a lock screen must not name a patient.
 const triggerFor = ({date, at, due, overdue}, t) => ({

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {isOverCurrent} from '#domain/sessions/alerts.js';
 import {Row, Section, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatDateTime} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
 import {milliamps, minutes} from '../../../utils/sessionWords';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Badge, Section, TextField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatRecent} from '../../../utils/format';
 
 const LOOKS = {

@@ -1,9 +1,9 @@
 import range from 'lodash/range';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {painConcern} from '#domain/sessions/alerts.js';
 import {colors, layout, radius, space} from '../../../assets/styles';
 import {Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {joined} from '../../../utils/planWords';
 
 const STEPS = range(1, 11);

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {minutesRun} from '#domain/progress/days.js';
 import {layout} from '../../../assets/styles';
 import {Fact} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {doseOf, fieldText, joined} from '../../../utils/planWords';
 import {minutes} from '../../../utils/sessionWords';
 

@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {feedbackSchema} from '#domain/sessions/schemas.js';
 import {useToast} from '../../../components';
 import {useDraftForm, useQueueEdit, useUnsentEdits} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 
 const resolver = zodResolver(feedbackSchema);
 

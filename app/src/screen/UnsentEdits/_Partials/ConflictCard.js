@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {layout} from '../../../assets/styles';
 import {Button, Card, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import EditHeading from './EditHeading';
 import {fieldName} from './fieldWords';
 

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {Icon, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {formatRecent} from '../../../utils/format';
 
 export default function EditHeading({edit, icon, tone}) {

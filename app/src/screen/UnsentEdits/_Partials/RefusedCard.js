@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
 import {
@@ -11,6 +10,7 @@ import {
   useToast,
 } from '../../../components';
 import {useAccount, useRecord, useRefusedEditActions} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
 import EditHeading from './EditHeading';
 import {enteredIn, fieldName, valueInWords} from './fieldWords';
 

@@ -1,5 +1,4 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {
@@ -10,6 +9,7 @@ import {
   Text,
   TextField,
 } from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import {fieldName, valueInWords} from './fieldWords';
 
 function Version({title, words, isChosen, onPress}) {

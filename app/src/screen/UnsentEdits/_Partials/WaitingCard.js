@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Card, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import EditHeading from './EditHeading';
 
 export default function WaitingCard({edit, isHeld}) {
