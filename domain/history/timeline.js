@@ -56,8 +56,8 @@ export const sessionEntry = (session) => ({
 });
 
 /** Both the server and, until it has been sent, the phone make this entry. */
-export const acknowledgementEntry = ({alert, note, at}) => ({
-  id: `${alert.id}-acknowledged`,
+export const acknowledgementEntry = ({alert, reading, note, at}) => ({
+  id: `${alert.id}-acknowledged-${reading}`,
   kind: 'alert',
   at,
   data: {
@@ -65,7 +65,8 @@ export const acknowledgementEntry = ({alert, note, at}) => ({
     alertKind: alert.kind,
     sessionId: alert.sessionId,
     itemName: alert.itemName,
-    note: excerpt(note),
+    reading,
+    note,
   },
 });
 

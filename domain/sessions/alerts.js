@@ -14,6 +14,10 @@ export function painConcern({painBefore, painAfter}) {
 export const isOverCurrent = ({peakMa}, {maxMa}) =>
   maxMa != null && peakMa > maxMa;
 
+/** How bad an alert is: the higher, the worse. */
+export const readingOf = ({kind, peakMa, painAfter}) =>
+  kind === 'over-current' ? peakMa : painAfter;
+
 /** Over-current first, then the newest. */
 export const byUrgency = (a, b) =>
   (b.kind === 'over-current') - (a.kind === 'over-current') ||

@@ -42,4 +42,8 @@ const feedback = z.object({
 /** Blank feedback withdraws it. `base` is the text that the edit started from. */
 export const feedbackSchema = feedback.extend({base: feedback.optional()});
 
-export const acknowledgementSchema = z.object({note: optional(text())});
+/** `reading` is the peak or score that the therapist saw, by default the latest. */
+export const acknowledgementSchema = z.object({
+  note: optional(text()),
+  reading: optional(decimal(0, 100_000)),
+});

@@ -1,9 +1,8 @@
 import {acknowledgementEntry} from '#domain/history/timeline.js';
+import {readingOf} from '#domain/sessions/alerts.js';
 import {newId} from '../core/ids.js';
 import {recordHistory} from '../history/record.js';
 import {page} from '../http/paging.js';
-
-const SEVERITY = {'over-current': 'peakMa', pain: 'painAfter'};
 
 export const alertView = ({therapistId, facts, ...alert}) => ({
   ...alert,
@@ -13,37 +12,56 @@ export const alertView = ({therapistId, facts, ...alert}) => ({
 const openAlerts = (ctx) =>
   ctx.own('alerts').selectAll().where('acknowledgedAt', 'is', null);
 
-/** A session has one alert of each kind, which keeps the worst that was reported. */
+const acknowledgementsOf = (alert) => {
+  const {acknowledgedAt, note, earlierAcknowledgements: earlier} = alert;
+  const latest = {reading: readingOf(alert), acknowledgedAt, note};
+  return acknowledgedAt ? [...earlier, latest] : earlier;
+};
+
+/** A session has one alert of each kind. A worse reading replaces its own, and reopens it. */
 export async function raiseAlert(ctx, session, item, kind, reported) {
   const {therapistId, patientId, id: sessionId, date} = session;
-  const earlier = await ctx.db
+  const row = await ctx.db
     .selectFrom('alerts')
-    .select(['id', 'raisedAt', 'facts'])
+    .selectAll()
     .where('sessionId', '=', sessionId)
     .where('kind', '=', kind)
     .executeTakeFirst();
-  const measure = SEVERITY[kind];
-  if (earlier && earlier.facts[measure] >= reported[measure]) return;
+  const earlier = row && alertView(row);
+  const reading = readingOf({kind, ...reported});
+  if (earlier && readingOf(earlier) >= reading) return;
 
-  const {id, raisedAt} = earlier ?? {id: newId(), raisedAt: ctx.now};
+  const id = earlier?.id ?? newId();
+  const wasOpen = earlier && !earlier.acknowledgedAt;
+  const acknowledgements = earlier ? acknowledgementsOf(earlier) : [];
   const facts = {date, itemName: item.name, ...reported};
-  const stored = {facts: JSON.stringify(facts)};
+  const stored = {
+    facts: JSON.stringify(facts),
+    raisedAt: wasOpen ? earlier.raisedAt : ctx.now,
+    acknowledgedAt: null,
+    note: null,
+    earlierAcknowledgements: JSON.stringify(acknowledgements),
+  };
   await ctx.db
     .insertInto('alerts')
-    .values({id, therapistId, patientId, sessionId, kind, raisedAt, ...stored})
+    .values({id, therapistId, patientId, sessionId, kind, ...stored})
     .onConflict((clash) => clash.column('id').doUpdateSet(stored))
     .execute();
+  // An entry that has been answered is not rewritten.
+  const entry = acknowledgements.length
+    ? {id: `${id}-reopened-${reading}`, at: ctx.now, event: 'reopened'}
+    : {id, at: stored.raisedAt, event: 'raised'};
   await recordHistory(ctx, {
-    id,
+    id: entry.id,
     therapistId,
     patientId,
     kind: 'alert',
-    at: raisedAt,
-    data: {event: 'raised', alertKind: kind, sessionId, ...facts},
+    at: entry.at,
+    data: {event: entry.event, alertKind: kind, sessionId, ...facts},
     searchText: [item.name, reported.deviceSerial].join(' '),
   });
   ctx.changed(therapistId, 'alert', id);
-  if (!earlier) await ctx.announce('notify', {therapistId, topic: 'alerts'});
+  if (!wasOpen) await ctx.announce('notify', {therapistId, topic: 'alerts'});
 }
 
 export async function listOpenAlerts(ctx) {
@@ -61,33 +79,45 @@ export async function syncedAlerts(ctx, ids) {
   return alerts.map(alertView);
 }
 
-/** Two phones may both acknowledge an alert offline, and both notes are kept. */
+function columnsWith(alert, {reading, ...answer}) {
+  if (reading === readingOf(alert)) return answer;
+  const others = alert.earlierAcknowledgements.filter(
+    (each) => each.reading !== reading,
+  );
+  return {
+    earlierAcknowledgements: JSON.stringify([...others, {reading, ...answer}]),
+  };
+}
+
+/**
+ * Two phones may both acknowledge an alert offline, and both notes are kept. One
+ * that saw a lower reading than the latest leaves the alert open.
+ */
 export async function acknowledgeAlert(ctx) {
   const {record, body} = ctx;
-  const added = record.note?.includes(body.note) ? null : body.note;
-  if (record.acknowledgedAt && !added) return alertView(record);
+  const alert = alertView(record);
+  const reading = Math.min(body.reading ?? Infinity, readingOf(alert));
+  const before = acknowledgementsOf(alert).find(
+    (each) => each.reading === reading,
+  );
+  const added = before?.note?.includes(body.note) ? null : body.note;
+  if (before && !added) return alert;
 
-  const changes = {
-    acknowledgedAt: record.acknowledgedAt ?? ctx.now,
-    note: [record.note, added].filter(Boolean).join('\n\n') || null,
-  };
-  await ctx.db
+  const acknowledgedAt = before?.acknowledgedAt ?? ctx.now;
+  const note = [before?.note, added].filter(Boolean).join('\n\n') || null;
+  const row = await ctx.db
     .updateTable('alerts')
-    .set(changes)
-    .where('id', '=', record.id)
-    .execute();
-  const alert = alertView({...record, ...changes});
+    .set(columnsWith(alert, {reading, acknowledgedAt, note}))
+    .where('id', '=', alert.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
   const {therapistId, patientId} = record;
   await recordHistory(ctx, {
-    ...acknowledgementEntry({
-      alert,
-      note: alert.note,
-      at: alert.acknowledgedAt,
-    }),
+    ...acknowledgementEntry({alert, reading, note, at: acknowledgedAt}),
     therapistId,
     patientId,
-    searchText: [alert.itemName, alert.note].join(' '),
+    searchText: [alert.itemName, note].join(' '),
   });
   ctx.changed(therapistId, 'alert', alert.id);
-  return alert;
+  return alertView(row);
 }

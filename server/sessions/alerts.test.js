@@ -118,6 +118,76 @@ test('acknowledging closes it once, and every note reaches the history', async (
   assert.doesNotMatch(JSON.stringify(seenByPatient), /Pads/);
 });
 
+const alertHistory = async ({therapist, path}) =>
+  (await therapist.list(`${path}/history?kind=alert`))
+    .map(({data}) =>
+      [data.event, data.peakMa ?? data.painAfter ?? data.reading, data.note]
+        .join(' ')
+        .trim(),
+    )
+    .reverse();
+
+for (const [kind, report, [lower, first, worse]] of [
+  [
+    'over-current',
+    async (story, peakMa) =>
+      story.reportRun(await story.record(story.electro, 0), {
+        peakMa,
+        deviceSerial: `${peakMa}`,
+      }),
+    [45, 50, 50.5],
+  ],
+  [
+    'pain',
+    (story, painAfter) => story.record(story.exercise, 0, {painAfter}),
+    [7, 8, 9],
+  ],
+]) {
+  test(`only a worse reading reopens an acknowledged ${kind} alert`, async () => {
+    const story = await start();
+    const {therapist} = story;
+    const openIds = async () =>
+      (await therapist.list('/alerts')).map(({id}) => id);
+    await report(story, first);
+    const [id] = await openIds();
+    const longNote = 'Phoned her. '.repeat(30).trim();
+    await therapist.post(`/alerts/${id}/acknowledge`, {note: longNote});
+    for (const reading of [first, lower, first]) await report(story, reading);
+    assert.deepEqual(await openIds(), []);
+
+    await report(story, worse);
+    assert.deepEqual(await openIds(), [id]);
+    await therapist.post(`/alerts/${id}/acknowledge`, {note: 'Visited.'});
+    await report(story, worse);
+    assert.deepEqual(await openIds(), []);
+    assert.deepEqual(await alertHistory(story), [
+      `raised ${first}`,
+      `acknowledged ${first} ${longNote}`,
+      `reopened ${worse}`,
+      `acknowledged ${worse} Visited.`,
+    ]);
+  });
+}
+
+test('a late acknowledgement of a lower reading is kept, and leaves the alert open', async () => {
+  const story = await start();
+  const {therapist, exercise} = story;
+  await story.record(exercise, 0, {painAfter: 7});
+  const [{id}] = await therapist.list('/alerts');
+  const acknowledge = (note) =>
+    therapist.post(`/alerts/${id}/acknowledge`, {note, reading: 7});
+  await acknowledge('Phoned.');
+  await story.record(exercise, 0, {painAfter: 9});
+  await acknowledge('From the tablet.');
+
+  assert.equal((await therapist.list('/alerts')).length, 1);
+  assert.deepEqual(await alertHistory(story), [
+    'raised 7',
+    'acknowledged 7 Phoned.\n\nFrom the tablet.',
+    'reopened 9',
+  ]);
+});
+
 test("an over-current tells the therapist's open socket", async () => {
   const story = await start();
   const session = await story.record(story.electro, 0);

@@ -84,6 +84,21 @@ test('an alert is acknowledged offline, and its note is kept until then', async 
   });
 });
 
+test('an alert that got worse while it was acknowledged offline comes back', async () => {
+  const story = await start();
+  await story.record(story.exercise, 0, {painAfter: 7});
+  await openOn('PatientProfile', story);
+  await setOffline(true);
+  await tap('Acknowledge');
+  await tap('Acknowledge alert');
+  await seeNo('Acknowledge');
+  await story.record(story.exercise, 0, {painAfter: 9});
+
+  await setOffline(false);
+  await see('Worse than the reading that you acknowledged');
+  await see(`${story.exercise.name} · Pain 7`);
+});
+
 test('the week strip reaches days that are not on the phone, and returns to today', async () => {
   const story = await start({began: -30});
   await story.record(story.exercise, -21, {painBefore: 1, painAfter: 2});

@@ -14,8 +14,18 @@ function EntryRow({entry, patientId, dated, ruled}) {
   const {t} = useTranslation('history');
   const navigation = useNavigation();
   const {at, data, unsent} = entry;
-  const {icon, tone, title, detail, text, isQuiet, isStruck, photoUrl, opens} =
-    describeEntry(entry, formatAs('YYYY-MM-DD', at));
+  const {
+    icon,
+    tone,
+    title,
+    detail,
+    text,
+    isQuiet,
+    isStruck,
+    isWhole,
+    photoUrl,
+    opens,
+  } = describeEntry(entry, formatAs('YYYY-MM-DD', at));
   const open = () => navigation.navigate(opens[0], {patientId, ...opens[1]});
   // What was entered late has a day, but no true time.
   const time = data.late ? null : formatTime(at);
@@ -42,7 +52,7 @@ function EntryRow({entry, patientId, dated, ruled}) {
           {text ? (
             <Text
               variant="caption"
-              numberOfLines={4}
+              numberOfLines={isWhole ? undefined : 4}
               style={isStruck && styles.struck}
             >
               {text}

@@ -9,7 +9,12 @@ import {
   formatShortDate,
 } from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
-import {alertFacts, alertTitle, painChange} from '../../../utils/sessionWords';
+import {
+  alertFacts,
+  alertTitle,
+  milliamps,
+  painChange,
+} from '../../../utils/sessionWords';
 
 const t = (key, values) => i18next.t(`history:${key}`, values);
 const quoted = (text) => text && i18next.t('progress:quoted', {text});
@@ -76,21 +81,30 @@ function session(data, day) {
 }
 
 function alert(data) {
-  const {alertKind, itemName, deviceSerial} = data;
+  const {event, alertKind, itemName, deviceSerial, reading} = data;
   const opens = ['SessionDetail', {sessionId: data.sessionId}];
-  if (data.event === 'acknowledged') {
+  if (event === 'acknowledged') {
     return {
       icon: 'shield-check-outline',
       title: t(`acknowledged.${alertKind}`),
-      detail: itemName,
+      detail: joined([
+        itemName,
+        reading != null &&
+          (alertKind === 'pain'
+            ? painChange({painAfter: reading})
+            : milliamps(reading)),
+      ]),
       text: data.note,
+      // No other screen shows the note.
+      isWhole: true,
       opens,
     };
   }
   return {
     icon: deviceSerial ? 'flash-alert-outline' : 'alert-circle-outline',
     tone: 'danger',
-    title: alertTitle(alertKind),
+    title:
+      event === 'reopened' ? t(`reopened.${alertKind}`) : alertTitle(alertKind),
     detail: joined([
       itemName,
       deviceSerial && i18next.t('progress:device.serial', data),

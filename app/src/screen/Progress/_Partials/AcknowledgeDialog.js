@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {acknowledgementEntry} from '#domain/history/timeline.js';
+import {readingOf} from '#domain/sessions/alerts.js';
 import {acknowledgementSchema} from '#domain/sessions/schemas.js';
 import {Button, Dialog, SubmitButton, TextField} from '../../../components';
 import {useDraftForm, useQueueEdit} from '../../../hook/data';
@@ -19,18 +20,19 @@ export default function AcknowledgeDialog({alert, patient, onClose}) {
 
   async function acknowledge({note}) {
     const at = new Date().toISOString();
+    const reading = readingOf(alert);
     await queueEdit({
       label: t('alerts.unsentLabel', {name: patient.name}),
       method: 'POST',
       path: `/alerts/${alert.id}/acknowledge`,
-      body: {note},
+      body: {note, reading},
       shows: [
         {kind: 'alert', id: alert.id, remove: true},
         {
           kind: 'patientHistory',
           id: patient.id,
           list: 'items',
-          put: acknowledgementEntry({alert, note, at}),
+          put: acknowledgementEntry({alert, reading, note, at}),
         },
       ],
     });

@@ -50,6 +50,11 @@ export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
             {onPress && <Icon name="chevron-right" tone="muted" />}
           </View>
           <Text>{alertFacts(kind, alert)}</Text>
+          {alert.earlierAcknowledgements?.length > 0 && (
+            <Text variant="label" tone="danger">
+              {t('alerts.worse')}
+            </Text>
+          )}
           <Text variant="caption" tone="muted">
             {joined([itemName, formatDay(date)])}
           </Text>
