@@ -80,6 +80,13 @@ export const publishedPlans = (care) =>
     runsUntil: dateOfDayNumber(until),
   }));
 
+/** The plans that were completed by their last day, and not by a discharge. */
+export const finishedPlans = (care, today) =>
+  publishedPlans(care).filter(
+    ({id, endDate, runsUntil}) =>
+      runsUntil === endDate && planStatus(care, id, today) === 'completed',
+  );
+
 export const pausesOf = (care) => care.pauses.map(asDates);
 
 export const holdsOf = (care) => care.holds.map(asDates);

@@ -1,6 +1,8 @@
 // The timeline joins recorded entries with sessions, which are read where they are stored.
 import uniqBy from 'lodash/uniqBy.js';
 import {z} from 'zod';
+import {instantAt} from '../calendar.js';
+import {finishedPlans} from '../care/index.js';
 import {oneOf, optional, text} from '../fields.js';
 import {fold, hasEveryWord, searchWords} from '../search.js';
 
@@ -54,6 +56,16 @@ export const sessionEntry = (session) => ({
     feedback: excerpt(session.feedback),
   },
 });
+
+/** A plan's end follows from the date, as its status does, so it is never stored. */
+export const planEndEntries = ({care, timeZone}, today) =>
+  finishedPlans(care, today).map(({id, title, startDate, endDate}) => ({
+    id: `${id}-completed`,
+    kind: 'plan',
+    at: instantAt(timeZone, endDate, '23:59'),
+    serial: id,
+    data: {event: 'completed', planId: id, title, startDate, endDate},
+  }));
 
 /** Both the server and, until it has been sent, the phone make this entry. */
 export const acknowledgementEntry = ({alert, reading, note, at}) => ({

@@ -13,6 +13,8 @@ import {
 } from '../testing/fixtures.js';
 import {runCommand, startServerProcess} from '../testing/process.js';
 
+const FIRST_PAGE = 50;
+
 function withoutNewFields(answer, recorded) {
   if (Array.isArray(answer) && Array.isArray(recorded)) {
     return answer.map((item, index) => withoutNewFields(item, recorded[index]));
@@ -21,13 +23,24 @@ function withoutNewFields(answer, recorded) {
   return mapValues(recorded, (old, key) => withoutNewFields(answer[key], old));
 }
 
+/** Release 0.1.0 listed no plan's end, so its first page reached further back. */
+async function answerAsOf(version, client, path) {
+  const answer = await lastingAnswer(client, path);
+  if (version === '0.1.0' && path.endsWith('/history') && answer.data.items) {
+    answer.data.items = (await client.list(path))
+      .filter(({kind, data}) => kind !== 'plan' || data.event !== 'completed')
+      .slice(0, FIRST_PAGE);
+  }
+  return answer;
+}
+
 async function assertAnswersHold(t, version, database) {
   const server = await startServerProcess({database});
   t.after(() => server.stop().then(database.drop));
   for (const {token, answers} of readRecording(version, 'answers').readers) {
     assert.ok(Object.keys(answers).length > 0);
     for (const [path, recorded] of Object.entries(answers)) {
-      const answer = await lastingAnswer(server.as(token), path);
+      const answer = await answerAsOf(version, server.as(token), path);
       assert.deepEqual(
         {[path]: withoutNewFields(answer, recorded)},
         {[path]: recorded},

@@ -52,6 +52,37 @@ test('every kind is in one order, whatever the page size, also after discharge',
   }
 });
 
+test('a plan that reaches its last day is listed once, at its end', async () => {
+  const story = await start({timeZone: 'Asia/Tokyo'});
+  const plan = await story.publish({
+    title: 'Last leg',
+    startDate: '2027-01-11',
+    weeks: 1,
+  });
+  const ends = async (query) =>
+    (await story.timeline(query)).filter(
+      ({data}) => data.event === 'completed',
+    );
+  await server.clock('2027-01-17T14:59:59Z');
+  assert.deepEqual(await ends(), []);
+  await server.clock('2027-01-17T15:00:00Z');
+  const [end, ...others] = await ends();
+  assert.deepEqual(
+    [end.kind, end.at, end.data.planId, others],
+    ['plan', '2027-01-17T14:59:00.000Z', plan.id, []],
+  );
+
+  // Neither a plan that a discharge ends nor a superseded one gets such an entry.
+  await story.publish({startDate: '2027-01-18', weeks: 1});
+  await story.therapist.post(`${story.path}/discharge`);
+  await server.clock('2027-02-01T12:00:00Z');
+  for (const query of [{limit: 1}, {limit: 3}, {kind: 'plan'}, {q: 'LEG'}]) {
+    assert.deepEqual(await ends(query), [end]);
+  }
+  assert.deepEqual(await ends({kind: 'status'}), []);
+  assert.deepEqual(await ends({q: 'shoulder'}), []);
+});
+
 test('search reads findings, comments and feedback as people type', async () => {
   const story = await start();
   await story.followUp(0, `${'Long note. '.repeat(30)}Œdema down by 50%`);

@@ -1,8 +1,15 @@
 import {sql} from 'kysely';
 import groupBy from 'lodash/groupBy.js';
-import {newestFirst, sessionEntry} from '#domain/history/timeline.js';
+import {z} from 'zod';
+import {
+  entryFilter,
+  newestFirst,
+  planEndEntries,
+  sessionEntry,
+} from '#domain/history/timeline.js';
 import {matchesSearch} from '../db/portable.js';
-import {encodeCursor, page} from '../http/paging.js';
+import {decodeCursor, encodeCursor, page} from '../http/paging.js';
+import {todayOf} from '../patients/store.js';
 
 const SYNCED_ENTRIES = 20;
 const ENTRY_COLUMNS = ['id', 'kind', 'at', 'serial', 'data'];
@@ -44,9 +51,25 @@ async function sessionPage({db, record, query}) {
   return {items: items.map(entryOf), next};
 }
 
-/** Both sources are ordered by an instant and a rising id, so they share a cursor. */
+function planEndPage({record, query, now}) {
+  const ends = planEndEntries(record, todayOf(record, now)).filter(
+    entryFilter(query),
+  );
+  if (!query.cursor) return {items: ends};
+  const [at, serial] = decodeCursor(
+    query.cursor,
+    z.tuple([z.string(), z.string()]),
+  );
+  return {items: ends.filter((entry) => newestFirst(entry, {at, serial}) > 0)};
+}
+
+/** All sources are ordered by an instant and a rising id, so they share a cursor. */
 export async function readTimeline(ctx) {
-  const pages = [await recordedPage(ctx), await sessionPage(ctx)];
+  const pages = [
+    await recordedPage(ctx),
+    await sessionPage(ctx),
+    planEndPage(ctx),
+  ];
   const found = pages.flatMap(({items}) => items).sort(newestFirst);
   const items = found.slice(0, ctx.query.limit);
   const hasMore = found.length > items.length || pages.some(({next}) => next);

@@ -155,3 +155,17 @@ test('the summary opens for the chosen period, and only online', async () => {
   await see('This needs a connection.');
   expect(await control('Open to print')).toBeDisabled();
 });
+
+test("a plan's end shows offline, and only once online", async () => {
+  const story = await start({began: -60});
+  await renderApp(story.therapist, 'PatientProfile', {patientId: story.id});
+  await setOffline(true);
+  await tap('See all history');
+  await tap('Plans');
+  await see(/^This is what the phone holds/);
+  await see('Plan completed');
+
+  await setOffline(false);
+  await seeNo(/^This is what the phone holds/);
+  expect(screen.getAllByText('Plan completed')).toHaveLength(1);
+});

@@ -27,8 +27,8 @@ function EntryRow({entry, patientId, dated, ruled}) {
     opens,
   } = describeEntry(entry, formatAs('YYYY-MM-DD', at));
   const open = () => navigation.navigate(opens[0], {patientId, ...opens[1]});
-  // What was entered late has a day, but no true time.
-  const time = data.late ? null : formatTime(at);
+  // A plan's end, and what was entered late, have a day but no true time.
+  const time = data.late || data.endDate ? null : formatTime(at);
 
   return (
     <Row ruled={ruled} onPress={opens && open} chevron={false}>

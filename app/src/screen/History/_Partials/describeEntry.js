@@ -114,10 +114,20 @@ function alert(data) {
   };
 }
 
-const plan = ({planId, title, startDate, weeks}) => ({
-  icon: 'run',
-  title: t('plan.published'),
-  detail: t('plan.span', {count: weeks, date: formatDate(startDate)}),
+const plan = ({event, planId, title, startDate, endDate, weeks}) => ({
+  ...(event === 'completed'
+    ? {
+        icon: 'flag-checkered',
+        detail: t('status.between', {
+          from: formatDate(startDate),
+          until: formatDate(endDate),
+        }),
+      }
+    : {
+        icon: 'run',
+        detail: t('plan.span', {count: weeks, date: formatDate(startDate)}),
+      }),
+  title: t(`plan.${event}`),
   text: title,
   opens: ['PlanDetail', {planId}],
 });

@@ -5,9 +5,15 @@ import {
   entryFilter,
   mergeTimeline,
   newestFirst,
+  planEndEntries,
   sessionEntry,
 } from '#domain/history/timeline.js';
-import {useAccount, usePagedRows, useRecord} from '../../../hook/data';
+import {
+  useAccount,
+  usePagedRows,
+  useRecord,
+  useToday,
+} from '../../../hook/data';
 import {useRecentJournal, withItem} from '../../../hook/useJournal';
 import {useTimelineInfiniteQuery} from '../../../services/history';
 
@@ -18,6 +24,8 @@ export function useRecentEntries(patientId) {
   const history = useRecord('patientHistory', patientId);
   const followUps = useRecord('patientFollowUps', patientId);
   const timeZone = useAccount()?.timeZone;
+  const patient = useRecord('patient', patientId);
+  const today = useToday(patient?.timeZone);
   return useMemo(() => {
     if (history === undefined || followUps === undefined) return undefined;
     const recorded = history?.items ?? [];
@@ -27,8 +35,11 @@ export function useRecentEntries(patientId) {
       serial: recorded.find(({id}) => id === followUp.id)?.serial,
       unsent: followUp.unsent,
     }));
-    return uniqBy([...fromFollowUps, ...recorded], 'id').sort(newestFirst);
-  }, [history, followUps, timeZone]);
+    const planEnds = patient ? planEndEntries(patient, today) : [];
+    return uniqBy([...fromFollowUps, ...recorded, ...planEnds], 'id').sort(
+      newestFirst,
+    );
+  }, [history, followUps, timeZone, patient, today]);
 }
 
 function useEntriesOnPhone(patientId) {
