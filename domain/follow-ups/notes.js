@@ -3,6 +3,8 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import {NOTE_FIELDS} from './schemas.js';
 
+export const KEPT_ON_THE_PHONE = 30;
+
 const noteOf = (record) =>
   Object.fromEntries(
     NOTE_FIELDS.map((field) => [field, record[field] ?? null]),

@@ -47,14 +47,29 @@ async function record(ctx) {
   return followUp;
 }
 
+const NEWEST_FIRST = {
+  by: IN_DATE_ORDER,
+  direction: 'desc',
+  integers: ['sequence'],
+};
+
 async function list(ctx) {
   const {items, next} = await page(
     followUpsOf(ctx, ctx.record.id).selectAll(),
     ctx.query,
-    {by: IN_DATE_ORDER, direction: 'desc', integers: ['sequence']},
+    NEWEST_FIRST,
   );
   return {items: items.map(viewOf), next};
 }
+
+const listMeasurements = (ctx) =>
+  page(
+    followUpsOf(ctx, ctx.record.id)
+      .select(['id', ...IN_DATE_ORDER, 'measurement', 'enteredInErrorAt'])
+      .where('measurement', 'is not', null),
+    ctx.query,
+    NEWEST_FIRST,
+  );
 
 async function correct(ctx, change) {
   const before = viewOf(ctx.record);
@@ -106,6 +121,15 @@ export const noteRoutes = [
     owns: 'patients',
     query: pageQuery,
     handle: list,
+  },
+  {
+    method: 'GET',
+    path: '/patients/:id/measurements',
+    summary: 'List the measurements of a patient’s follow-ups, newest first',
+    role: 'therapist',
+    owns: 'patients',
+    query: pageQuery,
+    handle: listMeasurements,
   },
   {
     method: 'GET',

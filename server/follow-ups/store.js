@@ -1,8 +1,7 @@
 import {followUpEntry} from '#domain/follow-ups/history.js';
+import {KEPT_ON_THE_PHONE} from '#domain/follow-ups/notes.js';
 import {recordHistory} from '../history/record.js';
 import {latestPerPatient} from '../sync/latest.js';
-
-const KEPT_ON_THE_PHONE = 30;
 
 export const IN_DATE_ORDER = ['date', 'sequence'];
 

@@ -92,7 +92,7 @@ export default function FollowUpSection({patientId}) {
           state={state}
           onAction={onAction}
         />
-        <MeasurementChart followUps={followUps} />
+        <MeasurementChart patientId={patientId} followUps={followUps} />
       </View>
       {latest.map((followUp) => (
         <NoteRow key={followUp.id} followUp={followUp} />
