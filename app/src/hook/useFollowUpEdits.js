@@ -6,6 +6,7 @@ import {useMemo} from 'react';
 import {useStore} from 'react-redux';
 import {
   amended,
+  changesTo,
   enteredInError,
   savedFollowUp,
 } from '#domain/follow-ups/notes.js';
@@ -24,6 +25,8 @@ import {useTranslation} from './useTranslation';
 const facts = (record) => omit(record, 'unsent');
 const now = () => new Date().toISOString();
 
+export const amendmentsPath = ({id}) => `/follow-ups/${id}/amendments`;
+
 function followUpEdits(store, queueEdit, t) {
   const read = (kind, {id}) => selectRecord(store.getState(), kind, id);
   const stateOf = (patient) => read('followUpState', patient) ?? NO_FOLLOW_UPS;
@@ -31,14 +34,20 @@ function followUpEdits(store, queueEdit, t) {
     read('patientFollowUps', patient)?.items ?? [];
   const pathOf = (patient, rest) => `/patients/${patient.id}/${rest}`;
 
-  function queue(patient, label, {state, note, ...request}) {
+  function queue(patient, label, {state, note, untilRefused, ...request}) {
     const {id, name} = patient;
     return queueEdit({
       label: t(`unsent.${label}`, {name}),
       method: 'POST',
       ...request,
       shows: [
-        {kind: 'followUpState', id, create: {id}, set: facts(state)},
+        {
+          kind: 'followUpState',
+          id,
+          create: {id},
+          set: facts(state),
+          untilRefused,
+        },
         note && {kind: 'patientFollowUps', id, list: 'items', put: facts(note)},
       ].filter(Boolean),
     });
@@ -78,12 +87,23 @@ function followUpEdits(store, queueEdit, t) {
       return change.state.nextDate;
     },
 
-    amend: (patient, followUp, values) =>
-      queue(patient, 'amend', {
-        ...corrected(patient, amended(followUp, values, now())),
-        path: `/follow-ups/${followUp.id}/amendments`,
-        body: values,
-      }),
+    /** `refused` is an amendment that `followUp` shows already, and that this one mends. */
+    amend(patient, followUp, values, refused) {
+      const note = refused
+        ? {...followUp, ...changesTo(followUp, values)}
+        : amended(followUp, values, now());
+      return queue(patient, 'amend', {
+        ...corrected(patient, note),
+        untilRefused: true,
+        path: amendmentsPath(followUp),
+        body: {...refused?.body, ...values},
+        replaces: refused?.id,
+        fix: {
+          name: 'FollowUpForm',
+          params: {patientId: patient.id, followUpId: followUp.id},
+        },
+      });
+    },
 
     markInError: (patient, followUp, body) =>
       queue(patient, 'markInError', {

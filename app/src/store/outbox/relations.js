@@ -21,6 +21,7 @@ export const overtakes = (request, edit) =>
 
 /** Whether `later` writes again what `earlier` writes. */
 export function amends(later, earlier) {
+  if (later.replaces) return later.replaces === earlier.id;
   const id = createdId(earlier);
   if (later.method === 'POST') return Boolean(id) && createdId(later) === id;
   if (id) return later.path.endsWith(`/${id}`);

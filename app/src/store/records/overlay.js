@@ -22,7 +22,8 @@ function withEffect(stored, effect, edit) {
     // What the server would not remove is still there, such as an open alert.
     if (effect.remove || effect.drop) return stored;
     // Refused values are for a form to open on. Otherwise they would hide the true date.
-    if (effect.set && !edit.fix) return stored && marked(stored, edit);
+    const isForForm = edit.fix && !effect.untilRefused;
+    if (effect.set && !isForForm) return stored && marked(stored, edit);
   }
   // Nothing is made up for a patient whom the server no longer has.
   const record = stored ?? (edit.error?.status === 404 ? null : create);

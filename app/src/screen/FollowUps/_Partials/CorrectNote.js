@@ -9,13 +9,31 @@ import {
   TextField,
   useToast,
 } from '../../../components';
-import {useDraftForm, useToday} from '../../../hook/data';
-import useFollowUpEdits from '../../../hook/useFollowUpEdits';
+import {useDraftForm, useToday, useUnsentEdits} from '../../../hook/data';
+import useFollowUpEdits, {amendmentsPath} from '../../../hook/useFollowUpEdits';
 import {useTranslation} from '../../../hook/useTranslation';
 import {noteResolver, noteToCorrect, withoutBlanks} from './noteForm';
 import NoteScreen from './NoteScreen';
 
-/** Amends a saved follow-up, or with `resend` mends one that the server refused. */
+function Notice({restored, error}) {
+  const {t} = useTranslation('followUps');
+  if (!error) {
+    return (
+      <Banner
+        message={t(restored ? 'form.amendRestored' : 'form.amendNotice')}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="danger"
+      title={t('form.amendRefused')}
+      message={Object.values(error.fields ?? [error.message]).join(' ')}
+    />
+  );
+}
+
+/** Amends a saved follow-up, mends its refused amendment, or with `resend` mends a refused follow-up. */
 export default function CorrectNote({
   navigation,
   patient,
@@ -28,13 +46,16 @@ export default function CorrectNote({
   const today = useToday();
   const edits = useFollowUpEdits();
   const series = useMemo(() => measurementSeries(followUps), [followUps]);
+  const refused = useUnsentEdits().findLast(
+    ({state, path}) => state === 'refused' && path === amendmentsPath(followUp),
+  );
   const latestDate = !resend && followUp.date > today ? followUp.date : today;
   const {form, restored, clearDraft} = useDraftForm(
     `amendment ${followUp.id}`,
     {
       resolver: noteResolver,
       context: {today: latestDate, usual: followUp.measurement},
-      defaultValues: noteToCorrect(followUp),
+      defaultValues: noteToCorrect(followUp, refused?.body.reason),
     },
   );
 
@@ -45,8 +66,8 @@ export default function CorrectNote({
       note,
     );
     if (resend) await edits.record(patient, note, followUp);
-    else if (!isEmpty(changes)) {
-      await edits.amend(patient, followUp, {...changes, reason});
+    else if (refused || !isEmpty(changes)) {
+      await edits.amend(patient, followUp, {...changes, reason}, refused);
       toast(t('form.amended'));
     }
     clearDraft();
@@ -61,13 +82,7 @@ export default function CorrectNote({
       series={series}
       title={t(resend ? 'title' : 'form.amendTitle')}
       pinned={<PatientStrip patient={patient} />}
-      above={
-        !resend && (
-          <Banner
-            message={t(restored ? 'form.amendRestored' : 'form.amendNotice')}
-          />
-        )
-      }
+      above={!resend && <Notice restored={restored} error={refused?.error} />}
       buttons={
         <SubmitButton
           form={form}

@@ -23,10 +23,10 @@ export const blankNote = ({today, channel, usual}) => ({
   measurement: {...NO_MEASUREMENT, ...pick(usual, ['name', 'unit'])},
 });
 
-export const noteToCorrect = (followUp) => ({
+export const noteToCorrect = (followUp, reason) => ({
   ...pick(followUp, NOTE_FIELDS),
   measurement: followUp.measurement ?? NO_MEASUREMENT,
-  reason: '',
+  reason: reason ?? '',
 });
 
 export function withoutBlanks(values, usual) {

@@ -26,9 +26,10 @@ export default function RefusedCard({edit, dependents}) {
   const patient = useRecord('patient', fix?.params?.patientId);
   const showFailure = ({message}) => toast(message, {tone: 'danger'});
   const reasons = {404: t('gone'), 422: t('invalid')};
-  const isHopeless = error.status === 404 || error.code === 'unreadable';
+  const isFinal = ['unreadable', 'entered-in-error'].includes(error.code);
+  const isHopeless = error.status === 404 || isFinal;
   // A draft that was deleted elsewhere can be kept as a new one, while its patient is there.
-  const canFix = fix && (!isHopeless || Boolean(patient));
+  const canFix = fix && !isFinal && (!isHopeless || Boolean(patient));
 
   async function discard() {
     const isSure = await confirm({
