@@ -2,7 +2,8 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 import {REHYDRATE} from 'redux-persist';
 
 async function baseQuery(options, {type, extra}, {sync = true} = {}) {
-  const send = type === 'mutation' && sync ? extra.writeOnline : extra.request;
+  const read = options.asDataUri ? extra.loadPhoto : extra.request;
+  const send = type === 'mutation' && sync ? extra.writeOnline : read;
   try {
     return {data: await send(options)};
   } catch (error) {

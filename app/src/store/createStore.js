@@ -5,7 +5,7 @@ import {outboxReducer} from './outbox/slice';
 import {recordsReducer} from './records/slice';
 import {statusSlice} from './status';
 
-/** `transport` is `{request, writeOnline}`, through which the endpoints reach the server. */
+/** `transport` is `{request, writeOnline, loadPhoto}`, through which the endpoints reach the server. */
 export const createStore = (transport, listsReducer = api.reducer) =>
   configureStore({
     reducer: {

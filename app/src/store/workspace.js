@@ -9,6 +9,7 @@ import {createStore} from './createStore';
 import {createDrafts} from './drafts';
 import {createOutbox} from './outbox/outbox';
 import {createReplica} from './records/replica';
+import {seenPhotos} from './seenPhotos';
 import {statusChanged} from './status';
 import {createSynchroniser} from './synchroniser';
 
@@ -22,7 +23,11 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   const requester = createRequester({...server, onReachable, onRevoked});
   const socket = createSocket(server);
   const store = createStore(
-    {request, writeOnline: (options) => synchroniser.writeOnline(options)},
+    {
+      request,
+      writeOnline: (options) => synchroniser.writeOnline(options),
+      loadPhoto: seenPhotos({vault: vaults.details, request}),
+    },
     persistedLists(vaults.lists),
   );
   const replica = createReplica({store, vaults, request});
