@@ -2,6 +2,7 @@ import {useDeferredValue, useState} from 'react';
 import {Loading} from '../components';
 import {OverlayProvider} from '../components/Overlay';
 import {useAccount, useSession} from '../hook/data';
+import ActivityAgent from '../screen/Activities/ActivityAgent';
 import StorageFailed from '../screen/Auth/StorageFailed';
 import CallAgent from '../screen/Call/CallAgent';
 import ReminderAgent from '../screen/Reminders/ReminderAgent';
@@ -27,6 +28,7 @@ function SignedIn() {
   return (
     <Stack screens={SCREENS} initialState={start}>
       {isDrawn && <ReminderAgent />}
+      {isDrawn && <ActivityAgent />}
       <CallAgent />
     </Stack>
   );

@@ -56,6 +56,12 @@ export const {
   useChangeCalendarFeedMutation,
 } = activitiesApi;
 
+export const fetchCatalogue = () =>
+  activitiesApi.endpoints.catalogue.initiate(
+    {},
+    {subscribe: false, forceRefetch: true},
+  );
+
 /** An activity as a loaded list holds it, so that its page opens at once and offline. */
 export const selectListedActivity = (state, id) =>
   ['catalogue', 'foundActivities']

@@ -8,6 +8,7 @@ import {UNREADABLE} from './vault';
 const MOST_LISTS = 60;
 const WRITE_EVERY_MS = 300;
 const NEVER_STORED = ['photoData'];
+const NEVER_PUSHED_OUT = ['catalogue'];
 
 const isWorthKeeping = ({data, endpointName, error}) =>
   data !== undefined &&
@@ -44,8 +45,11 @@ function rowPerList(vault) {
     async setItem(_key, {queries = {}}) {
       const kept = orderBy(
         Object.entries(queries).filter(([, query]) => isWorthKeeping(query)),
-        ([, query]) => query.fulfilledTimeStamp,
-        'desc',
+        [
+          ([, query]) => NEVER_PUSHED_OUT.includes(query.endpointName),
+          ([, query]) => query.fulfilledTimeStamp,
+        ],
+        ['desc', 'desc'],
       ).slice(0, MOST_LISTS);
       const before = onDisk;
       onDisk = new Map();
