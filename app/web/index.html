@@ -10,6 +10,31 @@
     <title>Remote Rehab</title>
     <link rel="icon" href="./icon.svg" />
     <link rel="stylesheet" href="./page.css" />
+    <!-- With its fonts at hand, the first screen is laid out once. -->
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/IBMPlexSans-Regular.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/IBMPlexSans-Medium.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/IBMPlexSans-SemiBold.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"
+    />
   </head>
   <body>
     <main id="app"></main>

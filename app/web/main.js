@@ -1,4 +1,3 @@
-import './withoutEval';
 import {AppRegistry} from 'react-native';
 import App from '../App';
 import {name} from '../app.json';

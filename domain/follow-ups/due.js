@@ -1,5 +1,5 @@
 import {dateIn, instantAt} from '../calendar.js';
-import {NO_FOLLOW_UPS} from './state.js';
+import {NO_FOLLOW_UPS} from './blank-state.js';
 
 export function dueStateOf(nextDate, today) {
   if (!nextDate) return 'none';

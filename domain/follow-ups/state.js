@@ -1,20 +1,10 @@
 // Where a patient's follow-up stands. The server stores it, and the phone runs
 // the same steps over its unsent edits, so both agree on the reminder.
 import sortBy from 'lodash/sortBy.js';
+import {NO_FOLLOW_UPS} from './blank-state.js';
 import {stands} from './notes.js';
 
-export const NO_FOLLOW_UPS = {
-  nextDate: null,
-  snoozedUntil: null,
-  /** The follow-up that sets the reminder. */
-  source: null,
-  /** The last move or cancellation. It holds while its source does. */
-  booking: null,
-  lastContact: null,
-  /** The dates of unanswered attempts since the last contact. */
-  unanswered: [],
-  lastSaved: null,
-};
+export {NO_FOLLOW_UPS};
 
 const keyOf = (source) => (source ? `${source.id} ${source.nextDate}` : '');
 
