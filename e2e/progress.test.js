@@ -52,6 +52,24 @@ test('check 6: 90 mA against a cap of 40 turns the open profile red', async (t) 
   );
 });
 
+test("a dialog's title keeps its words whole on a small phone with large text", async (t) => {
+  const story = await patientOnPlan(server, TODAY);
+  await story.reportRun(await story.record(story.electro, 0), {peakMa: 90});
+  const options = {now: NOW, width: 320, height: 640, textSize: 2};
+  const phone = await openPhone(t, story.therapist, options);
+  await phone.tap(phone.text('Test Patient').first());
+  await phone.tap('Hold electrotherapy');
+  const title = phone.text(/^Hold electrotherapy for/);
+  const linesOfWord = await title.evaluate(({firstChild}, word) => {
+    const range = document.createRange();
+    range.setStart(firstChild, firstChild.data.indexOf(word));
+    range.setEnd(firstChild, range.startOffset + word.length);
+    return range.getClientRects().length;
+  }, 'electrotherapy');
+  await phone.shot('progress-hold-large-text');
+  assert.equal(linesOfWord, 1);
+});
+
 test('the chart marks a pause and a new plan, and a tap opens that day', async (t) => {
   const story = await patientOnPlan(server, TODAY, {began: -20});
   const {therapist, path, day} = story;

@@ -4,6 +4,9 @@ import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import {KeyboardAvoidingView} from '../../device/keyboard';
 import Text from '../Text';
 
+// As large as the message gets. Any larger, and "electrotherapy" breaks on a small phone.
+const TITLE_SCALE = 1.6;
+
 /** Shown while it is mounted. `footer` holds its buttons, main one first. */
 export default function Dialog({
   title,
@@ -41,7 +44,11 @@ export default function Dialog({
             contentContainerStyle={styles.body}
           >
             <View style={layout.stack}>
-              <Text heading={2} variant="heading">
+              <Text
+                heading={2}
+                variant="heading"
+                maxFontSizeMultiplier={TITLE_SCALE}
+              >
                 {title}
               </Text>
               {message ? <Text>{message}</Text> : null}
