@@ -1,11 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {
   colors,
+  fills,
   layout,
   radius,
   sizes,
   space,
-  tones,
+  tints,
   type,
 } from '../assets/styles';
 import Icon from './Icon';
@@ -14,10 +15,9 @@ import Text from './Text';
 /** A status in a word or two, or with `solid` a count that calls for attention. */
 export default function Badge({label, tone = 'muted', icon, solid, style}) {
   const ink = solid ? 'inverse' : tone;
-  const backgroundColor = tones[tone][solid ? 'ink' : 'tint'];
   return (
     <View style={[styles.line, style]}>
-      <View style={[styles.pill, {backgroundColor}]}>
+      <View style={[styles.pill, (solid ? fills : tints)[tone]]}>
         {icon && <Icon name={icon} tone={ink} size={type.body.fontSize} />}
         <Text variant="label" tone={ink} style={layout.shrink}>
           {label}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {layout, radius, space, tones} from '../assets/styles';
+import {layout, radius, space, tints} from '../assets/styles';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -24,14 +24,7 @@ export default function Banner({
   children,
 }) {
   return (
-    <View
-      style={[
-        styles.banner,
-        flush && styles.flush,
-        {backgroundColor: tones[tone].tint},
-        style,
-      ]}
-    >
+    <View style={[styles.banner, flush && styles.flush, tints[tone], style]}>
       <Icon name={icon} tone={tone} />
       <View style={styles.words}>
         {title ? (

@@ -2,9 +2,8 @@ import {Button as KitButton} from '@rneui/themed';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space, tones} from '../assets/styles';
 import Icon from './Icon';
+import Tappable from './Tappable';
 import Text from './Text';
-
-const KINDS = {solid: 'solid', outline: 'outline', text: 'clear'};
 
 function paletteOf(variant, tone, isOff) {
   const isSolid = variant === 'solid';
@@ -15,6 +14,41 @@ function paletteOf(variant, tone, isOff) {
   const edge = tone === 'info' ? colors.primary : tones[tone].ink;
   if (!isSolid) return {ink: tone, edge};
   return {ink: tone === 'inverse' ? 'info' : 'inverse', edge, fill: edge};
+}
+
+function Boxed({
+  variant,
+  palette: {edge, fill},
+  label,
+  compact,
+  style,
+  ...props
+}) {
+  return (
+    <KitButton
+      {...props}
+      type={variant}
+      accessibilityLabel={label}
+      containerStyle={style}
+      disabledStyle={{borderColor: edge}}
+      buttonStyle={[
+        {borderColor: edge},
+        fill && {backgroundColor: fill},
+        variant === 'outline' && styles.outlined,
+        compact && styles.compact,
+      ]}
+    />
+  );
+}
+
+// Lists have several on each card, and with no box to draw they need none of the kit's views.
+function Bare({compact, style, ...props}) {
+  return (
+    <Tappable
+      {...props}
+      style={[layout.button, styles.bare, compact && styles.compact, style]}
+    />
+  );
 }
 
 /** A `disabledReason` disables the button and is shown under it. */
@@ -32,52 +66,49 @@ export default function Button({
   style,
 }) {
   const isOff = Boolean(disabled || disabledReason);
-  const {ink, edge, fill} = paletteOf(variant, tone, isOff);
+  const palette = paletteOf(variant, tone, isOff);
+  const {ink} = palette;
+  const isBare = variant === 'text';
+  const Frame = isBare ? Bare : Boxed;
+  const button = (
+    <Frame
+      {...(!isBare && {variant, palette})}
+      label={label}
+      compact={compact}
+      accessibilityHint={disabledReason || undefined}
+      aria-busy={Boolean(loading)}
+      disabled={isOff}
+      onPress={() => loading || onPress()}
+      style={disabledReason ? undefined : style}
+    >
+      {loading ? (
+        <ActivityIndicator aria-hidden color={tones[ink].ink} />
+      ) : (
+        icon && <Icon name={icon} tone={ink} size={sizes.iconSmall} />
+      )}
+      <Text
+        center
+        variant={compact ? 'label' : 'strong'}
+        tone={ink}
+        style={layout.shrink}
+      >
+        {title}
+      </Text>
+    </Frame>
+  );
+  if (!disabledReason) return button;
   return (
     <View style={[layout.tight, style]}>
-      <KitButton
-        type={KINDS[variant]}
-        accessibilityLabel={label}
-        accessibilityHint={disabledReason || undefined}
-        aria-busy={Boolean(loading)}
-        disabled={isOff}
-        onPress={() => loading || onPress()}
-        disabledStyle={{borderColor: edge}}
-        buttonStyle={[
-          {borderColor: edge},
-          fill && {backgroundColor: fill},
-          variant === 'outline' && styles.outlined,
-          compact && styles.compact,
-        ]}
-      >
-        {loading ? (
-          <ActivityIndicator aria-hidden color={tones[ink].ink} />
-        ) : (
-          icon && <Icon name={icon} tone={ink} size={sizes.iconSmall} />
-        )}
-        <Text
-          center
-          variant={compact ? 'label' : 'strong'}
-          tone={ink}
-          style={layout.shrink}
-        >
-          {title}
-        </Text>
-      </KitButton>
-      {Boolean(disabledReason) && (
-        <Text
-          center
-          variant="caption"
-          tone={tone === 'inverse' ? tone : 'muted'}
-        >
-          {disabledReason}
-        </Text>
-      )}
+      {button}
+      <Text center variant="caption" tone={tone === 'inverse' ? tone : 'muted'}>
+        {disabledReason}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bare: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
   outlined: {borderWidth: sizes.rule},
   compact: {minHeight: sizes.target, paddingHorizontal: space.sm + space.hair},
 });

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, sizes, space, tones} from '../assets/styles';
+import {colors, fills, layout, sizes, space} from '../assets/styles';
 import useIsCramped from '../hook/useIsCramped';
 import {formatAs, formatDay} from '../utils/format';
 import BarText from './BarText';
@@ -33,7 +33,7 @@ function Day({date, isInline}) {
 /** A card that starts with a block of its date. `actions` go in a row under it. */
 export default function DateCard({date, tone, actions, children, ...props}) {
   const isCramped = useIsCramped();
-  const backgroundColor = tone ? tones[tone].ink : colors.primary;
+  const ground = tone ? fills[tone] : layout.onBlue;
   return (
     <Card
       {...props}
@@ -47,9 +47,7 @@ export default function DateCard({date, tone, actions, children, ...props}) {
       }
     >
       <View style={!isCramped && styles.columns}>
-        <View
-          style={[isCramped ? styles.band : styles.block, {backgroundColor}]}
-        >
+        <View style={[isCramped ? styles.band : styles.block, ground]}>
           {date ? (
             <Day date={date} isInline={isCramped} />
           ) : (

@@ -1,7 +1,30 @@
-import Glyph from '@react-native-vector-icons/material-design-icons/static';
-import {sizes, tones} from '../assets/styles';
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import memoize from 'lodash/memoize';
+import {StyleSheet, Text} from 'react-native';
+import {fonts, inks, sizes} from '../assets/styles';
+
+// The library's own component makes new styles each time that it draws.
+const faceAt = memoize(
+  (fontSize) =>
+    StyleSheet.create({
+      face: {fontFamily: fonts.icons, fontSize, userSelect: 'none'},
+    }).face,
+);
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export default function Icon({tone = 'default', size = sizes.icon, ...props}) {
-  return <Glyph aria-hidden color={tones[tone].ink} size={size} {...props} />;
+export default function Icon({
+  name,
+  tone = 'default',
+  size = sizes.icon,
+  style,
+}) {
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[faceAt(size), inks[tone], style]}
+    >
+      {String.fromCodePoint(glyphs[name] ?? glyphs.blank)}
+    </Text>
+  );
 }

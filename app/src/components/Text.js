@@ -1,7 +1,6 @@
 import {useContext} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
-import mapValues from 'lodash/mapValues';
-import {tones, type} from '../assets/styles';
+import {inks, type} from '../assets/styles';
 import {LargestScale, PAGE_SCALE} from './BarText';
 
 /** `heading` is a level, for screen readers. `dataSet` tells browser tests how far the text may grow. */
@@ -36,5 +35,4 @@ const variants = StyleSheet.create({
   strong: {...type.strong, ...aligned},
   subheading: {...type.subheading, ...aligned},
 });
-const inks = StyleSheet.create(mapValues(tones, ({ink}) => ({color: ink})));
 const styles = StyleSheet.create({center: {textAlign: 'center'}});

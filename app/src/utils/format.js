@@ -7,8 +7,10 @@ const isCalendarValue = (value) =>
   typeof value === 'string' && value.length <= 'YYYY-MM-DD'.length;
 
 function wallClock(value, timeZone) {
-  if (isCalendarValue(value)) return moment.utc(value);
-  return timeZone ? moment.tz(value, timeZone) : moment(value);
+  // Date reads ISO 8601 several times faster than moment does.
+  const time = new Date(value);
+  if (isCalendarValue(value)) return moment.utc(time);
+  return timeZone ? moment.tz(time, timeZone) : moment(time);
 }
 
 /** Formats a date, which no zone shifts, or an instant, with a moment pattern. */

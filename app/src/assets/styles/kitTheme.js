@@ -1,5 +1,6 @@
 import {createTheme} from '@rneui/themed';
-import {colors, radius, sizes, space} from './tokens';
+import {layout} from './layout';
+import {colors, radius} from './tokens';
 
 export const kitTheme = createTheme({
   mode: 'light',
@@ -14,12 +15,7 @@ export const kitTheme = createTheme({
   components: {
     Button: {
       radius: radius.button,
-      buttonStyle: {
-        minHeight: sizes.control,
-        paddingVertical: space.xs,
-        paddingHorizontal: space.inset,
-        gap: space.xs + space.hair,
-      },
+      buttonStyle: layout.button,
     },
   },
 });

@@ -1,5 +1,17 @@
+import mapValues from 'lodash/mapValues';
 import {StyleSheet} from 'react-native';
-import {colors, radius, sizes, space, type} from './tokens';
+import {colors, radius, sizes, space, tones, type} from './tokens';
+
+/** By tone: the colour of text, and of the ground behind it. */
+export const inks = StyleSheet.create(
+  mapValues(tones, ({ink}) => ({color: ink})),
+);
+export const tints = StyleSheet.create(
+  mapValues(tones, ({tint}) => ({backgroundColor: tint})),
+);
+export const fills = StyleSheet.create(
+  mapValues(tones, ({ink}) => ({backgroundColor: ink})),
+);
 
 export const layout = StyleSheet.create({
   fill: {flex: 1},
@@ -24,6 +36,12 @@ export const layout = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
+  },
+  button: {
+    minHeight: sizes.control,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.inset,
+    gap: space.xs + space.hair,
   },
   onBlue: {backgroundColor: colors.primary},
   pressed: {opacity: 0.6},

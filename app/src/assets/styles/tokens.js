@@ -62,6 +62,7 @@ export const fonts = {
   regular: 'IBMPlexSans-Regular',
   medium: 'IBMPlexSans-Medium',
   bold: 'IBMPlexSans-SemiBold',
+  icons: 'MaterialDesignIcons',
 };
 
 const face = (fontFamily, fontSize, lineHeight) => ({

@@ -1,6 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {layout, sizes, space, tones} from '../../assets/styles';
+import {layout, sizes, space, tints} from '../../assets/styles';
 import {useIsOnline, useLastUpdated, useUnsentCounts} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatRecent} from '../../utils/format';
@@ -15,7 +15,7 @@ function Strip({tone, icon, message, onPress}) {
   return (
     <Frame
       {...(onPress && {onPress})}
-      style={[layout.row, styles.strip, {backgroundColor: tones[tone].tint}]}
+      style={[layout.row, styles.strip, tints[tone]]}
     >
       <Icon name={icon} tone={tone} size={sizes.iconSmall} />
       <Text aria-live="polite" variant="label" tone={tone} style={layout.fill}>
