@@ -64,3 +64,11 @@ select {
 [aria-modal] > div {
   overflow: clip !important;
 }
+
+/* A covered screen is not drawn, and keeps its layout for the way back. */
+[data-screen] {
+  contain: strict;
+}
+[data-screen][inert] {
+  content-visibility: hidden;
+}

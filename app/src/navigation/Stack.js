@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {colors, layout} from '../assets/styles';
+import {DETACHES_COVERED_SCREENS} from '../device/coveredScreens';
 import {navigationRef} from '../utils/navigationRef';
 import screenLayout from './screenLayout';
 
@@ -25,7 +26,11 @@ export default function Stack({screens, initialState, children}) {
       documentTitle={NO_PAGE_TITLE}
       initialState={initialState}
     >
-      <Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
+      <Navigator
+        detachInactiveScreens={DETACHES_COVERED_SCREENS}
+        screenOptions={OPTIONS}
+        screenLayout={screenLayout}
+      >
         {screens.map((screen) => (
           <Screen key={screen.name} {...screen} />
         ))}

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {DETACHES_COVERED_SCREENS} from '../device/coveredScreens';
 import useAcademyBadge from '../hook/badges/useAcademyBadge';
 import useConsultBadge from '../hook/badges/useConsultBadge';
 import usePatientsBadge from '../hook/badges/usePatientsBadge';
@@ -39,6 +40,7 @@ const renderTabBar = (props) => <TabBar tabs={TABS} {...props} />;
 export default function Tabs() {
   return (
     <Navigator
+      detachInactiveScreens={DETACHES_COVERED_SCREENS}
       screenLayout={screenLayout}
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}

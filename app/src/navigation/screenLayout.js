@@ -4,11 +4,13 @@ import {layout} from '../assets/styles';
 import {RestWhile} from '../hook/data';
 import CrashBoundary from './CrashBoundary';
 
-/** A browser keeps covered screens in the page, where `inert` puts them out of the keyboard's reach. */
+const SCREEN = {screen: true};
+
+/** A browser keeps covered screens in the page, where `inert` and page.css put them out of reach and sight. */
 function Surround({name, children}) {
   const isCovered = !useIsFocused();
   return (
-    <View testID={name} inert={isCovered} style={layout.fill}>
+    <View testID={name} inert={isCovered} dataSet={SCREEN} style={layout.fill}>
       <RestWhile resting={isCovered}>
         <CrashBoundary>{children}</CrashBoundary>
       </RestWhile>

@@ -21,6 +21,18 @@ export function coalesced(task) {
     }));
 }
 
+/** Runs `task` once the next frame is on the screen. Returns a function that cancels it. */
+export function afterPaint(task) {
+  let timer;
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(task);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
 

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {Provider, useStore} from 'react-redux';
+import {afterPaint} from '../../utils/scheduling';
 
 /** The same store, whose listeners hear of changes only while it is awake. */
 function restable(store) {
@@ -12,13 +13,13 @@ function restable(store) {
       return () => listeners.delete(listener);
     },
     wake() {
-      tellAll();
-      return store.subscribe(tellAll);
+      const stops = [afterPaint(tellAll), store.subscribe(tellAll)];
+      return () => stops.forEach((stop) => stop());
     },
   };
 }
 
-/** While `resting`, a change to the data redraws none of its children. They catch up afterwards. */
+/** While `resting`, a change to the data redraws none of its children. They catch up a frame after they are shown again. */
 export function RestWhile({resting, children}) {
   const store = useStore();
   const [own] = useState(() => restable(store));

@@ -1,0 +1,1 @@
+export const DETACHES_COVERED_SCREENS = true;
