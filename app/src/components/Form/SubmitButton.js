@@ -7,6 +7,9 @@ import Button from '../Button';
 import {FieldError} from './FieldFrame';
 import {submitForm} from './submitForm';
 
+// A save to the phone's own disk is over sooner, and a spinner would only flicker.
+const SPIN_AFTER_MS = 100;
+
 /** Says, beside the main button, why the form was not saved. */
 export function FormError({form}) {
   const {t} = useTranslation();
@@ -36,8 +39,9 @@ export default function SubmitButton({
 }) {
   const [isBusy, setBusy] = useState(false);
   const submit = async () => {
-    setBusy(true);
+    const spin = setTimeout(setBusy, SPIN_AFTER_MS, true);
     await submitForm(form, onSubmit);
+    clearTimeout(spin);
     setBusy(false);
   };
   return (

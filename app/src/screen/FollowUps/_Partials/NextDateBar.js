@@ -1,10 +1,10 @@
 import {memo, useState} from 'react';
-import {useController, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {afterFollowUp, NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
 import {layout} from '../../../assets/styles';
-import {FieldError, IconButton, Text} from '../../../components';
+import {asField, FieldError, IconButton, Text} from '../../../components';
 import {useRecord} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
@@ -37,13 +37,17 @@ function Consequence({patientId, note, isNew}) {
   );
 }
 
-function NextDateBar({control, patientId, today, isNew}) {
+function NextDate({
+  value: nextDate,
+  onChange,
+  error,
+  patientId,
+  date,
+  outcome,
+  isNew,
+}) {
   const {t} = useTranslation('followUps');
-  const {field, fieldState} = useController({control, name: 'nextDate'});
-  const [typedDate, outcome] = useWatch({control, name: ['date', 'outcome']});
   const [isPicking, setPicking] = useState(false);
-  const date = typedDate || today;
-  const nextDate = field.value;
   return (
     <View style={layout.tight}>
       <Consequence
@@ -57,7 +61,7 @@ function NextDateBar({control, patientId, today, isNew}) {
           from={date}
           gaps={outcome === 'reached' ? NEXT_GAPS : RETRY_GAPS}
           value={nextDate}
-          onChange={field.onChange}
+          onChange={onChange}
           style={layout.fill}
         />
         <IconButton
@@ -66,18 +70,32 @@ function NextDateBar({control, patientId, today, isNew}) {
           onPress={() => setPicking(true)}
         />
       </View>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={error} />
       {isPicking && (
         <DateDialog
           title={t('fields.nextDate')}
           value={nextDate}
           min={addDays(date, 1)}
-          onChoose={field.onChange}
-          onClear={nextDate && (() => field.onChange(null))}
+          onChoose={onChange}
+          onClear={nextDate && (() => onChange(null))}
           onClose={() => setPicking(false)}
         />
       )}
     </View>
+  );
+}
+
+const NextDateField = asField(NextDate);
+
+function NextDateBar({control, today, ...props}) {
+  const [date, outcome] = useWatch({control, name: ['date', 'outcome']});
+  return (
+    <NextDateField
+      {...props}
+      {...{control, outcome}}
+      name="nextDate"
+      date={date || today}
+    />
   );
 }
 
