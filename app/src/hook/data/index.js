@@ -11,3 +11,4 @@ export * from './useImageSource';
 export * from './useLatest';
 export * from './usePagedRows';
 export {RestWhile} from './RestWhile';
+export {useReadAhead} from './useReadAhead';

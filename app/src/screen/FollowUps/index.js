@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import {memo, useMemo, useState} from 'react';
 import {List, Screen, Segments} from '../../components';
-import {useHasSynced, useRefresh} from '../../hook/data';
+import {useHasSynced, useReadAhead, useRefresh} from '../../hook/data';
 import useDueList from '../../hook/useDueList';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatMonth} from '../../utils/format';
@@ -38,6 +38,7 @@ function DueTabs({firstView = 'due', list}) {
   const [view, setView] = useState(firstView);
   const hasSynced = useHasSynced();
   const {onRefresh} = useRefresh();
+  const readAhead = useReadAhead('patientFollowUps', 'patientSessions');
   const sections = useMemo(() => sectionsOf(view, list, t), [view, list, t]);
 
   // "Save and next" goes down from the tapped patient, then round to those above.
@@ -63,6 +64,7 @@ function DueTabs({firstView = 'due', list}) {
         key={view}
         cards
         initialNumToRender={6}
+        {...readAhead}
         sections={sections}
         renderItem={({item}) => (
           <DueCard

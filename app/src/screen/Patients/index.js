@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import {List, Screen} from '../../components';
-import {useHasSynced, useIsOnline, useRefresh} from '../../hook/data';
+import {
+  useHasSynced,
+  useIsOnline,
+  useReadAhead,
+  useRefresh,
+} from '../../hook/data';
 import {useCaseload} from '../../hook/useCaseload';
 import useServerAccess from '../../hook/useServerAccess';
 import {useTranslation} from '../../hook/useTranslation';
@@ -25,6 +30,7 @@ export default function PatientList({navigation}) {
   const hasSynced = useHasSynced();
   const isOnline = useIsOnline();
   const {onRefresh} = useRefresh();
+  const readAhead = useReadAhead('patientSessions');
   const {isVerified} = useServerAccess();
   const [view, setView] = useState(FIRST_VIEW);
   const [query, setQuery] = useState('');
@@ -67,6 +73,7 @@ export default function PatientList({navigation}) {
       <List
         key={query}
         initialNumToRender={query ? ROWS_IN_VIEW : ROWS_UNDER_OVERVIEW}
+        {...readAhead}
         sections={sections}
         keyExtractor={keyOfCase}
         renderItem={renderCase}
