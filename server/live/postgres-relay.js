@@ -4,6 +4,7 @@ import pg from 'pg';
 
 const CHANNEL = 'remote_rehab_frames';
 const RETRY_MS = 500;
+const PAUSE_MS = 20;
 const MOST_WAITING = 100_000;
 // A payload must stay under 8,000 bytes.
 const PIECES = /.{1,7900}/g;
@@ -56,13 +57,14 @@ export async function postgresRelay({settings, live, logError}) {
     send([]);
   }
 
-  // What gathers while one statement is under way goes out in the next.
+  // What gathers during one statement and the pause after it goes out in the next.
   async function notify() {
     if (!waiting.length || !client || isClosed) return;
     const frames = waiting.splice(0);
     try {
       const values = [CHANNEL, piecesOf(frames)];
       await client.query('select pg_notify($1, unnest($2::text[]))', values);
+      await sleep(PAUSE_MS);
     } catch (error) {
       logError(error, 'frame relay');
       // They go again once the connection is back.
