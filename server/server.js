@@ -41,6 +41,7 @@ export async function openServer(settings, {extras = [], isCommand} = {}) {
     /** Finishes what is under way, then lets go of the database. */
     async close() {
       await Promise.all([app.close(), dueWork.stop()]);
+      await services.deviceUses.store();
       await services.live.relay?.close();
       await services.db.destroy();
     },

@@ -4,6 +4,7 @@ import {addMinutes} from '#domain/calendar.js';
 import {PHOTO} from '../testing/people.js';
 import {runCommand} from '../testing/process.js';
 import {startTestServer} from '../testing/server.js';
+import {until} from '../testing/until.js';
 
 const NOW = '2027-01-10T12:00:00.000Z';
 const DAY = 24 * 60;
@@ -95,6 +96,16 @@ test('a token lasts 30 days from its last use, and is stored hashed', async () =
   assert.equal(await statusOf(account, 'GET', '/me'), 401);
   const stored = await server.db.selectFrom('devices').selectAll().execute();
   assert.ok(!JSON.stringify(stored).includes(account.token));
+});
+
+test('a use soon after the last is stored a moment later', async () => {
+  const account = await server.register();
+  await later(10);
+  const {now} = server.services.clock;
+  await until(async () => {
+    const [device] = await account.list('/me/devices');
+    return device.lastUsedAt === now();
+  });
 });
 
 test('another device is signed out at once, socket included', async () => {

@@ -1,12 +1,10 @@
-import keyBy from 'lodash/keyBy.js';
 import {addMinutes} from '#domain/calendar.js';
 import {hashSecret, newId, newSecret} from '../core/ids.js';
+import {listQuery} from '../db/lists.js';
 import {together} from '../db/together.js';
 import {unauthorised} from '../http/errors.js';
 
 const TOKEN_MINUTES = 30 * 24 * 60;
-// Noting each use would make every read a write.
-const NOTE_USE_AFTER_MS = 60_000;
 
 export const oldestLiveUse = (now) => addMinutes(now, -TOKEN_MINUTES);
 
@@ -29,41 +27,30 @@ export const selectSignedIn = (db) =>
       'lastUsedAt',
     ]);
 
+const accountsOfTokens = listQuery((db, hashes) =>
+  selectSignedIn(db)
+    .leftJoin('patients', 'patients.linkedAppUserId', 'accounts.id')
+    .select(['tokenHash', 'patients.therapistId'])
+    .where(hashes.has('tokenHash')),
+);
+
 const accountOfToken = together(
   async (db, hashes) => {
-    const accounts = await selectSignedIn(db)
-      .leftJoin('patients', 'patients.linkedAppUserId', 'accounts.id')
-      .select(['tokenHash', 'patients.therapistId'])
-      .where('tokenHash', 'in', hashes)
-      .execute();
-    const byHash = keyBy(accounts, 'tokenHash');
-    return hashes.map((hash) => byHash[hash]);
+    const accounts = await accountsOfTokens(db, hashes);
+    const byHash = new Map(accounts.map((row) => [row.tokenHash, row]));
+    return hashes.map((hash) => byHash.get(hash));
   },
   // Long enough for the other requests that have arrived to ask too.
   {wait: setImmediate},
 );
 
-const noteUse = together(async (db, uses) => {
-  await db
-    .updateTable('devices')
-    .set({lastUsedAt: uses.at(-1).now})
-    .where(
-      'id',
-      'in',
-      uses.map(({deviceId}) => deviceId),
-    )
-    .execute();
-});
-
-export async function authenticate({db, clock}, token) {
+export async function authenticate({db, clock, deviceUses}, token) {
   if (!token) throw unauthorised();
   const now = clock.now();
   const account = await accountOfToken(db, hashSecret(token));
   const idleMs = account && Date.parse(now) - Date.parse(account.lastUsedAt);
   if (!account || idleMs >= TOKEN_MINUTES * 60_000) throw unauthorised();
-  if (Math.abs(idleMs) >= NOTE_USE_AFTER_MS) {
-    await noteUse(db, {deviceId: account.deviceId, now});
-  }
+  await deviceUses.note(account.deviceId, now, Math.abs(idleMs));
   return account;
 }
 

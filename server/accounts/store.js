@@ -1,7 +1,6 @@
 import pick from 'lodash/pick.js';
 import {NOTIFICATION_TOPICS} from '#domain/accounts/schemas.js';
 import {newId} from '../core/ids.js';
-import {lockCaseloadOf} from '../core/scope.js';
 
 const SHOWN = [
   'id',
@@ -69,8 +68,8 @@ export async function createAccount(ctx, {role, timeZone, ...login}) {
   return account;
 }
 
-export async function updateAccount(ctx, {id, role}, changes) {
-  await lockCaseloadOf(ctx, {id, role});
+export async function updateAccount(ctx, {id}, changes) {
+  await ctx.lock(id);
   const before = await findAccount(ctx.db, 'id', id);
   const values = Object.entries(changes).map(([column, value]) => [
     column,

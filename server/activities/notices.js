@@ -1,7 +1,7 @@
 // What a therapist must be told about their activities, kept until they have seen it.
 import {lastKnown} from '#domain/activities/moves.js';
 import {newId} from '../core/ids.js';
-import {insertAll} from '../db/portable.js';
+import {insertAll} from '../db/lists.js';
 
 export const noticeView = ({id, activityId, kind, before, createdAt}) => ({
   id,

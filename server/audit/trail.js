@@ -1,6 +1,6 @@
 import {LRUCache} from 'lru-cache';
 import {newId} from '../core/ids.js';
-import {insertAll} from '../db/portable.js';
+import {insertAll} from '../db/lists.js';
 import {together} from '../db/together.js';
 
 const REPEAT_MS = 10 * 60_000;

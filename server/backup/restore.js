@@ -6,7 +6,7 @@ import {OperatorError} from '../core/operator-error.js';
 import {engineOf} from '../db/index.js';
 import {setInstallation} from '../db/installation.js';
 import {migrate, migrationNames} from '../db/migrate.js';
-import {insertAll} from '../db/portable.js';
+import {insertAll} from '../db/lists.js';
 import {tablesOf} from '../db/tables.js';
 import {openStorage} from '../files/storage.js';
 import {storageKeys} from '../files/store.js';

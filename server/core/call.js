@@ -4,7 +4,7 @@ import {ApiError, forbidden, unverified} from '../http/errors.js';
 import {Context, transact} from './context.js';
 import {inGroups} from './groups.js';
 import {claimKey, earlierUse, keepAnswer} from './idempotency.js';
-import {loadScope, lockCaseload} from './scope.js';
+import {loadScope, requestLock} from './scope.js';
 
 export function checkRole({role}, account) {
   if (![role].flat().includes(account.role)) throw forbidden();
@@ -18,7 +18,11 @@ function checkVerified({verified}, account) {
 // Scope comes first, so that a stranger hears 404 whatever they sent.
 async function handleInScope(ctx, route) {
   checkVerified(route, ctx.account);
-  await loadScope(ctx, route);
+  // A route's own first read shares a round trip with the lock and the scope.
+  [ctx.preloaded] = await Promise.all([
+    route.preload?.(ctx),
+    loadScope(ctx, route),
+  ]);
   return route.handle(Object.assign(ctx, ctx.readInput()));
 }
 
@@ -33,7 +37,7 @@ export const readerOf = (services, route) => async (call) => {
 async function writeOnce(ctx, route) {
   const earlier = await claimKey(ctx);
   if (earlier) return earlier.answer ?? undefined;
-  if (ctx.account && route.lock !== false) await lockCaseload(ctx);
+  if (ctx.account && route.lock !== false) await requestLock(ctx);
   const answer = await handleInScope(ctx, route);
   await keepAnswer(ctx, answer);
   if (ctx.audited.size) await recordAudit(ctx, route.action, [...ctx.audited]);

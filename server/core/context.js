@@ -50,11 +50,12 @@ class WriteContext extends Context {
   }
 
   /**
-   * Takes the lock on a therapist's caseload. It returns a number that rises
-   * with each of that caseload's transactions, which can order equal instants.
+   * Locks a therapist's caseload, or those that hold a patient account. For a
+   * therapist it returns a number that rises with each of their transactions,
+   * which can order equal instants.
    */
-  lock(therapistId) {
-    return this.feed.lock(therapistId);
+  lock(accountId) {
+    return this.feed.lock(accountId);
   }
 
   changed(therapistId, kind, id) {

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {addMinutes} from '#domain/calendar.js';
+import {insertOf, listQuery, listStatement} from '../db/lists.js';
 import {together} from '../db/together.js';
 import {ApiError} from '../http/errors.js';
 
@@ -17,30 +18,34 @@ const keyRow = ({account, idempotencyKey, now}) => ({
   createdAt: now,
 });
 
+const KEY_COLUMNS = ['accountId', 'key', 'createdAt'];
+
+const insertUnused = listQuery((db, keys) =>
+  insertOf(db, keys, 'idempotencyKeys', KEY_COLUMNS)
+    .onConflict((clash) => clash.doNothing())
+    .returning('accountId'),
+);
+
 // Calls in one transaction never come from the same account.
 const insertKeys = together(async (db, calls) => {
   const rows = calls.filter((ctx) => ctx.idempotencyKey).map(keyRow);
   if (!rows.length) return calls.map(() => true);
-  const inserted = await db
-    .insertInto('idempotencyKeys')
-    .values(rows)
-    .onConflict((clash) => clash.doNothing())
-    .returning('accountId')
-    .execute();
+  const inserted = await insertUnused(db, rows);
   const isNew = new Set(inserted.map(({accountId}) => accountId));
   return calls.map((ctx) => !ctx.idempotencyKey || isNew.has(ctx.account.id));
 });
 
-const storeAnswers = together(async (db, rows) => {
-  await db
-    .insertInto('idempotencyKeys')
-    .values(rows)
-    .onConflict((clash) =>
+const upsertAnswers = listStatement((db, keys) =>
+  insertOf(db, keys, 'idempotencyKeys', [...KEY_COLUMNS, 'answer']).onConflict(
+    (clash) =>
       clash
         .columns(['accountId', 'key'])
         .doUpdateSet({answer: sql`excluded.answer`}),
-    )
-    .execute();
+  ),
+);
+
+const storeAnswers = together(async (db, rows) => {
+  await upsertAnswers(db, rows);
 });
 
 export const earlierUse = (db, call) =>

@@ -1,45 +1,36 @@
 // Which caseload a call is about: its lock, its patient and its record.
-import groupBy from 'lodash/groupBy.js';
+import {listQuery} from '../db/lists.js';
 import {together} from '../db/together.js';
 import {notFound} from '../http/errors.js';
 
-const recordsLinkedTo = (db, accountIds) =>
-  db.selectFrom('patients').where('appUserId', 'in', accountIds);
-
-const lockCaseloads = together(async (db, calls) => {
-  const [{feed, id, role}] = calls;
-  if (calls.length === 1 && role === 'therapist') {
-    await feed.lock(id);
-    return;
-  }
-  const accountIds = calls.map((call) => call.id);
-  const own = db.selectFrom('feeds').where('therapistId', 'in', accountIds);
-  const linked = recordsLinkedTo(db, accountIds);
-  await feed.lockAll(
-    own.select('therapistId').unionAll(linked.select('therapistId')),
+const requestLocks = together(async (_db, calls) => {
+  const request = await calls[0].feed.request(
+    calls.map(({account}) => account.id),
   );
+  return calls.map(() => request);
 });
+
+const recordsLinkedTo = listQuery((db, accountIds) =>
+  db
+    .selectFrom('patients')
+    .selectAll()
+    .where(accountIds.has('appUserId'))
+    .orderBy('linkedAppUserId', (order) => order.asc().nullsLast())
+    .orderBy('linkedAt', 'desc'),
+);
 
 /** An account's records, the live one first and then the latest. */
 const recordsOf = together(async (db, accountIds) => {
-  const records = await recordsLinkedTo(db, accountIds)
-    .selectAll()
-    .orderBy('linkedAppUserId', (order) => order.asc().nullsLast())
-    .orderBy('linkedAt', 'desc')
-    .execute();
-  const byAccount = groupBy(records, 'appUserId');
-  return accountIds.map((id) => byAccount[id] ?? []);
+  const byAccount = new Map(accountIds.map((id) => [id, []]));
+  for (const record of await recordsLinkedTo(db, accountIds)) {
+    byAccount.get(record.appUserId).push(record);
+  }
+  return accountIds.map((id) => byAccount.get(id));
 });
 
-/** Locks every caseload that holds records of this account. */
-export const lockCaseloadOf = ({db, feed}, {id, role}) =>
-  lockCaseloads(db, {feed, id, role});
-
-export async function lockCaseload(ctx) {
-  await lockCaseloadOf(ctx, ctx.account);
-  ctx.isLocked = true;
-  // The wait for the lock must not put this call before the one that held it.
-  ctx.now = ctx.services.clock.now();
+/** Asks for the caller's lock. `loadScope` reads behind it, and then waits for it. */
+export async function requestLock(ctx) {
+  ctx.lockRequest = await requestLocks(ctx.db, ctx);
 }
 
 async function findRecord(ctx, {owns, finds}) {
@@ -51,12 +42,11 @@ async function findRecord(ctx, {owns, finds}) {
   return record;
 }
 
-async function findPatient(ctx, patientId) {
-  const records = await recordsOf(ctx.db, ctx.account.id);
+function patientAmong(records, ctx, patientId) {
   // A link made since the lock was taken belongs to a later moment than this call.
   const isInScope = ({id, therapistId}) =>
     (!patientId || id === patientId) &&
-    (!ctx.isLocked || ctx.feed.holds(therapistId));
+    (!ctx.lockRequest || ctx.feed.holds(therapistId));
   const patient = records.find(isInScope);
   if (patientId && !patient) throw notFound();
   return patient ?? null;
@@ -64,11 +54,19 @@ async function findPatient(ctx, patientId) {
 
 /** Sets `ctx.record` and, for a patient's token, `ctx.patient`. */
 export async function loadScope(ctx, route) {
-  if (route.owns || route.finds) ctx.record = await findRecord(ctx, route);
+  const isPatient = ctx.account?.role === 'patient';
+  const [records, record] = await Promise.all([
+    isPatient && recordsOf(ctx.db, ctx.account.id),
+    route.owns || route.finds ? findRecord(ctx, route) : undefined,
+    ctx.lockRequest?.granted,
+  ]);
+  // The wait for the lock must not put this call before the one that held it.
+  if (ctx.lockRequest) ctx.now = ctx.services.clock.now();
+  ctx.record = record;
   let patientId =
     route.owns === 'patients' ? ctx.record.id : ctx.record?.patientId;
-  if (ctx.account?.role === 'patient') {
-    ctx.patient = await findPatient(ctx, patientId);
+  if (isPatient) {
+    ctx.patient = patientAmong(records, ctx, patientId);
     patientId = ctx.patient?.id;
   }
   if (patientId) ctx.audit([patientId]);

@@ -1,3 +1,4 @@
+import {DeviceUses} from '../accounts/device-uses.js';
 import {ReadTrail} from '../audit/trail.js';
 import {engineOf, openDatabase} from '../db/index.js';
 import {initInstallation} from '../db/installation.js';
@@ -61,6 +62,7 @@ export async function openServices(given, features) {
       epoch,
       logError,
       clock: createClock(heldAt),
+      deviceUses: new DeviceUses(db),
       live: new Live(),
       readTrail: new ReadTrail(),
       registry: createRegistry(features),

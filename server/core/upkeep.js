@@ -32,6 +32,11 @@ export default {
   ],
   chores: [
     deliverSignals,
+    {
+      name: 'device uses',
+      seconds: 1,
+      run: ({deviceUses}) => deviceUses.store(),
+    },
     {name: 'expired rows', seconds: 3600, run: forgetExpired},
   ],
 };

@@ -1,46 +1,46 @@
-import {PostgresDialect} from 'kysely';
+import {PostgresAdapter, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
+import {fromList} from './lists.js';
+import {PipeliningDriver} from './postgres-driver.js';
 
-const MOST_PREPARED = 400;
-const MOST_PREPARED_PARAMETERS = 30;
 const {INT8, NUMERIC} = pg.types.builtins;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
-/** Names short statements, so that PostgreSQL plans each once per connection. */
-class PreparingClient extends pg.Client {
-  #names = new Map();
-
-  constructor(config) {
-    super(config);
-    // A dropped connection also fails its query, which is where it is handled.
-    this.on('error', () => {});
+// An array inside a subquery has no known length, so one plan serves every list.
+// Otherwise PostgreSQL plans each short list anew, which costs more than running it.
+class ListAdapter extends PostgresAdapter {
+  isAmong(column) {
+    const values = fromList((list) => list);
+    return sql`${sql.ref(column)} = any((select ${values}::text[])::text[])`;
   }
 
-  query(text, values) {
-    const isWorthNaming =
-      values.length > 0 &&
-      values.length <= MOST_PREPARED_PARAMETERS &&
-      this.#names.size < MOST_PREPARED;
-    if (isWorthNaming && !this.#names.has(text)) {
-      this.#names.set(text, `s${this.#names.size}`);
-    }
-    return super.query({name: this.#names.get(text), text, values});
+  rowsLike(table, columns) {
+    // The second array is never used, but gives the first its column's type.
+    const arrays = columns.map((column) => {
+      const values = fromList((rows) => rows.map((row) => row[column]));
+      const typed = sql`array[(null::${sql.id(table)}).${sql.id(column)}]`;
+      return sql`unnest((select coalesce(${values}, ${typed}))) as ${sql.id(column)}`;
+    });
+    return sql`(select ${sql.join(arrays)})`;
   }
 }
 
 export function postgresDialect(connectionString, poolSize) {
   const pool = new pg.Pool({
-    Client: PreparingClient,
     connectionString,
     connectionTimeoutMillis: 30_000,
     idleTimeoutMillis: 60_000,
     max: poolSize,
+    pipeline: true,
     types,
   });
   // The pool replaces an idle connection that the database closed.
   pool.on('error', () => {});
-  return new PostgresDialect({pool});
+  return Object.assign(new PostgresDialect({pool}), {
+    createAdapter: () => new ListAdapter(),
+    createDriver: () => new PipeliningDriver(pool),
+  });
 }

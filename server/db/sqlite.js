@@ -1,14 +1,15 @@
 import Database from 'better-sqlite3';
-import {SqliteAdapter, SqliteDialect, SqliteQueryCompiler} from 'kysely';
+import {sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler} from 'kysely';
 import {LRUCache} from 'lru-cache';
+import {fromList} from './lists.js';
 
 const READERS = {boolean: Boolean, json: JSON.parse};
 
 const toSqlite = (value) => (typeof value === 'boolean' ? +value : value);
 
 /** A statement that takes booleans, and reads columns by their declared type. */
-function typedStatement(database, sql) {
-  const statement = database.prepare(sql);
+function typedStatement(database, text) {
+  const statement = database.prepare(text);
   const typed = statement.reader
     ? statement.columns().filter(({type}) => type in READERS)
     : [];
@@ -36,16 +37,31 @@ class SingleWriterCompiler extends SqliteQueryCompiler {
   }
 }
 
-// SQLite rolls schema changes back too, so a migration is never half applied.
-class AtomicMigrationAdapter extends SqliteAdapter {
+class ListAdapter extends SqliteAdapter {
+  // SQLite rolls schema changes back too, so a migration is never half applied.
   get supportsTransactionalDdl() {
     return true;
+  }
+
+  isAmong(column) {
+    const values = fromList((list) => JSON.stringify(list));
+    return sql`${sql.ref(column)} in (select value from json_each(${values}))`;
+  }
+
+  rowsLike(_table, columns) {
+    const values = fromList((rows) =>
+      JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
+    );
+    const fields = columns.map(
+      (column, index) => sql`value ->> ${sql.lit(index)} as ${sql.id(column)}`,
+    );
+    return sql`(select ${sql.join(fields)} from json_each(${values}))`;
   }
 }
 
 class SingleWriterDialect extends SqliteDialect {
   createAdapter() {
-    return new AtomicMigrationAdapter();
+    return new ListAdapter();
   }
 
   createQueryCompiler() {
@@ -61,13 +77,13 @@ export function sqliteDialect(path) {
   database.pragma('foreign_keys = ON');
   const statements = new LRUCache({
     max: 1000,
-    memoMethod: (sql) =>
+    memoMethod: (text) =>
       // A deferred transaction fails at its first write if another process wrote meanwhile.
-      typedStatement(database, sql === 'begin' ? 'begin immediate' : sql),
+      typedStatement(database, text === 'begin' ? 'begin immediate' : text),
   });
   return new SingleWriterDialect({
     database: {
-      prepare: (sql) => statements.memo(sql),
+      prepare: (text) => statements.memo(text),
       close: () => database.close(),
       get inTransaction() {
         return database.inTransaction;

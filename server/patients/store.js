@@ -3,7 +3,7 @@ import {lastCompletedOn, pausesOf} from '#domain/care/index.js';
 import {SEARCHED_FIELDS, searchTextOf} from '#domain/patients/searchText.js';
 import {fold} from '#domain/search.js';
 import {newId} from '../core/ids.js';
-import {updateAll} from '../db/portable.js';
+import {updateAll} from '../db/lists.js';
 import {together} from '../db/together.js';
 
 export const todayOf = (patient, now) => dateIn(patient.timeZone, now);

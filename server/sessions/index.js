@@ -16,7 +16,7 @@ import {
 import {recordDeviceRun} from './device-runs.js';
 import {saveFeedback} from './feedback.js';
 import {journalsOf, progressOfPatient, syncedJournals} from './journal.js';
-import {recordSession} from './record-session.js';
+import {preloadItem, recordSession} from './record-session.js';
 import {sessionViews, viewOfSession} from './views.js';
 
 const LONGEST_JOURNAL_DAYS = 31;
@@ -59,6 +59,7 @@ const companionRoutes = [
     summary: 'Record the session of an item on a date, or update it',
     body: sessionSchema,
     grouped: true,
+    preload: preloadItem,
     handle: recordSession,
   },
   {

@@ -1,7 +1,5 @@
 // The server's most frequent write. A first post takes three statements here:
 // the item, the session and the patient's digest. A group of posts shares them.
-import {sql} from 'kysely';
-import keyBy from 'lodash/keyBy.js';
 import {instantAt} from '#domain/calendar.js';
 import {
   publishedPlans,
@@ -10,7 +8,7 @@ import {
 } from '#domain/care/index.js';
 import {painConcern} from '#domain/sessions/alerts.js';
 import {newId} from '../core/ids.js';
-import {insertAll} from '../db/portable.js';
+import {insertAll, listQuery} from '../db/lists.js';
 import {together} from '../db/together.js';
 import {conflict, invalid, notFound} from '../http/errors.js';
 import {changePatient, todayOf} from '../patients/store.js';
@@ -29,34 +27,36 @@ const UNREPORTED = {
 };
 const ITEM_FIELDS = ITEM_COLUMNS.map((column) => `planItems.${column}`);
 
-const findItems = together(async (db, posts) => {
-  const pairs = posts.map(
-    ({planItemId, date}) => sql`(${planItemId}, ${date})`,
-  );
-  const items = await db
-    .selectFrom(sql`(values ${sql.join(pairs)})`.as('post'))
-    .innerJoin('planItems', 'planItems.id', 'post.column1')
+const itemsOfPosts = listQuery((db, posts) =>
+  db
+    .selectFrom(posts.rows('sessions', ['planItemId', 'date']))
+    .innerJoin('planItems', 'planItems.id', 'given.planItemId')
     .leftJoin('sessions', (join) =>
       join
-        .onRef('sessions.planItemId', '=', 'post.column1')
-        .onRef('sessions.date', '=', 'post.column2'),
+        .onRef('sessions.planItemId', '=', 'given.planItemId')
+        .onRef('sessions.date', '=', 'given.date'),
     )
     .select([
       ...ITEM_FIELDS,
       'planItems.patientId',
-      'post.column2 as date',
+      'given.date',
       'sessions.id as sessionId',
-    ])
-    .execute();
-  const byPost = keyBy(items, ({id, date}) => `${id} ${date}`);
-  return posts.map(({planItemId, date}) => byPost[`${planItemId} ${date}`]);
+    ]),
+);
+
+const findItems = together(async (db, posts) => {
+  const items = await itemsOfPosts(db, posts);
+  const byPost = new Map(items.map((item) => [item.id + item.date, item]));
+  return posts.map(({planItemId, date}) => byPost.get(planItemId + date));
 });
 
 const therapyEnded = () =>
   conflict('discharged', 'Therapy has ended. No session can be added.');
 
-async function findItem(ctx) {
-  const item = await findItems(ctx.db, ctx.body);
+export const preloadItem = (ctx) => findItems(ctx.db, ctx.readInput().body);
+
+async function ownItem(ctx) {
+  const item = ctx.preloaded;
   if (item && item.patientId === ctx.patient?.id) return item;
   const formerRecord =
     item &&
@@ -135,7 +135,7 @@ async function careAfter({db, patient}, item, {done, date}) {
 /** Stores the one session of an item on a date, or updates it. */
 export async function recordSession(ctx) {
   const {patient} = ctx;
-  const item = await findItem(ctx);
+  const item = await ownItem(ctx);
   const today = todayOf(patient, ctx.now);
   checkAllowed(ctx, item, today);
 

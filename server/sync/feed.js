@@ -1,6 +1,34 @@
 import {sql} from 'kysely';
-import chunk from 'lodash/chunk.js';
-import {statementSized} from '../db/portable.js';
+import {insertOf, listStatement} from '../db/lists.js';
+
+// Rows are locked in one fixed order, so that transactions never deadlock here.
+const advanceFeeds = listStatement((db, accountIds) => {
+  const own = db.selectFrom('feeds').where(accountIds.has('therapistId'));
+  const linked = db.selectFrom('patients').where(accountIds.has('appUserId'));
+  const locked = db
+    .selectFrom('feeds')
+    .select('therapistId')
+    .where(
+      'therapistId',
+      'in',
+      own.select('therapistId').unionAll(linked.select('therapistId')),
+    )
+    .orderBy('therapistId')
+    .forUpdate();
+  return db
+    .updateTable('feeds')
+    .set({sequence: sql`sequence + 1`})
+    .where('therapistId', 'in', locked)
+    .returningAll();
+});
+
+const MARK = ['therapistId', 'kind', 'id'];
+
+const storeMarks = listStatement((db, marks) =>
+  insertOf(db, marks, 'changes', [...MARK, 'sequence']).onConflict((clash) =>
+    clash.columns(MARK).doUpdateSet({sequence: sql`excluded.sequence`}),
+  ),
+);
 
 /**
  * One transaction's part in therapists' feeds. A feed's number is drawn under
@@ -15,36 +43,36 @@ export class Feed {
     this.#db = db;
   }
 
-  async lock(therapistId) {
-    if (!this.#sequences.has(therapistId)) await this.#advance([therapistId]);
-    return this.#sequences.get(therapistId);
+  /**
+   * Asks for the lock of each therapist, and of every caseload that holds one of
+   * the patient accounts. Later statements run under it, even before `granted`.
+   */
+  async request(accountIds) {
+    const wanted = accountIds.filter((id) => !this.holds(id));
+    if (!wanted.length) return {};
+    const {answer} = await advanceFeeds(this.#db, wanted);
+    const granted = Promise.resolve(answer).then(({rows}) => {
+      for (const {therapistId, sequence} of rows) {
+        this.#sequences.set(therapistId, sequence);
+      }
+    });
+    // A caller that fails before it waits must not leave this unhandled.
+    granted.catch(() => {});
+    return {granted};
   }
 
-  /** Locks in one fixed order, so that transactions never wait on each other. */
-  lockAll(therapistIds) {
-    return this.#advance(
-      this.#db
-        .selectFrom('feeds')
-        .select('therapistId')
-        .where('therapistId', 'in', therapistIds)
-        .orderBy('therapistId')
-        .forUpdate(),
-    );
+  async lockAll(accountIds) {
+    const {granted} = await this.request(accountIds);
+    await granted;
+  }
+
+  async lock(accountId) {
+    await this.lockAll([accountId]);
+    return this.#sequences.get(accountId);
   }
 
   holds(therapistId) {
     return this.#sequences.has(therapistId);
-  }
-
-  async #advance(therapistIds) {
-    const feeds = await this.#db
-      .updateTable('feeds')
-      .set({sequence: sql`sequence + 1`})
-      .where('therapistId', 'in', therapistIds)
-      .returningAll()
-      .execute();
-    for (const feed of feeds)
-      this.#sequences.set(feed.therapistId, feed.sequence);
   }
 
   mark(therapistId, kind, id) {
@@ -55,23 +83,12 @@ export class Feed {
   async write() {
     const marks = [...this.#marks.values()];
     const therapistIds = [...new Set(marks.map((mark) => mark.therapistId))];
-    const unlocked = therapistIds.filter((id) => !this.holds(id)).sort();
-    for (const some of chunk(unlocked, 10_000)) await this.lockAll(some);
+    await this.lockAll(therapistIds);
     const rows = marks.map((mark) => ({
       ...mark,
       sequence: this.#sequences.get(mark.therapistId),
     }));
-    for (const group of statementSized(rows)) {
-      await this.#db
-        .insertInto('changes')
-        .values(group)
-        .onConflict((clash) =>
-          clash
-            .columns(['therapistId', 'kind', 'id'])
-            .doUpdateSet({sequence: sql`excluded.sequence`}),
-        )
-        .execute();
-    }
+    if (rows.length) await storeMarks(this.#db, rows);
     return therapistIds;
   }
 }
