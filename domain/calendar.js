@@ -1,5 +1,4 @@
 // A date is 'YYYY-MM-DD' and an instant is ISO 8601 in UTC, so both compare as text.
-import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 const DAY_MS = 86_400_000;
@@ -7,10 +6,15 @@ const MOST_REMEMBERED = 2000;
 
 // A caseload asks about the same few days thousands of times.
 function remembering(convert) {
-  const remembered = memoize(convert);
+  const remembered = new Map();
   return (value) => {
-    if (remembered.cache.size > MOST_REMEMBERED) remembered.cache.clear();
-    return remembered(value);
+    let converted = remembered.get(value);
+    if (converted === undefined) {
+      if (remembered.size > MOST_REMEMBERED) remembered.clear();
+      converted = convert(value);
+      remembered.set(value, converted);
+    }
+    return converted;
   };
 }
 

@@ -6,6 +6,9 @@ const MARKS =
 
 const NOT_ASCII = /[^ -~]/;
 
+// Not a single plain space, so that most text needs no replacing.
+const ODD_SPACES = /\s{2,}|[^\S ]/g;
+
 const withoutMarks = (value) =>
   deburr(value.normalize('NFKD').toLowerCase())
     .replace(MARKS, '')
@@ -15,7 +18,7 @@ const withoutMarks = (value) =>
 /** Text as search compares it: without case, accents or repeated spaces. */
 export const fold = (value) =>
   (NOT_ASCII.test(value) ? withoutMarks(value) : value.toLowerCase())
-    .replace(/\s+/g, ' ')
+    .replace(ODD_SPACES, ' ')
     .trim();
 
 export const searchWords = (query) => fold(query).split(' ').filter(Boolean);

@@ -10,6 +10,12 @@ export const MISSED_DAYS_FOR_FLAG = 2;
 export const percentOf = (completed, scheduled) =>
   scheduled === 0 ? null : Math.round((100 * completed) / scheduled);
 
+const adherenceOf = (completed, scheduled) => ({
+  percent: percentOf(completed, scheduled),
+  completed,
+  scheduled,
+});
+
 function adherenceOverDays(care, first, last) {
   let completed = 0;
   let scheduled = 0;
@@ -18,7 +24,7 @@ function adherenceOverDays(care, first, last) {
     completed += sessions.completed;
     scheduled += sessions.scheduled;
   }
-  return {percent: percentOf(completed, scheduled), completed, scheduled};
+  return adherenceOf(completed, scheduled);
 }
 
 /** `{percent, completed, scheduled}` over any dates, both included. */
@@ -33,13 +39,14 @@ export const adherenceOverall = (care, today) =>
     dayNumber(today),
   );
 
-/** The window without today, whose sessions can still be done. */
-export const adherenceOnEndedDays = (care, today) =>
-  adherenceOverDays(
-    care,
-    dayNumber(today) - WINDOW_DAYS + 1,
-    dayNumber(today) - 1,
+/** The window's `adherence` without today, whose sessions can still be done. */
+export function adherenceOnEndedDays(care, adherence, today) {
+  const ofToday = sessionsOnDay(care, dayNumber(today));
+  return adherenceOf(
+    adherence.completed - ofToday.completed,
+    adherence.scheduled - ofToday.scheduled,
   );
+}
 
 /** 'good', 'fair', 'low', or null where nothing was scheduled. */
 export function adherenceBand(percent) {

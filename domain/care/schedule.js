@@ -19,15 +19,16 @@ const planOnDay = (care, day) =>
 const runningPlanOnDay = (care, day) =>
   covers(care.pauses, day) ? undefined : planOnDay(care, day);
 
+const countOf = ({exercise, electro}, index, isHeld) =>
+  countAt(exercise, index) + (isHeld ? 0 : countAt(electro, index));
+
 export function sessionsOnDay(care, day) {
   const plan = runningPlanOnDay(care, day);
   if (!plan) return NOTHING;
   const isHeld = covers(care.holds, day);
-  const total = ({exercise, electro}, index) =>
-    countAt(exercise, index) + (isHeld ? 0 : countAt(electro, index));
   return {
-    scheduled: total(plan.due, daysSinceMonday(day)),
-    completed: total(plan.done, day - plan.first),
+    scheduled: countOf(plan.due, daysSinceMonday(day), isHeld),
+    completed: countOf(plan.done, day - plan.first, isHeld),
   };
 }
 

@@ -6,7 +6,8 @@ const lastOf = (span) => span[1] ?? Infinity;
 export const spanOn = (spans, day) =>
   spans.find((span) => span[0] <= day && day <= lastOf(span));
 
-export const covers = (spans, day) => spanOn(spans, day) !== undefined;
+export const covers = (spans, day) =>
+  spans.length > 0 && spanOn(spans, day) !== undefined;
 
 export const isOpen = (spans) => spans.at(-1)?.[1] === null;
 

@@ -28,23 +28,29 @@ export function ringing(states, account, now) {
 
 const byText = (a, b) => (a > b) - (a < b);
 
-/** `{id, patient, state}` rows for each due state. The discharged stay only for a check-in. */
-export function dueList(patients, states, today) {
-  const stateOf = new Map(states.map((state) => [state.id, state]));
+/** `{id, patient, state}` rows for each due state, in no order. The discharged stay only for a check-in. */
+export function dueGroups(patients, states, today) {
+  const stateOf = new Map();
+  states.forEach((state) => stateOf.set(state.id, state));
   const groups = {overdue: [], today: [], upcoming: [], none: []};
-  for (const patient of patients) {
+  patients.forEach((patient) => {
     const state = stateOf.get(patient.id) ?? NO_FOLLOW_UPS;
-    if (patient.dischargedAt && !state.nextDate) continue;
-    // With nothing booked, the longest without contact comes first.
-    const order = `${state.nextDate ?? state.lastContact?.date ?? ''} ${patient.name}`;
-    groups[dueStateOf(state.nextDate, today)].push({
-      id: patient.id,
-      patient,
-      state,
-      order,
-    });
-  }
-  for (const rows of Object.values(groups))
-    rows.sort((a, b) => byText(a.order, b.order));
+    if (patient.dischargedAt && !state.nextDate) return;
+    const row = {id: patient.id, patient, state};
+    groups[dueStateOf(state.nextDate, today)].push(row);
+  });
+  return groups;
+}
+
+// With nothing booked, the longest without contact comes first.
+const dateOf = ({state}) => state.nextDate ?? state.lastContact?.date ?? '';
+
+const byDate = (a, b) =>
+  byText(dateOf(a), dateOf(b)) || byText(a.patient.name, b.patient.name);
+
+/** The same groups, each with its earliest date first. */
+export function dueList(patients, states, today) {
+  const groups = dueGroups(patients, states, today);
+  for (const rows of Object.values(groups)) rows.sort(byDate);
   return groups;
 }

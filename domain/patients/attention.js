@@ -1,10 +1,8 @@
-import {daysBetween} from '../calendar.js';
+import {dayNumber, daysBetween} from '../calendar.js';
 import {
-  activePlan,
   adherenceBand,
   adherenceOnEndedDays,
   missedDays,
-  publishedPlans,
 } from '../care/index.js';
 import {needsReview} from './contraindications.js';
 
@@ -16,6 +14,7 @@ const PLAN_ENDED_WITHIN_DAYS = 7;
 const alertOf =
   (kind, urgencyOf) =>
   ({alerts}) =>
+    alerts.length > 0 &&
     alerts
       .filter((alert) => alert.kind === kind)
       .map((alert) => ({alert, urgency: urgencyOf(alert)}))
@@ -41,9 +40,13 @@ const isInTherapy = ({patient, summary}) =>
 
 // Missed sessions say the same thing more sharply.
 function lowAdherence(facts) {
-  const {activePlan: plan, missed: isMissing} = facts.summary;
+  const {activePlan: plan, adherence, missed: isMissing} = facts.summary;
   if (!isInTherapy(facts) || !plan || isMissing) return null;
-  const ended = adherenceOnEndedDays(facts.patient.care, facts.today);
+  const ended = adherenceOnEndedDays(
+    facts.patient.care,
+    adherence,
+    facts.today,
+  );
   return (
     adherenceBand(ended.percent) === 'low' && {
       ...ended,
@@ -54,15 +57,14 @@ function lowAdherence(facts) {
 
 // It stays for a week after the end, so that a patient does not run out unseen.
 function planEnding(facts) {
-  const {patient, today} = facts;
+  const {patient, summary, today} = facts;
   const latest = patient.care.plans.at(-1);
   if (!isInTherapy(facts) || !latest || latest.outcome) return null;
-  const [{id, endDate}] = publishedPlans({plans: [latest]});
-  const daysLeft = daysBetween(today, endDate);
-  const isNear = activePlan(patient.care, today)
+  const daysLeft = latest.last - dayNumber(today);
+  const isNear = summary.activePlan
     ? daysLeft <= PLAN_ENDS_WITHIN_DAYS
     : -daysLeft <= PLAN_ENDED_WITHIN_DAYS;
-  return isNear && {planId: id, daysLeft, urgency: -daysLeft};
+  return isNear && {planId: latest.id, daysLeft, urgency: -daysLeft};
 }
 
 const FINDERS = Object.entries({
@@ -73,7 +75,7 @@ const FINDERS = Object.entries({
   'follow-up': overdueFollowUp,
   'low-adherence': lowAdherence,
   'plan-ending': planEnding,
-});
+}).map(([kind, find], rank) => ({kind, find, rank}));
 
 /**
  * Why a patient needs the therapist, the weightiest reason first. `today` is the
@@ -82,7 +84,7 @@ const FINDERS = Object.entries({
  */
 export function attentionReasons(facts) {
   const reasons = [];
-  FINDERS.forEach(([kind, find], rank) => {
+  FINDERS.forEach(({kind, find, rank}) => {
     const found = find(facts);
     if (found) reasons.push({kind, rank, ...found});
   });

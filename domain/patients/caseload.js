@@ -13,9 +13,8 @@ import {searchTextOf} from './searchText.js';
 function bandOf({care}, {adherence}, today) {
   const band = adherenceBand(adherence.percent);
   if (band !== 'low') return band;
-  return adherenceBand(adherenceOnEndedDays(care, today).percent) === 'low'
-    ? 'low'
-    : 'fair';
+  const ended = adherenceOnEndedDays(care, adherence, today);
+  return adherenceBand(ended.percent) === 'low' ? 'low' : 'fair';
 }
 
 export function caseOf(patient, today) {
@@ -28,7 +27,6 @@ export function caseOf(patient, today) {
     awaitsLink: !patient.linkedAppUserId && summary.status !== 'discharged',
     lastSessionOn: lastCompletedOn(patient.care),
     sortName: fold(patient.name),
-    searchText: searchTextOf(patient),
   };
 }
 
@@ -52,11 +50,22 @@ export const CASE_ORDERS = Object.keys(ORDERS);
 /** By name, by lowest adherence, or by latest session. */
 export const sortCases = (cases, order) => [...cases].sort(ORDERS[order]);
 
+const searchTexts = new WeakMap();
+
+function searchTextFor({patient}) {
+  if (!searchTexts.has(patient))
+    searchTexts.set(patient, searchTextOf(patient));
+  return searchTexts.get(patient);
+}
+
+/** Does ahead of the first letter what a search would otherwise do on it. */
+export const prepareSearch = (cases) => cases.forEach(searchTextFor);
+
 export function searchCases(cases, query) {
   const words = searchWords(query);
   return words.length === 0
     ? cases
-    : cases.filter(({searchText}) => hasEveryWord(searchText, words));
+    : cases.filter((each) => hasEveryWord(searchTextFor(each), words));
 }
 
 export function countByStatus(cases) {

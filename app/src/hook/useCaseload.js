@@ -1,6 +1,4 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
 import {useDeferredValue, useMemo} from 'react';
 import {attentionReasons, byAttention} from '#domain/patients/attention.js';
 import {caseOf} from '#domain/patients/caseload.js';
@@ -12,10 +10,25 @@ import {
   useTodayLookup,
 } from './data';
 
-// One patient's change recomputes, and redraws, one row.
-const caseFor = weakMapMemoize(caseOf);
+const isSame = (a, b) =>
+  a.length === b.length && a.every((each, index) => each === b[index]);
 
-const attentionFor = weakMapMemoize(
+/** Remembers one answer for each first argument. The general memoizers cost more than the work here. */
+function onceForEach(compute) {
+  const answers = new WeakMap();
+  return (...inputs) => {
+    const last = answers.get(inputs[0]);
+    if (last && isSame(last.inputs, inputs)) return last.answer;
+    const answer = compute(...inputs);
+    answers.set(inputs[0], {inputs, answer});
+    return answer;
+  };
+}
+
+// One patient's change recomputes, and redraws, one row.
+const caseFor = onceForEach(caseOf);
+
+const attentionFor = onceForEach(
   ({patient, summary, today}, therapistToday, nextFollowUp, ...alerts) => ({
     id: patient.id,
     patient,
@@ -55,14 +68,15 @@ export function useAttention(cases) {
   const therapistToday = useToday(useAccount()?.timeZone);
   return useMemo(() => {
     const alertsOf = groupBy(alerts, 'patientId');
-    const followUpOf = keyBy(followUps, 'id');
+    const nextDateOf = new Map();
+    followUps.forEach(({id, nextDate}) => nextDateOf.set(id, nextDate));
     return cases
       .map((each) => {
         const {id} = each.patient;
         return attentionFor(
           each,
           therapistToday,
-          followUpOf[id]?.nextDate,
+          nextDateOf.get(id),
           ...(alertsOf[id] ?? []),
         );
       })

@@ -1,14 +1,18 @@
 import {lruMemoize} from '@reduxjs/toolkit';
-import memoize from 'lodash/memoize';
 import {useSelector} from 'react-redux';
 import {dateIn} from '#domain/calendar.js';
 
 // Every zone's midnight falls on a quarter of an hour.
 const QUARTER_MS = 900_000;
 
-const lookupAt = lruMemoize((quarter, deviceZone) =>
-  memoize((zone) => dateIn(zone ?? deviceZone, quarter * QUARTER_MS)),
-);
+const lookupAt = lruMemoize((quarter, deviceZone) => {
+  const dates = {};
+  return (zone) =>
+    (dates[zone ?? deviceZone] ??= dateIn(
+      zone ?? deviceZone,
+      quarter * QUARTER_MS,
+    ));
+});
 
 const selectTodayLookup = ({status}) =>
   lookupAt(Math.floor(Date.parse(status.now) / QUARTER_MS), status.timeZone);

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import min from 'lodash/min';
 import {StyleSheet, View} from 'react-native';
+import {dueGroups} from '#domain/follow-ups/due.js';
 import {colors, layout, sizes, space} from '../../assets/styles';
 import {Badge, Dot, Icon, Row, Tappable} from '../../components';
 import useDueList from '../../hook/useDueList';
@@ -14,11 +16,10 @@ function summaryOf({overdue, today, upcoming, none}, t) {
   const due = [counted('overdue', overdue), counted('today', today)].filter(
     Boolean,
   );
-  const next =
-    upcoming[0] &&
-    t('summary.next', {date: formatDay(upcoming[0].state.nextDate)});
-  const parts =
-    due.length > 0 ? due : [next, counted('none', none)].filter(Boolean);
+  if (due.length > 0) return due.join(' · ');
+  const nextDate = min(upcoming.map(({state}) => state.nextDate));
+  const next = nextDate && t('summary.next', {date: formatDay(nextDate)});
+  const parts = [next, counted('none', none)].filter(Boolean);
   return parts.join(' · ') || t('summary.nothing');
 }
 
@@ -48,7 +49,7 @@ export default function DueSummary() {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
   const isCramped = useIsCramped();
-  const list = useDueList();
+  const list = useDueList(dueGroups);
   const count = list.overdue.length + list.today.length;
   const summary = summaryOf(list, t);
   const quietView = list.upcoming.length > 0 ? 'upcoming' : 'none';

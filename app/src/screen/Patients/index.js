@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {prepareSearch} from '#domain/patients/caseload.js';
 import {List, Screen} from '../../components';
 import {
   useHasSynced,
@@ -68,7 +69,9 @@ export default function PatientList({navigation}) {
       title={t('tabs.Patients')}
       action={action}
     >
-      {!isEmpty && <SearchBar onSearch={setQuery} />}
+      {!isEmpty && (
+        <SearchBar onFocus={() => prepareSearch(cases)} onSearch={setQuery} />
+      )}
       {/* A new search starts at the top, with only a screenful to draw. */}
       <List
         key={query}

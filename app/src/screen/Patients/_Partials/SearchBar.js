@@ -5,7 +5,7 @@ import {SearchField} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 
 /** Typing is answered first, and the rows follow. */
-export default function SearchBar({onSearch}) {
+export default function SearchBar({onFocus, onSearch}) {
   const {t} = useTranslation('patients');
   const [typed, setTyped] = useState('');
   function type(text) {
@@ -14,7 +14,12 @@ export default function SearchBar({onSearch}) {
   }
   return (
     <View style={styles.bar}>
-      <SearchField label={t('list.search')} value={typed} onChangeText={type} />
+      <SearchField
+        label={t('list.search')}
+        value={typed}
+        onFocus={onFocus}
+        onChangeText={type}
+      />
     </View>
   );
 }
