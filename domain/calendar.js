@@ -48,9 +48,14 @@ export function dateIn(timeZone, instant) {
   return new Date(time - minutesBehindUtc * 60_000).toISOString().slice(0, 10);
 }
 
+const instantOnWall = remembering((place) => {
+  const [timeZone, wallTime] = place.split(' ');
+  return moment.tz(wallTime, 'YYYY-MM-DDTHH:mm', timeZone).toISOString();
+});
+
 /** The instant of a wall time. One that a clock change skips moves forward. */
 export const instantAt = (timeZone, date, time = '00:00') =>
-  moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', timeZone).toISOString();
+  instantOnWall(`${timeZone} ${date}T${time}`);
 
 export const addMinutes = (instant, minutes) =>
   new Date(Date.parse(instant) + minutes * 60_000).toISOString();
