@@ -65,10 +65,12 @@ select {
   overflow: clip !important;
 }
 
-/* A covered screen is not drawn, and keeps its layout for the way back. */
+/* A covered screen is not drawn, and keeps its styles and layout for the way back. */
 [data-screen] {
   contain: strict;
+  visibility: visible;
+  pointer-events: auto;
 }
-[data-screen][inert] {
+[data-screen='covered'] {
   content-visibility: hidden;
 }

@@ -8,7 +8,7 @@ const DAYS_COUNTED_UNTIL = 14;
 export function ageOn(birthDate, today) {
   const months = Math.max(
     0,
-    moment.utc(today).diff(moment.utc(birthDate), 'months'),
+    moment.utc(new Date(today)).diff(moment.utc(new Date(birthDate)), 'months'),
   );
   return months < MONTHS_COUNTED_UNTIL
     ? {unit: 'months', count: months}

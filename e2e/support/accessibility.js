@@ -22,7 +22,11 @@ export const spillingText = (page) =>
       node &&
       (getComputedStyle(node).overflowX === 'auto' ||
         scrollsSideways(node.parentElement));
-    return [...document.querySelectorAll('[dir]:not([inert] *)')]
+    return [
+      ...document.querySelectorAll(
+        '[dir]:not([inert] *, [data-screen=covered] *)',
+      ),
+    ]
       .filter((node) => {
         const {left, right} = node.getBoundingClientRect();
         return left < -1 || right > window.innerWidth + 1;

@@ -145,7 +145,9 @@ async function conflict({phone, stop, therapist}) {
 /** Taps its way to every screen, and calls `inspect` with the name of each view once it has loaded. */
 export async function tour(phone, therapist, inspect) {
   const onTop = (view) =>
-    phone.page.locator(`[data-testid=${view.split(' ')[0]}]:not([inert])`);
+    phone.page.locator(
+      `[data-testid=${view.split(' ')[0]}][data-screen=shown]`,
+    );
 
   async function look(view) {
     await onTop(view).waitFor();

@@ -15,7 +15,11 @@ const THEME = {
     background: colors.white,
   },
 };
-const OPTIONS = {headerShown: false, cardStyle: layout.fill};
+const OPTIONS = {
+  headerShown: false,
+  headerMode: 'float',
+  cardStyle: layout.fill,
+};
 const NO_PAGE_TITLE = {enabled: false};
 
 export default function Stack({screens, initialState, children}) {

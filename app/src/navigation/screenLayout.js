@@ -4,13 +4,15 @@ import {layout} from '../assets/styles';
 import {RestWhile} from '../hook/data';
 import CrashBoundary from './CrashBoundary';
 
-const SCREEN = {screen: true};
-
-/** A browser keeps covered screens in the page, where `inert` and page.css put them out of reach and sight. */
+/** A browser keeps covered screens in the page, where page.css puts them out of reach and sight. */
 function Surround({name, children}) {
   const isCovered = !useIsFocused();
   return (
-    <View testID={name} inert={isCovered} dataSet={SCREEN} style={layout.fill}>
+    <View
+      testID={name}
+      dataSet={{screen: isCovered ? 'covered' : 'shown'}}
+      style={layout.fill}
+    >
       <RestWhile resting={isCovered}>
         <CrashBoundary>{children}</CrashBoundary>
       </RestWhile>

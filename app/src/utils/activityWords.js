@@ -1,9 +1,9 @@
 import {daysOf, phaseOf} from '#domain/activities/timing.js';
 import {addDays, dateIn} from '#domain/calendar.js';
-import i18next from '../assets/translations';
 import {formatAs, formatDay, formatTime} from './format';
+import {translatorFor} from './translator';
 
-const t = i18next.getFixedT(null, 'activities');
+const t = translatorFor('activities');
 
 // No-break spaces keep a day on one line when a long span wraps.
 export const dayAndTime = (instant, zone) =>

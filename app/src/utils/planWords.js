@@ -1,10 +1,10 @@
-import i18next from 'i18next';
 import {EVERY_DAY} from '#domain/plans/limits.js';
 import {shortWeekdayName} from './format';
+import {translatorFor} from './translator';
 
 const SHORTEST_RUN = 4;
 
-const t = (key, values) => i18next.t(`plans:${key}`, values);
+const t = translatorFor('plans');
 const isGiven = (value) => value != null && value !== '';
 
 export const joined = (parts) => parts.filter(Boolean).join('\u00a0· ');

@@ -1,7 +1,7 @@
-import i18next from 'i18next';
 import {fieldText} from './planWords';
+import {translatorFor} from './translator';
 
-const t = (key, values) => i18next.t(`progress:${key}`, values);
+const t = translatorFor('progress');
 
 export const milliamps = (value) => fieldText('maxMa', value);
 

@@ -1,5 +1,4 @@
 // What a timeline entry says, how it looks, and where a tap on it leads.
-import i18next from 'i18next';
 import {amountWords} from '#domain/follow-ups/measurements.js';
 import {isFlagged} from '#domain/sessions/alerts.js';
 import {
@@ -15,9 +14,10 @@ import {
   milliamps,
   painChange,
 } from '../../../utils/sessionWords';
+import {translatorFor} from '../../../utils/translator';
 
-const t = (key, values) => i18next.t(`history:${key}`, values);
-const quoted = (text) => text && i18next.t('progress:quoted', {text});
+const t = translatorFor('history');
+const quoted = (text) => text && t('progress:quoted', {text});
 
 function followUp(data) {
   const {event, outcome, channel, painScore, measurement, nextDate} = data;
@@ -69,7 +69,7 @@ function session(data, day) {
     isQuiet: true,
     title: data.itemName,
     detail: joined([
-      i18next.t(`progress:states.${data.event}`),
+      t(`progress:states.${data.event}`),
       otherDay(data, day),
       data.overCurrent && alertTitle('over-current'),
       painChange(data),
@@ -107,7 +107,7 @@ function alert(data) {
       event === 'reopened' ? t(`reopened.${alertKind}`) : alertTitle(alertKind),
     detail: joined([
       itemName,
-      deviceSerial && i18next.t('progress:device.serial', data),
+      deviceSerial && t('progress:device.serial', data),
     ]),
     text: alertFacts(alertKind, data),
     opens,

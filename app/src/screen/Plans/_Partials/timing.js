@@ -1,10 +1,10 @@
-import i18next from 'i18next';
 import {daysBetween} from '#domain/calendar.js';
 import {planStatus, publishedPlans} from '#domain/care/index.js';
 import {formatDate, formatDay} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
+import {translatorFor} from '../../../utils/translator';
 
-const t = (key, values) => i18next.t(`plans:${key}`, values);
+const t = translatorFor('plans');
 
 export const datesText = (from, until) =>
   t('dates', {from: formatDate(from), until: formatDate(until)});

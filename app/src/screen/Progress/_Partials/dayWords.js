@@ -1,8 +1,8 @@
-import i18next from 'i18next';
 import {joined} from '../../../utils/planWords';
 import {minutes} from '../../../utils/sessionWords';
+import {translatorFor} from '../../../utils/translator';
 
-const t = (key, values) => i18next.t(`progress:day.${key}`, values);
+const t = translatorFor('progress', 'day');
 
 function scheduleWords({paused, scheduled, completed}) {
   if (paused) return t('paused');
