@@ -54,6 +54,11 @@ export default defineConfig({
     alias: [
       {find: 'react-native', replacement: 'react-native-web'},
       {find: '#domain', replacement: beside('../domain')},
+      // The package does not export its browser builds.
+      {
+        find: 'libphonenumber-js/bundle',
+        replacement: beside('../node_modules/libphonenumber-js/bundle'),
+      },
       {find: /^zod$/, replacement: beside('web/zod.js')},
     ],
     extensions: [

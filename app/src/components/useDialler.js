@@ -1,4 +1,5 @@
 import {dialNumber} from '../device/links';
+import {loadPhoneSpacing, spacedPhone} from '../device/phoneSpacing';
 import {useTranslation} from '../hook/useTranslation';
 import {useToast} from './Overlay';
 
@@ -7,7 +8,8 @@ export default function useDialler() {
   const {t} = useTranslation();
   const toast = useToast();
   return (phone) =>
-    dialNumber(phone).catch(() =>
-      toast(t('dial.failed', {phone}), {tone: 'danger'}),
-    );
+    dialNumber(phone).catch(async () => {
+      await loadPhoneSpacing();
+      toast(t('dial.failed', {phone: spacedPhone(phone)}), {tone: 'danger'});
+    });
 }

@@ -65,7 +65,7 @@ test('the code submits when full, and a wrong one is cleared', async () => {
   await tap('With phone');
   await fill('Phone number', '0049 (151) 2345-6789');
   await tap('Send code');
-  await see(/\+4915123456789/);
+  await see(/\+49 1512 3456789/);
   expect(
     screen.getByRole('button', {name: /Send a new code in/}),
   ).toBeDisabled();

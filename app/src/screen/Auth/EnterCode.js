@@ -6,6 +6,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
+import useSpacedPhone from '../../hook/useSpacedPhone';
 import {useTranslation} from '../../hook/useTranslation';
 import {useRequestCodeMutation} from '../../services/account';
 import CodeField from './_Partials/CodeField';
@@ -14,6 +15,7 @@ import useSignIn from './_Partials/useSignIn';
 
 export default function EnterCode({route}) {
   const {phone} = route.params;
+  const spaced = useSpacedPhone(phone);
   const {t} = useTranslation('account');
   const signIn = useSignIn('/auth/verify');
   const [requestCode] = useRequestCodeMutation();
@@ -43,7 +45,7 @@ export default function EnterCode({route}) {
         <SubmitButton form={form} title={t('code.confirm')} onSubmit={verify} />
       }
     >
-      <Text>{t('code.sentTo', {phone})}</Text>
+      <Text>{t('code.sentTo', {phone: spaced})}</Text>
       <CodeField
         control={form.control}
         name="code"

@@ -3,6 +3,7 @@ import {formatMoney} from '#domain/money.js';
 import {Fact, Row, Screen, Section} from '../../components';
 import ReviewBanner from '../../components/Header/ReviewBanner';
 import {useAccount, useRefresh, useUnsentCounts} from '../../hook/data';
+import useSpacedPhone from '../../hook/useSpacedPhone';
 import {useTranslation} from '../../hook/useTranslation';
 import FeeDialog from './_Partials/FeeDialog';
 import Identity from './_Partials/Identity';
@@ -11,6 +12,7 @@ import SignOutRow from './_Partials/SignOutRow';
 export default function Me({navigation}) {
   const {t} = useTranslation('account');
   const account = useAccount();
+  const phone = useSpacedPhone(account.phone);
   const {onRefresh} = useRefresh();
   const {waiting, refused} = useUnsentCounts();
   const [isEditingFee, setEditingFee] = useState(false);
@@ -80,7 +82,7 @@ export default function Me({navigation}) {
         <Row
           icon="cellphone-link"
           title={t('devices.title')}
-          subtitle={account.email ?? account.phone}
+          subtitle={account.email ?? phone}
           onPress={opening('Devices')}
         />
         <SignOutRow unsent={unsent} />

@@ -127,6 +127,7 @@ test('the actions dial the patient, and export their record', async () => {
   await openProfile(({therapist, path}) =>
     therapist.patch(path, {phone: '+447700900123', notes: 'Walks unaided'}),
   );
+  await see('+44 7700 900123');
   await choose('Phone');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+447700900123');
 

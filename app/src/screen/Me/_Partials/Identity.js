@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {layout, sizes, space} from '../../../assets/styles';
 import {Avatar, Badge, Text} from '../../../components';
+import useSpacedPhone from '../../../hook/useSpacedPhone';
 import {useTranslation} from '../../../hook/useTranslation';
 
 const BADGES = {
@@ -12,7 +13,8 @@ const BADGES = {
 
 export default function Identity({account}) {
   const {t} = useTranslation('account');
-  const {name, title, email, phone} = account;
+  const {name, title, email} = account;
+  const phone = useSpacedPhone(account.phone);
   const status = account.status ?? 'missing';
   return (
     <View style={[layout.onBlue, styles.banner]}>

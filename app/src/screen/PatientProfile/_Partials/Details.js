@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../assets/styles';
 import {Fact, Section, Text} from '../../../components';
+import useSpacedPhone from '../../../hook/useSpacedPhone';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate} from '../../../utils/format';
 
@@ -10,6 +11,7 @@ const DATES = ['birthDate', 'surgeryDate', 'dischargeDate'];
 export default function Details({patient}) {
   const navigation = useNavigation();
   const {t} = useTranslation('patients');
+  const phone = useSpacedPhone(patient.phone);
   const label = (field) => t(`fields.${field}`);
   const edit = (what, focus) => ({
     title: t('edit'),
@@ -41,11 +43,7 @@ export default function Details({patient}) {
               style={styles.half}
             />
           ))}
-          <Fact
-            label={label('phone')}
-            value={patient.phone}
-            style={styles.half}
-          />
+          <Fact label={label('phone')} value={phone} style={styles.half} />
           <Fact
             label={label('site')}
             value={patient.site}
