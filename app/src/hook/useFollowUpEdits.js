@@ -2,6 +2,7 @@
 // same steps that the server will take.
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import {useMemo} from 'react';
 import {useStore} from 'react-redux';
 import {
@@ -22,6 +23,8 @@ import {newId} from '../utils/newId';
 import {useQueueEdit} from './data';
 import {useTranslation} from './useTranslation';
 
+const STAMPS = ['id', 'amendedAt', 'earlierVersions'];
+
 const facts = (record) => omit(record, 'unsent');
 const now = () => new Date().toISOString();
 
@@ -34,7 +37,11 @@ function followUpEdits(store, queueEdit, t) {
     read('patientFollowUps', patient)?.items ?? [];
   const pathOf = (patient, rest) => `/patients/${patient.id}/${rest}`;
 
-  function queue(patient, label, {state, note, untilRefused, ...request}) {
+  function queue(
+    patient,
+    label,
+    {state, note, changes, untilRefused, ...request},
+  ) {
     const {id, name} = patient;
     return queueEdit({
       label: t(`unsent.${label}`, {name}),
@@ -48,7 +55,12 @@ function followUpEdits(store, queueEdit, t) {
           set: facts(state),
           untilRefused,
         },
-        note && {kind: 'patientFollowUps', id, list: 'items', put: facts(note)},
+        note && {
+          kind: 'patientFollowUps',
+          id,
+          list: 'items',
+          ...(changes ? {update: changes} : {put: facts(note)}),
+        },
       ].filter(Boolean),
     });
   }
@@ -92,8 +104,12 @@ function followUpEdits(store, queueEdit, t) {
       const note = refused
         ? {...followUp, ...changesTo(followUp, values)}
         : amended(followUp, values, now());
+      // Only what it changes, or another phone's amendment would be hidden behind it.
+      const isHeld = followUpsOf(patient).some(({id}) => id === note.id);
+      const changes = pick(note, [...STAMPS, ...Object.keys(values)]);
       return queue(patient, 'amend', {
         ...corrected(patient, note),
+        changes: isHeld && changes,
         untilRefused: true,
         path: amendmentsPath(followUp),
         body: {...refused?.body, ...values},

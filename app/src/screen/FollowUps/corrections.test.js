@@ -10,6 +10,7 @@ import {
   waitFor,
   withServer,
 } from '../../../testing';
+import {formatAs} from '../../utils/format';
 import {day, patientDue} from './testing/caseload';
 
 const server = withServer();
@@ -31,7 +32,7 @@ async function amendTooLate(meanwhile, body) {
   await setOffline(true);
   await tap('Amend');
   await fill('Findings', 'Walks with a frame');
-  await tap(/^3 days/);
+  await tap('3 days');
   await fill('Reason for amending', 'Wrong aid');
   await tap('Save amendment');
   await see('Original');
@@ -50,7 +51,8 @@ test('an amendment that the server refuses is edited, and sent once', async () =
   await tap(/^Fix/);
   await see('This amendment was not saved');
   expect(await field('Findings')).toHaveDisplayValue('Walks with a frame');
-  await tap(/^2 weeks/);
+  await see(formatAs('ddd D MMM YYYY', day(-3)));
+  await tap('2 weeks');
   await tap('Save amendment');
   await waitFor(async () =>
     expect(
@@ -58,7 +60,7 @@ test('an amendment that the server refuses is edited, and sent once', async () =
     ).toMatchObject({
       date: day(-3),
       findings: 'Walks with a frame',
-      nextDate: day(4),
+      nextDate: day(11),
       earlierVersions: [{}, {replacedBecause: 'Wrong aid'}],
     }),
   );
