@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import {dayNumber} from '../calendar.js';
 import {
   dot,
@@ -10,6 +11,7 @@ import {
 
 const PLOT_HEIGHT = 110;
 const DOT_RADIUS = 4;
+const SMALLEST_DOT_RADIUS = 1.5;
 const INSET = 12;
 
 // Steps such as 0.1 add up to 0.30000000000000004.
@@ -40,6 +42,9 @@ export function lineChart({points, width, fontSize, formatDate}) {
     span ? (dayNumber(date) - dayNumber(first)) / span : 0.5;
   const xOf = (date) => left + INSET + share(date) * (width - left - 2 * INSET);
   const placed = points.map(({date, value}) => [xOf(date), yOf(value)]);
+  // Many full-size dots would run together.
+  const room = (width - left) / points.length;
+  const dotRadius = clamp(room / 3, SMALLEST_DOT_RADIUS, DOT_RADIUS);
 
   const dateLabel = (date, x, anchor) => ({
     role: 'axis',
@@ -59,7 +64,7 @@ export function lineChart({points, width, fontSize, formatDate}) {
         ]),
       ),
       line: [polyline(placed)],
-      point: placed.map((point) => dot(point, DOT_RADIUS)),
+      point: placed.map((point) => dot(point, dotRadius)),
     }),
     labels: [
       ...tickLabels(ticks, {left, yOf, fontSize}),
