@@ -8,6 +8,7 @@ import {
   Button,
   Fact,
   List,
+  PatientStrip,
   Screen,
   Section,
   Text,
@@ -25,7 +26,7 @@ import WeekAtAGlance from './_Partials/WeekAtAGlance';
 import {datesText, planHeadings} from './_Partials/timing';
 import {usePatientPlans, usePublishedPlan} from './_Partials/usePlans';
 
-function Overview({heading, plan, patient}) {
+function Overview({heading, plan}) {
   const {t} = useTranslation('plans');
   return (
     <>
@@ -35,7 +36,6 @@ function Overview({heading, plan, patient}) {
           <Text heading={2} variant="heading">
             {plan.title}
           </Text>
-          <Text tone="muted">{t('editor.for', {name: patient.name})}</Text>
           <Text tone="muted">{heading.timing}</Text>
         </View>
         <WeekAtAGlance week={weekAtAGlance(plan.items)} />
@@ -112,6 +112,7 @@ export default function PlanDetail({navigation, route}) {
   return (
     <Screen
       title={t('detail.title')}
+      pinned={<PatientStrip patient={patient} />}
       scroll={false}
       action={{
         icon: 'dots-horizontal',
@@ -132,7 +133,7 @@ export default function PlanDetail({navigation, route}) {
       <List
         cards
         data={plan.items}
-        header={<Overview {...{heading, plan, patient}} />}
+        header={<Overview {...{heading, plan}} />}
         footer={<Provenance {...{heading, plan}} />}
         renderItem={({item}) => (
           <ItemDetails

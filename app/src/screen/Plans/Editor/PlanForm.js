@@ -6,6 +6,7 @@ import {
   Button,
   FormError,
   NumberField,
+  PatientStrip,
   Screen,
   Text,
   useLeaveGuard,
@@ -142,6 +143,7 @@ export default function PlanForm({title, params, patient, initial, stored}) {
       <Screen
         title={title}
         action={menu}
+        pinned={<PatientStrip patient={patient} />}
         scrollRef={scrollRef}
         footer={
           <>
@@ -161,7 +163,6 @@ export default function PlanForm({title, params, patient, initial, stored}) {
       >
         <View ref={pageRef} collapsable={false}>
           <View style={styles.head}>
-            <Text tone="muted">{t('editor.for', {name: patient.name})}</Text>
             {refusal && (
               <RefusedNotice refusal={refusal} onKeep={saveAndClose} />
             )}
@@ -184,7 +185,7 @@ export default function PlanForm({title, params, patient, initial, stored}) {
 }
 
 const styles = StyleSheet.create({
-  head: {padding: space.md, paddingTop: 0, gap: space.inset},
+  head: {padding: space.md, gap: space.inset},
   button: {flexGrow: 1, flexShrink: 1},
   fee: {paddingBottom: space.md},
 });

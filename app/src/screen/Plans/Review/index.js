@@ -16,6 +16,7 @@ import {
   Fact,
   FieldError,
   Loading,
+  PatientStrip,
   Screen,
   Section,
   Text,
@@ -24,7 +25,6 @@ import {
 import {useAccount, useIsOnline} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {usePublishPlanMutation} from '../../../services/plans';
-import {joined} from '../../../utils/planWords';
 import Contraindications from '../_Partials/Contraindications';
 import ItemDetails from '../_Partials/ItemDetails';
 import Missing from '../_Partials/Missing';
@@ -79,6 +79,7 @@ function Review({patient, draft, today, publishing}) {
   return (
     <Screen
       title={t('review.title')}
+      pinned={<PatientStrip patient={patient} />}
       scrollRef={scrollRef}
       footer={
         <>
@@ -97,12 +98,7 @@ function Review({patient, draft, today, publishing}) {
           <Text heading={2} variant="heading">
             {draft.title}
           </Text>
-          <Text tone="muted">
-            {joined([
-              t('editor.for', {name: patient.name}),
-              t('weeks', {count: draft.weeks}),
-            ])}
-          </Text>
+          <Text tone="muted">{t('weeks', {count: draft.weeks})}</Text>
         </View>
         {Boolean(patient.contraindications) && (
           <View style={styles.tick}>
@@ -177,6 +173,6 @@ export default function PlanReview({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  head: {padding: space.md, paddingTop: space.xs, gap: space.inset},
+  head: {padding: space.md, gap: space.inset},
   tick: {gap: space.xs},
 });
