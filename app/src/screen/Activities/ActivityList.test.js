@@ -130,6 +130,7 @@ test('a button that cannot be used says why', async () => {
   await renderApp(await server.pendingTherapist(), 'Academy');
   expect(await control('Under review: Open')).toBeDisabled();
   expect(await control('Sign-up closed: Late')).toBeDisabled();
+  expect(screen.getAllByText('1 seat left')).toHaveLength(1);
 });
 
 test('Past counts the hours that were attended', async () => {

@@ -95,7 +95,7 @@ test('an alert that got worse while it was acknowledged offline comes back', asy
   await story.record(story.exercise, 0, {painAfter: 9});
 
   await setOffline(false);
-  await see('Worse than the reading that you acknowledged');
+  await see('Worse since you acknowledged it');
   await see(`${story.exercise.name} · Pain 7`);
 });
 

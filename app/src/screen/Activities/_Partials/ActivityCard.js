@@ -35,12 +35,9 @@ function Line({icon, children}) {
 }
 
 function Actions({activity, situation, onTakeOffer}) {
-  const {seatsLeft, signUp, cancelledAt} = activity;
-  const isScarce =
-    !signUp &&
-    seatsLeft > 0 &&
-    seatsLeft <= FEW_SEATS &&
-    phaseOf(activity, situation.now) === 'open';
+  const {seatsLeft, signUp} = activity;
+  const isOpen = phaseOf(activity, situation.now) === 'open';
+  const isScarce = !signUp && seatsLeft > 0 && seatsLeft <= FEW_SEATS;
   return (
     <View style={styles.actions}>
       <Text
@@ -48,7 +45,7 @@ function Actions({activity, situation, onTakeOffer}) {
         tone={isScarce ? 'warning' : 'muted'}
         style={styles.seats}
       >
-        {cancelledAt ? null : seatsOf(activity)}
+        {isOpen ? seatsOf(activity) : null}
       </Text>
       <OfferButton
         compact

@@ -32,7 +32,11 @@ export default function Figures({progress, isWhole}) {
       {isWhole && pain && (
         <Figure
           label={t('figures.pain')}
-          value={t('figures.painTrend', pain)}
+          value={
+            pain.first === pain.last
+              ? String(pain.last)
+              : t('figures.painTrend', pain)
+          }
           detail={t('figures.highest', pain)}
         />
       )}
