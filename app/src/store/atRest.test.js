@@ -127,7 +127,7 @@ test('storage that takes a minute at start-up is waited for', async () => {
 test('data in a newer format is left as it is', async () => {
   const {therapist, phone} = await withUnsentWork();
   await phone.kill();
-  await phone.storage('edits').setItem(`${therapist.id}/format`, '2');
+  await phone.storage('edits').setItem(`${therapist.id}/format`, '99');
   const before = await phone.rawRows();
   await phone.start();
   expect(phone.status).toBe('failed');

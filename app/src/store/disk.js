@@ -1,8 +1,9 @@
 // What each account keeps on the device.
+import {MIGRATIONS} from './migrations';
 import {createVault} from './vault';
 
-/** Raise it when stored values change shape. Data in another format is never opened or overwritten. */
-export const FORMAT_VERSION = '1';
+/** Raise it, with a migration, when stored values change shape. An unknown format is never opened or overwritten. */
+export const FORMAT_VERSION = '2';
 
 const OWN_WORK = 'edits';
 const CACHES = ['records', 'details', 'lists'];
@@ -43,14 +44,21 @@ export function diskOf({openStorage, ciphers}, accountId) {
         ownWork.getItem(formatRow),
         ciphers.loadCipher(accountId),
       ]);
-      if (format !== FORMAT_VERSION) throw new Error('Unknown stored format.');
+      if (format !== FORMAT_VERSION && !MIGRATIONS[format]) {
+        throw new Error('Unknown stored format.');
+      }
       if (!cipher) throw new Error('The key of the stored data is missing.');
-      return Object.fromEntries(
+      const vaults = Object.fromEntries(
         STORAGE_NAMES.map((name) => [
           name,
           createVault(openStorage(name), cipher, accountId),
         ]),
       );
+      for (let from = Number(format); MIGRATIONS[from]; from++) {
+        await MIGRATIONS[from](vaults);
+        await ownWork.setItem(formatRow, String(from + 1));
+      }
+      return vaults;
     },
   };
 }

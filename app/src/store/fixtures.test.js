@@ -69,6 +69,8 @@ describe.each(fixtureVersions())('the phone of %s', (version) => {
     await setOffline(true);
     await launch();
     await see(new RegExp(`${waiting.length} edits waiting`));
+    await open('Consult');
+    await see('Open');
     await open('FollowUpForm', {patientId: phone.form.patientId});
     expect(await field('Findings')).toHaveDisplayValue(phone.form.findings);
 

@@ -5,6 +5,7 @@ export const statusSlice = createSlice({
   initialState: () => ({
     online: true,
     socketReady: false,
+    hasConversations: false,
     now: new Date().toISOString(),
     timeZone: null,
   }),

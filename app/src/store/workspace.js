@@ -144,6 +144,8 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     /** At start, on return from the background, and when a network appears. */
     wake() {
       tick();
+      // Not left to the download, which may wait behind the outbox. That tries again after a fault.
+      replica.restoreConversations().catch(() => {});
       zoneToReport = device.deviceTimeZone();
       socket.wake();
       synchroniser.forgetFailures();

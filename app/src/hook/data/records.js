@@ -22,6 +22,10 @@ export const useLastUpdated = () =>
 export const useHasSynced = () =>
   useSelector((state) => state.records.updatedAt !== null);
 
+/** False for a moment after the start, while they are read from disk. */
+export const useHasConversations = () =>
+  useSelector((state) => state.status.hasConversations);
+
 export function useRefresh() {
   const workspace = useWorkspace();
   const [refreshing, setRefreshing] = useState(false);

@@ -1,6 +1,11 @@
 import {useEffect} from 'react';
 import {EmptyState, Screen} from '../../components';
-import {useAccount, useRecord, useSocket} from '../../hook/data';
+import {
+  useAccount,
+  useHasConversations,
+  useRecord,
+  useSocket,
+} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {requestCall} from '../Call/callRequests';
 import ConsultationBar from './_Partials/ConsultationBar';
@@ -57,6 +62,7 @@ function WithPatient({patient, navigation, wantsCall}) {
 export default function Conversation({navigation, route: {params}}) {
   const {t} = useTranslation('consult');
   const patient = useRecord('patient', params.patientId);
+  const hasConversations = useHasConversations();
   if (!patient) {
     return (
       <Screen title={t('tabs.Consult')}>
@@ -64,6 +70,7 @@ export default function Conversation({navigation, route: {params}}) {
       </Screen>
     );
   }
+  if (!hasConversations) return <Screen blue loading title={patient.name} />;
   return (
     <WithPatient
       key={patient.id}

@@ -2,7 +2,13 @@ import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import {useMemo} from 'react';
 import {Banner, List, Screen} from '../../components';
-import {useHasSynced, useRecords, useRefresh, useSocket} from '../../hook/data';
+import {
+  useHasConversations,
+  useHasSynced,
+  useRecords,
+  useRefresh,
+  useSocket,
+} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import ConversationRow, {lastActivity} from './_Partials/ConversationRow';
 import RequestRow from './_Partials/RequestRow';
@@ -20,6 +26,7 @@ export default function Consult({navigation}) {
   const {t} = useTranslation('consult');
   const conversations = useRecords('conversation');
   const hasSynced = useHasSynced();
+  const hasConversations = useHasConversations();
   const {onRefresh} = useRefresh();
   const {live} = useSocket();
 
@@ -46,7 +53,7 @@ export default function Consult({navigation}) {
       <List
         sections={sections}
         renderItem={renderItem}
-        loading={!hasSynced}
+        loading={!hasSynced || !hasConversations}
         onRefresh={onRefresh}
         empty={{
           icon: 'message-text-outline',

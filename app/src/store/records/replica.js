@@ -1,8 +1,12 @@
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
+import zipObject from 'lodash/zipObject';
 import {coalesced} from '../../utils/scheduling';
+import {statusChanged} from '../status';
 import {UNREADABLE} from '../vault';
+import {changesIn, CONVERSATION_SHARDS, FIRST_SHARDS, shardOf} from './shards';
 import {
   isPerPatient,
   recordsCleared,
@@ -10,7 +14,8 @@ import {
   withChanges,
 } from './slice';
 
-const SHARDS = Array.from({length: 64}, (_, index) => `shard/${index}`);
+// Few enough that a tap is answered in between.
+const SHARDS_AT_A_TIME = 8;
 const PAGE_TIMEOUT_MS = 60_000;
 // Every page of a long download touches most shards, so they are not written for each.
 const PAGES_PER_CHECKPOINT = 15;
@@ -18,20 +23,7 @@ const LIST_KINDS = 'me,patient,alert,followUpState';
 const LARGEST_PAGE = 500;
 const FROM_THE_START = {cursor: null, updatedAt: null};
 
-function shardOf({id}) {
-  let hash = 0;
-  for (const character of id) {
-    hash = (hash * 31 + character.charCodeAt(0)) % 1_000_003;
-  }
-  return SHARDS[hash % SHARDS.length];
-}
-
 const detailKey = ({kind, id}) => `${kind}/${id}`;
-
-const changesIn = (shard) =>
-  Object.entries(shard ?? {}).flatMap(([kind, records]) =>
-    Object.entries(records).map(([id, record]) => ({kind, id, record})),
-  );
 
 /** The device's copy of the synced records, kept equal on disk and in the store. */
 export function createReplica({store, vaults, request}) {
@@ -55,14 +47,29 @@ export function createReplica({store, vaults, request}) {
   async function restore() {
     const [saved, ...stored] = await vaults.records.read([
       'position',
-      ...SHARDS,
+      ...FIRST_SHARDS,
     ]);
     if (!saved || [saved, ...stored].includes(UNREADABLE)) return startOver();
     position = saved;
-    shards = Object.fromEntries(SHARDS.map((key, at) => [key, stored[at]]));
-    const changes = stored.flatMap(changesIn);
+    shards = zipObject(FIRST_SHARDS, stored);
+    const changes = changesIn(stored);
     store.dispatch(recordsReceived({changes, updatedAt: saved.updatedAt}));
   }
+
+  const restoreConversations = coalesced(async () => {
+    if (store.getState().status.hasConversations) return;
+    const stored = [];
+    for (const keys of chunk(CONVERSATION_SHARDS, SHARDS_AT_A_TIME)) {
+      stored.push(...(await vaults.records.read(keys)));
+    }
+    if (stored.includes(UNREADABLE)) {
+      await startOver();
+    } else {
+      Object.assign(shards, zipObject(CONVERSATION_SHARDS, stored));
+      store.dispatch(recordsReceived({changes: changesIn(stored)}));
+    }
+    store.dispatch(statusChanged({hasConversations: true}));
+  });
 
   async function accept({changes, cursor, more}) {
     const [details, eager] = partition(changes, ({kind}) => isPerPatient(kind));
@@ -104,6 +111,8 @@ export function createReplica({store, vaults, request}) {
   }
 
   async function pullAll() {
+    // A shard is written whole, so none may change before it has been read.
+    await restoreConversations();
     if (damaged) await startOver();
     let page;
     let pages = 0;
@@ -143,5 +152,5 @@ export function createReplica({store, vaults, request}) {
     store.dispatch(recordsReceived({changes: [{kind, id, record}]}));
   }
 
-  return {restore, loadDetail, pull: coalesced(pullAll)};
+  return {restore, restoreConversations, loadDetail, pull: coalesced(pullAll)};
 }
