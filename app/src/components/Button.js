@@ -2,6 +2,7 @@ import {Button as KitButton} from '@rneui/themed';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space, tones} from '../assets/styles';
 import Icon from './Icon';
+import steady from './steady';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -52,7 +53,7 @@ function Bare({compact, style, ...props}) {
 }
 
 /** A `disabledReason` disables the button and is shown under it. */
-export default function Button({
+function Button({
   title,
   label = title,
   icon,
@@ -106,6 +107,8 @@ export default function Button({
     </View>
   );
 }
+
+export default steady(Button);
 
 const styles = StyleSheet.create({
   bare: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},

@@ -2,11 +2,11 @@ import xor from 'lodash/xor';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../assets/styles';
 import Icon from './Icon';
+import steady from './steady';
 import Tappable from './Tappable';
 import Text from './Text';
 
-/** One pill. On its own it is a button, such as a suggestion. */
-export function Chip({title, icon, selected, ...props}) {
+function Pill({title, icon, selected, ...props}) {
   const tone = selected ? 'inverse' : 'default';
   return (
     <Tappable label={title} {...props} style={styles.target}>
@@ -19,6 +19,9 @@ export function Chip({title, icon, selected, ...props}) {
     </Tappable>
   );
 }
+
+/** One pill. On its own it is a button, such as a suggestion. */
+export const Chip = steady(Pill);
 
 /** A choice of one, or with `multiple` of several. `scroll` keeps them on one line. */
 export default function Chips({

@@ -1,5 +1,6 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import memoize from 'lodash/memoize';
+import {memo} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {fonts, inks, sizes} from '../assets/styles';
 
@@ -12,12 +13,7 @@ const faceAt = memoize(
 );
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export default function Icon({
-  name,
-  tone = 'default',
-  size = sizes.icon,
-  style,
-}) {
+function Icon({name, tone = 'default', size = sizes.icon, style}) {
   return (
     <Text
       aria-hidden
@@ -28,3 +24,5 @@ export default function Icon({
     </Text>
   );
 }
+
+export default memo(Icon);

@@ -1,10 +1,10 @@
-import {useContext} from 'react';
+import {memo, useContext} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {inks, type} from '../assets/styles';
 import {LargestScale, PAGE_SCALE} from './BarText';
 
 /** `heading` is a level, for screen readers. `dataSet` tells browser tests how far the text may grow. */
-export default function Text({
+function Text({
   variant = 'body',
   tone = 'default',
   center,
@@ -27,6 +27,8 @@ export default function Text({
     />
   );
 }
+
+export default memo(Text);
 
 // A name in a right-to-left script lines up with the rest of its row.
 const aligned = {textAlign: 'left'};

@@ -1,5 +1,7 @@
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
 import {useConfirm, useToast} from '../components';
-import {useActOnPatientMutation} from '../services/patients';
+import {actOnPatient} from '../services/patients';
 import {useTranslation} from './useTranslation';
 
 /**
@@ -14,7 +16,8 @@ export default function usePatientAction(
   const {t} = useTranslation('patients', {keyPrefix: `actions.${action}`});
   const confirm = useConfirm();
   const toast = useToast();
-  const [act, {isLoading}] = useActOnPatientMutation();
+  const dispatch = useDispatch();
+  const [loading, setLoading] = useState(false);
 
   async function run(body) {
     const {id: patientId, name} = patient;
@@ -25,7 +28,9 @@ export default function usePatientAction(
       destructive,
     };
     if (asksFirst && !(await confirm(question))) return;
-    const {error} = await act({patientId, action, body});
+    setLoading(true);
+    const {error} = await dispatch(actOnPatient({patientId, action, body}));
+    setLoading(false);
     if (error)
       toast(Object.values(error.fields ?? {})[0] ?? error.message, {
         tone: 'danger',
@@ -33,5 +38,5 @@ export default function usePatientAction(
     else toast(t('done', {context}));
   }
 
-  return {title: t('title', {context}), run, loading: isLoading};
+  return {title: t('title', {context}), run, loading};
 }

@@ -1,4 +1,5 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
+import pick from 'lodash/pick';
 import {REHYDRATE} from 'redux-persist';
 
 async function baseQuery(options, {type, extra}, {sync = true} = {}) {
@@ -23,6 +24,18 @@ export const api = createApi({
       ? {queries: action.payload.queries, mutations: {}, provided: {}}
       : undefined,
 });
+
+/** Options for a query's hook. Its screen is then not drawn again each time that a request starts or ends with nothing new. */
+export const ON_NEWS_ONLY = {
+  selectFromResult: (result) =>
+    pick(result, [
+      'currentData',
+      'error',
+      'isUninitialized',
+      'hasNextPage',
+      'isFetchingNextPage',
+    ]),
+};
 
 /** The definition of an infinite query over one of the server's `{items, next}` lists. */
 export const pagedList = (requestFor) => ({

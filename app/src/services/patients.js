@@ -1,22 +1,27 @@
 import {api} from './api';
 
-export const {useActOnPatientMutation, useDeletePatientMutation} =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      actOnPatient: build.mutation({
-        query: ({patientId, action, body = {}}) => ({
-          method: 'POST',
-          path: `/patients/${patientId}/${action}`,
-          body,
-          // No slow photo or refused edit may stand in the way of a hold.
-          isUrgent: action === 'hold',
-        }),
-      }),
-      deletePatient: build.mutation({
-        query: (patientId) => ({
-          method: 'DELETE',
-          path: `/patients/${patientId}`,
-        }),
+const patientsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    actOnPatient: build.mutation({
+      query: ({patientId, action, body = {}}) => ({
+        method: 'POST',
+        path: `/patients/${patientId}/${action}`,
+        body,
+        // No slow photo or refused edit may stand in the way of a hold.
+        isUrgent: action === 'hold',
       }),
     }),
-  });
+    deletePatient: build.mutation({
+      query: (patientId) => ({
+        method: 'DELETE',
+        path: `/patients/${patientId}`,
+      }),
+    }),
+  }),
+});
+
+export const {useActOnPatientMutation, useDeletePatientMutation} = patientsApi;
+
+/** A thunk, for the profile: it offers many actions, and a hook for each would slow its opening. */
+export const actOnPatient = (request) =>
+  patientsApi.endpoints.actOnPatient.initiate(request, {track: false});

@@ -12,7 +12,8 @@ export function usePagedRows(query) {
     error: data && query.error?.code === 'offline' ? undefined : query.error,
     onRefresh: query.refetch,
     onEndReached() {
-      if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+      // While a request runs, this only joins it.
+      if (query.hasNextPage) query.fetchNextPage();
     },
   };
 }

@@ -9,6 +9,7 @@ import {
   selectListedActivity,
   useActivityQuery,
 } from '../../services/activities';
+import {ON_NEWS_ONLY} from '../../services/api';
 import Cover from './_Partials/Cover';
 import DetailFacts from './_Partials/DetailFacts';
 import JoinButton, {isJoinable} from './_Partials/JoinButton';
@@ -54,7 +55,10 @@ export default function ActivityDetail({navigation, route}) {
   const listed = useSelector((state) =>
     selectListedActivity(state, activityId),
   );
-  const {currentData, error, refetch} = useActivityQuery(activityId);
+  const {currentData, error, refetch} = useActivityQuery(
+    activityId,
+    ON_NEWS_ONLY,
+  );
   const known = currentData ?? listed ?? mine.find(({id}) => id === activityId);
 
   if (!known) {

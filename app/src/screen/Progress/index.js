@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {PERIOD_NAMES, periodNamed} from '#domain/progress/periods.js';
 import {layout} from '../../assets/styles';
@@ -69,6 +69,9 @@ function PeriodReport({patient, periodName, onOpenDay}) {
   const [asText, setAsText] = useState(false);
   const days = useMemo(() => [...progress.days].reverse(), [progress]);
 
+  // It starts below the fold, so it is drawn a moment later.
+  const hasOpened = useDeferredValue(true, false);
+
   const header = (
     <View style={[layout.padded, layout.loose]}>
       <Text variant="strong">
@@ -94,7 +97,7 @@ function PeriodReport({patient, periodName, onOpenDay}) {
       data={asText ? days : []}
       keyExtractor={dateOf}
       header={header}
-      footer={<Breakdown progress={progress} {...reading} />}
+      footer={hasOpened && <Breakdown progress={progress} {...reading} />}
       renderItem={({item: day}) => (
         <Row
           title={formatDay(day.date)}

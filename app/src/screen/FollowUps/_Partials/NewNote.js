@@ -20,18 +20,22 @@ import NoteScreen from './NoteScreen';
 import useLastChannel from './useLastChannel';
 
 /** `round` holds the ids of the patients that "Save and next" goes through. */
-function NewNote({navigation, patient, followUps, round = [], savedName}) {
+function NewNoteScreen({
+  navigation,
+  patient,
+  followUps,
+  round = [],
+  savedName,
+  today,
+  series,
+  blank,
+  form,
+  restored,
+  clearDraft,
+}) {
   const {t} = useTranslation('followUps');
   const toast = useToast();
-  const today = useToday();
   const edits = useFollowUpEdits();
-  const series = useMemo(() => measurementSeries(followUps), [followUps]);
-  const blank = blankNote({today, channel: useLastChannel(), usual: series[0]});
-  const {form, restored, clearDraft} = useDraftForm(`follow-up ${patient.id}`, {
-    resolver: noteResolver,
-    context: {today, usual: series[0]},
-    defaultValues: blank,
-  });
   const [isRestored, setRestored] = useState(restored);
   const place = round.indexOf(patient.id);
   const nextId = round[place + 1];
@@ -124,6 +128,27 @@ function NewNote({navigation, patient, followUps, round = [], savedName}) {
       }
     />
   );
+}
+
+// A form draws its owner again as soon as it is ready, so the screen is kept apart.
+const SteadyScreen = memo(NewNoteScreen);
+
+function NewNote(props) {
+  const {patient, followUps} = props;
+  const today = useToday();
+  const channel = useLastChannel();
+  const series = useMemo(() => measurementSeries(followUps), [followUps]);
+  const [usual] = series;
+  const blank = useMemo(
+    () => blankNote({today, channel, usual}),
+    [today, channel, usual],
+  );
+  const draft = useDraftForm(`follow-up ${patient.id}`, {
+    resolver: noteResolver,
+    context: {today, usual},
+    defaultValues: blank,
+  });
+  return <SteadyScreen {...props} {...draft} {...{today, series, blank}} />;
 }
 
 export default memo(NewNote);

@@ -14,7 +14,7 @@ import {useEditor} from './EditorContext';
 import ItemCard from './ItemCard';
 
 const TEMPLATES_SHOWN = 3;
-const FIRST_SCREENFUL = 8;
+const FIRST_SCREENFUL = 5;
 
 function TemplateStart({onChoose}) {
   const {t} = useTranslation('plans');

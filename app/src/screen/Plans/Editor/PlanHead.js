@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import {sizes} from '../../../assets/styles';
 import {DateField, TextField} from '../../../components';
 import {FieldRow, PlanField, RangeField} from './PlanField';
 
-export default function PlanHead() {
+function PlanHead() {
   return (
     <>
       <PlanField as={TextField} field="title" />
@@ -14,6 +15,8 @@ export default function PlanHead() {
     </>
   );
 }
+
+export default memo(PlanHead);
 
 const styles = StyleSheet.create({
   date: {

@@ -12,7 +12,7 @@ jest.mock('../../../components/Text', () => {
     __esModule: true,
     default(props) {
       mockDrawn.push(props.children);
-      return Text(props);
+      return <Text {...props} />;
     },
   };
 });

@@ -18,7 +18,7 @@ function markOf({date, scheduled, completed, extra, paused, flagged}, today) {
     return {name: 'check-circle', tone: 'info'};
   }
   if (completed > 0) return {name: 'circle-half-full', tone: 'info'};
-  if (scheduled === 0) return null;
+  if (scheduled === 0) return {name: 'blank', tone: 'muted'};
   return {name: date < today ? 'close' : 'circle-medium', tone: 'muted'};
 }
 
@@ -48,11 +48,7 @@ const DayCell = memo(({day, today, selected, onChoose}) => {
       >
         {formatAs('D', day.date)}
       </Text>
-      <View style={styles.mark}>
-        {mark && (
-          <Icon name={mark.name} tone={ink(mark.tone)} size={sizes.iconSmall} />
-        )}
-      </View>
+      <Icon name={mark.name} tone={ink(mark.tone)} size={sizes.iconSmall} />
     </Tappable>
   );
 }, isEqual);
@@ -99,7 +95,7 @@ function WeekStrip({days, date, today, onChange}) {
   );
 }
 
-// The sessions arrive from disk after the first drawing, and change few of the days.
+// A new session changes few of the days.
 export default memo(WeekStrip, isEqual);
 
 const styles = StyleSheet.create({
@@ -115,5 +111,4 @@ const styles = StyleSheet.create({
   },
   today: {backgroundColor: colors.blueTint},
   selected: {backgroundColor: colors.selected},
-  mark: {minHeight: sizes.iconSmall},
 });
