@@ -5,11 +5,15 @@ import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {AwsClient} from 'aws4fetch';
+import {addMinutes} from '#domain/calendar.js';
+import {readSettings} from '../core/settings.js';
 import {createTestDatabase} from '../testing/database.js';
 import {freePort} from '../testing/free-port.js';
 import {PHOTO} from '../testing/people.js';
 import {runCommand, startServerProcess} from '../testing/process.js';
 import {until} from '../testing/until.js';
+import {openStorage} from './storage.js';
+import {fileIdOf} from './store.js';
 
 const WEED = process.env.SEAWEEDFS;
 const KEYS = {accessKey: 'rehab', secretKey: 'a-test-secret'};
@@ -64,7 +68,7 @@ async function startSeaweed(t, folder) {
 }
 
 test(
-  'files move to an S3 store and back, and are served from it',
+  'files move to an S3 store and back, and are served and removed there',
   {skip: !WEED && 'SEAWEEDFS is not set'},
   async (t) => {
     const [store, target] = [
@@ -101,5 +105,22 @@ test(
       (await runCommand(target, ['backup', back], env)).stdout,
       / 2 files/,
     );
+
+    const {id} = await client.post('/patients', {name: 'Ada'});
+    await client.post(`/patients/${id}/attachments`, {url: fresh});
+    await client.delete(`/patients/${id}`);
+    await onStore.clock(addMinutes(new Date().toISOString(), 2 * 24 * 60));
+    await onStore.kill();
+    await onStore.relaunch();
+    const storage = await openStorage(
+      readSettings(env, {data: target.dataDir}),
+    );
+    const statusOf = (url) =>
+      storage.get(fileIdOf(url)).then(
+        (stream) => stream.resume() && 'kept',
+        ({code}) => code,
+      );
+    await until(async () => (await statusOf(fresh)) === 'S3_404');
+    assert.equal(await statusOf(before), 'kept');
   },
 );
