@@ -11,4 +11,4 @@ export * from './useImageSource';
 export * from './useLatest';
 export * from './usePagedRows';
 export {RestWhile} from './RestWhile';
-export {useReadAhead} from './useReadAhead';
+export {useReadAhead, useReadAheadOf} from './useReadAhead';

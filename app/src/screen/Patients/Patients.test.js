@@ -66,6 +66,17 @@ test('filters by status and site, sorts, and searches past the filters', async (
   await see('Mr Łukasz');
   await fill('Search name or diagnosis', 'nobody');
   await see('No patient matches “nobody”');
+  await seeNo('Nobody is paused');
+
+  await fill('Search name or diagnosis', 'zoe');
+  await tap('Clear search');
+  await see('Nobody is paused');
+  await seeNo('Ms Zoë');
+
+  await fill('Search name or diagnosis', 'ada');
+  await tap(/Ms Ada/);
+  await see('Sessions');
+  await seeNo('Ms Zoë');
 });
 
 test('ranks who needs attention, offline too, and leads to the next action', async () => {

@@ -89,7 +89,9 @@ function PatientRow(thisCase) {
   );
 }
 
-export default memo(PatientRow);
+const SteadyRow = memo(PatientRow);
+
+export const renderCase = ({item}) => <SteadyRow {...item} />;
 
 const DOT = sizes.dot + 3 * sizes.stroke;
 
