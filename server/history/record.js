@@ -1,5 +1,8 @@
 import {fold} from '#domain/search.js';
 import {newId} from '../core/ids.js';
+import {addToSections, eraseSections} from '../db/search-sections.js';
+
+const monthOf = (instant) => instant.slice(0, 7);
 
 /** Adds an entry to a patient's timeline, or rewrites the entry with this id. */
 export async function recordHistory(ctx, entry) {
@@ -20,8 +23,13 @@ export async function recordHistory(ctx, entry) {
         .where('history.patientId', '=', patientId),
     )
     .execute();
+  await addToSections(ctx.db, {ownerId: patientId, series: kind}, [
+    {start: monthOf(at), searchText: content.searchText},
+  ]);
   ctx.changed(therapistId, 'patientHistory', patientId);
 }
 
-export const eraseHistory = ({db}, {patient}) =>
-  db.deleteFrom('history').where('patientId', '=', patient.id).execute();
+export async function eraseHistory({db}, {patient}) {
+  await db.deleteFrom('history').where('patientId', '=', patient.id).execute();
+  await eraseSections(db, patient.id);
+}

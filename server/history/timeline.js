@@ -7,7 +7,9 @@ import {
   planEndEntries,
   sessionEntry,
 } from '#domain/history/timeline.js';
+import {searchWords} from '#domain/search.js';
 import {matchesSearch} from '../db/portable.js';
+import {searchBySeries} from '../db/search-sections.js';
 import {decodeCursor, encodeCursor, page} from '../http/paging.js';
 import {todayOf} from '../patients/store.js';
 
@@ -15,16 +17,27 @@ const SYNCED_ENTRIES = 20;
 const ENTRY_COLUMNS = ['id', 'kind', 'at', 'serial', 'data'];
 const NO_PAGE = {items: [], next: null};
 
-function recordedPage({db, record, query}) {
+async function recordedPages({db, record, query}) {
   const {kind, q} = query;
-  if (kind === 'session') return NO_PAGE;
+  if (kind === 'session') return [];
   const select = db
     .selectFrom('history')
     .select(ENTRY_COLUMNS)
     .where('patientId', '=', record.id)
-    .$if(Boolean(kind), (rows) => rows.where('kind', '=', kind))
-    .where(matchesSearch('searchText', q ?? ''));
-  return page(select, query, {by: ['at', 'serial'], direction: 'desc'});
+    .$if(Boolean(kind), (rows) => rows.where('kind', '=', kind));
+  const pageOf = (rows) =>
+    page(rows, query, {by: ['at', 'serial'], direction: 'desc'});
+  if (!searchWords(q ?? '').length) return [await pageOf(select)];
+
+  const list = {ownerId: record.id, orderedBy: 'at'};
+  const found = await searchBySeries(db, list, q);
+  return Promise.all(
+    found
+      .filter(({series}) => !kind || series === kind)
+      .map(({series, condition}) =>
+        pageOf(select.where('kind', '=', series).where(condition)),
+      ),
+  );
 }
 
 // Sessions are most of a timeline. Reading them in place spares the server's
@@ -66,7 +79,7 @@ function planEndPage({record, query, now}) {
 /** All sources are ordered by an instant and a rising id, so they share a cursor. */
 export async function readTimeline(ctx) {
   const pages = [
-    await recordedPage(ctx),
+    ...(await recordedPages(ctx)),
     await sessionPage(ctx),
     planEndPage(ctx),
   ];

@@ -1,7 +1,8 @@
 import {PATIENT_STATUSES} from '#domain/care/index.js';
 import {oneOf, optional, text} from '#domain/fields.js';
-import {matchesSearch} from '../db/portable.js';
+import {searchWords} from '#domain/search.js';
 import {page, pageQuery} from '../http/paging.js';
+import {patientsMatching} from './search.js';
 import {VERSION_COLUMNS, viewsAsJson} from './view-cache.js';
 
 const ORDERS = {
@@ -45,7 +46,9 @@ export const listPatients = {
       .select([...VERSION_COLUMNS, order.by[0]]);
     if (status) patients = withStatus(ctx, patients, status);
     if (site) patients = patients.where('site', '=', site);
-    if (q) patients = patients.where(matchesSearch('searchText', q));
+    if (searchWords(q ?? '').length) {
+      patients = patients.where(await patientsMatching(ctx, q));
+    }
     const {items, next} = await page(patients, ctx.query, order);
     ctx.audit(items.map(({id}) => id));
     const views = await viewsAsJson(ctx, items);

@@ -5,6 +5,7 @@ import {fold} from '#domain/search.js';
 import {newId} from '../core/ids.js';
 import {updateAll} from '../db/lists.js';
 import {together} from '../db/together.js';
+import {makeFindable} from './search.js';
 
 export const todayOf = (patient, now) => dateIn(patient.timeZone, now);
 
@@ -42,6 +43,7 @@ export async function insertPatient(ctx, fields) {
     .values(columnsFor(fields, fields))
     .returningAll()
     .executeTakeFirstOrThrow();
+  await makeFindable(ctx.db, patient.therapistId, [patient]);
   ctx.changed(patient.therapistId, 'patient', patient.id);
   return patient;
 }
@@ -51,7 +53,11 @@ const updateRows = together((db, rows) => updateAll(db, 'patients', rows));
 /** The one way to change a patient's row. */
 export async function changePatient(ctx, patient, changes) {
   const changed = {...patient, ...changes};
-  await updateRows(ctx.db, {id: patient.id, ...columnsFor(changed, changes)});
+  const columns = columnsFor(changed, changes);
+  await updateRows(ctx.db, {id: patient.id, ...columns});
+  if (columns.searchText) {
+    await makeFindable(ctx.db, patient.therapistId, [columns]);
+  }
   if (pauseTimes(changed) !== pauseTimes(patient)) {
     await rewritePauses(ctx.db, changed);
   }
