@@ -48,9 +48,4 @@ const dateOf = ({state}) => state.nextDate ?? state.lastContact?.date ?? '';
 const byDate = (a, b) =>
   byText(dateOf(a), dateOf(b)) || byText(a.patient.name, b.patient.name);
 
-/** The same groups, each with its earliest date first. */
-export function dueList(patients, states, today) {
-  const groups = dueGroups(patients, states, today);
-  for (const rows of Object.values(groups)) rows.sort(byDate);
-  return groups;
-}
+export const earliestFirst = (rows) => [...rows].sort(byDate);

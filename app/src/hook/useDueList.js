@@ -1,14 +1,14 @@
-import {useDeferredValue, useMemo} from 'react';
-import {dueList} from '#domain/follow-ups/due.js';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useDeferredValue} from 'react';
+import {dueGroups} from '#domain/follow-ups/due.js';
 import {useRecords, useToday} from './data';
 
+// The Patients tab has worked them out before the due list opens.
+const groupsOf = weakMapMemoize(dueGroups);
+
 /** Deferred, so that a list under an open form never slows that form's save. */
-export default function useDueList(arrange = dueList) {
+export default function useDueList() {
   const patients = useDeferredValue(useRecords('patient'));
   const states = useDeferredValue(useRecords('followUpState'));
-  const today = useToday();
-  return useMemo(
-    () => arrange(patients, states, today),
-    [arrange, patients, states, today],
-  );
+  return groupsOf(patients, states, useToday());
 }

@@ -104,7 +104,7 @@ export default function ActivityList() {
     <List
       cards
       {...listState}
-      initialNumToRender={6}
+      initialNumToRender={4}
       keyboardDismissMode="on-drag"
       sections={sections}
       renderItem={renderItem}

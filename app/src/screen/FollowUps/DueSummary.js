@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import min from 'lodash/min';
 import {StyleSheet, View} from 'react-native';
-import {dueGroups} from '#domain/follow-ups/due.js';
 import {colors, layout, sizes, space} from '../../assets/styles';
 import {Badge, Dot, Icon, Row, Tappable} from '../../components';
 import useDueList from '../../hook/useDueList';
@@ -49,7 +48,7 @@ export default function DueSummary() {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
   const isCramped = useIsCramped();
-  const list = useDueList(dueGroups);
+  const list = useDueList();
   const count = list.overdue.length + list.today.length;
   const summary = summaryOf(list, t);
   const quietView = list.upcoming.length > 0 ? 'upcoming' : 'none';

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import {memo, useMemo, useState} from 'react';
+import {earliestFirst} from '#domain/follow-ups/due.js';
 import {List, Screen, Segments} from '../../components';
 import {useHasSynced, useReadAhead, useRefresh} from '../../hook/data';
 import useDueList from '../../hook/useDueList';
@@ -15,15 +16,15 @@ const VIEWS = {
 };
 
 function sectionsOf(view, list, t) {
-  if (view === 'none') return [{key: view, data: list.none}];
+  if (view === 'none') return [{key: view, data: earliestFirst(list.none)}];
   if (view === 'due') {
     return ['overdue', 'today'].map((key) => ({
       key,
       title: t(`list.${key}`),
-      data: list[key],
+      data: earliestFirst(list[key]),
     }));
   }
-  const months = groupBy(list.upcoming, ({state}) =>
+  const months = groupBy(earliestFirst(list.upcoming), ({state}) =>
     state.nextDate.slice(0, 7),
   );
   return Object.entries(months).map(([key, data]) => ({
@@ -43,7 +44,7 @@ function DueTabs({firstView = 'due', list}) {
 
   // "Save and next" goes down from the tapped patient, then round to those above.
   function roundFrom(patientId) {
-    const ids = VIEWS[view].rows(list).map(({id}) => id);
+    const ids = sections.flatMap(({data}) => data.map(({id}) => id));
     const start = ids.indexOf(patientId);
     return [...ids.slice(start), ...ids.slice(0, start)];
   }

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import {useMemo} from 'react';
-import {ringing} from '#domain/follow-ups/due.js';
+import {earliestFirst, ringing} from '#domain/follow-ups/due.js';
 import {triggerPlan} from '#domain/reminders/triggers.js';
 import {Card, List, Row, Screen, Text} from '../../components';
 import {useAccount, useHasSynced, useNow, useRefresh} from '../../hook/data';
@@ -37,7 +37,7 @@ export default function Reminders({navigation}) {
   const hasSynced = useHasSynced();
 
   const sections = useMemo(() => {
-    const due = [...overdue, ...today];
+    const due = earliestFirst([...overdue, ...today]);
     const rung = new Set(
       ringing(
         due.map(({state}) => state),
@@ -54,7 +54,11 @@ export default function Reminders({navigation}) {
         title: t('list.activities'),
         data: triggerPlan(activities, now),
       },
-      {key: 'upcoming', title: t('list.upcoming'), data: upcoming},
+      {
+        key: 'upcoming',
+        title: t('list.upcoming'),
+        data: earliestFirst(upcoming),
+      },
     ];
   }, [overdue, today, upcoming, activities, account, now, t]);
 
