@@ -37,6 +37,15 @@ const SECURITY_HEADERS = {
   },
 };
 
+// Fastify gets schemas only for the OpenAPI document; routes.js applies them.
+// Naming both compilers keeps it from loading its own.
+const UNUSED_SCHEMAS = {
+  compilersFactory: {
+    buildValidator: () => () => () => true,
+    buildSerializer: () => () => JSON.stringify,
+  },
+};
+
 function answerErrors(app, services) {
   app.setErrorHandler((thrown, request, reply) => {
     const during = `${request.method} ${request.routeOptions.url}`;
@@ -101,6 +110,7 @@ async function serveBrowserApp(app, root = BROWSER_APP) {
 export async function buildApp(services) {
   const {tls, trustedProxies, browserAppDir} = services.settings;
   const app = Fastify({
+    schemaController: UNUSED_SCHEMAS,
     bodyLimit: 1_000_000,
     // Long enough for a lesson video, and still an end to a stalled upload.
     requestTimeout: 60 * 60_000,

@@ -59,8 +59,6 @@ const documentation = ({summary, role, path, query, body}) => ({
 /** Mounts the features' routes under /api. */
 export function mountRoutes(app, services) {
   app.decorateRequest('account', null);
-  // Schemas are given to Fastify for the OpenAPI document; callOf applies them.
-  app.setValidatorCompiler(() => () => true);
   for (const route of services.registry.routes) {
     const run = (route.method === 'GET' ? readerOf : writerOf)(services, route);
     app.route({
