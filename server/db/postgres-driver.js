@@ -5,6 +5,8 @@ import pg from 'pg';
 
 const MOST_PREPARED = 400;
 const MOST_PREPARED_PARAMETERS = 30;
+// A long run of writes, such as a restore, must not pile up in memory.
+const MOST_UNANSWERED = 12;
 const ABORTED = '25P02';
 
 const BEGIN = {...CompiledQuery.raw('begin'), isPipelined: true};
@@ -19,6 +21,7 @@ const resultOf = ({rows, rowCount}) => ({
 class Connection {
   #names = new Map();
   #flushing = null;
+  #unanswered = 0;
   /** The first error since the latest `begin`. */
   failure = null;
   isBroken = false;
@@ -59,8 +62,10 @@ class Connection {
     // Given its options as an object, pg spends longer copying them than sending.
     const statement = new pg.Query(query.sql, query.parameters);
     statement.name = this.#nameOf(query);
+    this.#unanswered++;
     return new Promise((resolve, reject) =>
       this.client.query(statement, (error, result) => {
+        this.#unanswered--;
         if (!error) return resolve(resultOf(result));
         // The first failure of a transaction is the cause of those behind it.
         const mayFollow = query.isPipelined || error.code === ABORTED;
@@ -74,7 +79,7 @@ class Connection {
   executeQuery(query) {
     if (query.isPipelined) this.#hold();
     const answer = this.#send(query);
-    if (!query.isPipelined) {
+    if (!query.isPipelined || this.#unanswered > MOST_UNANSWERED) {
       this.#flush();
       return answer;
     }
