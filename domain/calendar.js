@@ -45,7 +45,9 @@ export const isTimeZone = (name) =>
 export function dateIn(timeZone, instant) {
   const time = new Date(instant).getTime();
   const minutesBehindUtc = moment.tz.zone(timeZone).utcOffset(time);
-  return new Date(time - minutesBehindUtc * 60_000).toISOString().slice(0, 10);
+  return dateOfDayNumber(
+    Math.floor((time - minutesBehindUtc * 60_000) / DAY_MS),
+  );
 }
 
 const instantOnWall = remembering((place) => {

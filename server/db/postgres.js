@@ -17,6 +17,11 @@ class ListAdapter extends PostgresAdapter {
     return sql`${sql.ref(column)} = any((select ${values}::text[])::text[])`;
   }
 
+  jsonTextOf(columns) {
+    const fields = sql.raw(columns.map((column) => `"${column}"`).join());
+    return sql`(select row_to_json(fields)::text from (select ${fields}) as fields)`;
+  }
+
   rowsLike(table, columns) {
     // The second array is never used, but gives the first its column's type.
     const arrays = columns.map((column) => {

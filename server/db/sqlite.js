@@ -48,6 +48,11 @@ class ListAdapter extends SqliteAdapter {
     return sql`${sql.ref(column)} in (select value from json_each(${values}))`;
   }
 
+  jsonTextOf(columns) {
+    const pairs = columns.map((column) => `'${column}', "${column}"`);
+    return sql`json_object(${sql.raw(pairs.join())})`;
+  }
+
   rowsLike(_table, columns) {
     const values = fromList((rows) =>
       JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),

@@ -2,8 +2,8 @@ import {PATIENT_STATUSES} from '#domain/care/index.js';
 import {oneOf, optional, text} from '#domain/fields.js';
 import {searchWords} from '#domain/search.js';
 import {page, pageQuery} from '../http/paging.js';
+import {listedColumns, pageAsJson} from './list-json.js';
 import {patientsMatching} from './search.js';
-import {VERSION_COLUMNS, viewsAsJson} from './view-cache.js';
 
 const ORDERS = {
   name: {by: ['sortName', 'id'], direction: 'asc'},
@@ -43,16 +43,15 @@ export const listPatients = {
     const order = ORDERS[sort ?? 'name'];
     let patients = ctx
       .own('patients')
-      .select([...VERSION_COLUMNS, order.by[0]]);
+      .select([...listedColumns(ctx.db), order.by[0]]);
     if (status) patients = withStatus(ctx, patients, status);
     if (site) patients = patients.where('site', '=', site);
     if (searchWords(q ?? '').length) {
       patients = patients.where(await patientsMatching(ctx, q));
     }
-    const {items, next} = await page(patients, ctx.query, order);
-    ctx.audit(items.map(({id}) => id));
-    const views = await viewsAsJson(ctx, items);
-    ctx.reply.type('application/json');
-    return `{"items":[${views}],"next":${JSON.stringify(next)}}`;
+    const found = await page(patients, ctx.query, order);
+    ctx.audit(found.items.map(({id}) => id));
+    ctx.reply.type('application/json; charset=utf-8');
+    return pageAsJson(found, ctx.now);
   },
 };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {addDays} from '#domain/calendar.js';
 import {transact} from '../core/context.js';
 import {startClinic, TODAY} from '../plans/testing/clinic.js';
 import {patientOnPlan} from '../sessions/testing/story.js';
@@ -59,6 +60,21 @@ test('pages come in order, lose no namesake, and follow a rename', async () => {
     (await therapist.send('GET', '/patients?cursor=nonsense')).status,
     422,
   );
+});
+
+test('a row equals its record, also after a session and after midnight', async () => {
+  const profile = {name: '王 "Q" \\ }', notes: 'One\ttab\u0001\nand 🦵'};
+  const patient = await patientOnPlan(server, TODAY, {profile});
+  const {therapist, path} = patient;
+  const assertSame = async () =>
+    assert.deepEqual(await therapist.list('/patients'), [
+      await therapist.get(path),
+    ]);
+  await assertSame();
+  await patient.record(patient.exercise, -1);
+  await assertSame();
+  await server.clock(`${addDays(TODAY, 3)}T12:00:00Z`);
+  await assertSame();
 });
 
 test('sorting by activity puts the latest session first', async () => {

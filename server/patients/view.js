@@ -7,39 +7,44 @@ import {
 import {needsReview} from '#domain/patients/contraindications.js';
 import {todayOf} from './store.js';
 
-const factsOf = (row) => ({
-  id: row.id,
-  therapistId: row.therapistId,
-  name: row.name,
-  sex: row.sex,
-  birthDate: row.birthDate,
-  phone: row.phone,
-  site: row.site,
-  diagnosis: row.diagnosis,
-  surgeryDate: row.surgeryDate,
-  dischargeDate: row.dischargeDate,
-  contraindications: row.contraindications,
-  notes: row.notes,
-  createdAt: row.createdAt,
-  linkedAppUserId: row.linkedAppUserId,
-  linkedAt: row.linkedAt,
-  timeZone: row.timeZone,
-  nextFollowUp: row.nextFollowUp,
-  dischargedAt: row.dischargedAt,
-  dischargeReason: row.dischargeReason,
-});
+export const FACTS = [
+  'id',
+  'therapistId',
+  'name',
+  'sex',
+  'birthDate',
+  'phone',
+  'site',
+  'diagnosis',
+  'surgeryDate',
+  'dischargeDate',
+  'contraindications',
+  'notes',
+  'createdAt',
+  'linkedAppUserId',
+  'linkedAt',
+  'timeZone',
+  'nextFollowUp',
+  'dischargedAt',
+  'dischargeReason',
+];
 
-/** A patient as the API answers: the facts, and what follows from them today. */
-export function patientView(row, now) {
-  const today = todayOf(row, now);
+const factsOf = (row) =>
+  Object.fromEntries(FACTS.map((name) => [name, row[name]]));
+
+export function standingOf(row, today) {
   const hold = holdOn(row.care, today);
-  return Object.assign(factsOf(row), careSummary(row, today), {
+  return Object.assign(careSummary(row, today), {
     lastSessionOn: lastCompletedOn(row.care),
     pause: comingPause(row.care, today),
     hold: hold && {...hold, receivedAt: row.holdReceivedAt},
     needsReview: needsReview(row, today),
   });
 }
+
+/** A patient as the API answers: the facts, and what follows from them today. */
+export const patientView = (row, now) =>
+  Object.assign(factsOf(row), standingOf(row, todayOf(row, now)));
 
 /** A patient as the phone keeps it: facts only, so that it never goes stale. */
 export const syncedPatient = (row, invite) =>
