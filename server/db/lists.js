@@ -7,6 +7,9 @@ import memoize from 'lodash/memoize.js';
 /** A parameter whose value `read` takes from the list, on each run. */
 export const fromList = (read) => sql.val({read});
 
+/** A parameter that each run gives by name, after its list. */
+export const parameter = (name) => fromList((_list, named) => named[name]);
+
 /**
  * `build(db, list)` makes the query. `list.has(column)` is a condition on a list
  * of texts, and `list.rows(table, columns)` is a list of objects as the table
@@ -15,7 +18,7 @@ export const fromList = (read) => sql.val({read});
  */
 export function listStatement(build) {
   const compiled = new WeakMap();
-  return async (db, list) => {
+  return async (db, list, named) => {
     const {adapter} = db.getExecutor();
     if (!compiled.has(adapter)) {
       const query = build(db, {
@@ -27,8 +30,8 @@ export function listStatement(build) {
     const query = compiled.get(adapter);
     const result = await db.executeQuery({
       ...query,
-      parameters: query.parameters.map((parameter) =>
-        parameter?.read ? parameter.read(list) : parameter,
+      parameters: query.parameters.map((value) =>
+        value?.read ? value.read(list, named) : value,
       ),
       isReused: true,
       isPipelined: db.isTransaction,
@@ -40,8 +43,8 @@ export function listStatement(build) {
 /** A list statement that resolves with its rows. */
 export function listQuery(build) {
   const send = listStatement(build);
-  return async (db, list) => {
-    const {answer} = await send(db, list);
+  return async (db, list, named) => {
+    const {answer} = await send(db, list, named);
     return (await answer).rows;
   };
 }

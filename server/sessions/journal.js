@@ -1,23 +1,53 @@
 import groupBy from 'lodash/groupBy.js';
-import omitBy from 'lodash/omitBy.js';
 import {addDays, dateIn} from '#domain/calendar.js';
 import {publishedPlans} from '#domain/care/index.js';
 import {progressOf} from '#domain/progress/index.js';
+import {listQuery, parameter} from '../db/lists.js';
 import {ITEM_COLUMNS, RUN_COLUMNS} from './views.js';
 
 // Two weeks in any patient's zone, which can be a day behind UTC.
 const SYNCED_DAYS = 14;
 const NO_END = '9999-12-31';
 
-const withoutNulls = (record) => omitBy(record, (value) => value === null);
+const UNSENT = new Set(['therapistId', 'patientId', 'planId', 'searchText']);
 
-function compactSession(row, runs = []) {
-  const {therapistId, patientId, planId, searchText, ...session} = row;
-  return {
-    ...withoutNulls(session),
-    deviceRuns: runs.map(({sessionId, ...run}) => run),
-  };
+function withoutNulls(record, leftOut) {
+  const kept = {};
+  for (const field in record) {
+    if (record[field] !== null && !leftOut?.has(field))
+      kept[field] = record[field];
+  }
+  return kept;
 }
+
+const compactSession = (row, runs = []) =>
+  Object.assign(withoutNulls(row, UNSENT), {
+    deviceRuns: runs.map(({sessionId, ...run}) => run),
+  });
+
+const inPeriod = (db, patientIds) =>
+  db
+    .selectFrom('sessions')
+    .where(patientIds.has('sessions.patientId'))
+    .where('date', '>=', parameter('from'))
+    .where('date', '<=', parameter('to'));
+
+// Told how many patients there are, PostgreSQL reads the joined tables whole.
+const sessionsIn = listQuery((db, patientIds) =>
+  inPeriod(db, patientIds)
+    .innerJoin('planItems', 'planItems.id', 'sessions.planItemId')
+    .selectAll('sessions')
+    .select('planId')
+    .orderBy('date', 'desc')
+    .orderBy('sessions.id', 'desc'),
+);
+
+const runsIn = listQuery((db, patientIds) =>
+  inPeriod(db, patientIds)
+    .innerJoin('deviceRuns', 'deviceRuns.sessionId', 'sessions.id')
+    .select(RUN_COLUMNS.map((column) => `deviceRuns.${column}`))
+    .orderBy('startedAt'),
+);
 
 function planIdsOf(care, sessions, {from, to}) {
   const used = new Set(sessions.map(({planId}) => planId));
@@ -31,27 +61,9 @@ function planIdsOf(care, sessions, {from, to}) {
 
 /** Each patient's journal of a period, in three queries however many they are. */
 export async function journalsOf(db, patients, {from, to = NO_END}) {
-  const inPeriod = db
-    .selectFrom('sessions')
-    .where(
-      'sessions.patientId',
-      'in',
-      patients.map(({id}) => id),
-    )
-    .where('date', '>=', from)
-    .where('date', '<=', to);
-  const sessions = await inPeriod
-    .innerJoin('planItems', 'planItems.id', 'sessions.planItemId')
-    .selectAll('sessions')
-    .select('planId')
-    .orderBy('date', 'desc')
-    .orderBy('sessions.id', 'desc')
-    .execute();
-  const runs = await inPeriod
-    .innerJoin('deviceRuns', 'deviceRuns.sessionId', 'sessions.id')
-    .select(RUN_COLUMNS.map((column) => `deviceRuns.${column}`))
-    .orderBy('startedAt')
-    .execute();
+  const ids = patients.map(({id}) => id);
+  const sessions = await sessionsIn(db, ids, {from, to});
+  const runs = await runsIn(db, ids, {from, to});
 
   const sessionsByPatient = groupBy(sessions, 'patientId');
   const wanted = patients.map(({id, care}) => {
@@ -73,7 +85,9 @@ export async function journalsOf(db, patients, {from, to = NO_END}) {
   return wanted.map((each) => ({
     id: each.id,
     from,
-    items: each.planIds.flatMap((id) => itemsByPlan[id].map(withoutNulls)),
+    items: each.planIds.flatMap((id) =>
+      itemsByPlan[id].map((item) => withoutNulls(item)),
+    ),
     sessions: each.rows.map((row) =>
       compactSession(row, runsBySession[row.id]),
     ),

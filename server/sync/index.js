@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import uniq from 'lodash/uniq.js';
 import {z} from 'zod';
 import {wholeNumber} from '#domain/fields.js';
 import {after, decodeCursor, encodeCursor} from '../http/paging.js';
@@ -9,20 +10,23 @@ const cursorParts = z.tuple([z.uuid(), z.int32(), z.string(), z.string()]);
 const isPatientSlice = (kind) => /^patient[A-Z]/.test(kind);
 const isAboutPatient = (kind) => kind === 'patient' || isPatientSlice(kind);
 
-async function stillThere(ctx, patientIds) {
+async function patientsStillThere(ctx, marks) {
+  const slices = marks.filter(({kind}) => isPatientSlice(kind));
+  if (!slices.length) return new Set();
   const patients = await ctx
     .own('patients')
     .select('id')
-    .where('id', 'in', patientIds)
+    .where('id', 'in', uniq(slices.map(({id}) => id)))
     .execute();
-  return patients.map(({id}) => id);
+  return new Set(patients.map(({id}) => id));
 }
 
 async function withRecords(ctx, marks) {
+  const there = await patientsStillThere(ctx, marks);
   const changes = [];
   for (const [kind, ofKind] of Object.entries(groupBy(marks, 'kind'))) {
     const ids = ofKind.map(({id}) => id);
-    const wanted = isPatientSlice(kind) ? await stillThere(ctx, ids) : ids;
+    const wanted = ids.filter((id) => !isPatientSlice(kind) || there.has(id));
     const load = ctx.services.registry.synced[kind];
     const records = wanted.length ? await load(ctx, wanted) : [];
     const byId = new Map(records.map((record) => [record.id, record]));
