@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk.js';
 import {transact} from './context.js';
 
 const LARGEST_GROUP = 100;
-const LANES = 2;
+const LANES = 4;
 
 /** Takes the next group. An account's later calls wait, which keeps their order. */
 function takeGroup(waiting) {
