@@ -41,7 +41,9 @@ export async function openServer(settings, {extras = [], isCommand} = {}) {
     /** Finishes what is under way, then lets go of the database. */
     async close() {
       await Promise.all([app.close(), dueWork.stop()]);
-      await services.deviceUses.store();
+      await services.deviceUses
+        .store()
+        .catch((error) => services.logError(error, 'device uses'));
       await services.live.relay?.close();
       await services.db.destroy();
     },
