@@ -5,6 +5,7 @@ import {gzipSync} from 'node:zlib';
 import {transformAsync} from '@babel/core';
 import moment from 'moment-timezone/moment-timezone-utils.js';
 import {defineConfig} from 'vite';
+import usedIcons from './scripts/usedIcons.mjs';
 
 const beside = (path) => fileURLToPath(new URL(path, import.meta.url));
 const EXTENSIONS = ['.mjs', '.js', '.tsx', '.ts'];
@@ -62,7 +63,13 @@ const classicScript = {
 
 export default defineConfig({
   root: beside('web'),
-  plugins: [worklets, zonesOfThisCentury, classicScript, compressed],
+  plugins: [
+    worklets,
+    zonesOfThisCentury,
+    usedIcons(),
+    classicScript,
+    compressed,
+  ],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     alias: [

@@ -29,12 +29,7 @@
       crossorigin
       href="../src/assets/fonts/IBMPlexSans-SemiBold.ttf"
     />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"
-    />
+    <link rel="preload" as="font" crossorigin href="../build/icons.ttf" />
   </head>
   <body>
     <main id="app"></main>

@@ -12,7 +12,8 @@
 }
 @font-face {
   font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  /* scripts/usedIcons.mjs writes it. */
+  src: url('../build/icons.ttf');
   font-display: block;
 }
 
