@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import {Component} from 'react';
-import {EmptyState, Screen} from '../components';
+import {EmptyState, Screen} from '../components/basics';
 
 /** Keeps a fault in one screen from closing the app. */
 export default class CrashBoundary extends Component {

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
-import {BarText, Dot, Icon, Tappable, Text} from '../components';
+import {BarText, Dot, Icon, Tappable, Text} from '../components/basics';
 import {useTranslation} from '../hook/useTranslation';
 
 function Tab({name, icon, useBadge, selected, onPress}) {

@@ -1,5 +1,5 @@
 import {useDeferredValue, useState} from 'react';
-import {Loading} from '../components';
+import {Loading} from '../components/basics';
 import {OverlayProvider} from '../components/Overlay';
 import {useAccount, useSession} from '../hook/data';
 import ActivityAgent from '../screen/Activities/ActivityAgent';

@@ -1,4 +1,4 @@
-import {Button, EmptyState, useConfirm} from '../../components';
+import {Button, EmptyState, useConfirm} from '../../components/basics';
 import {useSession} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 

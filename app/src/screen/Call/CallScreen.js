@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
-import {Avatar, Text} from '../../components';
+import {Avatar, Text} from '../../components/basics';
 import TopLayer from '../../device/TopLayer';
 import {StreamView} from '../../device/webrtc';
 import {useRecord} from '../../hook/data';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import min from 'lodash/min';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../assets/styles';
-import {Badge, Dot, Icon, Row, Tappable} from '../../components';
+import {Badge, Dot, Icon, Row, Tappable} from '../../components/basics';
 import useDueList from '../../hook/useDueList';
 import useIsCramped from '../../hook/useIsCramped';
 import useRingingCount from '../../hook/useRingingCount';

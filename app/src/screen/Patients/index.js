@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {sortCases} from '#domain/patients/caseload.js';
-import {List, Screen} from '../../components';
+import {List, Screen} from '../../components/basics';
 import {useHasSynced, useIsOnline, useRefresh} from '../../hook/data';
 import {useCaseload} from '../../hook/useCaseload';
 import useServerAccess from '../../hook/useServerAccess';

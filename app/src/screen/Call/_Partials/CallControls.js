@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
-import {Icon, Tappable, Text} from '../../../components';
+import {Icon, Tappable, Text} from '../../../components/basics';
 import {useTranslation} from '../../../hook/useTranslation';
 
 const LABEL_SCALE = 1.4;

@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {layout} from '../../../assets/styles';
-import {Button, Text} from '../../../components';
+import {Button, Text} from '../../../components/basics';
 import {openSettings} from '../../../device/permissions';
 import {useTranslation} from '../../../hook/useTranslation';
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../../assets/styles';
-import {Button, Icon, Tappable, Text} from '../../../components';
+import {Button, Icon, Tappable, Text} from '../../../components/basics';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {ATTENTION_KINDS} from './attentionKinds';

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {countByStatus} from '#domain/patients/caseload.js';
-import {List} from '../../../components';
+import {List} from '../../../components/basics';
 import {useReadAhead, useRefresh} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import ListControls from './ListControls';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {PATIENT_STATUSES} from '#domain/care/index.js';
 import {CASE_ORDERS} from '#domain/patients/caseload.js';
 import {colors, layout, space} from '../../../assets/styles';
-import {Chip, Segments, useActionSheet} from '../../../components';
+import {Chip, Segments, useActionSheet} from '../../../components/basics';
 import {useAccount} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 

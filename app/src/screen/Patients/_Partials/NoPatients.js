@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {EmptyState} from '../../../components';
+import {EmptyState} from '../../../components/basics';
 import useServerAccess from '../../../hook/useServerAccess';
 import {useTranslation} from '../../../hook/useTranslation';
 

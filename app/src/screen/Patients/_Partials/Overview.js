@@ -3,7 +3,7 @@ import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {caseloadTotals} from '#domain/patients/caseload.js';
 import {layout, space} from '../../../assets/styles';
-import {BarText, Row, Section, Text} from '../../../components';
+import {BarText, Row, Section, Text} from '../../../components/basics';
 import {useAttention} from '../../../hook/useCaseload';
 import {useTranslation} from '../../../hook/useTranslation';
 import DueSummary from '../../FollowUps/DueSummary';

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {comingPause} from '#domain/care/index.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
-import {Avatar, Dot, Row, Text} from '../../../components';
+import {Avatar, Dot, Row, Text} from '../../../components/basics';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';

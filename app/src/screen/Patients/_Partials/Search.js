@@ -2,7 +2,7 @@ import {startTransition, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {prepareSearch} from '#domain/patients/caseload.js';
 import {colors, layout, space} from '../../../assets/styles';
-import {SearchField} from '../../../components';
+import {SearchField} from '../../../components/basics';
 import {useTranslation} from '../../../hook/useTranslation';
 import SearchResults from './SearchResults';
 

@@ -1,6 +1,6 @@
 import {memo, useMemo, useState} from 'react';
 import {searchCases} from '#domain/patients/caseload.js';
-import {List} from '../../../components';
+import {List} from '../../../components/basics';
 import {useReadAhead, useReadAheadOf, useRefresh} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {renderCase} from './PatientRow';

@@ -1,0 +1,20 @@
+// For what the start draws. The whole index would also load the forms, the charts and the video player.
+export {default as Avatar} from './Avatar';
+export {default as Badge, Dot} from './Badge';
+export {default as Banner} from './Banner';
+export {default as BarText} from './BarText';
+export {default as Button} from './Button';
+export {default as Chips, Chip} from './Chips';
+export {default as EmptyState, ErrorState} from './EmptyState';
+export {default as Icon} from './Icon';
+export {default as IconButton} from './IconButton';
+export {default as List} from './List';
+export {default as Loading} from './Loading';
+export {useActionSheet, useConfirm, useToast} from './Overlay';
+export {default as Row} from './Row';
+export {default as Screen} from './Screen';
+export {default as SearchField} from './SearchField';
+export {default as Section} from './Section';
+export {default as Segments} from './Segments';
+export {default as Tappable} from './Tappable';
+export {default as Text} from './Text';
