@@ -5,11 +5,9 @@ import './src/assets/translations';
 import {KeyboardProvider} from './src/device/keyboard';
 import './src/services/endpoints';
 import {DataProvider} from './src/hook/data';
-import useDeviceZone from './src/hook/useDeviceZone';
 import Navigation from './src/navigation';
 
 export default function App() {
-  useDeviceZone();
   return (
     <SafeAreaProvider>
       <KeyboardProvider>

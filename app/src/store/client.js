@@ -66,7 +66,8 @@ export function createClient(device) {
         orFail(async () => session === entered && leave('expired')),
     });
     publish({status: 'signedIn', workspace});
-    workspace.wake();
+    // The saved list is drawn first.
+    setTimeout(() => state.workspace === workspace && workspace.wake());
   }
 
   async function resume() {

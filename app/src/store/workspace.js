@@ -4,6 +4,7 @@ import {api} from '../services/api';
 import {failure} from '../services/failure';
 import {createRequester} from '../services/request';
 import {createSocket} from '../services/socket';
+import {setDisplayZone} from '../utils/format';
 import {persistedLists} from './cachedLists';
 import {createStore} from './createStore';
 import {createDrafts} from './drafts';
@@ -88,13 +89,12 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     return hasWorked;
   }
 
-  const tick = () =>
-    store.dispatch(
-      statusChanged({
-        now: new Date().toISOString(),
-        timeZone: device.deviceTimeZone(),
-      }),
-    );
+  function setClock(timeZone) {
+    setDisplayZone(timeZone);
+    store.dispatch(statusChanged({now: new Date().toISOString(), timeZone}));
+  }
+
+  const tick = () => setClock(device.deviceTimeZone());
 
   socket.on('ready', () => {
     store.dispatch(statusChanged({socketReady: true}));
@@ -126,7 +126,8 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
       persistor = persistStore(store, null, resolve);
     }),
   ]);
-  tick();
+  // A browser is slow to name its zone, so until the first wake it is the last one reported.
+  setClock(knownZone() ?? account.timeZone);
 
   return {
     account,
