@@ -62,6 +62,27 @@ test('an edit that cannot get through waits for its backoff, although downloads 
   expect(tries[2] - tries[0]).toBeGreaterThan(700);
 });
 
+test('an edit that fails during an earlier download is still tried again', async () => {
+  const {therapist, phone, id, path} = await bench.caseload();
+  let finishDownload;
+  let hasDropped = false;
+  phone.network = async (url, options) => {
+    if (options.method !== 'GET' && !hasDropped) {
+      hasDropped = true;
+      throw new TypeError('Dropped.');
+    }
+    if (!finishDownload) await new Promise((go) => (finishDownload = go));
+    return fetch(url, options);
+  };
+  phone.workspace.refresh();
+  await until(() => finishDownload);
+  await editProfile(phone, id, {notes: 'Week 2'});
+  await until(() => hasDropped);
+  finishDownload();
+  await until(() => phone.unsent().length === 0);
+  expect((await therapist.get(path)).notes).toBe('Week 2');
+});
+
 test('a patient created offline and edited twice ends on the last text, with no conflict', async () => {
   const {therapist, phone} = await bench.caseload();
   phone.cutNetwork();

@@ -10,8 +10,10 @@ export function createSynchroniser({outbox, replica, request, beforeSending}) {
   const send = () => beforeSending().then(sender.send);
   const retry = retrying(refresh);
   let stopped = false;
+  let failures = 0;
 
   function retryLater() {
+    failures += 1;
     if (!stopped) retry.later();
   }
 
@@ -35,10 +37,12 @@ export function createSynchroniser({outbox, replica, request, beforeSending}) {
 
   /** Never rejects. Resolves to whether everything got through. */
   async function refresh() {
+    const failuresBefore = failures;
     const hasSent = await succeeds(send);
     const hasDownloaded = await download();
-    if (hasSent && hasDownloaded) retry.reset();
-    else if (hasDownloaded) await succeeds(sender.setAsideFaulty);
+    // A later run may have failed meanwhile, and its retry must stand.
+    if (failures === failuresBefore) retry.reset();
+    else if (!hasSent && hasDownloaded) await succeeds(sender.setAsideFaulty);
     return hasSent && hasDownloaded;
   }
 
