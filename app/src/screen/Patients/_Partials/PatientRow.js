@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import memoize from 'lodash/memoize';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {comingPause} from '#domain/care/index.js';
@@ -25,13 +26,25 @@ function standingOf(t, {patient, summary, today, awaitsLink}) {
   return summary.activePlan?.title ?? t('row.noPlan');
 }
 
+// Rows share a few dozen figures, and wording one takes longer than drawing it.
+const figureOf = memoize(
+  (adherence, t) =>
+    adherence.percent === null
+      ? {percent: t('adherence.none')}
+      : {
+          percent: t('adherence.percent', adherence),
+          fraction: t('adherence.fraction', adherence),
+        },
+  ({completed, scheduled}) => `${completed}/${scheduled}`,
+);
+
 function PatientRow(thisCase) {
   const {t} = useTranslation('patients');
   const navigation = useNavigation();
   const isCramped = useIsCramped();
   const {patient, summary, band} = thisCase;
   const {adherence, missed} = summary;
-  const hasFigure = adherence.percent !== null;
+  const {percent, fraction} = figureOf(adherence, t);
   const standing = standingOf(t, thisCase);
   const unsent = patient.unsent && t(`unsent.${patient.unsent}`);
   return (
@@ -54,11 +67,11 @@ function PatientRow(thisCase) {
       right={
         <View style={isCramped ? layout.row : styles.figure}>
           <Text variant="subheading" tone={BAND_TONES[band] ?? 'muted'}>
-            {t(hasFigure ? 'adherence.percent' : 'adherence.none', adherence)}
+            {percent}
           </Text>
-          {hasFigure && (
+          {fraction && (
             <Text variant="caption" tone="muted">
-              {t('adherence.fraction', adherence)}
+              {fraction}
             </Text>
           )}
         </View>
