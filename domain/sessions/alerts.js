@@ -18,6 +18,13 @@ export const isOverCurrent = ({peakMa}, {maxMa}) =>
 export const readingOf = ({kind, peakMa, painAfter}) =>
   kind === 'over-current' ? peakMa : painAfter;
 
+/** `{reading, acknowledgedAt, note}` for each reading that was acknowledged. */
+export function acknowledgementsOf(alert) {
+  const {acknowledgedAt, note, earlierAcknowledgements: earlier = []} = alert;
+  const latest = {reading: readingOf(alert), acknowledgedAt, note};
+  return acknowledgedAt ? [...earlier, latest] : earlier;
+}
+
 /** Over-current first, then the newest. */
 export const byUrgency = (a, b) =>
   (b.kind === 'over-current') - (a.kind === 'over-current') ||

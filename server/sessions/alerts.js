@@ -1,5 +1,5 @@
 import {acknowledgementEntry} from '#domain/history/timeline.js';
-import {readingOf} from '#domain/sessions/alerts.js';
+import {acknowledgementsOf, readingOf} from '#domain/sessions/alerts.js';
 import {newId} from '../core/ids.js';
 import {recordHistory} from '../history/record.js';
 import {page} from '../http/paging.js';
@@ -11,12 +11,6 @@ export const alertView = ({therapistId, facts, ...alert}) => ({
 
 const openAlerts = (ctx) =>
   ctx.own('alerts').selectAll().where('acknowledgedAt', 'is', null);
-
-const acknowledgementsOf = (alert) => {
-  const {acknowledgedAt, note, earlierAcknowledgements: earlier} = alert;
-  const latest = {reading: readingOf(alert), acknowledgedAt, note};
-  return acknowledgedAt ? [...earlier, latest] : earlier;
-};
 
 /** A session has one alert of each kind. A worse reading replaces its own, and reopens it. */
 export async function raiseAlert(ctx, session, item, kind, reported) {

@@ -19,6 +19,10 @@ export function painChange({painBefore, painAfter}) {
 
 export const alertTitle = (kind) => t(`alerts.kinds.${kind}`);
 
+/** Such as "90 mA" or "Pain 7". */
+export const readingWords = (kind, reading) =>
+  kind === 'pain' ? painChange({painAfter: reading}) : milliamps(reading);
+
 /** What raised an alert, in a sentence. */
 export function alertFacts(kind, {peakMa, maxMa, painBefore, painAfter}) {
   if (kind === 'over-current') {

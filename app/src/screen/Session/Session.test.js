@@ -45,6 +45,19 @@ test('shows the device log, pain, comment and an acknowledged note', async () =>
   await see('Pain alert');
 });
 
+test('a note stays when a worse reading reopens its alert', async () => {
+  const story = await start();
+  const session = await story.record(story.exercise, 0, {painAfter: 7});
+  const [{id}] = await story.therapist.list('/alerts');
+  await story.therapist.post(`/alerts/${id}/acknowledge`, {note: 'Ice it'});
+  await story.record(story.exercise, 0, {painAfter: 9});
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+
+  await see('Worse since you acknowledged it');
+  await see('Ice it');
+  await see(/^Pain alert\s· Pain 7\s· /);
+});
+
 test('feedback survives a restart as a draft, and goes out on reconnecting', async () => {
   const story = await start();
   const session = await story.record(story.exercise, 0, {setsDone: 1});

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {isScheduled} from '#domain/care/index.js';
+import {acknowledgementsOf} from '#domain/sessions/alerts.js';
 import {layout} from '../../assets/styles';
 import {
   Badge,
@@ -15,7 +16,7 @@ import {useSessionRecord} from '../../hook/useJournal';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatDateTime, formatLongDay} from '../../utils/format';
 import {fieldText, joined} from '../../utils/planWords';
-import {alertTitle} from '../../utils/sessionWords';
+import {alertTitle, readingWords} from '../../utils/sessionWords';
 import AlertsSection from '../Progress/AlertsSection';
 import DeviceLog from './_Partials/DeviceLog';
 import Feedback from './_Partials/Feedback';
@@ -58,14 +59,20 @@ function Heading({patient, session}) {
 
 function Acknowledged({alerts}) {
   const {t} = useTranslation('progress');
-  const closed = alerts.filter(({acknowledgedAt}) => acknowledgedAt);
+  const closed = alerts.flatMap((alert) =>
+    acknowledgementsOf(alert).map((each) => ({kind: alert.kind, ...each})),
+  );
   if (closed.length === 0) return null;
   return (
     <Section title={t('session.acknowledged')}>
-      {closed.map(({id, kind, acknowledgedAt, note}) => (
+      {closed.map(({kind, reading, acknowledgedAt, note}) => (
         <Fact
-          key={id}
-          label={joined([alertTitle(kind), formatDateTime(acknowledgedAt)])}
+          key={`${kind} ${reading}`}
+          label={joined([
+            alertTitle(kind),
+            readingWords(kind, reading),
+            formatDateTime(acknowledgedAt),
+          ])}
           value={note ?? t('session.noNote')}
         />
       ))}

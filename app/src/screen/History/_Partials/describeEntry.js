@@ -11,8 +11,8 @@ import {joined} from '../../../utils/planWords';
 import {
   alertFacts,
   alertTitle,
-  milliamps,
   painChange,
+  readingWords,
 } from '../../../utils/sessionWords';
 import {translatorFor} from '../../../utils/translator';
 
@@ -89,13 +89,10 @@ function alert(data) {
       title: t(`acknowledged.${alertKind}`),
       detail: joined([
         itemName,
-        reading != null &&
-          (alertKind === 'pain'
-            ? painChange({painAfter: reading})
-            : milliamps(reading)),
+        reading != null && readingWords(alertKind, reading),
       ]),
       text: data.note,
-      // No other screen shows the note.
+      // Offline, no other screen may have the note.
       isWhole: true,
       opens,
     };
