@@ -7,7 +7,6 @@ const MOST_PREPARED = 400;
 const MOST_PREPARED_PARAMETERS = 30;
 // A long run of writes, such as a restore, must not pile up in memory.
 const MOST_UNANSWERED = 12;
-const ABORTED = '25P02';
 
 const BEGIN = {...CompiledQuery.raw('begin'), isPipelined: true};
 const COMMIT = CompiledQuery.raw('commit');
@@ -22,8 +21,8 @@ class Connection {
   #names = new Map();
   #flushing = null;
   #unanswered = 0;
-  /** The first error since the latest `begin`. */
-  failure = null;
+  /** `{failure}`, with its first error, while one is open. */
+  transaction = null;
   isBroken = false;
 
   constructor(client) {
@@ -62,15 +61,15 @@ class Connection {
     // Given its options as an object, pg spends longer copying them than sending.
     const statement = new pg.Query(query.sql, query.parameters);
     statement.name = this.#nameOf(query);
+    const {transaction} = this;
     this.#unanswered++;
     return new Promise((resolve, reject) =>
       this.client.query(statement, (error, result) => {
         this.#unanswered--;
-        if (!error) return resolve(resultOf(result));
-        // The first failure of a transaction is the cause of those behind it.
-        const mayFollow = query.isPipelined || error.code === ABORTED;
-        this.failure ??= error;
-        reject(mayFollow ? this.failure : error);
+        // A transaction's first failure, even of its `begin`, fails all behind it.
+        const failure = transaction ? (transaction.failure ??= error) : error;
+        if (failure) reject(failure);
+        else resolve(resultOf(result));
       }),
     );
   }
@@ -108,17 +107,18 @@ export class PipeliningDriver {
   }
 
   async beginTransaction(connection) {
-    connection.failure = null;
+    connection.transaction = {};
     await connection.executeQuery(BEGIN);
   }
 
   async commitTransaction(connection) {
-    // After a failed statement, PostgreSQL answers a commit by rolling back.
+    // After a failed statement PostgreSQL rolls back instead, and this rejects.
     await connection.executeQuery(COMMIT);
-    if (connection.failure) throw connection.failure;
+    connection.transaction = null;
   }
 
   async rollbackTransaction(connection) {
+    connection.transaction = null;
     connection.isBroken = true;
     await connection.executeQuery(ROLLBACK);
     connection.isBroken = false;

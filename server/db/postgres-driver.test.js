@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {EventEmitter, once} from 'node:events';
 import {after, beforeEach, describe, test} from 'node:test';
 import {sql} from 'kysely';
+import pg from 'pg';
 import {createTestDatabase} from '../testing/database.js';
 import {engineOf, openDatabase} from './index.js';
 import {insertAll, updateAll} from './lists.js';
@@ -33,6 +34,20 @@ describe(
       await assert.rejects(cut);
       await inTransaction((next) => insertAll(next, 'things', [{id: 'c'}]));
       assert.deepEqual(await stored(), [{id: 'c', note: null}]);
+    });
+
+    test('are not sent once a read shows that `begin` failed', async (t) => {
+      const {query} = pg.Client.prototype;
+      t.mock.method(pg.Client.prototype, 'query', function (statement, done) {
+        if (statement.text === 'begin') statement.text = 'begin wrongly';
+        return query.call(this, statement, done);
+      });
+      const unbegun = inTransaction(async (transaction) => {
+        await sql`select 1`.execute(transaction);
+        await insertAll(transaction, 'things', [{id: 'a'}]);
+      });
+      await assert.rejects(unbegun, /wrongly/);
+      assert.deepEqual(await stored(), []);
     });
 
     test('name a deadlock as the cause, so that it can be tried again', async () => {
