@@ -116,8 +116,12 @@ export function createReplica({store, vaults, request}) {
     if (damaged) await startOver();
     let page;
     let pages = 0;
+    let coming;
     do {
-      page = await fetchPage({cursor: position.cursor});
+      page = await (coming ?? fetchPage({cursor: position.cursor}));
+      // The next page travels while this one is stored, but never ahead of the preview, which would be newer.
+      coming = page.more && pages > 0 ? fetchPage({cursor: page.cursor}) : null;
+      coming?.catch(() => {});
       if (page.reset) await startOver();
       await accept(page);
       if (page.more && pages === 0 && !position.updatedAt) await preview();
