@@ -104,7 +104,7 @@ export default function ActivityList() {
     <List
       cards
       {...listState}
-      initialNumToRender={4}
+      initialNumToRender={6}
       keyboardDismissMode="on-drag"
       sections={sections}
       renderItem={renderItem}
