@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {radius, sizes, tones} from '../assets/styles';
+import {radius, sizes, tints} from '../assets/styles';
 import useIsCramped from '../hook/useIsCramped';
 import Text from './Text';
 
@@ -15,9 +15,9 @@ function initialsOf(name) {
 /** Only a decoration, so it leaves its room to large text. */
 export default function Avatar({name, tone = 'info', size = sizes.target}) {
   if (useIsCramped()) return null;
-  const circle = {width: size, height: size, backgroundColor: tones[tone].tint};
+  const circle = {width: size, height: size};
   return (
-    <View aria-hidden style={[styles.circle, circle]}>
+    <View aria-hidden style={[styles.circle, tints[tone], circle]}>
       <Text
         maxFontSizeMultiplier={1}
         variant={size > sizes.control ? 'title' : 'strong'}

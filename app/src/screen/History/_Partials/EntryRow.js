@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {layout, radius, sizes, space, tones} from '../../../assets/styles';
+import {layout, radius, sizes, space, tints} from '../../../assets/styles';
 import {Badge, Icon, Photo, Row, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
@@ -33,7 +33,7 @@ function EntryRow({entry, patientId, dated, ruled}) {
   return (
     <Row ruled={ruled} onPress={opens && open} chevron={false}>
       <View style={styles.entry}>
-        <View style={[styles.disc, {backgroundColor: tones[tone].tint}]}>
+        <View style={[styles.disc, tints[tone]]}>
           <Icon name={icon} tone={tone} size={sizes.iconSmall} />
         </View>
         <View style={styles.words}>
