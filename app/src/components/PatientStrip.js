@@ -35,7 +35,7 @@ export default function PatientStrip({patient, callable}) {
     <View style={[layout.row, styles.strip]}>
       <Frame {...link} style={styles.words}>
         <View style={styles.name}>
-          <Text variant="strong" numberOfLines={2} style={layout.shrink}>
+          <Text variant="strong" numberOfLines={2} style={styles.nameText}>
             {name}
           </Text>
           {isLink && (
@@ -63,4 +63,6 @@ const styles = StyleSheet.create({
   },
   words: {flex: 1, justifyContent: 'center'},
   name: {flexDirection: 'row', alignItems: 'center'},
+  // Without the minimum, one long word pushes the chevron under the Call button.
+  nameText: {flexShrink: 1, minWidth: 0},
 });
