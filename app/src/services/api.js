@@ -25,17 +25,20 @@ export const api = createApi({
       : undefined,
 });
 
-/** Options for a query's hook. Its screen is then not drawn again each time that a request starts or ends with nothing new. */
-export const ON_NEWS_ONLY = {
+const watching = (...fields) => ({
   selectFromResult: (result) =>
-    pick(result, [
-      'currentData',
-      'error',
-      'isUninitialized',
-      'hasNextPage',
-      'isFetchingNextPage',
-    ]),
-};
+    pick(result, ['currentData', 'error', ...fields]),
+});
+
+/** Options for a query's hook. Its screen is then not drawn again each time that a request starts or ends with nothing new. */
+export const ON_NEWS_ONLY = watching('isUninitialized');
+
+/** The same for `usePagedRows`, which must also know when a request runs. */
+export const ON_PAGING_ONLY = watching(
+  'hasNextPage',
+  'isFetching',
+  'isFetchingNextPage',
+);
 
 /** The definition of an infinite query over one of the server's `{items, next}` lists. */
 export const pagedList = (requestFor) => ({

@@ -12,3 +12,4 @@ export * from './useLatest';
 export * from './usePagedRows';
 export {RestWhile} from './RestWhile';
 export {useReadAhead, useReadAheadOf} from './useReadAhead';
+export {useNextPage} from './useNextPage';

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {useNextPage} from './useNextPage';
 
 /** Turns the result of an infinite query over `pagedList` into the props of a List. */
 export function usePagedRows(query) {
@@ -11,9 +12,6 @@ export function usePagedRows(query) {
     // The header says that the app is offline, and the last copy shows.
     error: data && query.error?.code === 'offline' ? undefined : query.error,
     onRefresh: query.refetch,
-    onEndReached() {
-      // While a request runs, this only joins it.
-      if (query.hasNextPage) query.fetchNextPage();
-    },
+    onEndReached: useNextPage(query),
   };
 }

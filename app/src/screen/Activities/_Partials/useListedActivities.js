@@ -3,7 +3,12 @@ import uniqBy from 'lodash/uniqBy';
 import {useEffect, useMemo, useState} from 'react';
 import {matcherFor} from '#domain/activities/filter.js';
 import {byStart, hasEnded} from '#domain/activities/timing.js';
-import {useHasSynced, useRecords, useRefresh} from '../../../hook/data';
+import {
+  useHasSynced,
+  useNextPage,
+  useRecords,
+  useRefresh,
+} from '../../../hook/data';
 import {
   useCatalogueInfiniteQuery,
   useFoundActivitiesInfiniteQuery,
@@ -41,6 +46,7 @@ function useUpcoming(filter, matches, {isOnline, now}) {
   const shown = wanted.currentData ? wanted : catalogue;
   const isFound = shown === found;
   const {currentData} = shown;
+  const nextPage = useNextPage(wanted);
 
   const activities = useMemo(
     () =>
@@ -56,10 +62,7 @@ function useUpcoming(filter, matches, {isOnline, now}) {
     loadedAt: shown.fulfilledTimeStamp,
     loading: !wanted.currentData && !wanted.error,
     loadingMore: wanted.isFetchingNextPage,
-    onEndReached() {
-      if (isOnline && wanted.hasNextPage && !wanted.isFetching)
-        wanted.fetchNextPage();
-    },
+    onEndReached: isOnline ? nextPage : undefined,
     onRefresh: wanted.isUninitialized ? catalogue.refetch : wanted.refetch,
   };
 }
