@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {withConsultation} from '../server/consultations/testing/consulting.js';
+import {withConsultation} from '../server/features/consultations/testing/consulting.js';
 import {until} from '../server/testing/until.js';
 import {startApp} from './support/index.js';
 import {startRelay} from './support/relay.js';

@@ -4,7 +4,7 @@ import {addMinutes} from '#domain/calendar.js';
 import {
   textIn,
   withConsultation,
-} from '../server/consultations/testing/consulting.js';
+} from '../server/features/consultations/testing/consulting.js';
 import {SAMPLE_LOGIN} from '../server/stand-in/sample/login.js';
 import {startApp} from './support/index.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {dateIn} from '#domain/calendar.js';
 import {anExercise} from '#domain/plans/testing/items.js';
-import {patientOnPlan} from '../server/sessions/testing/story.js';
+import {patientOnPlan} from '../server/features/sessions/testing/story.js';
 import {startApp} from './support/index.js';
 
 const {server, openPhone} = await startApp();

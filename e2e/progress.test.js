@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {anElectro, anExercise} from '#domain/plans/testing/items.js';
-import {patientOnPlan} from '../server/sessions/testing/story.js';
+import {patientOnPlan} from '../server/features/sessions/testing/story.js';
 import {until} from '../server/testing/until.js';
 import {startApp} from './support/index.js';
 

@@ -1,10 +1,10 @@
-import {createDueWork} from './core/due-work.js';
-import {isLoopback} from './core/loopback.js';
-import {OperatorError} from './core/operator-error.js';
-import {openServices} from './core/services.js';
-import {features} from './features.js';
-import {buildApp} from './http/app.js';
-import {commandRelay} from './live/sqlite-relay.js';
+import {createDueWork} from './base/requests/due-work.js';
+import {isLoopback} from './base/core/loopback.js';
+import {OperatorError} from './base/core/operator-error.js';
+import {openServices} from './base/requests/services.js';
+import {features} from './features/index.js';
+import {buildApp} from './base/http/app.js';
+import {commandRelay} from './base/live/sqlite-relay.js';
 
 function refusePlainHttp({standIn, host, tls, trustedProxies}) {
   if (standIn || tls || trustedProxies || isLoopback(host)) return;
@@ -17,7 +17,7 @@ async function openRelay(services, isCommand) {
   if (!services.settings.databaseUrl) {
     return isCommand ? commandRelay(services) : null;
   }
-  const {postgresRelay} = await import('./live/postgres-relay.js');
+  const {postgresRelay} = await import('./base/live/postgres-relay.js');
   return postgresRelay(services);
 }
 

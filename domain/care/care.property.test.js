@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {addDays, datesFrom} from '../calendar.js';
 import * as rules from './index.js';
-import {courseOfTherapy, playCourse} from './testing/careSteps.js';
+import {courseOfTherapy, playCourse} from './testing/care-steps.js';
 
 function digestSubject() {
   const subject = {care: rules.NO_CARE};

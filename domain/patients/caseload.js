@@ -7,7 +7,7 @@ import {
   percentOf,
 } from '../care/index.js';
 import {fold, hasEveryWord, searchWords} from '../search.js';
-import {searchTextOf} from './searchText.js';
+import {searchTextOf} from './search-text.js';
 
 // Sessions that are still due today do not make a patient "low".
 function bandOf({care}, {adherence}, today) {

@@ -1,7 +1,7 @@
 // Walks the registered routes, so a route that is added later is covered too.
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createRegistry} from '../core/registry.js';
+import {createRegistry} from '../base/core/registry.js';
 import {
   idsFor,
   pathOf,

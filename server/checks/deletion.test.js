@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {anExercise, aPlan} from '#domain/plans/testing/items.js';
-import {engineOf, openDatabase} from '../db/index.js';
-import {migrate} from '../db/migrate.js';
-import {tablesOf} from '../db/tables.js';
+import {engineOf, openDatabase} from '../base/db/index.js';
+import {migrate} from '../base/db/migrate.js';
+import {tablesOf} from '../base/db/tables.js';
 import {createTestDatabase} from '../testing/database.js';
 import {PHOTO} from '../testing/people.js';
 import {startTestServer} from '../testing/server.js';

@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import {Command} from 'commander';
-import {OperatorError} from '../core/operator-error.js';
-import {features} from '../features.js';
-import {ApiError} from '../http/errors.js';
+import {OperatorError} from '../base/core/operator-error.js';
+import {features} from '../features/index.js';
+import {ApiError} from '../base/core/errors.js';
 import {onDatabase} from './on-database.js';
 import {serverCommands} from './serve.js';
 

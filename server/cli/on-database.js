@@ -1,6 +1,6 @@
 import {inProcessClient, operatorToken} from '../client/in-process.js';
-import {readSettings} from '../core/settings.js';
-import {requireDatabase} from '../db/index.js';
+import {readSettings} from '../base/core/settings.js';
+import {requireDatabase} from '../base/db/index.js';
 import {openServer} from '../server.js';
 
 /**

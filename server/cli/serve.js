@@ -1,5 +1,5 @@
 import {setFlagsFromString} from 'node:v8';
-import {readSettings} from '../core/settings.js';
+import {readSettings} from '../base/core/settings.js';
 import {openServer} from '../server.js';
 
 const PATIENCE_MS = 15_000;

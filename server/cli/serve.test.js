@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {execFileSync} from 'node:child_process';
 import {readdirSync, readFileSync, statSync} from 'node:fs';
-import {openDatabase} from '../db/index.js';
+import {openDatabase} from '../base/db/index.js';
 import {createTestDatabase} from '../testing/database.js';
 import {PHOTO} from '../testing/people.js';
 import {runCommand, startServerProcess} from '../testing/process.js';

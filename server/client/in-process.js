@@ -1,5 +1,5 @@
 import {Readable} from 'node:stream';
-import {issueToken} from '../accounts/devices.js';
+import {issueToken} from '../base/tokens/devices.js';
 
 import {apiClient} from './api-client.js';
 

@@ -1,4 +1,4 @@
-import {issueToken} from '../accounts/devices.js';
+import {issueToken} from '../base/tokens/devices.js';
 import {SAMPLE_LOGIN} from '../stand-in/sample/index.js';
 
 /** The sample's therapist, and the companion of each patient who has one. */

@@ -1,4 +1,4 @@
-import {readSettings} from '../core/settings.js';
+import {readSettings} from '../base/core/settings.js';
 import {startStandIn} from '../stand-in/index.js';
 import {createTestDatabase} from './database.js';
 import {peopleOn} from './people.js';

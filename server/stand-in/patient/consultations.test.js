@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
-import {textIn} from '../../consultations/testing/consulting.js';
+import {textIn} from '../../features/consultations/testing/consulting.js';
 import {PHOTO} from '../../testing/people.js';
 import {runCommand} from '../../testing/process.js';
 import {startTestServer} from '../../testing/server.js';

@@ -4,7 +4,7 @@ import {openSettings} from 'react-native-permissions';
 import {
   offerIn,
   withConsultation,
-} from '../../../../server/consultations/testing/consulting';
+} from '../../../../server/features/consultations/testing/consulting';
 import {
   control,
   open,

@@ -4,7 +4,7 @@ import {
   textIn,
   withConsultation,
   withRequest,
-} from '../../../../server/consultations/testing/consulting';
+} from '../../../../server/features/consultations/testing/consulting';
 import {
   control,
   currentScreen,

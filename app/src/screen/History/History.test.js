@@ -1,7 +1,7 @@
 import {act} from '@testing-library/react-native';
 import {Linking, SectionList} from 'react-native';
 import {dateIn} from '#domain/calendar.js';
-import {patientOnPlan} from '../../../../server/sessions/testing/story';
+import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {PHOTO} from '../../../../server/testing/people';
 import {
   control,

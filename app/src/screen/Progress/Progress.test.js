@@ -1,6 +1,6 @@
 import {act, fireEvent} from '@testing-library/react-native';
 import {dateIn} from '#domain/calendar.js';
-import {patientOnPlan} from '../../../../server/sessions/testing/story';
+import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
   control,
   currentScreen,

@@ -1,5 +1,5 @@
 import {dateIn} from '#domain/calendar.js';
-import {patientOnPlan} from '../../../../server/sessions/testing/story';
+import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
   field,
   fill,

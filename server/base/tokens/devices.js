@@ -1,0 +1,82 @@
+import {addMinutes} from '#domain/calendar.js';
+import {hashSecret, newId, newSecret} from '../core/ids.js';
+import {listQuery} from '../db/lists.js';
+import {together} from '../db/together.js';
+import {unauthorised} from '../core/errors.js';
+
+const TOKEN_MINUTES = 30 * 24 * 60;
+
+export const oldestLiveUse = (now) => addMinutes(now, -TOKEN_MINUTES);
+
+/** Selects what handlers know as `ctx.account`. */
+export const selectSignedIn = (db) =>
+  db
+    .selectFrom('devices')
+    .innerJoin('accounts', 'accounts.id', 'devices.accountId')
+    .select([
+      'accounts.id',
+      'role',
+      'status',
+      'accounts.name',
+      'title',
+      'sites',
+      'accounts.timeZone',
+      'reminderTime',
+      'consultationFee',
+      'devices.id as deviceId',
+      'lastUsedAt',
+    ]);
+
+const accountsOfTokens = listQuery((db, hashes) =>
+  selectSignedIn(db)
+    .leftJoin('patients', 'patients.linkedAppUserId', 'accounts.id')
+    .select(['tokenHash', 'patients.therapistId'])
+    .where(hashes.has('tokenHash')),
+);
+
+const accountOfToken = together(
+  async (db, hashes) => {
+    const accounts = await accountsOfTokens(db, hashes);
+    const byHash = new Map(accounts.map((row) => [row.tokenHash, row]));
+    return hashes.map((hash) => byHash.get(hash));
+  },
+  // Long enough for the other requests that have arrived to ask too.
+  {wait: setImmediate},
+);
+
+export async function authenticate({db, clock, deviceUses}, token) {
+  if (!token) throw unauthorised();
+  const now = clock.now();
+  const account = await accountOfToken(db, hashSecret(token));
+  const idleMs = account && Date.parse(now) - Date.parse(account.lastUsedAt);
+  if (!account || idleMs >= TOKEN_MINUTES * 60_000) throw unauthorised();
+  await deviceUses.note(account.deviceId, now, Math.abs(idleMs));
+  return account;
+}
+
+export async function issueToken({db, now}, accountId, name = null) {
+  const token = newSecret();
+  await db
+    .insertInto('devices')
+    .values({
+      id: newId(),
+      accountId,
+      tokenHash: hashSecret(token),
+      name,
+      createdAt: now,
+      lastUsedAt: now,
+    })
+    .execute();
+  return token;
+}
+
+/** Revokes the tokens that `condition` picks, and closes their sockets. */
+export async function revokeDevices(ctx, condition) {
+  const revoked = await ctx.db
+    .deleteFrom('devices')
+    .where(condition)
+    .returning('id')
+    .execute();
+  for (const {id} of revoked) ctx.emit(id, 'revoked');
+  return revoked.length;
+}

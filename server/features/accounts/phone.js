@@ -1,0 +1,19 @@
+import parsePhoneNumber from 'libphonenumber-js';
+import {invalid} from '../../base/core/errors.js';
+
+/** A number as people type it, in the international form that is stored. */
+export function internationalNumber(typed, country) {
+  const plain = typed
+    .normalize('NFKC')
+    .replace(/[\s()\p{Cf}]/gu, '')
+    .replace(/^00/, '+');
+  const number = parsePhoneNumber(plain, {
+    defaultCountry: country,
+    extract: false,
+  });
+  if (number?.isPossible()) return number.number;
+  throw invalid({
+    phone:
+      'Enter the whole number with its country code, such as +44 7700 900123.',
+  });
+}

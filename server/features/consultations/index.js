@@ -1,0 +1,28 @@
+import {endAbandonedCalls} from './call-store.js';
+import {
+  asChatImage,
+  chatEvents,
+  chatRoutes,
+  isChatImageOfReader,
+} from './chat.js';
+import {loadConversations} from './conversations.js';
+import {
+  expireRequests,
+  followNewAccount,
+  settleOnDischarge,
+} from './lifecycle.js';
+import {consultationRoutes} from './routes.js';
+import {callEvents} from './signalling.js';
+
+export default {
+  routes: [...consultationRoutes, ...chatRoutes],
+  socketEvents: {...chatEvents, ...callEvents},
+  synced: {conversation: loadConversations},
+  jobs: [expireRequests, endAbandonedCalls],
+  listeners: {
+    'patient-linked': followNewAccount,
+    'patient-discharged': settleOnDischarge,
+  },
+  mayReadFile: isChatImageOfReader,
+  fileUse: asChatImage,
+};

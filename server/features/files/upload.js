@@ -1,0 +1,134 @@
+import {createWriteStream, openAsBlob, statSync} from 'node:fs';
+import {mkdir, readdir, rm} from 'node:fs/promises';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {newId} from '../../base/core/ids.js';
+import {throttle} from '../../base/requests/tries.js';
+import {forbidden, invalid, tooLarge} from '../../base/core/errors.js';
+import {storageKeys} from './store.js';
+
+const MB = 1024 * 1024;
+const PHOTO_LIMIT = {bytes: 20 * MB, sentence: 'A photo may be at most 20 MB.'};
+const VIDEO_LIMITS = {
+  reviewer: {bytes: 2048 * MB - 1, sentence: 'A video may be at most 2 GB.'},
+  therapist: {bytes: 200 * MB, sentence: 'A video may be at most 200 MB.'},
+};
+const VIDEO_TYPES = [
+  'video/mp4',
+  'video/quicktime',
+  'video/webm',
+  'video/x-m4v',
+];
+// Tools such as curl name no type for a video.
+const VIDEO_NAME = /\.(mp4|m4v|mov|webm)$/i;
+const FORM_OVERHEAD = 16 * 1024;
+const UPLOAD_LIMIT = {name: 'uploads', most: 300, minutes: 60};
+
+const ABANDONED_AFTER_MS = 2 * 3_600_000;
+
+const uploadsFolder = ({dataDir}) => join(dataDir, 'uploads');
+
+/** Clears what a server that was killed had half received. */
+export async function removeAbandonedUploads({settings}) {
+  const folder = uploadsFolder(settings);
+  await mkdir(folder, {recursive: true});
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    const file = statSync(path, {throwIfNoEntry: false});
+    if (Date.now() - file?.mtimeMs > ABANDONED_AFTER_MS) await rm(path);
+  }
+}
+
+async function filePart(request) {
+  const limits = {files: 1, fields: 5, fieldSize: 1000, fileSize: Infinity};
+  const part = await request.file({limits}).catch(() => null);
+  if (part?.fieldname === 'file') return part;
+  throw invalid({file: 'Send the file as the multipart field "file".'});
+}
+
+const refusingPast = (limit) =>
+  async function* (chunks) {
+    let bytes = 0;
+    for await (const chunk of chunks) {
+      bytes += chunk.length;
+      if (bytes > limit.bytes) throw tooLarge(limit.sentence);
+      yield chunk;
+    }
+  };
+
+function refuseBrokenForm(error) {
+  if (error.status || error.syscall === 'write') throw error;
+  throw invalid({file: 'The upload stopped before the end of the file.'});
+}
+
+async function readPhoto(path) {
+  const {cleanPhoto} = await import('./photos.js');
+  const {photo, thumbnail} = await cleanPhoto(path);
+  return {
+    kind: 'photo',
+    contentType: 'image/jpeg',
+    blobs: [new Blob([photo]), new Blob([thumbnail])],
+  };
+}
+
+async function readVideo(path) {
+  const {fileTypeFromFile} = await import('file-type');
+  const type = await fileTypeFromFile(path);
+  if (!VIDEO_TYPES.includes(type?.mime)) {
+    throw invalid({file: 'This is not an MP4, QuickTime or WebM video.'});
+  }
+  const blobs = [await openAsBlob(path)];
+  return {kind: 'video', contentType: type.mime, blobs};
+}
+
+// The row comes first, as discarded, so that bytes which a failure leaves behind are removed.
+async function store({db, account, services}, id, {blobs, ...content}) {
+  const now = services.clock.now();
+  const file = {
+    id,
+    ...content,
+    ownerId: account.id,
+    bytes: blobs[0].size,
+    thumbnailBytes: blobs[1]?.size,
+    createdAt: now,
+    discardedAt: now,
+  };
+  await db.insertInto('files').values(file).execute();
+  await Promise.all(
+    storageKeys(file).map((key, index) =>
+      services.storage.put(key, blobs[index]),
+    ),
+  );
+  return file;
+}
+
+/** Streams the upload to storage, and returns its row. */
+export async function receiveUpload(ctx) {
+  const {account, request, settings} = ctx;
+  await throttle(ctx, UPLOAD_LIMIT, account.id);
+  const part = await filePart(request);
+  const isVideo =
+    part.mimetype.startsWith('video/') || VIDEO_NAME.test(part.filename);
+  const limit = isVideo ? VIDEO_LIMITS[account.role] : PHOTO_LIMIT;
+  const id = newId();
+  const path = join(uploadsFolder(settings), id);
+  try {
+    if (!limit) throw forbidden('This account may upload photos only.');
+    if (request.headers['content-length'] > limit.bytes + FORM_OVERHEAD) {
+      throw tooLarge(limit.sentence);
+    }
+    await mkdir(uploadsFolder(settings), {recursive: true});
+    const spool = createWriteStream(path, {mode: 0o600});
+    await pipeline(part.file, refusingPast(limit), spool).catch(
+      refuseBrokenForm,
+    );
+    const read = isVideo ? readVideo : readPhoto;
+    return await store(ctx, id, await read(path));
+  } catch (error) {
+    // The rest is thrown away as it comes, so the client can finish and hear why.
+    request.raw.unpipe().resume();
+    throw error;
+  } finally {
+    await rm(path, {force: true});
+  }
+}

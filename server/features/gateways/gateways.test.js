@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {publishActivity} from '../../testing/activities.js';
+import {startGateways} from '../../testing/gateways.js';
+import {startServerProcess} from '../../testing/process.js';
+import {until} from '../../testing/until.js';
+
+const gateways = await startGateways();
+const {env} = gateways;
+const real = await startServerProcess({command: ['serve'], env});
+const standIn = await startServerProcess({env});
+after(() => Promise.all([real.stop(), standIn.stop(), gateways.stop()]));
+
+const sentTo = (messages, to) =>
+  messages.filter((message) => message.to === to);
+const firstTo = (messages, to) => until(() => sentTo(messages, to)[0]);
+const codeIn = ({body}) => body.match(/(\d{6}) is your/)[1];
+
+test('a code goes by SMS, and 000000 is no way in', async () => {
+  const phone = '+447700900111';
+  await real.guest.post('/auth/code', {phone});
+  const code = codeIn(await firstTo(gateways.texts, '447700900111'));
+  const wrong = await real.guest.send('POST', '/auth/verify', {
+    phone,
+    code: '000000',
+  });
+  assert.equal(wrong.status, 422);
+  const {account} = await real.guest.post('/auth/verify', {phone, code});
+  assert.equal(account.phone, phone);
+});
+
+test('a mailed code sets a new password and signs every device out', async () => {
+  const account = await real.register();
+  const {email} = account.login;
+  await real.guest.post('/auth/reset-code', {email: 'nobody@example.org'});
+  await real.guest.post('/auth/reset-code', {email});
+  const code = codeIn(await firstTo(gateways.mails, email));
+  const password = 'a new password';
+  await real.guest.post('/auth/reset', {email, code, password});
+  assert.equal((await account.send('GET', '/me')).status, 401);
+  assert.ok((await real.guest.post('/auth/sign-in', {email, password})).token);
+  assert.deepEqual(sentTo(gateways.mails, 'nobody@example.org'), []);
+});
+
+test('an outage blocks no request, and the message goes once afterwards', async () => {
+  const {login} = await real.register();
+  gateways.isDown = true;
+  await real.guest.post('/auth/code', {phone: '+447700900222'});
+  await real.guest.post('/auth/reset-code', {email: login.email});
+  await until(
+    () => /sms gateway/.test(real.log()) && /mail gateway/.test(real.log()),
+  );
+  gateways.isDown = false;
+  await firstTo(gateways.texts, '447700900222');
+  await firstTo(gateways.mails, login.email);
+  assert.equal(sentTo(gateways.texts, '447700900222').length, 1);
+  assert.equal(sentTo(gateways.mails, login.email).length, 1);
+  assert.doesNotMatch(real.log(), /7700900|example\.org/);
+});
+
+test('a moved activity sends a notice to those who signed up', async () => {
+  const therapist = await standIn.therapist();
+  const activity = await publishActivity(await standIn.reviewer(), {
+    startsAt: '2099-03-10T09:00:00Z',
+    endsAt: '2099-03-10T12:00:00Z',
+  });
+  await activity.signUp(therapist);
+  await activity.edit({location: 'Hall B'});
+  const {body} = await firstTo(gateways.mails, therapist.login.email);
+  assert.match(body, /activities has changed/);
+});
+
+test('a notice names no patient, and follows the settings', async () => {
+  const [silenced, listening] = [
+    await standIn.therapist(),
+    await standIn.therapist(),
+  ];
+  await silenced.patch('/me', {notifications: {consultations: false}});
+  for (const therapist of [silenced, listening]) {
+    const {companion} = await standIn.linkedPatient(therapist, {
+      name: 'Zebedee',
+    });
+    await companion.post('/companion/consultations');
+  }
+  const {body} = await firstTo(gateways.mails, listening.login.email);
+  assert.match(body, /consultation request/);
+  assert.doesNotMatch(body, /Zebedee/);
+  assert.deepEqual(sentTo(gateways.mails, silenced.login.email), []);
+});

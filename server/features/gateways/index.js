@@ -1,0 +1,34 @@
+import {findAccount, notificationsOf} from '../accounts/store.js';
+import {countTries} from '../../base/requests/tries.js';
+import {deliveryChores} from './deliver.js';
+import {dispatch} from './dispatch.js';
+
+// Fixed sentences: nothing about a patient leaves through a gateway.
+const NOTICES = {
+  alerts: 'An alert needs your attention',
+  consultations: 'A consultation request is waiting',
+  activities: 'One of your activities has changed',
+};
+
+// A patient's app can raise any number of alerts at once, when it catches up.
+const ALERT_NOTICES = {name: 'alert notices', most: 10, minutes: 60};
+
+async function notify(ctx, {therapistId, topic}) {
+  const {sms, mail} = ctx.settings;
+  if (!sms && !mail) return;
+  const account = await findAccount(ctx.db, 'id', therapistId);
+  if (!notificationsOf(account)[topic]) return;
+  if (topic === 'alerts') {
+    const {isAllowed} = await countTries(ctx, ALERT_NOTICES, therapistId);
+    if (!isAllowed) return;
+  }
+  await dispatch(ctx, {
+    channel: account.phone ? 'sms' : 'mail',
+    recipient: account.phone ?? account.email,
+    subject: NOTICES[topic],
+    body: `${NOTICES[topic]}. Open Remote Rehab to see it.`,
+    minutes: 24 * 60,
+  });
+}
+
+export default {listeners: {notify}, chores: deliveryChores};

@@ -1,0 +1,35 @@
+import {fold} from '#domain/search.js';
+import {newId} from '../../base/core/ids.js';
+import {addToSections, eraseSections} from '../../base/db/search-sections.js';
+
+const monthOf = (instant) => instant.slice(0, 7);
+
+/** Adds an entry to a patient's timeline, or rewrites the entry with this id. */
+export async function recordHistory(ctx, entry) {
+  const {id = newId(), therapistId, patientId, kind, at = ctx.now} = entry;
+  const content = {
+    at,
+    data: JSON.stringify(entry.data),
+    searchText: fold(entry.searchText ?? ''),
+  };
+  await ctx.db
+    .insertInto('history')
+    .values({id, therapistId, patientId, kind, serial: newId(), ...content})
+    .onConflict((clash) =>
+      clash
+        .column('id')
+        .doUpdateSet(content)
+        // A client may choose an id, and must not reach another record with it.
+        .where('history.patientId', '=', patientId),
+    )
+    .execute();
+  await addToSections(ctx.db, {ownerId: patientId, series: kind}, [
+    {start: monthOf(at), searchText: content.searchText},
+  ]);
+  ctx.changed(therapistId, 'patientHistory', patientId);
+}
+
+export async function eraseHistory({db}, {patient}) {
+  await db.deleteFrom('history').where('patientId', '=', patient.id).execute();
+  await eraseSections(db, patient.id);
+}

@@ -1,0 +1,37 @@
+import {reviewSchema} from '#domain/patients/schemas.js';
+import {invalid} from '../../base/core/errors.js';
+import {patientAction, refuseIfDischarged} from './action.js';
+import {recordStatus} from './events.js';
+import {updatePatient} from './store.js';
+
+/** Publishing a plan includes a review of the contraindications as they stand. */
+export async function markReviewed(ctx, {patient}) {
+  const {contraindications, reviewedContraindications} = patient;
+  if (contraindications === reviewedContraindications) return patient;
+  return updatePatient(ctx, patient, {
+    reviewedContraindications: contraindications,
+  });
+}
+
+export const reviewRoute = patientAction({
+  name: 'review-contraindications',
+  summary:
+    'Confirm that electrotherapy may go on under changed contraindications',
+  verified: true,
+  body: reviewSchema,
+  async act(ctx, patient) {
+    refuseIfDischarged(patient);
+    const {contraindications} = patient;
+    if (ctx.body.reviewedContraindications !== contraindications) {
+      throw invalid({
+        reviewedContraindications:
+          'The contraindications have changed. Review them again.',
+      });
+    }
+    await recordStatus(ctx, patient, 'contraindications-reviewed', {
+      contraindications,
+      reviewedBy: ctx.account.name,
+    });
+    return markReviewed(ctx, {patient});
+  },
+});

@@ -1,0 +1,78 @@
+import {addDays, dateIn, instantAt} from '#domain/calendar.js';
+import {lastCompletedOn, pausesOf} from '#domain/care/index.js';
+import {SEARCHED_FIELDS, searchTextOf} from '#domain/patients/search-text.js';
+import {fold} from '#domain/search.js';
+import {newId} from '../../base/core/ids.js';
+import {updateAll} from '../../base/db/lists.js';
+import {together} from '../../base/db/together.js';
+import {makeFindable} from './search.js';
+
+export const todayOf = (patient, now) => dateIn(patient.timeZone, now);
+
+/** The columns to write for `changes`, with those that are derived from them. */
+function columnsFor(patient, changes) {
+  const columns = {...changes, revision: newId()};
+  if (SEARCHED_FIELDS.some((field) => field in changes)) {
+    columns.sortName = fold(patient.name);
+    columns.searchText = searchTextOf(patient);
+  }
+  if (changes.care) {
+    columns.care = JSON.stringify(changes.care);
+    columns.lastSessionOn = lastCompletedOn(changes.care) ?? '';
+  }
+  return columns;
+}
+
+async function rewritePauses(db, {id, therapistId, timeZone, care}) {
+  await db.deleteFrom('pauses').where('patientId', '=', id).execute();
+  const rows = pausesOf(care).map(({from, until}) => ({
+    therapistId,
+    patientId: id,
+    startsAt: instantAt(timeZone, from),
+    endsAt: until && instantAt(timeZone, addDays(until, 1)),
+  }));
+  if (rows.length > 0) await db.insertInto('pauses').values(rows).execute();
+}
+
+const pauseTimes = ({care, timeZone}) =>
+  care.pauses.length > 0 ? JSON.stringify([care.pauses, timeZone]) : '';
+
+export async function insertPatient(ctx, fields) {
+  const patient = await ctx.db
+    .insertInto('patients')
+    .values(columnsFor(fields, fields))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await makeFindable(ctx.db, patient.therapistId, [patient]);
+  ctx.changed(patient.therapistId, 'patient', patient.id);
+  return patient;
+}
+
+const updateRows = together((db, rows) => updateAll(db, 'patients', rows));
+
+/** The one way to change a patient's row. */
+export async function changePatient(ctx, patient, changes) {
+  const changed = {...patient, ...changes};
+  const columns = columnsFor(changed, changes);
+  await updateRows(ctx.db, {id: patient.id, ...columns});
+  if (columns.searchText) {
+    await makeFindable(ctx.db, patient.therapistId, [columns]);
+  }
+  if (pauseTimes(changed) !== pauseTimes(patient)) {
+    await rewritePauses(ctx.db, changed);
+  }
+  ctx.changed(patient.therapistId, 'patient', patient.id);
+}
+
+/** Changes the row, and returns it as it now stands. */
+export async function updatePatient(ctx, patient, changes) {
+  await changePatient(ctx, patient, changes);
+  return rereadPatient(ctx, patient);
+}
+
+export const rereadPatient = ({db}, {id}) =>
+  db
+    .selectFrom('patients')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();

@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import {isScheduled, planIdOn} from '#domain/care/index.js';
+import {calendarDate, optional} from '#domain/fields.js';
+import {decodeCursor, encodeCursor, pageQuery} from '../../base/http/paging.js';
+import {noteScheduleRead} from '../patients/hold.js';
+import {todayOf} from '../patients/store.js';
+import {itemView, itemsOfPlans} from './read.js';
+
+async function scheduledItems(ctx) {
+  const {patient} = ctx;
+  // A former account must not see what is prescribed after a readmission.
+  if (!patient?.linkedAppUserId && !patient?.dischargedAt) return [];
+  const date = ctx.query.date ?? todayOf(patient, ctx.now);
+  const planId = planIdOn(patient.care, date);
+  const items = await itemsOfPlans(ctx, planId ? [planId] : []);
+  await noteScheduleRead(ctx, patient, date);
+  const planTitle = patient.care.plans.find(({id}) => id === planId)?.title;
+  return items
+    .filter((item) => isScheduled(patient.care, item, date))
+    .map((item) => ({
+      ...itemView(item),
+      planId,
+      planTitle,
+      date,
+      position: item.position,
+    }));
+}
+
+async function listSchedule(ctx) {
+  const {cursor, limit} = ctx.query;
+  const [last] = cursor ? decodeCursor(cursor, z.tuple([z.int32()])) : [-1];
+  const rest = (await scheduledItems(ctx)).filter(
+    ({position}) => position > last,
+  );
+  const items = rest.slice(0, limit);
+  return {
+    items,
+    next: rest.length > limit ? encodeCursor([items.at(-1).position]) : null,
+  };
+}
+
+export const scheduleRoute = {
+  method: 'GET',
+  path: '/companion/schedule',
+  summary: 'List the plan items that are scheduled on a date',
+  role: 'patient',
+  query: pageQuery.extend({date: optional(calendarDate)}),
+  handle: listSchedule,
+};

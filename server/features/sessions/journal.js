@@ -1,0 +1,115 @@
+import groupBy from 'lodash/groupBy.js';
+import {addDays, dateIn} from '#domain/calendar.js';
+import {publishedPlans} from '#domain/care/index.js';
+import {progressOf} from '#domain/progress/index.js';
+import {listQuery, parameter} from '../../base/db/lists.js';
+import {ITEM_COLUMNS, RUN_COLUMNS} from './views.js';
+
+// Two weeks in any patient's zone, which can be a day behind UTC.
+const SYNCED_DAYS = 14;
+const NO_END = '9999-12-31';
+
+const UNSENT = new Set(['therapistId', 'patientId', 'planId', 'searchText']);
+
+function withoutNulls(record, leftOut) {
+  const kept = {};
+  for (const field in record) {
+    if (record[field] !== null && !leftOut?.has(field))
+      kept[field] = record[field];
+  }
+  return kept;
+}
+
+const compactSession = (row, runs = []) =>
+  Object.assign(withoutNulls(row, UNSENT), {
+    deviceRuns: runs.map(({sessionId, ...run}) => run),
+  });
+
+const inPeriod = (db, patientIds) =>
+  db
+    .selectFrom('sessions')
+    .where(patientIds.has('sessions.patientId'))
+    .where('date', '>=', parameter('from'))
+    .where('date', '<=', parameter('to'));
+
+// Told how many patients there are, PostgreSQL reads the joined tables whole.
+const sessionsIn = listQuery((db, patientIds) =>
+  inPeriod(db, patientIds)
+    .innerJoin('planItems', 'planItems.id', 'sessions.planItemId')
+    .selectAll('sessions')
+    .select('planId')
+    .orderBy('date', 'desc')
+    .orderBy('sessions.id', 'desc'),
+);
+
+const runsIn = listQuery((db, patientIds) =>
+  inPeriod(db, patientIds)
+    .innerJoin('deviceRuns', 'deviceRuns.sessionId', 'sessions.id')
+    .select(RUN_COLUMNS.map((column) => `deviceRuns.${column}`))
+    .orderBy('startedAt'),
+);
+
+function planIdsOf(care, sessions, {from, to}) {
+  const used = new Set(sessions.map(({planId}) => planId));
+  return publishedPlans(care)
+    .filter(
+      ({id, startDate, runsUntil}) =>
+        used.has(id) || (startDate <= to && runsUntil >= from),
+    )
+    .map(({id}) => id);
+}
+
+/** Each patient's journal of a period, in three queries however many they are. */
+export async function journalsOf(db, patients, {from, to = NO_END}) {
+  const ids = patients.map(({id}) => id);
+  const sessions = await sessionsIn(db, ids, {from, to});
+  const runs = await runsIn(db, ids, {from, to});
+
+  const sessionsByPatient = groupBy(sessions, 'patientId');
+  const wanted = patients.map(({id, care}) => {
+    const rows = sessionsByPatient[id] ?? [];
+    return {id, rows, planIds: planIdsOf(care, rows, {from, to})};
+  });
+  const planIds = wanted.flatMap((each) => each.planIds);
+  const items = planIds.length
+    ? await db
+        .selectFrom('planItems')
+        .select(ITEM_COLUMNS)
+        .where('planId', 'in', planIds)
+        .orderBy('position')
+        .execute()
+    : [];
+
+  const itemsByPlan = groupBy(items, 'planId');
+  const runsBySession = groupBy(runs, 'sessionId');
+  return wanted.map((each) => ({
+    id: each.id,
+    from,
+    items: each.planIds.flatMap((id) =>
+      itemsByPlan[id].map((item) => withoutNulls(item)),
+    ),
+    sessions: each.rows.map((row) =>
+      compactSession(row, runsBySession[row.id]),
+    ),
+  }));
+}
+
+export async function progressOfPatient(db, patient, period) {
+  const [journal] = await journalsOf(db, [patient], period);
+  return progressOf(patient.care, journal, period);
+}
+
+/**
+ * It stays complete from `from` on, since every session and plan marks it
+ * changed. `readAt` tells the phone that older days may have changed too.
+ */
+export async function syncedJournals(ctx, ids) {
+  const patients = await ctx
+    .own('patients')
+    .select(['id', 'care'])
+    .where('id', 'in', ids)
+    .execute();
+  const from = addDays(dateIn('UTC', ctx.now), -SYNCED_DAYS);
+  const journals = await journalsOf(ctx.db, patients, {from});
+  return journals.map((journal) => ({...journal, readAt: ctx.now}));
+}
