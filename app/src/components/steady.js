@@ -1,10 +1,10 @@
 import {memo} from 'react';
-import {useLatest} from '../hook/data';
+import {useStableCallback} from '../hook/data';
 
 /** A control that does not draw again just because its `onPress` is a new function. */
 export default function steady(Control) {
   const Remembered = memo(Control);
   return function Steady({onPress, ...props}) {
-    return <Remembered {...props} onPress={useLatest(onPress)} />;
+    return <Remembered {...props} onPress={useStableCallback(onPress)} />;
   };
 }

@@ -1,7 +1,7 @@
 // A patient's recent sessions are on the phone. Older ones are asked for, and cached.
 import {useEffect, useMemo, useRef} from 'react';
 import {progressOf} from '#domain/progress/index.js';
-import {ON_NEWS_ONLY} from '../services/api';
+import {REDRAW_ON_NEW_DATA} from '../services/api';
 import {
   useJournalQuery,
   useProgressQuery,
@@ -33,7 +33,7 @@ function useBeyondThePhone(useQuery, {id: patientId, care}, {from, to}) {
   const isOnPhone = Boolean(recent) && recent.from <= from;
   const query = useQuery(
     {patientId, from, to},
-    {...ON_NEWS_ONLY, skip: !recent || isOnPhone},
+    {...REDRAW_ON_NEW_DATA, skip: !recent || isOnPhone},
   );
   useRefetchOn(query, recent, care);
   const fetched = isOnPhone ? undefined : query.currentData;
@@ -80,7 +80,7 @@ export const withItem = (session, {items}) => ({
 /** A session with its `item`. Its acknowledged `alerts` come from the server only. */
 export function useSessionRecord(patientId, sessionId) {
   const recent = useRecentJournal(patientId);
-  const query = useSessionQuery(sessionId, ON_NEWS_ONLY);
+  const query = useSessionQuery(sessionId, REDRAW_ON_NEW_DATA);
   useRefetchOn(query, recent);
   const onPhone = recent?.sessions.find(({id}) => id === sessionId);
   const fetched = query.currentData;

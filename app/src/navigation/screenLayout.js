@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import {layout} from '../assets/styles';
-import {RestWhile} from '../hook/data';
+import {PauseRedraws} from '../hook/data';
 import CrashBoundary from './CrashBoundary';
 
 /** A browser keeps covered screens in the page, where page.css puts them out of reach and sight. */
@@ -13,9 +13,9 @@ function Surround({name, children}) {
       dataSet={{screen: isCovered ? 'covered' : 'shown'}}
       style={layout.fill}
     >
-      <RestWhile resting={isCovered}>
+      <PauseRedraws paused={isCovered}>
         <CrashBoundary>{children}</CrashBoundary>
-      </RestWhile>
+      </PauseRedraws>
     </View>
   );
 }

@@ -31,10 +31,10 @@ const watching = (...fields) => ({
 });
 
 /** Options for a query's hook. Its screen is then not drawn again each time that a request starts or ends with nothing new. */
-export const ON_NEWS_ONLY = watching('isUninitialized');
+export const REDRAW_ON_NEW_DATA = watching('isUninitialized');
 
 /** The same for `usePagedRows`, which must also know when a request runs. */
-export const ON_PAGING_ONLY = watching(
+export const REDRAW_ON_NEW_DATA_OR_FETCH = watching(
   'hasNextPage',
   'isFetching',
   'isFetchingNextPage',

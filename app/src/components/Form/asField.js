@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useController} from 'react-hook-form';
-import {useLatest} from '../../hook/data';
+import {useStableCallback} from '../../hook/data';
 
 const firstMessage = (error) =>
   error?.message ?? error?.root?.message ?? error?.find?.(Boolean)?.message;
@@ -11,7 +11,7 @@ export default function asField(Input) {
   const SteadyInput = memo(Input);
   return function Field({control, name, onChange, ...props}) {
     const {field, fieldState} = useController({control, name});
-    const change = useLatest((value) => {
+    const change = useStableCallback((value) => {
       field.onChange(value);
       onChange?.(value);
     });

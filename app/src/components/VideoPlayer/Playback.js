@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {AppState, StyleSheet} from 'react-native';
 import Video from 'react-native-video';
-import {useLatest} from '../../hook/data/useLatest';
+import {useStableCallback} from '../../hook/data/useStableCallback';
 
 // While it plays, a kill costs at most this much of the place.
 const REPORT_EVERY_SECONDS = 10;
@@ -24,7 +24,7 @@ export default function Playback({
     hasMoved: false,
   }).current;
 
-  const report = useLatest(() => {
+  const report = useStableCallback(() => {
     if (place.at === place.reported) return;
     place.reported = place.at;
     onPosition?.(place.at);

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import {useWorkspace} from './DataProvider';
-import {useLatest} from './useLatest';
+import {useStableCallback} from './useStableCallback';
 
 export const useIsOnline = () => useSelector((state) => state.status.online);
 
@@ -13,6 +13,6 @@ export function useSocket() {
 
 export function useSocketEvent(event, handler) {
   const {socket} = useWorkspace();
-  const latest = useLatest(handler);
+  const latest = useStableCallback(handler);
   useEffect(() => socket.on(event, latest), [socket, event, latest]);
 }

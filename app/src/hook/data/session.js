@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useClient, useWorkspace} from './DataProvider';
 import {useRecord} from './records';
-import {useLatest} from './useLatest';
+import {useStableCallback} from './useStableCallback';
 
 export function useSession() {
   const {client, state} = useClient();
@@ -22,6 +22,6 @@ export function useAccount() {
 
 export function useSignOutWork(work) {
   const {client} = useClient();
-  const latest = useLatest(work);
+  const latest = useStableCallback(work);
   useEffect(() => client.onSignOut(latest), [client, latest]);
 }

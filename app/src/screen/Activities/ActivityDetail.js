@@ -9,7 +9,7 @@ import {
   selectListedActivity,
   useActivityQuery,
 } from '../../services/activities';
-import {ON_NEWS_ONLY} from '../../services/api';
+import {REDRAW_ON_NEW_DATA} from '../../services/api';
 import Cover from './_Partials/Cover';
 import DetailFacts from './_Partials/DetailFacts';
 import JoinButton, {isJoinable} from './_Partials/JoinButton';
@@ -57,7 +57,7 @@ export default function ActivityDetail({navigation, route}) {
   );
   const {currentData, error, refetch} = useActivityQuery(
     activityId,
-    ON_NEWS_ONLY,
+    REDRAW_ON_NEW_DATA,
   );
   const known = currentData ?? listed ?? mine.find(({id}) => id === activityId);
 

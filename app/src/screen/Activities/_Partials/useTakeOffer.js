@@ -1,7 +1,7 @@
 import {clashesWith} from '#domain/activities/standing.js';
 import {phaseOf} from '#domain/activities/timing.js';
 import {useConfirm, useToast} from '../../../components';
-import {useLatest, useRecords} from '../../../hook/data';
+import {useStableCallback, useRecords} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {
   useSignUpForActivityMutation,
@@ -21,7 +21,7 @@ export default function useTakeOffer() {
   const [signUp] = useSignUpForActivityMutation();
   const [withdraw] = useWithdrawFromActivityMutation();
 
-  return useLatest(async (activity, action, {now, timeZone}, onSending) => {
+  return useStableCallback(async (activity, action, {now, timeZone}, onSending) => {
     function acceptsClashes() {
       const clashes = clashesWith(activity, mine, now);
       return (

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {addDays, addMinutes} from '#domain/calendar.js';
 import {remindAt} from '#domain/follow-ups/due.js';
 import {useActionSheet, useToast} from '../../../components';
-import {useAccount, useLatest, useToday} from '../../../hook/data';
+import {useAccount, useStableCallback, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay, formatRecent} from '../../../utils/format';
@@ -78,7 +78,7 @@ export default function useDueActions({roundFrom} = {}) {
   }
 
   const actions = {record, move, book: move, cancel, snooze};
-  const onAction = useLatest((name, patient, nextDate) =>
+  const onAction = useStableCallback((name, patient, nextDate) =>
     actions[name](patient, nextDate),
   );
 

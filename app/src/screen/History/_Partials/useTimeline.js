@@ -15,7 +15,7 @@ import {
   useToday,
 } from '../../../hook/data';
 import {useRecentJournal, withItem} from '../../../hook/useJournal';
-import {ON_PAGING_ONLY} from '../../../services/api';
+import {REDRAW_ON_NEW_DATA_OR_FETCH} from '../../../services/api';
 import {useTimelineInfiniteQuery} from '../../../services/history';
 
 const TYPING_PAUSE_MS = 300;
@@ -69,7 +69,7 @@ export function useTimeline(patientId, {kind, search}) {
   const onPhone = useEntriesOnPhone(patientId);
   const typed = search.trim();
   const q = useSettled(typed);
-  const query = useTimelineInfiniteQuery({patientId, kind, q}, ON_PAGING_ONLY);
+  const query = useTimelineInfiniteQuery({patientId, kind, q}, REDRAW_ON_NEW_DATA_OR_FETCH);
   const {data, error, ...paging} = usePagedRows(query);
   const fetched = q === typed ? data : undefined;
   const isOffline = query.error?.code === 'offline';

@@ -1,7 +1,7 @@
 import {useCallback, useLayoutEffect, useRef} from 'react';
 
 /** A function that never changes and always calls the newest `callback`. */
-export function useLatest(callback) {
+export function useStableCallback(callback) {
   const latest = useRef(callback);
   useLayoutEffect(() => {
     latest.current = callback;
