@@ -95,16 +95,17 @@ export function dependentsOf(root, edits) {
   return chain.slice(1);
 }
 
-/** The first waiting edit that nothing holds back. */
+/** The first waiting edit that nothing holds back. An urgent one passes all that it does not depend on. */
 export function nextToSend(edits) {
-  const stuck = [];
-  for (const edit of edits) {
-    if (edit.state === 'sent') continue;
-    const isHeld = stuck.some(
-      (each) => needs(edit, each) || amends(edit, each),
-    );
-    if (edit.state === 'waiting' && !isHeld) return edit;
-    stuck.push(edit);
-  }
-  return null;
+  const unsent = edits.filter(({state}) => state !== 'sent');
+  const isHeld = (edit, index) =>
+    unsent
+      .slice(0, index)
+      .some((earlier) => needs(edit, earlier) || amends(edit, earlier));
+  const isFree = (edit, index) =>
+    edit.state === 'waiting' && !isHeld(edit, index);
+  return (
+    unsent.find((edit, index) => edit.isUrgent && isFree(edit, index)) ??
+    unsent.find(isFree)
+  );
 }

@@ -21,43 +21,45 @@ export default function useTakeOffer() {
   const [signUp] = useSignUpForActivityMutation();
   const [withdraw] = useWithdrawFromActivityMutation();
 
-  return useStableCallback(async (activity, action, {now, timeZone}, onSending) => {
-    function acceptsClashes() {
-      const clashes = clashesWith(activity, mine, now);
-      return (
-        clashes.length === 0 ||
-        confirm({
-          title: t('clash.title', {count: clashes.length}),
-          message: clashLines(clashes, timeZone),
-          confirmTitle: t(`clash.${action}`),
-        })
-      );
-    }
+  return useStableCallback(
+    async (activity, action, {now, timeZone}, onSending) => {
+      function acceptsClashes() {
+        const clashes = clashesWith(activity, mine, now);
+        return (
+          clashes.length === 0 ||
+          confirm({
+            title: t('clash.title', {count: clashes.length}),
+            message: clashLines(clashes, timeZone),
+            confirmTitle: t(`clash.${action}`),
+          })
+        );
+      }
 
-    function meansToLeave() {
-      const isOpen = phaseOf(activity, now) === 'open';
-      return (
-        action === 'remove' ||
-        confirm({
-          title: t(`ask.${action}.title`),
-          message: t(isOpen ? `ask.${action}.open` : 'ask.closed', {
-            title: activity.title,
-            position: activity.signUp.position,
-          }),
-          confirmTitle: t(`action.${action}`),
-          cancelTitle: t(`ask.${action}.cancel`),
-          destructive: true,
-        })
-      );
-    }
+      function meansToLeave() {
+        const isOpen = phaseOf(activity, now) === 'open';
+        return (
+          action === 'remove' ||
+          confirm({
+            title: t(`ask.${action}.title`),
+            message: t(isOpen ? `ask.${action}.open` : 'ask.closed', {
+              title: activity.title,
+              position: activity.signUp.position,
+            }),
+            confirmTitle: t(`action.${action}`),
+            cancelTitle: t(`ask.${action}.cancel`),
+            destructive: true,
+          })
+        );
+      }
 
-    const isLeaving = Boolean(activity.signUp);
-    if (!(await (isLeaving ? meansToLeave() : acceptsClashes()))) return;
-    onSending();
-    const {data, error} = await (isLeaving ? withdraw : signUp)(activity.id);
-    if (error) toast(error.message, {tone: 'danger'});
-    else if (isLeaving) toast(t(`done.${action}`));
-    else
-      toast(t(`done.${data.signUp.state}`, {position: data.signUp.position}));
-  });
+      const isLeaving = Boolean(activity.signUp);
+      if (!(await (isLeaving ? meansToLeave() : acceptsClashes()))) return;
+      onSending();
+      const {data, error} = await (isLeaving ? withdraw : signUp)(activity.id);
+      if (error) toast(error.message, {tone: 'danger'});
+      else if (isLeaving) toast(t(`done.${action}`));
+      else
+        toast(t(`done.${data.signUp.state}`, {position: data.signUp.position}));
+    },
+  );
 }

@@ -69,7 +69,10 @@ export function useTimeline(patientId, {kind, search}) {
   const onPhone = useEntriesOnPhone(patientId);
   const typed = search.trim();
   const q = useSettled(typed);
-  const query = useTimelineInfiniteQuery({patientId, kind, q}, REDRAW_ON_NEW_DATA_OR_FETCH);
+  const query = useTimelineInfiniteQuery(
+    {patientId, kind, q},
+    REDRAW_ON_NEW_DATA_OR_FETCH,
+  );
   const {data, error, ...paging} = usePagedRows(query);
   const fetched = q === typed ? data : undefined;
   const isOffline = query.error?.code === 'offline';
