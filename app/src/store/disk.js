@@ -3,7 +3,7 @@ import {MIGRATIONS} from './migrations';
 import {createVault} from './vault';
 
 /** Raise it, with a migration, when stored values change shape. An unknown format is never opened or overwritten. */
-export const FORMAT_VERSION = '2';
+export const FORMAT_VERSION = '3';
 
 const OWN_WORK = 'edits';
 const CACHES = ['records', 'details', 'lists'];
@@ -55,7 +55,7 @@ export function diskOf({openStorage, ciphers}, accountId) {
         ]),
       );
       for (let from = Number(format); MIGRATIONS[from]; from++) {
-        await MIGRATIONS[from](vaults);
+        for (const step of MIGRATIONS[from]) await step(vaults);
         await ownWork.setItem(formatRow, String(from + 1));
       }
       return vaults;
