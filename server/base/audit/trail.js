@@ -1,11 +1,11 @@
 import {LRUCache} from 'lru-cache';
 import {newId} from '../core/ids.js';
 import {insertAll} from '../db/lists.js';
-import {together} from '../db/together.js';
+import {batched} from '../db/batching/batched.js';
 
 const REPEAT_MS = 10 * 60_000;
 
-const insertEntries = together((db, lots) =>
+const insertEntries = batched((db, lots) =>
   insertAll(db, 'audit', lots.flat()),
 );
 

@@ -20,7 +20,3 @@ export function matchesSearch(column, query) {
   );
   return sql`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
-
-/** The text of a JSON object that holds these text columns of the row. */
-export const jsonTextOf = (db, columns) =>
-  db.getExecutor().adapter.jsonTextOf(columns);

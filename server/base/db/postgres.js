@@ -1,13 +1,34 @@
 import {PostgresAdapter, PostgresDialect, sql} from 'kysely';
+import mapValues from 'lodash/mapValues.js';
 import pg from 'pg';
-import {fromList} from './lists.js';
-import {PipeliningDriver} from './postgres-driver.js';
+import {batched} from './batching/batched.js';
+import {PipeliningDriver} from './batching/pipelining-driver.js';
+import {fromList, listQuery} from './lists.js';
 
 const {INT8, NUMERIC} = pg.types.builtins;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
+
+const SQL_TYPES = {string: 'text', number: 'bigint', boolean: 'boolean'};
+
+/** Runs a select once for each call's values, and numbers its rows by call. */
+const lookupOfMany = (build, example) =>
+  listQuery((db) => {
+    const names = Object.keys(example).map((name) => sql.id(name));
+    const arrays = Object.entries(example).map(([name, value]) => {
+      const values = fromList((calls) => calls.map((call) => call[name]));
+      return sql`(select ${values}::${sql.raw(SQL_TYPES[typeof value])}[])`;
+    });
+    const given = sql`unnest(${sql.join(arrays)}) with ordinality`;
+    const values = mapValues(example, (_, name) => sql.id('_given', name));
+    return db
+      .selectFrom(given.as(sql`_given (${sql.join(names)}, _call)`))
+      .crossJoinLateral(build(db, values).as('found'))
+      .select('_call')
+      .selectAll('found');
+  });
 
 // An array inside a subquery has no known length, so one plan serves every list.
 // Otherwise PostgreSQL plans each short list anew, which costs more than running it.
@@ -17,9 +38,16 @@ class ListAdapter extends PostgresAdapter {
     return sql`${sql.ref(column)} = any((select ${values}::text[])::text[])`;
   }
 
-  jsonTextOf(columns) {
-    const fields = sql.raw(columns.map((column) => `"${column}"`).join());
-    return sql`(select row_to_json(fields)::text from (select ${fields}) as fields)`;
+  lookupOf(build, options) {
+    let query;
+    return batched(async (db, calls) => {
+      query ??= lookupOfMany(build, calls[0]);
+      const found = calls.map(() => []);
+      for (const {_call, ...row} of await query(db, calls)) {
+        found[_call - 1].push(row);
+      }
+      return found;
+    }, options);
   }
 
   rowsLike(table, columns) {

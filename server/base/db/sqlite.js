@@ -1,7 +1,8 @@
 import Database from 'better-sqlite3';
 import {sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler} from 'kysely';
+import mapValues from 'lodash/mapValues.js';
 import {LRUCache} from 'lru-cache';
-import {fromList} from './lists.js';
+import {fromList, listQuery, parameter} from './lists.js';
 
 const READERS = {boolean: Boolean, json: JSON.parse};
 
@@ -48,9 +49,18 @@ class ListAdapter extends SqliteAdapter {
     return sql`${sql.ref(column)} in (select value from json_each(${values}))`;
   }
 
-  jsonTextOf(columns) {
-    const pairs = columns.map((column) => `'${column}', "${column}"`);
-    return sql`json_object(${sql.raw(pairs.join())})`;
+  // Nothing travels, so calls gain nothing by sharing a statement.
+  lookupOf(build) {
+    let query;
+    return (db, values) => {
+      query ??= listQuery((on) =>
+        build(
+          on,
+          mapValues(values, (_, name) => parameter(name)),
+        ),
+      );
+      return query(db, [], values);
+    };
   }
 
   rowsLike(_table, columns) {

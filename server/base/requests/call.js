@@ -1,8 +1,8 @@
 // Runs one call to a route or socket event: its checks, lock, scope and trail.
 import {recordAudit} from '../audit/trail.js';
 import {ApiError, forbidden, unverified} from '../core/errors.js';
+import {inGroups} from '../db/batching/groups.js';
 import {Context, transact} from './context.js';
-import {inGroups} from './groups.js';
 import {claimKey, earlierUse, keepAnswer} from './idempotency.js';
 import {loadScope, requestLock} from './scope.js';
 
@@ -51,7 +51,7 @@ async function writeOnce(ctx, route) {
 export function writerOf(services, route) {
   const work = (ctx) => writeOnce(ctx, route);
   const commit = route.grouped
-    ? inGroups(services, work)
+    ? inGroups((shared) => transact(services, {}, shared), work)
     : (call) => transact(services, call, work);
   return async (call) => {
     if (route.prepare && call.idempotencyKey) {

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {addMinutes} from '#domain/calendar.js';
 import {insertOf, listQuery, listStatement} from '../db/lists.js';
-import {together} from '../db/together.js';
+import {batched} from '../db/batching/batched.js';
 import {ApiError} from '../core/errors.js';
 
 // Longer than a token's 30 days, so that an edit held through a 401 is still known.
@@ -27,7 +27,7 @@ const insertUnused = listQuery((db, keys) =>
 );
 
 // Calls in one transaction never come from the same account.
-const insertKeys = together(async (db, calls) => {
+const insertKeys = batched(async (db, calls) => {
   const rows = calls.filter((ctx) => ctx.idempotencyKey).map(keyRow);
   if (!rows.length) return calls.map(() => true);
   const inserted = await insertUnused(db, rows);
@@ -44,7 +44,7 @@ const upsertAnswers = listStatement((db, keys) =>
   ),
 );
 
-const storeAnswers = together(async (db, rows) => {
+const storeAnswers = batched(async (db, rows) => {
   await upsertAnswers(db, rows);
 });
 

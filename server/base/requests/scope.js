@@ -1,32 +1,24 @@
 // Which caseload a call is about: its lock, its patient and its record.
-import {listQuery} from '../db/lists.js';
-import {together} from '../db/together.js';
+import {lookup} from '../db/rows.js';
+import {batched} from '../db/batching/batched.js';
 import {notFound} from '../core/errors.js';
 
-const requestLocks = together(async (_db, calls) => {
+const requestLocks = batched(async (_db, calls) => {
   const request = await calls[0].feed.request(
     calls.map(({account}) => account.id),
   );
   return calls.map(() => request);
 });
 
-const recordsLinkedTo = listQuery((db, accountIds) =>
+/** An account's records, the live one first and then the latest. */
+const recordsOf = lookup((db, {accountId}) =>
   db
     .selectFrom('patients')
     .selectAll()
-    .where(accountIds.has('appUserId'))
+    .where('appUserId', '=', accountId)
     .orderBy('linkedAppUserId', (order) => order.asc().nullsLast())
     .orderBy('linkedAt', 'desc'),
 );
-
-/** An account's records, the live one first and then the latest. */
-const recordsOf = together(async (db, accountIds) => {
-  const byAccount = new Map(accountIds.map((id) => [id, []]));
-  for (const record of await recordsLinkedTo(db, accountIds)) {
-    byAccount.get(record.appUserId).push(record);
-  }
-  return accountIds.map((id) => byAccount.get(id));
-});
 
 /** Asks for the caller's lock. `loadScope` reads behind it, and then waits for it. */
 export async function requestLock(ctx) {
@@ -56,7 +48,7 @@ function patientAmong(records, ctx, patientId) {
 export async function loadScope(ctx, route) {
   const isPatient = ctx.account?.role === 'patient';
   const [records, record] = await Promise.all([
-    isPatient && recordsOf(ctx.db, ctx.account.id),
+    isPatient && recordsOf(ctx.db, {accountId: ctx.account.id}),
     route.owns || route.finds ? findRecord(ctx, route) : undefined,
     ctx.lockRequest?.granted,
   ]);

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import {updateAll} from '../db/lists.js';
-import {together} from '../db/together.js';
+import {batched} from '../db/batching/batched.js';
 
 // Noting each use would make every read a write.
 const NOTED_AFTER_MS = 60_000;
@@ -26,7 +26,7 @@ export class DeviceUses {
     return this.#storeWaiting(this.#db, this);
   }
 
-  #storeWaiting = together((db) => {
+  #storeWaiting = batched((db) => {
     const uses = sortBy([...this.#waiting.values()], 'id');
     this.#waiting.clear();
     return updateAll(db, 'devices', uses);

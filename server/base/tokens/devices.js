@@ -1,7 +1,6 @@
 import {addMinutes} from '#domain/calendar.js';
 import {hashSecret, newId, newSecret} from '../core/ids.js';
-import {listQuery} from '../db/lists.js';
-import {together} from '../db/together.js';
+import {lookup} from '../db/rows.js';
 import {unauthorised} from '../core/errors.js';
 
 const TOKEN_MINUTES = 30 * 24 * 60;
@@ -27,19 +26,12 @@ export const selectSignedIn = (db) =>
       'lastUsedAt',
     ]);
 
-const accountsOfTokens = listQuery((db, hashes) =>
-  selectSignedIn(db)
-    .leftJoin('patients', 'patients.linkedAppUserId', 'accounts.id')
-    .select(['tokenHash', 'patients.therapistId'])
-    .where(hashes.has('tokenHash')),
-);
-
-const accountOfToken = together(
-  async (db, hashes) => {
-    const accounts = await accountsOfTokens(db, hashes);
-    const byHash = new Map(accounts.map((row) => [row.tokenHash, row]));
-    return hashes.map((hash) => byHash.get(hash));
-  },
+const accountsOfToken = lookup(
+  (db, {tokenHash}) =>
+    selectSignedIn(db)
+      .leftJoin('patients', 'patients.linkedAppUserId', 'accounts.id')
+      .select('patients.therapistId')
+      .where('tokenHash', '=', tokenHash),
   // Long enough for the other requests that have arrived to ask too.
   {wait: setImmediate},
 );
@@ -47,7 +39,7 @@ const accountOfToken = together(
 export async function authenticate({db, clock, deviceUses}, token) {
   if (!token) throw unauthorised();
   const now = clock.now();
-  const account = await accountOfToken(db, hashSecret(token));
+  const [account] = await accountsOfToken(db, {tokenHash: hashSecret(token)});
   const idleMs = account && Date.parse(now) - Date.parse(account.lastUsedAt);
   if (!account || idleMs >= TOKEN_MINUTES * 60_000) throw unauthorised();
   await deviceUses.note(account.deviceId, now, Math.abs(idleMs));

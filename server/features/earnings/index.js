@@ -9,9 +9,15 @@ const thisMonth = ({account, now}) => monthIn(account.timeZone, now);
 
 async function totalsOf(ctx, months) {
   const sums = await ctx
-    .own('earningTotals')
-    .selectAll()
+    .own('earnings')
+    .select(({fn}) => [
+      'month',
+      'source',
+      fn.sum('amount').as('total'),
+      fn.countAll().as('count'),
+    ])
     .where('month', 'in', months)
+    .groupBy(['month', 'source'])
     .execute();
   return months.map((month) => {
     const ofMonth = sums.filter((sum) => sum.month === month);

@@ -1,18 +1,5 @@
-import {sql} from 'kysely';
 import {monthIn} from '#domain/earnings/months.js';
 import {newId} from '../../base/core/ids.js';
-
-export const addToTotals = (db, {therapistId, month, source, amount}) =>
-  db
-    .insertInto('earningTotals')
-    .values({therapistId, month, source, total: amount, count: 1})
-    .onConflict((clash) =>
-      clash.columns(['therapistId', 'month', 'source']).doUpdateSet({
-        total: sql`"earningTotals".total + excluded.total`,
-        count: sql`"earningTotals".count + 1`,
-      }),
-    )
-    .execute();
 
 async function recordEarning(ctx, source, {id, therapistId, patientId, fee}) {
   const {timeZone} = await ctx.db
@@ -31,7 +18,6 @@ async function recordEarning(ctx, source, {id, therapistId, patientId, fee}) {
     earnedAt: ctx.now,
   };
   await ctx.db.insertInto('earnings').values(earning).execute();
-  await addToTotals(ctx.db, earning);
   ctx.emit(therapistId, 'stale', {tags: ['Earning']});
 }
 

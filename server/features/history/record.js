@@ -1,8 +1,5 @@
 import {fold} from '#domain/search.js';
 import {newId} from '../../base/core/ids.js';
-import {addToSections, eraseSections} from '../../base/db/search-sections.js';
-
-const monthOf = (instant) => instant.slice(0, 7);
 
 /** Adds an entry to a patient's timeline, or rewrites the entry with this id. */
 export async function recordHistory(ctx, entry) {
@@ -23,13 +20,9 @@ export async function recordHistory(ctx, entry) {
         .where('history.patientId', '=', patientId),
     )
     .execute();
-  await addToSections(ctx.db, {ownerId: patientId, series: kind}, [
-    {start: monthOf(at), searchText: content.searchText},
-  ]);
   ctx.changed(therapistId, 'patientHistory', patientId);
 }
 
 export async function eraseHistory({db}, {patient}) {
   await db.deleteFrom('history').where('patientId', '=', patient.id).execute();
-  await eraseSections(db, patient.id);
 }

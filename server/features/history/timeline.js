@@ -7,9 +7,7 @@ import {
   planEndEntries,
   sessionEntry,
 } from '#domain/history/timeline.js';
-import {searchWords} from '#domain/search.js';
 import {matchesSearch} from '../../base/db/portable.js';
-import {searchBySeries} from '../../base/db/search-sections.js';
 import {decodeCursor, encodeCursor, page} from '../../base/http/paging.js';
 import {todayOf} from '../patients/store.js';
 
@@ -17,27 +15,16 @@ const SYNCED_ENTRIES = 20;
 const ENTRY_COLUMNS = ['id', 'kind', 'at', 'serial', 'data'];
 const NO_PAGE = {items: [], next: null};
 
-async function recordedPages({db, record, query}) {
+function recordedPage({db, record, query}) {
   const {kind, q} = query;
-  if (kind === 'session') return [];
+  if (kind === 'session') return NO_PAGE;
   const select = db
     .selectFrom('history')
     .select(ENTRY_COLUMNS)
     .where('patientId', '=', record.id)
+    .where(matchesSearch('searchText', q ?? ''))
     .$if(Boolean(kind), (rows) => rows.where('kind', '=', kind));
-  const pageOf = (rows) =>
-    page(rows, query, {by: ['at', 'serial'], direction: 'desc'});
-  if (!searchWords(q ?? '').length) return [await pageOf(select)];
-
-  const list = {ownerId: record.id, orderedBy: 'at'};
-  const found = await searchBySeries(db, list, q);
-  return Promise.all(
-    found
-      .filter(({series}) => !kind || series === kind)
-      .map(({series, condition}) =>
-        pageOf(select.where('kind', '=', series).where(condition)),
-      ),
-  );
+  return page(select, query, {by: ['at', 'serial'], direction: 'desc'});
 }
 
 // Sessions are most of a timeline. Reading them in place spares the server's
@@ -79,7 +66,7 @@ function planEndPage({record, query, now}) {
 /** All sources are ordered by an instant and a rising id, so they share a cursor. */
 export async function readTimeline(ctx) {
   const pages = [
-    ...(await recordedPages(ctx)),
+    await recordedPage(ctx),
     await sessionPage(ctx),
     planEndPage(ctx),
   ];

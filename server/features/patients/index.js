@@ -6,7 +6,6 @@ import {linkRoute} from './link.js';
 import {listPatients} from './list.js';
 import {recordRoutes} from './records.js';
 import {markReviewed, reviewRoute} from './review.js';
-import {eraseFromSearch} from './search.js';
 import {statusRoutes} from './status.js';
 import {synced} from './synced.js';
 import {followAccountZone} from './zones.js';
@@ -26,7 +25,6 @@ export default {
   fileUse: namedIn('attachments', 'url'),
   listeners: {
     'account-changed': followAccountZone,
-    'patient-deleting': eraseFromSearch,
     'plan-published': markReviewed,
   },
 };

@@ -1,9 +1,8 @@
 import {PATIENT_STATUSES} from '#domain/care/index.js';
 import {oneOf, optional, text} from '#domain/fields.js';
-import {searchWords} from '#domain/search.js';
+import {matchesSearch} from '../../base/db/portable.js';
 import {page, pageQuery} from '../../base/http/paging.js';
-import {listedColumns, pageAsJson} from './list-json.js';
-import {patientsMatching} from './search.js';
+import {patientView} from './view.js';
 
 const ORDERS = {
   name: {by: ['sortName', 'id'], direction: 'asc'},
@@ -40,18 +39,16 @@ export const listPatients = {
   }),
   async handle(ctx) {
     const {status, q, site, sort} = ctx.query;
-    const order = ORDERS[sort ?? 'name'];
-    let patients = ctx
-      .own('patients')
-      .select([...listedColumns(ctx.db), order.by[0]]);
+    let patients = ctx.own('patients').selectAll();
     if (status) patients = withStatus(ctx, patients, status);
     if (site) patients = patients.where('site', '=', site);
-    if (searchWords(q ?? '').length) {
-      patients = patients.where(await patientsMatching(ctx, q));
-    }
-    const found = await page(patients, ctx.query, order);
-    ctx.audit(found.items.map(({id}) => id));
-    ctx.reply.type('application/json; charset=utf-8');
-    return pageAsJson(found, ctx.now);
+    if (q) patients = patients.where(matchesSearch('searchText', q));
+    const {items, next} = await page(
+      patients,
+      ctx.query,
+      ORDERS[sort ?? 'name'],
+    );
+    ctx.audit(items.map(({id}) => id));
+    return {items: items.map((row) => patientView(row, ctx.now)), next};
   },
 };

@@ -2,16 +2,13 @@ import {addDays, dateIn, instantAt} from '#domain/calendar.js';
 import {lastCompletedOn, pausesOf} from '#domain/care/index.js';
 import {SEARCHED_FIELDS, searchTextOf} from '#domain/patients/search-text.js';
 import {fold} from '#domain/search.js';
-import {newId} from '../../base/core/ids.js';
-import {updateAll} from '../../base/db/lists.js';
-import {together} from '../../base/db/together.js';
-import {makeFindable} from './search.js';
+import {updateRow} from '../../base/db/rows.js';
 
 export const todayOf = (patient, now) => dateIn(patient.timeZone, now);
 
 /** The columns to write for `changes`, with those that are derived from them. */
 function columnsFor(patient, changes) {
-  const columns = {...changes, revision: newId()};
+  const columns = {...changes};
   if (SEARCHED_FIELDS.some((field) => field in changes)) {
     columns.sortName = fold(patient.name);
     columns.searchText = searchTextOf(patient);
@@ -43,21 +40,15 @@ export async function insertPatient(ctx, fields) {
     .values(columnsFor(fields, fields))
     .returningAll()
     .executeTakeFirstOrThrow();
-  await makeFindable(ctx.db, patient.therapistId, [patient]);
   ctx.changed(patient.therapistId, 'patient', patient.id);
   return patient;
 }
-
-const updateRows = together((db, rows) => updateAll(db, 'patients', rows));
 
 /** The one way to change a patient's row. */
 export async function changePatient(ctx, patient, changes) {
   const changed = {...patient, ...changes};
   const columns = columnsFor(changed, changes);
-  await updateRows(ctx.db, {id: patient.id, ...columns});
-  if (columns.searchText) {
-    await makeFindable(ctx.db, patient.therapistId, [columns]);
-  }
+  await updateRow(ctx.db, 'patients', {id: patient.id, ...columns});
   if (pauseTimes(changed) !== pauseTimes(patient)) {
     await rewritePauses(ctx.db, changed);
   }

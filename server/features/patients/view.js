@@ -7,7 +7,7 @@ import {
 import {needsReview} from '#domain/patients/contraindications.js';
 import {todayOf} from './store.js';
 
-export const FACTS = [
+const FACTS = [
   'id',
   'therapistId',
   'name',
@@ -32,7 +32,7 @@ export const FACTS = [
 const factsOf = (row) =>
   Object.fromEntries(FACTS.map((name) => [name, row[name]]));
 
-export function standingOf(row, today) {
+function standingOf(row, today) {
   const hold = holdOn(row.care, today);
   return Object.assign(careSummary(row, today), {
     lastSessionOn: lastCompletedOn(row.care),

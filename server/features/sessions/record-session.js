@@ -1,5 +1,3 @@
-// The server's most frequent write. A first post takes three statements here:
-// the item, the session and the patient's digest. A group of posts shares them.
 import {instantAt} from '#domain/calendar.js';
 import {
   publishedPlans,
@@ -8,8 +6,7 @@ import {
 } from '#domain/care/index.js';
 import {painConcern} from '#domain/sessions/alerts.js';
 import {newId} from '../../base/core/ids.js';
-import {insertAll, listQuery} from '../../base/db/lists.js';
-import {together} from '../../base/db/together.js';
+import {insertRow, lookup} from '../../base/db/rows.js';
 import {conflict, invalid, notFound} from '../../base/core/errors.js';
 import {changePatient, todayOf} from '../patients/store.js';
 import {raiseAlert} from './alerts.js';
@@ -27,33 +24,26 @@ const UNREPORTED = {
 };
 const ITEM_FIELDS = ITEM_COLUMNS.map((column) => `planItems.${column}`);
 
-const itemsOfPosts = listQuery((db, posts) =>
+const findItem = lookup((db, {planItemId, date}) =>
   db
-    .selectFrom(posts.rows('sessions', ['planItemId', 'date']))
-    .innerJoin('planItems', 'planItems.id', 'given.planItemId')
+    .selectFrom('planItems')
     .leftJoin('sessions', (join) =>
       join
-        .onRef('sessions.planItemId', '=', 'given.planItemId')
-        .onRef('sessions.date', '=', 'given.date'),
+        .onRef('sessions.planItemId', '=', 'planItems.id')
+        .on('sessions.date', '=', date),
     )
-    .select([
-      ...ITEM_FIELDS,
-      'planItems.patientId',
-      'given.date',
-      'sessions.id as sessionId',
-    ]),
+    .select([...ITEM_FIELDS, 'planItems.patientId', 'sessions.id as sessionId'])
+    .where('planItems.id', '=', planItemId),
 );
-
-const findItems = together(async (db, posts) => {
-  const items = await itemsOfPosts(db, posts);
-  const byPost = new Map(items.map((item) => [item.id + item.date, item]));
-  return posts.map(({planItemId, date}) => byPost.get(planItemId + date));
-});
 
 const therapyEnded = () =>
   conflict('discharged', 'Therapy has ended. No session can be added.');
 
-export const preloadItem = (ctx) => findItems(ctx.db, ctx.readInput().body);
+export async function preloadItem(ctx) {
+  const {planItemId, date} = ctx.readInput().body;
+  const [item] = await findItem(ctx.db, {planItemId, date});
+  return item;
+}
 
 async function ownItem(ctx) {
   const item = ctx.preloaded;
@@ -69,8 +59,6 @@ async function ownItem(ctx) {
     ? therapyEnded()
     : notFound('That item is in none of your plans.');
 }
-
-const insertSessions = together((db, rows) => insertAll(db, 'sessions', rows));
 
 function checkAllowed({account, patient, body: {date}}, item, today) {
   if (patient.linkedAppUserId !== account.id) throw therapyEnded();
@@ -99,7 +87,7 @@ async function insertSession({db, patient, body, now}, item, today) {
     ...body,
     searchText: searchTextOf(item, body),
   };
-  await insertSessions(db, session);
+  await insertRow(db, 'sessions', session);
   return {session, wasDone: false, deviceRuns: []};
 }
 

@@ -1,7 +1,6 @@
 // Group commit: calls that arrive during one transaction share the next.
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
-import {transact} from './context.js';
 
 const LARGEST_GROUP = 100;
 const LANES = 4;
@@ -19,8 +18,8 @@ function takeGroup(waiting) {
   return [...group.values()];
 }
 
-const runShared = (services, group, work) =>
-  transact(services, {}, async (ctx) => {
+const runShared = (transact, group, work) =>
+  transact(async (ctx) => {
     const outcomes = await Promise.allSettled(
       group.map(({call}) => work(ctx.sharedWith(call))),
     );
@@ -29,13 +28,13 @@ const runShared = (services, group, work) =>
     return outcomes.map(({value}) => value);
   });
 
-function laneOf(services, work) {
+function laneOf(transact, work) {
   const waiting = [];
   let isDraining = false;
 
   async function settle(group) {
     try {
-      const answers = await runShared(services, group, work);
+      const answers = await runShared(transact, group, work);
       group.forEach(({resolve}, index) => resolve(answers[index]));
     } catch (error) {
       if (group.length === 1) return group[0].reject(error);
@@ -66,8 +65,8 @@ function laneOf(services, work) {
  * Lanes work while others wait for the database. A caseload keeps to one lane,
  * so they never wait for each other's locks.
  */
-export function inGroups(services, work) {
-  const lanes = Array.from({length: LANES}, () => laneOf(services, work));
+export function inGroups(transact, work) {
+  const lanes = Array.from({length: LANES}, () => laneOf(transact, work));
   return (call) => {
     const {id, therapistId} = call.account;
     return lanes[parseInt((therapistId ?? id).slice(-2), 16) % LANES](call);

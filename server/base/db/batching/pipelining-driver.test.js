@@ -3,10 +3,10 @@ import {EventEmitter, once} from 'node:events';
 import {after, beforeEach, describe, test} from 'node:test';
 import {sql} from 'kysely';
 import pg from 'pg';
-import {createTestDatabase} from '../../testing/database.js';
-import {engineOf, openDatabase} from './index.js';
-import {insertAll, updateAll} from './lists.js';
-import {isDeadlock} from './portable.js';
+import {createTestDatabase} from '../../../testing/database.js';
+import {engineOf, openDatabase} from '../index.js';
+import {insertAll, updateAll} from '../lists.js';
+import {isDeadlock} from '../portable.js';
 
 const database = await createTestDatabase();
 const db = await openDatabase(database);

@@ -5,7 +5,7 @@ import DataLoader from 'dataloader';
  * input. Calls that meet on the same `db` share that statement. `run` returns a
  * result for each input in order, or nothing.
  */
-export function together(run, {wait} = {}) {
+export function batched(run, {wait} = {}) {
   const loaders = new WeakMap();
   return (db, input) => {
     if (!loaders.has(db)) {

@@ -1,0 +1,3 @@
+drop table "searchSections";
+drop table "earningTotals";
+alter table patients drop column revision;
