@@ -35,13 +35,28 @@ export const byStart = (one, other) =>
 
 const REMINDER_LEADS = {day: 24 * 60, hour: 60};
 
+/** When a seat's holder is reminded, earliest first. */
+export const reminderTimes = ({startsAt}) =>
+  Object.entries(REMINDER_LEADS).map(([lead, minutes]) => ({
+    lead,
+    at: addMinutes(startsAt, -minutes),
+  }));
+
+const remindersOf = (activity) =>
+  activity.cancelledAt || activity.signUp?.state !== 'confirmed'
+    ? []
+    : reminderTimes(activity);
+
 /** The reminders still ahead for a therapist who holds a seat. */
-export function remindersFor(activity, now) {
-  if (activity.cancelledAt || activity.signUp?.state !== 'confirmed') return [];
-  return Object.entries(REMINDER_LEADS)
-    .map(([lead, minutes]) => ({
-      lead,
-      at: addMinutes(activity.startsAt, -minutes),
-    }))
-    .filter(({at}) => at > now);
+export const remindersFor = (activity, now) =>
+  remindersOf(activity).filter(({at}) => at > now);
+
+/**
+ * The latest reminder that has rung, until it is seen or the activity ends.
+ * `reminderSeen` is that reminder's own time, so a move makes it ring again.
+ */
+export function waitingReminder(activity, now) {
+  const rung = remindersOf(activity).findLast(({at}) => at <= now);
+  const isOver = hasEnded(activity, now) || rung?.at === activity.reminderSeen;
+  return rung && !isOver ? rung : null;
 }

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 import {
-  colors,
   fills,
   layout,
   radius,
@@ -27,12 +26,12 @@ export default function Badge({label, tone = 'muted', icon, solid, style}) {
   );
 }
 
-/** A red dot. Give it a `label` unless words beside it say the same. */
-export function Dot({label, style}) {
+/** Blue for news, `danger` for what is clinical. Give it a `label` unless words beside it say the same. */
+export function Dot({label, tone = 'info', style}) {
   return (
     <View
       {...(label && {accessible: true, role: 'img', 'aria-label': label})}
-      style={[styles.dot, style]}
+      style={[styles.dot, fills[tone], style]}
     />
   );
 }
@@ -52,6 +51,5 @@ const styles = StyleSheet.create({
     width: sizes.dot,
     height: sizes.dot,
     borderRadius: radius.pill,
-    backgroundColor: colors.red,
   },
 });

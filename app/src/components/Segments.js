@@ -5,7 +5,7 @@ import BarText from './BarText';
 import Tappable from './Tappable';
 import Text from './Text';
 
-/** Tabs within a screen. An option's `dot` is the spoken label of its red dot. */
+/** Tabs within a screen. An option's `dot` is the spoken label of its dot. */
 export default function Segments({label, options, value, onChange, style}) {
   return (
     <View role="tablist" aria-label={label} style={[styles.bar, style]}>

@@ -28,4 +28,5 @@ export async function replacePassword(ctx, accountId, passwordHash) {
       ctx.account?.deviceId ?? '',
     ),
   );
+  await ctx.announce('signed-out-everywhere', {accountId});
 }

@@ -14,12 +14,15 @@ const feedView = (feed) => ({
 const showFeed = async (ctx) =>
   feedView(await ctx.own('calendarFeeds').select('secret').executeTakeFirst());
 
-async function revokeFeed({db, account}) {
+/** The address opens joining links, so it ends with the account's tokens too. */
+export async function endFeed({db}, {accountId}) {
   await db
     .deleteFrom('calendarFeeds')
-    .where('therapistId', '=', account.id)
+    .where('therapistId', '=', accountId)
     .execute();
 }
+
+const revokeFeed = (ctx) => endFeed(ctx, {accountId: ctx.account.id});
 
 async function makeFeed(ctx) {
   const feed = {therapistId: ctx.account.id, secret: newSecret()};

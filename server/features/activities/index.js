@@ -1,6 +1,6 @@
 import {namedIn} from '../files/store.js';
 import {commands} from './commands.js';
-import {feedRoutes} from './feed-routes.js';
+import {endFeed, feedRoutes} from './feed-routes.js';
 import {noticeView} from './notices.js';
 import {showNewHost} from './publishing.js';
 import {selectSignedUp, therapistView} from './read.js';
@@ -37,7 +37,7 @@ const isCoverForStaff = async ({db, account}, {url}) =>
 export default {
   routes: [...therapistRoutes, ...feedRoutes, ...reviewerRoutes],
   synced: {myActivity, activityNotice},
-  listeners: {'expert-changed': showNewHost},
+  listeners: {'expert-changed': showNewHost, 'signed-out-everywhere': endFeed},
   mayReadFile: isCoverForStaff,
   fileUse: namedIn('activities', 'coverUrl'),
   commands,

@@ -1,29 +1,16 @@
 import partition from 'lodash/partition';
 import {useMemo} from 'react';
 import {earliestFirst, ringing} from '#domain/follow-ups/due.js';
-import {triggerPlan} from '#domain/reminders/triggers.js';
-import {Card, List, Row, Screen, Text} from '../../components';
+import {List, Row, Screen} from '../../components';
 import {useAccount, useHasSynced, useNow, useRefresh} from '../../hook/data';
-import useActivityTriggers from '../../hook/useActivityTriggers';
 import useDueList from '../../hook/useDueList';
 import {useTranslation} from '../../hook/useTranslation';
-import {formatDateTime} from '../../utils/format';
-import {openScreen} from '../../utils/navigationRef';
+import ActivityReminder, {
+  useListedReminders,
+} from '../Activities/ActivityReminder';
 import DueCard from '../FollowUps/_Partials/DueCard';
 import useDueActions from '../FollowUps/_Partials/useDueActions';
 import PermissionNotice from './PermissionNotice';
-
-function ActivityReminder({title, body, at, route}) {
-  return (
-    <Card onPress={() => openScreen(route.name, route.params)}>
-      <Text variant="strong">{title}</Text>
-      <Text variant="caption">{body}</Text>
-      <Text variant="caption" tone="muted">
-        {formatDateTime(at)}
-      </Text>
-    </Card>
-  );
-}
 
 /** The therapist's own reminders. It stands in for notifications where they are off. */
 export default function Reminders({navigation}) {
@@ -31,7 +18,7 @@ export default function Reminders({navigation}) {
   const account = useAccount();
   const now = useNow();
   const {overdue, today, upcoming} = useDueList();
-  const activities = useActivityTriggers();
+  const activities = useListedReminders();
   const {onAction, dialog} = useDueActions();
   const {onRefresh} = useRefresh();
   const hasSynced = useHasSynced();
@@ -52,7 +39,7 @@ export default function Reminders({navigation}) {
       {
         key: 'activities',
         title: t('list.activities'),
-        data: triggerPlan(activities, now),
+        data: activities,
       },
       {
         key: 'upcoming',

@@ -60,7 +60,7 @@ function PatientRow(thisCase) {
               name={patient.name}
               tone={patient.linkedAppUserId ? 'info' : 'muted'}
             />
-            {missed && <Dot style={styles.dot} />}
+            {missed && <Dot tone="danger" style={styles.dot} />}
           </View>
         )
       }
