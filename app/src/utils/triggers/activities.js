@@ -1,0 +1,21 @@
+import {remindersFor} from '#domain/activities/timing.js';
+import {placeOf} from '../activityWords';
+import {formatDay, formatTime} from '../format';
+import {translatorFor} from '../translator';
+
+/** The reminders that the therapist's seats call for. */
+export function activityTriggers(mine, {timeZone: zone}, now) {
+  const t = translatorFor('activities');
+  return mine.flatMap((activity) =>
+    remindersFor(activity, now).map(({lead, at}) => ({
+      id: `activity-${lead}-${activity.id}`,
+      at,
+      title: t(`reminder.${lead}`, {
+        day: formatDay(activity.startsAt, zone),
+        time: formatTime(activity.startsAt, zone),
+      }),
+      body: `${activity.title} · ${placeOf(activity)}`,
+      route: {name: 'ActivityDetail', params: {activityId: activity.id}},
+    })),
+  );
+}
