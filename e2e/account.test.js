@@ -62,6 +62,7 @@ test('Me: settings, devices and signing out', async (t) => {
   await phone.tap('Me');
   await phone.tap(/Consultation fee/);
   await phone.see('Cancel');
+  await phone.control('Cancel').hover();
   await phone.page.mouse.click(5, 5);
   await phone.seeNo('Cancel');
   await phone.tap(/Consultation fee/);

@@ -1,16 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {startTransition, useState} from 'react';
+import {startTransition, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, sizes, space} from '../assets/styles';
 import {KeyboardAwareScrollView, KeyboardStickyView} from '../device/keyboard';
 import BarText from './BarText';
 import {ErrorState} from './EmptyState';
+import ErrorScroll from './Form/ErrorScroll';
 import Header from './Header';
 import OfflineNotice from './Header/OfflineNotice';
 import ReviewBanner from './Header/ReviewBanner';
 import Loading from './Loading';
 import {useToastFloor} from './Overlay';
+import TapShield from './Overlay/TapShield';
 import usePullToRefresh from './usePullToRefresh';
 
 /** The frame of every screen. Pass `scroll={false}` when the content is a List. */
@@ -30,6 +32,8 @@ export default function Screen({
   scrollRef,
   children,
 }) {
+  const ownScrollRef = useRef(null);
+  const scroller = scrollRef ?? ownScrollRef;
   const insets = useSafeAreaInsets();
   const isTab = useNavigation().getState().type === 'tab';
   const bottom = isTab ? 0 : insets.bottom;
@@ -62,14 +66,14 @@ export default function Screen({
       </BarText>
       {scroll ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
+          ref={scroller}
           tabIndex={0}
           bottomOffset={footerHeight + space.lg}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, padded && styles.padded]}
         >
-          {content}
+          <ErrorScroll scrollRef={scroller}>{content}</ErrorScroll>
         </KeyboardAwareScrollView>
       ) : (
         <View style={[layout.fill, padded && styles.padded]}>{content}</View>
@@ -83,6 +87,7 @@ export default function Screen({
             }
           >
             <BarText>{footer}</BarText>
+            <TapShield />
           </View>
         </KeyboardStickyView>
       ) : null}

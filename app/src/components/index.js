@@ -7,6 +7,7 @@ export {default as DateCard} from './DateCard';
 export {default as Fact} from './Fact';
 export * from './Form';
 export {default as Dialog} from './Overlay/Dialog';
+export {default as TapShield} from './Overlay/TapShield';
 export {default as PatientStrip} from './PatientStrip';
 export {default as Photo} from './Photo';
 export {default as ProgressRing} from './ProgressRing';

@@ -3,11 +3,14 @@ import {layout, sizes} from '../../assets/styles';
 import {useTranslation} from '../../hook/useTranslation';
 import Icon from '../Icon';
 import Text from '../Text';
+import {useErrorRef} from './ErrorScroll';
 
 export function FieldError({message}) {
+  const ref = useErrorRef(Boolean(message));
   if (!message) return null;
   return (
     <View
+      ref={ref}
       role="alert"
       aria-live="polite"
       style={[layout.columns, layout.tight]}

@@ -9,6 +9,7 @@ import {useTranslation} from '../../hook/useTranslation';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Text from '../Text';
+import {useShieldAroundLayer} from './layerChanges';
 
 const QUICKLY = {duration: 180};
 
@@ -39,6 +40,7 @@ export default function ActionSheet({title, actions, onClose}) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
 
+  useShieldAroundLayer();
   useEffect(() => onBackButton(onClose), [onClose]);
 
   return (

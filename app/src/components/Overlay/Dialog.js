@@ -1,8 +1,11 @@
+import {useRef} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import {KeyboardAvoidingView} from '../../device/keyboard';
+import ErrorScroll from '../Form/ErrorScroll';
 import Text from '../Text';
+import {LayerShield, useShieldAroundLayer} from './layerChanges';
 
 // As large as the message gets. Any larger, and "electrotherapy" breaks on a small phone.
 const TITLE_SCALE = 1.6;
@@ -16,6 +19,8 @@ export default function Dialog({
   children,
   Layer = Modal,
 }) {
+  useShieldAroundLayer();
+  const scrollRef = useRef(null);
   const {top, bottom} = useSafeAreaInsets();
   const clearance = {
     paddingTop: top + space.md,
@@ -39,6 +44,7 @@ export default function Dialog({
             style={StyleSheet.absoluteFill}
           />
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             style={styles.card}
             contentContainerStyle={styles.body}
@@ -53,10 +59,11 @@ export default function Dialog({
               </Text>
               {message ? <Text>{message}</Text> : null}
             </View>
-            {children}
+            <ErrorScroll scrollRef={scrollRef}>{children}</ErrorScroll>
             <View style={layout.tight}>{footer}</View>
           </ScrollView>
         </View>
+        <LayerShield />
       </KeyboardAvoidingView>
     </Layer>
   );

@@ -6,6 +6,7 @@ import {KeyboardStickyView} from '../../device/keyboard';
 import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
+import TapShield from './TapShield';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
@@ -51,6 +52,7 @@ export default function Toast({message, tone, action, floor, onClose}) {
             }}
           />
         )}
+        {action && <TapShield />}
       </View>
     </KeyboardStickyView>
   );

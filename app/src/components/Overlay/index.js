@@ -4,6 +4,7 @@ import {createContext, useCallback, useContext, useMemo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {layout} from '../../assets/styles';
 import Confirmation from './Confirmation';
+import {LayerShield} from './layerChanges';
 import Toast from './Toast';
 
 const Overlays = createContext(null);
@@ -76,6 +77,7 @@ export function OverlayProvider({children}) {
       {sheet && <ActionSheet {...sheet} />}
       {question && <Confirmation {...question} />}
       {notice && <Toast key={notice.id} floor={floor} {...notice} />}
+      <LayerShield />
     </Overlays.Provider>
   );
 }

@@ -1,5 +1,5 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {AppState, Text} from 'react-native';
 import {
@@ -111,6 +111,37 @@ test('a change to one patient, from either side, renders one row', async () => {
   await queueEdit(profileEdit(patients[0], {notes: 'mine'}));
   await screen.findByText('Ana: mine, sent');
   expect([...rendered]).toEqual(['Ana']);
+});
+
+test('a draft keeps only what was typed, and the rest follows the record and the clock', async () => {
+  let form;
+  let setDate;
+  function Form({firstDate, warning}) {
+    const [date, set] = useState(firstDate);
+    setDate = set;
+    ({form} = useDraftForm('visit', {
+      defaultValues: {date, warning, findings: ''},
+    }));
+    const values = useWatch({control: form.control});
+    return <Text>{Object.values(values).join(' | ')}</Text>;
+  }
+  const therapist = await server.register();
+  await launch(<Form firstDate="11 Jan" warning="None" />, therapist);
+  await screen.findByText('11 Jan | None |');
+  form.setValue('findings', 'Less swollen');
+  await screen.unmountAsync();
+
+  await launch(<Form firstDate="18 Jan" warning="Pacemaker" />);
+  await screen.findByText('18 Jan | Pacemaker | Less swollen');
+  setDate('19 Jan');
+  await screen.findByText('19 Jan | Pacemaker | Less swollen');
+
+  form.setValue('date', '15 Jan');
+  setDate('20 Jan');
+  await screen.findByText('15 Jan | Pacemaker | Less swollen');
+  await screen.unmountAsync();
+  await launch(<Form firstDate="21 Jan" warning="Pacemaker" />);
+  await screen.findByText('15 Jan | Pacemaker | Less swollen');
 });
 
 test('a half-filled form comes back with the values that it started from, until it is cleared', async () => {

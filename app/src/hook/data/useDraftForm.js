@@ -1,5 +1,8 @@
 import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
+import union from 'lodash/union';
 import {
   useCallback,
   useEffect,
@@ -15,23 +18,51 @@ import {useClient, useWorkspace} from './DataProvider';
 const PAUSE_MS = 300;
 const LONGEST_UNSAVED_MS = 2000;
 
-/** Null while the form holds what it started from. */
-function draftIn(getValues, control) {
-  const values = JSON.parse(JSON.stringify(getValues()));
-  // The form's own state holds these only as of its last render.
-  const defaults = JSON.parse(JSON.stringify(control._defaultValues));
-  return isEqual(values, defaults) ? null : {values, defaults};
+const asStored = (values) => JSON.parse(JSON.stringify(values));
+
+const differingFields = (one, other) =>
+  union(Object.keys(one), Object.keys(other)).filter(
+    (field) => !isEqual(one[field], other[field]),
+  );
+
+/** The fields that were changed, with the values that they started from. Null if there are none. */
+function typedIn({values, defaults}) {
+  const typed = differingFields(values, defaults);
+  if (!typed.length) return null;
+  return {values: pick(values, typed), defaults: pick(defaults, typed)};
+}
+
+// The form's own state holds its defaults only as of its last render.
+const draftIn = ({getValues, control}) =>
+  typedIn(asStored({values: getValues(), defaults: control._defaultValues}));
+
+/** A field that nobody has touched follows its default, which is the record's value or today's date. */
+function useFollowDefaults(form, defaults) {
+  const followed = useRef(defaults);
+  useEffect(() => {
+    const moved = differingFields(followed.current, defaults);
+    followed.current = defaults;
+    if (!moved.length) return;
+    const typed = Object.keys(draftIn(form)?.values ?? {});
+    const fresh = omit(pick(defaults, moved), typed);
+    form.resetDefaultValues({...form.control._defaultValues, ...fresh});
+    for (const [field, value] of Object.entries(fresh)) {
+      form.setValue(field, value, {shouldDirty: true});
+    }
+  }, [form, defaults]);
 }
 
 /** `useForm`, with what was typed kept on disk under `key` until `clearDraft` is called. */
 export function useDraftForm(key, options) {
   const {client} = useClient();
   const {drafts} = useWorkspace();
-  const [draft] = useState(() => drafts.get(key));
-  const form = useForm({
-    ...options,
-    defaultValues: draft?.defaults ?? options.defaultValues,
+  const [draft] = useState(() => drafts.get(key) && typedIn(drafts.get(key)));
+  // A typed field keeps the value that it started from, so that saving it can tell a clash.
+  const [defaultValues] = useState({
+    ...options.defaultValues,
+    ...draft?.defaults,
   });
+  const form = useForm({...options, defaultValues});
   const {getValues, reset, watch, control} = form;
   const isFinished = useRef(false);
 
@@ -39,18 +70,20 @@ export function useDraftForm(key, options) {
     function write() {
       if (isFinished.current) return;
       // The text is still in the form, and saving it reports a storage fault.
-      drafts.set(key, draftIn(getValues, control)).catch(() => {});
+      drafts.set(key, draftIn({getValues, control})).catch(() => {});
     }
     return debounce(write, PAUSE_MS, {maxWait: LONGEST_UNSAVED_MS});
   }, [drafts, key, getValues, control]);
 
   useLayoutEffect(() => {
-    if (draft) reset(draft.values, {keepDefaultValues: true});
-  }, [draft, reset]);
+    if (!draft) return;
+    reset({...defaultValues, ...draft.values}, {keepDefaultValues: true});
+  }, [draft, defaultValues, reset]);
   // The caller's own useWatch and useController subscribe after that, so they are told again.
   useEffect(() => {
     if (draft) reset(getValues(), {keepDefaultValues: true});
   }, [draft, reset, getValues]);
+  useFollowDefaults(form, options.defaultValues);
 
   useLayoutEffect(() => {
     const typing = watch(() => keep());
@@ -68,7 +101,7 @@ export function useDraftForm(key, options) {
     keep.cancel();
     // A form that stays open has been reset by now. Any other is closing, when iOS may
     // still commit an autocorrection, which must not bring saved text back as a draft.
-    isFinished.current = draftIn(getValues, control) !== null;
+    isFinished.current = draftIn({getValues, control}) !== null;
     return drafts.set(key, null).catch(() => {});
   }, [drafts, key, keep, getValues, control]);
 
