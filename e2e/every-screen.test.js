@@ -11,6 +11,9 @@ const PHONES = {
   'large-text': {width: 320, height: 640, textSize: 2},
 };
 
+// It needs a restored server, which restored-server.test.js makes.
+const TESTED_ELSEWHERE = ['ServerLosses'];
+
 // The tables import native code, so they are read as text.
 function screensInTables() {
   const inner = readdirSync(new URL('screens', NAVIGATION));
@@ -26,7 +29,7 @@ describe('every screen opens, passes axe and keeps its text inside', () => {
   for (const [size, options] of Object.entries(PHONES)) {
     test(`on a ${size} phone`, async (t) => {
       const phone = await openPhone(t, null, options);
-      const visited = new Set();
+      const visited = new Set(TESTED_ELSEWHERE);
       const faults = [];
       await tour(phone, therapist, async (view) => {
         visited.add(view.split(' ')[0]);

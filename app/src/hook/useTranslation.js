@@ -1,6 +1,3 @@
-import {translatorFor} from '../utils/translator';
+import '../assets/translations';
 
-/** The language is chosen at the start, so no component need listen for a change. */
-export const useTranslation = (namespace, {keyPrefix} = {}) => ({
-  t: translatorFor(namespace, keyPrefix),
-});
+export {useTranslation} from 'react-i18next';

@@ -11,6 +11,7 @@ export const thisDevice = () => ({
   openStorage,
   serverAddress,
   deviceTimeZone,
+  now: () => Date.now(),
   fetch: (url, options) => fetch(url, options),
   WebSocket,
 });

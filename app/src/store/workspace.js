@@ -4,8 +4,10 @@ import {api} from '../services/api';
 import {failure} from '../services/failure';
 import {createRequester} from '../services/request';
 import {createSocket} from '../services/socket';
+import {followClock} from '../utils/clock';
 import {setDisplayZone} from '../utils/format';
 import {persistedLists} from './cachedLists';
+import {createClock} from './clock';
 import {createStore} from './createStore';
 import {createDrafts} from './drafts';
 import {createOutbox} from './outbox/outbox';
@@ -31,7 +33,8 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     },
     persistedLists(vaults.lists),
   );
-  const replica = createReplica({store, vaults, request});
+  const clock = createClock(device.now, () => tick());
+  const replica = createReplica({store, vaults, request, clock});
   const outbox = createOutbox({store, vault: vaults.edits});
   const drafts = createDrafts(vaults.edits);
   const synchroniser = createSynchroniser({
@@ -56,7 +59,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     if (!online) synchroniser.retryLater();
     if (online === store.getState().status.online) return;
     store.dispatch(statusChanged({online}));
-    if (!online) return;
+    if (!online) return store.dispatch(statusChanged({isFresh: false}));
     socket.wake();
     refetchLists();
   }
@@ -76,7 +79,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   // After a flight east, the server would take an edit dated today to be from the future.
   async function reportZoneIfAhead() {
     if (!zoneToReport || !knownZone()) return;
-    const today = (zone) => dateIn(zone, Date.now());
+    const today = (zone) => dateIn(zone, clock.now());
     if (today(zoneToReport) <= today(knownZone())) return;
     await reportZone().catch((error) => {
       if (error.code === 'offline') throw error;
@@ -91,10 +94,13 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
 
   function setClock(timeZone) {
     setDisplayZone(timeZone);
-    store.dispatch(statusChanged({now: new Date().toISOString(), timeZone}));
+    followClock(clock.now);
+    const now = new Date(clock.now()).toISOString();
+    const clockOffsetMs = clock.offsetMs;
+    store.dispatch(statusChanged({now, timeZone, clockOffsetMs}));
   }
 
-  const tick = () => setClock(device.deviceTimeZone());
+  const tick = () => closed || setClock(device.deviceTimeZone());
 
   socket.on('ready', () => {
     store.dispatch(statusChanged({socketReady: true}));
@@ -137,6 +143,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     refresh,
     tick,
     loadDetail: replica.loadDetail,
+    dismissLosses: replica.dismissLosses,
     readPhoto: outbox.readPhoto,
     queueEdit: thenSend(outbox.add),
     retryEdit: thenSend(outbox.retry),
@@ -145,6 +152,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     /** At start, on return from the background, and when a network appears. */
     wake() {
       tick();
+      store.dispatch(statusChanged({isFresh: false}));
       // Not left to the download, which may wait behind the outbox. That tries again after a fault.
       replica.restoreConversations().catch(() => {});
       zoneToReport = device.deviceTimeZone();

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import {nowMs} from './clock';
 
 /** Instants are shown in this zone unless a formatter is given another. */
 export const setDisplayZone = (timeZone) => moment.tz.setDefault(timeZone);
@@ -29,7 +30,7 @@ export const formatTime = formatter('HH:mm');
 export const formatDateTime = formatter('D MMM YYYY, HH:mm');
 
 /** The time alone for an instant of today, else with its day. */
-export const formatRecent = (instant, now = Date.now()) =>
+export const formatRecent = (instant, now = nowMs()) =>
   formatAs(
     moment(instant).isSame(now, 'day') ? 'HH:mm' : 'D MMM, HH:mm',
     instant,

@@ -1,3 +1,6 @@
+import xor from 'lodash/xor.js';
+import {SYNCED_KINDS} from '#domain/sync/kinds.js';
+
 const ROLES = ['guest', 'therapist', 'patient', 'reviewer'];
 
 function checked(route, action) {
@@ -10,6 +13,12 @@ function checked(route, action) {
     throw new Error(`${action} must declare the table that it owns or finds.`);
   }
   return {...route, action};
+}
+
+function declared(loaders) {
+  const [odd] = xor(Object.keys(loaders), Object.keys(SYNCED_KINDS));
+  if (!odd) return loaders;
+  throw new Error(`"${odd}" needs both a line in SYNCED_KINDS and a loader.`);
 }
 
 /** Gathers what the features offer, by kind. */
@@ -29,7 +38,7 @@ export function createRegistry(features) {
         .flatMap(Object.entries)
         .map(([name, event]) => [name, checked(event, `socket ${name}`)]),
     ),
-    synced: Object.assign({}, ...all('synced')),
+    synced: declared(Object.assign({}, ...all('synced'))),
     jobs: all('jobs'),
     chores: all('chores'),
     fileRules: all('mayReadFile'),

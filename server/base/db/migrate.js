@@ -1,4 +1,5 @@
 import {readdirSync, readFileSync} from 'node:fs';
+import {parse} from 'node:path';
 import {Migrator, sql} from 'kysely';
 import {OperatorError} from '../core/operator-error.js';
 
@@ -17,26 +18,31 @@ function statementsOf(file, engine) {
   return portable.split(/;\s*$/m).filter((statement) => statement.trim());
 }
 
-function migration(file, engine) {
-  return {
-    async up(db) {
-      for (const statement of statementsOf(file, engine)) {
-        await sql.raw(statement).execute(db);
-      }
-    },
-  };
-}
+/** What SQL cannot say is a module with `up(db, engine)`. */
+const migration = (file, engine) => ({
+  async up(db) {
+    if (file.endsWith('.js')) {
+      const {up} = await import(new URL(file, FOLDER));
+      return up(db, engine);
+    }
+    for (const statement of statementsOf(file, engine)) {
+      await sql.raw(statement).execute(db);
+    }
+  },
+});
 
-export const migrationNames = () =>
-  readdirSync(FOLDER)
-    .map((file) => file.replace(/\.sql$/, ''))
-    .sort();
+const nameOf = (file) => parse(file).name;
+
+export const migrationNames = () => readdirSync(FOLDER).map(nameOf).sort();
 
 /** Applies what is missing, all or nothing, up to `last` or to the newest. */
 export async function migrate(db, engine, last = migrationNames().at(-1)) {
   const getMigrations = async () =>
     Object.fromEntries(
-      migrationNames().map((name) => [name, migration(`${name}.sql`, engine)]),
+      readdirSync(FOLDER).map((file) => [
+        nameOf(file),
+        migration(file, engine),
+      ]),
     );
   const migrator = new Migrator({db, provider: {getMigrations}});
   const {error} = await migrator.migrateTo(last);

@@ -6,7 +6,6 @@ import {migrate} from '../db/migrate.js';
 import {openStorage} from '../storage/storage.js';
 import {Live} from '../live/live.js';
 import {createClock} from '../core/clock.js';
-import {newId} from '../core/ids.js';
 import {OperatorError} from '../core/operator-error.js';
 import {createRegistry} from '../core/registry.js';
 
@@ -29,7 +28,6 @@ async function claimDatabase(db, {standIn, currency}) {
   const stored = await initInstallation(db, {
     mode,
     currency: currency ?? DEFAULT_CURRENCY,
-    epoch: newId(),
   });
   if (standIn !== undefined && stored.mode !== mode) {
     throw new OperatorError(
@@ -49,7 +47,7 @@ export async function openServices(given, features) {
   const db = await openDatabase(given);
   try {
     await migrate(db, engineOf(given));
-    const {mode, currency, epoch, heldAt} = await claimDatabase(db, given);
+    const {mode, currency, heldAt} = await claimDatabase(db, given);
     const settings = {
       ...given,
       standIn: mode === 'stand-in',
@@ -59,7 +57,6 @@ export async function openServices(given, features) {
     return {
       db,
       settings,
-      epoch,
       logError,
       clock: createClock(heldAt),
       deviceUses: new DeviceUses(db),

@@ -1,10 +1,8 @@
 import {createReadStream, existsSync, readFileSync} from 'node:fs';
 import {pipeline} from 'node:stream';
 import {createGunzip} from 'node:zlib';
-import {newId} from '../../base/core/ids.js';
 import {OperatorError} from '../../base/core/operator-error.js';
 import {engineOf} from '../../base/db/index.js';
-import {setInstallation} from '../../base/db/installation.js';
 import {migrate, migrationNames} from '../../base/db/migrate.js';
 import {insertAll} from '../../base/db/lists.js';
 import {tablesOf} from '../../base/db/tables.js';
@@ -111,8 +109,6 @@ export async function restore(db, settings, folder) {
         throw damaged(`the table ${table.name} is not whole`);
       }
     }
-    // Phones may have seen changes that this backup lacks, so they start over.
-    await setInstallation(transaction, 'epoch', newId());
   });
   await migrate(db, engine);
   return manifest;

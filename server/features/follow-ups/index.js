@@ -17,8 +17,5 @@ export default {
     async 'patient-discharged'(ctx, {patient, keepFollowUp}) {
       if (patient.nextFollowUp && !keepFollowUp) await book(ctx, patient, null);
     },
-    'patient-deleting'(ctx, {patient}) {
-      ctx.changed(patient.therapistId, 'followUpState', patient.id);
-    },
   },
 };

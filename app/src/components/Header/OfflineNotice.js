@@ -1,7 +1,15 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
+import moment from 'moment-timezone';
 import {StyleSheet, View} from 'react-native';
 import {layout, sizes, space, tints} from '../../assets/styles';
-import {useIsOnline, useLastUpdated, useUnsentCounts} from '../../hook/data';
+import {
+  useClockOffsetMs,
+  useCopyHealth,
+  useIsOnline,
+  useLastUpdated,
+  useLosses,
+  useUnsentCounts,
+} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatRecent} from '../../utils/format';
 import Icon from '../Icon';
@@ -9,6 +17,7 @@ import Tappable from '../Tappable';
 import Text from '../Text';
 
 const REVIEW_SCREENS = ['UnsentEdits', 'EditConflict'];
+const WRONG_CLOCK_MS = 5 * 60_000;
 
 function Strip({tone, icon, message, onPress}) {
   const Frame = onPress ? Tappable : View;
@@ -45,19 +54,56 @@ function Offline({waiting, onPress}) {
   );
 }
 
+function CopyFaults() {
+  const {t} = useTranslation();
+  const {isStored, isWhole} = useCopyHealth();
+  if (isStored && isWhole) return null;
+  const message = t(isWhole ? 'connection.notStored' : 'connection.notWhole');
+  return (
+    <Strip tone="warning" icon="database-alert-outline" message={message} />
+  );
+}
+
+function WrongClock() {
+  const {t} = useTranslation();
+  const offsetMs = useClockOffsetMs();
+  if (Math.abs(offsetMs) <= WRONG_CLOCK_MS) return null;
+  const amount = moment.duration(offsetMs).humanize();
+  const key = offsetMs < 0 ? 'connection.clockFast' : 'connection.clockSlow';
+  return (
+    <Strip
+      tone="warning"
+      icon="clock-alert-outline"
+      message={t(key, {amount})}
+    />
+  );
+}
+
 /** Says that the screen shows a saved copy, and leads to edits that have not been sent. */
 export default function OfflineNotice() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const {waiting, refused} = useUnsentCounts();
-  const isReviewing = REVIEW_SCREENS.includes(useRoute().name);
+  const {losses} = useLosses();
+  const screen = useRoute().name;
+  const isReviewing = REVIEW_SCREENS.includes(screen);
   const openUnsent = isReviewing
     ? undefined
     : () => navigation.navigate('UnsentEdits');
   return (
     <>
       {!isOnline && <Offline waiting={waiting} onPress={openUnsent} />}
+      <CopyFaults />
+      {screen === 'Patients' && <WrongClock />}
+      {losses.length > 0 && screen !== 'ServerLosses' && (
+        <Strip
+          tone="danger"
+          icon="backup-restore"
+          message={t('connection.losses')}
+          onPress={() => navigation.navigate('ServerLosses')}
+        />
+      )}
       {refused > 0 && openUnsent && (
         <Strip
           tone="danger"

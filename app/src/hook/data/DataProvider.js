@@ -11,6 +11,7 @@ import {Provider} from 'react-redux';
 import {watchNetwork} from '../../device/network';
 import {createClient} from '../../store/client';
 import {thisDevice} from '../../store/thisDevice';
+import {nowMs} from '../../utils/clock';
 
 const MINUTE_MS = 60_000;
 const DataContext = createContext(null);
@@ -28,7 +29,7 @@ function everyMinute(task) {
         task();
         wait();
       },
-      MINUTE_MS - (Date.now() % MINUTE_MS),
+      MINUTE_MS - (nowMs() % MINUTE_MS),
     );
   };
   wait();

@@ -56,6 +56,7 @@ test('today moves on after a background from 23:50 to 00:10', async () => {
     'queueMicrotask',
     'performance',
   ];
+  await server.clock('2027-01-06T22:50:00Z');
   const therapist = await server.register();
   jest.useFakeTimers({
     now: new Date('2027-01-06T22:50:00Z'),
@@ -65,11 +66,13 @@ test('today moves on after a background from 23:50 to 00:10', async () => {
   await screen.findByText('2027-01-06 2027-01-07');
   appBecomes('background');
   jest.setSystemTime(new Date('2027-01-06T23:10:00Z'));
+  await server.clock('2027-01-06T23:10:00Z');
   appBecomes('active');
   await screen.findByText('2027-01-07 2027-01-07');
 });
 
 test("today moves on at a zone's midnight while the app is open", async () => {
+  await server.clock('2027-01-06T18:14:00Z');
   await launch(<Today />, await server.register());
   await screen.unmountAsync();
   jest.useFakeTimers({

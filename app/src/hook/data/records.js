@@ -22,6 +22,25 @@ export const useLastUpdated = () =>
 export const useHasSynced = () =>
   useSelector((state) => state.records.updatedAt !== null);
 
+/** Whether the server has confirmed the copy since the app last woke or lost it. An all-clear needs this. */
+export const useIsFresh = () => useSelector(({status}) => status.isFresh);
+
+/** `isStored` is false while the disk refuses the copy, and `isWhole` while part of it cannot be read. */
+export const useCopyHealth = () =>
+  useSelector(
+    ({status}) => ({
+      isStored: status.isCopyStored,
+      isWhole: status.isCopyWhole,
+    }),
+    shallowEqual,
+  );
+
+/** What this phone held, and the server no longer has since it was restored from a backup. */
+export const useLosses = () => ({
+  losses: useSelector((state) => state.records.losses),
+  dismissLosses: useWorkspace()?.dismissLosses,
+});
+
 /** False for a moment after the start, while they are read from disk. */
 export const useHasConversations = () =>
   useSelector((state) => state.status.hasConversations);

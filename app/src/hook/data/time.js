@@ -23,3 +23,7 @@ export const useToday = (zone) =>
   useSelector((state) => selectTodayLookup(state)(zone));
 
 export const useNow = () => useSelector((state) => state.status.now);
+
+/** How far the server's clock is ahead of the device's. */
+export const useClockOffsetMs = () =>
+  useSelector((state) => state.status.clockOffsetMs);

@@ -8,4 +8,8 @@ export default [
     getComponent: () =>
       require('../../screen/UnsentEdits/EditConflict').default,
   },
+  {
+    name: 'ServerLosses',
+    getComponent: () => require('../../screen/ServerLosses').default,
+  },
 ];

@@ -1,160 +1,213 @@
 import chunk from 'lodash/chunk';
-import groupBy from 'lodash/groupBy';
-import partition from 'lodash/partition';
-import pick from 'lodash/pick';
-import zipObject from 'lodash/zipObject';
+import unionBy from 'lodash/unionBy';
+import {isReadOnDemand} from '#domain/sync/kinds.js';
+import {lossesOf} from '#domain/sync/losses.js';
+import {failure} from '../../services/failure';
 import {coalesced} from '../../utils/scheduling';
 import {statusChanged} from '../status';
 import {UNREADABLE} from '../vault';
-import {changesIn, CONVERSATION_SHARDS, FIRST_SHARDS, shardOf} from './shards';
-import {
-  isPerPatient,
-  recordsCleared,
-  recordsReceived,
-  withChanges,
-} from './slice';
+import {createPages} from './pages';
+import {createSavedCopy, keyOf} from './savedCopy';
+import {CONVERSATION_SHARDS, FIRST_SHARDS} from './shards';
+import {recordsReceived} from './slice';
 
 // Few enough that a tap is answered in between.
 const SHARDS_AT_A_TIME = 8;
-const PAGE_TIMEOUT_MS = 60_000;
+const RECORDS_AT_A_TIME = 500;
 // Every page of a long download touches most shards, so they are not written for each.
-const PAGES_PER_CHECKPOINT = 15;
-const LIST_KINDS = 'me,patient,alert,followUpState';
-const LARGEST_PAGE = 500;
-const FROM_THE_START = {cursor: null, updatedAt: null};
+const PAGES_PER_CHECKPOINT = 10;
 
-const detailKey = ({kind, id}) => `${kind}/${id}`;
+const readable = (stored) => (stored === UNREADABLE ? null : stored);
 
 /** The device's copy of the synced records, kept equal on disk and in the store. */
-export function createReplica({store, vaults, request}) {
+export function createReplica({store, vaults, request, clock}) {
+  const copy = createSavedCopy(vaults);
+  const pages = createPages({request, clock, copy});
   const askedFor = new Set();
-  const unwritten = new Set();
-  let shards = {};
-  let position = FROM_THE_START;
-  let damaged = false;
+  const unread = new Map();
+  let position = {cursor: null, updatedAt: null};
+  let isDamaged = false;
+  // A download from the start, over the old copy: `{seen, isRestored}`.
+  let renewal = null;
 
-  async function startOver() {
-    await vaults.records.write({position: null});
-    position = FROM_THE_START;
-    await Promise.all([vaults.records.clear(), vaults.details.clear()]);
-    shards = {};
-    unwritten.clear();
-    askedFor.clear();
-    damaged = false;
-    store.dispatch(recordsCleared());
+  const receive = (facts) => store.dispatch(recordsReceived(facts));
+  const report = (facts) => store.dispatch(statusChanged(facts));
+  const reportDamage = () =>
+    report({isCopyWhole: !isDamaged && unread.size === 0});
+
+  async function restoreShards(keys) {
+    const {changes, isWhole} = await copy.readShards(keys);
+    isDamaged ||= !isWhole;
+    return changes;
   }
 
   async function restore() {
-    const [saved, ...stored] = await vaults.records.read([
-      'position',
-      ...FIRST_SHARDS,
+    const [[saved, losses], changes] = await Promise.all([
+      vaults.records.read(['position', 'losses']),
+      restoreShards(FIRST_SHARDS),
     ]);
-    if (!saved || [saved, ...stored].includes(UNREADABLE)) return startOver();
-    position = saved;
-    shards = zipObject(FIRST_SHARDS, stored);
-    const changes = changesIn(stored);
-    store.dispatch(recordsReceived({changes, updatedAt: saved.updatedAt}));
+    isDamaged ||= saved === UNREADABLE;
+    position = readable(saved) ?? position;
+    clock.offsetMs = position.clockOffsetMs ?? 0;
+    const {updatedAt} = position;
+    receive({changes, updatedAt, losses: readable(losses) ?? []});
+    reportDamage();
   }
 
   const restoreConversations = coalesced(async () => {
     if (store.getState().status.hasConversations) return;
-    const stored = [];
+    const changes = [];
     for (const keys of chunk(CONVERSATION_SHARDS, SHARDS_AT_A_TIME)) {
-      stored.push(...(await vaults.records.read(keys)));
+      changes.push(...(await restoreShards(keys)));
     }
-    if (stored.includes(UNREADABLE)) {
-      await startOver();
-    } else {
-      Object.assign(shards, zipObject(CONVERSATION_SHARDS, stored));
-      store.dispatch(recordsReceived({changes: changesIn(stored)}));
-    }
-    store.dispatch(statusChanged({hasConversations: true}));
+    receive({changes});
+    report({hasConversations: true});
+    reportDamage();
   });
 
-  async function accept({changes, cursor, more}) {
-    const [details, eager] = partition(changes, ({kind}) => isPerPatient(kind));
-    const updatedAt = more ? position.updatedAt : new Date().toISOString();
-    await vaults.details.write(
-      Object.fromEntries(details.map((each) => [detailKey(each), each.record])),
+  /** Resolves to whether the disk took it. What it did not take is written with the next. */
+  const stored = (writing) =>
+    writing.then(
+      () => true,
+      () => false,
     );
-    for (const [key, group] of Object.entries(groupBy(eager, shardOf))) {
-      shards[key] = withChanges(shards[key] ?? {}, group);
-      unwritten.add(key);
+
+  async function noteLosses(changes) {
+    const held = await copy.read(changes);
+    const nameOf = (id) => store.getState().records.byKind.patient?.[id]?.name;
+    const found = changes.flatMap(({kind, id, record}, index) =>
+      lossesOf(kind, readable(held[index]), record).map((loss) => ({
+        ...loss,
+        patientName: nameOf(id),
+      })),
+    );
+    if (!found.length) return;
+    const losses = unionBy(store.getState().records.losses, found, 'id');
+    receive({losses});
+    // Before the records that they were read from are overwritten.
+    await stored(vaults.records.write({losses}));
+  }
+
+  async function accept(changes) {
+    if (renewal?.isRestored) await noteLosses(changes);
+    copy.put(changes);
+    for (const change of changes) {
+      renewal?.seen.add(keyOf(change));
+      unread.delete(keyOf(change));
     }
-    position = {cursor, updatedAt};
+    receive({
+      changes: changes.filter(
+        (each) => !isReadOnDemand(each.kind) || askedFor.has(keyOf(each)),
+      ),
+    });
+  }
 
-    const inMemory = details.filter((each) => askedFor.has(detailKey(each)));
-    store.dispatch(
-      recordsReceived({changes: [...eager, ...inMemory], updatedAt}),
+  /** Only now that the new copy is whole does the old one lose what the server no longer has. */
+  async function finishRenewal() {
+    const gone = copy
+      .allNames()
+      .filter((name) => !renewal.seen.has(keyOf(name)));
+    // Details first, while their patients still have names.
+    for (const some of chunk(gone.reverse(), RECORDS_AT_A_TIME)) {
+      await accept(some.map((name) => ({...name, record: null})));
+    }
+    copy.rewrite([...FIRST_SHARDS, ...CONVERSATION_SHARDS]);
+    renewal = null;
+    isDamaged = false;
+  }
+
+  const checkpoint = () =>
+    stored(
+      copy.writeAll({position: {...position, clockOffsetMs: clock.offsetMs}}),
     );
-  }
 
-  // The cursor is written with the shards and after the details, so a kill only repeats pages.
-  async function checkpoint() {
-    await vaults.records.write({...pick(shards, [...unwritten]), position});
-    unwritten.clear();
-  }
-
-  const fetchPage = (params) =>
-    request({path: '/sync', params, timeout: PAGE_TIMEOUT_MS});
-
-  /** Fills the patient list ahead of a long first download, which brings these records again, for the disk. */
-  async function preview() {
-    const changes = [];
-    let page = {};
+  async function download() {
+    if (isDamaged && !renewal) {
+      renewal = {seen: new Set()};
+      position = {...position, cursor: null};
+    }
+    let page;
+    let count = 0;
+    let coming;
     do {
-      const {cursor} = page;
-      page = await fetchPage({kinds: LIST_KINDS, limit: LARGEST_PAGE, cursor});
-      changes.push(...page.changes);
+      const isFirst = !position.updatedAt;
+      const fetchPage = isFirst || renewal ? pages.whole : pages.brief;
+      page = await (coming ?? fetchPage(position.cursor));
+      if (page.reset) renewal = {seen: new Set(), isRestored: page.restored};
+      // The next page travels while this one is stored, but never ahead of the list, which would be newer.
+      const isAhead = page.more && (renewal || (isFirst && count > 0));
+      coming = isAhead ? pages.whole(page.cursor) : null;
+      coming?.catch(() => {});
+      await accept(page.changes);
+      position = {...position, cursor: page.cursor};
+      if (!page.more) break;
+
+      // A long first download brings these again, for the disk.
+      if (isFirst && !count && !renewal)
+        receive({changes: await pages.listed()});
+      // A renewal that is cut short by a kill begins again, so its cursor is not saved.
+      const isDue = ++count % PAGES_PER_CHECKPOINT === 0 && !renewal;
+      await (isDue ? checkpoint() : stored(copy.writeDetails()));
     } while (page.more);
-    store.dispatch(recordsReceived({changes}));
+    if (renewal) await finishRenewal();
+    position = {...position, updatedAt: page.now};
   }
 
   async function pullAll() {
-    // A shard is written whole, so none may change before it has been read.
-    await restoreConversations();
-    if (damaged) await startOver();
-    let page;
-    let pages = 0;
-    let coming;
-    do {
-      page = await (coming ?? fetchPage({cursor: position.cursor}));
-      // The next page travels while this one is stored, but never ahead of the preview, which would be newer.
-      coming = page.more && pages > 0 ? fetchPage({cursor: page.cursor}) : null;
-      coming?.catch(() => {});
-      if (page.reset) await startOver();
-      await accept(page);
-      if (page.more && pages === 0 && !position.updatedAt) await preview();
-      if (!page.more || ++pages % PAGES_PER_CHECKPOINT === 0)
-        await checkpoint();
-    } while (page.more);
+    try {
+      // A shard is written whole, so none may change before it has been read.
+      await restoreConversations();
+      await Promise.all([...unread.values()].map(readDetail));
+      await download();
+    } catch (error) {
+      report({isFresh: false});
+      throw error;
+    }
+    receive({updatedAt: position.updatedAt});
+    report({isFresh: true});
+    reportDamage();
+    const isCopyStored = await checkpoint();
+    report({isCopyStored});
+    if (!isCopyStored) throw failure('storage');
   }
 
   /** Until the first download ends, a record that is not on disk may only be late. */
-  async function readDetail(kind, id) {
+  async function readDetail(name) {
+    const key = keyOf(name);
+    const shown = () => store.getState().records.byKind[name.kind]?.[name.id];
+    const before = shown();
     const isComplete = Boolean(position.updatedAt);
-    const [stored] = await vaults.details
-      .read([detailKey({kind, id})])
-      .catch(() => [UNREADABLE]);
-    if (stored || isComplete) return stored;
-    const page = await request({
-      path: '/sync',
-      params: {kinds: kind, id},
-    }).catch(() => null);
-    return page?.changes[0]?.record ?? null;
+    let [record] = await copy.read([name]);
+    const isBroken = record === UNREADABLE;
+    if (isBroken || !(record || isComplete)) {
+      record = await pages.one(name).catch(() => record);
+    }
+    // A pull that landed meanwhile is newer.
+    if (shown() !== before) return;
+    if (record === UNREADABLE) unread.set(key, name);
+    else unread.delete(key);
+    if (isBroken && record !== UNREADABLE) copy.put([{...name, record}]);
+    receive({changes: [{...name, record: readable(record)}]});
+    reportDamage();
   }
 
   async function loadDetail(kind, id) {
-    const key = detailKey({kind, id});
-    if (askedFor.has(key)) return;
-    askedFor.add(key);
-    const stored = await readDetail(kind, id);
-    damaged ||= stored === UNREADABLE;
-    // A pull that landed meanwhile is newer.
-    if (store.getState().records.byKind[kind]?.[id] !== undefined) return;
-    const record = stored === UNREADABLE ? null : stored;
-    store.dispatch(recordsReceived({changes: [{kind, id, record}]}));
+    const name = {kind, id};
+    if (askedFor.has(keyOf(name))) return;
+    askedFor.add(keyOf(name));
+    await readDetail(name);
   }
 
-  return {restore, restoreConversations, loadDetail, pull: coalesced(pullAll)};
+  async function dismissLosses() {
+    await vaults.records.write({losses: null});
+    receive({losses: []});
+  }
+
+  return {
+    restore,
+    restoreConversations,
+    loadDetail,
+    dismissLosses,
+    pull: coalesced(pullAll),
+  };
 }

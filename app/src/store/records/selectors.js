@@ -1,6 +1,6 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {isReadOnDemand} from '#domain/sync/kinds.js';
 import {withEdits} from './overlay';
-import {isPerPatient} from './slice';
 
 /** `{kind: {id: edits}}` */
 const selectEditsByRecord = createSelector(
@@ -28,7 +28,7 @@ const shown = (stored, kind, id, edits) =>
 export function selectRecord(state, kind, id) {
   if (!id) return null;
   const stored = state.records.byKind[kind]?.[id];
-  if (stored === undefined && isPerPatient(kind)) return undefined;
+  if (stored === undefined && isReadOnDemand(kind)) return undefined;
   const edits = selectEditsByRecord(state)[kind]?.[id];
   return shown(stored ?? null, kind, id, edits);
 }

@@ -1,4 +1,6 @@
 // Which row on disk holds an always-loaded record. A row is `{kind: {id: record}}`.
+import {SYNCED_KINDS} from '#domain/sync/kinds.js';
+
 const COUNT = 64;
 
 const rowsIn = (folder) =>
@@ -15,8 +17,8 @@ export function shardOf({kind, id}) {
   for (const character of id) {
     hash = (hash * 31 + character.charCodeAt(0)) % 1_000_003;
   }
-  const shards = kind === 'conversation' ? CONVERSATION_SHARDS : FIRST_SHARDS;
-  return shards[hash % COUNT];
+  const isLater = SYNCED_KINDS[kind]?.read === 'after';
+  return (isLater ? CONVERSATION_SHARDS : FIRST_SHARDS)[hash % COUNT];
 }
 
 export function changesIn(shards) {

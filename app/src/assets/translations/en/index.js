@@ -7,6 +7,7 @@ import earnings from './earnings.json';
 import experts from './experts.json';
 import followUps from './followUps.json';
 import history from './history.json';
+import losses from './losses.json';
 import offline from './offline.json';
 import patients from './patients.json';
 import plans from './plans.json';
@@ -23,6 +24,7 @@ export default {
   experts,
   followUps,
   history,
+  losses,
   offline,
   patients,
   plans,

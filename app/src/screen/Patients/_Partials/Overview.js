@@ -8,6 +8,7 @@ import {useAttention} from '../../../hook/useCaseload';
 import {useTranslation} from '../../../hook/useTranslation';
 import DueSummary from '../../FollowUps/DueSummary';
 import AttentionRow from './AttentionRow';
+import {useAllClear} from './useAllClear';
 
 const MOST_SHOWN = 3;
 
@@ -31,6 +32,7 @@ function Overview({cases}) {
   const navigation = useNavigation();
   const attention = useAttention(cases);
   const {inTherapy, percent} = useMemo(() => caseloadTotals(cases), [cases]);
+  const allClear = useAllClear();
   const count = attention.length;
   const showAll = {
     title: t('attention.showAll', {count}),
@@ -59,11 +61,7 @@ function Overview({cases}) {
           ))}
         </Section>
       ) : (
-        <Row
-          icon="check-circle-outline"
-          tone="success"
-          title={t('attention.nobody')}
-        />
+        <Row {...allClear} />
       )}
       <DueSummary />
     </>

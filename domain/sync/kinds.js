@@ -1,0 +1,48 @@
+/*
+ * Every kind of record that the phone keeps a copy of.
+ *
+ * scope     'account'  about the therapist, or about no one patient
+ *           'patient'  one record a patient, under the patient's id: it is
+ *                      audited, and deleted with the patient
+ * read      when the phone reads it from disk: at the 'start', just 'after'
+ *           it, or 'on-demand' when a screen asks for one record
+ * version   raise it when the record's shape changes, and phones download afresh
+ */
+export const SYNCED_KINDS = {
+  me: {scope: 'account', read: 'start', version: 1},
+  stockTexts: {scope: 'account', read: 'start', version: 1},
+
+  patient: {scope: 'patient', read: 'start', version: 1},
+  patientPhotos: {scope: 'patient', read: 'on-demand', version: 1},
+
+  patientPlans: {scope: 'patient', read: 'on-demand', version: 1},
+  planTemplate: {scope: 'account', read: 'start', version: 1},
+
+  exercise: {scope: 'account', read: 'start', version: 1},
+
+  patientSessions: {scope: 'patient', read: 'on-demand', version: 1},
+  alert: {scope: 'account', read: 'start', version: 1},
+
+  followUpState: {scope: 'patient', read: 'start', version: 1},
+  patientFollowUps: {scope: 'patient', read: 'on-demand', version: 1},
+  patientHistory: {scope: 'patient', read: 'on-demand', version: 1},
+  patientReminders: {scope: 'patient', read: 'on-demand', version: 1},
+
+  myActivity: {scope: 'account', read: 'start', version: 1},
+  activityNotice: {scope: 'account', read: 'start', version: 1},
+  expertFollow: {scope: 'account', read: 'start', version: 1},
+
+  conversation: {scope: 'patient', read: 'after', version: 1},
+  courseProgress: {scope: 'account', read: 'start', version: 1},
+};
+
+/** The names of the kinds that have these properties, such as `{read: 'start'}`. */
+export const kindsWith = (wanted) =>
+  Object.keys(SYNCED_KINDS).filter((kind) =>
+    Object.entries(wanted).every(
+      ([property, value]) => SYNCED_KINDS[kind][property] === value,
+    ),
+  );
+
+export const isReadOnDemand = (kind) =>
+  SYNCED_KINDS[kind]?.read === 'on-demand';
