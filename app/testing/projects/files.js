@@ -35,7 +35,10 @@ const NEEDS = [
     ],
     ios: ['NSCameraUsageDescription', 'NSMicrophoneUsageDescription'],
   },
-  {use: 'react-native-incall-manager', android: ['WAKE_LOCK']},
+  {
+    use: 'react-native-incall-manager',
+    android: ['WAKE_LOCK', 'VIBRATE', 'BLUETOOTH', 'BLUETOOTH_CONNECT'],
+  },
   {use: 'notifee.requestPermission', android: ['POST_NOTIFICATIONS']},
 ];
 

@@ -16,6 +16,7 @@ const TARGET = 'ios/RemoteRehab';
 const info = plist.parse(read(TARGET, 'Info.plist'));
 const project = read('ios/RemoteRehab.xcodeproj/project.pbxproj');
 const delegate = read(TARGET, 'AppDelegate.swift');
+const scene = read(TARGET, 'SceneDelegate.swift');
 
 test('explains exactly the permissions that the code uses', () => {
   const reasons = Object.keys(info).filter((key) =>
@@ -84,8 +85,35 @@ test('covers the app switcher with the launch screen, and refuses plain HTTP', (
   expect(XMLValidator.validate(read(TARGET, 'LaunchScreen.storyboard'))).toBe(
     true,
   );
-  expect(delegate).toMatch(
-    /applicationWillResignActive[^]*"LaunchScreen"[^]*addSubview/,
+  expect(scene).toMatch(
+    /sceneWillResignActive[^]*"LaunchScreen"[^]*addSubview/,
   );
   expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('adopts scenes, without which iOS 27 ends the app at its launch', () => {
+  const [{UISceneDelegateClassName}] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  expect(UISceneDelegateClassName).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate');
+  expect(scene).toMatch(/class SceneDelegate[^]*UIWindow\(windowScene:/);
+  expect(project).toContain('SceneDelegate.swift in Sources */,');
+});
+
+test("raises every pod's target after React Native's own step", () => {
+  expect(read('ios/Podfile')).toMatch(
+    /react_native_post_install[^]*raise_deployment_targets\(installer\)/,
+  );
+});
+
+test('may be woken for a fetch, and ships the ringtone under the name that its library looks for', () => {
+  expect(info.UIBackgroundModes).toContain('fetch');
+  expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual([
+    'com.transistorsoft.fetch',
+  ]);
+  const [tone] = matchesOf(
+    /@"(\w+_ringtone)"/g,
+    read('../node_modules/react-native-incall-manager/ios/RNInCallManager/RNInCallManager.m'),
+  );
+  expect(project).toContain(`${tone}.mp3 in Resources */,`);
 });
