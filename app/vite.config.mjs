@@ -80,10 +80,6 @@ export default defineConfig({
         find: 'libphonenumber-js/bundle',
         replacement: beside('../node_modules/libphonenumber-js/bundle'),
       },
-      {
-        find: '@babel/runtime/helpers/objectSpread2',
-        replacement: beside('web/objectSpread.js'),
-      },
       {find: /^zod$/, replacement: beside('web/zod.js')},
     ],
     extensions: [

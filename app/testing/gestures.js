@@ -4,6 +4,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {PHOTO} from '../../server/testing/people';
+import {willPick} from './fakes/imagePicker';
 
 const CONTROLS = /^(button|tab|radio|checkbox|switch|link)$/;
 
@@ -75,9 +76,7 @@ export async function pickOption(label, optionLabel) {
 
 /** Answers the open "Add a photo" sheet with a small picture from the library. */
 export async function pickPhoto(bytes = PHOTO) {
-  launchImageLibrary.mockResolvedValueOnce({
-    assets: [{type: 'image/png', base64: bytes.toString('base64')}],
-  });
+  willPick(launchImageLibrary, bytes, 'image/png');
   await tap('Choose from library');
 }
 

@@ -8,11 +8,33 @@ Intl.DateTimeFormat = function (locales, options) {
   return new DateTimeFormat(locales, options);
 };
 
-delete global.TextDecoder;
-delete Intl.PluralRules;
-delete Intl.RelativeTimeFormat;
-delete Intl.ListFormat;
-delete Intl.Segmenter;
+const LACKING = [
+  [global, 'TextDecoder structuredClone DOMException FinalizationRegistry'],
+  [Intl, 'PluralRules RelativeTimeFormat ListFormat Segmenter'],
+  [Array.prototype, 'toSorted'],
+  [Array, 'fromAsync'],
+  [Object, 'groupBy'],
+  [Map, 'groupBy'],
+];
+for (const [owner, names] of LACKING) {
+  for (const name of names.split(' ')) delete owner[name];
+}
+
+// These are Node's own objects, which Jest and the test servers share, so they are covered and not changed.
+const without = (original, names) =>
+  new Proxy(original, {
+    get: (target, name) => (names.includes(name) ? undefined : target[name]),
+  });
+const replace = (name, value) =>
+  Object.defineProperty(global, name, {
+    value,
+    configurable: true,
+    writable: true,
+  });
+
+replace('URL', without(URL, ['canParse', 'parse']));
+replace('AbortSignal', without(AbortSignal, ['timeout', 'any']));
+replace('crypto', {getRandomValues: crypto.getRandomValues.bind(crypto)});
 
 // React Native has a WebSocket, and Node 20 does not.
 global.WebSocket = WebSocket;

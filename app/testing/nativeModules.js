@@ -19,9 +19,7 @@ jest.mock('react-native-localize', () => ({
   ...require('react-native-localize/mock/jest'),
   getTimeZone: jest.fn(() => 'UTC'),
 }));
-jest.mock('react-native-permissions', () =>
-  require('react-native-permissions/mock'),
-);
+jest.mock('react-native-permissions', () => require('./fakes/permissions'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -31,34 +29,22 @@ jest.mock(
 );
 
 jest.mock('react-native-get-random-values', () => ({}));
-jest.mock('react-native-image-picker', () => ({
-  launchCamera: jest.fn(async () => ({didCancel: true})),
-  launchImageLibrary: jest.fn(async () => ({didCancel: true})),
-}));
+jest.mock('react-native-quick-crypto', () => require('./fakes/quickCrypto'));
+jest.mock('react-native-file-access', () => require('./fakes/fileAccess'));
+jest.mock('react-native-image-picker', () => require('./fakes/imagePicker'));
+jest.mock('@react-native-documents/picker', () =>
+  require('./fakes/documentPicker'),
+);
+jest.mock('react-native-background-fetch', () =>
+  require('./fakes/backgroundFetch'),
+);
 jest.mock('react-native-video', () => ({__esModule: true, default: 'Video'}));
 jest.mock('react-native-webrtc', () => require('./webrtc'));
-jest.mock('react-native-incall-manager', () => ({
-  start: jest.fn(),
-  stop: jest.fn(),
-  startRingtone: jest.fn(),
-  stopRingtone: jest.fn(),
-}));
-jest.mock('react-native-keychain', () => {
-  const items = new Map();
-  return {
-    ACCESSIBLE: new Proxy({}, {get: (_, name) => name}),
-    getGenericPassword: jest.fn(
-      async ({service} = {}) => items.get(service) ?? false,
-    ),
-    setGenericPassword: jest.fn(async (username, password, {service} = {}) => {
-      items.set(service, {username, password, service});
-      return {service};
-    }),
-    resetGenericPassword: jest.fn(async ({service} = {}) =>
-      items.delete(service),
-    ),
-  };
-});
+jest.mock('react-native-incall-manager', () =>
+  require('./fakes/inCallManager'),
+);
+jest.mock('react-native-keychain', () => require('./fakes/keychain'));
+global.FormData = require('./fakes/formData').PhoneFormData;
 
 // Lets a test cut the app's network while its own calls still reach the server.
 jest.mock('../src/store/thisDevice', () => ({

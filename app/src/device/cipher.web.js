@@ -1,10 +1,14 @@
 import {del, get, set} from 'idb-keyval';
+import {base64OfBytes, bytesOfBase64, bytesOfText, textOfBytes} from './bytes';
 
 const NONCE_BYTES = 12;
 const EXTRACTABLE = false;
 const rowOf = (name) => `key.${name}`;
-const utf8 = (text) => new TextEncoder().encode(text);
-const gcm = (iv, label) => ({name: 'AES-GCM', iv, additionalData: utf8(label)});
+const gcm = (iv, label) => ({
+  name: 'AES-GCM',
+  iv,
+  additionalData: bytesOfText(label),
+});
 
 export async function createKey(name) {
   const key = await crypto.subtle.generateKey(
@@ -26,19 +30,19 @@ export async function loadCipher(name) {
       const sealed = await crypto.subtle.encrypt(
         gcm(nonce, label),
         key,
-        utf8(text),
+        bytesOfText(text),
       );
       // Twelve bytes need no padding, so the two parts join into one base64 text.
-      return nonce.toBase64() + new Uint8Array(sealed).toBase64();
+      return base64OfBytes(nonce) + base64OfBytes(new Uint8Array(sealed));
     },
     async open(sealed, label) {
-      const bytes = Uint8Array.fromBase64(sealed);
+      const bytes = bytesOfBase64(sealed);
       const plain = await crypto.subtle.decrypt(
         gcm(bytes.subarray(0, NONCE_BYTES), label),
         key,
         bytes.subarray(NONCE_BYTES),
       );
-      return new TextDecoder().decode(plain);
+      return textOfBytes(plain);
     },
   };
 }

@@ -1,4 +1,5 @@
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {keepPickedFile, removePickedFiles} from './pickedFiles';
 
 const LONGEST_SIDE = 2560;
 
@@ -12,28 +13,27 @@ const PHOTO = {
   quality: 0.8,
   includeBase64: true,
 };
+const VIDEO = {...COMPATIBLE, mediaType: 'video', formatAsMp4: true};
 
-async function pick(launch, options) {
-  const {assets, errorCode} = await launch(options);
-  if (errorCode) throw new Error(errorCode);
-  return assets?.[0] ?? null;
+async function pick(launch, options, take) {
+  try {
+    const {assets, errorCode} = await launch(options);
+    if (errorCode) throw new Error(errorCode);
+    return assets?.[0] ? take(assets[0]) : null;
+  } finally {
+    await removePickedFiles();
+  }
 }
 
-async function pickPhoto(launch) {
-  const photo = await pick(launch, PHOTO);
-  return photo && `data:${photo.type};base64,${photo.base64}`;
-}
+const pickPhoto = (launch) =>
+  pick(launch, PHOTO, ({type, base64}) => `data:${type};base64,${base64}`);
 
 // Photos come as data URIs. Every picker gives null when the user backs out.
 export const takePhoto = () => pickPhoto(launchCamera);
 export const choosePhoto = () => pickPhoto(launchImageLibrary);
 
-/** Gives a file that FormData takes as it is. */
-export async function chooseVideo() {
-  const video = await pick(launchImageLibrary, {
-    ...COMPATIBLE,
-    mediaType: 'video',
-    formatAsMp4: true,
-  });
-  return video && {uri: video.uri, type: video.type, name: video.fileName};
-}
+/** Gives a file that FormData takes as it is, until `releasePickedFile`. */
+export const chooseVideo = () =>
+  pick(launchImageLibrary, VIDEO, ({uri, type, fileName}) =>
+    keepPickedFile({uri, type, name: fileName}),
+  );

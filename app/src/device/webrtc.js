@@ -1,10 +1,14 @@
 import {RTCPeerConnection, RTCView, mediaDevices} from 'react-native-webrtc';
+import {askToUseHeadset} from './callAudio';
 
 export const createPeerConnection = (configuration) =>
   new RTCPeerConnection(configuration);
 
-export const captureMedia = (constraints) =>
-  mediaDevices.getUserMedia(constraints);
+export async function captureMedia(constraints) {
+  const stream = await mediaDevices.getUserMedia(constraints);
+  await askToUseHeadset();
+  return stream;
+}
 
 // Stopping a track only pauses its capturer; release frees the camera.
 export const releaseMedia = (stream) => stream.release();

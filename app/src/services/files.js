@@ -1,3 +1,4 @@
+import {releasePickedFile} from '../device/pickedFiles';
 import {serverAddress} from '../device/serverAddress';
 import {api} from './api';
 
@@ -17,6 +18,10 @@ export const {
     }),
     uploadVideo: build.mutation({
       query: (file) => ({method: 'POST', path: '/files', file}),
+      async onQueryStarted(file, {queryFulfilled}) {
+        await Promise.allSettled([queryFulfilled]);
+        await releasePickedFile(file);
+      },
       extraOptions: {sync: false},
     }),
     // Read into memory, since an Image given an address would cache it on disk unencrypted.

@@ -1,5 +1,5 @@
 import {concatBytes} from '@noble/ciphers/utils.js';
-import {base64OfBytes, bytesOfBase64, bytesOfBinary} from '../utils/bytes';
+import {base64OfBytes, bytesOfBase64, bytesOfText} from '../device/bytes';
 import {newId} from '../utils/newId';
 import {failure} from './failure';
 
@@ -26,9 +26,9 @@ function multipartOf(dataUri) {
   return {
     type: `multipart/form-data; boundary=${boundary}`,
     content: concatBytes(
-      bytesOfBinary(`${head.join('\r\n')}\r\n\r\n`),
+      bytesOfText(`${head.join('\r\n')}\r\n\r\n`),
       bytesOfBase64(dataUri.slice(dataUri.indexOf(',') + 1)),
-      bytesOfBinary(`\r\n--${boundary}--\r\n`),
+      bytesOfText(`\r\n--${boundary}--\r\n`),
     ),
   };
 }

@@ -1,10 +1,12 @@
 // What each account keeps on the device.
 import {MIGRATIONS} from './migrations';
+import {reseal} from './migrations/reseal';
 import {createVault} from './vault';
 
 /** Raise it, with a migration, when stored values change shape. An unknown format is never opened or overwritten. */
 export const FORMAT_VERSION = '3';
 
+const LAST_FORMAT_OF_FORMER_CIPHER = 2;
 const OWN_WORK = 'edits';
 const CACHES = ['records', 'details', 'lists'];
 export const STORAGE_NAMES = [OWN_WORK, ...CACHES];
@@ -25,6 +27,14 @@ export function diskOf({openStorage, ciphers}, accountId) {
     if (own.length) await ownWork.removeMany(own);
     await ciphers.destroyKey(accountId);
   }
+
+  const vaultsUnder = (cipher) =>
+    Object.fromEntries(
+      STORAGE_NAMES.map((name) => [
+        name,
+        createVault(openStorage(name), cipher, accountId),
+      ]),
+    );
 
   return {
     exists,
@@ -48,12 +58,14 @@ export function diskOf({openStorage, ciphers}, accountId) {
         throw new Error('Unknown stored format.');
       }
       if (!cipher) throw new Error('The key of the stored data is missing.');
-      const vaults = Object.fromEntries(
-        STORAGE_NAMES.map((name) => [
-          name,
-          createVault(openStorage(name), cipher, accountId),
-        ]),
-      );
+      const vaults = vaultsUnder(cipher);
+      // Before the steps, which read with today's cipher. A browser's has not changed.
+      if (Number(format) <= LAST_FORMAT_OF_FORMER_CIPHER && cipher.former) {
+        const former = vaultsUnder(cipher.former);
+        for (const name of STORAGE_NAMES) {
+          await reseal(former[name], vaults[name]);
+        }
+      }
       for (let from = Number(format); MIGRATIONS[from]; from++) {
         for (const step of MIGRATIONS[from]) await step(vaults);
         await ownWork.setItem(formatRow, String(from + 1));

@@ -4,7 +4,7 @@ import {takingTurns} from '../utils/scheduling';
 const LONGEST_ROW = 500_000;
 // Before Android 12, SQLite takes at most 999 values in one statement.
 const MOST_ROWS_PER_QUERY = 900;
-// Sealed text is base64, so it never holds this mark.
+// Sealed text is base64 and dots, so it never holds this mark.
 const PART_MARK = '#';
 // Storage cannot write and delete in one transaction, so a row is blanked first.
 const BLANK = '';
@@ -86,21 +86,27 @@ export function createVault(storage, cipher, accountId) {
       return task();
     });
 
-  async function read(keys) {
-    if (!keys.length) return [];
-    const rows = keys.map((key) => prefix + key);
+  async function read(wanted) {
+    if (!wanted.length) return [];
+    const rows = wanted.map((key) => prefix + key);
     const heads = await storage.getMany(rows);
     return Promise.all(rows.map((row) => valueOf(row, heads[row])));
   }
 
+  const keys = async () =>
+    (await ownRows())
+      .filter((row) => !row.includes(PART_MARK))
+      .map((row) => row.slice(prefix.length));
+
   return {
+    keys,
     read,
     /** The `[name, value]` pairs whose keys are `folder/name`. */
     async readFolder(folder) {
-      const start = `${prefix}${folder}/`;
-      const names = (await ownRows())
-        .filter((row) => row.startsWith(start) && !row.includes(PART_MARK))
-        .map((row) => row.slice(start.length));
+      const start = `${folder}/`;
+      const names = (await keys())
+        .filter((key) => key.startsWith(start))
+        .map((key) => key.slice(start.length));
       const values = await read(names.map((name) => `${folder}/${name}`));
       return names
         .map((name, index) => [name, values[index]])

@@ -113,7 +113,9 @@ test('may be woken for a fetch, and ships the ringtone under the name that its l
   ]);
   const [tone] = matchesOf(
     /@"(\w+_ringtone)"/g,
-    read('../node_modules/react-native-incall-manager/ios/RNInCallManager/RNInCallManager.m'),
+    read(
+      '../node_modules/react-native-incall-manager/ios/RNInCallManager/RNInCallManager.m',
+    ),
   );
   expect(project).toContain(`${tone}.mp3 in Resources */,`);
 });
