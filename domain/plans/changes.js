@@ -1,46 +1,55 @@
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
 import {fold} from '../search.js';
-import {ITEM_FIELDS} from './schemas.js';
+import {DOSE} from './dose.js';
+import {ITEM_FIELDS, wholeItem} from './item-schemas.js';
+import {itemsOfPhase} from './phases.js';
 
-const IDENTITY = ['id', 'type'];
+const NOT_COMPARED = ['id', 'type', 'lineage', 'phases'];
 
-const isMore = (from, to) => (to ?? 0) > (from ?? 0);
+const isOneSide = (side) => side === 'left' || side === 'right';
 
-// Without on and off seconds the current never rests.
-const RISES = {
-  sets: isMore,
-  reps: isMore,
-  holdSec: isMore,
-  freqHz: isMore,
-  pulseUs: isMore,
-  maxMa: isMore,
-  minutes: isMore,
-  onSec: (from, to) => (to ?? Infinity) > (from ?? Infinity),
-  offSec: (from, to) => isMore(to, from),
+const RISES = mapValues(DOSE, (fields) => ({
+  ...mapValues(fields, 'rises'),
   days: (from, to) => to.length > from.length,
-  mode: (_from, to) => to === 'NMES',
-  side: (_from, to) => to === 'both',
-};
+  // The other limb had no dose before.
+  side: (from, to) => to === 'both' || (isOneSide(from) && isOneSide(to)),
+}));
 
 const sameName = (a, b) => fold(a.name) === fold(b.name);
 
+/** An exercise that was typed over with another is a new one, whatever its lineage. */
+const isSameThing = (a, b) =>
+  a.type === 'electro' ||
+  sameName(a, b) ||
+  (a.exerciseId && a.exerciseId === b.exerciseId);
+
 // Tried in turn. The last keeps a renamed electrotherapy item's cap in view.
 const LIKENESSES = [
-  (a, b) => fieldChanges(a, b).length === 0,
+  (a, b) => a.lineage && a.lineage === b.lineage && isSameThing(a, b),
+  (a, b) => a.name === b.name && fieldChanges(a, b).length === 0,
   (a, b) => sameName(a, b) && a.side === b.side,
   sameName,
   (a, b) => a.type === 'electro' && a.mode === b.mode,
 ];
 
-const fieldChanges = (before, after) =>
-  ITEM_FIELDS[after.type]
-    .filter((field) => !IDENTITY.includes(field))
-    .map((field) => ({field, from: before[field], to: after[field]}))
-    .filter(({from, to}) => !isEqual(from ?? null, to ?? null))
-    .map((change) => ({
-      ...change,
-      rise: RISES[change.field]?.(change.from, change.to) ?? false,
-    }));
+function fieldChanges(earlier, later) {
+  const [before, after] = [earlier, later].map(wholeItem);
+  return ITEM_FIELDS[after.type]
+    .filter((field) => !NOT_COMPARED.includes(field))
+    .filter((field) => !isEqual(before[field], after[field]))
+    .map((field) => {
+      const [from, to] = [before[field], after[field]];
+      const rises = RISES[after.type][field];
+      return {
+        field,
+        from,
+        to,
+        rise: rises?.(from, to, before, after) ?? false,
+        fall: rises?.(to, from, after, before) ?? false,
+      };
+    });
+}
 
 function pairItems(earlier, later) {
   const unpaired = new Set(earlier);
@@ -60,26 +69,46 @@ function pairItems(earlier, later) {
 }
 
 /**
- * Each item of either plan as added, changed, removed or kept. An added item is
- * a rise in dose too.
+ * Each item of either list as added, changed, removed or kept. An added item is
+ * a rise in dose too, and a removed one a fall. One item can both rise and fall.
  */
-export function itemChanges(earlier, later) {
-  const {partners, removed} = pairItems(earlier, later);
-  const compare = (item) => {
-    if (!partners.has(item)) {
-      return {kind: 'added', item, fields: [], rise: true};
+export function itemChanges(earlierItems, laterItems) {
+  const {partners, removed} = pairItems(earlierItems, laterItems);
+  function compare(item) {
+    const earlier = partners.get(item) ?? null;
+    if (!earlier) {
+      return {
+        kind: 'added',
+        item,
+        earlier,
+        fields: [],
+        rise: true,
+        fall: false,
+      };
     }
-    const fields = fieldChanges(partners.get(item), item);
-    const kind = fields.length > 0 ? 'changed' : 'kept';
-    return {kind, item, fields, rise: fields.some(({rise}) => rise)};
-  };
+    const fields = fieldChanges(earlier, item);
+    return {
+      kind: fields.length > 0 ? 'changed' : 'kept',
+      item,
+      earlier,
+      fields,
+      rise: fields.some(({rise}) => rise),
+      fall: fields.some(({fall}) => fall),
+    };
+  }
   return [
-    ...later.map(compare),
+    ...laterItems.map(compare),
     ...removed.map((item) => ({
       kind: 'removed',
       item,
+      earlier: item,
       fields: [],
       rise: false,
+      fall: true,
     })),
   ];
 }
+
+/** What changes when the phase at `index` follows the one before it. */
+export const phaseChanges = ({items}, index) =>
+  itemChanges(itemsOfPhase(items, index - 1), itemsOfPhase(items, index));

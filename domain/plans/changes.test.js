@@ -64,6 +64,7 @@ test('renaming electrotherapy does not hide a higher cap', () => {
     from: 40,
     to: 55,
     rise: true,
+    fall: false,
   });
 });
 

@@ -8,6 +8,7 @@ export const progressionOf = (plan, today) => ({
   startDate: addDays(today, 1),
   weeks: plan.weeks,
   fee: null,
+  phases: plan.phases,
   items: plan.items.map(withoutId),
 });
 
@@ -18,8 +19,9 @@ const forAnyPatient = (item) => ({
   ...(item.type === 'electro' && {maxMa: null}),
 });
 
-export const templateOf = ({title, weeks, items}) => ({
+export const templateOf = ({title, weeks, phases, items}) => ({
   title,
   weeks,
+  phases,
   items: items.map(forAnyPatient),
 });

@@ -4,10 +4,15 @@ import {progressionOf, templateOf} from './copies.js';
 import {aPlan, anElectro, anExercise} from './testing/items.js';
 
 test('a progression starts tomorrow, with the same doses and no fee', () => {
-  const plan = aPlan({fee: 5000, items: [anElectro({id: 'old'})]});
+  const plan = aPlan({fee: 5000, phases: [], items: [anElectro({id: 'old'})]});
   assert.deepEqual(
     progressionOf(plan, '2027-02-28'),
-    aPlan({startDate: '2027-03-01', fee: null, items: [anElectro()]}),
+    aPlan({
+      startDate: '2027-03-01',
+      fee: null,
+      phases: [],
+      items: [anElectro()],
+    }),
   );
 });
 

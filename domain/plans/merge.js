@@ -1,8 +1,9 @@
+import differenceWith from 'lodash/differenceWith.js';
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
-import {MOST_ITEMS} from './limits.js';
+import {DRAFT_FIELDS, mostItemsOf} from './schemas.js';
 
-const HEAD_FIELDS = ['title', 'startDate', 'weeks', 'fee'];
+const HEAD_FIELDS = DRAFT_FIELDS.filter((field) => field !== 'items');
 
 const idsOf = (items) => items.map(({id}) => id);
 
@@ -16,6 +17,14 @@ function weave(order, other) {
   });
   return woven;
 }
+
+const placesOf = ({items}) => items.map(({id, phases}) => [id, phases]);
+
+/** Items name phases by index, so one side's new list of phases cannot take the other's placings. */
+const isRenumbered = (base, one, other) =>
+  !isEqual(one.phases, base.phases) &&
+  !isEqual(one.phases, other.phases) &&
+  differenceWith(placesOf(other), placesOf(base), isEqual).length > 0;
 
 /**
  * Joins two edits of one draft, field by field and item by item. `clashes` names
@@ -56,8 +65,11 @@ export function mergeDrafts({base, mine, theirs}) {
   const items = weave(weave(order, idsOf(theirs.items)), idsOf(mine.items))
     .map(mergeItem)
     .filter(Boolean);
-  if (items.length > MOST_ITEMS) clashes.push('items');
+  if (isRenumbered(base, mine, theirs) || isRenumbered(base, theirs, mine)) {
+    clashes.push('phases');
+  }
 
   const head = chooseFields('', HEAD_FIELDS, base, mine, theirs);
+  if (items.length > mostItemsOf(head)) clashes.push('items');
   return {draft: {...head, items}, clashes: [...new Set(clashes)]};
 }

@@ -5,7 +5,15 @@ import {mergeDrafts} from './merge.js';
 import {aPlan, anExercise} from './testing/items.js';
 
 const [a, b, c, d, e] = [...'abcde'].map((id) => anExercise({id, name: id}));
-const draft = (items, changes) => aPlan({fee: null, items, ...changes});
+const draft = (items, changes) =>
+  aPlan({
+    fee: null,
+    continues: null,
+    copyOf: null,
+    phases: [],
+    items,
+    ...changes,
+  });
 const base = draft([a, b, c]);
 
 test('edits to different fields, even of one item, are both kept', () => {

@@ -1,115 +1,84 @@
-// A draft takes any number and any gap, so that work is never refused halfway.
-// Publishing checks the same fields against the limits.
 import {z} from 'zod';
 import {
   calendarDate,
-  decimal,
-  httpsAddress,
   money,
-  oneOf,
   optional,
   requiredText,
   text,
-  uploadedFile,
   uuid,
   wholeNumber,
 } from '../fields.js';
-import {EVERY_DAY, MODES, MOST_ITEMS, RANGES, SIDES} from './limits.js';
+import {
+  anyNumber,
+  draftName,
+  itemDraft,
+  orElse,
+  orNull,
+  publishableItem,
+  wholeItem,
+} from './item-schemas.js';
+import {
+  LONGEST_NAME,
+  MOST_ITEMS,
+  MOST_ITEMS_A_PHASE,
+  MOST_PHASES,
+  WEEKS,
+} from './limits.js';
+import {itemsOfPhase, weeksOfPhases} from './phases.js';
 
-const LONGEST_NAME = 200;
-const LARGEST_DRAFT_NUMBER = 1_000_000_000;
+const TOO_MANY_IN_A_PHASE = `A phase, or a plan without phases, holds at most ${MOST_ITEMS_A_PHASE} items.`;
 
-/** Empty, missing and null all become null, so that equal drafts compare equal. */
-export const orNull = (schema) =>
-  optional(schema).transform((value) => value ?? null);
-const orEmpty = (schema, empty) =>
-  schema.nullish().transform((value) => value ?? empty);
-
-const anyNumber = decimal(-LARGEST_DRAFT_NUMBER, LARGEST_DRAFT_NUMBER);
-const draftNumber = orNull(anyNumber);
-const draftName = orEmpty(text(LONGEST_NAME), '');
-const draftDays = orEmpty(
+/** The length is checked first, so that a huge list is refused at once. */
+const listOf = (member, most, noun) =>
   z
-    .array(anyNumber, 'Choose days of the week.')
-    .max(EVERY_DAY.length, 'Choose each day once.')
-    .transform((days) => [...new Set(days)].sort()),
-  [],
-);
+    .array(z.unknown(), `Send a list of ${noun}.`)
+    .max(most, `A plan holds at most ${most} ${noun}.`)
+    .pipe(z.array(member));
 
-const video = text().refine(
-  (value) =>
-    [uploadedFile, httpsAddress].some((kind) => kind.safeParse(value).success),
-  'Upload a video, or use an address that starts with https.',
-);
-
-const draftItemFields = {
-  id: uuid.optional(),
-  name: draftName,
-  days: draftDays,
-  side: orNull(oneOf(SIDES)),
-  instructions: orNull(text()),
-};
-
-const draftExercise = z.object({
-  ...draftItemFields,
-  type: z.literal('exercise'),
-  sets: draftNumber,
-  reps: draftNumber,
-  holdSec: draftNumber,
-  videoUrl: orNull(text()),
-});
-
-const draftElectro = z.object({
-  ...draftItemFields,
-  type: z.literal('electro'),
-  mode: orNull(oneOf(MODES)),
-  freqHz: draftNumber,
-  pulseUs: draftNumber,
-  maxMa: draftNumber,
-  minutes: draftNumber,
-  placement: orNull(text()),
-  onSec: draftNumber,
-  offSec: draftNumber,
-});
-
-export const ITEM_FIELDS = {
-  exercise: Object.keys(draftExercise.shape),
-  electro: Object.keys(draftElectro.shape),
-};
-
-/** TENS has no contraction cycle, so one left over from NMES is dropped. */
-const withoutIdleCycle = (item) =>
-  item?.mode === 'TENS' ? {...item, onSec: null, offSec: null} : item;
-
-const itemList = (exercise, electro) =>
-  z
-    .array(
-      z.preprocess(
-        withoutIdleCycle,
-        z.discriminatedUnion(
-          'type',
-          [exercise, electro],
-          'Choose one of: exercise, electro.',
-        ),
+const phaseList = (fields) =>
+  orElse(
+    listOf(
+      z.object(
+        {...fields, advice: orNull(text())},
+        'Send a phase as {title, weeks, advice}.',
       ),
-      'Send a list of items.',
-    )
-    .max(MOST_ITEMS, `A plan holds at most ${MOST_ITEMS} items.`);
+      MOST_PHASES,
+      'phases',
+    ),
+    [],
+  );
 
-export const planDraft = z.object({
+const draftFields = {
   title: draftName,
   startDate: orNull(calendarDate),
-  weeks: draftNumber,
+  weeks: orNull(anyNumber),
   fee: orNull(money),
-  items: orEmpty(itemList(draftExercise, draftElectro), []),
-});
+  /** The published plan that this one changes, as one course of treatment. */
+  continues: orNull(uuid),
+  /** The published plan that it was copied from, so that a second try finds this draft. */
+  copyOf: orNull(uuid),
+  phases: phaseList({title: draftName, weeks: orNull(anyNumber)}),
+  items: orElse(listOf(itemDraft, MOST_ITEMS, 'items'), []),
+};
 
-export const DRAFT_FIELDS = Object.keys(planDraft.shape);
+export const DRAFT_FIELDS = Object.keys(draftFields);
 
-export const newPlan = planDraft.extend({id: uuid.optional()});
+export const mostItemsOf = ({phases}) =>
+  phases.length > 0 ? MOST_ITEMS : MOST_ITEMS_A_PHASE;
+
+const draftOf = (fields) =>
+  z.object(fields).refine((plan) => plan.items.length <= mostItemsOf(plan), {
+    path: ['items'],
+    message: TOO_MANY_IN_A_PHASE,
+  });
+
+export const planDraft = draftOf(draftFields);
+
+export const newPlan = draftOf({...draftFields, id: uuid.optional()});
 
 /** `base` is the draft that the editor started from. */
-export const planEdit = planDraft.extend({
+export const planEdit = draftOf({
+  ...draftFields,
   base: planDraft
     .refine(
       ({items}) => items.every(({id}) => id),
@@ -118,71 +87,81 @@ export const planEdit = planDraft.extend({
     .optional(),
 });
 
+/** A plan or template with every field of today, whichever release stored it. */
+export const wholePlan = (stored) => ({
+  continues: null,
+  copyOf: null,
+  phases: [],
+  ...stored,
+  items: stored.items.map(wholeItem),
+});
+
 /** `seen` is the draft as the therapist reviewed it. */
 export const publishRequest = z.object({
   reviewedContraindications: optional(text()),
   seen: planDraft.optional(),
 });
 
-export const planTemplate = planDraft
-  .pick({weeks: true, items: true})
-  .extend({title: requiredText(LONGEST_NAME)});
-
-const whole = (field) => wholeNumber(...RANGES[field]);
-
-const checkedItemFields = {
-  name: requiredText(LONGEST_NAME),
-  days: draftDays
-    .refine((days) => days.length > 0, 'Choose at least one day.')
-    .refine(
-      (days) => days.every((day) => EVERY_DAY.includes(day)),
-      'Use days from 1 (Monday) to 7 (Sunday).',
-    ),
-};
-
-const isGiven = (value) => value != null && value !== '';
-
-// `when` runs the check even if another field is wrong, so all are named at once.
-const needs = (field, partner) => [
-  (item) => isGiven(item[field]) || !isGiven(item[partner]),
-  {
-    path: [field],
-    message: 'Give both the on and the off seconds, or neither.',
-    when: () => true,
-  },
-];
-
-const checkedExercise = draftExercise.extend({
-  ...checkedItemFields,
-  sets: whole('sets'),
-  reps: whole('reps'),
-  holdSec: orNull(whole('holdSec')),
-  videoUrl: orNull(video),
-});
-
-const checkedElectro = draftElectro
-  .extend({
-    ...checkedItemFields,
-    mode: oneOf(MODES),
-    freqHz: whole('freqHz'),
-    pulseUs: whole('pulseUs'),
-    maxMa: decimal(...RANGES.maxMa),
-    minutes: whole('minutes'),
-    onSec: orNull(whole('onSec')),
-    offSec: orNull(whole('offSec')),
-  })
-  .refine(...needs('onSec', 'offSec'))
-  .refine(...needs('offSec', 'onSec'));
-
-export const publishablePlan = planDraft.extend({
+export const planTemplate = draftOf({
+  id: uuid.optional(),
   title: requiredText(LONGEST_NAME),
-  startDate: calendarDate,
-  weeks: whole('weeks'),
-  items: itemList(checkedExercise, checkedElectro).min(
-    1,
-    'Add at least one exercise or electrotherapy item.',
-  ),
+  weeks: draftFields.weeks,
+  phases: draftFields.phases,
+  items: draftFields.items,
 });
+
+const isObjectList = (list) =>
+  Array.isArray(list) && list.every((each) => each && typeof each === 'object');
+
+function* phaseProblems({weeks, phases, items}) {
+  const total = weeksOfPhases(phases);
+  if (phases.length > 0 && Number.isFinite(total) && total !== weeks) {
+    yield [
+      ['phases'],
+      `The phases add up to ${total} weeks, which must be the plan's length.`,
+    ];
+  }
+  for (const [index, item] of items.entries()) {
+    if (item.phases?.length === 0) {
+      yield [['items', index, 'phases'], 'Choose at least one phase.'];
+    } else if (item.phases?.some((each) => !phases[each])) {
+      yield [['items', index, 'phases'], 'The plan has no such phase.'];
+    }
+  }
+  if (phases.length === 0 && items.length > MOST_ITEMS_A_PHASE) {
+    yield [['items'], TOO_MANY_IN_A_PHASE];
+  }
+  for (const index of phases.keys()) {
+    if (itemsOfPhase(items, index).length > MOST_ITEMS_A_PHASE) {
+      yield [['items'], TOO_MANY_IN_A_PHASE];
+    }
+  }
+}
+
+/** Takes what `planDraft` takes. A phase may have no item: rest, with advice alone. */
+export const publishablePlan = z
+  .object({
+    ...draftFields,
+    title: requiredText(LONGEST_NAME),
+    startDate: calendarDate,
+    weeks: wholeNumber(...WEEKS),
+    phases: phaseList({
+      title: requiredText(LONGEST_NAME),
+      weeks: wholeNumber(...WEEKS),
+    }),
+    items: listOf(publishableItem, MOST_ITEMS, 'items').refine(
+      (items) => items.length > 0,
+      'Add at least one exercise or electrotherapy item.',
+    ),
+  })
+  .superRefine(
+    (plan, context) => {
+      for (const [path, message] of phaseProblems(plan)) {
+        context.addIssue({code: 'custom', path, message});
+      }
+    },
+    {when: ({value}) => [value?.phases, value?.items].every(isObjectList)},
+  );
 
 /** Why the contraindications still need the "reviewed" tick, or null. */
 export function reviewProblem(contraindications, reviewed) {

@@ -94,7 +94,7 @@ test('a plan holds 50 items and no more', () => {
   const of = (count) => aPlan({items: Array(count).fill(anExercise())});
   assert.deepEqual(problems(of(50), planDraft), {});
   assert.deepEqual(problems(of(51), planDraft), {
-    items: 'A plan holds at most 50 items.',
+    items: 'A phase, or a plan without phases, holds at most 50 items.',
   });
 });
 

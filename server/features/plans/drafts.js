@@ -18,8 +18,9 @@ export function requireDraft(plan) {
 export const plansChanged = (ctx, {therapistId, patientId}) =>
   ctx.changed(therapistId, 'patientPlans', patientId);
 
-const columnsFor = (ctx, {items, ...head}) => ({
+const columnsFor = (ctx, {items, phases, ...head}) => ({
   ...head,
+  phases: JSON.stringify(phases),
   draftItems: JSON.stringify(items),
   updatedAt: ctx.now,
 });

@@ -1,12 +1,12 @@
 import {page, pageQuery} from '../../base/http/paging.js';
 import {draftRoutes} from './drafts.js';
 import {handoutRoute} from './handout.js';
+import {isPrescribedFile, planFileUses} from './media.js';
 import {publishRoute} from './publishing.js';
 import {planView, planViews} from './read.js';
 import {scheduleRoute} from './schedule.js';
 import {synced} from './synced.js';
 import {templateRoutes} from './templates.js';
-import {asExerciseVideo, isPrescribedVideo} from './videos.js';
 
 async function listPlans(ctx) {
   const patient = ctx.record;
@@ -44,6 +44,6 @@ export default {
     ...templateRoutes,
   ],
   synced,
-  mayReadFile: isPrescribedVideo,
-  fileUse: asExerciseVideo,
+  mayReadFile: isPrescribedFile,
+  fileUse: planFileUses,
 };

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import {withPublishedPlan} from '#domain/care/index.js';
 import {fieldErrors} from '#domain/fields.js';
+import {withLineages} from '#domain/plans/lineage.js';
 import {
   publishRequest,
   publishablePlan,
@@ -14,8 +15,9 @@ import {todayOf, updatePatient} from '../patients/store.js';
 import {plansChanged, requireDraft} from './drafts.js';
 import {rememberExercises} from './exercises.js';
 import {withOwnIds} from './item-ids.js';
+import {itemRow} from './items.js';
+import {mediaProblems} from './media.js';
 import {contentOf, patientOf, planView} from './read.js';
-import {videoProblems} from './videos.js';
 
 function requireSeen(draft, seen) {
   if (seen && !isEqual(draft, seen)) {
@@ -26,6 +28,9 @@ function requireSeen(draft, seen) {
   }
 }
 
+const isKnownPlan = ({care}, planId) =>
+  !planId || care.plans.some(({id}) => id === planId);
+
 /** The checked plan, or one refusal that names every bad field. */
 async function checked(ctx, draft, patient) {
   const {data, error} = publishablePlan.safeParse(draft);
@@ -35,11 +40,14 @@ async function checked(ctx, draft, patient) {
   );
   const fields = {
     ...(error && fieldErrors(error)),
-    ...(await videoProblems(ctx, draft.items)),
+    ...(await mediaProblems(ctx, draft.items)),
+    ...(!isKnownPlan(patient, draft.continues) && {
+      continues: 'Name a published plan of this patient.',
+    }),
     ...(review && {reviewedContraindications: review}),
   };
   refuseFields(fields);
-  return {...data, items: await withOwnIds(ctx, data.items)};
+  return {...data, items: withLineages(await withOwnIds(ctx, data.items))};
 }
 
 async function store(ctx, items, {contraindications}) {
@@ -48,8 +56,7 @@ async function store(ctx, items, {contraindications}) {
     .insertInto('planItems')
     .values(
       items.map((item, position) => ({
-        ...item,
-        days: JSON.stringify(item.days),
+        ...itemRow(item),
         planId: id,
         therapistId,
         patientId,
@@ -88,7 +95,11 @@ async function publish(ctx) {
     care: withPublishedPlan(before.care, {...row, items}, today),
   });
   const {id: planId, therapistId, patientId, title, startDate, weeks} = row;
-  await rememberExercises(ctx, therapistId, items);
+  await rememberExercises(
+    ctx,
+    therapistId,
+    items.filter(({reps}) => reps),
+  );
   await recordHistory(ctx, {
     therapistId,
     patientId,

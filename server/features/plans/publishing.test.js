@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {withLineages} from '#domain/plans/lineage.js';
 import {anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {TODAY, refusalOf, startClinic} from './testing/clinic.js';
 
@@ -50,7 +51,10 @@ test('publishing keeps each item as drafted, with its id', async () => {
     anElectro({maxMa: 12.5, placement: 'Thigh', onSec: 5, offSec: 25}),
   ];
   const draft = await (await admit()).draft({items});
-  assert.deepEqual((await tryPublishing(draft)).body.items, draft.items);
+  assert.deepEqual(
+    (await tryPublishing(draft)).body.items,
+    withLineages(draft.items),
+  );
 });
 
 test('a draft that changed after the review is not published', async () => {

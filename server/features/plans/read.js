@@ -1,14 +1,14 @@
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import {planStatus} from '#domain/care/index.js';
-import {DRAFT_FIELDS, ITEM_FIELDS} from '#domain/plans/schemas.js';
+import {wholeItem} from '#domain/plans/item-schemas.js';
+import {DRAFT_FIELDS} from '#domain/plans/schemas.js';
 import {rereadPatient, todayOf} from '../patients/store.js';
-
-export const itemView = (row) => pick(row, ITEM_FIELDS[row.type]);
+import {itemView} from './items.js';
 
 /** What a therapist wrote in a draft's row. */
 export const contentOf = (row) =>
-  pick({...row, items: row.draftItems}, DRAFT_FIELDS);
+  pick({...row, items: row.draftItems.map(wholeItem)}, DRAFT_FIELDS);
 
 export const patientOf = (ctx, plan) =>
   rereadPatient(ctx, {id: plan.patientId});
@@ -33,7 +33,7 @@ export async function planViews(ctx, rows, patientsById) {
     return {
       ...plan,
       status: planStatus(patient.care, plan.id, todayOf(patient, ctx.now)),
-      items: draftItems ?? items[plan.id].map(itemView),
+      items: draftItems?.map(wholeItem) ?? items[plan.id].map(itemView),
     };
   });
 }

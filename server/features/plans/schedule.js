@@ -1,10 +1,12 @@
 import {z} from 'zod';
 import {isScheduled, planIdOn} from '#domain/care/index.js';
 import {calendarDate, optional} from '#domain/fields.js';
+import {doseSentence} from '#domain/plans/dose.js';
 import {decodeCursor, encodeCursor, pageQuery} from '../../base/http/paging.js';
 import {noteScheduleRead} from '../patients/hold.js';
 import {todayOf} from '../patients/store.js';
-import {itemView, itemsOfPlans} from './read.js';
+import {itemView} from './items.js';
+import {itemsOfPlans} from './read.js';
 
 async function scheduledItems(ctx) {
   const {patient} = ctx;
@@ -16,14 +18,9 @@ async function scheduledItems(ctx) {
   await noteScheduleRead(ctx, patient, date);
   const planTitle = patient.care.plans.find(({id}) => id === planId)?.title;
   return items
+    .map((row) => ({...itemView(row), planId, position: row.position}))
     .filter((item) => isScheduled(patient.care, item, date))
-    .map((item) => ({
-      ...itemView(item),
-      planId,
-      planTitle,
-      date,
-      position: item.position,
-    }));
+    .map((item) => ({...item, dose: doseSentence(item), planTitle, date}));
 }
 
 async function listSchedule(ctx) {

@@ -1,12 +1,15 @@
 import {templateOf} from '#domain/plans/copies.js';
+import {wholeItem} from '#domain/plans/item-schemas.js';
 import {MOST_TEMPLATES} from '#domain/plans/limits.js';
 import {planTemplate} from '#domain/plans/schemas.js';
-import {uuid} from '#domain/fields.js';
 import {newId} from '../../base/core/ids.js';
 import {conflict} from '../../base/core/errors.js';
 import {page, pageQuery} from '../../base/http/paging.js';
 
-export const templateView = ({therapistId, ...template}) => template;
+export const templateView = ({therapistId, items, ...template}) => ({
+  ...template,
+  items: items.map(wholeItem),
+});
 
 async function createTemplate(ctx) {
   const therapistId = ctx.account.id;
@@ -17,7 +20,7 @@ async function createTemplate(ctx) {
       `You can keep ${MOST_TEMPLATES} templates. Delete one first.`,
     );
   }
-  const {title, weeks, items} = templateOf(ctx.body);
+  const {title, weeks, phases, items} = templateOf(ctx.body);
   const template = await ctx.db
     .insertInto('planTemplates')
     .values({
@@ -25,6 +28,7 @@ async function createTemplate(ctx) {
       therapistId,
       title,
       weeks,
+      phases: JSON.stringify(phases),
       items: JSON.stringify(items),
       createdAt: ctx.now,
     })
@@ -59,7 +63,7 @@ export const templateRoutes = [
     path: '/plan-templates',
     summary: 'Keep a plan as a personal template, without its intensity caps',
     role: 'therapist',
-    body: planTemplate.extend({id: uuid.optional()}),
+    body: planTemplate,
     handle: createTemplate,
   },
   {

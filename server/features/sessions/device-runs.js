@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {isOverCurrent} from '#domain/sessions/alerts.js';
 import {newId} from '../../base/core/ids.js';
+import {ITEM_COLUMNS, itemView} from '../plans/items.js';
 import {raiseAlert} from './alerts.js';
 import {RUN_COLUMNS} from './views.js';
 
@@ -29,11 +30,13 @@ export async function recordDeviceRun(ctx) {
     )
     .returning(RUN_COLUMNS)
     .executeTakeFirstOrThrow();
-  const item = await db
-    .selectFrom('planItems')
-    .select(['name', 'maxMa'])
-    .where('id', '=', session.planItemId)
-    .executeTakeFirstOrThrow();
+  const item = itemView(
+    await db
+      .selectFrom('planItems')
+      .select(ITEM_COLUMNS)
+      .where('id', '=', session.planItemId)
+      .executeTakeFirstOrThrow(),
+  );
 
   const overCurrent = isOverCurrent(run, item);
   if (overCurrent) {

@@ -3,7 +3,7 @@ import {addDays, dateIn} from '#domain/calendar.js';
 import {publishedPlans} from '#domain/care/index.js';
 import {progressOf} from '#domain/progress/index.js';
 import {listQuery, parameter} from '../../base/db/lists.js';
-import {ITEM_COLUMNS, RUN_COLUMNS} from './views.js';
+import {ITEM_COLUMNS, RUN_COLUMNS, sessionItem} from './views.js';
 
 // Two weeks in any patient's zone, which can be a day behind UTC.
 const SYNCED_DAYS = 14;
@@ -86,7 +86,7 @@ export async function journalsOf(db, patients, {from, to = NO_END}) {
     id: each.id,
     from,
     items: each.planIds.flatMap((id) =>
-      itemsByPlan[id].map((item) => withoutNulls(item)),
+      itemsByPlan[id].map((item) => withoutNulls(sessionItem(item))),
     ),
     sessions: each.rows.map((row) =>
       compactSession(row, runsBySession[row.id]),

@@ -10,7 +10,13 @@ import {insertRow, lookup} from '../../base/db/rows.js';
 import {conflict, invalid, notFound} from '../../base/core/errors.js';
 import {changePatient, todayOf} from '../patients/store.js';
 import {raiseAlert} from './alerts.js';
-import {ITEM_COLUMNS, runsOf, searchTextOf, sessionView} from './views.js';
+import {
+  ITEM_COLUMNS,
+  runsOf,
+  searchTextOf,
+  sessionItem,
+  sessionView,
+} from './views.js';
 
 const UNREPORTED = {
   setsDone: null,
@@ -41,8 +47,14 @@ const therapyEnded = () =>
 
 export async function preloadItem(ctx) {
   const {planItemId, date} = ctx.readInput().body;
-  const [item] = await findItem(ctx.db, {planItemId, date});
-  return item;
+  const [row] = await findItem(ctx.db, {planItemId, date});
+  return (
+    row && {
+      ...sessionItem(row),
+      patientId: row.patientId,
+      sessionId: row.sessionId,
+    }
+  );
 }
 
 async function ownItem(ctx) {

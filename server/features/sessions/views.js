@@ -1,27 +1,23 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
-import pick from 'lodash/pick.js';
+import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import {isScheduled} from '#domain/care/index.js';
+import {DOSE} from '#domain/plans/dose.js';
 import {fold} from '#domain/search.js';
+import {ITEM_COLUMNS as PLAN_ITEM_COLUMNS, itemView} from '../plans/items.js';
 
 /** What a session needs of its plan item, to show done against prescribed. */
-export const ITEM_COLUMNS = [
-  'id',
-  'planId',
-  'type',
-  'name',
-  'side',
-  'days',
-  'sets',
-  'reps',
-  'holdSec',
-  'mode',
-  'freqHz',
-  'pulseUs',
-  'maxMa',
-  'minutes',
-];
+export const ITEM_COLUMNS = [...PLAN_ITEM_COLUMNS, 'planId'];
+
+const NO_DOSE = mapValues({...DOSE.exercise, ...DOSE.electro}, () => null);
+
+export const sessionItem = (row) => ({
+  ...NO_DOSE,
+  ...omit(itemView(row), ['instructions', 'placement', 'videoUrl']),
+  planId: row.planId,
+});
 
 export const RUN_COLUMNS = [
   'id',
@@ -41,7 +37,7 @@ export function sessionView(row, {care, item, deviceRuns}) {
   return {
     ...session,
     extra: !isScheduled(care, item, row.date),
-    item: pick(item, ITEM_COLUMNS),
+    item: omit(item, ['patientId', 'sessionId']),
     deviceRuns,
   };
 }
@@ -66,7 +62,10 @@ export async function sessionViews(db, rows, patients) {
     db,
     rows.map(({id}) => id),
   );
-  const [itemById, patientById] = [keyBy(items, 'id'), keyBy(patients, 'id')];
+  const [itemById, patientById] = [
+    keyBy(items.map(sessionItem), 'id'),
+    keyBy(patients, 'id'),
+  ];
   const runsBySession = groupBy(runs, 'sessionId');
   return rows.map((row) =>
     sessionView(row, {

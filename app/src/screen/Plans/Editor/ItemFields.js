@@ -1,6 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {MODES, SIDES} from '#domain/plans/limits.js';
+import {DOSE} from '#domain/plans/dose.js';
+import {SIDES} from '#domain/plans/limits.js';
 import {layout} from '../../../assets/styles';
 import {
   ChipsField,
@@ -14,7 +15,10 @@ import ExerciseSuggestions from './ExerciseSuggestions';
 import {FieldRow, PlanField, RangeField} from './PlanField';
 import VideoField from './VideoField';
 
-const MODE_OPTIONS = MODES.map((mode) => ({value: mode, label: mode}));
+const MODE_OPTIONS = DOSE.electro.mode.choices.map((mode) => ({
+  value: mode,
+  label: mode,
+}));
 
 function SharedFields({index}) {
   const {t} = useTranslation('plans');

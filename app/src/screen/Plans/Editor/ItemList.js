@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useState} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {MOST_ITEMS} from '#domain/plans/limits.js';
+import {MOST_ITEMS_A_PHASE as MOST_ITEMS} from '#domain/plans/limits.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
 import {layout} from '../../../assets/styles';
 import {Button, FieldError, Section, Text} from '../../../components';

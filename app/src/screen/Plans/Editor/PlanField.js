@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {RANGES} from '#domain/plans/limits.js';
+import {DOSE} from '#domain/plans/dose.js';
+import {WEEKS} from '#domain/plans/limits.js';
 import {sizes, space} from '../../../assets/styles';
 import {NumberField} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
@@ -27,7 +28,8 @@ export function PlanField({as: Field, field, index, style, ...props}) {
 /** A number with its unit, and its allowed range under it. */
 export function RangeField({field, ...props}) {
   const {t} = useTranslation('plans');
-  const [least, most] = RANGES[field];
+  const [least, most] =
+    (DOSE.electro[field] ?? DOSE.exercise[field])?.range ?? WEEKS;
   const isCramped = useIsCramped();
   return (
     <PlanField

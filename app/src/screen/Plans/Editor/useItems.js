@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import {useMemo, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {MOST_ITEMS} from '#domain/plans/limits.js';
+import {MOST_ITEMS_A_PHASE as MOST_ITEMS} from '#domain/plans/limits.js';
 import {useToast} from '../../../components';
 import {newId} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';

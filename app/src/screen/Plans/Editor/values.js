@@ -2,12 +2,8 @@
 import memoize from 'lodash/memoize';
 import {moneyText, typedMoney} from '#domain/money.js';
 import {EVERY_DAY} from '#domain/plans/limits.js';
-import {
-  ITEM_FIELDS,
-  orNull,
-  planDraft,
-  publishablePlan,
-} from '#domain/plans/schemas.js';
+import {ITEM_FIELDS, orNull} from '#domain/plans/item-schemas.js';
+import {planDraft, publishablePlan} from '#domain/plans/schemas.js';
 import {newId} from '../../../hook/data';
 
 const USUAL_WEEKS = 4;
@@ -20,6 +16,8 @@ export const itemValues = (item) => ({
   ),
   id: item.id ?? newId(),
   days: item.days ?? EVERY_DAY,
+  phases: item.phases ?? null,
+  ...(item.type === 'electro' && {electrodes: item.electrodes ?? []}),
 });
 
 export const formValues = (plan, currency) => ({
@@ -27,6 +25,9 @@ export const formValues = (plan, currency) => ({
   startDate: plan.startDate,
   weeks: asText(plan.weeks),
   fee: moneyText(plan.fee, currency),
+  continues: plan.continues ?? null,
+  copyOf: plan.copyOf ?? null,
+  phases: plan.phases ?? [],
   items: plan.items.map(itemValues),
 });
 
@@ -40,7 +41,7 @@ export const emptyPlan = (today) => ({
 export const formSchemas = memoize((currency) => {
   const fee = orNull(typedMoney(currency));
   return {
-    draft: planDraft.extend({fee}),
-    publishable: publishablePlan.extend({fee}),
+    draft: planDraft.safeExtend({fee}),
+    publishable: publishablePlan.safeExtend({fee}),
   };
 });

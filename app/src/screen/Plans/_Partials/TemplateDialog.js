@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {planTemplate} from '#domain/plans/schemas.js';
 import {
   Button,
@@ -10,7 +11,7 @@ import {
 import {useTranslation} from '../../../hook/useTranslation';
 import {useTemplateEdits} from './useTemplates';
 
-const naming = planTemplate.pick({title: true});
+const naming = z.object({title: planTemplate.shape.title});
 
 export default function TemplateDialog({plan, onClose}) {
   const {t} = useTranslation('plans');

@@ -1,0 +1,22 @@
+import sumBy from 'lodash/sumBy.js';
+import {addDays} from '../calendar.js';
+
+export const isInPhase = (item, index) =>
+  !item.phases || item.phases.includes(index);
+
+export const itemsOfPhase = (items, index) =>
+  items.filter((item) => isInPhase(item, index));
+
+export const weeksOfPhases = (phases) => sumBy(phases, ({weeks}) => weeks ?? 0);
+
+/** Each phase with its first and last day. A simple plan has none. */
+export const phaseSpans = ({startDate, phases}) =>
+  phases.map((phase, index) => {
+    const from = addDays(startDate, weeksOfPhases(phases.slice(0, index)) * 7);
+    return {...phase, index, from, until: addDays(from, phase.weeks * 7 - 1)};
+  });
+
+/** The span that holds `date`, or null. */
+export const phaseSpanOn = (plan, date) =>
+  phaseSpans(plan).find(({from, until}) => from <= date && date <= until) ??
+  null;

@@ -1,0 +1,14 @@
+alter table "planItems" drop column days;
+alter table "planItems" drop column side;
+alter table "planItems" drop column instructions;
+alter table "planItems" drop column sets;
+alter table "planItems" drop column reps;
+alter table "planItems" drop column "holdSec";
+alter table "planItems" drop column mode;
+alter table "planItems" drop column "freqHz";
+alter table "planItems" drop column "pulseUs";
+alter table "planItems" drop column "maxMa";
+alter table "planItems" drop column minutes;
+alter table "planItems" drop column placement;
+alter table "planItems" drop column "onSec";
+alter table "planItems" drop column "offSec";

@@ -1,0 +1,20 @@
+// A published item's row. Only what a query needs has a column, so a new field needs no migration.
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
+import {ITEM_FIELDS, wholeItem} from '#domain/plans/item-schemas.js';
+
+const OWN_COLUMNS = ['id', 'type', 'name', 'lineage', 'videoUrl', 'photoUrl'];
+
+/** What `itemView` reads. */
+export const ITEM_COLUMNS = [...OWN_COLUMNS, 'details'];
+
+export const itemView = (row) =>
+  pick(wholeItem({...row.details, ...row}), ITEM_FIELDS[row.type]);
+
+export const itemRow = (item) => ({
+  ...pick(item, OWN_COLUMNS),
+  details: JSON.stringify(
+    pickBy(omit(item, OWN_COLUMNS), (value) => value !== null),
+  ),
+});
