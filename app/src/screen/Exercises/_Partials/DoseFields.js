@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+import {DOSE} from '#domain/plans/dose.js';
+import {layout, sizes} from '../../../assets/styles';
+import {NumberField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
+
+export default function DoseFields({control, fields}) {
+  const {t} = useTranslation('exercises');
+  return (
+    <View style={[layout.wrap, styles.fields]}>
+      {fields.map((field) => (
+        <NumberField
+          key={field}
+          control={control}
+          name={field}
+          label={t(`dose.${field}`)}
+          unit={DOSE.exercise[field].unit}
+          style={styles.field}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {alignItems: 'flex-start'},
+  field: {flexGrow: 1, flexBasis: sizes.thumbnail},
+});

@@ -1,0 +1,67 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, layout, radius, sizes, space} from '../../../assets/styles';
+import {Icon, IconButton, Tappable, Text} from '../../../components';
+import Figure from '../../../components/Figure';
+import {useTranslation} from '../../../hook/useTranslation';
+
+function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
+  const {t} = useTranslation('exercises');
+  const {name} = exercise;
+  return (
+    <View style={[styles.card, isTicked && styles.ticked]}>
+      <Tappable
+        role="checkbox"
+        label={name}
+        aria-checked={isTicked}
+        onPress={() => onToggle(exercise.id)}
+        style={layout.fill}
+      >
+        <Figure item={exercise} style={styles.picture} />
+        <View style={[styles.footer, isTicked && styles.tickedFooter]}>
+          <Icon
+            name={isTicked ? 'check-circle' : 'checkbox-blank-circle-outline'}
+            tone={isTicked ? 'inverse' : 'muted'}
+            size={sizes.iconSmall}
+          />
+          <Text variant="label" tone={isTicked ? 'inverse' : 'default'} style={layout.fill}>
+            {name}
+          </Text>
+        </View>
+      </Tappable>
+      <View style={styles.corner}>
+        <IconButton
+          icon="information-outline"
+          tone="muted"
+          label={t('picker.about', {name})}
+          onPress={() => onPreview(exercise)}
+        />
+      </View>
+    </View>
+  );
+}
+
+export default memo(ExerciseCard);
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    borderWidth: sizes.rule,
+    borderColor: colors.rule,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  ticked: {borderColor: colors.selected},
+  picture: {width: '100%', height: sizes.ring, borderRadius: 0},
+  footer: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + space.hair,
+    minHeight: sizes.row,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
+  },
+  tickedFooter: {backgroundColor: colors.selected},
+  corner: {position: 'absolute', top: 0, right: 0},
+});
