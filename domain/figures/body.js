@@ -13,6 +13,8 @@ import {
   within,
 } from './vectors.js';
 
+const SIDE_ON = 0.25;
+
 // [share of the bone, radius]
 const THIGH = [
   [0, 8.6],
@@ -39,7 +41,11 @@ const PALM = [
   [1.15, 1.8],
 ];
 
-function legPart({hip, knee, ankle, heel, toe, foot}, works, {girth}, isFar) {
+const pair = (centre, frame, [x, y, z], radius) =>
+  [z, -z].map((side) => ball(within(centre, frame, [x, y, side]), radius));
+
+function legPart({hip, knee, ankle, heel, toe, foot}, works, build, isFar) {
+  const {girth, feet = 1} = build;
   const at = between(knee, ankle, 0.2);
   const [near, far] = works
     ? [INK.working, INK.workingFar]
@@ -48,16 +54,16 @@ function legPart({hip, knee, ankle, heel, toe, foot}, works, {girth}, isFar) {
     ...along(hip, knee, THIGH, girth),
     ...along(knee, ankle, SHIN, girth),
   ]);
-  const instep = ball(within(ankle, foot, [6, -3.2]), 3.3);
+  const instep = pair(ankle, foot, [7 * feet, -3.4, 1.1], 3.1);
   const shoe = [
-    [ball(ankle, 3.1), ball(heel, 3), instep],
-    [instep, ball(toe, 2.2)],
+    [ball(ankle, 3.1), ball(heel, 3), ...instep],
+    [...instep, ...pair(toe, foot, [0, 0, 1], 2.2)],
   ];
   return {
     at,
     bias: -1,
     coats: [
-      [isFar(at) ? far : near, leg],
+      [isFar ? far : near, leg],
       [INK.shoe, shoe],
     ],
   };
@@ -76,12 +82,12 @@ function sleeveOf(shoulder, elbow, girth) {
 
 function armPart({shoulder, elbow, wrist, hand}, works, build, isFar, eye) {
   const at = between(elbow, wrist, 0.4);
-  const skin = isFar(at) ? build.shade : build.skin;
+  const skin = isFar ? build.shade : build.skin;
   const upper = chain(along(shoulder, elbow, UPPER_ARM, build.girth));
   const lower = chain(along(elbow, wrist, FOREARM, build.girth));
   const palm = chain(along(wrist, hand, PALM, build.girth));
   const sleeve = [
-    isFar(at) ? INK.sleeveFar : INK.sleeve,
+    isFar ? INK.sleeveFar : INK.sleeve,
     [sleeveOf(shoulder, elbow, build.girth)],
   ];
   const forearm = [skin, [...lower, ...palm]];
@@ -90,16 +96,13 @@ function armPart({shoulder, elbow, wrist, hand}, works, build, isFar, eye) {
     ? [[skin, upper], sleeve, forearm]
     : [[skin, upper], forearm, sleeve];
   const blue = [
-    [isFar(at) ? INK.workingFar : INK.workingNear, [...upper, ...lower]],
+    [isFar ? INK.workingFar : INK.workingNear, [...upper, ...lower]],
     [skin, palm],
   ];
   return {at, bias: 4, coats: works ? blue : bare};
 }
 
-const pair = (centre, frame, [x, y, z], radius) =>
-  [z, -z].map((side) => ball(within(centre, frame, [x, y, side]), radius));
-
-function trunkParts(joints, works, {girth, skin, shade}) {
+function trunkParts(joints, works, {girth, shade}) {
   const {pelvis, waist, chest, neck, frames, belly} = joints;
   const seat = pair(pelvis, frames.pelvis, [-0.5, 2, 6], 9.6 * girth);
   const middle = pair(waist, frames.waist, [0, 0, 4.4], 9 * girth);
@@ -123,12 +126,13 @@ function trunkParts(joints, works, {girth, skin, shade}) {
     ball(within(neck, frames.chest, [1, 0.5]), 4.2),
     ball(within(joints.head, frames.head, [-1.5, -5]), 4.2),
   ];
-  const inkOf = (part, usual) => (works.includes(part) ? INK.working : usual);
-  const neckInk = inkOf('neck', shade ?? skin);
+  const isSeatBlue = works.includes('pelvis') || (works.includes('leg') && works.includes('otherLeg'));
+  const seatInk = isSeatBlue ? INK.working : INK.trousers;
+  const shirtInk = works.includes('trunk') ? INK.working : INK.shirt;
   return [
-    {at: pelvis, bias: -2, coats: [[inkOf('pelvis', INK.trousers), [seat]]]},
-    {at: waist, bias: 0, coats: [[inkOf('trunk', INK.shirt), shirt]]},
-    {at: neck, bias: 0.1, coats: [[neckInk, [throat]]]},
+    {at: pelvis, bias: works.includes('pelvis') ? -0.1 : -2, coats: [[seatInk, [seat]]]},
+    {at: waist, bias: 0, coats: [[shirtInk, shirt]]},
+    {at: neck, bias: 0.1, coats: [[shade, [throat]]]},
   ];
 }
 
@@ -140,18 +144,20 @@ function headPart({head, neck, frames}, build, eye) {
   if (build.hasBun) hair.push([spot([-5, 10.5, 0], 4)]);
   const face = [
     [spot([2.2, -0.6, 0], 7), spot([4.4, -7, 0], 3.6), spot([1, -4.5, 0], 5)],
-    [spot([8, 0, 0], 0.8), spot([9.6, -2.8, 0], 1.2), spot([7, -3.4, 0], 1)],
+    [spot([8, 0, 0], 0.8), spot([8 + 1.5 / build.head ** 2, -2.8, 0], 1.1), spot([7, -3.4, 0], 1)],
   ];
   const facing = dot(frame.ahead, eye);
   const seenSides = [1, -1].filter(
     (side) => facing + 0.7 * side * dot(frame.right, eye) > 0.25,
   );
   const eyes = seenSides.map((side) => [spot([6.6, 0.2, 2.9 * side], 0.8)]);
-  const nose = facing > 0.5 ? [[spot([8.8, -2.8, 0], 1.1)]] : [];
+  const smile = [[7, -5.6, -1.9], [7.4, -6.3, 0], [7, -5.6, 1.9]].map((offset) => spot(offset, 0.4));
+  const nose = [spot([8.6, -1.4, 0], 0.4), spot([9, -3, 0], 0.7)];
+  const features = facing > 0.6 ? [nose, ...chain(smile)] : [];
   const front = [
     [INK.hair, hair],
     [build.skin, face],
-    [build.shade, nose],
+    [build.shade, features],
     [INK.hair, eyes],
   ];
   return {
@@ -162,13 +168,17 @@ function headPart({head, neck, frames}, build, eye) {
 }
 
 /** `works` names the parts to paint blue. `eye` points at the viewer. */
-export function bodyParts(joints, {works, build, eye, isFar}) {
+export function bodyParts(joints, {works, build, eye}) {
+  const {other} = joints;
+  // The limbs of the side that is turned away are darker.
+  const turn = dot(joints.frames.pelvis.right, eye);
+  const [isOtherFar, isFar] = [turn > SIDE_ON, turn < -SIDE_ON];
   return [
-    legPart(joints.other, works.includes('otherLeg'), build, isFar),
+    legPart(other, works.includes('otherLeg'), build, isOtherFar),
     legPart(joints, works.includes('leg'), build, isFar),
     ...trunkParts(joints, works, build),
     headPart(joints, build, eye),
-    armPart(joints.other, works.includes('otherArm'), build, isFar, eye),
+    armPart(other, works.includes('otherArm'), build, isOtherFar, eye),
     armPart(joints, works.includes('arm'), build, isFar, eye),
   ];
 }

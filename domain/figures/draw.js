@@ -41,7 +41,10 @@ function painted(coats, flatten) {
 
 /** What must be in the picture: the joints that a close-up names, or else everything. */
 function subjectOf({focus}, moments) {
-  if (!focus) return moments.flatMap(({inOrder}) => blobsOf(inOrder).flat());
+  if (!focus) {
+    const parts = moments.flatMap(({inOrder}) => inOrder);
+    return blobsOf(parts.filter(({mayBeCut}) => !mayBeCut)).flat();
+  }
   return moments.flatMap(({joints}) =>
     focus.map((joint) => [...get(joints, joint), 14]),
   );

@@ -5,6 +5,7 @@ import {
   WORLD,
   between,
   blend,
+  dot,
   reachFor,
   scale,
   step,
@@ -27,6 +28,12 @@ const FINGERS = {
   ring: [9, 1, 0.97],
   little: [8.2, 2.8, 0.78],
 };
+
+// The lines of the palm, which tell it from the back of the hand
+const CREASES = [
+[[6.6, -3], [4.8, -0.8], [2.2, -0.2]],
+[[7.6, -1.4], [6.8, 0.8], [6.4, 3]],
+];
 
 function placeFinger(wrist, frame, [far, aside, size], curls, spread) {
   const joints = [within(wrist, frame, scale([far, 0, aside], SIZE))];
@@ -54,7 +61,7 @@ export function placeHand(from, to, share) {
     placeFinger(wrist, frame, finger, pose[name] ?? curls, spread),
   );
   const base = inHand([1.8, -0.5, -1.7]);
-  const outward = scale(frame.right, -1);
+  const outward = step(scale(frame.right, -1), frame.up, -0.6);
   const thumb = [base, ...reachFor(base, inHand(pose.thumb), THUMB, outward)];
   return {
     arm,
@@ -68,7 +75,8 @@ export function placeHand(from, to, share) {
     little: fingers[3][3],
     knuckle: fingers[1][0],
     grip: inHand([7.6, -3.3, 0]),
-    across: frame.right,
+    back: frame.up,
+    creases: CREASES.map((line) => line.map(([far, aside]) => inHand([far, -1.2, aside]))),
     axis: [wrist, fingers[1][0]],
   };
 }
@@ -76,7 +84,7 @@ export function placeHand(from, to, share) {
 const grown = (blobs) =>
   blobs.map((blob) => blob.map(([x, y, z, size]) => [x, y, z, size + EDGE]));
 
-export function handParts(joints, {build}) {
+export function handParts(joints, {build, eye}) {
   const {wrist, elbow, arm, fingers, thumbBones} = joints;
   const sized = (point, radius) => ball(point, radius * SIZE);
   // The edge stops short of the root, so that a finger grows out of the palm.
@@ -102,12 +110,14 @@ export function handParts(joints, {build}) {
   ];
   const band = (centre, size) =>
     ring(centre, [arm.up, size * SIZE], [arm.right, size * SIZE], 2);
+  const creases = dot(joints.back, eye) < -0.3 ? joints.creases.flatMap((line) => chain(line.map((point) => sized(point, 0.14)))) : [];
   const palm = {
     at: wrist,
     bias: 0,
     coats: [
       [build.shade, grown(flesh)],
       [build.skin, flesh],
+      [build.shade, creases],
       [INK.working, [[...band(cuff, 2.8), ...band(elbow, 3.3)]]],
     ],
   };

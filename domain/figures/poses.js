@@ -47,6 +47,7 @@ export const armsOut = arms(angles(0, 10, {out: 50}));
 
 export const standing = {at: [0, 87.4], ...legs(flat(0)), ...arms(hanging)};
 export const atCounter = {...standing, ...arms(palmOn(34, 92, 18))};
+export const handOnRail = palmOn(14, 92, -40);
 export const childStanding = {...standing, at: [0, 75.4]};
 
 export const striding = {

@@ -31,10 +31,10 @@ export const block = (xs, ys, zs = [-28, 28]) =>
   );
 
 export const mat = (xs = [-88, 92], zs = [-32, 32]) =>
-  scenery([[INK.mat, [corners([xs, [-1.5], zs], 1.5)]]]);
+  ({...scenery([[INK.mat, [corners([xs, [-1.5], zs], 1.5)]]]), mayBeCut: true});
 
 function panel(bounds) {
-  return {...scenery([[INK.wall, [corners(bounds)]]], [bounds]), isWall: true};
+  return scenery([[INK.wall, [corners(bounds)]]], [bounds]);
 }
 
 /** A wall whose face is at `x`, ahead of the figure or behind it. */
@@ -85,6 +85,8 @@ export function chair(x = 0) {
 /** A worktop at hand height, to hold for balance. */
 export const counter = (x) => table([x, x + 34], 92, [-34, 34]);
 
+export const railAtLeft = table([-30, 40], 92, [-66, -36]);
+
 export const pillow = (xs, zs, height = 12) =>
   scenery([[INK.soft, [corners([xs, [height / 2], zs], height / 2)]]]);
 
@@ -99,18 +101,10 @@ export const roll = (x, radius, zs = [0, 18]) => ({
 });
 
 export const floorLine = (from, to) =>
-  scenery([[INK.gear, rope([from, to], 1)]]);
+  scenery([[INK.gear, rope([from, to], 1.3)]]);
 
 export const cushion = (x) =>
   scenery([[INK.gear, [ring([x, 3, 0], [AHEAD, 18], [RIGHT, 20], 3)]]]);
-
-export const cone = (x, z) =>
-  scenery([
-    [
-      INK.gear,
-      [[...ring([x, 0.5, z], [AHEAD, 7], [RIGHT, 7]), [x, 22, z, 1.5]]],
-    ],
-  ]);
 
 /** Fixed bars, each a list of points. */
 export const bars = (lines, radius = 1.4, ink = INK.metal) =>
@@ -143,19 +137,19 @@ export const stick = pole((joints) => {
   const [a, b] = [gripOf(joints), gripOf(joints.other)];
   const way = unit(minus(a, b));
   return [step(a, way, 14), step(b, way, -14)];
-}, 8);
+}, 30);
 
-export const dumbbell = (way = RIGHT, centreOf = gripOf, size = 1) =>
+export const dumbbell = (centreOf = gripOf, size = 1, bias = 10) =>
   moving(
     INK.gear,
     (joints) => {
-      const ends = [-7, 7].map((far) =>
-        step(centreOf(joints), way, far * size),
+      const ends = [-8.5, 8.5].map((far) =>
+        step(centreOf(joints), RIGHT, far * size),
       );
-      const heads = ends.map((end) => [ball(end, 4 * size)]);
+      const heads = ends.map((end) => [ball(end, 3.6 * size)]);
       return [...rope(ends, 1.3 * size), ...heads];
     },
-    10,
+    bias,
   );
 
 export const cup = (centreOf) =>

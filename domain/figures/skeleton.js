@@ -29,8 +29,8 @@ const ADULT = {
 export const BUILDS = {
   adult: ADULT,
   mother: {...ADULT, hasBun: true, ...SKINS.light},
-  child: {leg: [35, 34], arm: [26, 22], head: 1.5, girth: 1.08, ...SKINS.dark},
-  baby: {leg: [24, 22], arm: [19, 17], head: 1.75, girth: 1.3, ...SKINS.light},
+  child: {leg: [35, 34], arm: [26, 22], head: 1.5, girth: 1.08, feet: 0.9, ...SKINS.dark},
+  baby: {leg: [24, 22], arm: [19, 17], head: 1.75, girth: 1.3, feet: 0.6, ...SKINS.light},
 };
 
 const SPINE_BONE = 17;
@@ -62,7 +62,7 @@ function placeTrunk({at, tilt = [], spine = [], head = [], chin = 0}, build) {
     waist,
     chest,
     neck,
-    head: within(neck, neckFrame, [1.5 + chin, 5 + 10.5 * build.head]),
+    head: within(neck, neckFrame, [1.5 + chin, 4.5 + 9.4 * build.head]),
   };
 }
 
@@ -124,7 +124,7 @@ function placeLeg(settings, share, {pelvis, frames}, sign, build) {
     knee: limb.middle,
     ankle: limb.end,
     heel: within(limb.end, foot, [-2, -3.5]),
-    toe: within(limb.end, foot, [15, -4.3]),
+    toe: within(limb.end, foot, [15 * (build.feet ?? 1), -4.3]),
     foot,
     footTarget: limb.target,
   };
@@ -150,6 +150,8 @@ function placeArm(settings, share, {neck, frames}, sign, build, shrug) {
 /** The joints, `share` of the way from one pose to the next. The left limbs' are under `other`. */
 export function placeBody(from, to, share, build = ADULT) {
   const pose = blend(from, to, share);
+  // Between two poses the pelvis may travel in an arc, as it does over a knee.
+  pose.at[1] += (to.arc ?? 0) * 4 * share * (1 - share);
   const trunk = placeTrunk(pose, build);
   const sideOf = (leg, arm, sign) => ({
     ...placeLeg([from[leg], to[leg]], share, trunk, sign, build),

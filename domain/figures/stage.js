@@ -4,8 +4,6 @@ import {handParts, placeHand} from './hand.js';
 import {BUILDS, placeBody} from './skeleton.js';
 import {between, cross, dot, minus, radians} from './vectors.js';
 
-const FAR = -5;
-
 /** The camera goes `round` from the figure's right toward its front, and looks `down`. */
 function cameraAt([round, down]) {
   const [turn, dip] = [radians(round), radians(down)];
@@ -42,8 +40,7 @@ export function stageOf(scene) {
   function partsAt(share) {
     const joints = jointsAt(share);
     const depthOf = (point) => nearness(point, joints.axis, eye);
-    const isFar = (point) => depthOf(point) < FAR;
-    const figure = dress(joints, {works, build, eye, isFar});
+    const figure = dress(joints, {works, build, eye});
     const things = props
       .flat()
       .map((prop) => (typeof prop === 'function' ? prop(joints) : prop));

@@ -1,10 +1,10 @@
 import {circling, push, trace} from '../arrows.js';
-import {MAT, SIDE, angles, arms, atCounter, flat, legs, longSitting, reach, sitting, tiptoe} from '../poses.js';
+import {MAT, SIDE, angles, arms, atCounter, flat, legs, longSitting, reach, sitting, standing, tiptoe} from '../poses.js';
 import {band, bars, block, chair, counter, gripOf, heldBall, mat, roll, wall} from '../props.js';
 import {between, within} from '../vectors.js';
 
 const lowerLeg = {works: ['leg'], focus: ['knee', 'heel', 'toe'], tag: ['knee', 'ankle']};
-const legOut = (foot) => ({...longSitting, leg: angles(62, 0, foot), otherLeg: flat(24, -14)});
+const legOut = (foot) => ({...longSitting, leg: angles(62, 0, foot), otherLeg: flat(44, -16)});
 const onMat = {...lowerLeg, view: MAT, props: [mat([-55, 110]), roll(66, 3)]};
 const seated = {...lowerLeg, view: SIDE, props: [chair()]};
 const onHeel = (inward) => reach([52, 8.5, 10], {toes: 22, inward});
@@ -12,7 +12,7 @@ const turning = {...lowerLeg, view: [90, 24], focus: ['knee', 'other.knee', 'toe
 const forefoot = ({ankle, toe}) => between(ankle, toe, 0.75);
 const handsOnWall = arms(reach([53, 128, 18], {fingers: [0.1, 1, 0]}));
 const post = (x, z) => bars([[[x, 1, z], [x, 50, z]]], 2.2);
-const tall = {...longSitting, tilt: [-6], head: [8], ...arms(angles(22, 50))};
+const tall = {...longSitting, tilt: [-6], head: [8], otherLeg: flat(40, -16), ...arms(angles(8, 72))};
 const pullingOnFoot = band((j) => [gripOf(j), within(j.ankle, j.foot, [11, -7, 3])]);
 
 export default {
@@ -53,7 +53,7 @@ export default {
   },
   'band-inversion': {
     ...turning,
-    props: [chair(), post(62, 34), band((j) => [forefoot(j), [62, 8, 34]], 40)],
+    props: [chair(), post(62, 30), band((j) => [forefoot(j), [62, 8, 30]], 40)],
     from: {...sitting, leg: onHeel(-12), otherLeg: flat(41, -18)},
     to: {leg: onHeel(40)},
     arrows: [push('toe', [-2, -9], 0)],
@@ -69,7 +69,7 @@ export default {
   'seated-toe-raise': {
     ...seated,
     focus: ['pelvis', 'knee', 'heel', 'toe'],
-    from: {...sitting, leg: flat(48, 10)},
+    from: {...sitting, leg: flat(48, 10), otherLeg: flat(26, -10)},
     to: {leg: reach([46.5, 7.2, 10], {toes: 32})},
     arrows: [trace('toe', [9, 3])],
   },
@@ -77,15 +77,15 @@ export default {
     ...seated,
     focus: ['pelvis', 'knee', 'heel', 'toe'],
     props: [chair(), heldBall(() => [52, 3.5, 12], 3.5, 20)],
-    from: {...sitting, leg: flat(46, 10, 7), otherLeg: flat(30, -10)},
-    arrows: [push('toe', [12, 4], 0), push('heel', [-14, -2], 180)],
+    from: {...sitting, leg: flat(46, 10, 7), otherLeg: flat(22, -10)},
+    arrows: [push('toe', [12, 4], 0), push('toe', [12, 12], 180)],
   },
   'calf-raises': {
     view: SIDE,
     works: ['leg', 'otherLeg'],
     props: [counter(32)],
     from: atCounter,
-    to: {at: [6, 96], ...legs(tiptoe(0))},
+    to: {at: [7, 96], tilt: [3], ...legs(tiptoe(0))},
     arrows: [push('heel', [-16, 10], 90)],
   },
   'single-leg-calf-raise': {
@@ -93,7 +93,7 @@ export default {
     works: ['leg'],
     props: [counter(32)],
     from: {...atCounter, otherLeg: angles(0, 85)},
-    to: {at: [6, 96], leg: tiptoe(0)},
+    to: {at: [7, 96], tilt: [3], leg: tiptoe(0)},
     arrows: [push('heel', [-16, 6], 90)],
   },
   'heel-drop': {
@@ -101,7 +101,7 @@ export default {
     view: SIDE,
     focus: ['knee', 'heel', 'toe', 'other.toe'],
     props: [block([10, 50], [0, 18])],
-    from: {...atCounter, at: [6, 114], leg: tiptoe(0, 18), otherLeg: angles(0, 70)},
+    from: {...standing, at: [6, 114], leg: tiptoe(0, 18), otherLeg: angles(0, 70)},
     to: {at: [0, 101], leg: reach([-1, 20.2], {toes: 20})},
     arrows: [push('heel', [-12, 4], -90)],
   },

@@ -1,11 +1,9 @@
 import {circling, push} from '../arrows.js';
-import {FRONT, QUARTER, SIDE, angles, arms, armsOut, flat, legs, onHip, palmOn, reach, sitting, standing, striding, tiptoe} from '../poses.js';
-import {block, chair, cushion, floorLine, gripOf, pole, table, walkingFrame} from '../props.js';
+import {FRONT, QUARTER, SIDE, angles, arms, armsOut, flat, handOnRail, legs, onHip, palmOn, reach, sitting, standing, striding, tiptoe} from '../poses.js';
+import {block, chair, cushion, floorLine, gripOf, pole, railAtLeft, walkingFrame} from '../props.js';
 
 const bothLegs = {view: SIDE, works: ['leg', 'otherLeg']};
 const onward = push('chest', [42, 6], 0);
-const railAtLeft = table([-30, 40], 92, [-66, -36]);
-const handOnRail = palmOn(14, 92, -40);
 const line = floorLine([-50, 1, 0], [70, 1, 0]);
 const heelToToe = {...standing, at: [0, 86], leg: flat(12, 0), otherLeg: flat(-11, 0)};
 const apart = {...standing, at: [0, 85], ...legs(flat(0, 20)), ...arms(onHip)};
@@ -20,7 +18,6 @@ export default {
   },
   'tandem-stance': {
     ...bothLegs,
-    view: [20, 10],
     props: [railAtLeft],
     from: {...heelToToe, otherArm: handOnRail},
   },
@@ -54,7 +51,7 @@ export default {
     view: SIDE,
     works: ['leg'],
     props: [chair()],
-    from: {...sitting, leg: angles(85, 85), ...arms(angles(0, 10, {out: 12}))},
+    from: {...sitting, leg: angles(85, 85), ...arms(angles(0, 10, {out: 14}))},
     to: {leg: angles(114, 108)},
     arrows: [push('knee', [16, 4], 90)],
   },
@@ -117,7 +114,7 @@ export default {
     works: ['otherLeg'],
     tag: ['other.hip', 'other.knee'],
     isOtherSide: true,
-    props: [pole((j) => [gripOf(j), [42, 1.3, 26]])],
+    props: [pole((j) => [gripOf(j), [38, 1.3, 34]])],
     from: {...striding, leg: tiptoe(-36), otherLeg: striding.leg, arm: reach([20, 88, 23]), otherArm: striding.arm},
     arrows: [onward],
   },
@@ -125,7 +122,7 @@ export default {
     view: SIDE,
     works: ['leg'],
     from: {at: [-40, 74], tilt: [26], head: [-18], leg: flat(-30), otherLeg: angles(10, 95), ...arms(angles(-30, 30))},
-    to: {at: [30, 74], leg: flat(40), ...arms(angles(70, 25))},
+    to: {arc: 16, at: [30, 74], leg: flat(40), ...arms(angles(70, 25))},
     arrows: [circling('ankle', [-34, 6], [24, 18], [165, 25])],
   },
 };

@@ -45,7 +45,7 @@ export default {
     ...child,
     works: ['leg'],
     from: {at: [0, 40.7], leg: flat(34), otherLeg: kneeling, ...arms(angles(35, 25))},
-    to: {at: [32, 75], otherLeg: tiptoe(4)},
+    to: {arc: 6, at: [32, 75], otherLeg: tiptoe(4)},
     arrows: [trace('chest', [-30, 22])],
   },
   'squat-to-play': {
@@ -73,7 +73,7 @@ export default {
     works: ['leg'],
     props: [heldBall(() => [62, 11, 8], 11)],
     from: {...childStanding, leg: angles(-18, 62, {point: 30}), ...arms(angles(5, 20, {out: 35}))},
-    to: {leg: angles(34, 6, {point: 20})},
+    to: {arc: 4, leg: angles(36, 10, {point: 12})},
     arrows: [push('toe', [34, 12], 15)],
   },
   'two-foot-jump': {

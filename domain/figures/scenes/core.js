@@ -1,6 +1,6 @@
 import {push, trace} from '../arrows.js';
-import {MAT, SIDE, allFours, angles, arms, faceDown, kneesBent, legs, onHip, palmOn, reach, sideLying, sitting} from '../poses.js';
-import {chair, mat} from '../props.js';
+import {FRONT, MAT, allFours, angles, arms, faceDown, flat, kneesBent, legs, onHip, palmOn, reach, sideLying, standing} from '../poses.js';
+import {mat} from '../props.js';
 
 const onMat = {view: MAT, build: 'mother', works: ['trunk'], props: [mat([-88, 70])]};
 const closeUp = {...onMat, focus: ['head', 'knee', 'ankle']};
@@ -9,12 +9,12 @@ const tabletop = angles(90, 90);
 
 export default {
   'pelvic-floor': {
-    view: SIDE,
+    view: FRONT,
     build: 'mother',
-    works: ['pelvis', 'trunk'],
-    props: [chair()],
-    from: sitting,
-    arrows: [push('pelvis', [0, 2], 90)],
+    works: ['pelvis'],
+    focus: ['head', 'pelvis', 'elbow', 'other.elbow'],
+    from: {...standing, ...legs(flat(0, 13)), ...arms(onHip)},
+    arrows: [push('pelvis', [0, -12], 90), push('pelvis', [-16, -10], 40), push('pelvis', [16, -10], 140)],
   },
   'diaphragmatic-breathing': {
     ...closeUp,
@@ -25,7 +25,7 @@ export default {
   'pelvic-tilts': {
     ...closeUp,
     works: ['trunk', 'pelvis'],
-    from: {...kneesBent, tilt: [-72], spine: [-36], head: [18], ...arms(angles(60, 130, {turn: -50}))},
+    from: {...kneesBent, tilt: [-72], spine: [-36], head: [18], ...arms(angles(18, 125, {turn: -70}))},
     to: {at: [0, 11], tilt: [-96], spine: [8], head: [0]},
     arrows: [push('waist', [4, 26], -90)],
   },
@@ -39,7 +39,7 @@ export default {
     ...onMat,
     works: ['leg', 'trunk'],
     from: {...kneesBent, ...legs(tabletop)},
-    to: {leg: angles(36, 85, {point: 25})},
+    to: {leg: angles(39, 85, {point: 25})},
     arrows: [trace('toe', [14, 2])],
   },
   'dead-bug': {
@@ -65,7 +65,7 @@ export default {
   },
   'side-plank': {
     ...onMat,
-    view: [84, 14],
+    view: [72, 14],
     works: ['trunk', 'otherArm'],
     tag: ['other.shoulder', 'other.elbow'],
     isOtherSide: true,

@@ -1,7 +1,6 @@
 import {circling, push, trace} from '../arrows.js';
 import {SIDE, angles, palmOn, reach, sitting, standing} from '../poses.js';
 import {band, block, chair, cup, dumbbell, gripOf, heldBall, table} from '../props.js';
-import {RIGHT} from '../vectors.js';
 
 const arm = {view: [20, 6], works: ['arm'], focus: ['head', 'pelvis', 'hand']};
 
@@ -14,14 +13,15 @@ const palmSide = {isHand: true, view: [100, 0]};
 const profile = {isHand: true, view: [160, 0]};
 const raised = (pose) => ({raise: 90, ...pose});
 const tableEdge = block([-76, -8], [-22, -14], [-26, 26]);
-const weight = dumbbell(RIGHT, ({grip}) => grip, 3.2);
+const weight = dumbbell(({grip}) => grip, 3.6, -8);
 
 const stretching = (fingers, helper) => ({
   ...arm,
+  view: [14, 6],
   focus: ['head', 'waist', 'hand', 'other.hand'],
   from: {
     ...standing,
-    arm: angles(82, 0, {out: -12, fingers}),
+    arm: angles(82, 0, {out: -14, fingers}),
     otherArm: reach(helper, {fingers: [0.5, 0, 1]}),
   },
 });
@@ -51,10 +51,10 @@ export default {
   },
   'forearm-turns': {
     isHand: true,
-    view: [125, 30],
+    view: [110, 42],
     from: {...OPEN, roll: 0},
     to: {roll: 180},
-    arrows: [circling('knuckle', [0, 8], [34, 30], [20, 160])],
+    arrows: [circling('fingertip', [-4, 4], [34, 20], [350, 190])],
   },
   'wrist-bends': {
     ...thumbSide,
@@ -72,7 +72,7 @@ export default {
   },
   'wrist-extension-weight': {
     ...thumbSide,
-    view: [150, 14],
+    view: [128, 22],
     props: [tableEdge, weight],
     from: {...GRIP, flex: 40},
     to: {flex: -40},
@@ -80,18 +80,18 @@ export default {
   },
   'wrist-flexion-weight': {
     isHand: true,
-    view: [30, 14],
+    view: [52, 22],
     props: [tableEdge, weight],
     from: {...GRIP, roll: 180, flex: -35},
     to: {flex: 40},
     arrows: [trace('knuckle', [44, 6])],
   },
   'wrist-extension-stretch': {
-    ...stretching([-0.15, 1, 0], [46, 131, -3]),
+    ...stretching([-0.15, 1, 0], [47, 134, -8]),
     arrows: [push('hand', [14, 0], 180)],
   },
   'wrist-flexion-stretch': {
-    ...stretching([-0.1, -1, 0], [46, 119, -3]),
+    ...stretching([-0.1, -1, 0], [46, 117, -8]),
     arrows: [push('hand', [14, 0], 180)],
   },
   'hand-squeeze': {
@@ -130,9 +130,9 @@ export default {
   },
   'thumb-opposition': {
     ...profile,
-    view: [148, 0],
+    view: [176, 0],
     from: raised({...OPEN, index: [0, 0, 0], spread: 8}),
-    to: {index: [42, 52, 28], thumb: [9.2, -6.2, -3], curls: [8, 10, 4]},
+    to: {index: [38, 55, 35], thumb: [8.6, -7, -2.9], curls: [0, 4, 2]},
     arrows: [push('thumb', [-16, -12], 70)],
   },
   'reach-and-grasp': {

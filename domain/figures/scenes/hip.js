@@ -1,6 +1,6 @@
 import {push, trace} from '../arrows.js';
-import {FRONT, MAT, SIDE, allFours, angles, arms, atCounter, bentOnMat, faceDown, flat, kneelingLeg, kneesBent, legs, lying, onHip, palmOn, reach, sideLying, sitting, standing} from '../poses.js';
-import {band, chair, counter, heldBall, mat, pillow, table} from '../props.js';
+import {FRONT, MAT, SIDE, allFours, angles, arms, atCounter, bentOnMat, faceDown, flat, handOnRail, kneelingLeg, kneesBent, legs, lying, onHip, palmOn, reach, sideLying, sitting, standing} from '../poses.js';
+import {band, chair, counter, heldBall, railAtLeft, mat, pillow, table} from '../props.js';
 import {between} from '../vectors.js';
 
 const onMat = {view: MAT, works: ['leg'], props: [mat()]};
@@ -10,7 +10,7 @@ const onSide = {
   props: [mat([-35, 45], [-88, 92]), pillow([-10, 10], [-76, -62], 13)],
 };
 const atWorktop = {view: SIDE, works: ['leg'], props: [counter(32)]};
-const lifted = {at: [-3, 30], tilt: [-117], head: [36], ...arms(palmOn(7, 0, 25, {pole: [0, 0, 1]}))};
+const lifted = {at: [-2, 31], tilt: [-116], head: [58], ...arms(palmOn(7, 0, 25, {pole: [0, 0, 1]}))};
 const bridging = {...kneesBent, ...legs(flat(42)), arm: lifted.arm, otherArm: lifted.otherArm};
 const kneesTogether = {...sideLying, otherLeg: reach([4, 5, 58], {pole: [1, -0.05, 0]})};
 const crouch = {at: [-10, 78], tilt: [20], head: [-15], ...arms(onHip)};
@@ -54,11 +54,11 @@ export default {
   },
   'bent-knee-fall-out': {
     ...onMat,
-    view: [66, 32],
+    view: [74, 30],
     props: [mat([-88, 70], [-34, 44])],
     from: {...kneesBent, leg: {...bentOnMat, pole: [0, 1, 0]}},
     to: {leg: {...bentOnMat, pole: [0, 0.6, 1]}},
-    arrows: [trace('knee', [-8, 12])],
+    arrows: [push('knee', [-16, 0], 225)],
   },
   'ball-squeeze': {
     view: [72, 16],
@@ -70,7 +70,7 @@ export default {
   'prone-hip-extension': {
     ...onMat,
     props: [mat([-100, 88])],
-    from: {...faceDown, leg: angles(2, 0, {point: 60})},
+    from: {...faceDown, leg: angles(1, 0, {point: 68})},
     to: {leg: angles(-18, 0, {point: 60})},
     arrows: [push('ankle', [10, 22], 90)],
   },
@@ -97,10 +97,10 @@ export default {
   },
   'standing-hip-flexion': {
     ...atWorktop,
-    props: [counter(46)],
-    from: {...standing, ...arms(palmOn(42, 103, 18)), leg: angles(0)},
+    props: [railAtLeft],
+    from: {...standing, otherArm: handOnRail, leg: angles(0)},
     to: {leg: angles(72, 80)},
-    arrows: [push('ankle', [-48, 0], 90)],
+    arrows: [push('knee', [18, 0], 90)],
   },
   'hip-flexor-stretch': {
     ...onMat,

@@ -1,4 +1,4 @@
-import {push, trace} from '../arrows.js';
+import {circling, push, trace} from '../arrows.js';
 import {MAT, SIDE, angles, arms, atCounter, bentOnMat, crossedArms, faceDown, flat, kneelingLeg, legs, longSitting, lying, onHip, palmOn, reach, sitting, standing, tiptoe} from '../poses.js';
 import {band, bars, block, chair, counter, gripOf, mat, roll, wall, wheel} from '../props.js';
 import {INK} from '../palette.js';
@@ -10,7 +10,7 @@ const bothLegs = {view: SIDE, works: ['leg', 'otherLeg']};
 const handsOnHips = {...standing, ...arms(onHip)};
 
 const bike = [
-  wheel([62, 26, 0], 22, INK.wall),
+  wheel([62, 26, 0], 22, INK.prop),
   bars([
     [[-22, 2, 0], [82, 2, 0]],
     [[26, 2, 0], [22, 30, 0], [0, 82, 0]],
@@ -82,7 +82,7 @@ export default {
     ...upright,
     props: [counter(32)],
     from: {...atCounter, leg: angles(0, 0)},
-    to: {leg: angles(-4, 95, {point: 10})},
+    to: {leg: angles(-6, 95, {point: -8})},
     arrows: [trace('heel', [-12, -8])],
   },
   'quad-stretch': {
@@ -146,7 +146,7 @@ export default {
   'nordic-curl': {
     ...bothLegs,
     view: MAT,
-    props: [mat([-62, 70]), bars([[[-37, 1, -20], [-37, 12, -20], [-37, 12, 20], [-37, 1, 20]]], 2.2, INK.gear)].map((prop, index) => (index ? {...prop, bias: 30, isScenery: false} : prop)),
+    props: [mat([-62, 70]), band(() => [[-37, 1.2, -16], [-37, 10, -12], [-37, 10, 12], [-37, 1.2, 16]], 30)],
     from: {at: [0, 46.4], ...legs(kneelingLeg()), ...arms(angles(15, 105))},
     to: {at: [26.3, 36.9], tilt: [40]},
     arrows: [trace('head', [14, 16])],
@@ -154,6 +154,7 @@ export default {
   'stationary-bike': {
     ...bothLegs,
     props: bike,
+    arrows: [circling('other.ankle', [22, 6], [20, 20], [60, -90])],
     from: {
       at: [0, 94],
       tilt: [20],

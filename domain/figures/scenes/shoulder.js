@@ -1,5 +1,5 @@
 import {circling, push, trace} from '../arrows.js';
-import {FRONT, MAT, SIDE, angles, arms, faceDown, flat, kneesBent, legs, palmOn, reach, sideLying, sitting, standing} from '../poses.js';
+import {FRONT, MAT, SIDE, angles, arms, flat, kneesBent, legs, palmOn, reach, sideLying, sitting, standing} from '../poses.js';
 import {band, bars, chair, dumbbell, gripOf, mat, pillow, sideWall, stick, table, wall, wheel} from '../props.js';
 
 const upperBody = {works: ['arm'], focus: ['head', 'pelvis', 'hand', 'other.hand']};
@@ -38,15 +38,15 @@ export default {
     works: ['arm'],
     props: [chair(), table([26, 100], 70, [8, 50])],
     from: {...sitting, arm: palmOn(32, 70, 20, {pole: [-1, -0.3, 0.4]})},
-    to: {tilt: [38], head: [-15], arm: palmOn(78, 70, 20, {pole: [-1, -0.3, 0.4]})},
+    to: {tilt: [38], head: [-15], otherArm: reach([36, 61, -14]), arm: palmOn(78, 70, 20, {pole: [-1, -0.3, 0.4]})},
     arrows: [push('hand', [-4, 14], 0)],
   },
   'stick-flexion': {
-    view: [24, 18],
+    view: [48, 18],
     works: ['arm'],
     props: [mat([-110, 70]), stick],
-    from: {...kneesBent, ...arms(angles(22))},
-    to: arms(angles(145)),
+    from: {...kneesBent, ...arms(angles(40))},
+    to: arms(angles(155)),
     arrows: [trace('hand', [0, 16])],
   },
   'stick-external-rotation': {
@@ -122,7 +122,7 @@ export default {
     props: [mat([-35, 45], [-88, 92]), pillow([-10, 10], [-76, -62], 13), dumbbell()],
     from: {...sideLying, leg: angles(30, 60, {out: -4}), arm: elbowIn(-30)},
     to: {arm: elbowIn(62)},
-    arrows: [trace('hand', [16, 2])],
+    arrows: [trace('hand', [-22, 8])],
   },
   'band-row': {
     view: SIDE,
@@ -151,7 +151,8 @@ export default {
   'cross-body-stretch': {
     ...upperBody,
     view: FRONT,
-    from: {...standing, arm: angles(88, 6, {out: -58}), otherArm: reach([22, 124, -6], {fingers: [0, 1, 0.2], pole: [0, -1, -0.4]})},
+    focus: ['head', 'pelvis', 'hand', 'shoulder'],
+    from: {...standing, arm: angles(86, 0, {out: -56}), otherArm: reach([34, 126, -10], {fingers: [-0.2, 1, 0.1], pole: [0.3, -1, -0.6]})},
     arrows: [push('hand', [-2, 11], 0)],
   },
   'hand-behind-back': {
@@ -161,14 +162,6 @@ export default {
     from: {...standing, arm: reach([-15, 94, 6], {pole: [0, 0, 1]}), otherArm: reach([-13, 150, -6], {pole: [0.3, 1, -1]})},
     to: {arm: reach([-15, 110, 4], {pole: [0, -0.4, 1]}), otherArm: reach([-13, 168, -5], {pole: [0.3, 1, -1]})},
     arrows: [push('hand', [-8, 14], 90)],
-  },
-  'prone-arm-lift': {
-    view: [30, 24],
-    works: bothArms,
-    props: [mat([-100, 110], [-45, 45])],
-    from: {...faceDown, ...arms(angles(172, 0, {out: 30}))},
-    to: arms(angles(200, 0, {out: 30})),
-    arrows: [push('hand', [6, 18], 90)],
   },
   'clasped-arm-raise': {
     view: [24, 7],

@@ -2,7 +2,7 @@ import {circling, push, trace} from '../arrows.js';
 import {FRONT, MAT, SIDE, allFours, angles, arms, bentOnMat, crossedArms, faceDown, kneelingLeg, kneesBent, legs, lying, onHip, palmOn, reach, sitting, standing} from '../poses.js';
 import {chair, mat} from '../props.js';
 
-const neck = {works: ['neck'], focus: ['head', 'chest', 'shoulder', 'other.shoulder'], from: standing};
+const neck = {works: ['trunk'], focus: ['head', 'chest', 'shoulder', 'other.shoulder'], from: standing};
 const onMat = {view: MAT, works: ['trunk'], props: [mat([-88, 70])]};
 const kneeling = {...onMat, props: [mat([-62, 82])]};
 const prone = {...onMat, props: [mat([-100, 88])]};
@@ -54,7 +54,7 @@ export default {
     view: FRONT,
     works: ['trunk'],
     from: standing,
-    to: {tilt: [0, 3], spine: [0, 32], arm: angles(0, 0, {out: 34}), otherArm: angles(0, 20, {out: 2})},
+    to: {tilt: [0, 3], spine: [0, 32], arm: angles(0, 0, {out: 34}), otherArm: angles(0, 14, {out: -10})},
     arrows: [trace('head', [-8, 18])],
   },
   'standing-back-bend': {
@@ -66,42 +66,41 @@ export default {
   },
   'knee-rolls': {
     ...onMat,
-    view: [72, 30],
+    view: [78, 30],
     works: ['leg', 'otherLeg', 'pelvis'],
     props: [mat([-88, 70], [-50, 50])],
     from: {...kneesBent, ...kneesToward(0), ...arms(angles(-7, 0, {out: 42}))},
     to: {...kneesToward(1.2), at: [0, 11.5], tilt: [-90, 0, 22], spine: [0, 0, -22]},
-    arrows: [trace('knee', [0, 16])],
+    arrows: [push('knee', [-22, -6], 215)],
   },
   'knee-to-chest': {
     ...onMat,
     works: ['leg'],
     props: [mat()],
-    from: {...lying, leg: angles(55, 110)},
+    from: kneesBent,
     to: {leg: angles(122, 125), arm: reach([-14, 46, 15], {fingers: [0.4, 0.5, -1]}), otherArm: reach([-14, 46, 0], {fingers: [0.4, 0.5, 1]})},
     arrows: [push('knee', [0, 18], 185)],
   },
   'cat-cow': {
     ...kneeling,
-    from: {...allFours, tilt: [100], spine: [-48], head: [-20]},
-    to: {tilt: [54], spine: [62], head: [25], ...arms(palmOn(46, 0, 17))},
+    from: {...allFours, tilt: [108], spine: [-68], head: [-5]},
+    to: {tilt: [53], spine: [56], head: [28]},
     arrows: [push('waist', [10, 26], 90)],
   },
   'childs-pose': {
     ...kneeling,
     from: allFours,
-    to: {at: [-33, 27], tilt: [80], spine: [32], head: [-22], ...legs(kneelingLeg()), ...arms(palmOn(58, 0, 17))},
+    to: {arc: 7, at: [-33, 28.5], tilt: [82], spine: [32], head: [-22], ...legs(kneelingLeg()), ...arms(palmOn(58, 0, 17))},
     arrows: [push('pelvis', [-6, 32], 205)],
   },
   'prone-on-elbows': {
     ...prone,
-    from: {...faceDown, tilt: [78], spine: [-36], head: [-5], ...arms(palmOn(66, 0, 15))},
-    arrows: [push('chest', [-12, 24], 90)],
+    from: {...faceDown, tilt: [80], spine: [-34], head: [-5], ...arms(palmOn(66, 0, 15))},
   },
   'prone-press-up': {
     ...prone,
-    from: {...faceDown, ...arms(palmOn(50, 0, 28, {pole: [-1, 1, 0.3]}))},
-    to: {tilt: [66], spine: [-48], head: [0]},
+    from: {...faceDown, ...arms(palmOn(44, 0, 27, {pole: [-1, 0.6, 0.3]}))},
+    to: {tilt: [56], spine: [-44], head: [0]},
     arrows: [trace('head', [24, 0])],
   },
 };
