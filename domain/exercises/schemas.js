@@ -1,5 +1,15 @@
 import {z} from 'zod';
-import {httpsAddress, oneOf, optional, requiredText, text, uploadedFile, weekdays, wholeNumber, yesOrNo} from '../fields.js';
+import {
+  httpsAddress,
+  oneOf,
+  optional,
+  requiredText,
+  text,
+  uploadedFile,
+  weekdays,
+  wholeNumber,
+  yesOrNo,
+} from '../fields.js';
 import {DOSE} from '../plans/dose.js';
 import {SIDES} from '../plans/limits.js';
 import {REGIONS} from './catalogue/index.js';

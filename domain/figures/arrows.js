@@ -41,7 +41,10 @@ export const circling =
     const centre = shifted(spotAt(joint, 1), offset);
     return Array.from({length: 21}, (_, index) => {
       const angle = radians(from + ((to - from) * index) / 20);
-      return shifted(centre, [width * Math.cos(angle), height * Math.sin(angle)]);
+      return shifted(centre, [
+        width * Math.cos(angle),
+        height * Math.sin(angle),
+      ]);
     });
   };
 

@@ -126,11 +126,17 @@ function trunkParts(joints, works, {girth, shade}) {
     ball(within(neck, frames.chest, [1, 0.5]), 4.2),
     ball(within(joints.head, frames.head, [-1.5, -5]), 4.2),
   ];
-  const isSeatBlue = works.includes('pelvis') || (works.includes('leg') && works.includes('otherLeg'));
+  const isSeatBlue =
+    works.includes('pelvis') ||
+    (works.includes('leg') && works.includes('otherLeg'));
   const seatInk = isSeatBlue ? INK.working : INK.trousers;
   const shirtInk = works.includes('trunk') ? INK.working : INK.shirt;
   return [
-    {at: pelvis, bias: works.includes('pelvis') ? -0.1 : -2, coats: [[seatInk, [seat]]]},
+    {
+      at: pelvis,
+      bias: works.includes('pelvis') ? -0.1 : -2,
+      coats: [[seatInk, [seat]]],
+    },
     {at: waist, bias: 0, coats: [[shirtInk, shirt]]},
     {at: neck, bias: 0.1, coats: [[shade, [throat]]]},
   ];
@@ -144,14 +150,22 @@ function headPart({head, neck, frames}, build, eye) {
   if (build.hasBun) hair.push([spot([-5, 10.5, 0], 4)]);
   const face = [
     [spot([2.2, -0.6, 0], 7), spot([4.4, -7, 0], 3.6), spot([1, -4.5, 0], 5)],
-    [spot([8, 0, 0], 0.8), spot([8 + 1.5 / build.head ** 2, -2.8, 0], 1.1), spot([7, -3.4, 0], 1)],
+    [
+      spot([8, 0, 0], 0.8),
+      spot([8 + 1.5 / build.head ** 2, -2.8, 0], 1.1),
+      spot([7, -3.4, 0], 1),
+    ],
   ];
   const facing = dot(frame.ahead, eye);
   const seenSides = [1, -1].filter(
     (side) => facing + 0.7 * side * dot(frame.right, eye) > 0.25,
   );
   const eyes = seenSides.map((side) => [spot([6.6, 0.2, 2.9 * side], 0.8)]);
-  const smile = [[7, -5.6, -1.9], [7.4, -6.3, 0], [7, -5.6, 1.9]].map((offset) => spot(offset, 0.4));
+  const smile = [
+    [7, -5.6, -1.9],
+    [7.4, -6.3, 0],
+    [7, -5.6, 1.9],
+  ].map((offset) => spot(offset, 0.4));
   const nose = [spot([8.6, -1.4, 0], 0.4), spot([9, -3, 0], 0.7)];
   const features = facing > 0.6 ? [nose, ...chain(smile)] : [];
   const front = [

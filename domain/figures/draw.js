@@ -68,7 +68,10 @@ function floorOf(moments, flatten, [x, y, width, height]) {
   // It runs on past the box, to fill a frame of any shape.
   const [left, right] = [x - 3 * width, x + 4 * width].map(Math.round);
   const bottom = Math.round(y + 4 * height);
-  return {d: `M${left} ${horizon}H${right}V${bottom}H${left}Z`, fill: INK.floor};
+  return {
+    d: `M${left} ${horizon}H${right}V${bottom}H${left}Z`,
+    fill: INK.floor,
+  };
 }
 
 /** The views of one scene. They share a box, so the figure stays put from one to the next. */

@@ -57,7 +57,8 @@ test('nobody is inside a chair, a step, a table or a wall', () => {
 
 test('everyone starts on the floor or on a prop', () => {
   const faults = faultsAt([0], ({figure, things}) => {
-    const isOnProp = things.some(({isScenery}) => isScenery) && lowest(figure) < 20;
+    const isOnProp =
+      things.some(({isScenery}) => isScenery) && lowest(figure) < 20;
     const hasMat = things.some(({mayBeCut}) => mayBeCut);
     return lowest(figure) < 1 || (isOnProp && !hasMat) ? [] : ['floats'];
   });
@@ -84,7 +85,9 @@ test('bones keep their length, and knees and elbows fold no further than real on
         [side.hip, side.knee, side.ankle, BUILDS[build].leg],
         [side.shoulder, side.elbow, side.wrist, BUILDS[build].arm],
       ].flatMap(([root, middle, end, [upper, lower]]) => {
-        const stretch = Math.abs(distance(root, middle) - upper) + Math.abs(distance(middle, end) - lower);
+        const stretch =
+          Math.abs(distance(root, middle) - upper) +
+          Math.abs(distance(middle, end) - lower);
         const bend = degreesBetween(minus(middle, root), minus(end, middle));
         return stretch < 0.01 && bend <= 155 ? [] : [`bend ${bend.toFixed()}`];
       }),

@@ -31,8 +31,16 @@ const FINGERS = {
 
 // The lines of the palm, which tell it from the back of the hand
 const CREASES = [
-[[6.6, -3], [4.8, -0.8], [2.2, -0.2]],
-[[7.6, -1.4], [6.8, 0.8], [6.4, 3]],
+  [
+    [6.6, -3],
+    [4.8, -0.8],
+    [2.2, -0.2],
+  ],
+  [
+    [7.6, -1.4],
+    [6.8, 0.8],
+    [6.4, 3],
+  ],
 ];
 
 function placeFinger(wrist, frame, [far, aside, size], curls, spread) {
@@ -76,7 +84,9 @@ export function placeHand(from, to, share) {
     knuckle: fingers[1][0],
     grip: inHand([7.6, -3.3, 0]),
     back: frame.up,
-    creases: CREASES.map((line) => line.map(([far, aside]) => inHand([far, -1.2, aside]))),
+    creases: CREASES.map((line) =>
+      line.map(([far, aside]) => inHand([far, -1.2, aside])),
+    ),
     axis: [wrist, fingers[1][0]],
   };
 }
@@ -110,7 +120,12 @@ export function handParts(joints, {build, eye}) {
   ];
   const band = (centre, size) =>
     ring(centre, [arm.up, size * SIZE], [arm.right, size * SIZE], 2);
-  const creases = dot(joints.back, eye) < -0.3 ? joints.creases.flatMap((line) => chain(line.map((point) => sized(point, 0.14)))) : [];
+  const creases =
+    dot(joints.back, eye) < -0.3
+      ? joints.creases.flatMap((line) =>
+          chain(line.map((point) => sized(point, 0.14))),
+        )
+      : [];
   const palm = {
     at: wrist,
     bias: 0,

@@ -30,8 +30,10 @@ export const block = (xs, ys, zs = [-28, 28]) =>
     [[xs, ys, zs]],
   );
 
-export const mat = (xs = [-88, 92], zs = [-32, 32]) =>
-  ({...scenery([[INK.mat, [corners([xs, [-1.5], zs], 1.5)]]]), mayBeCut: true});
+export const mat = (xs = [-88, 92], zs = [-32, 32]) => ({
+  ...scenery([[INK.mat, [corners([xs, [-1.5], zs], 1.5)]]]),
+  mayBeCut: true,
+});
 
 function panel(bounds) {
   return scenery([[INK.wall, [corners(bounds)]]], [bounds]);

@@ -29,8 +29,22 @@ const ADULT = {
 export const BUILDS = {
   adult: ADULT,
   mother: {...ADULT, hasBun: true, ...SKINS.light},
-  child: {leg: [35, 34], arm: [26, 22], head: 1.5, girth: 1.08, feet: 0.9, ...SKINS.dark},
-  baby: {leg: [24, 22], arm: [19, 17], head: 1.75, girth: 1.3, feet: 0.6, ...SKINS.light},
+  child: {
+    leg: [35, 34],
+    arm: [26, 22],
+    head: 1.5,
+    girth: 1.08,
+    feet: 0.9,
+    ...SKINS.dark,
+  },
+  baby: {
+    leg: [24, 22],
+    arm: [19, 17],
+    head: 1.75,
+    girth: 1.3,
+    feet: 0.6,
+    ...SKINS.light,
+  },
 };
 
 const SPINE_BONE = 17;

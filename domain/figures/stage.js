@@ -14,7 +14,11 @@ function cameraAt([round, down]) {
   ];
   const right = [Math.cos(turn), 0, -Math.sin(turn)];
   const up = cross(eye, right);
-  const flatten = (point) => [dot(point, right), -dot(point, up), point[3] ?? 0];
+  const flatten = (point) => [
+    dot(point, right),
+    -dot(point, up),
+    point[3] ?? 0,
+  ];
   return {eye, flatten};
 }
 
@@ -45,7 +49,11 @@ export function stageOf(scene) {
       .flat()
       .map((prop) => (typeof prop === 'function' ? prop(joints) : prop));
     const inOrder = [...things, ...figure]
-      .map((part, index) => ({part, index, depth: depthOf(part.at) + part.bias}))
+      .map((part, index) => ({
+        part,
+        index,
+        depth: depthOf(part.at) + part.bias,
+      }))
       .sort((a, b) => a.depth - b.depth || a.index - b.index)
       .map(({part}) => part);
     return {joints, figure, things, inOrder};

@@ -1,1 +1,155 @@
-export default [{"id": "ankle-pumps", "name": "Ankle pumps", "otherNames": "foot pumps, circulation, dorsiflexion, plantar flexion", "position": "sitting", "fields": ["post-surgical", "neuro"], "isSided": true, "instructions": "Sit or lie with your leg straight. Point your foot away from you, then pull it up toward you, as far as it goes each way."}, {"id": "ankle-circles", "name": "Ankle circles", "otherNames": "foot circles, ankle mobility", "position": "sitting", "fields": ["post-surgical", "sports"], "isSided": true, "instructions": "Sit with your leg straight and the heel free. Draw slow, large circles with your foot, first one way and then the other. Keep the knee still."}, {"id": "band-plantar-flexion", "name": "Foot push with band", "otherNames": "resisted plantar flexion", "position": "sitting", "equipment": ["resistance band"], "fields": ["sports", "post-surgical"], "isSided": true, "instructions": "Sit with your leg straight and a band around the ball of your foot. Hold the ends and point the foot away against the band. Let it come back slowly."}, {"id": "band-dorsiflexion", "name": "Foot pull with band", "otherNames": "resisted dorsiflexion, tibialis anterior, foot drop", "position": "sitting", "equipment": ["resistance band"], "fields": ["sports", "neuro"], "isSided": true, "instructions": "Fix a band in front of you and loop it over your foot. Pull the foot up toward you against the band. Let it go back slowly."}, {"id": "band-eversion", "name": "Foot turn out with band", "otherNames": "resisted eversion, peroneals, ankle sprain", "position": "sitting", "equipment": ["resistance band", "chair"], "fields": ["sports"], "isSided": true, "instructions": "Sit with a band around both feet. Keep your heel down and your knee still, and turn your affected foot outward. Let it come back slowly."}, {"id": "band-inversion", "name": "Foot turn in with band", "otherNames": "resisted inversion, tibialis posterior", "position": "sitting", "equipment": ["resistance band", "chair"], "fields": ["sports"], "isSided": true, "instructions": "Fix a band to the outer side of your foot. Keep your heel down and your knee still, and turn the foot inward. Let it go back slowly."}, {"id": "seated-heel-raise", "name": "Seated heel raises", "otherNames": "soleus raise, seated calf raise", "position": "sitting", "equipment": ["chair"], "fields": ["post-surgical", "neuro"], "instructions": "Sit with your feet flat. Lift your heels as high as you can, keeping your toes down. Lower them slowly."}, {"id": "seated-toe-raise", "name": "Seated toe raises", "otherNames": "toe taps, dorsiflexion, foot drop", "position": "sitting", "equipment": ["chair"], "fields": ["neuro", "post-surgical"], "isSided": true, "instructions": "Sit with your feet flat. Keep your heel down and lift the front of your foot as high as you can. Lower it slowly."}, {"id": "foot-roll", "name": "Foot roll on a ball", "otherNames": "plantar fascia massage, heel pain", "position": "sitting", "equipment": ["ball", "chair"], "fields": ["sports"], "isSided": true, "measure": "minutes", "instructions": "Sit with a small ball under the arch of your foot. Roll it from heel to toes and back, pressing gently."}, {"id": "calf-raises", "name": "Calf raises", "otherNames": "heel raises, tiptoes", "position": "standing", "equipment": ["firm support"], "fields": ["sports", "post-surgical"], "instructions": "Stand and hold a firm support. Rise onto the balls of both feet, with your knees straight. Lower your heels slowly."}, {"id": "single-leg-calf-raise", "name": "Single-leg calf raise", "otherNames": "one leg heel raise, Achilles", "position": "standing", "equipment": ["firm support"], "fields": ["sports"], "isSided": true, "instructions": "Hold a firm support and stand on your affected leg. Rise onto the ball of the foot, with the knee straight. Lower the heel slowly."}, {"id": "heel-drop", "name": "Eccentric heel drop", "otherNames": "Achilles tendon loading, heel lowering", "position": "standing", "equipment": ["step", "firm support"], "fields": ["sports"], "isSided": true, "instructions": "Hold a rail and stand with the balls of your feet on a step. Rise on both feet, then lift your other foot. Slowly lower your affected heel below the step."}, {"id": "calf-stretch", "name": "Calf stretch", "otherNames": "gastrocnemius stretch, wall stretch", "position": "standing", "equipment": ["wall"], "fields": ["sports", "neuro", "paediatric"], "isSided": true, "measure": "hold", "instructions": "Put your hands on a wall, with your affected leg behind you. Keep that knee straight and the heel down. Lean forward until you feel a stretch in the calf. Hold."}, {"id": "soleus-stretch", "name": "Bent-knee calf stretch", "otherNames": "soleus stretch, Achilles stretch", "position": "standing", "equipment": ["wall"], "fields": ["sports"], "isSided": true, "measure": "hold", "instructions": "Put your hands on a wall, with your affected leg a short step behind. Keep that heel down and bend both knees until you feel a stretch low in the calf. Hold."}];
+export default [
+  {
+    id: 'ankle-pumps',
+    name: 'Ankle pumps',
+    otherNames: 'foot pumps, circulation, dorsiflexion, plantar flexion',
+    position: 'sitting',
+    fields: ['post-surgical', 'neuro'],
+    isSided: true,
+    instructions:
+      'Sit or lie with your leg straight. Point your foot away from you, then pull it up toward you, as far as it goes each way.',
+  },
+  {
+    id: 'ankle-circles',
+    name: 'Ankle circles',
+    otherNames: 'foot circles, ankle mobility',
+    position: 'sitting',
+    fields: ['post-surgical', 'sports'],
+    isSided: true,
+    instructions:
+      'Sit with your leg straight and the heel free. Draw slow, large circles with your foot, first one way and then the other. Keep the knee still.',
+  },
+  {
+    id: 'band-plantar-flexion',
+    name: 'Foot push with band',
+    otherNames: 'resisted plantar flexion',
+    position: 'sitting',
+    equipment: ['resistance band'],
+    fields: ['sports', 'post-surgical'],
+    isSided: true,
+    instructions:
+      'Sit with your leg straight and a band around the ball of your foot. Hold the ends and point the foot away against the band. Let it come back slowly.',
+  },
+  {
+    id: 'band-dorsiflexion',
+    name: 'Foot pull with band',
+    otherNames: 'resisted dorsiflexion, tibialis anterior, foot drop',
+    position: 'sitting',
+    equipment: ['resistance band'],
+    fields: ['sports', 'neuro'],
+    isSided: true,
+    instructions:
+      'Fix a band in front of you and loop it over your foot. Pull the foot up toward you against the band. Let it go back slowly.',
+  },
+  {
+    id: 'band-eversion',
+    name: 'Foot turn out with band',
+    otherNames: 'resisted eversion, peroneals, ankle sprain',
+    position: 'sitting',
+    equipment: ['resistance band', 'chair'],
+    fields: ['sports'],
+    isSided: true,
+    instructions:
+      'Sit with a band around both feet. Keep your heel down and your knee still, and turn your affected foot outward. Let it come back slowly.',
+  },
+  {
+    id: 'band-inversion',
+    name: 'Foot turn in with band',
+    otherNames: 'resisted inversion, tibialis posterior',
+    position: 'sitting',
+    equipment: ['resistance band', 'chair'],
+    fields: ['sports'],
+    isSided: true,
+    instructions:
+      'Fix a band to the outer side of your foot. Keep your heel down and your knee still, and turn the foot inward. Let it go back slowly.',
+  },
+  {
+    id: 'seated-heel-raise',
+    name: 'Seated heel raises',
+    otherNames: 'soleus raise, seated calf raise',
+    position: 'sitting',
+    equipment: ['chair'],
+    fields: ['post-surgical', 'neuro'],
+    instructions:
+      'Sit with your feet flat. Lift your heels as high as you can, keeping your toes down. Lower them slowly.',
+  },
+  {
+    id: 'seated-toe-raise',
+    name: 'Seated toe raises',
+    otherNames: 'toe taps, dorsiflexion, foot drop',
+    position: 'sitting',
+    equipment: ['chair'],
+    fields: ['neuro', 'post-surgical'],
+    isSided: true,
+    instructions:
+      'Sit with your feet flat. Keep your heel down and lift the front of your foot as high as you can. Lower it slowly.',
+  },
+  {
+    id: 'foot-roll',
+    name: 'Foot roll on a ball',
+    otherNames: 'plantar fascia massage, heel pain',
+    position: 'sitting',
+    equipment: ['ball', 'chair'],
+    fields: ['sports'],
+    isSided: true,
+    measure: 'minutes',
+    instructions:
+      'Sit with a small ball under the arch of your foot. Roll it from heel to toes and back, pressing gently.',
+  },
+  {
+    id: 'calf-raises',
+    name: 'Calf raises',
+    otherNames: 'heel raises, tiptoes',
+    position: 'standing',
+    equipment: ['firm support'],
+    fields: ['sports', 'post-surgical'],
+    instructions:
+      'Stand and hold a firm support. Rise onto the balls of both feet, with your knees straight. Lower your heels slowly.',
+  },
+  {
+    id: 'single-leg-calf-raise',
+    name: 'Single-leg calf raise',
+    otherNames: 'one leg heel raise, Achilles',
+    position: 'standing',
+    equipment: ['firm support'],
+    fields: ['sports'],
+    isSided: true,
+    instructions:
+      'Hold a firm support and stand on your affected leg. Rise onto the ball of the foot, with the knee straight. Lower the heel slowly.',
+  },
+  {
+    id: 'heel-drop',
+    name: 'Eccentric heel drop',
+    otherNames: 'Achilles tendon loading, heel lowering',
+    position: 'standing',
+    equipment: ['step', 'firm support'],
+    fields: ['sports'],
+    isSided: true,
+    instructions:
+      'Hold a rail and stand with the balls of your feet on a step. Rise on both feet, then lift your other foot. Slowly lower your affected heel below the step.',
+  },
+  {
+    id: 'calf-stretch',
+    name: 'Calf stretch',
+    otherNames: 'gastrocnemius stretch, wall stretch',
+    position: 'standing',
+    equipment: ['wall'],
+    fields: ['sports', 'neuro', 'paediatric'],
+    isSided: true,
+    measure: 'hold',
+    instructions:
+      'Put your hands on a wall, with your affected leg behind you. Keep that knee straight and the heel down. Lean forward until you feel a stretch in the calf. Hold.',
+  },
+  {
+    id: 'soleus-stretch',
+    name: 'Bent-knee calf stretch',
+    otherNames: 'soleus stretch, Achilles stretch',
+    position: 'standing',
+    equipment: ['wall'],
+    fields: ['sports'],
+    isSided: true,
+    measure: 'hold',
+    instructions:
+      'Put your hands on a wall, with your affected leg a short step behind. Keep that heel down and bend both knees until you feel a stretch low in the calf. Hold.',
+  },
+];

@@ -9,7 +9,17 @@ import knee from './knee.js';
 import shoulder from './shoulder.js';
 import spine from './spine.js';
 
-const BY_REGION = {knee, hip, ankle, shoulder, hand, spine, core, balance, children};
+const BY_REGION = {
+  knee,
+  hip,
+  ankle,
+  shoulder,
+  hand,
+  spine,
+  core,
+  balance,
+  children,
+};
 
 export const REGIONS = Object.keys(BY_REGION);
 

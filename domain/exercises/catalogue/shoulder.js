@@ -1,1 +1,229 @@
-export default [{"id": "pendulum", "name": "Shoulder pendulum", "otherNames": "Codman, arm circles, rotator cuff repair", "position": "standing", "equipment": ["table"], "fields": ["post-surgical"], "isSided": true, "measure": "minutes", "instructions": "Lean forward with your other hand on a table. Let your affected arm hang loose. Rock your body so that the arm swings in small circles."}, {"id": "shoulder-blade-squeeze", "name": "Shoulder blade squeeze", "otherNames": "scapular retraction, scapular setting, posture", "position": "standing", "fields": ["post-surgical", "sports", "postpartum"], "measure": "hold", "instructions": "Stand or sit tall with your elbows bent. Draw your shoulder blades back and together, without shrugging. Hold, then relax."}, {"id": "shoulder-shrugs", "name": "Shoulder shrugs", "otherNames": "scapular elevation", "position": "standing", "fields": ["post-surgical", "neuro"], "instructions": "Stand or sit tall with your arms loose. Lift both shoulders toward your ears, then let them down slowly."}, {"id": "table-slides", "name": "Table slides", "otherNames": "assisted flexion, towel slide", "position": "sitting", "equipment": ["table", "chair"], "fields": ["post-surgical", "neuro"], "isSided": true, "instructions": "Sit with your hand on a cloth on a table. Lean forward and let the hand slide away from you as far as is comfortable. Sit up again."}, {"id": "stick-flexion", "name": "Arm raise with a stick", "otherNames": "assisted flexion in lying, wand, cane, AAROM", "position": "lying", "equipment": ["stick"], "fields": ["post-surgical"], "isSided": true, "instructions": "Lie on your back and hold a stick in both hands. Let your other arm do the work, and lift the stick over your head as far as is comfortable. Lower it slowly."}, {"id": "stick-external-rotation", "name": "Arm turn out with a stick", "otherNames": "assisted external rotation, wand, cane, frozen shoulder", "position": "standing", "equipment": ["stick"], "fields": ["post-surgical"], "isSided": true, "instructions": "Hold a stick with your elbows bent. Keep your affected elbow at your side, and push with the other hand to turn that forearm outward. Come back slowly."}, {"id": "stick-abduction", "name": "Side raise with a stick", "otherNames": "assisted abduction, wand, cane, AAROM", "position": "standing", "equipment": ["stick"], "fields": ["post-surgical"], "isSided": true, "instructions": "Hold a stick in front of you in both hands. Push with your other arm to lift your affected arm out to the side. Lower it slowly."}, {"id": "pulley-flexion", "name": "Shoulder pulley", "otherNames": "assisted elevation, door pulley", "position": "sitting", "equipment": ["pulley", "chair"], "fields": ["post-surgical"], "isSided": true, "instructions": "Sit under a pulley with a handle in each hand. Pull down with your other arm, so that your affected arm is lifted. Lower it slowly."}, {"id": "wall-slides", "name": "Wall slides", "otherNames": "wall climb, wall walk, finger ladder", "position": "standing", "equipment": ["wall"], "fields": ["post-surgical"], "isSided": true, "instructions": "Face a wall with your hand on it at shoulder height. Slide the hand up as far as is comfortable, without shrugging. Slide it down slowly."}, {"id": "shoulder-flexion", "name": "Forward arm raise", "otherNames": "shoulder flexion, elevation", "position": "standing", "fields": ["post-surgical", "neuro"], "isSided": true, "instructions": "Stand tall with your thumb pointing forward. Lift your straight arm forward and up as far as is comfortable, without shrugging. Lower it slowly."}, {"id": "shoulder-abduction", "name": "Side arm raise", "otherNames": "shoulder abduction, lateral raise", "position": "standing", "fields": ["post-surgical", "sports"], "isSided": true, "instructions": "Stand tall with your palm facing forward. Lift your straight arm out to the side as far as is comfortable, without shrugging. Lower it slowly."}, {"id": "isometric-external-rotation", "name": "Outward press against a wall", "otherNames": "isometric external rotation, static rotator cuff", "position": "standing", "equipment": ["wall"], "fields": ["post-surgical", "sports"], "isSided": true, "measure": "hold", "instructions": "Stand side on to a wall, with your elbow bent and at your side. Press the back of your wrist gently into the wall. The arm does not move. Hold, then relax."}, {"id": "band-external-rotation", "name": "Shoulder external rotation with band", "otherNames": "rotator cuff, infraspinatus, ER", "position": "standing", "equipment": ["resistance band"], "fields": ["sports", "post-surgical"], "isSided": true, "instructions": "Fix a band at elbow height on your other side. Keep your elbow bent and at your side, and turn the forearm outward. Come back slowly."}, {"id": "band-internal-rotation", "name": "Shoulder internal rotation with band", "otherNames": "rotator cuff, subscapularis, IR", "position": "standing", "equipment": ["resistance band"], "fields": ["sports", "post-surgical"], "isSided": true, "instructions": "Fix a band at elbow height on your affected side. Keep your elbow bent and at your side, and pull the hand across your stomach. Go back slowly."}, {"id": "side-lying-external-rotation", "name": "Side-lying arm turn with weight", "otherNames": "external rotation, rotator cuff", "position": "lying", "equipment": ["weight"], "fields": ["sports"], "isSided": true, "instructions": "Lie on your other side and hold a light weight, with your elbow bent and resting on your waist. Turn the forearm up toward the ceiling. Lower it slowly."}, {"id": "band-row", "name": "Row with band", "otherNames": "rowing, scapular retraction", "position": "standing", "equipment": ["resistance band"], "fields": ["sports", "post-surgical", "postpartum"], "instructions": "Fix a band in front of you and hold an end in each hand. Pull your elbows back and squeeze your shoulder blades together. Go back slowly."}, {"id": "wall-push-ups", "name": "Wall push-ups", "otherNames": "wall press, press-up", "position": "standing", "equipment": ["wall"], "fields": ["sports", "post-surgical", "neuro"], "instructions": "Stand at arm's length from a wall, with your hands on it at shoulder height. Keep your body straight and bend your elbows. Push back again."}, {"id": "overhead-press", "name": "Overhead press", "otherNames": "shoulder press", "position": "standing", "equipment": ["weight"], "fields": ["sports"], "isSided": true, "instructions": "Hold a weight at shoulder height. Push it up until your arm is straight, without arching your back. Lower it slowly."}, {"id": "cross-body-stretch", "name": "Cross-body shoulder stretch", "otherNames": "posterior capsule stretch, horizontal adduction", "position": "standing", "fields": ["sports", "post-surgical"], "isSided": true, "measure": "hold", "instructions": "Bring your affected arm across your chest. With the other hand, draw it closer until you feel a stretch behind the shoulder. Hold."}, {"id": "hand-behind-back", "name": "Hand behind back with a towel", "otherNames": "internal rotation stretch, frozen shoulder", "position": "standing", "equipment": ["towel"], "fields": ["post-surgical", "sports"], "isSided": true, "measure": "hold", "instructions": "Hang a towel down your back from your other hand. Hold its lower end with your affected hand. Pull up gently so that this hand slides up your back. Hold."}, {"id": "clasped-arm-raise", "name": "Clasped-hands arm raise", "otherNames": "self-assisted flexion, stroke, hemiplegia", "position": "sitting", "equipment": ["chair"], "fields": ["neuro"], "isSided": true, "instructions": "Sit tall and clasp your hands. With your elbows straight, let the stronger arm help to lift both to shoulder height. Lower them slowly."}];
+export default [
+  {
+    id: 'pendulum',
+    name: 'Shoulder pendulum',
+    otherNames: 'Codman, arm circles, rotator cuff repair',
+    position: 'standing',
+    equipment: ['table'],
+    fields: ['post-surgical'],
+    isSided: true,
+    measure: 'minutes',
+    instructions:
+      'Lean forward with your other hand on a table. Let your affected arm hang loose. Rock your body so that the arm swings in small circles.',
+  },
+  {
+    id: 'shoulder-blade-squeeze',
+    name: 'Shoulder blade squeeze',
+    otherNames: 'scapular retraction, scapular setting, posture',
+    position: 'standing',
+    fields: ['post-surgical', 'sports', 'postpartum'],
+    measure: 'hold',
+    instructions:
+      'Stand or sit tall with your elbows bent. Draw your shoulder blades back and together, without shrugging. Hold, then relax.',
+  },
+  {
+    id: 'shoulder-shrugs',
+    name: 'Shoulder shrugs',
+    otherNames: 'scapular elevation',
+    position: 'standing',
+    fields: ['post-surgical', 'neuro'],
+    instructions:
+      'Stand or sit tall with your arms loose. Lift both shoulders toward your ears, then let them down slowly.',
+  },
+  {
+    id: 'table-slides',
+    name: 'Table slides',
+    otherNames: 'assisted flexion, towel slide',
+    position: 'sitting',
+    equipment: ['table', 'chair'],
+    fields: ['post-surgical', 'neuro'],
+    isSided: true,
+    instructions:
+      'Sit with your hand on a cloth on a table. Lean forward and let the hand slide away from you as far as is comfortable. Sit up again.',
+  },
+  {
+    id: 'stick-flexion',
+    name: 'Arm raise with a stick',
+    otherNames: 'assisted flexion in lying, wand, cane, AAROM',
+    position: 'lying',
+    equipment: ['stick'],
+    fields: ['post-surgical'],
+    isSided: true,
+    instructions:
+      'Lie on your back and hold a stick in both hands. Let your other arm do the work, and lift the stick over your head as far as is comfortable. Lower it slowly.',
+  },
+  {
+    id: 'stick-external-rotation',
+    name: 'Arm turn out with a stick',
+    otherNames: 'assisted external rotation, wand, cane, frozen shoulder',
+    position: 'standing',
+    equipment: ['stick'],
+    fields: ['post-surgical'],
+    isSided: true,
+    instructions:
+      'Hold a stick with your elbows bent. Keep your affected elbow at your side, and push with the other hand to turn that forearm outward. Come back slowly.',
+  },
+  {
+    id: 'stick-abduction',
+    name: 'Side raise with a stick',
+    otherNames: 'assisted abduction, wand, cane, AAROM',
+    position: 'standing',
+    equipment: ['stick'],
+    fields: ['post-surgical'],
+    isSided: true,
+    instructions:
+      'Hold a stick in front of you in both hands. Push with your other arm to lift your affected arm out to the side. Lower it slowly.',
+  },
+  {
+    id: 'pulley-flexion',
+    name: 'Shoulder pulley',
+    otherNames: 'assisted elevation, door pulley',
+    position: 'sitting',
+    equipment: ['pulley', 'chair'],
+    fields: ['post-surgical'],
+    isSided: true,
+    instructions:
+      'Sit under a pulley with a handle in each hand. Pull down with your other arm, so that your affected arm is lifted. Lower it slowly.',
+  },
+  {
+    id: 'wall-slides',
+    name: 'Wall slides',
+    otherNames: 'wall climb, wall walk, finger ladder',
+    position: 'standing',
+    equipment: ['wall'],
+    fields: ['post-surgical'],
+    isSided: true,
+    instructions:
+      'Face a wall with your hand on it at shoulder height. Slide the hand up as far as is comfortable, without shrugging. Slide it down slowly.',
+  },
+  {
+    id: 'shoulder-flexion',
+    name: 'Forward arm raise',
+    otherNames: 'shoulder flexion, elevation',
+    position: 'standing',
+    fields: ['post-surgical', 'neuro'],
+    isSided: true,
+    instructions:
+      'Stand tall with your thumb pointing forward. Lift your straight arm forward and up as far as is comfortable, without shrugging. Lower it slowly.',
+  },
+  {
+    id: 'shoulder-abduction',
+    name: 'Side arm raise',
+    otherNames: 'shoulder abduction, lateral raise',
+    position: 'standing',
+    fields: ['post-surgical', 'sports'],
+    isSided: true,
+    instructions:
+      'Stand tall with your palm facing forward. Lift your straight arm out to the side as far as is comfortable, without shrugging. Lower it slowly.',
+  },
+  {
+    id: 'isometric-external-rotation',
+    name: 'Outward press against a wall',
+    otherNames: 'isometric external rotation, static rotator cuff',
+    position: 'standing',
+    equipment: ['wall'],
+    fields: ['post-surgical', 'sports'],
+    isSided: true,
+    measure: 'hold',
+    instructions:
+      'Stand side on to a wall, with your elbow bent and at your side. Press the back of your wrist gently into the wall. The arm does not move. Hold, then relax.',
+  },
+  {
+    id: 'band-external-rotation',
+    name: 'Shoulder external rotation with band',
+    otherNames: 'rotator cuff, infraspinatus, ER',
+    position: 'standing',
+    equipment: ['resistance band'],
+    fields: ['sports', 'post-surgical'],
+    isSided: true,
+    instructions:
+      'Fix a band at elbow height on your other side. Keep your elbow bent and at your side, and turn the forearm outward. Come back slowly.',
+  },
+  {
+    id: 'band-internal-rotation',
+    name: 'Shoulder internal rotation with band',
+    otherNames: 'rotator cuff, subscapularis, IR',
+    position: 'standing',
+    equipment: ['resistance band'],
+    fields: ['sports', 'post-surgical'],
+    isSided: true,
+    instructions:
+      'Fix a band at elbow height on your affected side. Keep your elbow bent and at your side, and pull the hand across your stomach. Go back slowly.',
+  },
+  {
+    id: 'side-lying-external-rotation',
+    name: 'Side-lying arm turn with weight',
+    otherNames: 'external rotation, rotator cuff',
+    position: 'lying',
+    equipment: ['weight'],
+    fields: ['sports'],
+    isSided: true,
+    instructions:
+      'Lie on your other side and hold a light weight, with your elbow bent and resting on your waist. Turn the forearm up toward the ceiling. Lower it slowly.',
+  },
+  {
+    id: 'band-row',
+    name: 'Row with band',
+    otherNames: 'rowing, scapular retraction',
+    position: 'standing',
+    equipment: ['resistance band'],
+    fields: ['sports', 'post-surgical', 'postpartum'],
+    instructions:
+      'Fix a band in front of you and hold an end in each hand. Pull your elbows back and squeeze your shoulder blades together. Go back slowly.',
+  },
+  {
+    id: 'wall-push-ups',
+    name: 'Wall push-ups',
+    otherNames: 'wall press, press-up',
+    position: 'standing',
+    equipment: ['wall'],
+    fields: ['sports', 'post-surgical', 'neuro'],
+    instructions:
+      "Stand at arm's length from a wall, with your hands on it at shoulder height. Keep your body straight and bend your elbows. Push back again.",
+  },
+  {
+    id: 'overhead-press',
+    name: 'Overhead press',
+    otherNames: 'shoulder press',
+    position: 'standing',
+    equipment: ['weight'],
+    fields: ['sports'],
+    isSided: true,
+    instructions:
+      'Hold a weight at shoulder height. Push it up until your arm is straight, without arching your back. Lower it slowly.',
+  },
+  {
+    id: 'cross-body-stretch',
+    name: 'Cross-body shoulder stretch',
+    otherNames: 'posterior capsule stretch, horizontal adduction',
+    position: 'standing',
+    fields: ['sports', 'post-surgical'],
+    isSided: true,
+    measure: 'hold',
+    instructions:
+      'Bring your affected arm across your chest. With the other hand, draw it closer until you feel a stretch behind the shoulder. Hold.',
+  },
+  {
+    id: 'hand-behind-back',
+    name: 'Hand behind back with a towel',
+    otherNames: 'internal rotation stretch, frozen shoulder',
+    position: 'standing',
+    equipment: ['towel'],
+    fields: ['post-surgical', 'sports'],
+    isSided: true,
+    measure: 'hold',
+    instructions:
+      'Hang a towel down your back from your other hand. Hold its lower end with your affected hand. Pull up gently so that this hand slides up your back. Hold.',
+  },
+  {
+    id: 'clasped-arm-raise',
+    name: 'Clasped-hands arm raise',
+    otherNames: 'self-assisted flexion, stroke, hemiplegia',
+    position: 'sitting',
+    equipment: ['chair'],
+    fields: ['neuro'],
+    isSided: true,
+    instructions:
+      'Sit tall and clasp your hands. With your elbows straight, let the stronger arm help to lift both to shoulder height. Lower them slowly.',
+  },
+];

@@ -1,19 +1,73 @@
 import {circling, push, trace} from '../arrows.js';
-import {MAT, SIDE, angles, arms, atCounter, flat, legs, longSitting, reach, sitting, standing, tiptoe} from '../poses.js';
-import {band, bars, block, chair, counter, gripOf, heldBall, mat, roll, wall} from '../props.js';
+import {
+  MAT,
+  SIDE,
+  angles,
+  arms,
+  atCounter,
+  flat,
+  legs,
+  longSitting,
+  reach,
+  sitting,
+  standing,
+  tiptoe,
+} from '../poses.js';
+import {
+  band,
+  bars,
+  block,
+  chair,
+  counter,
+  gripOf,
+  heldBall,
+  mat,
+  roll,
+  wall,
+} from '../props.js';
 import {between, within} from '../vectors.js';
 
-const lowerLeg = {works: ['leg'], focus: ['knee', 'heel', 'toe'], tag: ['knee', 'ankle']};
-const legOut = (foot) => ({...longSitting, leg: angles(62, 0, foot), otherLeg: flat(44, -16)});
+const lowerLeg = {
+  works: ['leg'],
+  focus: ['knee', 'heel', 'toe'],
+  tag: ['knee', 'ankle'],
+};
+const legOut = (foot) => ({
+  ...longSitting,
+  leg: angles(62, 0, foot),
+  otherLeg: flat(44, -16),
+});
 const onMat = {...lowerLeg, view: MAT, props: [mat([-55, 110]), roll(66, 3)]};
 const seated = {...lowerLeg, view: SIDE, props: [chair()]};
 const onHeel = (inward) => reach([52, 8.5, 10], {toes: 22, inward});
-const turning = {...lowerLeg, view: [90, 24], focus: ['knee', 'other.knee', 'toe']};
+const turning = {
+  ...lowerLeg,
+  view: [90, 24],
+  focus: ['knee', 'other.knee', 'toe'],
+};
 const forefoot = ({ankle, toe}) => between(ankle, toe, 0.75);
 const handsOnWall = arms(reach([53, 128, 18], {fingers: [0.1, 1, 0]}));
-const post = (x, z) => bars([[[x, 1, z], [x, 50, z]]], 2.2);
-const tall = {...longSitting, tilt: [-6], head: [8], otherLeg: flat(40, -16), ...arms(angles(8, 72))};
-const pullingOnFoot = band((j) => [gripOf(j), within(j.ankle, j.foot, [11, -7, 3])]);
+const post = (x, z) =>
+  bars(
+    [
+      [
+        [x, 1, z],
+        [x, 50, z],
+      ],
+    ],
+    2.2,
+  );
+const tall = {
+  ...longSitting,
+  tilt: [-6],
+  head: [8],
+  otherLeg: flat(40, -16),
+  ...arms(angles(8, 72)),
+};
+const pullingOnFoot = band((j) => [
+  gripOf(j),
+  within(j.ankle, j.foot, [11, -7, 3]),
+]);
 
 export default {
   'ankle-pumps': {
@@ -39,7 +93,11 @@ export default {
     ...lowerLeg,
     view: MAT,
     focus: ['knee', 'heel', 'toe'],
-    props: [mat([-55, 125]), post(108, 8), band((j) => [forefoot(j), [108, 14, 8]])],
+    props: [
+      mat([-55, 125]),
+      post(108, 8),
+      band((j) => [forefoot(j), [108, 14, 8]]),
+    ],
     from: {...legOut(), leg: angles(59, 0, {point: 40})},
     to: {leg: angles(59, 0, {point: -18})},
     arrows: [trace('toe', [2, 11])],
@@ -101,7 +159,12 @@ export default {
     view: SIDE,
     focus: ['knee', 'heel', 'toe', 'other.toe'],
     props: [block([10, 50], [0, 18])],
-    from: {...standing, at: [6, 114], leg: tiptoe(0, 18), otherLeg: angles(0, 70)},
+    from: {
+      ...standing,
+      at: [6, 114],
+      leg: tiptoe(0, 18),
+      otherLeg: angles(0, 70),
+    },
     to: {at: [0, 101], leg: reach([-1, 20.2], {toes: 20})},
     arrows: [push('heel', [-12, 4], -90)],
   },
@@ -109,14 +172,27 @@ export default {
     view: SIDE,
     works: ['leg'],
     props: [wall(57)],
-    from: {at: [0, 80.5], tilt: [20], head: [-12], leg: flat(-32.7), otherLeg: flat(24), ...handsOnWall},
+    from: {
+      at: [0, 80.5],
+      tilt: [20],
+      head: [-12],
+      leg: flat(-32.7),
+      otherLeg: flat(24),
+      ...handsOnWall,
+    },
     arrows: [push('pelvis', [-28, 14], 0)],
   },
   'soleus-stretch': {
     view: SIDE,
     works: ['leg'],
     props: [wall(57)],
-    from: {at: [2, 76], tilt: [10], leg: flat(-8), otherLeg: flat(28), ...handsOnWall},
+    from: {
+      at: [2, 76],
+      tilt: [10],
+      leg: flat(-8),
+      otherLeg: flat(28),
+      ...handsOnWall,
+    },
     arrows: [push('pelvis', [-24, -14], -90)],
   },
 };

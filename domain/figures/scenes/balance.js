@@ -1,11 +1,42 @@
 import {circling, push} from '../arrows.js';
-import {FRONT, QUARTER, SIDE, angles, arms, armsOut, flat, handOnRail, legs, onHip, palmOn, reach, sitting, standing, striding, tiptoe} from '../poses.js';
-import {block, chair, cushion, floorLine, gripOf, pole, railAtLeft, walkingFrame} from '../props.js';
+import {
+  FRONT,
+  QUARTER,
+  SIDE,
+  angles,
+  arms,
+  armsOut,
+  flat,
+  handOnRail,
+  legs,
+  onHip,
+  palmOn,
+  reach,
+  sitting,
+  standing,
+  striding,
+  tiptoe,
+} from '../poses.js';
+import {
+  block,
+  chair,
+  cushion,
+  floorLine,
+  gripOf,
+  pole,
+  railAtLeft,
+  walkingFrame,
+} from '../props.js';
 
 const bothLegs = {view: SIDE, works: ['leg', 'otherLeg']};
 const onward = push('chest', [42, 6], 0);
 const line = floorLine([-50, 1, 0], [70, 1, 0]);
-const heelToToe = {...standing, at: [0, 86], leg: flat(12, 0), otherLeg: flat(-11, 0)};
+const heelToToe = {
+  ...standing,
+  at: [0, 86],
+  leg: flat(12, 0),
+  otherLeg: flat(-11, 0),
+};
 const apart = {...standing, at: [0, 85], ...legs(flat(0, 20)), ...arms(onHip)};
 
 export default {
@@ -25,7 +56,13 @@ export default {
     view: QUARTER,
     works: ['leg'],
     props: [railAtLeft],
-    from: {...standing, leg: flat(0, 3), otherLeg: angles(25, 85), arm: armsOut.arm, otherArm: handOnRail},
+    from: {
+      ...standing,
+      leg: flat(0, 3),
+      otherLeg: angles(25, 85),
+      arm: armsOut.arm,
+      otherArm: handOnRail,
+    },
   },
   'cushion-balance': {
     ...bothLegs,
@@ -36,8 +73,16 @@ export default {
   'star-reach': {
     view: [30, 16],
     works: ['leg'],
-    props: [floorLine([-50, 1, 0], [66, 1, 0]), floorLine([5, 1, -55], [5, 1, 55])],
-    from: {...standing, leg: flat(0, 6), otherLeg: reach([4, 12], {toes: -10}), ...arms(onHip)},
+    props: [
+      floorLine([-50, 1, 0], [66, 1, 0]),
+      floorLine([5, 1, -55], [5, 1, 55]),
+    ],
+    from: {
+      ...standing,
+      leg: flat(0, 6),
+      otherLeg: reach([4, 12], {toes: -10}),
+      ...arms(onHip),
+    },
     to: {at: [-8, 74], tilt: [14], otherLeg: reach([38, 12], {toes: -16})},
     arrows: [push('other.knee', [28, 4], -20)],
   },
@@ -60,7 +105,12 @@ export default {
     works: ['arm', 'trunk'],
     props: [chair()],
     from: {...sitting, arm: angles(0, 0, {out: 70})},
-    to: {tilt: [0, 8], spine: [0, 14], head: [0, -12], arm: angles(0, 0, {out: 108})},
+    to: {
+      tilt: [0, 8],
+      spine: [0, 14],
+      head: [0, -12],
+      arm: angles(0, 0, {out: 108}),
+    },
     arrows: [push('hand', [10, 14], 180)],
   },
   'step-taps': {
@@ -88,7 +138,13 @@ export default {
   'backward-walking': {
     ...bothLegs,
     props: [railAtLeft],
-    from: {...standing, at: [0, 85.5], leg: tiptoe(-36), otherLeg: flat(14), otherArm: handOnRail},
+    from: {
+      ...standing,
+      at: [0, 85.5],
+      leg: tiptoe(-36),
+      otherLeg: flat(14),
+      otherArm: handOnRail,
+    },
     arrows: [push('chest', [-34, 0], 180)],
   },
   'toe-walking': {
@@ -99,14 +155,25 @@ export default {
   'step-over': {
     ...bothLegs,
     props: [block([26, 36], [0, 16], [-26, 26])],
-    from: {...standing, leg: angles(62, 72), ...arms(angles(10, 25, {out: 28}))},
+    from: {
+      ...standing,
+      leg: angles(62, 72),
+      ...arms(angles(10, 25, {out: 28})),
+    },
     arrows: [push('toe', [18, 4], -45)],
   },
   walking: {...bothLegs, from: striding, arrows: [onward]},
   'walking-with-frame': {
     ...bothLegs,
     props: walkingFrame(28),
-    from: {...striding, at: [0, 85.5], tilt: [8], leg: flat(16), otherLeg: tiptoe(-28), ...arms(palmOn(24, 85, 24))},
+    from: {
+      ...striding,
+      at: [0, 85.5],
+      tilt: [8],
+      leg: flat(16),
+      otherLeg: tiptoe(-28),
+      ...arms(palmOn(24, 85, 24)),
+    },
     arrows: [onward],
   },
   'walking-with-stick': {
@@ -115,13 +182,26 @@ export default {
     tag: ['other.hip', 'other.knee'],
     isOtherSide: true,
     props: [pole((j) => [gripOf(j), [38, 1.3, 34]])],
-    from: {...striding, leg: tiptoe(-36), otherLeg: striding.leg, arm: reach([20, 88, 23]), otherArm: striding.arm},
+    from: {
+      ...striding,
+      leg: tiptoe(-36),
+      otherLeg: striding.leg,
+      arm: reach([20, 88, 23]),
+      otherArm: striding.arm,
+    },
     arrows: [onward],
   },
   'single-leg-hop': {
     view: SIDE,
     works: ['leg'],
-    from: {at: [-40, 74], tilt: [26], head: [-18], leg: flat(-30), otherLeg: angles(10, 95), ...arms(angles(-30, 30))},
+    from: {
+      at: [-40, 74],
+      tilt: [26],
+      head: [-18],
+      leg: flat(-30),
+      otherLeg: angles(10, 95),
+      ...arms(angles(-30, 30)),
+    },
     to: {arc: 16, at: [30, 74], leg: flat(40), ...arms(angles(70, 25))},
     arrows: [circling('ankle', [-34, 6], [24, 18], [165, 25])],
   },

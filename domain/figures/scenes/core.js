@@ -1,10 +1,31 @@
 import {push, trace} from '../arrows.js';
-import {FRONT, MAT, allFours, angles, arms, faceDown, flat, kneesBent, legs, onHip, palmOn, reach, sideLying, standing} from '../poses.js';
+import {
+  FRONT,
+  MAT,
+  allFours,
+  angles,
+  arms,
+  faceDown,
+  flat,
+  kneesBent,
+  legs,
+  onHip,
+  palmOn,
+  reach,
+  sideLying,
+  standing,
+} from '../poses.js';
 import {mat} from '../props.js';
 
-const onMat = {view: MAT, build: 'mother', works: ['trunk'], props: [mat([-88, 70])]};
+const onMat = {
+  view: MAT,
+  build: 'mother',
+  works: ['trunk'],
+  props: [mat([-88, 70])],
+};
 const closeUp = {...onMat, focus: ['head', 'knee', 'ankle']};
-const handOnBelly = (height) => reach([-16, height, 9], {pole: [0, -0.2, 1], fingers: [0.2, 0.1, -1]});
+const handOnBelly = (height) =>
+  reach([-16, height, 9], {pole: [0, -0.2, 1], fingers: [0.2, 0.1, -1]});
 const tabletop = angles(90, 90);
 
 export default {
@@ -14,7 +35,11 @@ export default {
     works: ['pelvis'],
     focus: ['head', 'pelvis', 'elbow', 'other.elbow'],
     from: {...standing, ...legs(flat(0, 13)), ...arms(onHip)},
-    arrows: [push('pelvis', [0, -12], 90), push('pelvis', [-16, -10], 40), push('pelvis', [16, -10], 140)],
+    arrows: [
+      push('pelvis', [0, -12], 90),
+      push('pelvis', [-16, -10], 40),
+      push('pelvis', [16, -10], 140),
+    ],
   },
   'diaphragmatic-breathing': {
     ...closeUp,
@@ -25,7 +50,13 @@ export default {
   'pelvic-tilts': {
     ...closeUp,
     works: ['trunk', 'pelvis'],
-    from: {...kneesBent, tilt: [-72], spine: [-36], head: [18], ...arms(angles(18, 125, {turn: -70}))},
+    from: {
+      ...kneesBent,
+      tilt: [-72],
+      spine: [-36],
+      head: [18],
+      ...arms(angles(18, 125, {turn: -70})),
+    },
     to: {at: [0, 11], tilt: [-96], spine: [8], head: [0]},
     arrows: [push('waist', [4, 26], -90)],
   },
@@ -61,7 +92,14 @@ export default {
   plank: {
     ...onMat,
     props: [mat([-95, 85])],
-    from: {...faceDown, at: [0, 26], tilt: [83], head: [-5], ...legs(reach([-80.3, 16.6], {toes: -86})), ...arms(palmOn(70, 0, 15))},
+    from: {
+      ...faceDown,
+      at: [0, 26],
+      tilt: [83],
+      head: [-5],
+      ...legs(reach([-80.3, 16.6], {toes: -86})),
+      ...arms(palmOn(70, 0, 15)),
+    },
   },
   'side-plank': {
     ...onMat,

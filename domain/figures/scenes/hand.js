@@ -1,6 +1,15 @@
 import {circling, push, trace} from '../arrows.js';
 import {SIDE, angles, palmOn, reach, sitting, standing} from '../poses.js';
-import {band, block, chair, cup, dumbbell, gripOf, heldBall, table} from '../props.js';
+import {
+  band,
+  block,
+  chair,
+  cup,
+  dumbbell,
+  gripOf,
+  heldBall,
+  table,
+} from '../props.js';
 
 const arm = {view: [20, 6], works: ['arm'], focus: ['head', 'pelvis', 'hand']};
 
@@ -140,7 +149,10 @@ export default {
     works: ['arm'],
     props: [chair(), table([28, 92], 70), cup(() => [68, 71, 14])],
     from: {...sitting, arm: palmOn(28, 70, 20, {pole: [-1, -0.4, 0.4]})},
-    to: {tilt: [10], arm: reach([56, 78, 19], {fingers: [1, 0, 0], pole: [-1, -0.4, 0.4]})},
+    to: {
+      tilt: [10],
+      arm: reach([56, 78, 19], {fingers: [1, 0, 0], pole: [-1, -0.4, 0.4]}),
+    },
     arrows: [push('wrist', [2, 20], 0)],
   },
 };

@@ -1,6 +1,37 @@
 import {push, trace} from '../arrows.js';
-import {FRONT, MAT, SIDE, allFours, angles, arms, atCounter, bentOnMat, faceDown, flat, handOnRail, kneelingLeg, kneesBent, legs, lying, onHip, palmOn, reach, sideLying, sitting, standing} from '../poses.js';
-import {band, chair, counter, heldBall, railAtLeft, mat, pillow, table} from '../props.js';
+import {
+  FRONT,
+  MAT,
+  SIDE,
+  allFours,
+  angles,
+  arms,
+  atCounter,
+  bentOnMat,
+  faceDown,
+  flat,
+  handOnRail,
+  kneelingLeg,
+  kneesBent,
+  legs,
+  lying,
+  onHip,
+  palmOn,
+  reach,
+  sideLying,
+  sitting,
+  standing,
+} from '../poses.js';
+import {
+  band,
+  chair,
+  counter,
+  heldBall,
+  railAtLeft,
+  mat,
+  pillow,
+  table,
+} from '../props.js';
 import {between} from '../vectors.js';
 
 const onMat = {view: MAT, works: ['leg'], props: [mat()]};
@@ -10,9 +41,22 @@ const onSide = {
   props: [mat([-35, 45], [-88, 92]), pillow([-10, 10], [-76, -62], 13)],
 };
 const atWorktop = {view: SIDE, works: ['leg'], props: [counter(32)]};
-const lifted = {at: [-2, 31], tilt: [-116], head: [58], ...arms(palmOn(7, 0, 25, {pole: [0, 0, 1]}))};
-const bridging = {...kneesBent, ...legs(flat(42)), arm: lifted.arm, otherArm: lifted.otherArm};
-const kneesTogether = {...sideLying, otherLeg: reach([4, 5, 58], {pole: [1, -0.05, 0]})};
+const lifted = {
+  at: [-2, 31],
+  tilt: [-116],
+  head: [58],
+  ...arms(palmOn(7, 0, 25, {pole: [0, 0, 1]})),
+};
+const bridging = {
+  ...kneesBent,
+  ...legs(flat(42)),
+  arm: lifted.arm,
+  otherArm: lifted.otherArm,
+};
+const kneesTogether = {
+  ...sideLying,
+  otherLeg: reach([4, 5, 58], {pole: [1, -0.05, 0]}),
+};
 const crouch = {at: [-10, 78], tilt: [20], head: [-15], ...arms(onHip)};
 
 export default {
@@ -63,8 +107,15 @@ export default {
   'ball-squeeze': {
     view: [72, 16],
     works: ['leg', 'otherLeg'],
-    props: [chair(), heldBall(({knee, other}) => between(knee, other.knee, 0.5), 9, 20)],
-    from: {...sitting, ...legs({...flat(41, 14), pole: [1, 1, 0.1]}), ...arms(angles(0, 10, {out: 14}))},
+    props: [
+      chair(),
+      heldBall(({knee, other}) => between(knee, other.knee, 0.5), 9, 20),
+    ],
+    from: {
+      ...sitting,
+      ...legs({...flat(41, 14), pole: [1, 1, 0.1]}),
+      ...arms(angles(0, 10, {out: 14})),
+    },
     arrows: [push('knee', [-20, 0], 0), push('other.knee', [20, 0], 180)],
   },
   'prone-hip-extension': {
@@ -85,7 +136,12 @@ export default {
     view: FRONT,
     works: ['leg'],
     props: [table([-18, 18], 92, [-70, -34])],
-    from: {...standing, leg: angles(0), arm: onHip, otherArm: palmOn(4, 92, -42, {fingers: [0, 0, -1]})},
+    from: {
+      ...standing,
+      leg: angles(0),
+      arm: onHip,
+      otherArm: palmOn(4, 92, -42, {fingers: [0, 0, -1]}),
+    },
     to: {leg: angles(0, 0, {out: 30})},
     arrows: [trace('ankle', [-16, -5])],
   },
@@ -105,7 +161,12 @@ export default {
   'hip-flexor-stretch': {
     ...onMat,
     props: [mat([-62, 78])],
-    from: {at: [0, 46.4], leg: kneelingLeg(), otherLeg: flat(46), ...arms(onHip)},
+    from: {
+      at: [0, 46.4],
+      leg: kneelingLeg(),
+      otherLeg: flat(46),
+      ...arms(onHip),
+    },
     to: {at: [15, 43.6]},
     arrows: [push('pelvis', [-32, 8], 0)],
   },
@@ -125,7 +186,15 @@ export default {
   'lateral-band-walk': {
     view: FRONT,
     works: ['leg', 'otherLeg'],
-    props: [band((j) => [between(j.knee, j.ankle, 0.8), between(j.other.knee, j.other.ankle, 0.8)], 30)],
+    props: [
+      band(
+        (j) => [
+          between(j.knee, j.ankle, 0.8),
+          between(j.other.knee, j.other.ankle, 0.8),
+        ],
+        30,
+      ),
+    ],
     from: {...crouch, leg: flat(0, 12), otherLeg: flat(0, -12)},
     to: {at: [-10, 75, 15], leg: flat(0, 42)},
     arrows: [push('knee', [-26, 0], 180)],
@@ -134,7 +203,12 @@ export default {
     view: SIDE,
     works: ['leg'],
     from: {...standing, otherLeg: angles(-8, 20)},
-    to: {at: [-6, 86], tilt: [72], otherLeg: angles(0, 4), ...arms(angles(72, 4))},
+    to: {
+      at: [-6, 86],
+      tilt: [72],
+      otherLeg: angles(0, 4),
+      ...arms(angles(72, 4)),
+    },
     arrows: [trace('head', [14, 12])],
   },
 };

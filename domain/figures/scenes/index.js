@@ -13,4 +13,14 @@ import spine from './spine.js';
  * (`to`), the parts that `works`, `props` and `arrows`. `focus` names the joints of a close-up.
  * The prescribed side is the figure's right, unless the scene `isOtherSide`.
  */
-export const SCENES = {...knee, ...hip, ...ankle, ...shoulder, ...hand, ...spine, ...core, ...balance, ...children};
+export const SCENES = {
+  ...knee,
+  ...hip,
+  ...ankle,
+  ...shoulder,
+  ...hand,
+  ...spine,
+  ...core,
+  ...balance,
+  ...children,
+};

@@ -1,6 +1,37 @@
 import {circling, push, trace} from '../arrows.js';
-import {MAT, SIDE, angles, arms, atCounter, bentOnMat, crossedArms, faceDown, flat, kneelingLeg, legs, longSitting, lying, onHip, palmOn, reach, sitting, standing, tiptoe} from '../poses.js';
-import {band, bars, block, chair, counter, gripOf, mat, roll, wall, wheel} from '../props.js';
+import {
+  MAT,
+  SIDE,
+  angles,
+  arms,
+  atCounter,
+  bentOnMat,
+  crossedArms,
+  faceDown,
+  flat,
+  kneelingLeg,
+  legs,
+  longSitting,
+  lying,
+  onHip,
+  palmOn,
+  reach,
+  sitting,
+  standing,
+  tiptoe,
+} from '../poses.js';
+import {
+  band,
+  bars,
+  block,
+  chair,
+  counter,
+  gripOf,
+  mat,
+  roll,
+  wall,
+  wheel,
+} from '../props.js';
 import {INK} from '../palette.js';
 
 const onMat = {view: MAT, works: ['leg'], props: [mat()]};
@@ -11,21 +42,54 @@ const handsOnHips = {...standing, ...arms(onHip)};
 
 const bike = [
   wheel([62, 26, 0], 22, INK.prop),
-  bars([
-    [[-22, 2, 0], [82, 2, 0]],
-    [[26, 2, 0], [22, 30, 0], [0, 82, 0]],
-    [[22, 30, 0], [62, 26, 0]],
-    [[70, 2, 0], [54, 108, 0], [48, 110, 18]],
-    [[-10, 84, 0], [10, 84, 0]],
-  ], 2.4),
-  bars([[[34, 42, 6], [10, 18, -6]]], 1.6, INK.shoe),
+  bars(
+    [
+      [
+        [-22, 2, 0],
+        [82, 2, 0],
+      ],
+      [
+        [26, 2, 0],
+        [22, 30, 0],
+        [0, 82, 0],
+      ],
+      [
+        [22, 30, 0],
+        [62, 26, 0],
+      ],
+      [
+        [70, 2, 0],
+        [54, 108, 0],
+        [48, 110, 18],
+      ],
+      [
+        [-10, 84, 0],
+        [10, 84, 0],
+      ],
+    ],
+    2.4,
+  ),
+  bars(
+    [
+      [
+        [34, 42, 6],
+        [10, 18, -6],
+      ],
+    ],
+    1.6,
+    INK.shoe,
+  ),
 ];
 
 export default {
   'quad-sets': {
     ...onMat,
     props: [mat([-55, 92]), roll(41, 2.6)],
-    from: {...longSitting, leg: reach([80.2, 5.2], {point: -12}), otherLeg: flat(40, -12)},
+    from: {
+      ...longSitting,
+      leg: reach([80.2, 5.2], {point: -12}),
+      otherLeg: flat(40, -12),
+    },
     arrows: [push('knee', [8, 22], -90)],
   },
   'heel-slides': {
@@ -97,15 +161,32 @@ export default {
   },
   'terminal-knee-extension': {
     ...upright,
-    props: [wall(62), band(({knee}) => [[62, 48, 8], [knee[0] - 5, knee[1], 14]])],
-    from: {...handsOnHips, at: [0, 86], leg: reach([4, 12], {toes: -24}), otherLeg: flat(-8)},
+    props: [
+      wall(62),
+      band(({knee}) => [
+        [62, 48, 8],
+        [knee[0] - 5, knee[1], 14],
+      ]),
+    ],
+    from: {
+      ...handsOnHips,
+      at: [0, 86],
+      leg: reach([4, 12], {toes: -24}),
+      otherLeg: flat(-8),
+    },
     to: {at: [0, 87], leg: flat(0)},
     arrows: [push('knee', [-26, 0], 180)],
   },
   'sit-to-stand': {
     ...bothLegs,
     props: [chair()],
-    from: {at: [8, 50], tilt: [28], head: [-15], ...legs(flat(38)), ...crossedArms},
+    from: {
+      at: [8, 50],
+      tilt: [28],
+      head: [-15],
+      ...legs(flat(38)),
+      ...crossedArms,
+    },
     to: {at: [38, 87.4], tilt: [0], head: [0]},
     arrows: [trace('pelvis', [-26, 34])],
   },
@@ -139,14 +220,30 @@ export default {
   'step-downs': {
     ...upright,
     props: [block([-22, 19], [0, 18])],
-    from: {at: [0, 105.4], leg: flat(0, 8, 18), otherLeg: reach([20, 29], {toes: 0}), ...arms(onHip)},
+    from: {
+      at: [0, 105.4],
+      leg: flat(0, 8, 18),
+      otherLeg: reach([20, 29], {toes: 0}),
+      ...arms(onHip),
+    },
     to: {at: [-2, 81], tilt: [14], otherLeg: reach([33, 9], {toes: 14})},
     arrows: [push('other.ankle', [22, 26], -90)],
   },
   'nordic-curl': {
     ...bothLegs,
     view: MAT,
-    props: [mat([-62, 70]), band(() => [[-37, 1.2, -16], [-37, 10, -12], [-37, 10, 12], [-37, 1.2, 16]], 30)],
+    props: [
+      mat([-62, 70]),
+      band(
+        () => [
+          [-37, 1.2, -16],
+          [-37, 10, -12],
+          [-37, 10, 12],
+          [-37, 1.2, 16],
+        ],
+        30,
+      ),
+    ],
     from: {at: [0, 46.4], ...legs(kneelingLeg()), ...arms(angles(15, 105))},
     to: {at: [26.3, 36.9], tilt: [40]},
     arrows: [trace('head', [14, 16])],

@@ -1,12 +1,38 @@
 import {circling, push, trace} from '../arrows.js';
-import {FRONT, MAT, SIDE, allFours, angles, arms, bentOnMat, crossedArms, faceDown, kneelingLeg, kneesBent, legs, lying, onHip, palmOn, reach, sitting, standing} from '../poses.js';
+import {
+  FRONT,
+  MAT,
+  SIDE,
+  allFours,
+  angles,
+  arms,
+  bentOnMat,
+  crossedArms,
+  faceDown,
+  kneelingLeg,
+  kneesBent,
+  legs,
+  lying,
+  onHip,
+  palmOn,
+  reach,
+  sitting,
+  standing,
+} from '../poses.js';
 import {chair, mat} from '../props.js';
 
-const neck = {works: ['trunk'], focus: ['head', 'chest', 'shoulder', 'other.shoulder'], from: standing};
+const neck = {
+  works: ['trunk'],
+  focus: ['head', 'chest', 'shoulder', 'other.shoulder'],
+  from: standing,
+};
 const onMat = {view: MAT, works: ['trunk'], props: [mat([-88, 70])]};
 const kneeling = {...onMat, props: [mat([-62, 82])]};
 const prone = {...onMat, props: [mat([-100, 88])]};
-const kneesToward = (z) => ({leg: {...bentOnMat, pole: [0, 1, z]}, otherLeg: {...bentOnMat, pole: [0, 1, z]}});
+const kneesToward = (z) => ({
+  leg: {...bentOnMat, pole: [0, 1, z]},
+  otherLeg: {...bentOnMat, pole: [0, 1, z]},
+});
 
 export default {
   'chin-tucks': {
@@ -54,14 +80,27 @@ export default {
     view: FRONT,
     works: ['trunk'],
     from: standing,
-    to: {tilt: [0, 3], spine: [0, 32], arm: angles(0, 0, {out: 34}), otherArm: angles(0, 14, {out: -10})},
+    to: {
+      tilt: [0, 3],
+      spine: [0, 32],
+      arm: angles(0, 0, {out: 34}),
+      otherArm: angles(0, 14, {out: -10}),
+    },
     arrows: [trace('head', [-8, 18])],
   },
   'standing-back-bend': {
     view: SIDE,
     works: ['trunk'],
-    from: {...standing, ...arms(reach([-13, 98, 12], {pole: [-1, 0, 0.4], fingers: [0, -1, 0]}))},
-    to: {at: [7, 87], tilt: [-10], spine: [-28], ...arms(reach([-8, 96, 12], {pole: [-1, 0, 0.4], fingers: [0, -1, 0]}))},
+    from: {
+      ...standing,
+      ...arms(reach([-13, 98, 12], {pole: [-1, 0, 0.4], fingers: [0, -1, 0]})),
+    },
+    to: {
+      at: [7, 87],
+      tilt: [-10],
+      spine: [-28],
+      ...arms(reach([-8, 96, 12], {pole: [-1, 0, 0.4], fingers: [0, -1, 0]})),
+    },
     arrows: [trace('head', [-6, 20])],
   },
   'knee-rolls': {
@@ -70,7 +109,12 @@ export default {
     works: ['leg', 'otherLeg', 'pelvis'],
     props: [mat([-88, 70], [-50, 50])],
     from: {...kneesBent, ...kneesToward(0), ...arms(angles(-7, 0, {out: 42}))},
-    to: {...kneesToward(1.2), at: [0, 11.5], tilt: [-90, 0, 22], spine: [0, 0, -22]},
+    to: {
+      ...kneesToward(1.2),
+      at: [0, 11.5],
+      tilt: [-90, 0, 22],
+      spine: [0, 0, -22],
+    },
     arrows: [push('knee', [-22, -6], 215)],
   },
   'knee-to-chest': {
@@ -78,7 +122,11 @@ export default {
     works: ['leg'],
     props: [mat()],
     from: kneesBent,
-    to: {leg: angles(122, 125), arm: reach([-14, 46, 15], {fingers: [0.4, 0.5, -1]}), otherArm: reach([-14, 46, 0], {fingers: [0.4, 0.5, 1]})},
+    to: {
+      leg: angles(122, 125),
+      arm: reach([-14, 46, 15], {fingers: [0.4, 0.5, -1]}),
+      otherArm: reach([-14, 46, 0], {fingers: [0.4, 0.5, 1]}),
+    },
     arrows: [push('knee', [0, 18], 185)],
   },
   'cat-cow': {
@@ -90,12 +138,26 @@ export default {
   'childs-pose': {
     ...kneeling,
     from: allFours,
-    to: {arc: 7, at: [-33, 28.5], tilt: [82], spine: [32], head: [-22], ...legs(kneelingLeg()), ...arms(palmOn(58, 0, 17))},
+    to: {
+      arc: 7,
+      at: [-33, 28.5],
+      tilt: [82],
+      spine: [32],
+      head: [-22],
+      ...legs(kneelingLeg()),
+      ...arms(palmOn(58, 0, 17)),
+    },
     arrows: [push('pelvis', [-6, 32], 205)],
   },
   'prone-on-elbows': {
     ...prone,
-    from: {...faceDown, tilt: [80], spine: [-34], head: [-5], ...arms(palmOn(66, 0, 15))},
+    from: {
+      ...faceDown,
+      tilt: [80],
+      spine: [-34],
+      head: [-5],
+      ...arms(palmOn(66, 0, 15)),
+    },
   },
   'prone-press-up': {
     ...prone,

@@ -30,7 +30,12 @@ export default function WideFigure({item}) {
   const aspectRatio = panels.length * panelShape(panels[0]);
   return (
     <View style={layout.tight}>
-      <View accessible role="img" aria-label={label} style={[styles.strip, {aspectRatio}]}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.strip, {aspectRatio}]}
+      >
         {isPlaying && drawingAt ? (
           <View style={styles.panel}>
             <Movement drawingAt={drawingAt} onEnd={stop} />
@@ -44,7 +49,9 @@ export default function WideFigure({item}) {
         )}
       </View>
       <View style={layout.wrap}>
-        {picture.side && <Badge tone="info" label={t(`sides.${picture.side}`)} />}
+        {picture.side && (
+          <Badge tone="info" label={t(`sides.${picture.side}`)} />
+        )}
         {drawingAt && (
           <Button
             compact
@@ -60,7 +67,12 @@ export default function WideFigure({item}) {
 }
 
 const styles = StyleSheet.create({
-  strip: {flexDirection: 'row', gap: space.xs, width: '100%', maxHeight: TALLEST},
+  strip: {
+    flexDirection: 'row',
+    gap: space.xs,
+    width: '100%',
+    maxHeight: TALLEST,
+  },
   panel: {
     flex: 1,
     borderRadius: radius.card,

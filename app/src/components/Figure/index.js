@@ -18,7 +18,12 @@ function Thumbnail({url}) {
 function SideMark({side}) {
   const {t} = useTranslation('exercises');
   return (
-    <Text variant="tiny" tone="inverse" maxFontSizeMultiplier={1} style={styles.side}>
+    <Text
+      variant="tiny"
+      tone="inverse"
+      maxFontSizeMultiplier={1}
+      style={styles.side}
+    >
       {t(`sideMarks.${side}`)}
     </Text>
   );
@@ -45,7 +50,10 @@ function Content({item}) {
 export default function Figure({item, size = sizes.dateBlock, wide, style}) {
   if (wide) return <WideFigure item={item} />;
   return (
-    <View aria-hidden style={[layout.centered, styles.tile, {width: size, height: size}, style]}>
+    <View
+      aria-hidden
+      style={[layout.centered, styles.tile, {width: size, height: size}, style]}
+    >
       <Content item={item} />
       {item.side ? <SideMark side={item.side} /> : null}
     </View>

@@ -2,6 +2,7 @@ import academy from './academy';
 import account from './account';
 import activities from './activities';
 import consult from './consult';
+import exercises from './exercises';
 import followUps from './followUps';
 import offline from './offline';
 import patients from './patients';
@@ -14,6 +15,7 @@ export default [
   account,
   activities,
   consult,
+  exercises,
   followUps,
   offline,
   patients,

@@ -1,11 +1,24 @@
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {doseForAll} from '#domain/exercises/schemas.js';
-import {doseFieldsOf, prescribe, typedExercise} from '#domain/exercises/shelf.js';
+import {
+  doseFieldsOf,
+  prescribe,
+  typedExercise,
+} from '#domain/exercises/shelf.js';
 import {doseInBrief} from '#domain/plans/dose.js';
 import {EVERY_DAY, SIDES} from '#domain/plans/limits.js';
 import {layout} from '../../assets/styles';
-import {ChipsField, Row, Screen, Section, SubmitButton, Text, WeekdaysField, useSchemaForm} from '../../components';
+import {
+  ChipsField,
+  Row,
+  Screen,
+  Section,
+  SubmitButton,
+  Text,
+  WeekdaysField,
+  useSchemaForm,
+} from '../../components';
 import Figure from '../../components/Figure';
 import {useTranslation} from '../../hook/useTranslation';
 import DoseFields from './_Partials/DoseFields';
@@ -34,7 +47,7 @@ function Outcome({control, exercises}) {
 
 export default function DoseForAll({navigation, route}) {
   const {t} = useTranslation('exercises');
-  const {ids, typedName, side = null, withSide = true} = route.params;
+  const {ids = [], typedName, side = null, withSide = true} = route.params;
   const shelf = useShelf();
   const exercises = ids.flatMap((id) => shelf.filter((each) => each.id === id));
   if (typedName !== undefined) exercises.push(typedExercise(typedName));
@@ -49,7 +62,13 @@ export default function DoseForAll({navigation, route}) {
   return (
     <Screen
       title={t('forAll.title')}
-      footer={<SubmitButton form={form} title={t('forAll.add', {count: exercises.length})} onSubmit={add} />}
+      footer={
+        <SubmitButton
+          form={form}
+          title={t('forAll.add', {count: exercises.length})}
+          onSubmit={add}
+        />
+      }
     >
       <View style={[layout.padded, layout.loose]}>
         {withSide && exercises.some(({isSided}) => isSided) && (
@@ -57,10 +76,16 @@ export default function DoseForAll({navigation, route}) {
             control={control}
             name="side"
             label={t('forAll.side')}
-            options={SIDES.map((value) => ({value, label: t(`sideChoices.${value}`)}))}
+            options={SIDES.map((value) => ({
+              value,
+              label: t(`sideChoices.${value}`),
+            }))}
           />
         )}
-        <DoseFields control={control} fields={[...doseFieldsOf(exercises), 'timesPerDay']} />
+        <DoseFields
+          control={control}
+          fields={[...doseFieldsOf(exercises), 'timesPerDay']}
+        />
         <WeekdaysField control={control} name="days" label={t('forAll.days')} />
         <Text variant="caption" tone="muted">
           {t('forAll.hint')}

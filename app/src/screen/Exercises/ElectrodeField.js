@@ -1,10 +1,24 @@
 import countBy from 'lodash/countBy';
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {BODY_BOX, BODY_VIEWS, afterTap, drawBodyMap, sideOfElectrode} from '#domain/figures/electrodes.js';
+import {
+  BODY_BOX,
+  BODY_VIEWS,
+  afterTap,
+  drawBodyMap,
+  sideOfElectrode,
+} from '#domain/figures/electrodes.js';
 import {MOST_ELECTRODES} from '#domain/plans/limits.js';
 import {colors, layout, radius, sizes} from '../../assets/styles';
-import {Button, Dialog, FieldFrame, Segments, Tappable, Text, asField} from '../../components';
+import {
+  Button,
+  Dialog,
+  FieldFrame,
+  Segments,
+  Tappable,
+  Text,
+  asField,
+} from '../../components';
 import Figure from '../../components/Figure';
 import Drawing from '../../components/Figure/Drawing';
 import {useTranslation} from '../../hook/useTranslation';
@@ -16,10 +30,16 @@ const SHARE_OF_WIDTH = 0.75;
 /** Such as "2 on the front, left side", so that a mirror-image mistake shows in words. */
 function useSummary(electrodes) {
   const {t} = useTranslation('exercises');
-  const counts = countBy(electrodes, (each) => `${each.view} ${sideOfElectrode(each)}`);
+  const counts = countBy(
+    electrodes,
+    (each) => `${each.view} ${sideOfElectrode(each)}`,
+  );
   const lines = Object.entries(counts).map(([place, count]) => {
     const [view, side] = place.split(' ');
-    return t(`electrodes.on.${view}`, {count, side: t(`electrodes.sides.${side}`)});
+    return t(`electrodes.on.${view}`, {
+      count,
+      side: t(`electrodes.sides.${side}`),
+    });
   });
   return lines.join('\n');
 }
@@ -28,13 +48,19 @@ function BodyDialog({electrodes, onChange, onClose}) {
   const {t} = useTranslation('exercises');
   const [view, setView] = useState(electrodes[0]?.view ?? BODY_VIEWS[0]);
   const screen = useWindowDimensions();
-  const height = Math.min(screen.height * SHARE_OF_HEIGHT, (screen.width * SHARE_OF_WIDTH) / SHAPE);
+  const height = Math.min(
+    screen.height * SHARE_OF_HEIGHT,
+    (screen.width * SHARE_OF_WIDTH) / SHAPE,
+  );
   const width = height * SHAPE;
   const summary = useSummary(electrodes);
   const isFull = electrodes.length >= MOST_ELECTRODES;
 
   function tap({nativeEvent: {locationX, locationY, offsetX, offsetY}}) {
-    const [x, y] = [(locationX ?? offsetX) / width, (locationY ?? offsetY) / height];
+    const [x, y] = [
+      (locationX ?? offsetX) / width,
+      (locationY ?? offsetY) / height,
+    ];
     // A key press has no place on the body.
     if (!(x > 0 && x < 1 && y > 0 && y < 1)) return;
     const next = afterTap(electrodes, {view, x, y});
@@ -47,7 +73,13 @@ function BodyDialog({electrodes, onChange, onClose}) {
       onClose={onClose}
       footer={
         <View style={layout.row}>
-          <Button variant="text" title={t('electrodes.clear')} disabled={electrodes.length === 0} onPress={() => onChange([])} style={layout.shrink} />
+          <Button
+            variant="text"
+            title={t('electrodes.clear')}
+            disabled={electrodes.length === 0}
+            onPress={() => onChange([])}
+            style={layout.shrink}
+          />
           <Button title={t('done')} onPress={onClose} style={layout.fill} />
         </View>
       }
@@ -55,7 +87,10 @@ function BodyDialog({electrodes, onChange, onClose}) {
       <View style={layout.stack}>
         <Segments
           label={t('electrodes.view')}
-          options={BODY_VIEWS.map((value) => ({value, label: t(`electrodes.views.${value}`)}))}
+          options={BODY_VIEWS.map((value) => ({
+            value,
+            label: t(`electrodes.views.${value}`),
+          }))}
           value={view}
           onChange={setView}
         />
@@ -69,7 +104,9 @@ function BodyDialog({electrodes, onChange, onClose}) {
           />
         </View>
         <Text center variant="caption" tone="muted">
-          {isFull ? t('electrodes.full', {count: MOST_ELECTRODES}) : t('electrodes.hint')}
+          {isFull
+            ? t('electrodes.full', {count: MOST_ELECTRODES})
+            : t('electrodes.hint')}
         </Text>
         <Text center variant="label" aria-live="polite" numberOfLines={1}>
           {summary.replaceAll('\n', '; ') || t('electrodes.none')}
@@ -88,7 +125,9 @@ function ElectrodeInput({value, onChange, error}) {
   return (
     <FieldFrame error={error}>
       <View style={layout.row}>
-        {isPlaced && <Figure item={{type: 'electro', electrodes}} size={sizes.thumbnail} />}
+        {isPlaced && (
+          <Figure item={{type: 'electro', electrodes}} size={sizes.thumbnail} />
+        )}
         <View style={[layout.tight, layout.fill]}>
           {isPlaced && <Text variant="caption">{summary}</Text>}
           <Button
@@ -101,7 +140,12 @@ function ElectrodeInput({value, onChange, error}) {
           />
         </View>
       </View>
-      {isOpen && <BodyDialog {...{electrodes, onChange}} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <BodyDialog
+          {...{electrodes, onChange}}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </FieldFrame>
   );
 }
@@ -109,5 +153,9 @@ function ElectrodeInput({value, onChange, error}) {
 export default asField(ElectrodeInput);
 
 const styles = StyleSheet.create({
-  body: {alignSelf: 'center', borderRadius: radius.card, backgroundColor: colors.surface},
+  body: {
+    alignSelf: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
 });

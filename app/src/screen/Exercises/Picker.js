@@ -4,7 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {REGIONS} from '#domain/exercises/catalogue/index.js';
 import {OWN, searchShelf} from '#domain/exercises/shelf.js';
 import {layout, space} from '../../assets/styles';
-import {Button, Chips, Screen, SearchField, Text, useToast} from '../../components';
+import {
+  Button,
+  Chips,
+  Screen,
+  SearchField,
+  Text,
+  useToast,
+} from '../../components';
 import {useStableCallback} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import ExerciseGrid from './_Partials/ExerciseGrid';
@@ -25,7 +32,10 @@ export default function ExercisePicker({navigation, route}) {
   const [previewed, setPreviewed] = useState(null);
   // The field and the chips answer first, and the pictures follow.
   const search = useDeferredValue(
-    useMemo(() => ({typed, region: region === ALL ? null : region}), [typed, region]),
+    useMemo(
+      () => ({typed, region: region === ALL ? null : region}),
+      [typed, region],
+    ),
   );
   const exercises = useMemo(() => searchShelf(shelf, search), [shelf, search]);
   const regions = [ALL, ...(shelf[0].isOwn ? [OWN] : []), ...REGIONS];
@@ -39,7 +49,12 @@ export default function ExercisePicker({navigation, route}) {
   });
 
   const doseThem = (typedName) =>
-    navigation.navigate('ExerciseDose', {ids: tickedIds, typedName, side, withSide});
+    navigation.navigate('ExerciseDose', {
+      ids: tickedIds,
+      typedName,
+      side,
+      withSide,
+    });
 
   function writeOwn() {
     if (tickedIds.length > 0) return doseThem(typed.trim());
@@ -47,7 +62,11 @@ export default function ExercisePicker({navigation, route}) {
     navigation.goBack();
   }
 
-  const own = {title: t('picker.writeOwn'), onPress: writeOwn, disabled: tickedIds.length >= room};
+  const own = {
+    title: t('picker.writeOwn'),
+    onPress: writeOwn,
+    disabled: tickedIds.length >= room,
+  };
   return (
     <Screen
       scroll={false}
@@ -55,12 +74,19 @@ export default function ExercisePicker({navigation, route}) {
       pinned={
         <View style={styles.controls}>
           <View style={layout.gutters}>
-            <SearchField label={t('picker.search')} value={typed} onChangeText={setTyped} />
+            <SearchField
+              label={t('picker.search')}
+              value={typed}
+              onChangeText={setTyped}
+            />
           </View>
           <Chips
             scroll
             label={t('region')}
-            options={regions.map((value) => ({value, label: t(`regions.${value}`)}))}
+            options={regions.map((value) => ({
+              value,
+              label: t(`regions.${value}`),
+            }))}
             value={region}
             onChange={setRegion}
           />
@@ -70,7 +96,11 @@ export default function ExercisePicker({navigation, route}) {
         <View style={layout.row}>
           <Button variant="text" {...own} style={layout.shrink} />
           <Button
-            title={tickedIds.length ? t('picker.nextWith', {count: tickedIds.length}) : t('picker.next')}
+            title={
+              tickedIds.length
+                ? t('picker.nextWith', {count: tickedIds.length})
+                : t('picker.next')
+            }
             disabled={tickedIds.length === 0}
             onPress={() => doseThem()}
             style={layout.fill}
@@ -88,7 +118,11 @@ export default function ExercisePicker({navigation, route}) {
             {t('notReviewed')}
           </Text>
         }
-        empty={{icon: 'magnify', title: t('picker.noneTitle'), message: t('picker.noneMessage')}}
+        empty={{
+          icon: 'magnify',
+          title: t('picker.noneTitle'),
+          message: t('picker.noneMessage'),
+        }}
       />
       {previewed && (
         <Preview

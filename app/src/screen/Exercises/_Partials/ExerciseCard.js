@@ -24,7 +24,11 @@ function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
             tone={isTicked ? 'inverse' : 'muted'}
             size={sizes.iconSmall}
           />
-          <Text variant="label" tone={isTicked ? 'inverse' : 'default'} style={layout.fill}>
+          <Text
+            variant="label"
+            tone={isTicked ? 'inverse' : 'default'}
+            style={layout.fill}
+          >
             {name}
           </Text>
         </View>

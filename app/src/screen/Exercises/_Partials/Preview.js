@@ -15,7 +15,10 @@ export default function Preview({exercise, isTicked, onToggle, onClose}) {
       onClose={onClose}
       footer={
         <>
-          <Button title={t(isTicked ? 'picker.untick' : 'picker.tick')} onPress={toggle} />
+          <Button
+            title={t(isTicked ? 'picker.untick' : 'picker.tick')}
+            onPress={toggle}
+          />
           <Button variant="text" title={t('close')} onPress={onClose} />
         </>
       }
@@ -24,7 +27,9 @@ export default function Preview({exercise, isTicked, onToggle, onClose}) {
       {instructions ? <Text>{instructions}</Text> : null}
       <Fact
         label={t('picker.setting')}
-        value={[position && t(`positions.${position}`), ...equipment].filter(Boolean).join(', ')}
+        value={[position && t(`positions.${position}`), ...equipment]
+          .filter(Boolean)
+          .join(', ')}
       />
       <Fact label={t('picker.otherNames')} value={otherNames} />
       {!exercise.isOwn && (
