@@ -89,10 +89,9 @@ function aimOf(setting, {root, frame, outward, bones, folds}) {
     return {target: [x, y, z], pole: setting.pole ?? usual};
   }
   const {lift = 0, out = 0, turn = 0, bend = 0} = setting;
-  let [upper, front] = swing(scale(frame.up, -1), frame.ahead, lift);
-  let side;
-  [upper, side] = swing(upper, outward, out);
-  [front] = swing(front, side, turn);
+  const [lifted, facing] = swing(scale(frame.up, -1), frame.ahead, lift);
+  const [upper, side] = swing(lifted, outward, out);
+  const [front] = swing(facing, side, turn);
   const [lower] = swing(upper, front, folds * bend);
   return {
     target: step(step(root, upper, bones[0]), lower, bones[1]),

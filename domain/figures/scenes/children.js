@@ -104,7 +104,7 @@ export default {
       otherLeg: kneeling,
       ...arms(angles(35, 25)),
     },
-    to: {arc: 6, at: [32, 75], otherLeg: tiptoe(4)},
+    to: {at: [32, 75], otherLeg: reach([4, 22], {toes: -80})},
     arrows: [trace('chest', [-30, 22])],
   },
   'squat-to-play': {

@@ -1,7 +1,6 @@
 import {circling, push, trace} from '../arrows.js';
 import {
   FRONT,
-  MAT,
   SIDE,
   angles,
   arms,

@@ -12,8 +12,6 @@ import {
   kneelingLeg,
   kneesBent,
   legs,
-  lying,
-  onHip,
   palmOn,
   reach,
   sitting,
@@ -121,7 +119,7 @@ export default {
     ...onMat,
     works: ['leg'],
     props: [mat()],
-    from: kneesBent,
+    from: {...kneesBent, arm: reach([2, 22, 17]), otherArm: reach([2, 22, -12])},
     to: {
       leg: angles(122, 125),
       arm: reach([-14, 46, 15], {fingers: [0.4, 0.5, -1]}),
