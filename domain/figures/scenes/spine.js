@@ -119,7 +119,11 @@ export default {
     ...onMat,
     works: ['leg'],
     props: [mat()],
-    from: {...kneesBent, arm: reach([2, 22, 17]), otherArm: reach([2, 22, -12])},
+    from: {
+      ...kneesBent,
+      arm: reach([2, 22, 17]),
+      otherArm: reach([2, 22, -12]),
+    },
     to: {
       leg: angles(122, 125),
       arm: reach([-14, 46, 15], {fingers: [0.4, 0.5, -1]}),
