@@ -1,10 +1,13 @@
 import {createDueWork} from './base/requests/due-work.js';
 import {isLoopback} from './base/core/loopback.js';
 import {OperatorError} from './base/core/operator-error.js';
+import {claimSoleServer} from './base/db/sole-server.js';
 import {openServices} from './base/requests/services.js';
 import {features} from './features/index.js';
 import {buildApp} from './base/http/app.js';
 import {commandRelay} from './base/live/sqlite-relay.js';
+
+const SIDE_THREAD = new URL('side-thread.js', import.meta.url);
 
 function refusePlainHttp({standIn, host, tls, trustedProxies}) {
   if (standIn || tls || trustedProxies || isLoopback(host)) return;
@@ -24,7 +27,11 @@ async function openRelay(services, isCommand) {
 /** The whole server, which answers in-process calls until it is told to listen. */
 export async function openServer(settings, {extras = [], isCommand} = {}) {
   if (!isCommand) refusePlainHttp(settings);
-  const services = await openServices(settings, [...features, ...extras]);
+  const letGo = isCommand ? () => {} : await claimSoleServer(settings);
+  const services = await openServices(settings, [...features, ...extras], SIDE_THREAD).catch((error) => {
+    letGo();
+    throw error;
+  });
   const app = await buildApp(services);
   services.live.relay = await openRelay(services, isCommand);
   const dueWork = createDueWork(services);
@@ -45,7 +52,9 @@ export async function openServer(settings, {extras = [], isCommand} = {}) {
         .store()
         .catch((error) => services.logError(error, 'device uses'));
       await services.live.relay?.close();
+      await services.sideThread.close();
       await services.db.destroy();
+      letGo();
     },
   };
 }

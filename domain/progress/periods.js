@@ -21,6 +21,9 @@ export const periodSchema = (longestDays = LONGEST_PERIOD_DAYS) =>
       error: `Choose a period of at most ${longestDays} days.`,
     });
 
+/** Whether a period is so long that others would feel the server working on it. */
+export const isLongPeriod = ({from, to}) => daysBetween(from, to) > 62;
+
 export const daysEndingOn = (to, length) => ({
   from: addDays(to, 1 - length),
   to,

@@ -162,6 +162,7 @@ test(
       /ENOSPC/,
     );
     await load.more('failed', 20);
+    assert.equal((await server.guest.send('GET', '/health')).status, 503);
     rmSync(filler);
     await load.finish(t);
   },

@@ -5,7 +5,7 @@ export const {useEarningTotalsQuery, useEarningsInfiniteQuery} = api
   .injectEndpoints({
     endpoints: (build) => ({
       earnings: build.infiniteQuery({
-        ...pagedList((month) => ({path: '/earnings', params: {month}})),
+        ...pagedList((month) => ({path: '/earnings', params: {month, paid: true}})),
         providesTags: ['Earning'],
       }),
       earningTotals: build.query({

@@ -1,5 +1,4 @@
 import isEmpty from 'lodash/isEmpty.js';
-import {fieldErrors} from '#domain/fields.js';
 
 /** A refusal with a sentence for the user. `details` join the answer's `error`. */
 export class ApiError extends Error {
@@ -54,11 +53,4 @@ export function tooManyTries(now, resetsAt) {
   const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
   const message = `Too many tries. Try again in ${wait}.`;
   return new ApiError(429, 'too-many-tries', message, {retryAfter});
-}
-
-/** The parsed value, or a 422 that names every bad field. */
-export function parseOrRefuse(schema, value) {
-  const {data, error} = schema.safeParse(value);
-  if (error) throw invalid(fieldErrors(error));
-  return data;
 }

@@ -36,6 +36,7 @@ const VARIABLES = {
     ),
   ),
   FILES_DIR: z.string(),
+  FILE_QUOTA_GB: wholeNumber(1, 100_000),
   S3_URL: address(/^https?$/, 'https://store.example.org/bucket'),
   S3_ACCESS_KEY: z.string(),
   S3_SECRET_KEY: z.string(),
@@ -103,6 +104,7 @@ export function readSettings(environment, {port, host, data, standIn} = {}) {
     tls: env.TLS_CERT_FILE && {cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE},
     trustedProxies: env.TRUSTED_PROXIES,
     filesDir: resolve(env.FILES_DIR ?? `${dataDir}/files`),
+    fileQuotaGb: env.FILE_QUOTA_GB ?? 20,
     s3: env.S3_URL && {
       url: env.S3_URL.replace(/\/$/, ''),
       accessKeyId: env.S3_ACCESS_KEY,

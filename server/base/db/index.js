@@ -17,21 +17,26 @@ export function requireDatabase({databaseUrl, dataDir}) {
 }
 
 // Each driver is loaded only when it is used, which saves start-up time and memory.
-async function dialectFor({databaseUrl, databasePoolSize, dataDir}) {
+async function dialectFor({databaseUrl, databasePoolSize, dataDir}, options) {
   if (databaseUrl) {
     const {postgresDialect} = await import('./postgres.js');
-    return postgresDialect(databaseUrl, databasePoolSize);
+    return postgresDialect(databaseUrl, databasePoolSize, options);
   }
   const {sqliteDialect} = await import('./sqlite.js');
   return sqliteDialect(sqlitePath(dataDir));
 }
 
-export async function openDatabase(settings) {
-  mkdirSync(settings.dataDir, {recursive: true});
+export function makeDataFolder({dataDir}) {
+  mkdirSync(dataDir, {recursive: true});
   // A folder that holds other things is left as it is: our files are private anyway.
-  if (!readdirSync(settings.dataDir).length) chmodSync(settings.dataDir, 0o700);
+  if (!readdirSync(dataDir).length) chmodSync(dataDir, 0o700);
+}
+
+/** Requests need `hasTimeLimits`. Migrations and backups take as long as they take. */
+export async function openDatabase(settings, {hasTimeLimits = false} = {}) {
+  makeDataFolder(settings);
   return new Kysely({
-    dialect: await dialectFor(settings),
+    dialect: await dialectFor(settings, {hasTimeLimits}),
     log: settings.onQuery,
   });
 }

@@ -11,6 +11,8 @@ export const isUniqueViolation = ({code}) =>
 
 export const isDeadlock = ({code}) => code === '40P01';
 
+export const isLockTimeout = ({code}) => code === '55P03';
+
 /** A condition: the folded `column` holds every word of `query`, literally. */
 export function matchesSearch(column, query) {
   // PostgreSQL expects a LIKE to match little, and then sorts every match of a long list.

@@ -2,8 +2,9 @@ import {PostgresAdapter, PostgresDialect, sql} from 'kysely';
 import mapValues from 'lodash/mapValues.js';
 import pg from 'pg';
 import {batched} from './batching/batched.js';
-import {PipeliningDriver} from './batching/pipelining-driver.js';
+import {PipeliningClient, PipeliningDriver} from './batching/pipelining-driver.js';
 import {fromList, listQuery} from './lists.js';
+import {TIME_LIMITS} from './time-limits.js';
 
 const {INT8, NUMERIC} = pg.types.builtins;
 
@@ -61,19 +62,31 @@ class ListAdapter extends PostgresAdapter {
   }
 }
 
-export function postgresDialect(connectionString, poolSize) {
+// Set by statement, since a pooler refuses these as connection parameters.
+const WITH_TIME_LIMITS = {
+  query_timeout: TIME_LIMITS.answerMs,
+  onConnect: (client) =>
+    client.query(`set lock_timeout = ${TIME_LIMITS.lockMs};
+      set statement_timeout = ${TIME_LIMITS.statementMs};
+      set idle_in_transaction_session_timeout = ${TIME_LIMITS.idleTransactionMs}`),
+};
+const BEGIN_WITH_TIME_LIMIT = `begin; set local lock_timeout = ${TIME_LIMITS.lockTryMs}`;
+
+export function postgresDialect(connectionString, poolSize, {hasTimeLimits}) {
   const pool = new pg.Pool({
+    Client: PipeliningClient,
     connectionString,
-    connectionTimeoutMillis: 30_000,
+    connectionTimeoutMillis: TIME_LIMITS.connectMs,
     idleTimeoutMillis: 60_000,
     max: poolSize,
-    pipeline: true,
     types,
+    ...(hasTimeLimits && WITH_TIME_LIMITS),
   });
+  const begin = hasTimeLimits ? BEGIN_WITH_TIME_LIMIT : 'begin';
   // The pool replaces an idle connection that the database closed.
   pool.on('error', () => {});
   return Object.assign(new PostgresDialect({pool}), {
     createAdapter: () => new ListAdapter(),
-    createDriver: () => new PipeliningDriver(pool),
+    createDriver: () => new PipeliningDriver(pool, begin),
   });
 }

@@ -90,6 +90,7 @@ export function sqliteDialect(path) {
   // Without FULL, WAL commits are acknowledged before they reach the disk.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma('secure_delete = ON');
   const statements = new LRUCache({
     max: 1000,
     memoMethod: (text) =>

@@ -1,5 +1,8 @@
 // The database as a whole, for backups and exports.
+import {PassThrough} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
 import {sql} from 'kysely';
+import chunk from 'lodash/chunk.js';
 
 const BATCH = 2000;
 
@@ -18,14 +21,15 @@ export async function tablesOf(db, engine) {
     .filter(Boolean);
 }
 
+const SNAPSHOT = {
+  postgres: sql`begin isolation level repeatable read read only`,
+  sqlite: sql`begin deferred`,
+};
+
 /** Runs `read` on one unchanging view of the database, while others go on writing. */
 export const inSnapshot = (db, engine, read) =>
   db.connection().execute(async (connection) => {
-    const begin =
-      engine === 'postgres'
-        ? sql`begin isolation level repeatable read read only`
-        : sql`begin deferred`;
-    await begin.execute(connection);
+    await SNAPSHOT[engine].execute(connection);
     try {
       return await read(connection);
     } finally {
@@ -33,30 +37,41 @@ export const inSnapshot = (db, engine, read) =>
     }
   });
 
-async function* postgresBatches(snapshot, table) {
-  await sql`declare everything cursor for select * from ${sql.id(table)}`.execute(
-    snapshot,
+/** `inSnapshot` for a `read` that yields texts, as a stream of them. */
+export function readInSnapshot(db, engine, read) {
+  const texts = new PassThrough({objectMode: true, highWaterMark: 1});
+  inSnapshot(db, engine, (snapshot) => pipeline(read(snapshot), texts)).catch(
+    (error) => texts.destroy(error),
   );
+  return texts;
+}
+
+async function* postgresBatches(snapshot, table, {patientId, size}) {
+  const rows = async (statement) => (await statement.execute(snapshot)).rows;
+  const wanted = patientId ? sql`"patientId" = ${patientId}` : sql`true`;
+  await rows(sql`declare everything no scroll cursor for
+    select * from ${sql.id(table)} where ${wanted}`);
   for (;;) {
-    const {rows} = await sql`fetch ${sql.lit(BATCH)} from everything`.execute(
-      snapshot,
-    );
-    if (!rows.length) break;
-    yield rows;
+    const batch = await rows(sql`fetch ${sql.lit(size)} from everything`);
+    if (!batch.length) break;
+    yield batch;
   }
-  await sql`close everything`.execute(snapshot);
+  await rows(sql`close everything`);
 }
 
-async function* sqliteBatches(snapshot, table) {
-  for (let last = 0; ;) {
-    const {rows} = await sql`select rowid as "_rowid", * from ${sql.id(table)}
-      where rowid > ${last} order by rowid limit ${BATCH}`.execute(snapshot);
-    if (!rows.length) break;
-    last = rows.at(-1)._rowid;
-    yield rows.map(({_rowid, ...row}) => row);
+async function* sqliteBatches(snapshot, table, {patientId, size}) {
+  const rows = async (statement) => (await statement.execute(snapshot)).rows;
+  const wanted = patientId ? sql`"patientId" = ${patientId}` : sql`true`;
+  const [{ids}] = await rows(sql`select json_group_array(rowid) as ids
+    from ${sql.id(table)} where ${wanted}`);
+  for (const some of chunk(JSON.parse(ids), size)) {
+    yield rows(sql`select * from ${sql.id(table)}
+      where rowid in (select value from json_each(${JSON.stringify(some)}))`);
   }
 }
 
-/** Every row of a table, a batch at a time. */
-export const batchesOf = (snapshot, engine, table) =>
-  (engine === 'postgres' ? postgresBatches : sqliteBatches)(snapshot, table);
+/** Every row of a table, or one patient's, a batch at a time. */
+export function batchesOf(snapshot, engine, table, options) {
+  const batches = engine === 'postgres' ? postgresBatches : sqliteBatches;
+  return batches(snapshot, table, {size: BATCH, ...options});
+}

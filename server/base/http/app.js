@@ -2,7 +2,7 @@ import {existsSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import compress from '@fastify/compress';
-import helmet from 'helmet';
+import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -10,7 +10,9 @@ import Fastify from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {mountSocket} from './socket.js';
 import {toApiError} from './error-answer.js';
-import {ApiError, notFound} from '../core/errors.js';
+import {ApiError, notFound, tooLarge} from '../core/errors.js';
+import {BODY_LIMITS} from '../core/input.js';
+import {boundUnreadAnswers} from './memory-bounds.js';
 import {mountRoutes} from './routes.js';
 
 const manifest = JSON.parse(
@@ -50,8 +52,11 @@ const UNUSED_SCHEMAS = {
 
 function answerErrors(app, services) {
   app.setErrorHandler((thrown, request, reply) => {
-    const during = `${request.method} ${request.routeOptions.url}`;
-    const error = toApiError(services, thrown, during);
+    const {url, bodyLimit} = request.routeOptions;
+    const error =
+      thrown.code === 'FST_ERR_CTP_BODY_TOO_LARGE'
+        ? tooLarge(`A JSON body may be at most ${bodyLimit / 1_000_000} MB.`)
+        : toApiError(services, thrown, `${request.method} ${url}`);
     if (error.details?.retryAfter) {
       reply.header('retry-after', error.details.retryAfter);
     }
@@ -113,7 +118,9 @@ export async function buildApp(services) {
   const {tls, trustedProxies, browserAppDir} = services.settings;
   const app = Fastify({
     schemaController: UNUSED_SCHEMAS,
-    bodyLimit: 1_000_000,
+    bodyLimit: BODY_LIMITS.bytes,
+    // A client that neither sends nor reads gives up its turns and its answer.
+    connectionTimeout: 2 * 60_000,
     // Long enough for a lesson video, and still an end to a stalled upload.
     requestTimeout: 60 * 60_000,
     trustProxy: trustedProxies ?? false,
@@ -125,11 +132,8 @@ export async function buildApp(services) {
   });
   answerErrors(app, services);
   acceptEmptyBodies(app);
-  // Built once: Fastify's own plugin builds it again for every request.
-  const addSecurityHeaders = helmet(SECURITY_HEADERS);
-  app.addHook('onRequest', (request, reply, done) =>
-    addSecurityHeaders(request.raw, reply.raw, done),
-  );
+  boundUnreadAnswers(app);
+  await app.register(helmet, SECURITY_HEADERS);
   await app.register(multipart);
   await app.register(compress, {global: false});
   await describeApi(app);

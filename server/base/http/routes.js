@@ -3,7 +3,9 @@ import {z} from 'zod';
 import {authenticate} from '../tokens/devices.js';
 import {checkRole, readerOf, writerOf} from '../requests/call.js';
 import {accountOfLink} from '../tokens/links.js';
-import {invalid, notFound, parseOrRefuse} from '../core/errors.js';
+import {invalid, notFound} from '../core/errors.js';
+import {parseOrRefuse} from '../core/input.js';
+import {awaitRoomForBody, endOf} from './memory-bounds.js';
 
 const idempotencyKeyOf = ({headers, account}) => {
   const key = account && headers['idempotency-key'];
@@ -14,13 +16,14 @@ const idempotencyKeyOf = ({headers, account}) => {
 };
 
 // It runs before the body is read, so that a stranger's upload costs nothing.
-const admit = (services, route) => async (request) => {
+const admit = (services, route) => async (request, reply) => {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   request.account =
     route.linkable && request.query.link
       ? await accountOfLink(services, request.url)
       : await authenticate(services, token);
   checkRole(route, request.account);
+  await awaitRoomForBody(services, request, reply);
 };
 
 function callOf(route, request, reply) {
@@ -33,11 +36,12 @@ function callOf(route, request, reply) {
     params,
     request,
     reply,
+    answerEnded: () => endOf(reply),
     idempotencyKey: idempotencyKeyOf(request),
     // A group's calls can run twice, and bad input must be refused both times.
     readInput: memoize(() => ({
       query: route.query && parseOrRefuse(route.query, request.query),
-      body: route.body && parseOrRefuse(route.body, request.body ?? {}),
+      body: route.body && parseOrRefuse(route.body, request.body ?? {}, route.limits),
     })),
   };
 }
@@ -65,6 +69,7 @@ export function mountRoutes(app, services) {
       method: route.method,
       url: `/api${route.path}`,
       schema: documentation(route),
+      bodyLimit: route.limits?.bytes,
       compress: route.compressed ? {encodings: ['gzip']} : false,
       onRequest: route.role === 'guest' ? [] : admit(services, route),
       async handler(request, reply) {

@@ -6,7 +6,8 @@ import {checkRole, writerOf} from '../requests/call.js';
 import {Context} from '../requests/context.js';
 import {throttle} from '../requests/tries.js';
 import {toApiError} from './error-answer.js';
-import {invalid, parseOrRefuse} from '../core/errors.js';
+import {invalid} from '../core/errors.js';
+import {parseOrRefuse} from '../core/input.js';
 import {REVOKED} from '../live/live.js';
 
 const LARGEST_FRAME = 128 * 1024;

@@ -1,9 +1,15 @@
 // Carries socket frames between processes by LISTEN and NOTIFY.
+import {Socket} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
+import {TIME_LIMITS} from '../db/time-limits.js';
 
 const CHANNEL = 'remote_rehab_frames';
 const RETRY_MS = 500;
+const HEARTBEAT_MS = 2000;
+// A frozen listener would keep PostgreSQL from clearing its queue of notifications.
+const END_WHEN_SILENT = `select set_config(name, '30s', false) from pg_settings
+  where name = 'idle_session_timeout'`;
 const PAUSE_MS = 20;
 const MOST_WAITING = 100_000;
 // A payload must stay under 8,000 bytes.
@@ -28,25 +34,47 @@ function reassemble(client, deliver) {
   });
 }
 
+/** Ends a connection unless the function returned is called now and then. */
+function endWhenUnheard(socket) {
+  const silence = Object.assign(new Error('No answer.'), {code: 'ETIMEDOUT'});
+  const timer = setTimeout(() => socket.destroy(silence), TIME_LIMITS.connectMs);
+  socket.once('close', () => clearTimeout(timer));
+  return () => timer.refresh();
+}
+
 export async function postgresRelay({settings, live, logError}) {
   let client = null;
+  let heardOn;
   let isClosed = false;
   let waiting = [];
   let sending = Promise.resolve();
 
   async function connect() {
+    const socket = new Socket();
     const next = new pg.Client({
       connectionString: settings.databaseUrl,
-      keepAlive: true,
+      stream: () => socket,
     });
     next.on('error', (error) => logError(error, 'frame relay'));
-    await next.connect();
-    const {rows} = await next.query('select pg_backend_pid() as id');
-    next.ownProcessId = rows[0].id;
-    reassemble(next, (frames) => live.deliver(frames));
-    await next.query(`listen ${CHANNEL}`);
+    const heard = endWhenUnheard(socket);
+    try {
+      await next.connect();
+      const {rows} = await next.query('select pg_backend_pid() as id');
+      next.ownProcessId = rows[0].id;
+      reassemble(next, (frames) => live.deliver(frames));
+      await next.query(END_WHEN_SILENT);
+      await next.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      socket.destroy();
+      throw error;
+    }
     next.once('end', reconnect);
     client = next;
+    heardOn = heard;
+  }
+
+  async function beat() {
+    await client?.query(`listen ${CHANNEL}`).then(heardOn, () => {});
   }
 
   async function reconnect() {
@@ -78,9 +106,11 @@ export async function postgresRelay({settings, live, logError}) {
   }
 
   await connect();
+  const heartbeat = setInterval(() => (sending = sending.then(beat)), HEARTBEAT_MS);
   return {
     send,
     async close() {
+      clearInterval(heartbeat);
       await sending;
       isClosed = true;
       await sending;

@@ -2,7 +2,8 @@
 import {recordAudit} from '../audit/trail.js';
 import {ApiError, forbidden, unverified} from '../core/errors.js';
 import {inGroups} from '../db/batching/groups.js';
-import {Context, transact} from './context.js';
+import {isLockTimeout} from '../db/portable.js';
+import {Context, lockDeadline, transact} from './context.js';
 import {claimKey, earlierUse, keepAnswer} from './idempotency.js';
 import {loadScope, requestLock} from './scope.js';
 
@@ -16,43 +17,86 @@ function checkVerified({verified}, account) {
 }
 
 // Scope comes first, so that a stranger hears 404 whatever they sent.
-async function handleInScope(ctx, route) {
+async function enterScope(ctx, route) {
   checkVerified(route, ctx.account);
   // A route's own first read shares a round trip with the lock and the scope.
   [ctx.preloaded] = await Promise.all([
     route.preload?.(ctx),
     loadScope(ctx, route),
   ]);
-  return route.handle(Object.assign(ctx, ctx.readInput()));
+  Object.assign(ctx, ctx.readInput());
+}
+
+const inTurn = (turns, {account}, work) =>
+  account ? turns.take(account.id, work) : work();
+
+const isHeavy = ({heavy}, {query}) =>
+  typeof heavy === 'function' ? heavy(query) : heavy;
+
+async function readAside(ctx, route) {
+  const {turns, sideThread} = ctx.services;
+  await turns.heavyAnswers.hold(ctx.account.id, ctx.answerEnded());
+  return inTurn(turns.heavyReads, ctx, () =>
+    ctx.reply.raw.destroyed ? undefined : sideThread.handle(ctx, route),
+  );
 }
 
 /** Returns the function that answers a call to a route that only reads. */
 export const readerOf = (services, route) => async (call) => {
   const ctx = new Context(services, services.db, call);
-  const answer = await handleInScope(ctx, route);
+  const {answer, isAside} = await inTurn(services.turns.reads, call, async () => {
+    await enterScope(ctx, route);
+    if (isHeavy(route, ctx)) return {isAside: true};
+    return {answer: await route.handle(ctx)};
+  });
+  const sent = isAside ? await readAside(ctx, route) : answer;
   await services.readTrail.record(ctx, route.action);
-  return answer;
+  return sent;
 };
 
 async function writeOnce(ctx, route) {
   const earlier = await claimKey(ctx);
   if (earlier) return earlier.answer ?? undefined;
   if (ctx.account && route.lock !== false) await requestLock(ctx);
-  const answer = await handleInScope(ctx, route);
+  await enterScope(ctx, route);
+  const answer = await route.handle(ctx);
   await keepAnswer(ctx, answer);
   if (ctx.audited.size) await recordAudit(ctx, route.action, [...ctx.audited]);
   return answer;
 }
 
-/**
- * Returns the function that answers a call to a route that writes. A `grouped`
- * route's calls interleave in one transaction, so the lock does not order them.
- */
-export function writerOf(services, route) {
+const caseloadOf = ({account}) => account.therapistId ?? account.id;
+
+/** A `grouped` route's calls interleave in one transaction, so the lock does not order them. */
+function committerOf(services, route) {
+  const {caseloads} = services.turns;
   const work = (ctx) => writeOnce(ctx, route);
-  const commit = route.grouped
-    ? inGroups((shared) => transact(services, {}, shared), work)
-    : (call) => transact(services, call, work);
+  function alone(call, giveUpAt) {
+    const commit = () => transact(services, call, work, {giveUpAt});
+    if (!call.account || route.lock === false) return commit();
+    return caseloads.take(caseloadOf(call), commit);
+  }
+  if (!route.grouped) return alone;
+
+  const inGroup = inGroups(
+    (shared) => transact(services, {}, shared, {giveUpAt: 0}),
+    work,
+  );
+  // A caseload whose lock is taken waits by itself, and holds up no group.
+  return async (call, giveUpAt) => {
+    if (caseloads.isBusy(caseloadOf(call))) return alone(call, giveUpAt);
+    try {
+      return await inGroup(call, caseloadOf(call));
+    } catch (error) {
+      if (!isLockTimeout(error)) throw error;
+      return alone(call, giveUpAt);
+    }
+  };
+}
+
+/** Returns the function that answers a call to a route that writes. */
+export function writerOf(services, route) {
+  const commit = committerOf(services, route);
   return async (call) => {
     if (route.prepare && call.idempotencyKey) {
       const earlier = await earlierUse(services.db, call);
@@ -62,7 +106,10 @@ export function writerOf(services, route) {
     call.prepared = await route.prepare?.(
       new Context(services, services.db, {...call, ...call.readInput()}),
     );
-    const answer = await commit(call);
+    const giveUpAt = lockDeadline();
+    const answer = await inTurn(services.turns.writes, call, () =>
+      commit(call, giveUpAt),
+    );
     // A refusal that is returned, not thrown, keeps its writes: a counted wrong try.
     if (answer instanceof ApiError) throw answer;
     return answer;

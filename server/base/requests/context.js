@@ -1,4 +1,6 @@
-import {isDeadlock} from '../db/portable.js';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {isDeadlock, isLockTimeout} from '../db/portable.js';
+import {TIME_LIMITS} from '../db/time-limits.js';
 import {Feed} from '../sync/feed.js';
 
 export const EVERY_THERAPIST = 'therapists';
@@ -38,10 +40,11 @@ export class Context {
 
 /** What a handler inside a transaction is given. */
 class WriteContext extends Context {
-  constructor(services, db, call, {feed = new Feed(db), frames = []} = {}) {
+  constructor(services, db, call, {feed = new Feed(db), frames = [], lastSteps = []} = {}) {
     super(services, db, call);
     this.feed = feed;
     this.frames = frames;
+    this.lastSteps = lastSteps;
   }
 
   /** The context of another call in this same transaction. */
@@ -74,6 +77,11 @@ class WriteContext extends Context {
     this.frames.push({to: EVERY_THERAPIST, event, data, key});
   }
 
+  /** Runs `step` between the commit and the answer. Its failure is only logged. */
+  afterCommit(step) {
+    this.lastSteps.push(step);
+  }
+
   async announce(name, payload) {
     for (const listener of this.services.registry.listeners[name] ?? []) {
       await listener(this, payload);
@@ -81,20 +89,37 @@ class WriteContext extends Context {
   }
 }
 
-/** Runs `work` in one transaction, and sends its socket frames once that commits. */
-export async function transact(services, call, work, retries = 3) {
+async function transactOnce(services, call, work) {
   let ctx;
-  try {
-    const result = await services.db.transaction().execute(async (db) => {
-      ctx = new WriteContext(services, db, call);
-      const answer = await work(ctx);
-      for (const id of await ctx.feed.write()) ctx.emit(id, 'changed');
-      return answer;
-    });
-    services.live.publish(ctx.frames);
-    return result;
-  } catch (error) {
-    if (!isDeadlock(error) || retries === 0) throw error;
-    return transact(services, call, work, retries - 1);
+  const result = await services.db.transaction().execute(async (db) => {
+    ctx = new WriteContext(services, db, call);
+    const answer = await work(ctx);
+    for (const id of await ctx.feed.write()) ctx.emit(id, 'changed');
+    return answer;
+  });
+  services.live.publish(ctx.frames);
+  for (const step of ctx.lastSteps) {
+    await step().catch((error) => services.logError(error, 'after a commit'));
+  }
+  return result;
+}
+
+/** The `giveUpAt` of a transaction that is asked for now. */
+export const lockDeadline = () => performance.now() + TIME_LIMITS.lockMs;
+
+/**
+ * Runs `work` in one transaction, and sends its socket frames once that commits.
+ * If a lock is held elsewhere it runs again, until `giveUpAt`. Between tries it
+ * holds no connection, so those that it does not concern go on.
+ */
+export async function transact(services, call, work, {giveUpAt = lockDeadline()} = {}) {
+  for (let pauseMs = 25; ; pauseMs = Math.min(pauseMs * 2, 1000)) {
+    try {
+      return await transactOnce(services, call, work);
+    } catch (error) {
+      const isAboutLock = isLockTimeout(error) || isDeadlock(error);
+      if (!isAboutLock || performance.now() >= giveUpAt) throw error;
+    }
+    await sleep(pauseMs * (0.5 + Math.random()));
   }
 }

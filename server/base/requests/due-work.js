@@ -5,15 +5,18 @@ import {transact} from './context.js';
 
 const JOB_PAUSE_MS = 1000;
 
-async function runJob(services, job, signal) {
+async function runJob(services, job, {signal, giveUpAt} = {}) {
   const therapistIds = await job.due(services.db, services.clock.now());
   const failures = [];
   for (const therapistId of new Set(therapistIds)) {
     if (signal?.aborted) break;
-    await transact(services, {}, async (ctx) => {
+    const work = async (ctx) => {
       if (job.lock !== false) await ctx.lock(therapistId);
       await job.run(ctx, therapistId);
-    }).catch((error) => failures.push(error));
+    };
+    await transact(services, {}, work, {giveUpAt}).catch((error) =>
+      failures.push(error),
+    );
     // SQLite answers without yielding, and requests must get their turn.
     await new Promise(setImmediate);
   }
@@ -34,9 +37,11 @@ function repeatAll(services, signal) {
     }
   };
   const {jobs, chores} = services.registry;
+  // A locked caseload is left for the next round.
+  const options = {signal, giveUpAt: 0};
   return Promise.all([
     ...jobs.map((job) =>
-      repeat(job.name, JOB_PAUSE_MS, () => runJob(services, job, signal)),
+      repeat(job.name, JOB_PAUSE_MS, () => runJob(services, job, options)),
     ),
     ...chores.map((chore) =>
       repeat(chore.name, chore.seconds * 1000, () => chore.run(services)),

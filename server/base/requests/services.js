@@ -1,3 +1,4 @@
+import {mkdir} from 'node:fs/promises';
 import {DeviceUses} from '../tokens/device-uses.js';
 import {ReadTrail} from '../audit/trail.js';
 import {engineOf, openDatabase} from '../db/index.js';
@@ -8,6 +9,8 @@ import {Live} from '../live/live.js';
 import {createClock} from '../core/clock.js';
 import {OperatorError} from '../core/operator-error.js';
 import {createRegistry} from '../core/registry.js';
+import {SideThread} from './side-thread.js';
+import {createTurns} from './turns.js';
 
 const DEFAULT_CURRENCY = 'EUR';
 
@@ -42,17 +45,29 @@ async function claimDatabase(db, {standIn, currency}) {
   return stored;
 }
 
+/** Once there are files, a folder that is not there was lost, and health must say so. */
+async function makeFirstFilesFolder(db, {s3, filesDir}) {
+  const file = await db.selectFrom('files').select('id').limit(1).executeTakeFirst();
+  if (!s3 && !file) await mkdir(filesDir, {recursive: true, mode: 0o700});
+}
+
+async function upgrade(settings) {
+  const db = await openDatabase(settings);
+  await migrate(db, engineOf(settings)).finally(() => db.destroy());
+}
+
 /** Opens all that features stand on. Without `standIn`, either kind of database opens. */
-export async function openServices(given, features) {
-  const db = await openDatabase(given);
+export async function openServices(given, features, sideThreadEntry) {
+  await upgrade(given);
+  const db = await openDatabase(given, {hasTimeLimits: true});
   try {
-    await migrate(db, engineOf(given));
     const {mode, currency, heldAt} = await claimDatabase(db, given);
     const settings = {
       ...given,
       standIn: mode === 'stand-in',
       currency,
     };
+    await makeFirstFilesFolder(db, settings);
     const logError = errorLogger(settings);
     return {
       db,
@@ -63,7 +78,9 @@ export async function openServices(given, features) {
       live: new Live(),
       readTrail: new ReadTrail(),
       registry: createRegistry(features),
+      sideThread: new SideThread(sideThreadEntry, settings),
       storage: await openStorage(settings),
+      turns: createTurns(),
     };
   } catch (error) {
     await db.destroy();

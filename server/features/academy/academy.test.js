@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
-import {readFile} from 'node:fs/promises';
 import {after, before, test} from 'node:test';
 import {PHOTO} from '../../testing/people.js';
 import {startTestServer} from '../../testing/server.js';
+import {VIDEO} from '../../testing/video.js';
 
-const VIDEO = await readFile(
-  new URL('../../stand-in/sample/lesson.mp4', import.meta.url),
-);
 const aLesson = (videoUrl = 'https://example.org/1.mp4') => ({
   title: 'Week one',
   videoUrl,

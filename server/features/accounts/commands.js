@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {email as emailField} from '#domain/accounts/schemas.js';
 import {transact} from '../../base/requests/context.js';
 import {OperatorError} from '../../base/core/operator-error.js';
-import {parseOrRefuse} from '../../base/core/errors.js';
+import {parseOrRefuse} from '../../base/core/input.js';
 import {hashPassword, replacePassword} from './passwords.js';
 import {createAccount, findAccount} from './store.js';
 

@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {page, pageQuery} from '../../base/http/paging.js';
 import {exportPatient} from './export.js';
 
@@ -33,10 +34,12 @@ export default {
     {
       method: 'GET',
       path: '/patients/:id/export',
-      summary: "The patient's whole record, as JSON",
+      summary: "The patient's whole record, as JSON or in a ZIP with its photos",
       role: 'therapist',
       owns: 'patients',
       linkable: true,
+      heavy: true,
+      query: z.object({photos: z.stringbool('Use true or false.').optional()}),
       handle: exportPatient,
     },
   ],

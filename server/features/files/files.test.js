@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import {randomBytes} from 'node:crypto';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {PHOTO} from '../../testing/people.js';
 import {startTestServer} from '../../testing/server.js';
+import {VIDEO} from '../../testing/video.js';
 
 const server = await startTestServer();
 const therapist = await server.register();
@@ -19,10 +19,6 @@ const refusalOf = (bytes, type) =>
   therapist
     .upload(bytes, type)
     .then(assert.fail, ({status, refusal}) => `${status} ${refusal.message}`);
-const MP4 = Buffer.concat([
-  Buffer.from('\0\0\0\x18ftypisom\0\0\0\0isomavc1', 'latin1'),
-  randomBytes(5000),
-]);
 
 test('a photo is turned upright, loses its location and gets a thumbnail', async () => {
   const sideways = await canvas(1200, 600)
@@ -61,6 +57,16 @@ test('a photo past a limit is refused with that limit', async () => {
   assert.match(await refusalOf(vast), /^413 .*100 megapixels/);
 });
 
+test('a photo that could only be decoded whole is refused if that takes too much', async () => {
+  const small = await canvas(16, 16)
+    .jpeg({progressive: true, chromaSubsampling: '4:4:4'})
+    .toBuffer();
+  await therapist.upload(small);
+  const frame = small.indexOf(Buffer.of(0xff, 0xc2));
+  for (const side of [5, 7]) small.writeUInt16BE(10_000, frame + side);
+  assert.match(await refusalOf(small), /^413 .*not progressive/);
+});
+
 test('a licence photo opens for its owner and reviewers only', async () => {
   const owner = await server.pendingTherapist();
   const {licencePhotoUrl} = await owner.get('/me');
@@ -86,23 +92,23 @@ test('a licence photo opens for its owner and reviewers only', async () => {
 
 test('a video that is sent without a type is known by its name', async () => {
   const form = new FormData();
-  form.append('file', new Blob([MP4]), 'Lesson.MP4');
+  form.append('file', new Blob([VIDEO]), 'Lesson.MP4');
   assert.equal((await therapist.post('/files', form)).kind, 'video');
 });
 
 test('a video is served in ranges', async () => {
-  const url = await therapist.upload(MP4, 'video/mp4');
+  const url = await therapist.upload(VIDEO, 'video/mp4');
   const part = (range) => therapist.send('GET', url, undefined, {range});
   const first = await part('bytes=0-1');
   assert.deepEqual(
     [first.status, first.headers.get('content-range')],
-    [206, `bytes 0-1/${MP4.length}`],
+    [206, `bytes 0-1/${VIDEO.length}`],
   );
   assert.deepEqual(
     Buffer.from((await part('bytes=-100')).body),
-    MP4.subarray(-100),
+    VIDEO.subarray(-100),
   );
-  assert.equal((await part('bytes=9000-')).status, 416);
+  assert.equal((await part('bytes=900000-')).status, 416);
 });
 
 test('a link opens one path, for a while, and ends with its token', async () => {

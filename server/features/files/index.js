@@ -2,20 +2,12 @@ import parseRange from 'range-parser';
 import {z} from 'zod';
 import {oneOf} from '#domain/fields.js';
 import {ApiError, notFound} from '../../base/core/errors.js';
+import {mayRead} from './access.js';
 import {discardUnused, removeDiscarded} from './removal.js';
 import {fileUrl, thumbnailKey} from './store.js';
 import {receiveUpload, removeAbandonedUploads} from './upload.js';
 
 const EVERYONE = ['therapist', 'patient', 'reviewer'];
-
-async function mayRead(ctx, file) {
-  if (file.discardedAt) return false;
-  if (file.ownerId === ctx.account.id) return true;
-  for (const rule of ctx.services.registry.fileRules) {
-    if (await rule(ctx, {...file, url: fileUrl(file.id)})) return true;
-  }
-  return false;
-}
 
 function askedRange({request, reply}, bytes) {
   const ranges = parseRange(bytes, request.headers.range ?? '');

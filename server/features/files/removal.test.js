@@ -7,11 +7,12 @@ import {anExercise, aPlan} from '#domain/plans/testing/items.js';
 import {anActivity} from '../../testing/activities.js';
 import {PHOTO} from '../../testing/people.js';
 import {startTestServer} from '../../testing/server.js';
+import {VIDEO} from '../../testing/video.js';
 import {discardUnused, removeDiscarded} from './removal.js';
 import {fileIdOf, fileUrl} from './store.js';
 
 const START = '2027-01-10T12:00:00.000Z';
-const MP4 = Buffer.from('\0\0\0\x18ftypisom\0\0\0\0isomavc1', 'latin1');
+
 const server = await startTestServer();
 await server.pauseDueWork();
 beforeEach(() => server.clock(START));
@@ -93,11 +94,11 @@ test('whatever is in use stays, also when it was named late', async () => {
     attachment: await therapist.upload(PHOTO),
     chat: await companion.upload(PHOTO),
     cover: await reviewer.upload(PHOTO),
-    lesson: await reviewer.upload(MP4, 'video/mp4'),
-    draft: await therapist.upload(MP4, 'video/mp4'),
-    unsentDraft: await therapist.upload(MP4, 'video/mp4'),
+    lesson: await reviewer.upload(VIDEO, 'video/mp4'),
+    draft: await therapist.upload(VIDEO, 'video/mp4'),
+    unsentDraft: await therapist.upload(VIDEO, 'video/mp4'),
   };
-  const neverPublished = await reviewer.upload(MP4, 'video/mp4');
+  const neverPublished = await reviewer.upload(VIDEO, 'video/mp4');
   await choresOnDays(0, 89);
 
   await therapist.post(`${path}/attachments`, {url: urls.attachment});

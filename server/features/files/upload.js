@@ -1,10 +1,11 @@
 import {createWriteStream, openAsBlob, statSync} from 'node:fs';
-import {mkdir, readdir, rm} from 'node:fs/promises';
+import {access, mkdir, readdir, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {newId} from '../../base/core/ids.js';
 import {throttle} from '../../base/requests/tries.js';
 import {forbidden, invalid, tooLarge} from '../../base/core/errors.js';
+import {requireRoomFor} from './quota.js';
 import {storageKeys} from './store.js';
 
 const MB = 1024 * 1024;
@@ -13,12 +14,6 @@ const VIDEO_LIMITS = {
   reviewer: {bytes: 2048 * MB - 1, sentence: 'A video may be at most 2 GB.'},
   therapist: {bytes: 200 * MB, sentence: 'A video may be at most 200 MB.'},
 };
-const VIDEO_TYPES = [
-  'video/mp4',
-  'video/quicktime',
-  'video/webm',
-  'video/x-m4v',
-];
 // Tools such as curl name no type for a video.
 const VIDEO_NAME = /\.(mp4|m4v|mov|webm)$/i;
 const FORM_OVERHEAD = 16 * 1024;
@@ -37,6 +32,11 @@ export async function removeAbandonedUploads({settings}) {
     const file = statSync(path, {throwIfNoEntry: false});
     if (Date.now() - file?.mtimeMs > ABANDONED_AFTER_MS) await rm(path);
   }
+}
+
+// Making it anew would hide from the health check that the earlier files are gone.
+async function requireFilesFolder({s3, filesDir}) {
+  if (!s3) await access(filesDir);
 }
 
 async function filePart(request) {
@@ -72,17 +72,14 @@ async function readPhoto(path) {
 }
 
 async function readVideo(path) {
-  const {fileTypeFromFile} = await import('file-type');
-  const type = await fileTypeFromFile(path);
-  if (!VIDEO_TYPES.includes(type?.mime)) {
-    throw invalid({file: 'This is not an MP4, QuickTime or WebM video.'});
-  }
-  const blobs = [await openAsBlob(path)];
-  return {kind: 'video', contentType: type.mime, blobs};
+  const {cleanVideo} = await import('./video/index.js');
+  const contentType = await cleanVideo(path);
+  return {kind: 'video', contentType, blobs: [await openAsBlob(path)]};
 }
 
 // The row comes first, as discarded, so that bytes which a failure leaves behind are removed.
-async function store({db, account, services}, id, {blobs, ...content}) {
+async function store(ctx, id, {blobs, ...content}) {
+  const {db, account, services} = ctx;
   const now = services.clock.now();
   const file = {
     id,
@@ -94,6 +91,11 @@ async function store({db, account, services}, id, {blobs, ...content}) {
     discardedAt: now,
   };
   await db.insertInto('files').values(file).execute();
+  // Counted with its own row, so that uploads at one time cannot all slip in.
+  await requireRoomFor(ctx).catch(async (error) => {
+    await db.deleteFrom('files').where('id', '=', id).execute();
+    throw error;
+  });
   await Promise.all(
     storageKeys(file).map((key, index) =>
       services.storage.put(key, blobs[index]),
@@ -114,14 +116,17 @@ export async function receiveUpload(ctx) {
   const path = join(uploadsFolder(settings), id);
   try {
     if (!limit) throw forbidden('This account may upload photos only.');
-    if (request.headers['content-length'] > limit.bytes + FORM_OVERHEAD) {
-      throw tooLarge(limit.sentence);
-    }
+    const declared = (request.headers['content-length'] ?? 0) - FORM_OVERHEAD;
+    if (declared > limit.bytes) throw tooLarge(limit.sentence);
+    if (isVideo) await requireRoomFor(ctx, Math.max(declared, 0));
+    await requireFilesFolder(settings);
     await mkdir(uploadsFolder(settings), {recursive: true});
     const spool = createWriteStream(path, {mode: 0o600});
     await pipeline(part.file, refusingPast(limit), spool).catch(
       refuseBrokenForm,
     );
+    // The client now waits in silence, and a large video takes long to store.
+    request.raw.socket.setTimeout?.(0);
     const read = isVideo ? readVideo : readPhoto;
     return await store(ctx, id, await read(path));
   } catch (error) {

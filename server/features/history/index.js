@@ -1,5 +1,5 @@
 import {timelineFilterSchema} from '#domain/history/timeline.js';
-import {periodSchema} from '#domain/progress/periods.js';
+import {isLongPeriod, periodSchema} from '#domain/progress/periods.js';
 import {pageQuery} from '../../base/http/paging.js';
 import {eraseHistory} from './record.js';
 import {printSummary} from './summary.js';
@@ -24,6 +24,7 @@ export default {
       owns: 'patients',
       linkable: true,
       query: periodSchema(),
+heavy: isLongPeriod,
       handle: printSummary,
     },
   ],

@@ -2,16 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {aPlan, anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {PHOTO} from '../../testing/people.js';
+import {VIDEO} from '../../testing/video.js';
 import {refusalOf, startClinic} from './testing/clinic.js';
 
 const {server, therapist, admit} = await startClinic();
-
-// The opening box of an MP4 file, which is what the server checks.
-const VIDEO = Buffer.concat([
-  Buffer.from('00000018', 'hex'),
-  Buffer.from('ftypisom\0\0\0\0isommp41'),
-  Buffer.alloc(64),
-]);
 
 async function syncedOf(account, wanted) {
   const {changes} = await account.get('/sync');

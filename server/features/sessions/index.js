@@ -1,5 +1,5 @@
 import {calendarDate} from '#domain/fields.js';
-import {periodSchema} from '#domain/progress/periods.js';
+import {isLongPeriod, periodSchema} from '#domain/progress/periods.js';
 import {
   acknowledgementSchema,
   deviceRunSchema,
@@ -106,6 +106,7 @@ const therapistRoutes = [
     summary: 'Sessions, pain and electrotherapy by day, week and item',
     owns: 'patients',
     query: periodSchema(),
+heavy: isLongPeriod,
     handle: ({db, record, query}) => progressOfPatient(db, record, query),
   },
   {

@@ -1,8 +1,9 @@
-import {sql} from 'kysely';
+import {eraseFromDisk, erasureChores} from '../../base/db/erasure.js';
 import {oldestLiveUse} from '../../base/tokens/devices.js';
 import {forgetOldLinks} from '../../base/tokens/links.js';
 import {deliverSignals} from '../../base/live/sqlite-relay.js';
 import {forgetOldKeys} from '../../base/requests/idempotency.js';
+import {healthRoute} from './health.js';
 
 async function forgetExpired({db, clock, settings}) {
   // The stand-in's clock can go back to when these were still alive.
@@ -18,20 +19,14 @@ async function forgetExpired({db, clock, settings}) {
 }
 
 export default {
-  routes: [
-    {
-      method: 'GET',
-      path: '/health',
-      summary: 'Whether the server and its database answer',
-      role: 'guest',
-      async handle({db}) {
-        await sql`select 1 from installation limit 1`.execute(db);
-        return {status: 'ok'};
-      },
-    },
-  ],
+  routes: [healthRoute],
+  listeners: {
+    'patient-deleting': eraseFromDisk,
+    'account-deleting': eraseFromDisk,
+  },
   chores: [
     deliverSignals,
+    ...erasureChores,
     {
       name: 'device uses',
       seconds: 1,

@@ -68,3 +68,14 @@ test('bad input in a shared transaction is refused with its field', async () => 
     );
   }
 });
+
+test('sessions that arrive at once share commits and statements', async () => {
+  // Open connections, so that the posts do arrive at once.
+  await Promise.all(patients.map(() => server.guest.get('/health')));
+  const queries = await server.queriesDuring(() =>
+    Promise.all(patients.map((patient) => post(patient, '2027-01-05'))),
+  );
+  const inserts = queries.filter((sql) => /^insert into "sessions"/.test(sql));
+  assert.ok(inserts.length > 0);
+  assert.ok(inserts.length <= patients.length * 0.75, `${inserts.length}`);
+});

@@ -1,5 +1,7 @@
 // Kysely's own driver waits for each answer before it sends the next statement.
 // This one can send several in one packet, which PostgreSQL runs in order.
+import {createHash} from 'node:crypto';
+import {Socket} from 'node:net';
 import {CompiledQuery} from 'kysely';
 import pg from 'pg';
 
@@ -8,7 +10,6 @@ const MOST_PREPARED_PARAMETERS = 30;
 // A long run of writes, such as a restore, must not pile up in memory.
 const MOST_UNANSWERED = 12;
 
-const BEGIN = {...CompiledQuery.raw('begin'), isPipelined: true};
 const COMMIT = CompiledQuery.raw('commit');
 const ROLLBACK = CompiledQuery.raw('rollback');
 
@@ -16,6 +17,18 @@ const resultOf = ({rows, rowCount}) => ({
   rows,
   numAffectedRows: BigInt(rowCount ?? 0),
 });
+
+// Behind a pooler, a name can reach a session where another client prepared it.
+const nameFor = (text) => createHash('sha256').update(text).digest('base64url');
+
+/** A client on a socket of our own, whose writes can be held back and sent as one. */
+export class PipeliningClient extends pg.Client {
+  constructor(config) {
+    const socket = new Socket();
+    super({...config, pipeline: true, stream: () => socket});
+    this.socket = socket;
+  }
+}
 
 class Connection {
   #names = new Map();
@@ -39,14 +52,14 @@ class Connection {
         parameters.length <= MOST_PREPARED_PARAMETERS &&
         this.#names.size < MOST_PREPARED);
     if (isWorthNaming && !this.#names.has(sql)) {
-      this.#names.set(sql, `s${this.#names.size}`);
+      this.#names.set(sql, nameFor(sql));
     }
     return this.#names.get(sql);
   }
 
   #hold() {
     if (this.#flushing) return;
-    this.client.connection.stream.cork();
+    this.client.socket.cork();
     this.#flushing = setImmediate(() => this.#flush());
   }
 
@@ -54,13 +67,15 @@ class Connection {
     if (!this.#flushing) return;
     clearImmediate(this.#flushing);
     this.#flushing = null;
-    this.client.connection.stream.uncork();
+    this.client.socket.uncork();
   }
 
   #send(query) {
-    // Given its options as an object, pg spends longer copying them than sending.
-    const statement = new pg.Query(query.sql, query.parameters);
-    statement.name = this.#nameOf(query);
+    const statement = {
+      text: query.sql,
+      values: query.parameters,
+      name: this.#nameOf(query),
+    };
     const {transaction} = this;
     this.#unanswered++;
     return new Promise((resolve, reject) =>
@@ -90,10 +105,12 @@ class Connection {
 
 export class PipeliningDriver {
   #pool;
+  #begin;
   #connections = new WeakMap();
 
-  constructor(pool) {
+  constructor(pool, begin) {
     this.#pool = pool;
+    this.#begin = {...CompiledQuery.raw(begin), isPipelined: true};
   }
 
   async init() {}
@@ -108,7 +125,7 @@ export class PipeliningDriver {
 
   async beginTransaction(connection) {
     connection.transaction = {};
-    await connection.executeQuery(BEGIN);
+    await connection.executeQuery(this.#begin);
   }
 
   async commitTransaction(connection) {

@@ -75,6 +75,20 @@ describe(
       ]);
     });
 
+    test('are named by their text, as sessions behind a pooler need', async () => {
+      const namesAfter = (...numbers) =>
+        inTransaction(async (transaction) => {
+          for (const number of numbers) {
+            await sql`select ${'x'}::text, ${sql.lit(number)}`.execute(transaction);
+          }
+          const {rows} = await sql`select name from pg_prepared_statements
+            where statement like 'select $1::text%' order by statement`.execute(transaction);
+          return rows;
+        });
+      const [first, second] = await Promise.all([namesAfter(1, 2), namesAfter(2, 1)]);
+      assert.deepEqual([first.length, first], [2, second]);
+    });
+
     test('work later, if they were first sent behind a failure', async () => {
       const noted = (id) => [{note: 'new', id}];
       const failing = inTransaction(async (transaction) => {

@@ -1,0 +1,1 @@
+create index "filesByOwner" on files ("ownerId");
