@@ -28,7 +28,11 @@ async function openRelay(services, isCommand) {
 export async function openServer(settings, {extras = [], isCommand} = {}) {
   if (!isCommand) refusePlainHttp(settings);
   const letGo = isCommand ? () => {} : await claimSoleServer(settings);
-  const services = await openServices(settings, [...features, ...extras], SIDE_THREAD).catch((error) => {
+  const services = await openServices(
+    settings,
+    [...features, ...extras],
+    SIDE_THREAD,
+  ).catch((error) => {
     letGo();
     throw error;
   });

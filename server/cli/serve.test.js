@@ -37,20 +37,28 @@ test('the real server has no stand-in routes, and no SMS without a gateway', asy
   assert.equal((await guest.send('POST', '/auth/verify', code)).status, 422);
 });
 
+async function databaseLeftBy(t, command) {
+  const owner = await startServerProcess({command});
+  t.after(owner.stop);
+  await owner.kill();
+  return owner.database;
+}
+
 test("each server refuses the other's database", async (t) => {
+  const real = await databaseLeftBy(t, ['serve']);
+  await refusal(['stand-in', '--reset', '--port', '0'], {}, real);
   assert.match(
-    await refusal(['stand-in', '--port', '0']),
+    await refusal(['stand-in', '--port', '0'], {}, real),
     /belongs to "remote-rehab serve"/,
   );
-  await refusal(['stand-in', '--reset', '--port', '0']);
-  assert.ok(await guest.get('/health'));
-  const standIn = await startServerProcess();
-  t.after(standIn.stop);
-  const message = await refusal(['serve', '--port', '0'], {}, standIn.database);
-  assert.match(message, /belongs to "remote-rehab stand-in"/);
+  const sample = await databaseLeftBy(t, ['stand-in', '--empty']);
+  assert.match(
+    await refusal(['serve', '--port', '0'], {}, sample),
+    /belongs to "remote-rehab stand-in"/,
+  );
 });
 
-test('a bad setting is named', async () => {
+test('a bad setting is named', async (t) => {
   const message = await refusal(['serve'], {
     PORT: 'http',
     SMTP_URL: 'mail.example.org',
@@ -61,7 +69,11 @@ test('a bad setting is named', async () => {
     /^TLS_CERT_FILE: /,
   );
   assert.match(
-    await refusal(['serve', '--port', '0'], {CURRENCY: 'USD'}),
+    await refusal(
+      ['serve', '--port', '0'],
+      {CURRENCY: 'USD'},
+      await databaseLeftBy(t, ['serve']),
+    ),
     /^CURRENCY: .*EUR/,
   );
 });

@@ -5,7 +5,10 @@ export const {useEarningTotalsQuery, useEarningsInfiniteQuery} = api
   .injectEndpoints({
     endpoints: (build) => ({
       earnings: build.infiniteQuery({
-        ...pagedList((month) => ({path: '/earnings', params: {month, paid: true}})),
+        ...pagedList((month) => ({
+          path: '/earnings',
+          params: {month, paid: true},
+        })),
         providesTags: ['Earning'],
       }),
       earningTotals: build.query({

@@ -12,7 +12,9 @@ function refuseVast(input, limits) {
   while (unseen.length) {
     const [field, value] = unseen.pop();
     if (typeof value !== 'object' || value === null) continue;
-    const size = Array.isArray(value) ? value.length : Object.keys(value).length;
+    const size = Array.isArray(value)
+      ? value.length
+      : Object.keys(value).length;
     count += size;
     if (size > limits.list || count > limits.values) {
       throw invalid({[field.slice(0, 40)]: 'This has far too many entries.'});

@@ -2,7 +2,10 @@ import {PostgresAdapter, PostgresDialect, sql} from 'kysely';
 import mapValues from 'lodash/mapValues.js';
 import pg from 'pg';
 import {batched} from './batching/batched.js';
-import {PipeliningClient, PipeliningDriver} from './batching/pipelining-driver.js';
+import {
+  PipeliningClient,
+  PipeliningDriver,
+} from './batching/pipelining-driver.js';
 import {fromList, listQuery} from './lists.js';
 import {TIME_LIMITS} from './time-limits.js';
 

@@ -41,7 +41,9 @@ function callOf(route, request, reply) {
     // A group's calls can run twice, and bad input must be refused both times.
     readInput: memoize(() => ({
       query: route.query && parseOrRefuse(route.query, request.query),
-      body: route.body && parseOrRefuse(route.body, request.body ?? {}, route.limits),
+      body:
+        route.body &&
+        parseOrRefuse(route.body, request.body ?? {}, route.limits),
     })),
   };
 }

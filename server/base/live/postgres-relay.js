@@ -37,7 +37,10 @@ function reassemble(client, deliver) {
 /** Ends a connection unless the function returned is called now and then. */
 function endWhenUnheard(socket) {
   const silence = Object.assign(new Error('No answer.'), {code: 'ETIMEDOUT'});
-  const timer = setTimeout(() => socket.destroy(silence), TIME_LIMITS.connectMs);
+  const timer = setTimeout(
+    () => socket.destroy(silence),
+    TIME_LIMITS.connectMs,
+  );
   socket.once('close', () => clearTimeout(timer));
   return () => timer.refresh();
 }
@@ -106,7 +109,10 @@ export async function postgresRelay({settings, live, logError}) {
   }
 
   await connect();
-  const heartbeat = setInterval(() => (sending = sending.then(beat)), HEARTBEAT_MS);
+  const heartbeat = setInterval(
+    () => (sending = sending.then(beat)),
+    HEARTBEAT_MS,
+  );
   return {
     send,
     async close() {

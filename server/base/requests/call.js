@@ -44,11 +44,15 @@ async function readAside(ctx, route) {
 /** Returns the function that answers a call to a route that only reads. */
 export const readerOf = (services, route) => async (call) => {
   const ctx = new Context(services, services.db, call);
-  const {answer, isAside} = await inTurn(services.turns.reads, call, async () => {
-    await enterScope(ctx, route);
-    if (isHeavy(route, ctx)) return {isAside: true};
-    return {answer: await route.handle(ctx)};
-  });
+  const {answer, isAside} = await inTurn(
+    services.turns.reads,
+    call,
+    async () => {
+      await enterScope(ctx, route);
+      if (isHeavy(route, ctx)) return {isAside: true};
+      return {answer: await route.handle(ctx)};
+    },
+  );
   const sent = isAside ? await readAside(ctx, route) : answer;
   await services.readTrail.record(ctx, route.action);
   return sent;

@@ -40,7 +40,12 @@ export class Context {
 
 /** What a handler inside a transaction is given. */
 class WriteContext extends Context {
-  constructor(services, db, call, {feed = new Feed(db), frames = [], lastSteps = []} = {}) {
+  constructor(
+    services,
+    db,
+    call,
+    {feed = new Feed(db), frames = [], lastSteps = []} = {},
+  ) {
     super(services, db, call);
     this.feed = feed;
     this.frames = frames;
@@ -112,7 +117,12 @@ export const lockDeadline = () => performance.now() + TIME_LIMITS.lockMs;
  * If a lock is held elsewhere it runs again, until `giveUpAt`. Between tries it
  * holds no connection, so those that it does not concern go on.
  */
-export async function transact(services, call, work, {giveUpAt = lockDeadline()} = {}) {
+export async function transact(
+  services,
+  call,
+  work,
+  {giveUpAt = lockDeadline()} = {},
+) {
   for (let pauseMs = 25; ; pauseMs = Math.min(pauseMs * 2, 1000)) {
     try {
       return await transactOnce(services, call, work);

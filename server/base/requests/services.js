@@ -47,7 +47,11 @@ async function claimDatabase(db, {standIn, currency}) {
 
 /** Once there are files, a folder that is not there was lost, and health must say so. */
 async function makeFirstFilesFolder(db, {s3, filesDir}) {
-  const file = await db.selectFrom('files').select('id').limit(1).executeTakeFirst();
+  const file = await db
+    .selectFrom('files')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
   if (!s3 && !file) await mkdir(filesDir, {recursive: true, mode: 0o700});
 }
 

@@ -37,5 +37,8 @@ test("an export with photos holds the record's own, and names a missing one", as
   );
   assert.deepEqual(files[photo], new Uint8Array(await therapist.get(kept)));
   const record = JSON.parse(Buffer.from(files['record.json']));
-  assert.deepEqual([record.patient.notes, record.attachments.length], [foreign, 2]);
+  assert.deepEqual(
+    [record.patient.notes, record.attachments.length],
+    [foreign, 2],
+  );
 });

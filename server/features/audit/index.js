@@ -34,7 +34,8 @@ export default {
     {
       method: 'GET',
       path: '/patients/:id/export',
-      summary: "The patient's whole record, as JSON or in a ZIP with its photos",
+      summary:
+        "The patient's whole record, as JSON or in a ZIP with its photos",
       role: 'therapist',
       owns: 'patients',
       linkable: true,

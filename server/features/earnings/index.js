@@ -37,7 +37,11 @@ async function listMonth(ctx) {
   const month = ctx.query.month ?? thisMonth(ctx);
   const [totals] = await totalsOf(ctx, [month]);
   const earnings = await page(
-    ctx.own('earnings').selectAll().where('month', '=', month).$if(Boolean(ctx.query.paid), (rows) => rows.where('amount', '>', 0)),
+    ctx
+      .own('earnings')
+      .selectAll()
+      .where('month', '=', month)
+      .$if(Boolean(ctx.query.paid), (rows) => rows.where('amount', '>', 0)),
     ctx.query,
     {by: ['earnedAt', 'id'], direction: 'desc'},
   );
@@ -56,7 +60,10 @@ export default {
       path: '/earnings',
       summary: 'A month’s earnings, newest first, with its total',
       role: 'therapist',
-      query: pageQuery.extend({month: calendarMonth.optional(), paid: z.stringbool('Use true or false.').optional()}),
+      query: pageQuery.extend({
+        month: calendarMonth.optional(),
+        paid: z.stringbool('Use true or false.').optional(),
+      }),
       handle: listMonth,
     },
     {

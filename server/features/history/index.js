@@ -24,7 +24,7 @@ export default {
       owns: 'patients',
       linkable: true,
       query: periodSchema(),
-heavy: isLongPeriod,
+      heavy: isLongPeriod,
       handle: printSummary,
     },
   ],

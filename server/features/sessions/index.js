@@ -106,7 +106,7 @@ const therapistRoutes = [
     summary: 'Sessions, pain and electrotherapy by day, week and item',
     owns: 'patients',
     query: periodSchema(),
-heavy: isLongPeriod,
+    heavy: isLongPeriod,
     handle: ({db, record, query}) => progressOfPatient(db, record, query),
   },
   {

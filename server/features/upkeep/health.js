@@ -45,7 +45,10 @@ function isHealthy(services) {
   if (!checks.has(services)) {
     const probes = Object.entries(PROBES).map((each) => passes(services, each));
     const check = Promise.all(probes).finally(() => checks.delete(services));
-    checks.set(services, check.then((outcomes) => outcomes.every(Boolean)));
+    checks.set(
+      services,
+      check.then((outcomes) => outcomes.every(Boolean)),
+    );
   }
   return checks.get(services);
 }

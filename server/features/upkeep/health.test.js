@@ -11,7 +11,10 @@ async function healthAndLog(t) {
   const {mock} = t.mock.method(console, 'error', () => {});
   const {status} = await server.guest.send('GET', '/health');
   const lines = mock.calls.map(({arguments: [line]}) => JSON.parse(line));
-  return [status, ...lines.map(({during, error}) => `${during}: ${error}`).sort()];
+  return [
+    status,
+    ...lines.map(({during, error}) => `${during}: ${error}`).sort(),
+  ];
 }
 
 test('a full disk fails the health check', async (t) => {

@@ -79,13 +79,20 @@ describe(
       const namesAfter = (...numbers) =>
         inTransaction(async (transaction) => {
           for (const number of numbers) {
-            await sql`select ${'x'}::text, ${sql.lit(number)}`.execute(transaction);
+            await sql`select ${'x'}::text, ${sql.lit(number)}`.execute(
+              transaction,
+            );
           }
           const {rows} = await sql`select name from pg_prepared_statements
-            where statement like 'select $1::text%' order by statement`.execute(transaction);
+            where statement like 'select $1::text%' order by statement`.execute(
+            transaction,
+          );
           return rows;
         });
-      const [first, second] = await Promise.all([namesAfter(1, 2), namesAfter(2, 1)]);
+      const [first, second] = await Promise.all([
+        namesAfter(1, 2),
+        namesAfter(2, 1),
+      ]);
       assert.deepEqual([first.length, first], [2, second]);
     });
 

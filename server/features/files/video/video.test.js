@@ -16,7 +16,11 @@ const numbers = (...values) =>
 const box = (type, ...parts) =>
   join(numbers(8 + join(...parts).length), type, ...parts);
 const element = (id, ...parts) =>
-  join(Buffer.from(id, 'hex'), Buffer.of(128 + join(...parts).length), ...parts);
+  join(
+    Buffer.from(id, 'hex'),
+    Buffer.of(128 + join(...parts).length),
+    ...parts,
+  );
 
 const stored = async (bytes) =>
   Buffer.from(await therapist.get(await therapist.upload(bytes, 'video/mp4')));
@@ -75,7 +79,10 @@ test('an MP4 loses its place, wherever it is written, and nothing that plays', a
   const cleaned = await stored(filmed);
   assert.doesNotMatch(cleaned.toString('latin1'), /48\.85|2950/);
   assert.ok(cleaned.subarray(0, frames.length).equals(frames));
-  assert.equal(cleaned.indexOf(track.subarray(8)), filmed.indexOf(track.subarray(8)));
+  assert.equal(
+    cleaned.indexOf(track.subarray(8)),
+    filmed.indexOf(track.subarray(8)),
+  );
   assert.equal(cleaned.toString('latin1').match(/kept/g).length, 2);
 });
 

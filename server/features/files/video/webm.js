@@ -37,7 +37,7 @@ async function blank(file, {start, body, end}) {
 
 export async function cleanWebm(file) {
   let hasFrames = false;
-  for (let at = 0; at < file.size; ) {
+  for (let at = 0; at < file.size;) {
     const element = await elementAt(file, at);
     const {id, body, end} = element;
     if (end > file.size) throw damaged();
