@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
-import {radius, sizes, tints} from '../assets/styles';
+import {Avatar as KitAvatar} from '@rneui/base';
+import {StyleSheet} from 'react-native';
+import {sizes, tints} from '../assets/styles';
 import useIsCramped from '../hook/useIsCramped';
 import Text from './Text';
 
@@ -15,9 +16,13 @@ function initialsOf(name) {
 /** Only a decoration, so it leaves its room to large text. */
 export default function Avatar({name, tone = 'info', size = sizes.target}) {
   if (useIsCramped()) return null;
-  const circle = {width: size, height: size};
   return (
-    <View aria-hidden style={[styles.circle, tints[tone], circle]}>
+    <KitAvatar
+      aria-hidden
+      rounded
+      size={size}
+      containerStyle={[styles.circle, tints[tone]]}
+    >
       <Text
         maxFontSizeMultiplier={1}
         variant={size > sizes.control ? 'title' : 'strong'}
@@ -25,14 +30,8 @@ export default function Avatar({name, tone = 'info', size = sizes.target}) {
       >
         {initialsOf(name)}
       </Text>
-    </View>
+    </KitAvatar>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-});
+const styles = StyleSheet.create({circle: {alignItems: 'center'}});

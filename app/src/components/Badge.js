@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {Badge as KitBadge} from '@rneui/base';
+import {StyleSheet} from 'react-native';
 import {
   fills,
   layout,
@@ -14,24 +15,30 @@ import Text from './Text';
 /** A status in a word or two, or with `solid` a count that calls for attention. */
 export default function Badge({label, tone = 'muted', icon, solid, style}) {
   const ink = solid ? 'inverse' : tone;
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={ink} size={type.body.fontSize} />}
+      <Text variant="label" tone={ink} style={layout.shrink}>
+        {label}
+      </Text>
+    </>
+  );
   return (
-    <View style={[styles.line, style]}>
-      <View style={[styles.pill, (solid ? fills : tints)[tone]]}>
-        {icon && <Icon name={icon} tone={ink} size={type.body.fontSize} />}
-        <Text variant="label" tone={ink} style={layout.shrink}>
-          {label}
-        </Text>
-      </View>
-    </View>
+    <KitBadge
+      value={content}
+      containerStyle={[styles.line, style]}
+      badgeStyle={[styles.pill, (solid ? fills : tints)[tone]]}
+    />
   );
 }
 
 /** Blue for news, `danger` for what is clinical. Give it a `label` unless words beside it say the same. */
 export function Dot({label, tone = 'info', style}) {
   return (
-    <View
+    <KitBadge
       {...(label && {accessible: true, role: 'img', 'aria-label': label})}
-      style={[styles.dot, fills[tone], style]}
+      containerStyle={style}
+      badgeStyle={[styles.dot, fills[tone]]}
     />
   );
 }
@@ -41,14 +48,16 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     flexShrink: 1,
-    alignItems: 'center',
+    height: 'auto',
+    borderWidth: 0,
     gap: space.xs,
     paddingVertical: space.hair,
     paddingHorizontal: space.sm - space.hair,
     borderRadius: radius.bubble,
   },
   dot: {
-    width: sizes.dot,
+    minWidth: sizes.dot,
+    borderWidth: 0,
     height: sizes.dot,
     borderRadius: radius.pill,
   },

@@ -2,7 +2,7 @@ import {Button as KitButton} from '@rneui/themed';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space, tones} from '../assets/styles';
 import Icon from './Icon';
-import steady from './steady';
+import memoExceptOnPress from './memoExceptOnPress';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -108,7 +108,7 @@ function Button({
   );
 }
 
-export default steady(Button);
+export default memoExceptOnPress(Button);
 
 const styles = StyleSheet.create({
   bare: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},

@@ -1,3 +1,4 @@
+import {Card as KitCard} from '@rneui/base';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, sizes, space, tones} from '../assets/styles';
 import Tappable from './Tappable';
@@ -18,7 +19,7 @@ export default function Card({
     borderColor: tones[tone].tint,
   };
   return (
-    <View style={[styles.card, tinted, style]}>
+    <KitCard containerStyle={[styles.card, tinted, style]}>
       {onPress ? (
         <Tappable label={label} onPress={onPress} style={body}>
           {children}
@@ -27,7 +28,7 @@ export default function Card({
         <View style={body}>{children}</View>
       )}
       {footer}
-    </View>
+    </KitCard>
   );
 }
 
@@ -38,6 +39,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.white,
     overflow: 'hidden',
+    margin: 0,
+    padding: 0,
+    elevation: 0,
+    shadowColor: colors.clear,
   },
   body: {padding: space.inset, gap: space.sm},
 });

@@ -1,27 +1,33 @@
+import {Chip as KitChip} from '@rneui/base';
 import xor from 'lodash/xor';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../assets/styles';
 import Icon from './Icon';
-import steady from './steady';
+import memoExceptOnPress from './memoExceptOnPress';
 import Tappable from './Tappable';
 import Text from './Text';
 
 function Pill({title, icon, selected, ...props}) {
   const tone = selected ? 'inverse' : 'default';
   return (
-    <Tappable label={title} {...props} style={styles.target}>
-      <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} tone={tone} size={sizes.iconSmall} />}
-        <Text variant="label" tone={tone} style={layout.shrink}>
-          {title}
-        </Text>
-      </View>
-    </Tappable>
+    <KitChip
+      TouchableComponent={Tappable}
+      label={title}
+      {...props}
+      style={styles.target}
+      containerStyle={styles.bounds}
+      buttonStyle={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} tone={tone} size={sizes.iconSmall} />}
+      <Text variant="label" tone={tone} style={layout.shrink}>
+        {title}
+      </Text>
+    </KitChip>
   );
 }
 
 /** One pill. On its own it is a button, such as a suggestion. */
-export const Chip = steady(Pill);
+export const Chip = memoExceptOnPress(Pill);
 
 /** A choice of one, or with `multiple` of several. `scroll` keeps them on one line. */
 export default function Chips({
@@ -76,15 +82,10 @@ const styles = StyleSheet.create({
   strip: {flexGrow: 0, flexShrink: 0},
   group: {flexDirection: 'row', columnGap: space.sm - space.hair},
   wrapping: {flexWrap: 'wrap'},
-  target: {
-    justifyContent: 'center',
-    maxWidth: '100%',
-    paddingVertical: space.hair,
-  },
+  bounds: {maxWidth: '100%', borderRadius: 0},
+  target: {justifyContent: 'center', paddingVertical: space.hair},
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: 0,
     gap: space.xs,
     minHeight: sizes.target - space.sm + space.hair,
     paddingHorizontal: space.inset,

@@ -1,3 +1,4 @@
+import {ListItem} from '@rneui/base';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
 import useIsCramped from '../hook/useIsCramped';
@@ -21,7 +22,6 @@ export default function Row({
   ...props
 }) {
   const isCramped = useIsCramped();
-  const style = [styles.row, ruled && styles.ruled];
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'info'} /> : left}
@@ -52,24 +52,26 @@ export default function Row({
       )}
     </>
   );
-  if (!onPress) return <View style={style}>{content}</View>;
+  const asButton = onPress && {
+    ...props,
+    onPress,
+    Component: Tappable,
+    pressedStyle: styles.pressed,
+  };
   return (
-    <Tappable
-      {...props}
-      onPress={onPress}
-      style={style}
-      pressedStyle={styles.pressed}
+    <ListItem
+      {...asButton}
+      containerStyle={[styles.row, ruled && styles.ruled]}
     >
       {content}
-    </Tappable>
+    </ListItem>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.inset,
+    backgroundColor: colors.clear,
     minHeight: sizes.row,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,

@@ -1,8 +1,9 @@
-import {StyleSheet, TextInput, View} from 'react-native';
-import {colors, inputs, radius, space} from '../assets/styles';
+import {StyleSheet, View} from 'react-native';
+import {colors, radius, space} from '../assets/styles';
 import {useTranslation} from '../hook/useTranslation';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import InputLine from './InputLine';
 
 export default function SearchField({
   label,
@@ -12,10 +13,20 @@ export default function SearchField({
   ...props
 }) {
   const {t} = useTranslation();
+  const clear = value ? (
+    <IconButton
+      icon="close-circle"
+      tone="muted"
+      label={t('clearSearch')}
+      onPress={() => onChangeText('')}
+    />
+  ) : null;
   return (
-    <View style={[inputs.box, styles.box, style]}>
-      <Icon name="magnify" tone="muted" />
-      <TextInput
+    <View style={style}>
+      <InputLine
+        left={<Icon name="magnify" tone="muted" />}
+        right={clear}
+        boxStyle={styles.box}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -25,17 +36,8 @@ export default function SearchField({
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}
-        style={inputs.text}
         {...props}
       />
-      {value ? (
-        <IconButton
-          icon="close-circle"
-          tone="muted"
-          label={t('clearSearch')}
-          onPress={() => onChangeText('')}
-        />
-      ) : null}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import {Tab} from '@rneui/base';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
 import {Dot} from './Badge';
@@ -12,12 +13,16 @@ export default function Segments({label, options, value, onChange, style}) {
       {options.map((option) => {
         const selected = option.value === value;
         return (
-          <Tappable
+          <Tab.Item
+            TouchableComponent={Tappable}
             key={option.value}
             role="tab"
+            active={selected}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, selected && styles.selected]}
+            iconPosition="left"
+            containerStyle={styles.share}
+            buttonStyle={[styles.tab, selected && styles.selected]}
           >
             <BarText>
               <Text
@@ -30,7 +35,7 @@ export default function Segments({label, options, value, onChange, style}) {
               </Text>
             </BarText>
             {option.dot ? <Dot label={option.dot} /> : null}
-          </Tappable>
+          </Tab.Item>
         );
       })}
     </View>
@@ -44,11 +49,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.rule,
   },
+  share: {flex: undefined, flexGrow: 1},
   tab: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: 0,
     gap: space.xs,
     minHeight: sizes.control,
     paddingHorizontal: space.xs,

@@ -1,6 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
-import {colors, inputs, sizes, space} from '../../assets/styles';
+import {StyleSheet} from 'react-native';
+import {inputs, sizes, space} from '../../assets/styles';
+import InputLine from '../InputLine';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
 
@@ -20,42 +21,42 @@ export default function TextBox({
   ...props
 }) {
   const [isFocused, setFocused] = useState(false);
+  const trailing = unit ? (
+    <>
+      <Text tone="muted" style={styles.unit}>
+        {unit}
+      </Text>
+      {right}
+    </>
+  ) : (
+    right
+  );
   return (
     <FieldFrame {...{label, optional, hint, error, style}}>
-      <View
-        style={[
-          inputs.box,
+      <InputLine
+        boxStyle={[
           error && inputs.invalid,
           isFocused && (error ? inputs.focusedInvalid : inputs.focused),
         ]}
-      >
-        <TextInput
-          ref={inputRef}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.placeholder}
-          maxFontSizeMultiplier={2}
-          value={String(value ?? '')}
-          onChangeText={onChange}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[inputs.text, props.multiline && styles.multiline]}
-          {...props}
-        />
-        {unit ? (
-          <Text tone="muted" style={styles.unit}>
-            {unit}
-          </Text>
-        ) : null}
-        {right}
-      </View>
+        right={trailing}
+        ref={inputRef}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        maxFontSizeMultiplier={2}
+        value={String(value ?? '')}
+        onChangeText={onChange}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={props.multiline && styles.multiline}
+        {...props}
+      />
     </FieldFrame>
   );
 }

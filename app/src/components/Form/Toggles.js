@@ -1,3 +1,4 @@
+import {CheckBox} from '@rneui/base';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import Icon from '../Icon';
@@ -5,57 +6,49 @@ import Tappable from '../Tappable';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
 
+function Words({label, hint, disabled}) {
+  return (
+    <View style={layout.fill}>
+      <Text tone={disabled ? 'muted' : 'default'}>{label}</Text>
+      {hint ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 /** The whole line is the target, not only its mark. */
-function Toggle({
+const asToggle = (role, {label, hint, value, onChange, disabled}) => ({
   role,
   label,
-  hint,
-  error,
-  value,
-  onChange,
   disabled,
-  style,
-  left,
-  right,
-}) {
+  accessibilityHint: hint,
+  'aria-checked': Boolean(value),
+  onPress: () => onChange(!value),
+});
+
+export function Checkbox(props) {
+  const {value, error, style} = props;
+  const blankTone = error ? 'danger' : 'muted';
   return (
     <FieldFrame error={error} style={style}>
-      <Tappable
-        role={role}
-        label={label}
-        accessibilityHint={hint}
-        aria-checked={Boolean(value)}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={layout.row}
-      >
-        {left}
-        <View style={layout.fill}>
-          <Text tone={disabled ? 'muted' : 'default'}>{label}</Text>
-          {hint ? (
-            <Text variant="caption" tone="muted">
-              {hint}
-            </Text>
-          ) : null}
-        </View>
-        {right}
-      </Tappable>
+      <CheckBox
+        {...asToggle('checkbox', props)}
+        Component={Tappable}
+        checked={Boolean(value)}
+        checkedIcon={<Icon name="checkbox-marked" tone="info" />}
+        uncheckedIcon={<Icon name="checkbox-blank-outline" tone={blankTone} />}
+        title={<Words {...props} />}
+        containerStyle={styles.check}
+        wrapperStyle={layout.row}
+      />
     </FieldFrame>
   );
 }
 
-export function Checkbox(props) {
-  const mark = props.value ? (
-    <Icon name="checkbox-marked" tone="info" />
-  ) : (
-    <Icon
-      name="checkbox-blank-outline"
-      tone={props.error ? 'danger' : 'muted'}
-    />
-  );
-  return <Toggle role="checkbox" left={mark} {...props} />;
-}
-
+// The kit's switch is the platform's, which a line that is one target cannot hold.
 export function Switch(props) {
   const track = (
     <View
@@ -68,10 +61,25 @@ export function Switch(props) {
       <View style={styles.thumb} />
     </View>
   );
-  return <Toggle role="switch" right={track} {...props} />;
+  return (
+    <FieldFrame error={props.error} style={props.style}>
+      <Tappable {...asToggle('switch', props)} style={layout.row}>
+        <Words {...props} />
+        {track}
+      </Tappable>
+    </FieldFrame>
+  );
 }
 
 const styles = StyleSheet.create({
+  check: {
+    justifyContent: 'center',
+    margin: 0,
+    marginLeft: 0,
+    marginRight: 0,
+    padding: 0,
+    backgroundColor: colors.clear,
+  },
   track: {
     width: sizes.control,
     padding: space.hair,

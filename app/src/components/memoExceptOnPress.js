@@ -2,9 +2,9 @@ import {memo} from 'react';
 import {useStableCallback} from '../hook/data';
 
 /** A control that does not draw again just because its `onPress` is a new function. */
-export default function steady(Control) {
+export default function memoExceptOnPress(Control) {
   const Remembered = memo(Control);
-  return function Steady({onPress, ...props}) {
+  return function WithStableOnPress({onPress, ...props}) {
     return <Remembered {...props} onPress={useStableCallback(onPress)} />;
   };
 }
