@@ -1,3 +1,6 @@
+const {readdirSync, readFileSync} = require('node:fs');
+const {join} = require('node:path');
+
 // These packages ship ES modules or JSX, which Jest cannot load as they are.
 const UNCOMPILED = [
   'react-native',
@@ -31,11 +34,30 @@ const runningAs = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/testing/patience.js'],
 });
 
+// Every test runs as iOS. Only one that meets something which differs runs again as Android.
+const SOURCE = join(__dirname, 'src');
+const PLATFORM_FOLDERS = /^(device|navigation)/;
+const PLATFORM_PARTS =
+  /Platform|BackHandler|notifee|fakes\/|pick(Date|Time|Option|Photo)/;
+
+const platformTests = readdirSync(SOURCE, {recursive: true})
+  .filter((path) => path.endsWith('.test.js'))
+  .filter(
+    (path) =>
+      PLATFORM_FOLDERS.test(path) ||
+      PLATFORM_PARTS.test(readFileSync(join(SOURCE, path), 'utf8')),
+  )
+  .map((path) => `<rootDir>/src/${path}`);
+
 const projectFiles = {
   displayName: 'files',
   roots: ['<rootDir>/testing/projects'],
 };
 
 module.exports = {
-  projects: [runningAs('ios'), runningAs('android'), projectFiles],
+  projects: [
+    runningAs('ios'),
+    {...runningAs('android'), testMatch: platformTests},
+    projectFiles,
+  ],
 };

@@ -2,6 +2,7 @@ import pick from 'lodash/pick';
 import {NO_CARE} from '#domain/care/index.js';
 import {changedFields} from '#domain/patients/edits.js';
 import {BLANK_PROFILE} from '#domain/patients/schemas.js';
+import {nowInstant} from '../utils/clock';
 import {newId, useAccount, useQueueEdit} from './data';
 import {useTranslation} from './useTranslation';
 
@@ -51,7 +52,7 @@ export default function usePatientEdits() {
     },
 
     addPhoto({id, name}, photo) {
-      const put = {id: newId(), createdAt: new Date().toISOString()};
+      const put = {id: newId(), createdAt: nowInstant()};
       return queueEdit({
         label: t('unsent.photoAdded', {name}),
         method: 'POST',

@@ -1,5 +1,6 @@
 import throttle from 'lodash/throttle.js';
-import {EVERY_THERAPIST} from '../requests/context.js';
+
+export const EVERY_THERAPIST = 'therapists';
 
 export const REVOKED = 4401;
 const CATCH_UP = 1012;

@@ -1,9 +1,8 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {isDeadlock, isLockTimeout} from '../db/portable.js';
 import {TIME_LIMITS} from '../db/time-limits.js';
+import {EVERY_THERAPIST} from '../live/live.js';
 import {Feed} from '../sync/feed.js';
-
-export const EVERY_THERAPIST = 'therapists';
 
 /** What a handler that only reads is given. */
 export class Context {

@@ -1,4 +1,5 @@
 const twoDigits = (number) => String(number).padStart(2, '0');
+import {nowMs} from '../../utils/clock';
 
 // Native pickers work in the phone's local time. At noon, no clock change moves the day.
 const atNoon = (date) => {
@@ -17,7 +18,7 @@ const textOf = (mode, picked) =>
 
 /** What a picker opens on: the value, else now, kept within the limits. */
 export function startingText({mode, value, min, max}) {
-  const text = value || textOf(mode, new Date());
+  const text = value || textOf(mode, new Date(nowMs()));
   if (min && text < min) return min;
   return max && text > max ? max : text;
 }

@@ -22,7 +22,7 @@ import {useAccount, useDraftForm, useToday} from '../../hook/data';
 import usePatientEdits from '../../hook/usePatientEdits';
 import {useTranslation} from '../../hook/useTranslation';
 import ContraindicationsField from './_Partials/ContraindicationsField';
-import NameField from './_Partials/NameField';
+import NameField from './NameField';
 import withCase from './withCase';
 
 const resolver = zodResolver(profileSchema);

@@ -4,7 +4,7 @@ import {Banner, Button, List, Row, Screen, useConfirm} from '../../components';
 import {useLosses} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatAs, formatDateTime} from '../../utils/format';
-import {describeEntry} from '../History/_Partials/describeEntry';
+import {describeEntry} from '../History/describeEntry';
 
 function entryWords(entry) {
   const day = formatAs('YYYY-MM-DD', entry.at);

@@ -5,7 +5,7 @@ import {layout, radius, sizes, space, tints} from '../../../assets/styles';
 import {Badge, Icon, Photo, Row, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
-import {describeEntry} from './describeEntry';
+import {describeEntry} from '../describeEntry';
 
 const DISC = sizes.icon + space.sm;
 

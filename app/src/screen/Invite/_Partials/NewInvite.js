@@ -11,7 +11,7 @@ import {useDraftForm} from '../../../hook/data';
 import usePatientEdits from '../../../hook/usePatientEdits';
 import useServerAccess from '../../../hook/useServerAccess';
 import {useTranslation} from '../../../hook/useTranslation';
-import NameField from '../../PatientProfile/_Partials/NameField';
+import NameField from '../../PatientProfile/NameField';
 
 const resolver = zodResolver(profileSchema);
 

@@ -6,15 +6,15 @@ import {
   formatDay,
   formatDuration,
   formatShortDate,
-} from '../../../utils/format';
-import {joined} from '../../../utils/planWords';
+} from '../../utils/format';
+import {joined} from '../../utils/planWords';
 import {
   alertFacts,
   alertTitle,
   painChange,
   readingWords,
-} from '../../../utils/sessionWords';
-import {translatorFor} from '../../../utils/translator';
+} from '../../utils/sessionWords';
+import {translatorFor} from '../../utils/translator';
 
 const t = translatorFor('history');
 const quoted = (text) => text && t('progress:quoted', {text});

@@ -1,8 +1,8 @@
 import {useWatch} from 'react-hook-form';
 import {fold} from '#domain/search.js';
-import {TextField} from '../../../components';
-import {useCaseload} from '../../../hook/useCaseload';
-import {useTranslation} from '../../../hook/useTranslation';
+import {TextField} from '../../components';
+import {useCaseload} from '../../hook/useCaseload';
+import {useTranslation} from '../../hook/useTranslation';
 
 /** Warns of a namesake, since a second record would split a patient's history. */
 export default function NameField({control, patientId, ...props}) {
