@@ -1,5 +1,6 @@
-const twoDigits = (number) => String(number).padStart(2, '0');
 import {nowMs} from '../../utils/clock';
+
+const twoDigits = (number) => String(number).padStart(2, '0');
 
 // Native pickers work in the phone's local time. At noon, no clock change moves the day.
 const atNoon = (date) => {
