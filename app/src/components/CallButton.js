@@ -6,6 +6,7 @@ import useDialler from './useDialler';
 export default function CallButton({
   patient: {name, phone},
   iconOnly,
+  onCall,
   ...button
 }) {
   const {t} = useTranslation();
@@ -14,7 +15,10 @@ export default function CallButton({
   const call = {
     icon: 'phone-outline',
     label: t('dial.label', {name}),
-    onPress: () => dial(phone),
+    onPress() {
+      dial(phone);
+      onCall?.();
+    },
   };
   if (iconOnly) return <IconButton {...call} />;
   return (

@@ -13,7 +13,7 @@ const isProfileOf = (id) => (route) =>
   route.name === 'PatientProfile' && route.params.patientId === id;
 
 /** Whose record a screen shows. It leads to the profile, unless Back already does. */
-export default function PatientStrip({patient, callable}) {
+export default function PatientStrip({patient, callable, onCall}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isCramped = useIsCramped();
@@ -49,7 +49,12 @@ export default function PatientStrip({patient, callable}) {
         )}
       </Frame>
       {callable && (
-        <CallButton patient={patient} variant="outline" iconOnly={isCramped} />
+        <CallButton
+          patient={patient}
+          variant="outline"
+          iconOnly={isCramped}
+          onCall={onCall}
+        />
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {mountSocket} from './socket.js';
+import {renderRefusal} from '../print/index.js';
 import {toApiError} from './error-answer.js';
 import {ApiError, notFound, tooLarge} from '../core/errors.js';
 import {BODY_LIMITS} from '../core/input.js';
@@ -60,7 +61,12 @@ function answerErrors(app, services) {
     if (error.details?.retryAfter) {
       reply.header('retry-after', error.details.retryAfter);
     }
-    reply.code(error.status).type('application/json').send({error});
+    reply.code(error.status);
+    if (request.query?.link && request.headers.accept?.includes('text/html')) {
+      reply.send(renderRefusal(reply, error));
+    } else {
+      reply.type('application/json').send({error});
+    }
   });
   app.setNotFoundHandler(() => {
     throw notFound('There is no such address.');

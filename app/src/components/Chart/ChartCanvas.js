@@ -20,6 +20,12 @@ export const PAINTS = {
   planChange: {...stroked(colors.muted, sizes.rule), strokeDasharray: '3 3'},
   line: {...stroked(colors.navy, sizes.stroke), strokeLinejoin: 'round'},
   point: {fill: colors.navy},
+  leftLine: {
+    ...stroked(colors.lightBlue, sizes.stroke),
+    strokeLinejoin: 'round',
+  },
+  leftPoint: {fill: colors.lightBlue},
+  target: {...stroked(colors.green, sizes.stroke), strokeDasharray: '6 4'},
   flag: {fill: colors.red},
 };
 

@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import xor from 'lodash/xor';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import useIsCramped from '../../hook/useIsCramped';
 import {useTranslation} from '../../hook/useTranslation';
 import {shortWeekdayName, weekdayName} from '../../utils/format';
 import Chips from '../Chips';
@@ -54,12 +55,19 @@ export function Weekdays({value, onChange, ...frame}) {
   );
 }
 
-/** Tapping the chosen score again clears it. */
-export function PainScale({value, onChange, ...frame}) {
+/** One line, like a keyboard's row of digits, and two where that is too tight. A second tap clears it. */
+export function PainScale({value, onChange, label, ...frame}) {
   const {t} = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <FieldFrame {...frame}>
-      <View role="radiogroup" aria-label={frame.label} style={styles.cells}>
+      <View style={[layout.spread, styles.heading]}>
+        <Text variant="label">{label}</Text>
+        <Text variant="caption" tone="muted" style={layout.shrink}>
+          {`${t('pain.none')}, ${t('pain.worst')}`}
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label={label} style={styles.cells}>
         {PAIN_SCORES.map((score) => (
           <Cell
             key={score}
@@ -68,17 +76,9 @@ export function PainScale({value, onChange, ...frame}) {
             title={score}
             selected={value === score}
             onPress={() => onChange(value === score ? null : score)}
-            style={styles.score}
+            style={isCramped ? styles.wideScore : styles.score}
           />
         ))}
-      </View>
-      <View style={layout.spread}>
-        <Text variant="caption" tone="muted" style={layout.shrink}>
-          {t('pain.none')}
-        </Text>
-        <Text variant="caption" tone="muted" style={layout.shrink}>
-          {t('pain.worst')}
-        </Text>
       </View>
     </FieldFrame>
   );
@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
   cells: {flexDirection: 'row', flexWrap: 'wrap', gap: space.hair},
   cell: {borderRadius: radius.input, backgroundColor: colors.band},
   day: {flexGrow: 1, maxWidth: sizes.thumbnail},
-  score: {width: '16%'},
+  heading: {flexWrap: 'wrap', rowGap: 0},
+  score: {flex: 1, minWidth: 0},
+  wideScore: {width: '16%'},
   selected: {backgroundColor: colors.selected},
 });

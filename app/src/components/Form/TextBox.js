@@ -12,6 +12,7 @@ export default function TextBox({
   error,
   unit,
   right,
+  short,
   value,
   onChange,
   onFocus,
@@ -54,7 +55,7 @@ export default function TextBox({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={props.multiline && styles.multiline}
+        style={props.multiline && [styles.multiline, short && styles.short]}
         {...props}
       />
     </FieldFrame>
@@ -74,5 +75,6 @@ export function NumberBox({decimal, ...props}) {
 
 const styles = StyleSheet.create({
   multiline: {minHeight: sizes.ring, textAlignVertical: 'top'},
+  short: {minHeight: sizes.dateBlock + space.inset},
   unit: {paddingRight: space.sm},
 });
