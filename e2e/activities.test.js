@@ -44,7 +44,7 @@ test('two therapists go through full, waiting, promoted, moved and cancelled', a
 
   await first.tap('Withdraw: Taping');
   await first.tap('Withdraw');
-  await second.see('You have a seat');
+  await second.tap('1 notice. You have a seat: Taping');
   await second.see('Confirmed');
   await second.shot('activities-promoted');
   await second.tap('Got it: Taping');
@@ -56,6 +56,7 @@ test('two therapists go through full, waiting, promoted, moved and cancelled', a
     endsAt: '2027-04-02T11:00:00Z',
     location: 'Hall B',
   });
+  await second.tap(/^1 notice/);
   await second.see('New time and place');
   await second.see('Wed 10 Mar 2027 09:00–12:00');
   await second.see('Fri 2 Apr 2027 09:00–12:00');
@@ -63,13 +64,15 @@ test('two therapists go through full, waiting, promoted, moved and cancelled', a
   await second.shot('activities-moved');
   await second.tap('Keep: Taping');
   await second.seeNo('New time and place');
-  await first.see('New time and place');
+  await first.tap('1 notice. New time and place: Taping');
   await first.see('Waiting, no. 1');
 
   await activity.cancel('The host is ill.');
-  for (const phone of [first, second]) await phone.see('The host is ill.');
+  await first.see('The host is ill.');
+  await second.see('Cancelled: Taping');
   await second.page.reload();
   await second.tap(/^Academy/);
+  await second.tap(/^1 notice/);
   await second.see('The host is ill.');
   await second.shot('activities-cancelled');
   await second.tap('Got it: Taping');
@@ -124,6 +127,7 @@ test('scrolling loads the next page, and search finds what is not loaded yet', a
     });
   }
   const phone = await openActivities(t, 'Europe/Berlin');
+  await phone.tap('Search');
   await phone.fill('Search activities', 'day 59');
   await phone.see('Study day 59');
   await phone.tap('Clear search');
@@ -133,4 +137,25 @@ test('scrolling loads the next page, and search finds what is not loaded yet', a
     await phone.page.mouse.wheel(0, 800);
     return phone.text('Study day 60').count();
   });
+});
+
+test('a new activity leads the list until it has been in view and the tab is left', async (t) => {
+  const phone = await openActivities(t, 'Europe/Berlin');
+  await phone.tap(/^Patients/);
+  await publishActivity(reviewer, {
+    title: 'Sprint mechanics',
+    field: 'sports',
+    startsAt: '2027-12-01T09:00:00Z',
+    endsAt: '2027-12-01T12:00:00Z',
+  });
+  await phone.tap('Academy, has news');
+  await phone.control('Academy').waitFor();
+  await phone.see('Sprint mechanics');
+  await phone.see('New');
+  await phone.tap(phone.text('Sprint mechanics'));
+  await phone.tap('Back');
+  await phone.see('New for you');
+  await phone.tap(/^Patients/);
+  await phone.tap('Academy');
+  await phone.seeNo('New for you');
 });

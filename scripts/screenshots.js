@@ -59,10 +59,10 @@ async function walk({tap, fill, text}, keep) {
   await tap('Back');
 
   await tap(/^Academy/);
-  await tap(/more notices$/);
+  await tap(/^\d notices/);
   await keep('notices', 'Was');
   for (const answer of [/^Keep: /, /^Got it: /, /^Got it: /]) await tap(answer);
-  await text('Got it').waitFor({state: 'detached'});
+  await text('Was').waitFor({state: 'detached'});
   await keep('activities', 'Confirmed');
   await tap(text('Return-to-sport testing lab'));
   await keep('activity', 'About');

@@ -3,8 +3,32 @@ import {addDays, instantAt} from '../calendar.js';
 import {fold, hasEveryWord, searchWords} from '../search.js';
 import {phaseOf} from './timing.js';
 
-export const searchTextOf = ({title, location, address, description}) =>
-  fold([title, location, address, description].join(' '));
+const SEARCHED = [
+  'title',
+  'location',
+  'address',
+  'description',
+  'organiser',
+  'objectives',
+];
+
+export const searchTextOf = (activity) =>
+  fold(SEARCHED.map((field) => activity[field]).join(' '));
+
+/** What people type for a value that an activity's own text need not name. */
+const CATEGORIES = [
+  ['field', 'sports', 'sports'],
+  ['field', 'post-surgical', 'post-surgical post surgical postsurgical'],
+  ['field', 'neuro', 'neurological neurology'],
+  ['field', 'paediatric', 'paediatrics pediatrics'],
+  ['field', 'postpartum', 'postpartum postnatal'],
+  ['online', true, 'online'],
+  ['online', false, 'in-person in person'],
+].map(([field, value, names]) => ({field, value, names: searchWords(names)}));
+
+/** The fields of practice and the formats whose name starts with a search word. */
+export const categoriesNamed = (word) =>
+  CATEGORIES.filter(({names}) => names.some((name) => name.startsWith(word)));
 
 /** A range of the therapist's dates, both included, as instants. */
 export const spanOfDates = ({from, to}, timeZone) => ({
@@ -17,11 +41,13 @@ export function matcherFor(filter, {timeZone, now}) {
   const {field, hostId, online, seatsFree} = filter;
   const words = searchWords(filter.q ?? '');
   const {endsAfter, startsBefore} = spanOfDates(filter, timeZone);
-  const hasWords = (activity) =>
-    hasEveryWord(
-      `${searchTextOf(activity)} ${fold(activity.host?.name ?? '')}`,
-      words,
+  function hasWords(activity) {
+    const text = `${searchTextOf(activity)} ${fold(activity.host?.name ?? '')}`;
+    const isIn = (category) => activity[category.field] === category.value;
+    return words.every(
+      (word) => hasEveryWord(text, [word]) || categoriesNamed(word).some(isIn),
     );
+  }
   const hasFreeSeat = (activity) =>
     activity.seatsLeft > 0 && phaseOf(activity, now) === 'open';
 

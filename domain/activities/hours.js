@@ -1,32 +1,26 @@
-import {dateIn} from '../calendar.js';
+// Lengths are added in minutes, and rounded only to be shown.
+import sumBy from 'lodash/sumBy.js';
+import {addDays, datesFrom, instantAt} from '../calendar.js';
 import {daysOf} from './timing.js';
 
 // Without this cap the nights of a several-day course would count as study.
-const HOURS_A_DAY = 8;
+const MINUTES_A_DAY = 8 * 60;
 
-const toHundredths = (hours) => Math.round(hours * 100) / 100;
+/** In hundredths. */
+export const asHours = (minutes) => Math.round(minutes / 0.6) / 100;
 
-/** The hours that the reviewer set, or else those that the times imply. */
-export function hoursOf(activity) {
-  if (activity.hours != null) return activity.hours;
-  const {startsAt, endsAt, timeZone} = activity;
-  const length = (Date.parse(endsAt) - Date.parse(startsAt)) / 3_600_000;
-  const days = daysOf(activity, timeZone).count;
-  return toHundredths(Math.min(length, days * HOURS_A_DAY));
+export const asMinutes = (hours) => Math.round(hours * 6000) / 100;
+
+function minutesOn(date, {startsAt, endsAt, timeZone}) {
+  const midnight = (day) => Date.parse(instantAt(timeZone, day));
+  const from = Math.max(Date.parse(startsAt), midnight(date));
+  const until = Math.min(Date.parse(endsAt), midnight(addDays(date, 1)));
+  return Math.min((until - from) / 60_000, MINUTES_A_DAY);
 }
 
-/** Attended hours by the year of the start in `timeZone`, latest year first. */
-export function hoursByYear(activities, timeZone) {
-  const years = new Map();
-  for (const activity of activities) {
-    if (!activity.attended) continue;
-    const year = Number(dateIn(timeZone, activity.startsAt).slice(0, 4));
-    const {hours, count} = years.get(year) ?? {hours: 0, count: 0};
-    years.set(year, {
-      year,
-      hours: toHundredths(hours + hoursOf(activity)),
-      count: count + 1,
-    });
-  }
-  return [...years.values()].sort((one, other) => other.year - one.year);
+/** What attending counts for: as the reviewer set it, or else as the times imply. */
+export function minutesOf(activity) {
+  if (activity.hours != null) return asMinutes(activity.hours);
+  const {first, last} = daysOf(activity, activity.timeZone);
+  return sumBy(datesFrom(first, last), (date) => minutesOn(date, activity));
 }

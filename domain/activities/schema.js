@@ -29,6 +29,11 @@ const blankable = (longest) =>
 const shape = {
   title: requiredText(),
   description: blankable(),
+  objectives: blankable(2000),
+  organiser: blankable(200),
+  contact: blankable(200),
+  cost: blankable(200),
+  accreditationNo: blankable(100),
   field: oneOf(FIELDS_OF_PRACTICE).optional(),
   hostId: optional(reference),
   coverUrl: optional(uploadedFile),
@@ -50,6 +55,11 @@ export const activityChanges = z.object(shape).partial();
 
 export const ACTIVITY_DEFAULTS = {
   description: '',
+  objectives: '',
+  organiser: '',
+  contact: '',
+  cost: '',
+  accreditationNo: '',
   field: 'other',
   hostId: null,
   coverUrl: null,
@@ -81,6 +91,17 @@ export function activityFaults(activity) {
 
 export const cancellation = z.object({reason: optional(text(1000))});
 
+export const signUpSchema = z.object({note: blankable(500)});
+
+export const seenReminder = z.object({at: instant});
+
+export const seenActivities = z.object({
+  activityIds: z
+    .array(reference, 'List the activities.')
+    .min(1, 'List the activities.')
+    .max(500, 'List at most 500 activities.'),
+});
+
 export const attendanceMarks = z.object({
   marks: z
     .array(z.object({therapistId: reference, attended: yesOrNo.nullable()}), {
@@ -100,6 +121,8 @@ export const activityFilter = z
     seatsFree: optional(queryFlag),
     from: optional(calendarDate),
     to: optional(calendarDate),
+    // The zone of `from` and `to`, where it is not the account's.
+    timeZone: optional(timeZone),
   })
   .refine(({from, to}) => !from || !to || from <= to, {
     path: ['to'],

@@ -3,14 +3,15 @@ import {phaseOf} from './timing.js';
 
 export const seatsLeft = ({capacity, confirmed}) => capacity - confirmed;
 
+/** A seat stays free only while nobody in line may take it, so a newcomer passes no one. */
 export const stateOnArrival = (activity) =>
-  seatsLeft(activity) > 0 && activity.waiting === 0 ? 'confirmed' : 'waiting';
+  seatsLeft(activity) > 0 ? 'confirmed' : 'waiting';
 
 /** Seats are handed on after the deadline too, but not from the start. */
 export const isLineMoving = (activity, now) =>
   ['open', 'closed'].includes(phaseOf(activity, now));
 
-/** How many at the front of the line get a seat now. */
+/** How many in line get a seat now, if as many are verified. */
 export const promotionsDue = (activity, now) =>
   isLineMoving(activity, now)
     ? Math.min(seatsLeft(activity), activity.waiting)

@@ -53,3 +53,14 @@ export const clashesWith = (activity, mine, now) =>
           mayTakePlace(other, now) &&
           overlaps(activity, other),
       );
+
+/** Whether a note to the organiser can be given with a sign-up, or changed. */
+export const takesNote = (activity, {now, accountStatus}) =>
+  accountStatus === 'verified' &&
+  (activity.signUp
+    ? mayTakePlace(activity, now)
+    : phaseOf(activity, now) === 'open');
+
+/** A reflection need not wait for the organiser's mark. */
+export const mayReflectOn = (activity, now) =>
+  ['attended', 'unmarked'].includes(standingOf(activity, now));

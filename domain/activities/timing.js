@@ -35,8 +35,8 @@ export const byStart = (one, other) =>
 
 const REMINDER_LEADS = {day: 24 * 60, hour: 60};
 
-/** When a seat's holder is reminded, earliest first. */
-export const reminderTimes = ({startsAt}) =>
+/** Earliest first. */
+const reminderTimes = ({startsAt}) =>
   Object.entries(REMINDER_LEADS).map(([lead, minutes]) => ({
     lead,
     at: addMinutes(startsAt, -minutes),
@@ -46,6 +46,12 @@ const remindersOf = (activity) =>
   activity.cancelledAt || activity.signUp?.state !== 'confirmed'
     ? []
     : reminderTimes(activity);
+
+/** Someone who signs up in the last day needs no reminder of the day. */
+export function reminderSeenOnArrival(activity, now) {
+  const [{at}] = reminderTimes(activity);
+  return at <= now ? at : null;
+}
 
 /** The reminders still ahead for a therapist who holds a seat. */
 export const remindersFor = (activity, now) =>

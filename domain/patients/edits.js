@@ -1,29 +1,4 @@
+import {editRulesFor} from '../edits.js';
 import {PROFILE_FIELDS} from './schemas.js';
 
-const pickFields = (source, isWanted) =>
-  Object.fromEntries(
-    PROFILE_FIELDS.filter(isWanted).map((field) => [field, source[field]]),
-  );
-
-/** The profile fields in which `edited` differs from `start`. */
-export const changedFields = (start, edited) =>
-  pickFields(
-    edited,
-    (field) => edited[field] !== undefined && edited[field] !== start[field],
-  );
-
-/**
- * Merges an edit field by field. A field that the editor left as it was is not
- * written. `clashes` holds the stored value of each field that both sides changed.
- */
-export function mergeEdit(stored, {base = {}, ...edit}) {
-  const changes = changedFields(stored, changedFields(base, edit));
-  const clashes = pickFields(
-    stored,
-    (field) =>
-      field in changes &&
-      base[field] !== undefined &&
-      base[field] !== stored[field],
-  );
-  return {changes, clashes};
-}
+export const {changedFields, mergeEdit} = editRulesFor(PROFILE_FIELDS);

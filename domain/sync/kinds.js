@@ -28,8 +28,12 @@ export const SYNCED_KINDS = {
   patientHistory: {scope: 'patient', read: 'on-demand', version: 1},
   patientReminders: {scope: 'patient', read: 'on-demand', version: 1},
 
-  myActivity: {scope: 'account', read: 'start', version: 1},
+  myActivity: {scope: 'account', read: 'start', version: 2},
   activityNotice: {scope: 'account', read: 'start', version: 1},
+  newActivity: {scope: 'account', read: 'start', version: 1},
+  learningEntry: {scope: 'account', read: 'start', version: 1},
+  learningTarget: {scope: 'account', read: 'start', version: 1},
+  activityReflection: {scope: 'account', read: 'start', version: 1},
   expertFollow: {scope: 'account', read: 'start', version: 1},
 
   conversation: {scope: 'patient', read: 'after', version: 1},

@@ -102,9 +102,20 @@ async function academy({phone, stop, look}) {
   await phone.tap(/^Academy/);
   await phone.see(WORKSHOP);
   await look('Academy');
+  await phone.tap(/^\d notices/);
+  await look('Academy notices');
+  await phone.tap(/^\d notices/);
   await stop(phone.text(WORKSHOP), 'ActivityDetail');
   await phone.tap('Mine');
   await stop(/Keep your own calendar/, 'CalendarFeed');
+  await phone.tap('Past');
+  await stop(phone.text('Loading the Achilles tendon'), 'ActivityDetail', () =>
+    stop('Edit my reflection', 'Reflection'),
+  );
+  await stop('My record', 'LearningRecord', async () => {
+    await stop('Print', 'LearningPrint');
+    await stop('Add learning', 'LearningEntry');
+  });
   await phone.tap('Courses');
   await look('Academy courses');
   await stop(/Knee rehabilitation after ACL repair/, 'CourseDetail');

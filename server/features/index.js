@@ -11,6 +11,7 @@ import files from './files/index.js';
 import followUps from './follow-ups/index.js';
 import gateways from './gateways/index.js';
 import history from './history/index.js';
+import learning from './learning/index.js';
 import links from './links/index.js';
 import patients from './patients/index.js';
 import plans from './plans/index.js';
@@ -36,6 +37,7 @@ export const features = [
   reminders,
   experts,
   activities,
+  learning,
   consultations,
   earnings,
   academy,

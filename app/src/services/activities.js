@@ -2,10 +2,7 @@ import {api, pagedList} from './api';
 
 const KEEP_SEARCH_SECONDS = 60;
 
-const signUpRequest = (method) => (id) => ({
-  method,
-  path: `/activities/${id}/sign-up`,
-});
+const signUpPath = (id) => `/activities/${id}/sign-up`;
 
 const activityPages = {
   ...pagedList((params) => ({path: '/activities', params})),
@@ -26,12 +23,16 @@ const activitiesApi = api
         providesTags: ['Activity'],
       }),
       signUpForActivity: build.mutation({
-        query: signUpRequest('PUT'),
+        query: ({id, note}) => ({
+          method: 'PUT',
+          path: signUpPath(id),
+          body: {note},
+        }),
         // A refusal means that the list is behind.
         invalidatesTags: (_, error) => (error ? ['Activity'] : []),
       }),
       withdrawFromActivity: build.mutation({
-        query: signUpRequest('DELETE'),
+        query: ({id}) => ({method: 'DELETE', path: signUpPath(id)}),
         invalidatesTags: ['Activity'],
       }),
       calendarFeed: build.query({

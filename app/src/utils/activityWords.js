@@ -1,3 +1,4 @@
+import {platformOf} from '#domain/activities/moves.js';
 import {daysOf, phaseOf} from '#domain/activities/timing.js';
 import {addDays, dateIn} from '#domain/calendar.js';
 import {formatAs, formatDay, formatTime} from './format';
@@ -53,8 +54,10 @@ export function venueSpanOf(activity, zone) {
   });
 }
 
-export const placeOf = ({online, location}) =>
-  online ? t('online') : location;
+export const placeOf = (activity) =>
+  activity.online
+    ? [t('online'), platformOf(activity)].filter(Boolean).join(' · ')
+    : activity.location;
 
 export const seatsOf = ({seatsLeft, waiting}) =>
   seatsLeft > 0

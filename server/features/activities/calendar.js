@@ -1,16 +1,29 @@
 import ical from 'ical-generator';
+import {placeWords} from '#domain/activities/moves.js';
 import {maySeeJoinUrl} from '#domain/activities/seats.js';
+import {hasWithdrawn} from './read.js';
 
 const FEED_REFRESH_SECONDS = 60 * 60;
+
+// RFC 5545 asks for at least one component, and this is one that no calendar shows.
+const UTC_ZONE = [
+  'BEGIN:VTIMEZONE',
+  'TZID:UTC',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0000',
+  'TZOFFSETTO:+0000',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+].join('\r\n');
 
 // iCalendar text cannot hold control characters, and the library passes them on.
 const plain = (text) => text.replace(/(?![\t\r\n])\p{Cc}/gu, ' ');
 
-const joined = (separator, parts) =>
-  plain(parts.filter(Boolean).join(separator));
+const paragraphs = (parts) => plain(parts.filter(Boolean).join('\n\n'));
 
 function statusOf(row) {
-  if (row.cancelledAt) return 'CANCELLED';
+  if (row.cancelledAt || hasWithdrawn(row)) return 'CANCELLED';
   return row.state === 'waiting' ? 'TENTATIVE' : 'CONFIRMED';
 }
 
@@ -28,10 +41,11 @@ function eventOf(row, now) {
     end: new Date(row.endsAt),
     status: statusOf(row),
     summary: plain(row.title),
-    location: row.online ? 'Online' : joined(', ', [row.location, row.address]),
+    location: plain(placeWords(row)),
     description:
-      joined('\n\n', [
+      paragraphs([
         row.cancelReason && `Cancelled: ${row.cancelReason}`,
+        hasWithdrawn(row) && 'You have withdrawn.',
         isWaiting && 'You are on the waiting list.',
         joinUrl && `Join: ${joinUrl}`,
         row.hostName && `Host: ${row.hostName}`,
@@ -48,7 +62,10 @@ function sendCalendar({reply, now}, rows, options) {
   });
   reply.type('text/calendar; charset=utf-8');
   // The library leaves off the last line ending, which the format requires.
-  return `${calendar}\r\n`;
+  const text = `${calendar}\r\n`;
+  return rows.length
+    ? text
+    : text.replace('END:VCALENDAR', `${UTC_ZONE}\r\n$&`);
 }
 
 export function calendarFile(ctx, row) {

@@ -29,6 +29,11 @@ const OPTIONS = {
   field: ['--field <field>', FIELDS_OF_PRACTICE.join(', ')],
   hostId: ['--host <id>', 'an id from "expert list"'],
   description: ['--description <text>'],
+  objectives: ['--objectives <text>', 'what will be learned, one point a line'],
+  organiser: ['--organiser <text>', 'the provider named on certificates'],
+  contact: ['--contact <text>', "the organiser's e-mail address or number"],
+  cost: ['--cost <text>', 'such as "Free" or "40 EUR, paid at the door"'],
+  accreditationNo: ['--accreditation <number>'],
   coverUrl: ['--cover <file>', 'a JPEG, PNG or WebP picture'],
   hours: ['--hours <number>', 'what attending counts for'],
 };

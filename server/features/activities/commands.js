@@ -77,6 +77,7 @@ async function showRoster({reviewer}, id, {csv}) {
     'state',
     'position',
     'attended',
+    'note',
   ];
   printTable(rows, 'Nobody has signed up.', columns);
 }

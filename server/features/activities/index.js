@@ -1,7 +1,10 @@
 import {namedIn} from '../files/store.js';
 import {commands} from './commands.js';
 import {endFeed, feedRoutes} from './feed-routes.js';
+import {leaveEverything, seatOnceVerified} from './account-changes.js';
+import {loadNewActivities, newActivityNotices} from './news.js';
 import {noticeView} from './notices.js';
+import {forgetOutdated} from './outdated.js';
 import {showNewHost} from './publishing.js';
 import {selectSignedUp, therapistView} from './read.js';
 import {reviewerRoutes} from './reviewer-routes.js';
@@ -36,8 +39,15 @@ const isCoverForStaff = async ({db, account}, {url}) =>
 
 export default {
   routes: [...therapistRoutes, ...feedRoutes, ...reviewerRoutes],
-  synced: {myActivity, activityNotice},
-  listeners: {'expert-changed': showNewHost, 'signed-out-everywhere': endFeed},
+  synced: {myActivity, activityNotice, newActivity: loadNewActivities},
+  listeners: {
+    'expert-changed': showNewHost,
+    'account-changed': seatOnceVerified,
+    'account-deleting': leaveEverything,
+    'signed-out-everywhere': endFeed,
+  },
+  jobs: [newActivityNotices],
+  chores: [forgetOutdated],
   mayReadFile: isCoverForStaff,
   fileUse: namedIn('activities', 'coverUrl'),
   commands,

@@ -1,4 +1,4 @@
-import {spanOfDates} from '#domain/activities/filter.js';
+import {categoriesNamed, spanOfDates} from '#domain/activities/filter.js';
 import {activityFilter} from '#domain/activities/schema.js';
 import {earliestStartUnended} from '#domain/activities/timing.js';
 import {oneOf} from '#domain/fields.js';
@@ -37,11 +37,17 @@ const mentioning = (word) => (where) =>
   where.or([
     matchesSearch('a.searchText', word),
     matchesSearch('host.foldedName', word),
+    ...categoriesNamed(word).map(({field, value}) =>
+      where(`a.${field}`, '=', value),
+    ),
   ]);
 
 function conditionsOf({query, account, now}) {
   const {view, q, field, hostId, online, seatsFree} = query;
-  const {endsAfter, startsBefore} = spanOfDates(query, account.timeZone);
+  const {endsAfter, startsBefore} = spanOfDates(
+    query,
+    query.timeZone ?? account.timeZone,
+  );
   return [
     view === 'past'
       ? (where) => where('a.endsAt', '<=', now)

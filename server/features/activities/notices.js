@@ -11,11 +11,14 @@ export const noticeView = ({id, activityId, kind, before, createdAt}) => ({
   createdAt,
 });
 
-/** Deletes the notices that match `columns`, and returns them. */
-export async function dropNotices(ctx, columns) {
+/** A condition: the row has these values. */
+export const having = (columns) => (where) => where.and(columns);
+
+/** Deletes the notices that `condition` picks, and returns them. */
+export async function dropNotices(ctx, condition) {
   const dropped = await ctx.db
     .deleteFrom('activityNotices')
-    .where((where) => where.and(columns))
+    .where(condition)
     .returningAll()
     .execute();
   for (const {therapistId, id} of dropped) {
@@ -45,14 +48,22 @@ export const noticePromotion = (ctx, activity, therapistIds) =>
 
 // The new notice has a new id, so a late "seen" for the old one cannot dismiss it.
 export async function noticeMove(ctx, before, after, therapistIds) {
-  const dropped = await dropNotices(ctx, {activityId: after.id, kind: 'moved'});
+  const dropped = await dropNotices(
+    ctx,
+    having({activityId: after.id, kind: 'moved'}),
+  );
   const unseen = new Map(dropped.map((old) => [old.therapistId, old.before]));
-  await leaveNotices(ctx, after, 'moved', therapistIds, (therapistId) =>
-    lastKnown(unseen.get(therapistId), before, after),
+  const knownTo = (id) => lastKnown(unseen.get(id), before, after);
+  await leaveNotices(
+    ctx,
+    after,
+    'moved',
+    therapistIds.filter(knownTo),
+    knownTo,
   );
 }
 
 export async function noticeCancellation(ctx, activity, therapistIds) {
-  await dropNotices(ctx, {activityId: activity.id});
+  await dropNotices(ctx, having({activityId: activity.id}));
   await leaveNotices(ctx, activity, 'cancelled', therapistIds);
 }

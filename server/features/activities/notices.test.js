@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {BEFORE_ACTIVITY, publishActivity} from '../../testing/activities.js';
 import {startTestServer} from '../../testing/server.js';
+import {forgetOutdated} from './outdated.js';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -126,4 +127,30 @@ test('only a seat holder gets the joining link, in any answer', async () => {
   assert.equal(await answersWithLink(first), 5);
   await activity.cancel();
   assert.equal(await answersWithLink(first), 0);
+});
+
+test('a notice goes when the activity moves back, except for those who saw the move', async () => {
+  const {activity, seated, first} = await fullActivity();
+  await activity.edit({location: 'Hall B'});
+  await see(seated, (await noticesOf(seated))[0]);
+  await activity.edit({location: 'Test Clinic'});
+  assert.deepEqual(await kindsOf(first), []);
+  assert.equal((await noticesOf(seated))[0].before.location, 'Hall B');
+});
+
+test('a notice goes when the activity ends', async (t) => {
+  t.after(() => server.clock(BEFORE_ACTIVITY));
+  const {activity, seated} = await fullActivity();
+  await activity.edit({location: 'Hall B'});
+  await server.clock('2027-03-10T11:59:00Z');
+  assert.deepEqual(await kindsOf(seated), ['moved']);
+  await server.clock('2027-03-10T12:00:00Z');
+  assert.deepEqual(await kindsOf(seated), []);
+
+  await forgetOutdated.run({...server.services, settings: {standIn: false}});
+  const {changes} = await seated.get('/sync?kinds=activityNotice');
+  assert.deepEqual(
+    changes.filter(({record}) => record),
+    [],
+  );
 });

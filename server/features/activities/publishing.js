@@ -1,12 +1,13 @@
 import isMatch from 'lodash/isMatch.js';
 import {searchTextOf} from '#domain/activities/filter.js';
-import {hasMoved} from '#domain/activities/moves.js';
+import {hasMoved, withMovedDeadline} from '#domain/activities/moves.js';
 import {ACTIVITY_DEFAULTS, activityFaults} from '#domain/activities/schema.js';
 import {hasEnded} from '#domain/activities/timing.js';
 import {newId} from '../../base/core/ids.js';
 import {requireOwnFile} from '../files/store.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
-import {noticeCancellation, noticeMove} from './notices.js';
+import {dropNews, spreadNews} from './news.js';
+import {having, noticeCancellation, noticeMove} from './notices.js';
 import {
   fillSeats,
   lockActivity,
@@ -77,6 +78,7 @@ export async function publishActivity(ctx) {
       createdAt: ctx.now,
     })
     .execute();
+  await spreadNews(ctx, activity);
   refreshCatalogues(ctx);
   return activity.id;
 }
@@ -85,12 +87,14 @@ export async function editActivity(ctx, id) {
   const before = await lockActivity(ctx, id);
   refuseIfCancelled(before);
   if (isMatch(before, ctx.body)) return;
-  const after = {...before, ...ctx.body};
+  const changes = withMovedDeadline(before, ctx.body);
+  const after = {...before, ...changes};
   await refuseFaults(ctx, after, await editFaults(ctx, before, after));
   const everyone = await saveEdit(ctx, await fillSeats(ctx, after), {
-    ...ctx.body,
+    ...changes,
     searchText: searchTextOf(after),
   });
+  await spreadNews(ctx, after, before);
   if (hasMoved(before, after) && !hasEnded(after, ctx.now)) {
     await noticeMove(ctx, before, after, everyone);
   }
@@ -110,6 +114,7 @@ export async function cancelActivity(ctx, id) {
     cancelledAt: ctx.now,
     cancelReason: ctx.body.reason ?? null,
   });
+  await dropNews(ctx, having({activityId: id}));
   await noticeCancellation(ctx, activity, everyone);
 }
 

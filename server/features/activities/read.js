@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {hoursOf} from '#domain/activities/hours.js';
+import {asHours, minutesOf} from '#domain/activities/hours.js';
 import {maySeeJoinUrl, seatsLeft} from '#domain/activities/seats.js';
 import {dateIn} from '#domain/calendar.js';
 import {notFound} from '../../base/core/errors.js';
@@ -27,10 +27,18 @@ export const selectActivitiesFor = (db, therapistId) =>
         .onRef('mine.activityId', '=', 'a.id')
         .on('mine.therapistId', '=', therapistId),
     )
+    .leftJoin('activityWithdrawals as gone', (join) =>
+      join
+        .onRef('gone.activityId', '=', 'a.id')
+        .on('gone.therapistId', '=', therapistId),
+    )
     .select([
       'mine.state',
       'mine.attended',
       'mine.changedIn',
+      'mine.note',
+      'mine.reminderSeen',
+      'gone.therapistId as leftBy',
       placeInLine.as('position'),
     ]);
 
@@ -53,10 +61,19 @@ export const seatsView = (row) => ({
   waiting: row.waiting,
 });
 
+const lengthView = (minutes) => ({minutes, hours: asHours(minutes)});
+
+export const hasWithdrawn = (row) => Boolean(row.leftBy) && !row.state;
+
 const commonView = (row) => ({
   ...seatsView(row),
   title: row.title,
   description: row.description,
+  objectives: row.objectives,
+  organiser: row.organiser,
+  contact: row.contact,
+  cost: row.cost,
+  accreditationNo: row.accreditationNo,
   field: row.field,
   host: row.hostId && {
     id: row.hostId,
@@ -72,7 +89,7 @@ const commonView = (row) => ({
   endsAt: row.endsAt,
   timeZone: row.timeZone,
   signUpClosesAt: row.signUpClosesAt,
-  hours: hoursOf(row),
+  ...lengthView(minutesOf(row)),
   cancelledAt: row.cancelledAt,
   cancelReason: row.cancelReason,
 });
@@ -80,6 +97,9 @@ const commonView = (row) => ({
 export const therapistView = (row) => ({
   ...commonView(row),
   signUp: row.state && {state: row.state, position: row.position},
+  withdrawn: hasWithdrawn(row),
+  note: row.note,
+  reminderSeen: row.reminderSeen,
   attended: row.attended,
   joinUrl: maySeeJoinUrl(row, row.state) ? row.joinUrl : null,
 });

@@ -9,19 +9,15 @@ import {listForReviewer, listQuery} from './listing.js';
 import {cancelActivity, editActivity, publishActivity} from './publishing.js';
 import {readForReviewer} from './read.js';
 import {markAttendance, rosterCsv, rosterPage, wholeRoster} from './roster.js';
+import {sendCsv} from './spreadsheet.js';
 
 const thenRead = (change) => async (ctx) => {
   await change(ctx, ctx.params.id);
   return readForReviewer(ctx, ctx.params.id);
 };
 
-async function downloadRoster({db, record, reply}) {
-  const roster = await wholeRoster(db, record.id);
-  reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', 'attachment; filename="roster.csv"');
-  return rosterCsv(roster);
-}
+const downloadRoster = async (ctx) =>
+  sendCsv(ctx, 'roster', rosterCsv(await wholeRoster(ctx.db, ctx.record.id)));
 
 export const reviewerRoutes = [
   {

@@ -1,4 +1,3 @@
-import {stringify} from 'csv-stringify/sync';
 import {conflict, refuseFields} from '../../base/core/errors.js';
 import {page} from '../../base/http/paging.js';
 import {
@@ -7,8 +6,10 @@ import {
   refuseIfCancelled,
   saveSeats,
   selectSignUps,
+  selectWaiting,
   therapistIdsOf,
 } from './seating.js';
+import {csvOf} from './spreadsheet.js';
 
 const CSV_COLUMNS = {
   name: 'Name',
@@ -21,13 +22,14 @@ const CSV_COLUMNS = {
   signedUpAt: 'Signed up (UTC)',
   attended: 'Attended',
   therapistId: 'Therapist id',
+  note: 'Note',
 };
 
 const selectRoster = (db, activityId) =>
   selectSignUps(db, activityId)
     .innerJoin('accounts', 'accounts.id', 'therapistId')
     .select(['therapistId', 'name', 'title', 'licenceNo', 'email', 'phone'])
-    .select(['state', 'signedUpAt', 'attended', 'arrivedIn']);
+    .select(['state', 'signedUpAt', 'attended', 'note', 'arrivedIn']);
 
 function numbered(rows, waitingAhead) {
   let position = waitingAhead;
@@ -37,38 +39,30 @@ function numbered(rows, waitingAhead) {
   }));
 }
 
-/** In order of arrival, which puts the seats first and then the line. */
+/** The seats and then the line, each in order of arrival. */
 export async function rosterPage({db, record, query}) {
   const {items, next} = await page(selectRoster(db, record.id), query, {
-    by: ['arrivedIn'],
+    by: ['state', 'arrivedIn'],
     integers: ['arrivedIn'],
   });
-  const {ahead} = await selectSignUps(db, record.id)
+  const firstInLine = items.find(({state}) => state === 'waiting');
+  const {ahead} = await selectWaiting(db, record.id)
     .select((row) => row.fn.countAll().as('ahead'))
-    .where('state', '=', 'waiting')
-    .where('arrivedIn', '<', items[0]?.arrivedIn ?? 0)
+    .where('arrivedIn', '<', firstInLine?.arrivedIn ?? 0)
     .executeTakeFirst();
   return {items: numbered(items, ahead), next};
 }
 
 export const wholeRoster = async (db, activityId) =>
   numbered(
-    await selectRoster(db, activityId).orderBy('arrivedIn').execute(),
+    await selectRoster(db, activityId)
+      .orderBy('state')
+      .orderBy('arrivedIn')
+      .execute(),
     0,
   );
 
-export const rosterCsv = (roster) =>
-  stringify(roster, {
-    columns: CSV_COLUMNS,
-    header: true,
-    // Without the mark, Excel reads the file in the computer's old code page.
-    bom: true,
-    escape_formulas: true,
-    // Quotes keep a name in one cell where a semicolon is the separator.
-    quoted_string: true,
-    record_delimiter: 'windows',
-    cast: {boolean: (attended) => (attended ? 'yes' : 'no')},
-  });
+export const rosterCsv = (roster) => csvOf(roster, CSV_COLUMNS);
 
 async function refuseMarksWithoutSeat(db, activityId, marks) {
   const seated = new Set(
@@ -83,6 +77,12 @@ async function refuseMarksWithoutSeat(db, activityId, marks) {
   });
   refuseFields(faults);
 }
+
+const ofTherapist = (column) => (select) =>
+  select
+    .selectFrom('accounts')
+    .select(column)
+    .whereRef('accounts.id', '=', 'therapistId');
 
 export async function markAttendance(ctx, id) {
   const activity = await lockActivity(ctx, id);
@@ -99,7 +99,11 @@ export async function markAttendance(ctx, id) {
     const marked = therapistIds.filter((who) => lastMark.get(who) === attended);
     await ctx.db
       .updateTable('activitySignups')
-      .set({attended})
+      .set({
+        attended,
+        certifiedName: ofTherapist('name'),
+        certifiedLicenceNo: ofTherapist('licenceNo'),
+      })
       .where('activityId', '=', id)
       .where('therapistId', 'in', marked)
       .execute();

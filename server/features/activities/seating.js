@@ -1,8 +1,9 @@
 // Every write takes the activity's row first, so its seats change one request at a time.
 import {promotionsDue, stateOnArrival} from '#domain/activities/seats.js';
-import {phaseOf} from '#domain/activities/timing.js';
+import {phaseOf, reminderSeenOnArrival} from '#domain/activities/timing.js';
 import {conflict, notFound} from '../../base/core/errors.js';
-import {dropNotices, noticePromotion} from './notices.js';
+import {dropNews} from './news.js';
+import {dropNotices, having, noticePromotion} from './notices.js';
 import {seatsView} from './read.js';
 
 /** Locks the row and returns it with the version that this write will have. */
@@ -27,6 +28,9 @@ export function refuseIfCancelled(activity) {
 export const selectSignUps = (db, activityId) =>
   db.selectFrom('activitySignups').where('activityId', '=', activityId);
 
+export const selectWaiting = (db, activityId) =>
+  selectSignUps(db, activityId).where('state', '=', 'waiting');
+
 export const therapistIdsOf = async (signUps) =>
   (await signUps.select('therapistId').execute()).map((row) => row.therapistId);
 
@@ -45,13 +49,14 @@ export async function saveSeats(ctx, activity, columns) {
   ctx.emitToTherapists('seats', seatsView(activity), {key: id});
 }
 
-/** Gives free seats to the front of the line, and returns the new counts. */
+/** Gives free seats to the first verified therapists in line, and returns the new counts. */
 export async function fillSeats(ctx, activity) {
   const count = promotionsDue(activity, ctx.now);
   if (count === 0) return activity;
-  const front = selectSignUps(ctx.db, activity.id)
+  const front = selectWaiting(ctx.db, activity.id)
+    .innerJoin('accounts', 'accounts.id', 'therapistId')
     .select('therapistId')
-    .where('state', '=', 'waiting')
+    .where('accounts.status', '=', 'verified')
     .orderBy('arrivedIn')
     .limit(count);
   const promoted = await ctx.db
@@ -65,21 +70,40 @@ export async function fillSeats(ctx, activity) {
   await noticePromotion(ctx, activity, therapistIds);
   return {
     ...activity,
-    confirmed: activity.confirmed + count,
-    waiting: activity.waiting - count,
+    confirmed: activity.confirmed + promoted.length,
+    waiting: activity.waiting - promoted.length,
   };
 }
 
-const ownSignUp = ({db, account}, activity) =>
-  selectSignUps(db, activity.id)
+const keyOf = (activityId, therapistId) => having({activityId, therapistId});
+
+const findSignUp = (db, activityId, therapistId) =>
+  selectSignUps(db, activityId)
     .selectAll()
-    .where('therapistId', '=', account.id)
+    .where('therapistId', '=', therapistId)
     .executeTakeFirst();
 
+/** Changes what only the caller and the organiser see of a sign-up. */
+export async function changeOwnSignUp(ctx, id, columns) {
+  await ctx.db
+    .updateTable('activitySignups')
+    .set(columns)
+    .where(keyOf(id, ctx.account.id))
+    .execute();
+  markChanged(ctx, {id}, [ctx.account.id]);
+}
+
 export async function signUp(ctx, id) {
+  const {
+    account,
+    body: {note},
+  } = ctx;
   const activity = await lockActivity(ctx, id);
   refuseIfCancelled(activity);
-  if (await ownSignUp(ctx, activity)) return;
+  if (await findSignUp(ctx.db, id, account.id)) {
+    if (note !== undefined) await changeOwnSignUp(ctx, id, {note});
+    return;
+  }
   if (phaseOf(activity, ctx.now) !== 'open') {
     throw conflict('closed', 'Sign-up for this activity has closed.');
   }
@@ -88,37 +112,54 @@ export async function signUp(ctx, id) {
     .insertInto('activitySignups')
     .values({
       activityId: id,
-      therapistId: ctx.account.id,
+      therapistId: account.id,
       state,
+      note: note ?? '',
       arrivedIn: activity.version,
       changedIn: activity.version,
       signedUpAt: ctx.now,
+      reminderSeen: reminderSeenOnArrival(activity, ctx.now),
     })
     .execute();
+  await dropNews(ctx, keyOf(id, account.id));
   await saveSeats(ctx, {...activity, [state]: activity[state] + 1});
-  markChanged(ctx, activity, [ctx.account.id]);
+  markChanged(ctx, activity, [account.id]);
+}
+
+/** Takes a therapist off a locked activity, and hands their seat on. */
+export async function removeSignUp(ctx, activity, therapistId) {
+  const key = keyOf(activity.id, therapistId);
+  const gone = await ctx.db
+    .deleteFrom('activitySignups')
+    .where(key)
+    .returningAll()
+    .executeTakeFirst();
+  if (!gone) return;
+  await dropNotices(ctx, key);
+  // A freed seat can move anyone in line, and a freed place only those behind it.
+  const moving = await therapistIdsOf(
+    selectWaiting(ctx.db, activity.id).$if(gone.state === 'waiting', (line) =>
+      line.where('arrivedIn', '>', gone.arrivedIn),
+    ),
+  );
+  const vacated = {...activity, [gone.state]: activity[gone.state] - 1};
+  await saveSeats(ctx, await fillSeats(ctx, vacated));
+  markChanged(ctx, activity, moving);
 }
 
 export async function withdraw(ctx, id) {
+  const therapistId = ctx.account.id;
   const activity = await lockActivity(ctx, id);
-  const own = await ownSignUp(ctx, activity);
+  const own = await findSignUp(ctx.db, id, therapistId);
   if (!own) return;
   if (own.attended !== null) {
     throw conflict('marked', 'Your attendance has already been marked.');
   }
-  const key = {activityId: id, therapistId: own.therapistId};
+  await removeSignUp(ctx, activity, therapistId);
   await ctx.db
-    .deleteFrom('activitySignups')
-    .where((where) => where.and(key))
+    .insertInto('activityWithdrawals')
+    .values({activityId: id, therapistId})
+    .onConflict((clash) => clash.doNothing())
     .execute();
-  await dropNotices(ctx, key);
-  // Everyone in line who arrived later moves up a place, or into the seat.
-  const behind = await therapistIdsOf(
-    selectSignUps(ctx.db, id)
-      .where('state', '=', 'waiting')
-      .where('arrivedIn', '>', own.arrivedIn),
-  );
-  const vacated = {...activity, [own.state]: activity[own.state] - 1};
-  await saveSeats(ctx, await fillSeats(ctx, vacated));
-  markChanged(ctx, activity, [own.therapistId, ...behind]);
+  markChanged(ctx, activity, [therapistId]);
 }

@@ -1,9 +1,15 @@
+import {
+  seenActivities,
+  seenReminder,
+  signUpSchema,
+} from '#domain/activities/schema.js';
 import {page, pageQuery} from '../../base/http/paging.js';
 import {calendarFile} from './calendar.js';
 import {listForTherapist, listQuery} from './listing.js';
-import {dropNotices, noticeView} from './notices.js';
+import {dropNews} from './news.js';
+import {dropNotices, having, noticeView} from './notices.js';
 import {oneActivity, readForTherapist, selectActivitiesFor} from './read.js';
-import {signUp, withdraw} from './seating.js';
+import {changeOwnSignUp, signUp, withdraw} from './seating.js';
 
 const thenRead = (change) => async (ctx) => {
   await change(ctx, ctx.params.id);
@@ -17,20 +23,36 @@ async function downloadCalendar(ctx) {
 
 async function listNotices(ctx) {
   const {items, next} = await page(
-    ctx.own('activityNotices').selectAll(),
+    ctx
+      .own('activityNotices')
+      .innerJoin('activities', 'activities.id', 'activityId')
+      .selectAll('activityNotices')
+      .where('endsAt', '>', ctx.now),
     ctx.query,
-    {by: ['createdAt', 'id'], direction: 'desc'},
+    {
+      by: ['activityNotices.createdAt', 'activityNotices.id'],
+      direction: 'desc',
+    },
   );
   return {items: items.map(noticeView), next};
 }
 
 // One that has gone already, on another phone or under a later notice, is no error.
 async function markSeen(ctx) {
-  await dropNotices(ctx, {
-    id: ctx.params.noticeId,
-    therapistId: ctx.account.id,
-  });
+  await dropNotices(
+    ctx,
+    having({id: ctx.params.noticeId, therapistId: ctx.account.id}),
+  );
 }
+
+const markNewsSeen = (ctx) =>
+  dropNews(ctx, (where) =>
+    where('therapistId', '=', ctx.account.id).and(
+      'activityId',
+      'in',
+      ctx.body.activityIds,
+    ),
+  );
 
 // Writes take the activity's lock before any therapist's, so none starts with its own.
 export const therapistRoutes = [
@@ -51,9 +73,10 @@ export const therapistRoutes = [
   {
     method: 'PUT',
     path: '/activities/:id/sign-up',
-    summary: 'Take a seat, or the last place in line',
+    summary: 'Take a seat or the last place in line, or change the note',
     verified: true,
     finds: 'activities',
+    body: signUpSchema,
     handle: thenRead(signUp),
   },
   {
@@ -83,5 +106,21 @@ export const therapistRoutes = [
     path: '/activity-notices/:noticeId/seen',
     summary: 'Dismiss a notice',
     handle: markSeen,
+  },
+  {
+    method: 'POST',
+    path: '/activities/:id/reminder-seen',
+    summary: 'Dismiss the reminder that rang at an instant',
+    finds: 'activities',
+    body: seenReminder,
+    handle: (ctx) =>
+      changeOwnSignUp(ctx, ctx.params.id, {reminderSeen: ctx.body.at}),
+  },
+  {
+    method: 'POST',
+    path: '/new-activities/seen',
+    summary: 'Stop marking these activities as new',
+    body: seenActivities,
+    handle: markNewsSeen,
   },
 ].map((route) => ({...route, role: 'therapist', lock: false}));

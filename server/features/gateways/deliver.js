@@ -55,8 +55,15 @@ async function deliverDue(services, channel) {
   }
 }
 
-export const deliveryChores = Object.keys(SENDERS).map((channel) => ({
-  name: `${channel} gateway`,
-  seconds: 0.5,
-  run: (services) => deliverDue(services, channel),
-}));
+// On a channel with no gateway, nothing else would ever take a message off the queue.
+const dropExpired = ({db, clock}) =>
+  db.deleteFrom('dispatches').where('expiresAt', '<=', clock.now()).execute();
+
+export const deliveryChores = [
+  ...Object.keys(SENDERS).map((channel) => ({
+    name: `${channel} gateway`,
+    seconds: 0.5,
+    run: (services) => deliverDue(services, channel),
+  })),
+  {name: 'expired messages', seconds: 60, run: dropExpired},
+];

@@ -1,9 +1,11 @@
 import {addMinutes} from '#domain/calendar.js';
 import {newId} from '../../base/core/ids.js';
 
-/** Queues an SMS or a mail, which is worth sending for `minutes`. */
-export async function dispatch({db, now, settings}, {minutes, ...message}) {
-  if (!settings[message.channel]) return;
+/**
+ * Queues an SMS or a mail, which is worth sending for `minutes`. Whether a gateway
+ * exists is for the running server to know: a command's shell may lack its settings.
+ */
+export async function dispatch({db, now}, {minutes, ...message}) {
   await db
     .insertInto('dispatches')
     .values({

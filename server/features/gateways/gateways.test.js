@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {publishActivity} from '../../testing/activities.js';
 import {startGateways} from '../../testing/gateways.js';
-import {startServerProcess} from '../../testing/process.js';
+import {runCommand, startServerProcess} from '../../testing/process.js';
 import {until} from '../../testing/until.js';
 
 const gateways = await startGateways();
@@ -66,6 +66,23 @@ test('a moved activity sends a notice to those who signed up', async () => {
   });
   await activity.signUp(therapist);
   await activity.edit({location: 'Hall B'});
+  const {body} = await firstTo(gateways.mails, therapist.login.email);
+  assert.match(body, /activities has changed/);
+});
+
+test('the running server sends the notices of a command whose shell has no gateway', async () => {
+  const therapist = await standIn.therapist();
+  const activity = await publishActivity(await standIn.reviewer(), {
+    startsAt: '2099-03-10T09:00:00Z',
+    endsAt: '2099-03-10T12:00:00Z',
+  });
+  await activity.signUp(therapist);
+  const {code, stderr} = await runCommand(standIn.database, [
+    'activity',
+    'cancel',
+    activity.id,
+  ]);
+  assert.equal(code, 0, stderr);
   const {body} = await firstTo(gateways.mails, therapist.login.email);
   assert.match(body, /activities has changed/);
 });

@@ -8,25 +8,25 @@ const NOTICES = {
   alerts: 'An alert needs your attention',
   consultations: 'A consultation request is waiting',
   activities: 'One of your activities has changed',
+  newActivities: 'A new activity for you is open for sign-up',
 };
 
 // A patient's app can raise any number of alerts at once, when it catches up.
 const ALERT_NOTICES = {name: 'alert notices', most: 10, minutes: 60};
 
-async function notify(ctx, {therapistId, topic}) {
-  const {sms, mail} = ctx.settings;
-  if (!sms && !mail) return;
+async function notify(ctx, {therapistId, topic, notice = topic}) {
   const account = await findAccount(ctx.db, 'id', therapistId);
-  if (!notificationsOf(account)[topic]) return;
+  const recipient = account.phone ?? account.email;
+  if (!recipient || !notificationsOf(account)[topic]) return;
   if (topic === 'alerts') {
     const {isAllowed} = await countTries(ctx, ALERT_NOTICES, therapistId);
     if (!isAllowed) return;
   }
   await dispatch(ctx, {
     channel: account.phone ? 'sms' : 'mail',
-    recipient: account.phone ?? account.email,
-    subject: NOTICES[topic],
-    body: `${NOTICES[topic]}. Open Remote Rehab to see it.`,
+    recipient,
+    subject: NOTICES[notice],
+    body: `${NOTICES[notice]}. Open Remote Rehab to see it.`,
     minutes: 24 * 60,
   });
 }

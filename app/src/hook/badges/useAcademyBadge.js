@@ -1,5 +1,8 @@
-import {useRecords} from '../data';
+import useActivityNotices from '../useActivityNotices';
+import useNewActivities from '../useNewActivities';
 
 export default function useAcademyBadge() {
-  return useRecords('activityNotice').length > 0;
+  const notices = useActivityNotices();
+  const unseen = useNewActivities();
+  return notices.length + unseen.length > 0;
 }

@@ -8,4 +8,20 @@ export default [
     name: 'CalendarFeed',
     getComponent: () => require('../../screen/Activities/CalendarFeed').default,
   },
+  {
+    name: 'LearningRecord',
+    getComponent: () => require('../../screen/Learning').default,
+  },
+  {
+    name: 'LearningEntry',
+    getComponent: () => require('../../screen/Learning/Entry').default,
+  },
+  {
+    name: 'LearningPrint',
+    getComponent: () => require('../../screen/Learning/Print').default,
+  },
+  {
+    name: 'Reflection',
+    getComponent: () => require('../../screen/Learning/Reflection').default,
+  },
 ];

@@ -17,7 +17,14 @@ export default function Academy({navigation, route}) {
   const segment = route.params?.segment ?? 'activities';
   const Content = LISTS[segment];
   return (
-    <Screen title={t('tabs.Academy')} scroll={false}>
+    <Screen
+      title={t('tabs.Academy')}
+      scroll={false}
+      action={{
+        title: t('learning:open'),
+        onPress: () => navigation.navigate('LearningRecord'),
+      }}
+    >
       <Segments
         label={t('tabs.Academy')}
         value={segment}

@@ -1,57 +1,109 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {clashesWith} from '#domain/activities/standing.js';
+import {
+  clashesWith,
+  mayReflectOn,
+  takesNote,
+} from '#domain/activities/standing.js';
 import {layout} from '../../assets/styles';
-import {Avatar, Banner, Row, Screen, Section, Text} from '../../components';
-import {useRecords} from '../../hook/data';
+import {Banner, Screen, Text, submitForm} from '../../components';
+import {useRecord, useRecords} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {
   selectListedActivity,
   useActivityQuery,
 } from '../../services/activities';
 import {REDRAW_ON_NEW_DATA} from '../../services/api';
+import ReflectionSection from '../Learning/ReflectionSection';
+import CertificateButton from './_Partials/CertificateButton';
 import Cover from './_Partials/Cover';
+import Description from './_Partials/Description';
 import DetailFacts from './_Partials/DetailFacts';
 import JoinButton, {isJoinable} from './_Partials/JoinButton';
-import Notices from './_Partials/Notices';
+import NoteField from './_Partials/NoteField';
+import {NoticesOf} from './_Partials/Notices';
 import OfferButton, {hasOffer} from './_Partials/OfferButton';
 import {StandingBanner} from './_Partials/Standing';
-import useLatest from './_Partials/useLatest';
+import useCurrentSeating from './_Partials/useCurrentSeating';
+import useNoteForm from './_Partials/useNoteForm';
+import useSeenOnOpening from './_Partials/useSeenOnOpening';
 import useSituation from './_Partials/useSituation';
 import useTakeOffer, {clashLines} from './_Partials/useTakeOffer';
 
-function Description({activity, onHost}) {
+function ActivityPage({activity, onRefresh}) {
   const {t} = useTranslation('activities');
-  const {description, host} = activity;
-  return (
+  const situation = useSituation();
+  const {now, timeZone, isOnline} = situation;
+  const takeOffer = useTakeOffer();
+  const noteForm = useNoteForm(activity);
+  useSeenOnOpening(activity.id, now);
+  const clashes = clashesWith(activity, useRecords('myActivity'), now);
+
+  const takeWithNote = (offer) =>
+    activity.signUp
+      ? takeOffer(offer)
+      : submitForm(noteForm, ({note}) => takeOffer({...offer, note}));
+
+  const canJoin = isJoinable(activity, now);
+  const hasFooter =
+    canJoin || activity.attended || hasOffer(activity, situation);
+  const footer = hasFooter && (
     <>
-      {description ? (
-        <Section title={t('detail.about')}>
-          <Text selectable>{description}</Text>
-        </Section>
-      ) : null}
-      {host && (
-        <Section flush title={t('detail.host')}>
-          <Row
-            left={<Avatar name={host.name} />}
-            title={host.name}
-            subtitle={host.title}
-            ruled={false}
-            onPress={() => onHost(host.id)}
-          />
-        </Section>
+      {canJoin && <JoinButton activity={activity} />}
+      {activity.attended && (
+        <CertificateButton activity={activity} isOnline={isOnline} />
       )}
+      <OfferButton
+        activity={activity}
+        situation={situation}
+        onTake={takeWithNote}
+      />
     </>
+  );
+
+  return (
+    <Screen title={t('title')} onRefresh={onRefresh} footer={footer}>
+      <Cover url={activity.coverUrl} />
+      <View style={[layout.padded, layout.loose]}>
+        <View style={layout.tight}>
+          <Text variant="label" tone="info">
+            {`${t(`fields.${activity.field}`)} · ${t('hours', {count: activity.hours})}`}
+          </Text>
+          <Text selectable heading={2} variant="title">
+            {activity.title}
+          </Text>
+        </View>
+        <NoticesOf
+          activityId={activity.id}
+          situation={situation}
+          onTakeOffer={takeOffer}
+          otherwise={<StandingBanner activity={activity} now={now} />}
+        />
+        {clashes.length > 0 && (
+          <Banner
+            tone="warning"
+            title={t('clash.title', {count: clashes.length})}
+            message={clashLines(clashes, timeZone)}
+          />
+        )}
+        <DetailFacts activity={activity} situation={situation} />
+        {takesNote(activity, situation) && (
+          <NoteField form={noteForm} activity={activity} isOnline={isOnline} />
+        )}
+      </View>
+      {mayReflectOn(activity, now) && (
+        <ReflectionSection activityId={activity.id} />
+      )}
+      <Description activity={activity} />
+    </Screen>
   );
 }
 
-export default function ActivityDetail({navigation, route}) {
+export default function ActivityDetail({route}) {
   const {t} = useTranslation('activities');
   const {activityId} = route.params;
-  const situation = useSituation();
-  const takeOffer = useTakeOffer();
-  const latest = useLatest();
-  const mine = useRecords('myActivity');
+  const withSeating = useCurrentSeating();
+  const own = useRecord('myActivity', activityId);
   const listed = useSelector((state) =>
     selectListedActivity(state, activityId),
   );
@@ -59,64 +111,20 @@ export default function ActivityDetail({navigation, route}) {
     activityId,
     REDRAW_ON_NEW_DATA,
   );
-  const known = currentData ?? listed ?? mine.find(({id}) => id === activityId);
+  const known = currentData ?? listed ?? own;
 
-  if (!known) {
-    return (
-      <Screen
-        title={t('title')}
-        loading={!error}
-        error={error}
-        onRetry={refetch}
-      />
-    );
-  }
-
-  const activity = latest(known);
-  const clashes = clashesWith(activity, mine, situation.now);
-  const canJoin = isJoinable(activity, situation.now);
-  const footer = (canJoin || hasOffer(activity, situation)) && (
-    <>
-      {canJoin && <JoinButton activity={activity} />}
-      <OfferButton
-        activity={activity}
-        situation={situation}
-        onTake={takeOffer}
-      />
-    </>
-  );
-
-  return (
-    <Screen title={t('title')} onRefresh={refetch} footer={footer}>
-      <Cover url={activity.coverUrl} />
-      <View style={[layout.padded, layout.loose]}>
-        <View style={layout.tight}>
-          <Text variant="label" tone="info">
-            {`${t(`fields.${activity.field}`)} · ${t('hours.count', {count: activity.hours})}`}
-          </Text>
-          <Text selectable heading={2} variant="title">
-            {activity.title}
-          </Text>
-        </View>
-        <Notices
-          activityId={activityId}
-          situation={situation}
-          onTakeOffer={takeOffer}
-          otherwise={<StandingBanner activity={activity} now={situation.now} />}
-        />
-        {clashes.length > 0 && (
-          <Banner
-            tone="warning"
-            title={t('clash.title', {count: clashes.length})}
-            message={clashLines(clashes, situation.timeZone)}
-          />
-        )}
-        <DetailFacts activity={activity} situation={situation} />
-      </View>
-      <Description
-        activity={activity}
-        onHost={(expertId) => navigation.navigate('ExpertDetail', {expertId})}
-      />
-    </Screen>
+  return known ? (
+    <ActivityPage
+      key={activityId}
+      activity={withSeating(known)}
+      onRefresh={refetch}
+    />
+  ) : (
+    <Screen
+      title={t('title')}
+      loading={!error}
+      error={error}
+      onRetry={refetch}
+    />
   );
 }

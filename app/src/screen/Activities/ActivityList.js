@@ -7,14 +7,15 @@ import {Card, List, Row, Text} from '../../components';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatMonth, formatRecent} from '../../utils/format';
 import ActivityCard from './_Partials/ActivityCard';
-import HoursSummary from './_Partials/HoursSummary';
 import ListControls from './_Partials/ListControls';
-import Notices from './_Partials/Notices';
+import {NoticeLine} from './_Partials/Notices';
 import useListedActivities from './_Partials/useListedActivities';
+import useNewThisVisit from './_Partials/useNewThisVisit';
 import useSituation from './_Partials/useSituation';
 import useTakeOffer from './_Partials/useTakeOffer';
 
 const NO_FILTER = {};
+const NONE = [];
 
 function byMonth(activities, zone) {
   const months = groupBy(activities, ({startsAt}) =>
@@ -31,17 +32,31 @@ export default function ActivityList() {
   const {t} = useTranslation('activities');
   const navigation = useNavigation();
   const [view, setView] = useState('upcoming');
-  const [filter, setFilter] = useState(NO_FILTER);
+  // Each view has its own, or a search for a workshop would hide the seats in Mine.
+  const [filters, setFilters] = useState({});
+  const filter = filters[view] ?? NO_FILTER;
+  const setFilter = (chosen) => setFilters({...filters, [view]: chosen});
+  const isFiltered = Object.keys(filter).length > 0;
   const situation = useSituation();
   const takeOffer = useTakeOffer();
+  const {fresh, ...markingAsSeen} = useNewThisVisit();
+  const leading = view === 'upcoming' && !isFiltered ? fresh : NONE;
   const {activities, loadedAt, ...listState} = useListedActivities(
     view,
     filter,
     situation,
+    leading,
   );
   const sections = useMemo(
-    () => byMonth(activities, situation.timeZone),
-    [activities, situation.timeZone],
+    () => [
+      {
+        key: 'new',
+        title: t('new.title'),
+        data: activities.slice(0, leading.length),
+      },
+      ...byMonth(activities.slice(leading.length), situation.timeZone),
+    ],
+    [activities, leading, situation.timeZone, t],
   );
 
   const open = useCallback(
@@ -52,15 +67,15 @@ export default function ActivityList() {
     ({item}) => (
       <ActivityCard
         activity={item}
+        isNew={fresh.some(({id}) => id === item.id)}
         situation={situation}
         onOpen={open}
         onTakeOffer={takeOffer}
       />
     ),
-    [situation, open, takeOffer],
+    [fresh, situation, open, takeOffer],
   );
 
-  const isFiltered = Object.keys(filter).length > 0;
   const reason = isFiltered ? 'filtered' : view;
   const wayOut = isFiltered
     ? {title: t('empty.filtered.action'), onPress: () => setFilter(NO_FILTER)}
@@ -71,13 +86,13 @@ export default function ActivityList() {
 
   const header = (
     <View style={styles.header}>
-      <Notices situation={situation} onOpen={open} onTakeOffer={takeOffer} />
       <ListControls
         view={view}
         onView={setView}
         filter={filter}
         onFilter={setFilter}
       />
+      <NoticeLine situation={situation} onOpen={open} onTakeOffer={takeOffer} />
       {loadedAt && !situation.isOnline ? (
         <Text variant="caption" tone="muted">
           {t('listUpdated', {time: formatRecent(loadedAt)})}
@@ -94,9 +109,6 @@ export default function ActivityList() {
           />
         </Card>
       )}
-      {view === 'past' && !isFiltered && (
-        <HoursSummary timeZone={situation.timeZone} />
-      )}
     </View>
   );
 
@@ -104,6 +116,7 @@ export default function ActivityList() {
     <List
       cards
       {...listState}
+      {...markingAsSeen}
       initialNumToRender={6}
       keyboardDismissMode="on-drag"
       sections={sections}
@@ -120,5 +133,5 @@ export default function ActivityList() {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: space.sm, paddingTop: space.inset, paddingHorizontal: space.md},
+  header: {gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.md},
 });

@@ -3,6 +3,7 @@ import {layout, sizes} from '../../assets/styles';
 import {Avatar, Screen, Section, Text} from '../../components';
 import {useTranslation} from '../../hook/useTranslation';
 import {useExpertQuery} from '../../services/academy';
+import HostedActivities from '../Activities/HostedActivities';
 import CourseCards from '../Courses/_Partials/CourseCards';
 import FollowButton from './_Partials/FollowButton';
 
@@ -23,6 +24,7 @@ function Introduction({expert}) {
         {expert.bio ? <Text>{expert.bio}</Text> : null}
         <FollowButton expert={expert} />
       </View>
+      <HostedActivities hostId={expert.id} />
       <Section title={t('academy.courses')} />
     </>
   );

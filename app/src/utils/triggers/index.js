@@ -8,6 +8,6 @@ export const wantedTriggers = ({account, followUpState, myActivity}, now) => [
     ? followUpTriggers(followUpState, account, now)
     : []),
   ...(account.notifications.activities
-    ? activityTriggers(myActivity, account, now)
+    ? activityTriggers(myActivity, now)
     : []),
 ];

@@ -8,6 +8,7 @@ import experts from './experts.json';
 import followUps from './followUps.json';
 import history from './history.json';
 import losses from './losses.json';
+import learning from './learning.json';
 import offline from './offline.json';
 import patients from './patients.json';
 import plans from './plans.json';
@@ -24,6 +25,7 @@ export default {
   experts,
   followUps,
   history,
+  learning,
   losses,
   offline,
   patients,

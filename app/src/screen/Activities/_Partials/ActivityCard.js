@@ -4,7 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {phaseOf} from '#domain/activities/timing.js';
 import {dateIn} from '#domain/calendar.js';
 import {layout, sizes, space} from '../../../assets/styles';
-import {DateCard, Icon, Text} from '../../../components';
+import {Badge, DateCard, Icon, Text} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {
   placeOf,
@@ -12,6 +13,8 @@ import {
   timesFromNow,
   venueSpanOf,
 } from '../../../utils/activityWords';
+import CertificateButton from './CertificateButton';
+import Cover from './Cover';
 import JoinButton, {isJoinable} from './JoinButton';
 import OfferButton, {hasOffer} from './OfferButton';
 import {StandingBadge} from './Standing';
@@ -56,20 +59,28 @@ function Actions({activity, situation, onTakeOffer}) {
       {isJoinable(activity, situation.now) && (
         <JoinButton compact activity={activity} />
       )}
+      {activity.attended && (
+        <CertificateButton
+          compact
+          activity={activity}
+          isOnline={situation.isOnline}
+        />
+      )}
     </View>
   );
 }
 
-function ActivityCard({activity, situation, onOpen, onTakeOffer}) {
+function ActivityCard({activity, isNew, situation, onOpen, onTakeOffer}) {
   const {t} = useTranslation('activities');
   const {now, timeZone} = situation;
   const {id, title, host, field, online, cancelledAt, attended, hours} =
     activity;
+  const isCramped = useIsCramped();
   const venueSpan = venueSpanOf(activity, timeZone);
   const subject = [
     t(`fields.${field}`),
     host?.name,
-    attended && t('hours.count', {count: hours}),
+    attended && t('hours', {count: hours}),
   ];
   return (
     <DateCard
@@ -77,7 +88,9 @@ function ActivityCard({activity, situation, onOpen, onTakeOffer}) {
       tone={cancelledAt ? 'muted' : undefined}
       onPress={() => onOpen(id)}
       actions={
-        (hasOffer(activity, situation) || isJoinable(activity, now)) && (
+        (attended ||
+          hasOffer(activity, situation) ||
+          isJoinable(activity, now)) && (
           <Actions
             activity={activity}
             situation={situation}
@@ -94,18 +107,26 @@ function ActivityCard({activity, situation, onOpen, onTakeOffer}) {
         >
           {timesFromNow(activity, timeZone, now)}
         </Text>
+        {isNew && !activity.signUp && (
+          <Badge tone="info" label={t('new.badge')} />
+        )}
         <StandingBadge activity={activity} now={now} />
       </View>
-      <Text
-        variant="strong"
-        numberOfLines={3}
-        style={cancelledAt && styles.struck}
-      >
-        {title}
-      </Text>
-      <Line icon={online ? 'video-outline' : 'map-marker-outline'}>
-        {placeOf(activity)}
-      </Line>
+      <View style={isCramped ? layout.tight : layout.columns}>
+        <View style={[layout.tight, !isCramped && layout.fill]}>
+          <Text
+            variant="strong"
+            numberOfLines={3}
+            style={cancelledAt && styles.struck}
+          >
+            {title}
+          </Text>
+          <Line icon={online ? 'video-outline' : 'map-marker-outline'}>
+            {placeOf(activity)}
+          </Line>
+        </View>
+        <Cover thumbnail url={activity.coverUrl} />
+      </View>
       {venueSpan && <Line icon="earth">{venueSpan}</Line>}
       <Line icon="school-outline">{subject.filter(Boolean).join(' · ')}</Line>
     </DateCard>

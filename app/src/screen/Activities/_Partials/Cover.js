@@ -1,20 +1,29 @@
 import {Image, StyleSheet, View} from 'react-native';
-import {colors, layout} from '../../../assets/styles';
+import {colors, layout, radius, sizes} from '../../../assets/styles';
 import {useImageSource} from '../../../hook/data';
 
 const WIDE = 1200 / 520;
 
 /** Decoration: it keeps its place while it loads, so that the page does not jump. */
-export default function Cover({url}) {
-  const source = useImageSource(url);
+export default function Cover({url, thumbnail = false}) {
+  const source = useImageSource(url, {thumbnail});
   if (!url) return null;
   return (
-    <View aria-hidden style={styles.frame}>
-      {source && <Image source={source} style={layout.fill} />}
+    <View
+      aria-hidden
+      style={[styles.frame, thumbnail ? styles.square : styles.wide]}
+    >
+      {source && <Image testID="cover" source={source} style={layout.fill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {aspectRatio: WIDE, backgroundColor: colors.blueTint},
+  frame: {backgroundColor: colors.blueTint, overflow: 'hidden'},
+  wide: {aspectRatio: WIDE},
+  square: {
+    width: sizes.dateBlock,
+    height: sizes.dateBlock,
+    borderRadius: radius.button,
+  },
 });

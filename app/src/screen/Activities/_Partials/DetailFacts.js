@@ -48,6 +48,9 @@ function CalendarButton({activity, isOnline}) {
   const openLink = useOpenLink();
   const [makeLink, {isLoading}] = useShortLinkMutation();
 
+  const isCalledOff =
+    activity.cancelledAt || (activity.withdrawn && !activity.signUp);
+
   async function add() {
     const {data, error} = await makeLink(
       `/activities/${activity.id}/calendar.ics`,
@@ -61,9 +64,7 @@ function CalendarButton({activity, isOnline}) {
       compact
       variant="outline"
       icon="calendar-plus"
-      title={t(
-        activity.cancelledAt ? 'detail.updateCalendar' : 'detail.addToCalendar',
-      )}
+      title={t(isCalledOff ? 'detail.updateCalendar' : 'detail.addToCalendar')}
       loading={isLoading}
       disabledReason={!isOnline && t('needsConnection')}
       onPress={add}
@@ -77,11 +78,11 @@ function linkNote({signUp, joinUrl}) {
   return signUp?.state === 'confirmed' ? 'join.noLink' : 'join.forAttendees';
 }
 
-/** When, where and how many. */
+/** When, where, for how much and how many. */
 export default function DetailFacts({activity, situation}) {
   const {t} = useTranslation('activities');
   const {now, timeZone, isOnline} = situation;
-  const {online, location, address, seatsLeft, capacity} = activity;
+  const {online, address, cost, seatsLeft, capacity} = activity;
   const {first, last, count} = daysOf(activity, timeZone);
   const phase = phaseOf(activity, now);
   const isAhead = phase !== 'ended' && phase !== 'cancelled';
@@ -108,12 +109,9 @@ export default function DetailFacts({activity, situation}) {
       <Detail
         icon={online ? 'video-outline' : 'map-marker-outline'}
         title={placeOf(activity)}
-        lines={
-          online
-            ? [location !== t('online') && location, note && t(note)]
-            : [address]
-        }
+        lines={online ? [note && t(note)] : [address]}
       />
+      {cost ? <Detail icon="cash" title={cost} lines={[]} /> : null}
       {isAhead && (
         <Detail
           icon="seat-outline"

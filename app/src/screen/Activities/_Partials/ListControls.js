@@ -23,19 +23,32 @@ const FILTER_NAMES = {
 export default function ListControls({view, onView, filter, onFilter}) {
   const {t} = useTranslation('activities');
   const [isChoosing, setChoosing] = useState(false);
+  const [isSearching, setSearching] = useState(false);
+  const showsSearch = isSearching || Boolean(filter.q);
   const active = Object.keys(FILTER_NAMES).filter((key) => key in filter);
   const change = (next) =>
     onFilter(omitBy(next, (value) => value == null || value === ''));
 
   return (
     <View style={layout.tight}>
-      <View style={[layout.row, layout.tight]}>
-        <SearchField
-          label={t('search')}
-          maxLength={LONGEST_SEARCH}
-          value={filter.q ?? ''}
-          onChangeText={(q) => change({...filter, q})}
+      <View style={styles.bar}>
+        <Chips
+          label={t('views.label')}
+          options={VIEWS.map((value) => ({value, label: t(`views.${value}`)}))}
+          value={view}
+          onChange={(chosen) => {
+            setSearching(false);
+            onView(chosen);
+          }}
           style={layout.fill}
+        />
+        <IconButton
+          icon={showsSearch ? 'magnify-close' : 'magnify'}
+          label={t(showsSearch ? 'closeSearch' : 'openSearch')}
+          onPress={() => {
+            setSearching(!showsSearch);
+            if (filter.q) change(omit(filter, 'q'));
+          }}
         />
         <IconButton
           icon={active.length > 0 ? 'filter-check' : 'filter-outline'}
@@ -43,12 +56,16 @@ export default function ListControls({view, onView, filter, onFilter}) {
           onPress={() => setChoosing(true)}
         />
       </View>
-      <Chips
-        label={t('views.label')}
-        options={VIEWS.map((value) => ({value, label: t(`views.${value}`)}))}
-        value={view}
-        onChange={onView}
-      />
+      {showsSearch && (
+        <SearchField
+          autoFocus={isSearching}
+          label={t('search')}
+          maxLength={LONGEST_SEARCH}
+          value={filter.q ?? ''}
+          onFocus={() => setSearching(true)}
+          onChangeText={(q) => change({...filter, q})}
+        />
+      )}
       {active.length > 0 && (
         <View style={[layout.wrap, styles.active]}>
           {active.map((key) => {
@@ -79,4 +96,7 @@ export default function ListControls({view, onView, filter, onFilter}) {
   );
 }
 
-const styles = StyleSheet.create({active: {rowGap: 0, columnGap: space.xs}});
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', alignItems: 'center', marginRight: -space.sm},
+  active: {rowGap: 0, columnGap: space.xs},
+});

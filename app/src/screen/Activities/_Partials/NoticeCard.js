@@ -8,6 +8,7 @@ import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {placeOf, spanOf, timesOf} from '../../../utils/activityWords';
 import {formatAs} from '../../../utils/format';
+import {translatorFor} from '../../../utils/translator';
 import OfferButton from './OfferButton';
 import {StandingBadge} from './Standing';
 
@@ -15,12 +16,17 @@ const LOOKS = {
   promoted: {tone: 'success', icon: 'check-circle-outline'},
   moved: {tone: 'warning', icon: 'calendar-edit'},
   cancelled: {tone: 'muted', icon: 'cancel'},
+  reminder: {tone: 'info', icon: 'bell-ring-outline'},
 };
 
-function headingOf(kind, moved) {
-  if (!moved) return kind;
-  if (moved.time && moved.place) return 'both';
-  return moved.time ? 'time' : 'place';
+const movedIn = ({before, activity}) => before && whatMoved(before, activity);
+
+export function headingOf(notice) {
+  const t = translatorFor('activities');
+  const moved = movedIn(notice);
+  if (!moved) return t(`notice.${notice.kind}`);
+  if (moved.time && moved.place) return t('notice.both');
+  return t(moved.time ? 'notice.time' : 'notice.place');
 }
 
 function timeLines(activity, zone) {
@@ -62,17 +68,16 @@ function OldBesideNew({before, after, moved, zone}) {
 /** In a list it names its activity and opens it, through `onOpen`. */
 export default function NoticeCard({
   notice,
-  activity,
   situation,
   onOpen,
   onSeen,
   onTakeOffer,
 }) {
   const {t} = useTranslation('activities');
-  const {kind, before} = notice;
+  const {kind, before, activity} = notice;
   const {now, timeZone} = situation;
   const {tone, icon} = LOOKS[kind];
-  const moved = before && whatMoved(before, activity);
+  const moved = movedIn(notice);
   // A move, or a seat won long after joining the line, can clash unnoticed.
   const clashes = clashesWith(activity, useRecords('myActivity'), now);
   const answer = t(moved ? 'notice.keep' : 'notice.gotIt');
@@ -83,7 +88,7 @@ export default function NoticeCard({
       onPress={onOpen && (() => onOpen(activity.id))}
       footer={
         <View style={styles.answers}>
-          {kind !== 'cancelled' && (
+          {['promoted', 'moved'].includes(kind) && (
             <OfferButton
               compact
               activity={activity}
@@ -107,7 +112,7 @@ export default function NoticeCard({
         <View style={layout.fill}>
           <View style={styles.heading}>
             <Text variant="strong" tone={tone} style={layout.shrink}>
-              {t(`notice.${headingOf(kind, moved)}`)}
+              {headingOf(notice)}
             </Text>
             {moved && !onOpen && (
               <StandingBadge activity={activity} now={now} />

@@ -1,60 +1,79 @@
-import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
-import {View} from 'react-native';
-import {layout} from '../../../assets/styles';
-import {Button, useToast} from '../../../components';
-import {useQueueEdit, useRecords} from '../../../hook/data';
+import {StyleSheet, View} from 'react-native';
+import {colors, layout, radius, space} from '../../../assets/styles';
+import {Icon, Tappable, Text} from '../../../components';
+import useActivityNotices from '../../../hook/useActivityNotices';
 import {useTranslation} from '../../../hook/useTranslation';
-import NoticeCard from './NoticeCard';
+import NoticeCard, {headingOf} from './NoticeCard';
+import useMarkSeen from './useMarkSeen';
 
-/** The unseen notices, newest first: all of them, or with `activityId` that one's. */
-export default function Notices({activityId, otherwise = null, ...props}) {
-  const {t} = useTranslation('activities');
-  const toast = useToast();
-  const queueEdit = useQueueEdit();
-  const [showsAll, setShowsAll] = useState(false);
-  const mine = useRecords('myActivity');
-  const unseen = sortBy(useRecords('activityNotice'), ['createdAt', 'id'])
-    .reverse()
-    .filter((notice) => !activityId || notice.activityId === activityId)
-    .map((notice) => ({
-      notice,
-      activity: mine.find(({id}) => id === notice.activityId),
-    }))
-    .filter(({activity}) => activity);
+function NoticeCards({notices, ...props}) {
+  const markSeen = useMarkSeen();
+  const dismiss = (notice) =>
+    notice.kind === 'reminder'
+      ? markSeen.reminder(notice.activity, props.situation.now)
+      : markSeen.notice(notice);
+  return notices.map((notice) => (
+    <NoticeCard
+      key={notice.id}
+      notice={notice}
+      onSeen={() => dismiss(notice)}
+      {...props}
+    />
+  ));
+}
 
-  const markSeen = ({id}, {title}) =>
-    queueEdit({
-      label: t('notice.unsent', {title}),
-      method: 'POST',
-      path: `/activity-notices/${id}/seen`,
-      shows: [{kind: 'activityNotice', id, remove: true}],
-    }).catch((error) => toast(error.message, {tone: 'danger'}));
-
-  if (unseen.length === 0) return otherwise;
-  // One at a time in a list, so that notices never push the activities out of sight.
-  const shown = activityId || showsAll ? unseen : unseen.slice(0, 1);
-  const more = unseen.length - shown.length;
+/** The changes to one activity that wait for an answer. */
+export function NoticesOf({activityId, otherwise, ...props}) {
+  const notices = useActivityNotices().filter(
+    (notice) => notice.activityId === activityId,
+  );
+  if (notices.length === 0) return otherwise;
   return (
     <View style={layout.tight}>
-      {shown.map(({notice, activity}) => (
-        <NoticeCard
-          key={notice.id}
-          notice={notice}
-          activity={activity}
-          onSeen={() => markSeen(notice, activity)}
-          {...props}
-        />
-      ))}
-      {more > 0 && (
-        <Button
-          compact
-          variant="text"
-          icon="chevron-down"
-          title={t('notice.more', {count: more})}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      <NoticeCards notices={notices} {...props} />
     </View>
   );
 }
+
+function Folded({notices, ...props}) {
+  const {t} = useTranslation('activities');
+  const [isOpen, setOpen] = useState(false);
+  const [first] = notices;
+  const count = t('notice.count', {count: notices.length});
+  const latest = `${headingOf(first)}: ${first.activity.title}`;
+  return (
+    <View style={layout.tight}>
+      <Tappable
+        label={`${count}. ${latest}`}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={[layout.row, styles.line]}
+      >
+        <Text variant="label" tone="info">
+          {count}
+        </Text>
+        <Text variant="caption" numberOfLines={1} style={layout.fill}>
+          {isOpen ? null : latest}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="info" />
+      </Tappable>
+      {isOpen && <NoticeCards notices={notices} {...props} />}
+    </View>
+  );
+}
+
+/** All notices behind one line, so that they never push the activities out of sight. */
+export function NoticeLine(props) {
+  const notices = useActivityNotices();
+  return notices.length > 0 && <Folded notices={notices} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  line: {
+    paddingLeft: space.inset,
+    paddingRight: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.blueTint,
+  },
+});

@@ -32,7 +32,7 @@ export default function OfferButton({activity, situation, compact, onTake}) {
     });
 
   async function take() {
-    await onTake(activity, action, situation, () => setBusy(true));
+    await onTake({activity, action, situation, onSending: () => setBusy(true)});
     setBusy(false);
   }
 

@@ -1,4 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
+import keyBy from 'lodash/keyBy';
+import unionBy from 'lodash/unionBy';
 import uniqBy from 'lodash/uniqBy';
 import {useEffect, useMemo, useState} from 'react';
 import {matcherFor} from '#domain/activities/filter.js';
@@ -13,10 +15,11 @@ import {
   useCatalogueInfiniteQuery,
   useFoundActivitiesInfiniteQuery,
 } from '../../../services/activities';
-import useLatest from './useLatest';
+import useCurrentSeating from './useCurrentSeating';
 
 const TYPING_PAUSE_MS = 250;
 const EVERYTHING = {};
+const NONE = [];
 
 // An activity that moves between two page loads can arrive in both.
 const itemsOf = (data) =>
@@ -35,13 +38,16 @@ function useSettled(value) {
 }
 
 /** Until the server answers a search, and offline, the loaded catalogue is searched instead. */
-function useUpcoming(filter, matches, {isOnline, now}) {
+function useUpcoming(filter, matches, {isOnline, now, timeZone}) {
   const asked = useSettled(filter);
   const isSearching = isOnline && !isEmpty(filter);
   const catalogue = useCatalogueInfiniteQuery(EVERYTHING);
-  const found = useFoundActivitiesInfiniteQuery(asked, {
-    skip: !isSearching || asked !== filter,
-  });
+  const found = useFoundActivitiesInfiniteQuery(
+    {...asked, timeZone},
+    {
+      skip: !isSearching || asked !== filter,
+    },
+  );
   const wanted = isSearching ? found : catalogue;
   const shown = wanted.currentData ? wanted : catalogue;
   const isFound = shown === found;
@@ -82,8 +88,20 @@ function useOwn(isPast, matches, now) {
   return {activities, loading, onRefresh};
 }
 
-/** The activities of one view, with the props that a List needs for its states. */
-export default function useListedActivities(view, filter, situation) {
+// A new activity may lie past the pages that are loaded. Where it does not, the list's copy is the later.
+function ledBy(leading, activities) {
+  const loaded = keyBy(activities, 'id');
+  const copies = leading.map((activity) => loaded[activity.id] ?? activity);
+  return unionBy(copies, activities, 'id');
+}
+
+/** The activities of one view, after any `leading`, with the props that a List needs for its states. */
+export default function useListedActivities(
+  view,
+  filter,
+  situation,
+  leading = NONE,
+) {
   const matches = useMemo(
     () => matcherFor(filter, situation),
     [filter, situation],
@@ -94,11 +112,11 @@ export default function useListedActivities(view, filter, situation) {
     situation,
   );
   const own = useOwn(view === 'past', matches, situation.now);
-  const latest = useLatest();
+  const withSeating = useCurrentSeating();
   const listed = view === 'upcoming' ? upcoming : own;
   const activities = useMemo(
-    () => listed.activities.map(latest),
-    [listed.activities, latest],
+    () => ledBy(leading, listed.activities).map(withSeating),
+    [leading, listed.activities, withSeating],
   );
   return {...listed, activities};
 }

@@ -1,12 +1,11 @@
 import {useMemo} from 'react';
-import {deviceTimeZone} from '../../../device/timeZone';
 import {useAccount, useIsOnline, useNow} from '../../../hook/data';
+import useDeviceZone from '../../../hook/useDeviceZone';
 
 /** All that decides, besides an activity itself, how it reads and what it offers. */
 export default function useSituation() {
-  const account = useAccount();
-  const accountStatus = account?.status;
-  const timeZone = account?.timeZone ?? deviceTimeZone();
+  const accountStatus = useAccount()?.status;
+  const timeZone = useDeviceZone();
   const isOnline = useIsOnline();
   const now = useNow();
   return useMemo(

@@ -12,7 +12,7 @@ import {spanOf} from '../../../utils/activityWords';
 export const clashLines = (clashes, zone) =>
   clashes.map((other) => `${other.title}\n${spanOf(other, zone)}`).join('\n\n');
 
-/** Gives `take(activity, action, situation, onSending)`, which asks what it must, sends, and reports. */
+/** Gives `take({activity, action, situation, note, onSending})`, which asks what it must, sends, and reports. */
 export default function useTakeOffer() {
   const {t} = useTranslation('activities');
   const confirm = useConfirm();
@@ -22,7 +22,7 @@ export default function useTakeOffer() {
   const [withdraw] = useWithdrawFromActivityMutation();
 
   return useStableCallback(
-    async (activity, action, {now, timeZone}, onSending) => {
+    async ({activity, action, situation: {now, timeZone}, note, onSending}) => {
       function acceptsClashes() {
         const clashes = clashesWith(activity, mine, now);
         return (
@@ -55,7 +55,10 @@ export default function useTakeOffer() {
       const isLeaving = Boolean(activity.signUp);
       if (!(await (isLeaving ? meansToLeave() : acceptsClashes()))) return;
       onSending();
-      const {data, error} = await (isLeaving ? withdraw : signUp)(activity.id);
+      const {data, error} = await (isLeaving ? withdraw : signUp)({
+        id: activity.id,
+        note,
+      });
       if (error) toast(error.message, {tone: 'danger'});
       else if (isLeaving) toast(t(`done.${action}`));
       else

@@ -2,7 +2,7 @@ import keyBy from 'lodash/keyBy';
 import {useMemo, useState} from 'react';
 import {useHasSynced, useRecords, useSocketEvent} from '../../../hook/data';
 
-const NOT_SIGNED_UP = {signUp: null, attended: null, joinUrl: null};
+const NOT_SIGNED_UP = {signUp: null, note: null, attended: null, joinUrl: null};
 
 const later = (one, other) => (other?.version > one.version ? other : one);
 
@@ -10,7 +10,7 @@ const later = (one, other) => (other?.version > one.version ? other : one);
  * Gives a function that brings a loaded activity up to date: the therapist's
  * own place comes from the synced record, and the seats from the socket.
  */
-export default function useLatest() {
+export default function useCurrentSeating() {
   const mine = useRecords('myActivity');
   const hasSynced = useHasSynced();
   const [liveSeats, setLiveSeats] = useState({});

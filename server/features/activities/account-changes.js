@@ -1,0 +1,41 @@
+// What a change to an account does to the seats and places in line that it holds.
+import {
+  fillSeats,
+  lockActivity,
+  markChanged,
+  removeSignUp,
+  saveSeats,
+  selectWaiting,
+  therapistIdsOf,
+} from './seating.js';
+
+// In the order of their ids, so that two accounts' changes cannot deadlock.
+const selectActivityIds = (db, therapistId) =>
+  db
+    .selectFrom('activitySignups')
+    .select('activityId')
+    .where('therapistId', '=', therapistId)
+    .orderBy('activityId');
+
+/** A seat may have stayed free while this therapist could not take it. */
+export async function seatOnceVerified(ctx, {account, before}) {
+  if (account.status !== 'verified' || before.status === 'verified') return;
+  const waitedFor = await selectActivityIds(ctx.db, account.id)
+    .where('state', '=', 'waiting')
+    .execute();
+  for (const {activityId} of waitedFor) {
+    const activity = await lockActivity(ctx, activityId);
+    const line = await therapistIdsOf(selectWaiting(ctx.db, activityId));
+    const filled = await fillSeats(ctx, activity);
+    if (filled.waiting === activity.waiting) continue;
+    await saveSeats(ctx, filled);
+    markChanged(ctx, activity, line);
+  }
+}
+
+export async function leaveEverything(ctx, {accountId}) {
+  const signUps = await selectActivityIds(ctx.db, accountId).execute();
+  for (const {activityId} of signUps) {
+    await removeSignUp(ctx, await lockActivity(ctx, activityId), accountId);
+  }
+}
