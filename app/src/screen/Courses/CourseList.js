@@ -4,7 +4,7 @@ import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
 import {space} from '../../assets/styles';
 import {Chips} from '../../components';
 import {useTranslation} from '../../hook/useTranslation';
-import CourseCards from './_Partials/CourseCards';
+import CourseCards from './CourseCards';
 
 const EVERY_FIELD = 'all';
 

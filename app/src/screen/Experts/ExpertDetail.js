@@ -4,7 +4,7 @@ import {Avatar, Screen, Section, Text} from '../../components';
 import {useTranslation} from '../../hook/useTranslation';
 import {useExpertQuery} from '../../services/academy';
 import HostedActivities from '../Activities/HostedActivities';
-import CourseCards from '../Courses/_Partials/CourseCards';
+import CourseCards from '../Courses/CourseCards';
 import FollowButton from './_Partials/FollowButton';
 
 function Introduction({expert}) {

@@ -3,12 +3,12 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {percentPlayed, totalSeconds} from '#domain/courses/progress.js';
-import {colors, layout, radius, sizes, space} from '../../../assets/styles';
-import {Card, Icon, List, Text} from '../../../components';
-import {usePagedRows, useRecord} from '../../../hook/data';
-import useIsCramped from '../../../hook/useIsCramped';
-import {useTranslation} from '../../../hook/useTranslation';
-import {cacheCourse, useCoursesInfiniteQuery} from '../../../services/academy';
+import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import {Card, Icon, List, Text} from '../../components';
+import {usePagedRows, useRecord} from '../../hook/data';
+import useIsCramped from '../../hook/useIsCramped';
+import {useTranslation} from '../../hook/useTranslation';
+import {cacheCourse, useCoursesInfiniteQuery} from '../../services/academy';
 
 const FIELD_ICONS = {
   sports: 'run-fast',
