@@ -22,14 +22,18 @@ const therapist = await server.therapist();
 async function exportOf(path) {
   const headers = {authorization: `Bearer ${therapist.token}`};
   const answers = range(3).map(() =>
-    fetch(`${server.origin}/api${path}/export`, {headers}).then((answer) => answer.blob()),
+    fetch(`${server.origin}/api${path}/export`, {headers}).then((answer) =>
+      answer.blob(),
+    ),
   );
   return JSON.parse(await (await Promise.all(answers))[0].text());
 }
 
 test('100 drafts of 1 MB are exported and listed', async () => {
   const {path} = await server.linkedPatient(therapist);
-  const items = range(50).map(() => anExercise({instructions: longText(19_500)}));
+  const items = range(50).map(() =>
+    anExercise({instructions: longText(19_500)}),
+  );
   for (let count = 0; count < 100; count++) {
     await therapist.post(`${path}/plans`, aPlan({items}));
   }
@@ -42,7 +46,11 @@ test('3,000 long comments are exported, and counted in progress', async () => {
   const {path, companion} = await server.linkedPatient(therapist);
   const draft = await therapist.post(
     `${path}/plans`,
-    aPlan({startDate: FIRST_DAY, weeks: 12, items: range(50).map(() => anExercise())}),
+    aPlan({
+      startDate: FIRST_DAY,
+      weeks: 12,
+      items: range(50).map(() => anExercise()),
+    }),
   );
   const {items} = await therapist.post(`/plans/${draft.id}/publish`);
   for (const day of range(DAYS)) {
@@ -51,7 +59,9 @@ test('3,000 long comments are exported, and counted in progress', async () => {
     const report = {date, done: true, comment: longText(LONGEST_TEXT)};
     await Promise.all([
       therapist.get('/me'),
-      ...items.map(({id}) => companion.post('/companion/sessions', {...report, planItemId: id})),
+      ...items.map(({id}) =>
+        companion.post('/companion/sessions', {...report, planItemId: id}),
+      ),
     ]);
   }
   assert.equal((await exportOf(path)).sessions.length, 3000);
@@ -61,5 +71,7 @@ test('3,000 long comments are exported, and counted in progress', async () => {
     assert.equal(adherence.completed, 3000);
     await therapist.get(`${path}/summary?${period}`);
   }
-  await therapist.get(`${path}/journal?from=${addDays(TODAY, -30)}&to=${TODAY}`);
+  await therapist.get(
+    `${path}/journal?from=${addDays(TODAY, -30)}&to=${TODAY}`,
+  );
 });

@@ -47,10 +47,10 @@ function endWhenUnheard(socket) {
 
 export async function postgresRelay({settings, live, logError}) {
   let client = null;
-  let heardOn;
+  let noteAnswer;
   let isClosed = false;
   let waiting = [];
-  let sending = Promise.resolve();
+  let sending = null;
 
   async function connect() {
     const socket = new Socket();
@@ -73,11 +73,7 @@ export async function postgresRelay({settings, live, logError}) {
     }
     next.once('end', reconnect);
     client = next;
-    heardOn = heard;
-  }
-
-  async function beat() {
-    await client?.query(`listen ${CHANNEL}`).then(heardOn, () => {});
+    noteAnswer = heard;
   }
 
   async function reconnect() {
@@ -88,36 +84,45 @@ export async function postgresRelay({settings, live, logError}) {
     send([]);
   }
 
+  // With nothing to say, it still asks, to learn that the connection lives.
+  const say = (frames) =>
+    frames.length
+      ? client.query('select pg_notify($1, unnest($2::text[]))', [
+          CHANNEL,
+          piecesOf(frames),
+        ])
+      : client.query(`listen ${CHANNEL}`);
+
   // What gathers during one statement and the pause after it goes out in the next.
-  async function notify() {
-    if (!waiting.length || !client || isClosed) return;
-    const frames = waiting.splice(0);
-    try {
-      const values = [CHANNEL, piecesOf(frames)];
-      await client.query('select pg_notify($1, unnest($2::text[]))', values);
+  async function drain() {
+    do {
+      const frames = waiting.splice(0);
+      try {
+        await say(frames);
+      } catch (error) {
+        logError(error, 'frame relay');
+        // They go again once the connection is back.
+        waiting = frames.concat(waiting);
+        return;
+      }
+      noteAnswer();
       await sleep(PAUSE_MS);
-    } catch (error) {
-      logError(error, 'frame relay');
-      // They go again once the connection is back.
-      waiting = frames.concat(waiting);
-    }
+    } while (waiting.length && client);
   }
 
   function send(frames) {
-    waiting = waiting.concat(frames).slice(-MOST_WAITING);
-    sending = sending.then(notify);
+    for (const frame of frames) waiting.push(frame);
+    waiting.splice(0, waiting.length - MOST_WAITING);
+    if (client && !isClosed)
+      sending ??= drain().finally(() => (sending = null));
   }
 
   await connect();
-  const heartbeat = setInterval(
-    () => (sending = sending.then(beat)),
-    HEARTBEAT_MS,
-  );
+  const heartbeat = setInterval(() => send([]), HEARTBEAT_MS);
   return {
     send,
     async close() {
       clearInterval(heartbeat);
-      await sending;
       isClosed = true;
       await sending;
       await client?.end();

@@ -135,4 +135,9 @@ test('the actions dial the patient, and export their record', async () => {
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledTimes(2));
   const exported = await fetch(Linking.openURL.mock.lastCall[0]);
   expect(await exported.text()).toContain('Walks unaided');
+
+  await choose('Export record with photos');
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledTimes(3));
+  const zipped = await fetch(Linking.openURL.mock.lastCall[0]);
+  expect(zipped.headers.get('content-type')).toBe('application/zip');
 });

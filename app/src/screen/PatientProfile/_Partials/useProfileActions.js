@@ -18,6 +18,7 @@ const SHEET_ORDER = [
   'liftHold',
   'edit',
   'exportRecord',
+  'exportWithPhotos',
   'invite',
   'resume',
   'pause',
@@ -101,15 +102,21 @@ function useScreenActions({patient, summary, today, navigation}) {
     onPress: () =>
       navigation.navigate(screen, {patientId: patient.id, ...params}),
   });
+  const exporting = (words, icon, query = '') => ({
+    title: t(words),
+    icon,
+    disabledReason: whyNotOnline,
+    onPress: () => openDocument(`/patients/${patient.id}/export${query}`),
+  });
   const pauseWords = comingPause(patient.care, today) ? 'changePause' : 'pause';
   return {
     edit: opens('edit', 'pencil-outline', 'PatientEdit'),
-    exportRecord: {
-      title: t('export'),
-      icon: 'download-outline',
-      disabledReason: whyNotOnline,
-      onPress: () => openDocument(`/patients/${patient.id}/export`),
-    },
+    exportRecord: exporting('export', 'download-outline'),
+    exportWithPhotos: exporting(
+      'exportWithPhotos',
+      'folder-zip-outline',
+      '?photos=true',
+    ),
     followUp: opens('followUp', 'clipboard-text-outline', 'FollowUpForm'),
     newPlan:
       isCurrent && opens('newPlan', 'clipboard-plus-outline', 'PlanEditor'),
