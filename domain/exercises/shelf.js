@@ -33,6 +33,7 @@ function measureOf({minutes, holdSec}) {
  */
 const ownEntry = (own) =>
   searchable({
+    isSided: true,
     ...own,
     ...(!own.isSaved && {instructions: null, videoUrl: null}),
     isOwn: true,
@@ -105,4 +106,4 @@ export function prescribe(exercise, {side, days, timesPerDay, ...dose}) {
 
 /** An exercise that is only a name so far. */
 export const typedExercise = (name) =>
-  ownEntry({id: 'typed', name, isSided: true});
+  ownEntry({id: 'typed', name});

@@ -1,7 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {pictureOf} from '#domain/exercises/lookup.js';
-import {panelShape} from '#domain/figures/svg.js';
+import {layoutOf} from '#domain/figures/svg.js';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import {useTranslation} from '../../hook/useTranslation';
 import Badge from '../Badge';
@@ -27,14 +27,14 @@ export default function WideFigure({item}) {
     return <Photo url={picture.photoUrl} label={label} size={TALLEST} />;
   }
   const panels = panelsOf(picture, true);
-  const aspectRatio = panels.length * panelShape(panels[0]);
+  const {isStacked, shape} = layoutOf(panels);
   return (
     <View style={layout.tight}>
       <View
         accessible
         role="img"
         aria-label={label}
-        style={[styles.strip, {aspectRatio}]}
+        style={[styles.strip, isStacked && styles.stack, {aspectRatio: shape}]}
       >
         {isPlaying && drawingAt ? (
           <View style={styles.panel}>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxHeight: TALLEST,
   },
+  stack: {flexDirection: 'column', maxHeight: TALLEST + sizes.dateBlock},
   panel: {
     flex: 1,
     borderRadius: radius.card,
