@@ -71,6 +71,7 @@ export const preferences = z
     timeZone,
     reminderTime: timeOfDay,
     consultationFee: money,
+    contactLine: optional(text(200)),
     notifications: z.partialRecord(z.enum(NOTIFICATION_TOPICS), yesOrNo),
   })
   .partial();

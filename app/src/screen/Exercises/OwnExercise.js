@@ -1,4 +1,4 @@
-import {useReducer} from 'react';
+import {useEffect, useReducer, useState} from 'react';
 import {REGIONS} from '#domain/exercises/catalogue/index.js';
 import {ownExercise} from '#domain/exercises/schemas.js';
 import {Banner, CheckboxField, FieldFrame, Screen, SelectField, SubmitButton, TextField, useConfirm, useLeaveGuard, useSchemaForm, useToast} from '../../components';
@@ -29,6 +29,11 @@ export default function OwnExercise({navigation, route}) {
   const form = useSchemaForm(ownExercise, valuesOf(exercise));
   const {control} = form;
   useLeaveGuard(form);
+  // It leaves a render later, when the guard has no changes to ask about.
+  const [isDeleted, setDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   async function save(values) {
     await saveExercise({...values, id: exercise?.id}).unwrap();
@@ -46,7 +51,7 @@ export default function OwnExercise({navigation, route}) {
     const {error} = await deleteExercise(exercise.id);
     if (error) return toast(error.message, {tone: 'danger'});
     form.reset();
-    navigation.goBack();
+    setDeleted(true);
   }
 
   const obstacle = (!isOnline && t('needsConnection')) || (uploads > 0 && t('own.uploading'));

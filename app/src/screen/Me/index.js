@@ -5,6 +5,7 @@ import ReviewBanner from '../../components/Header/ReviewBanner';
 import {useAccount, useRefresh, useUnsentCounts} from '../../hook/data';
 import useSpacedPhone from '../../hook/useSpacedPhone';
 import {useTranslation} from '../../hook/useTranslation';
+import ContactLineRow from './_Partials/ContactLineRow';
 import FeeDialog from './_Partials/FeeDialog';
 import Identity from './_Partials/Identity';
 import SignOutRow from './_Partials/SignOutRow';
@@ -46,6 +47,10 @@ export default function Me({navigation}) {
           <Fact label={t('credentials.licenceNo')} value={account.licenceNo} />
         </Section>
       )}
+      <Section flush title={t('exercises:own.section')}>
+        <Row icon="human-handsup" title={t('exercises:own.title')} onPress={opening('OwnExercises')} />
+        <ContactLineRow />
+      </Section>
       <Section flush title={t('me.income')}>
         <Row
           icon="chart-box-outline"
