@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy';
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   BODY_BOX,
@@ -11,6 +12,7 @@ import {
 import {MOST_ELECTRODES} from '#domain/plans/limits.js';
 import {colors, layout, radius, sizes} from '../../assets/styles';
 import {
+  Banner,
   Button,
   Dialog,
   FieldFrame,
@@ -23,6 +25,7 @@ import Figure from '../../components/Figure';
 import Drawing from '../../components/Figure/Drawing';
 import {useTranslation} from '../../hook/useTranslation';
 
+const OPPOSITE = {left: 'right', right: 'left'};
 const SHAPE = BODY_BOX[2] / BODY_BOX[3];
 const SHARE_OF_HEIGHT = 0.52;
 const SHARE_OF_WIDTH = 0.75;
@@ -116,11 +119,12 @@ function BodyDialog({electrodes, onChange, onClose}) {
   );
 }
 
-function ElectrodeInput({value, onChange, error}) {
+function ElectrodeInput({value, side, onChange, error}) {
   const {t} = useTranslation('exercises');
   const [isOpen, setOpen] = useState(false);
   const electrodes = value ?? [];
   const summary = useSummary(electrodes);
+  const isOnOtherSide = electrodes.some((each) => sideOfElectrode(each) === OPPOSITE[side]);
   const isPlaced = electrodes.length > 0;
   return (
     <FieldFrame error={error}>
@@ -140,6 +144,7 @@ function ElectrodeInput({value, onChange, error}) {
           />
         </View>
       </View>
+      {isOnOtherSide && <Banner tone="warning" message={t(`electrodes.otherSide.${side}`)} />}
       {isOpen && (
         <BodyDialog
           {...{electrodes, onChange}}
@@ -150,7 +155,13 @@ function ElectrodeInput({value, onChange, error}) {
   );
 }
 
-export default asField(ElectrodeInput);
+const Field = asField(ElectrodeInput);
+
+/** `name` ends in `electrodes`, and the item's `side` is read from beside it. */
+export default function ElectrodeField({control, name}) {
+  const side = useWatch({control, name: name.replace(/electrodes$/, 'side')});
+  return <Field {...{control, name, side}} />;
+}
 
 const styles = StyleSheet.create({
   body: {

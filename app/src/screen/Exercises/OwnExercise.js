@@ -44,7 +44,7 @@ export default function OwnExercise({navigation, route}) {
     const isSure = await confirm({
       title: t('own.deleteTitle', {name: exercise.name}),
       message: t('own.deleteMessage'),
-      confirmTitle: t('own.delete'),
+      confirmTitle: t('own.confirmDelete'),
       destructive: true,
     });
     if (!isSure) return;
