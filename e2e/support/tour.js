@@ -128,6 +128,9 @@ async function me({phone, stop, look}) {
   await phone.tap('Me');
   await look('Me');
   await stop('Edit credentials', 'Credentials');
+  await stop('My exercises', 'OwnExercises', () =>
+    stop(/^Pool walking/, 'OwnExercise'),
+  );
   await stop(/^Earnings/, 'Earnings');
   await stop('Notifications', 'NotificationSettings');
   await stop('Change password', 'ChangePassword');

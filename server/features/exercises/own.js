@@ -12,7 +12,7 @@ async function checkedRow(ctx) {
   const {body, record} = ctx;
   const foldedName = fold(body.name);
   const namesake = await ctx
-    .own('ownExercises')
+    .own('exercises')
     .select('id')
     .where('foldedName', '=', foldedName)
     .executeTakeFirst();
@@ -29,7 +29,7 @@ async function checkedRow(ctx) {
 /** How many more exercises the therapist can keep. */
 export async function roomLeft(db, therapistId) {
   const {kept} = await db
-    .selectFrom('ownExercises')
+    .selectFrom('exercises')
     .select((select) => select.fn.countAll().as('kept'))
     .where('therapistId', '=', therapistId)
     .executeTakeFirst();
@@ -51,25 +51,25 @@ async function createExercise(ctx) {
     );
   }
   const row = {...(await checkedRow(ctx)), id: newId(), therapistId, uses: 0};
-  return saved(ctx, ctx.db.insertInto('ownExercises').values(row));
+  return saved(ctx, ctx.db.insertInto('exercises').values(row));
 }
 
 async function changeExercise(ctx) {
   const row = await checkedRow(ctx);
   return saved(
     ctx,
-    ctx.db.updateTable('ownExercises').set(row).where('id', '=', ctx.record.id),
+    ctx.db.updateTable('exercises').set(row).where('id', '=', ctx.record.id),
   );
 }
 
 async function deleteExercise(ctx) {
   const {id, therapistId} = ctx.record;
-  await ctx.db.deleteFrom('ownExercises').where('id', '=', id).execute();
+  await ctx.db.deleteFrom('exercises').where('id', '=', id).execute();
   ctx.changed(therapistId, 'exercise', id);
 }
 
 async function listExercises(ctx) {
-  const {items, next} = await page(ctx.own('ownExercises').selectAll(), ctx.query, {
+  const {items, next} = await page(ctx.own('exercises').selectAll(), ctx.query, {
     by: ['foldedName', 'id'],
     direction: 'asc',
   });
@@ -79,6 +79,6 @@ async function listExercises(ctx) {
 export const ownRoutes = [
   {method: 'GET', path: '/exercises', summary: "List the therapist's own exercises, by name", role: 'therapist', query: pageQuery, handle: listExercises},
   {method: 'POST', path: '/exercises', summary: 'Keep an exercise of your own, with a photo or a video', role: 'therapist', body: ownExercise, handle: createExercise},
-  {method: 'PUT', path: '/exercises/:id', summary: 'Change an own exercise. Plans that have it stay as they are.', role: 'therapist', owns: 'ownExercises', body: ownExercise, handle: changeExercise},
-  {method: 'DELETE', path: '/exercises/:id', summary: 'Delete an own exercise. Plans that have it stay as they are.', role: 'therapist', owns: 'ownExercises', handle: deleteExercise},
+  {method: 'PUT', path: '/exercises/:id', summary: 'Change an own exercise. Plans that have it stay as they are.', role: 'therapist', owns: 'exercises', body: ownExercise, handle: changeExercise},
+  {method: 'DELETE', path: '/exercises/:id', summary: 'Delete an own exercise. Plans that have it stay as they are.', role: 'therapist', owns: 'exercises', handle: deleteExercise},
 ];

@@ -25,17 +25,17 @@ export async function rememberExercises(ctx, therapistId, items) {
   const unlessSaved = (eb, field) =>
     eb
       .case()
-      .when(eb.ref('ownExercises.isSaved'))
-      .then(eb.ref(`ownExercises.${field}`))
+      .when(eb.ref('exercises.isSaved'))
+      .then(eb.ref(`exercises.${field}`))
       .else(eb.ref(`excluded.${field}`))
       .end();
   const stored = await ctx.db
-    .insertInto('ownExercises')
+    .insertInto('exercises')
     .values(uniqBy(rows, 'foldedName'))
     .onConflict((clash) =>
       clash.columns(['therapistId', 'foldedName']).doUpdateSet((eb) => ({
         ...Object.fromEntries(REMEMBERED.map((field) => [field, unlessSaved(eb, field)])),
-        uses: eb('ownExercises.uses', '+', 1),
+        uses: eb('exercises.uses', '+', 1),
       })),
     )
     .returning('id')

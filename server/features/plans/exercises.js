@@ -1,1 +1,2 @@
 export {rememberExercises} from '../exercises/remember.js';
+export {exerciseView} from '../exercises/own.js';

@@ -23,5 +23,6 @@ insert into "ownExercises"
 select id, "therapistId", "foldedName", name, sets, reps, "holdSec", instructions, "videoUrl", uses
 from exercises;
 drop table exercises;
-create unique index "ownExercisesOfTherapist" on "ownExercises" ("therapistId", "foldedName");
-create index "ownExercisesByPhoto" on "ownExercises" ("photoUrl") where "photoUrl" is not null;
+alter table "ownExercises" rename to exercises;
+create unique index "exercisesOfTherapist" on exercises ("therapistId", "foldedName");
+create index "exercisesByPhoto" on exercises ("photoUrl") where "photoUrl" is not null;
