@@ -105,5 +105,4 @@ export function prescribe(exercise, {side, days, timesPerDay, ...dose}) {
 }
 
 /** An exercise that is only a name so far. */
-export const typedExercise = (name) =>
-  ownEntry({id: 'typed', name});
+export const typedExercise = (name) => ownEntry({id: 'typed', name});

@@ -6,7 +6,11 @@ import {useTranslation} from './useTranslation';
 const FORMS = [
   {key: 'handout.print', icon: 'printer-outline', query: {}},
   {key: 'handout.large', icon: 'format-size', query: {print: 'large'}},
-  {key: 'handout.ticks', icon: 'checkbox-marked-outline', query: {sheet: 'ticks'}},
+  {
+    key: 'handout.ticks',
+    icon: 'checkbox-marked-outline',
+    query: {sheet: 'ticks'},
+  },
 ];
 
 /** `actionsFor(plan)` gives an action sheet's ways to print it. A plan with phases asks which. */
@@ -18,7 +22,9 @@ export default function useHandoutActions() {
 
   function open({id}, query) {
     const search = Object.entries(query).map((pair) => pair.join('='));
-    openDocument(`/plans/${id}/handout${search.length ? '?' : ''}${search.join('&')}`);
+    openDocument(
+      `/plans/${id}/handout${search.length ? '?' : ''}${search.join('&')}`,
+    );
   }
 
   function print(plan, query) {
@@ -26,7 +32,11 @@ export default function useHandoutActions() {
     showActions({
       title: t('handout.whichPhase'),
       actions: [
-        {title: t('handout.currentPhase'), icon: 'calendar-today', onPress: () => open(plan, query)},
+        {
+          title: t('handout.currentPhase'),
+          icon: 'calendar-today',
+          onPress: () => open(plan, query),
+        },
         ...plan.phases.map(({title}, index) => ({
           title: `${index + 1}. ${title}`,
           icon: 'file-outline',

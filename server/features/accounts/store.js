@@ -42,7 +42,13 @@ export function presentAccount({settings}, account) {
   if (account.role !== 'therapist') return shown;
   return {
     ...shown,
-    ...pick(account, CREDENTIALS, 'reminderTime', 'consultationFee', 'contactLine'),
+    ...pick(
+      account,
+      CREDENTIALS,
+      'reminderTime',
+      'consultationFee',
+      'contactLine',
+    ),
     notifications: notificationsOf(account),
     currency: settings.currency,
   };

@@ -6,7 +6,8 @@ import {newId} from '../../base/core/ids.js';
 import {page, pageQuery} from '../../base/http/paging.js';
 import {requireOwnFile} from '../files/store.js';
 
-export const exerciseView = ({therapistId, foldedName, ...exercise}) => exercise;
+export const exerciseView = ({therapistId, foldedName, ...exercise}) =>
+  exercise;
 
 async function checkedRow(ctx) {
   const {body, record} = ctx;
@@ -69,16 +70,49 @@ async function deleteExercise(ctx) {
 }
 
 async function listExercises(ctx) {
-  const {items, next} = await page(ctx.own('exercises').selectAll(), ctx.query, {
-    by: ['foldedName', 'id'],
-    direction: 'asc',
-  });
+  const {items, next} = await page(
+    ctx.own('exercises').selectAll(),
+    ctx.query,
+    {
+      by: ['foldedName', 'id'],
+      direction: 'asc',
+    },
+  );
   return {items: items.map(exerciseView), next};
 }
 
 export const ownRoutes = [
-  {method: 'GET', path: '/exercises', summary: "List the therapist's own exercises, by name", role: 'therapist', query: pageQuery, handle: listExercises},
-  {method: 'POST', path: '/exercises', summary: 'Keep an exercise of your own, with a photo or a video', role: 'therapist', body: ownExercise, handle: createExercise},
-  {method: 'PUT', path: '/exercises/:id', summary: 'Change an own exercise. Plans that have it stay as they are.', role: 'therapist', owns: 'exercises', body: ownExercise, handle: changeExercise},
-  {method: 'DELETE', path: '/exercises/:id', summary: 'Delete an own exercise. Plans that have it stay as they are.', role: 'therapist', owns: 'exercises', handle: deleteExercise},
+  {
+    method: 'GET',
+    path: '/exercises',
+    summary: "List the therapist's own exercises, by name",
+    role: 'therapist',
+    query: pageQuery,
+    handle: listExercises,
+  },
+  {
+    method: 'POST',
+    path: '/exercises',
+    summary: 'Keep an exercise of your own, with a photo or a video',
+    role: 'therapist',
+    body: ownExercise,
+    handle: createExercise,
+  },
+  {
+    method: 'PUT',
+    path: '/exercises/:id',
+    summary: 'Change an own exercise. Plans that have it stay as they are.',
+    role: 'therapist',
+    owns: 'exercises',
+    body: ownExercise,
+    handle: changeExercise,
+  },
+  {
+    method: 'DELETE',
+    path: '/exercises/:id',
+    summary: 'Delete an own exercise. Plans that have it stay as they are.',
+    role: 'therapist',
+    owns: 'exercises',
+    handle: deleteExercise,
+  },
 ];

@@ -20,7 +20,9 @@ const exerciseSvg = memoize(
 
 /** The SVG of what `pictureOf` gives, unless that is a photo. */
 export const pictureSvg = ({electrodes, exerciseId, side}) =>
-  electrodes ? svgOf(drawElectrodes(electrodes)) : exerciseSvg(exerciseId, side ?? null);
+  electrodes
+    ? svgOf(drawElectrodes(electrodes))
+    : exerciseSvg(exerciseId, side ?? null);
 
 function sendSvg({reply}, picture) {
   reply.type('image/svg+xml');
@@ -32,7 +34,12 @@ const electrodeList = requiredText(500)
   .transform((list) => chunk(list.split(','), 3))
   .pipe(
     z
-      .array(z.tuple([oneOf(BODY_VIEWS), share, share], 'Give each electrode as view,x,y.'))
+      .array(
+        z.tuple(
+          [oneOf(BODY_VIEWS), share, share],
+          'Give each electrode as view,x,y.',
+        ),
+      )
       .max(MOST_ELECTRODES, `Give at most ${MOST_ELECTRODES} electrodes.`),
   );
 
@@ -53,7 +60,8 @@ export const pictureRoutes = [
   {
     method: 'GET',
     path: '/pictures/exercises',
-    summary: "A library exercise's start and finish as SVG, with the side marked",
+    summary:
+      "A library exercise's start and finish as SVG, with the side marked",
     role: READERS,
     compressed: true,
     query: z.object({id: requiredText(), side: oneOf(SIDES).optional()}),
@@ -66,11 +74,14 @@ export const pictureRoutes = [
   {
     method: 'GET',
     path: '/pictures/electrodes',
-    summary: 'A body outline as SVG, with the electrodes listed as view,x,y,view,x,y…',
+    summary:
+      'A body outline as SVG, with the electrodes listed as view,x,y,view,x,y…',
     role: READERS,
     compressed: true,
     query: z.object({at: electrodeList}),
     handle: (ctx) =>
-      sendSvg(ctx, {electrodes: ctx.query.at.map(([view, x, y]) => ({view, x, y}))}),
+      sendSvg(ctx, {
+        electrodes: ctx.query.at.map(([view, x, y]) => ({view, x, y})),
+      }),
   },
 ];

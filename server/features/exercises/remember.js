@@ -5,7 +5,15 @@ import {fold} from '#domain/search.js';
 import {newId} from '../../base/core/ids.js';
 import {roomLeft} from './own.js';
 
-const REMEMBERED = ['name', 'sets', 'reps', 'holdSec', 'minutes', 'instructions', 'videoUrl'];
+const REMEMBERED = [
+  'name',
+  'sets',
+  'reps',
+  'holdSec',
+  'minutes',
+  'instructions',
+  'videoUrl',
+];
 
 /**
  * Counts the use of a published plan's exercises that are not the library's. One that the
@@ -34,7 +42,9 @@ export async function rememberExercises(ctx, therapistId, items) {
     .values(uniqBy(rows, 'foldedName'))
     .onConflict((clash) =>
       clash.columns(['therapistId', 'foldedName']).doUpdateSet((eb) => ({
-        ...Object.fromEntries(REMEMBERED.map((field) => [field, unlessSaved(eb, field)])),
+        ...Object.fromEntries(
+          REMEMBERED.map((field) => [field, unlessSaved(eb, field)]),
+        ),
         uses: eb('exercises.uses', '+', 1),
       })),
     )

@@ -23,9 +23,14 @@ const longDate = written('D MMMM YYYY');
 /** The phase that was asked for, or else the one to do now. A simple plan is one phase. */
 function phaseToPrint(plan, number, today) {
   const {startDate, weeks} = plan;
-  const whole = {index: 0, from: startDate, until: addDays(startDate, weeks * 7 - 1)};
+  const whole = {
+    index: 0,
+    from: startDate,
+    until: addDays(startDate, weeks * 7 - 1),
+  };
   const spans = plan.phases.length > 0 ? phaseSpans(plan) : [whole];
-  if (number > spans.length) throw invalid({phase: 'The plan has no such phase.'});
+  if (number > spans.length)
+    throw invalid({phase: 'The plan has no such phase.'});
   if (number) return spans[number - 1];
   return spans.find(({until}) => until >= today) ?? spans.at(-1);
 }
@@ -54,7 +59,9 @@ async function printHandout(ctx) {
   const patient = await patientOf(ctx, ctx.record);
   const plan = await planView(ctx, ctx.record, patient);
   const today = todayOf(patient, ctx.now);
-  const {runsUntil} = publishedPlans(patient.care).find(({id}) => id === plan.id);
+  const {runsUntil} = publishedPlans(patient.care).find(
+    ({id}) => id === plan.id,
+  );
   const phase = phaseToPrint(plan, number, today);
   const until = runsUntil < phase.until ? runsUntil : phase.until;
   const isElectroHeld = isPlanHeld(patient.care, {...plan, runsUntil}, today);
@@ -64,7 +71,11 @@ async function printHandout(ctx) {
     const isHeld = isElectroHeld && item.type === 'electro';
     items.push(await printedItem(ctx, {...item, isHeld}));
   }
-  const {name, title, sites, contactLine} = await findAccount(ctx.db, 'id', ctx.account.id);
+  const {name, title, sites, contactLine} = await findAccount(
+    ctx.db,
+    'id',
+    ctx.account.id,
+  );
   return renderPage(ctx, TEMPLATE, {
     title: plan.title,
     styles: STYLES,
@@ -72,10 +83,14 @@ async function printHandout(ctx) {
     patientName: patient.name,
     therapist: {name, title, sites, contactLine},
     phase: plan.phases.length > 0 && {...phase, count: plan.phases.length},
-    dates: until >= phase.from && `${longDate(phase.from)} to ${longDate(until)}`,
+    dates:
+      until >= phase.from && `${longDate(phase.from)} to ${longDate(until)}`,
     hasEnded: until < today || until < phase.from,
     items,
-    weekdays: EVERY_DAY.map((day) => ({day, name: moment.weekdaysShort(day % 7)})),
+    weekdays: EVERY_DAY.map((day) => ({
+      day,
+      name: moment.weekdaysShort(day % 7),
+    })),
     weeks: sheet === 'ticks' && weeksOf({from: phase.from, until}, today),
   });
 }
@@ -83,7 +98,8 @@ async function printHandout(ctx) {
 export const handoutRoute = {
   method: 'GET',
   path: '/plans/:id/handout',
-  summary: 'A published plan, or one phase of it, as a page to print for the patient',
+  summary:
+    'A published plan, or one phase of it, as a page to print for the patient',
   role: 'therapist',
   owns: 'plans',
   linkable: true,

@@ -61,4 +61,3 @@ test("a photo or someone else's video cannot be published as a video", async () 
     'items.1.videoUrl',
   ]);
 });
-

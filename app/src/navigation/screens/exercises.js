@@ -7,6 +7,12 @@ export default [
     name: 'ExerciseDose',
     getComponent: () => require('../../screen/Exercises/DoseForAll').default,
   },
-{name: 'OwnExercises', getComponent: () => require('../../screen/Exercises').default},
-{name: 'OwnExercise', getComponent: () => require('../../screen/Exercises/OwnExercise').default},
+  {
+    name: 'OwnExercises',
+    getComponent: () => require('../../screen/Exercises').default,
+  },
+  {
+    name: 'OwnExercise',
+    getComponent: () => require('../../screen/Exercises/OwnExercise').default,
+  },
 ];

@@ -124,7 +124,9 @@ function ElectrodeInput({value, side, onChange, error}) {
   const [isOpen, setOpen] = useState(false);
   const electrodes = value ?? [];
   const summary = useSummary(electrodes);
-  const isOnOtherSide = electrodes.some((each) => sideOfElectrode(each) === OPPOSITE[side]);
+  const isOnOtherSide = electrodes.some(
+    (each) => sideOfElectrode(each) === OPPOSITE[side],
+  );
   const isPlaced = electrodes.length > 0;
   return (
     <FieldFrame error={error}>
@@ -144,7 +146,9 @@ function ElectrodeInput({value, side, onChange, error}) {
           />
         </View>
       </View>
-      {isOnOtherSide && <Banner tone="warning" message={t(`electrodes.otherSide.${side}`)} />}
+      {isOnOtherSide && (
+        <Banner tone="warning" message={t(`electrodes.otherSide.${side}`)} />
+      )}
       {isOpen && (
         <BodyDialog
           {...{electrodes, onChange}}

@@ -2,7 +2,20 @@ import {fireEvent} from '@testing-library/react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {anElectro} from '#domain/plans/testing/items.js';
 import {VIDEO} from '../../../../server/testing/video';
-import {control, currentScreen, fill, pickPhoto, renderApp, screen, see, seeNo, setOffline, tap, waitFor, withServer} from '../../../testing';
+import {
+  control,
+  currentScreen,
+  fill,
+  pickPhoto,
+  renderApp,
+  screen,
+  see,
+  seeNo,
+  setOffline,
+  tap,
+  waitFor,
+  withServer,
+} from '../../../testing';
 import {willPick} from '../../../testing/fakes/imagePicker';
 import {caseloadOn} from '../Plans/testing/caseload';
 
@@ -12,11 +25,14 @@ async function inEditor(items = []) {
   const caseload = await caseloadOn(server);
   const {id: planId} = await caseload.draft({items});
   const {therapist, patientId} = caseload;
-  const openEditor = () => renderApp(therapist, 'PlanEditor', {patientId, planId});
+  const openEditor = () =>
+    renderApp(therapist, 'PlanEditor', {patientId, planId});
   async function published() {
     await tap('Review');
     await tap('Publish');
-    await waitFor(async () => expect((await caseload.plans())[0].status).toBe('active'));
+    await waitFor(async () =>
+      expect((await caseload.plans())[0].status).toBe('active'),
+    );
     return (await caseload.plans())[0].items;
   }
   return {therapist, openEditor, published};
@@ -29,7 +45,12 @@ async function tick(typed, name) {
 
 test('ticked exercises take one side and dose, each as it applies, offline too', async () => {
   const {therapist, openEditor, published} = await inEditor();
-  await therapist.post('/exercises', {name: 'Pool walking', minutes: 15, isSided: false, instructions: 'Keep near the rail.'});
+  await therapist.post('/exercises', {
+    name: 'Pool walking',
+    minutes: 15,
+    isSided: false,
+    instructions: 'Keep near the rail.',
+  });
   await openEditor();
   await setOffline(true);
   await tap('Add exercise');
@@ -50,8 +71,21 @@ test('ticked exercises take one side and dose, each as it applies, offline too',
   await waitFor(() => expect(currentScreen()).toBe('PlanEditor'));
   await setOffline(false);
   expect(await published()).toMatchObject([
-    {name: 'Pool walking', side: null, minutes: 15, reps: null, timesPerDay: 2, instructions: 'Keep near the rail.'},
-    {exerciseId: 'straight-leg-raise', side: 'left', sets: 3, reps: 10, holdSec: null},
+    {
+      name: 'Pool walking',
+      side: null,
+      minutes: 15,
+      reps: null,
+      timesPerDay: 2,
+      instructions: 'Keep near the rail.',
+    },
+    {
+      exerciseId: 'straight-leg-raise',
+      side: 'left',
+      sets: 3,
+      reps: 10,
+      holdSec: null,
+    },
     {exerciseId: 'quad-sets', side: 'left', holdSec: 5},
   ]);
 });
@@ -93,7 +127,9 @@ test('electrodes are placed by tapping, and the other side is pointed out', asyn
   touch(0.6, 0.55);
   await tap('Done');
   await seeNo(/this item is for/);
-  expect((await published())[0].electrodes).toEqual([{view: 'front', x: 0.6, y: 0.55}]);
+  expect((await published())[0].electrodes).toEqual([
+    {view: 'front', x: 0.6, y: 0.55},
+  ]);
 });
 
 test('an own exercise is saved with a photo and a video, and deleted', async () => {
@@ -112,7 +148,9 @@ test('an own exercise is saved with a photo and a video, and deleted', async () 
   await tap('Save');
   await tap(/^Stair calf stretch/);
   const file = expect.stringMatching(/^\/api\/files\//);
-  expect(await therapist.list('/exercises')).toMatchObject([{photoUrl: file, videoUrl: file}]);
+  expect(await therapist.list('/exercises')).toMatchObject([
+    {photoUrl: file, videoUrl: file},
+  ]);
   await fill('Name', 'Changed my mind');
   await tap('Delete exercise');
   await see('Plans that have it stay as they are.');
@@ -127,5 +165,9 @@ test('the contact line is set under Me', async () => {
   await tap('Contact line on handouts');
   await fill('How to reach you', 'Front desk, 0123 456');
   await tap('Save');
-  await waitFor(async () => expect((await therapist.get('/me')).contactLine).toBe('Front desk, 0123 456'));
+  await waitFor(async () =>
+    expect((await therapist.get('/me')).contactLine).toBe(
+      'Front desk, 0123 456',
+    ),
+  );
 });

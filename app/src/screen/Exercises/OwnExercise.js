@@ -1,18 +1,42 @@
 import {useEffect, useReducer, useState} from 'react';
 import {REGIONS} from '#domain/exercises/catalogue/index.js';
 import {ownExercise} from '#domain/exercises/schemas.js';
-import {Banner, CheckboxField, FieldFrame, Screen, SelectField, SubmitButton, TextField, useConfirm, useLeaveGuard, useSchemaForm, useToast} from '../../components';
+import {
+  Banner,
+  CheckboxField,
+  FieldFrame,
+  Screen,
+  SelectField,
+  SubmitButton,
+  TextField,
+  useConfirm,
+  useLeaveGuard,
+  useSchemaForm,
+  useToast,
+} from '../../components';
 import {useIsOnline, useRecord} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
-import {useDeleteExerciseMutation, useSaveExerciseMutation} from '../../services/exercises';
+import {
+  useDeleteExerciseMutation,
+  useSaveExerciseMutation,
+} from '../../services/exercises';
 import DoseFields from './_Partials/DoseFields';
 import {PhotoField, VideoField} from './_Partials/MediaFields';
 
 const DOSE = ['sets', 'reps', 'holdSec', 'minutes'];
-const TYPED = ['name', 'equipment', 'instructions', 'photoUrl', 'videoUrl', ...DOSE];
+const TYPED = [
+  'name',
+  'equipment',
+  'instructions',
+  'photoUrl',
+  'videoUrl',
+  ...DOSE,
+];
 
 const valuesOf = (exercise) => ({
-  ...Object.fromEntries(TYPED.map((field) => [field, String(exercise?.[field] ?? '')])),
+  ...Object.fromEntries(
+    TYPED.map((field) => [field, String(exercise?.[field] ?? '')]),
+  ),
   region: exercise?.region ?? null,
   isSided: exercise?.isSided ?? true,
 });
@@ -54,28 +78,62 @@ export default function OwnExercise({navigation, route}) {
     setDeleted(true);
   }
 
-  const obstacle = (!isOnline && t('needsConnection')) || (uploads > 0 && t('own.uploading'));
+  const obstacle =
+    (!isOnline && t('needsConnection')) || (uploads > 0 && t('own.uploading'));
   return (
     <Screen
       padded
       title={t(exercise ? 'own.edit' : 'own.new')}
-      action={exercise && {icon: 'trash-can-outline', label: t('own.delete'), onPress: remove}}
-      footer={<SubmitButton form={form} title={t('save')} disabledReason={obstacle} onSubmit={save} />}
+      action={
+        exercise && {
+          icon: 'trash-can-outline',
+          label: t('own.delete'),
+          onPress: remove,
+        }
+      }
+      footer={
+        <SubmitButton
+          form={form}
+          title={t('save')}
+          disabledReason={obstacle}
+          onSubmit={save}
+        />
+      }
     >
-      {exercise && !exercise.isSaved && <Banner tone="info" message={t('own.checkFirst')} />}
+      {exercise && !exercise.isSaved && (
+        <Banner tone="info" message={t('own.checkFirst')} />
+      )}
       <TextField control={control} name="name" label={t('own.name')} />
       <PhotoField control={control} name="photoUrl" onBusy={countUploads} />
-      <TextField multiline optional control={control} name="instructions" label={t('own.instructions')} />
+      <TextField
+        multiline
+        optional
+        control={control}
+        name="instructions"
+        label={t('own.instructions')}
+      />
       <VideoField control={control} name="videoUrl" onBusy={countUploads} />
       <SelectField
         optional
         control={control}
         name="region"
         label={t('region')}
-        options={REGIONS.map((value) => ({value, label: t(`regions.${value}`)}))}
+        options={REGIONS.map((value) => ({
+          value,
+          label: t(`regions.${value}`),
+        }))}
       />
-      <TextField optional control={control} name="equipment" label={t('own.equipment')} />
-      <CheckboxField control={control} name="isSided" label={t('own.isSided')} />
+      <TextField
+        optional
+        control={control}
+        name="equipment"
+        label={t('own.equipment')}
+      />
+      <CheckboxField
+        control={control}
+        name="isSided"
+        label={t('own.isSided')}
+      />
       <FieldFrame hint={t('own.doseHint')}>
         <DoseFields control={control} fields={DOSE} />
       </FieldFrame>

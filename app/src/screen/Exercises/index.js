@@ -16,7 +16,9 @@ export default function OwnExercises({navigation}) {
     <Screen
       scroll={false}
       title={t('own.title')}
-      footer={<Button icon="plus" title={t('own.new')} onPress={() => open()} />}
+      footer={
+        <Button icon="plus" title={t('own.new')} onPress={() => open()} />
+      }
     >
       <List
         sections={[
@@ -31,7 +33,11 @@ export default function OwnExercises({navigation}) {
             onPress={() => open(item.id)}
           />
         )}
-        empty={{icon: 'human-handsup', title: t('own.noneTitle'), message: t('own.noneMessage')}}
+        empty={{
+          icon: 'human-handsup',
+          title: t('own.noneTitle'),
+          message: t('own.noneMessage'),
+        }}
       />
     </Screen>
   );

@@ -48,7 +48,11 @@ export default function Me({navigation}) {
         </Section>
       )}
       <Section flush title={t('exercises:own.section')}>
-        <Row icon="human-handsup" title={t('exercises:own.title')} onPress={opening('OwnExercises')} />
+        <Row
+          icon="human-handsup"
+          title={t('exercises:own.title')}
+          onPress={opening('OwnExercises')}
+        />
         <ContactLineRow />
       </Section>
       <Section flush title={t('me.income')}>

@@ -1,11 +1,23 @@
 import {View} from 'react-native';
 import {uploadedFile} from '#domain/fields.js';
 import {layout, sizes} from '../../../assets/styles';
-import {Button, FieldFrame, Photo, TextBox, VideoPlayer, asField, usePhotoPicker, useToast} from '../../../components';
+import {
+  Button,
+  FieldFrame,
+  Photo,
+  TextBox,
+  VideoPlayer,
+  asField,
+  usePhotoPicker,
+  useToast,
+} from '../../../components';
 import {chooseVideo} from '../../../device/mediaPicker';
 import {useIsOnline} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
-import {useUploadPhotoMutation, useUploadVideoMutation} from '../../../services/files';
+import {
+  useUploadPhotoMutation,
+  useUploadVideoMutation,
+} from '../../../services/files';
 
 /** `upload(file)` puts the file's address in the field. `onBusy` hears 1, and then -1. */
 function useUpload(useMutation, {onChange, onBusy}) {
@@ -40,14 +52,29 @@ function PhotoInput({value, error, ...field}) {
   const pickPhoto = usePhotoPicker();
   const [upload, isUploading] = useUpload(useUploadPhotoMutation, field);
   return (
-    <FieldFrame optional label={t('own.photo')} hint={t('own.mediaHint')} error={error}>
+    <FieldFrame
+      optional
+      label={t('own.photo')}
+      hint={t('own.mediaHint')}
+      error={error}
+    >
       {value ? (
         <View style={layout.wrap}>
           <Photo url={value} label={t('own.photo')} size={sizes.ring} />
-          <SmallButton variant="text" title={t('own.removePhoto')} onPress={() => field.onChange('')} />
+          <SmallButton
+            variant="text"
+            title={t('own.removePhoto')}
+            onPress={() => field.onChange('')}
+          />
         </View>
       ) : (
-        <SmallButton needsConnection icon="camera-outline" title={t('own.addPhoto')} loading={isUploading} onPress={() => pickPhoto(upload)} />
+        <SmallButton
+          needsConnection
+          icon="camera-outline"
+          title={t('own.addPhoto')}
+          loading={isUploading}
+          onPress={() => pickPhoto(upload)}
+        />
       )}
     </FieldFrame>
   );
@@ -58,14 +85,20 @@ function VideoInput({value, error, inputRef, ...field}) {
   const toast = useToast();
   const [upload, isUploading] = useUpload(useUploadVideoMutation, field);
   async function choose() {
-    const file = await chooseVideo().catch(() => toast(t('media.pickFailed'), {tone: 'danger'}));
+    const file = await chooseVideo().catch(() =>
+      toast(t('media.pickFailed'), {tone: 'danger'}),
+    );
     if (file) await upload(file);
   }
   if (uploadedFile.safeParse(value).success) {
     return (
       <FieldFrame label={t('own.video')} error={error}>
         <VideoPlayer url={value} label={t('own.video')} />
-        <SmallButton variant="text" title={t('own.removeVideo')} onPress={() => field.onChange('')} />
+        <SmallButton
+          variant="text"
+          title={t('own.removeVideo')}
+          onPress={() => field.onChange('')}
+        />
       </FieldFrame>
     );
   }
@@ -81,7 +114,15 @@ function VideoInput({value, error, inputRef, ...field}) {
         onChange={field.onChange}
         {...{value, error, inputRef}}
       />
-      {!value && <SmallButton needsConnection icon="tray-arrow-up" title={t('own.uploadVideo')} loading={isUploading} onPress={choose} />}
+      {!value && (
+        <SmallButton
+          needsConnection
+          icon="tray-arrow-up"
+          title={t('own.uploadVideo')}
+          loading={isUploading}
+          onPress={choose}
+        />
+      )}
     </View>
   );
 }
