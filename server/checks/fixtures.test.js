@@ -12,6 +12,7 @@ import {
   readRecording,
 } from '../testing/fixtures.js';
 import {runCommand, startServerProcess} from '../testing/process.js';
+import {carryTokensOver} from '../testing/tokens.js';
 
 const FIRST_PAGE = 50;
 
@@ -66,6 +67,7 @@ for (const version of fixtureVersions()) {
     const restored = await createTestDatabase();
     await assertCommandWorks(original, 'backup', backup);
     await assertCommandWorks(restored, 'restore', backup);
+    await carryTokensOver(original, restored);
     await assertAnswersHold(t, version, restored);
   });
 }

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {get} from 'node:https';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
-import {execFileSync} from 'node:child_process';
-import {readdirSync, readFileSync, statSync} from 'node:fs';
+import {readdirSync, readFileSync, writeFileSync, statSync} from 'node:fs';
 import {openDatabase} from '../base/db/index.js';
+import {ownCertificate} from '../testing/certificate.js';
 import {createTestDatabase} from '../testing/database.js';
 import {PHOTO} from '../testing/people.js';
 import {runCommand, startServerProcess} from '../testing/process.js';
@@ -142,19 +142,14 @@ test('answers are not cached or framed, and the data folder is private', async (
 
 test(
   'with a certificate it speaks HTTPS',
-  {skip: !process.env.CI && 'needs openssl'},
   async (t) => {
     const own = await emptyDatabase(t);
     const [key, cert] = ['key.pem', 'cert.pem'].map((name) =>
       join(own.dataDir, name),
     );
-    const request =
-      'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-    execFileSync(
-      'openssl',
-      [...request.split(' '), '-keyout', key, '-out', cert],
-      {stdio: 'pipe'},
-    );
+    const certificate = await ownCertificate();
+    writeFileSync(key, certificate.key);
+    writeFileSync(cert, certificate.cert);
     const env = {TLS_KEY_FILE: key, TLS_CERT_FILE: cert};
     const secure = await startServerProcess({
       command: ['serve'],

@@ -4,5 +4,8 @@ const loopback = new BlockList();
 loopback.addSubnet('127.0.0.0', 8);
 loopback.addAddress('::1', 'ipv6');
 
-export const isLoopback = (host) =>
-  host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+/** An IPv6 address may have the brackets that it has in a URL. */
+export function isLoopback(host) {
+  const bare = host.replace(/^\[|\]$/g, '');
+  return bare === 'localhost' || loopback.check(bare, isIPv6(bare) ? 'ipv6' : 'ipv4');
+}

@@ -12,6 +12,10 @@ const commaList = (item) =>
     .transform((value) => value.split(',').map((part) => part.trim()))
     .pipe(z.array(item));
 
+const country = z
+  .string()
+  .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as DE.');
+
 const VARIABLES = {
   PORT: wholeNumber(0, 65535),
   HOST: z.string(),
@@ -20,9 +24,7 @@ const VARIABLES = {
     Intl.supportedValuesOf('currency'),
     'Use an ISO 4217 code, such as EUR.',
   ),
-  PHONE_COUNTRY: z
-    .string()
-    .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as DE.'),
+  PHONE_COUNTRY: country,
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use postgres://user:password@host/name'),
@@ -44,7 +46,8 @@ const VARIABLES = {
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: z.email('Use an e-mail address.'),
   SMPP_URL: address(/^s?smpp$/, 'ssmpp://system:password@sms.example.org'),
-  SMS_FROM: z.string().max(15, 'Use at most 15 characters.'),
+  SMS_FROM: z.string().regex(/^(\+?\d{3,15}|[ -~]{1,11})$/, 'Use a number, or a name of at most 11 plain letters.'),
+  SMS_COUNTRIES: commaList(country),
   TURN_URLS: commaList(
     z.string().regex(/^(stun|turn)s?:/, 'Start each with turn: or stun:'),
   ),
@@ -74,6 +77,10 @@ const environmentSchema = z
         const message = `It is needed with ${given}.`;
         context.addIssue({code: 'custom', path: [name], message});
       }
+    }
+    if (env.SMPP_URL && !env.SMS_COUNTRIES && !env.PHONE_COUNTRY) {
+      const message = 'With SMPP_URL, list the countries that codes may go to, such as DE,AT.';
+      context.addIssue({code: 'custom', path: ['SMS_COUNTRIES'], message});
     }
   });
 
@@ -112,7 +119,7 @@ export function readSettings(environment, {port, host, data, standIn} = {}) {
       region: env.S3_REGION ?? 'us-east-1',
     },
     mail: env.SMTP_URL && {url: env.SMTP_URL, from: env.MAIL_FROM},
-    sms: env.SMPP_URL && {url: env.SMPP_URL, from: env.SMS_FROM},
+    sms: env.SMPP_URL && {url: env.SMPP_URL, from: env.SMS_FROM, countries: env.SMS_COUNTRIES ?? [env.PHONE_COUNTRY]},
     turn: {urls: env.TURN_URLS ?? [], secret: env.TURN_SECRET},
   };
 }

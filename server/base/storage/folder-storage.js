@@ -1,5 +1,5 @@
 import {createWriteStream, openAsBlob} from 'node:fs';
-import {mkdir, open, rm} from 'node:fs/promises';
+import {access, mkdir, open, rm} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 
@@ -16,7 +16,8 @@ export function folderStorage(root) {
   const remove = (key) => rm(pathOf(key), {force: true});
   return {
     remove,
-    blob: async (key) => openAsBlob(pathOf(key)),
+    // By itself, openAsBlob does not say that a file is missing.
+    blob: (key) => access(pathOf(key)).then(() => openAsBlob(pathOf(key))),
     async put(key, blob) {
       const path = pathOf(key);
       const made = await mkdir(dirname(path), {recursive: true, mode: 0o700});

@@ -11,6 +11,7 @@ import {createTestDatabase} from '../../testing/database.js';
 import {freePort} from '../../testing/free-port.js';
 import {PHOTO} from '../../testing/people.js';
 import {runCommand, startServerProcess} from '../../testing/process.js';
+import {carryTokensOver} from '../../testing/tokens.js';
 import {until} from '../../testing/until.js';
 import {openStorage} from './storage.js';
 import {fileIdOf} from '../../features/files/store.js';
@@ -87,6 +88,7 @@ test(
       (await runCommand(target, ['restore', there], env)).stderr,
       '',
     );
+    await carryTokensOver(onFolder.database, target);
     const onStore = await startServerProcess({database: target, env});
     t.after(async () => {
       await Promise.all([onFolder.stop(), onStore.stop()]);

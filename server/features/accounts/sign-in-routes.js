@@ -1,6 +1,7 @@
 import * as schemas from '#domain/accounts/schemas.js';
 import {clearTries, throttle} from '../../base/requests/tries.js';
 import {dispatch} from '../gateways/dispatch.js';
+import {requireTextable} from '../gateways/mobile-numbers.js';
 import {ApiError, conflict, unauthorised} from '../../base/core/errors.js';
 import {CODE_MINUTES, issueCode, redeemCode, throttleCodes} from './codes.js';
 import {issueToken, revokeDevices} from '../../base/tokens/devices.js';
@@ -148,8 +149,9 @@ export const signInRoutes = [
   }),
   guestPost('/auth/code', 'Send a sign-in code by SMS', {
     body: schemas.codeRequest,
-    prepare(ctx) {
+    async prepare(ctx) {
       requireWay(ctx, 'phone', 'This server sends no SMS. Sign in by e-mail.');
+      await requireTextable(ctx.settings, phoneOf(ctx));
       return throttleCodes(ctx, phoneOf(ctx));
     },
     async handle(ctx) {

@@ -7,7 +7,7 @@ import {OperatorError} from '../../base/core/operator-error.js';
 import {engineOf} from '../../base/db/index.js';
 import {batchesOf, inSnapshot, tablesOf} from '../../base/db/tables.js';
 import {openStorage} from '../../base/storage/storage.js';
-import {storageKeys} from '../files/store.js';
+import {copyFiles} from './copy-files.js';
 import {filesOf, FORMAT_VERSION, manifestPath, tablePath} from './format.js';
 
 async function writeTable(batches, path) {
@@ -24,16 +24,15 @@ async function writeTable(batches, path) {
   return count;
 }
 
-async function copyFiles(batches, storage, copies) {
-  for await (const files of batches) {
-    for (const key of files
-      .filter((f) => !f.discardedAt)
-      .flatMap(storageKeys)) {
-      const stream = await storage.get(key);
-      await copies.put(key, {stream: () => stream});
-    }
-  }
+async function* rowsOf(batches) {
+  for await (const rows of batches) yield* rows;
 }
+
+const copierTo = (copies, storage) => async (key) => {
+  const stream = await storage.get(key);
+  await copies.put(key, {stream: () => stream});
+  return (await copies.blob(key)).size;
+};
 
 /** Writes the database as it was at one instant, and its files, to a new folder. */
 export async function backUp(db, settings, folder) {
@@ -54,8 +53,8 @@ export async function backUp(db, settings, folder) {
       rows[name] = await writeTable(batches, tablePath(folder, name));
     }
     const files = batchesOf(snapshot, engine, 'files');
-    await copyFiles(files, storage, filesOf(folder));
-    return {version: FORMAT_VERSION, migration, rows};
+    const faults = await copyFiles(rowsOf(files), copierTo(filesOf(folder), storage));
+    return {version: FORMAT_VERSION, migration, rows, faults};
   });
   // Written last: a folder without it is an unfinished backup.
   await writeFile(manifestPath(folder), JSON.stringify(manifest, null, 2), {

@@ -9,10 +9,11 @@ import {
 import {runCommand, startServerProcess} from '../../testing/process.js';
 import {readablePaths, sampleAccounts} from '../../testing/sample.js';
 import {startTestServer} from '../../testing/server.js';
+import {carryTokensOver} from '../../testing/tokens.js';
 
 const original = await startTestServer({sample: true});
 after(() => original.stop());
-await original.clock(new Date().toISOString());
+await original.clock(original.services.clock.now());
 const {therapist} = await sampleAccounts(original);
 // Reading adds to the audit trail, and a restore starts the feed anew.
 const paths = (
@@ -47,6 +48,7 @@ async function backUp(database) {
 async function restored(t, folder, options) {
   const database = await createTestDatabase(options);
   await succeed(database, 'restore', folder);
+  await carryTokensOver(original.database, database);
   const server = await startServerProcess({database});
   t.after(() => server.stop().then(database.drop));
   return server;

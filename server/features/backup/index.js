@@ -1,4 +1,5 @@
 import sum from 'lodash/sum.js';
+import {OperatorError} from '../../base/core/operator-error.js';
 import {readSettings} from '../../base/core/settings.js';
 import {openDatabase, requireDatabase} from '../../base/db/index.js';
 import {backUp} from './backup.js';
@@ -9,9 +10,13 @@ const moving = (move, verb) => async (folder, _options, command) => {
   const settings = readSettings(process.env, command.optsWithGlobals());
   if (move === backUp) requireDatabase(settings);
   const db = await openDatabase(settings);
-  const {rows} = await move(db, settings, folder).finally(() => db.destroy());
+  const {rows, faults} = await move(db, settings, folder).finally(() => db.destroy());
   console.log(
     `${verb} ${sum(Object.values(rows))} rows and ${rows.files} files.`,
+  );
+  if (!faults.length) return;
+  throw new OperatorError(
+    [...faults, 'Everything else is whole.'].join('\n'),
   );
 };
 

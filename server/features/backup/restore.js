@@ -7,10 +7,12 @@ import {migrate, migrationNames} from '../../base/db/migrate.js';
 import {insertAll} from '../../base/db/lists.js';
 import {tablesOf} from '../../base/db/tables.js';
 import {openStorage} from '../../base/storage/storage.js';
-import {storageKeys} from '../files/store.js';
+import {copyFiles} from './copy-files.js';
 import {filesOf, FORMAT_VERSION, manifestPath, tablePath} from './format.js';
 
 const BATCH = 500;
+// Since the backup, a token, feed or code may have been revoked, and a queued message sent.
+const ENDED = ['devices', 'calendarFeeds', 'codes', 'dispatches'];
 
 const damaged = (what) => new OperatorError(`The backup is damaged: ${what}.`);
 
@@ -76,27 +78,19 @@ async function fillTable(db, {name, columns}, rows) {
   return count;
 }
 
-async function restoreFiles(folder, storage) {
-  for await (const file of rowsIn(folder, 'files')) {
-    if (file.discardedAt) continue;
-    const sizes = [file.bytes, file.thumbnailBytes];
-    for (const [index, key] of storageKeys(file).entries()) {
-      const blob = await filesOf(folder)
-        .blob(key)
-        .catch(() => null);
-      if (blob?.size !== sizes[index])
-        throw damaged(`the file ${key} is not whole`);
-      await storage.put(key, blob);
-    }
-  }
-}
+const copierFrom = (copies, storage) => async (key) => {
+  const blob = await copies.blob(key);
+  await storage.put(key, blob);
+  return blob.size;
+};
 
 /** Fills an empty database of either engine from a backup, all or nothing. */
 export async function restore(db, settings, folder) {
   const manifest = readManifest(folder);
   const engine = engineOf(settings);
   await clearUnused(db, engine);
-  await restoreFiles(folder, await openStorage(settings));
+  const copy = copierFrom(filesOf(folder), await openStorage(settings));
+  const faults = await copyFiles(rowsIn(folder, 'files'), copy);
   await migrate(db, engine, manifest.migration);
   const tables = await tablesOf(db, engine);
   await db.transaction().execute(async (transaction) => {
@@ -109,7 +103,8 @@ export async function restore(db, settings, folder) {
         throw damaged(`the table ${table.name} is not whole`);
       }
     }
+    for (const table of ENDED) await transaction.deleteFrom(table).execute();
   });
   await migrate(db, engine);
-  return manifest;
+  return {...manifest, faults};
 }

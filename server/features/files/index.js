@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import parseRange from 'range-parser';
 import {z} from 'zod';
 import {oneOf} from '#domain/fields.js';
@@ -26,7 +27,7 @@ async function download(ctx) {
       ? [thumbnailKey(file.id), file.thumbnailBytes]
       : [file.id, file.bytes];
   const range = askedRange(ctx, bytes);
-  const stream = await services.storage.get(key, range);
+  const stream = ctx.request.method === 'HEAD' ? Readable.from([]) : await services.storage.get(key, range);
   reply.type(file.contentType).headers({
     'accept-ranges': 'bytes',
     'content-length': range ? range.end - range.start + 1 : bytes,

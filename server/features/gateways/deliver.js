@@ -3,6 +3,7 @@ import {addMinutes} from '#domain/calendar.js';
 
 const AT_ONCE = 4;
 const LEASE_MINUTES = 1;
+const RENEW_LEASE_MS = 20_000;
 const SENDERS = {
   sms: () => import('./sms.js'),
   mail: () => import('./mail.js'),
@@ -18,21 +19,50 @@ const lease = (db, {id, attempts}, now) =>
     .returning('id')
     .executeTakeFirst();
 
-async function deliver({db, clock, settings, logError}, message) {
+const putOff = ({db, clock}, {id}, minutes) =>
+  db
+    .updateTable('dispatches')
+    .set({dueAt: addMinutes(clock.now(), minutes)})
+    .where('id', '=', id)
+    .execute();
+
+// Each server keeps one sender a channel, since an SMS centre's bind is kept open.
+const senders = new WeakMap();
+
+function senderFor({settings}, channel) {
+  const gateway = settings[channel];
+  if (!senders.has(gateway)) {
+    senders.set(gateway, SENDERS[channel]().then(({openSender}) => openSender(gateway)));
+  }
+  return senders.get(gateway);
+}
+
+async function closeSender({settings}, channel) {
+  const sender = await senders.get(settings[channel]);
+  await sender?.close();
+}
+
+// However slow the gateway, no other server may take the message meanwhile.
+async function sendLeased(services, message) {
+  const renew = () => putOff(services, message, LEASE_MINUTES).catch(() => {});
+  const sender = await senderFor(services, message.channel);
+  const renewing = setInterval(renew, RENEW_LEASE_MS);
+  await sender.send(message).finally(() => clearInterval(renewing));
+}
+
+/** Resolves to whether the gateway is fit for more. */
+async function deliver(services, message) {
+  const {db, clock, logError} = services;
   const {id, channel, attempts, expiresAt} = message;
   if (!(await lease(db, message, clock.now()))) return true;
   try {
-    const {send} = await SENDERS[channel]();
-    if (clock.now() < expiresAt) await send(settings[channel], message);
+    if (clock.now() < expiresAt) await sendLeased(services, message);
   } catch (error) {
     logError(error, `${channel} gateway`);
-    const dueAt = addMinutes(clock.now(), retryMinutes(attempts));
-    await db
-      .updateTable('dispatches')
-      .set({dueAt})
-      .where('id', '=', id)
-      .execute();
-    return false;
+    if (!error.isFinal) {
+      await putOff(services, message, retryMinutes(attempts));
+      return false;
+    }
   }
   await db.deleteFrom('dispatches').where('id', '=', id).execute();
   return true;
@@ -64,6 +94,7 @@ export const deliveryChores = [
     name: `${channel} gateway`,
     seconds: 0.5,
     run: (services) => deliverDue(services, channel),
+    stop: (services) => closeSender(services, channel),
   })),
   {name: 'expired messages', seconds: 60, run: dropExpired},
 ];

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import smpp from 'smpp';
 import {publishActivity} from '../../testing/activities.js';
 import {startGateways} from '../../testing/gateways.js';
 import {runCommand, startServerProcess} from '../../testing/process.js';
@@ -17,9 +18,9 @@ const firstTo = (messages, to) => until(() => sentTo(messages, to)[0]);
 const codeIn = ({body}) => body.match(/(\d{6}) is your/)[1];
 
 test('a code goes by SMS, and 000000 is no way in', async () => {
-  const phone = '+447700900111';
+  const phone = '+447400123111';
   await real.guest.post('/auth/code', {phone});
-  const code = codeIn(await firstTo(gateways.texts, '447700900111'));
+  const code = codeIn(await firstTo(gateways.texts, '447400123111'));
   const wrong = await real.guest.send('POST', '/auth/verify', {
     phone,
     code: '000000',
@@ -45,17 +46,39 @@ test('a mailed code sets a new password and signs every device out', async () =>
 test('an outage blocks no request, and the message goes once afterwards', async () => {
   const {login} = await real.register();
   gateways.isDown = true;
-  await real.guest.post('/auth/code', {phone: '+447700900222'});
+  await real.guest.post('/auth/code', {phone: '+447400123222'});
   await real.guest.post('/auth/reset-code', {email: login.email});
   await until(
     () => /sms gateway/.test(real.log()) && /mail gateway/.test(real.log()),
   );
   gateways.isDown = false;
-  await firstTo(gateways.texts, '447700900222');
+  await firstTo(gateways.texts, '447400123222');
   await firstTo(gateways.mails, login.email);
-  assert.equal(sentTo(gateways.texts, '447700900222').length, 1);
+  assert.equal(sentTo(gateways.texts, '447400123222').length, 1);
   assert.equal(sentTo(gateways.mails, login.email).length, 1);
-  assert.doesNotMatch(real.log(), /7700900|example\.org/);
+  assert.doesNotMatch(real.log(), /7400123|example\.org/);
+});
+
+test("codes go only to mobile numbers in the operator's countries", async () => {
+  for (const [phone, reason] of [
+    ['+449012345678', /not a mobile/],
+    ['+442071234567', /not a mobile/],
+    ['+4915123456789', /only to numbers in: United Kingdom/],
+  ]) {
+    const {status, body} = await real.guest.send('POST', '/auth/code', {phone});
+    assert.equal(status, 422);
+    assert.match(body.error.fields.phone, reason);
+  }
+});
+
+test('a refused text is not sent again, a throttled one is, and the log names both causes', async () => {
+  gateways.smsAnswers.push(smpp.ESME_RINVDSTADR, smpp.ESME_RTHROTTLED);
+  await real.guest.post('/auth/code', {phone: '+447400123333'});
+  await until(() => /ESME_RINVDSTADR/.test(real.log()));
+  await real.guest.post('/auth/code', {phone: '+447400123444'});
+  await firstTo(gateways.texts, '447400123444');
+  assert.match(real.log(), /ESME_RTHROTTLED/);
+  assert.deepEqual(sentTo(gateways.texts, '447400123333'), []);
 });
 
 test('a moved activity sends a notice to those who signed up', async () => {

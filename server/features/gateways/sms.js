@@ -1,51 +1,38 @@
-import {once} from 'node:events';
 import smpp from 'smpp';
+import {openBind} from './smpp-bind.js';
 
-const PATIENCE_MS = 15_000;
+const {TON, NPI, ENCODING} = smpp;
 
-const numbered = (side, number) => ({
-  [`${side}_addr_ton`]: /^\+?\d+$/.test(number)
-    ? smpp.TON.INTERNATIONAL
-    : smpp.TON.ALPHANUMERIC,
-  [`${side}_addr_npi`]: /^\+?\d+$/.test(number)
-    ? smpp.NPI.ISDN
-    : smpp.NPI.UNKNOWN,
-});
-
-async function ask(session, command, fields, signal) {
-  session[command](fields);
-  const [{command_status: status}] = await once(session, `${command}_resp`, {
-    signal,
-  });
-  if (status === 0) return;
-  const code = `SMPP_${status}`;
-  throw Object.assign(new Error(`The gateway answered ${code}.`), {code});
+function numberTypeOf(address) {
+  if (/^\d{1,8}$/.test(address)) return [TON.NETWORK_SPECIFIC, NPI.UNKNOWN];
+  if (/^\+?\d+$/.test(address)) return [TON.INTERNATIONAL, NPI.ISDN];
+  return [TON.ALPHANUMERIC, NPI.UNKNOWN];
 }
 
-/** Sends one SMS of at most 160 characters, on a connection of its own. */
-export async function send({url, from}, {recipient, body}) {
-  const {username, password} = new URL(url);
-  const session = smpp.connect({url});
-  const ended = new AbortController();
-  const deadline = setTimeout(() => ended.abort(), PATIENCE_MS);
-  session.on('close', () => ended.abort()).on('error', () => ended.abort());
-  const login = {
-    system_id: decodeURIComponent(username),
-    password: decodeURIComponent(password),
-  };
-  const message = {
-    ...numbered('source', from),
-    ...numbered('dest', recipient),
+function fieldsOf(from, {recipient, body, expiresAt}) {
+  const [sourceType, sourcePlan] = numberTypeOf(from);
+  return {
     source_addr: from.replace('+', ''),
+    source_addr_ton: sourceType,
+    source_addr_npi: sourcePlan,
     destination_addr: recipient.replace('+', ''),
+    dest_addr_ton: TON.INTERNATIONAL,
+    dest_addr_npi: NPI.ISDN,
+    data_coding: ENCODING.SMSC_DEFAULT,
+    // Or a phone that was off is woken by a code that died hours ago.
+    validity_period: new Date(expiresAt),
     short_message: body,
   };
-  try {
-    await ask(session, 'bind_transmitter', login, ended.signal);
-    await ask(session, 'submit_sm', message, ended.signal);
-    await ask(session, 'unbind', {}, ended.signal).catch(() => {});
-  } finally {
-    clearTimeout(deadline);
-    session.destroy();
-  }
+}
+
+/** Sends texts of at most 160 characters over one bind, which it keeps. */
+export function openSender({url, from, patienceMs}) {
+  let bind;
+  return {
+    send(message) {
+      if (!bind?.isOpen()) bind = openBind(url, patienceMs);
+      return bind.submit(fieldsOf(from, message));
+    },
+    close: async () => bind?.close(),
+  };
 }
