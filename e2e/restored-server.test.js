@@ -10,13 +10,21 @@ const {server, openPhone} = await startApp();
 await server.clock(now);
 
 test('after a copy of the database is put back, the phone says what is gone', async (t) => {
-  const {therapist, path, exercise, record} = await patientOnPlan(server, TODAY);
-  const putBack = await copyFolderOf(server);
-  await therapist.patch(path, {contraindications: 'Pacemaker fitted in 2024'});
-  await therapist.post(`${path}/follow-ups`, {date: TODAY, channel: 'phone', findings: 'The wound is dry'});
-  await record(exercise, 0, {painAfter: 3});
+  const {therapist, path, exercise, record} = await patientOnPlan(
+    server,
+    TODAY,
+  );
   const phone = await openPhone(t, therapist, {now, width: 320, height: 640});
-  await phone.see('Test Patient');
+  const putBack = await copyFolderOf(server);
+  await record(exercise, 0, {painAfter: 3});
+  await therapist.patch(path, {contraindications: 'Pacemaker fitted in 2024'});
+  await therapist.post(`${path}/follow-ups`, {
+    date: TODAY,
+    channel: 'phone',
+    findings: 'The wound is dry',
+  });
+  await phone.tap(/^Test Patient/);
+  await phone.see(/The wound is dry/);
 
   await putBack();
   await phone.tap(/^The server was restored/);

@@ -140,27 +140,24 @@ test('answers are not cached or framed, and the data folder is private', async (
   assert.equal(statSync(database.dataDir).mode.toString(8).slice(-3), '700');
 });
 
-test(
-  'with a certificate it speaks HTTPS',
-  async (t) => {
-    const own = await emptyDatabase(t);
-    const [key, cert] = ['key.pem', 'cert.pem'].map((name) =>
-      join(own.dataDir, name),
-    );
-    const certificate = await ownCertificate();
-    writeFileSync(key, certificate.key);
-    writeFileSync(cert, certificate.cert);
-    const env = {TLS_KEY_FILE: key, TLS_CERT_FILE: cert};
-    const secure = await startServerProcess({
-      command: ['serve'],
-      database: own,
-      env,
-    });
-    const answer = await new Promise((resolve) =>
-      get(`${secure.origin}/api/health`, {ca: readFileSync(cert)}, resolve),
-    );
-    await secure.stop();
-    assert.equal(answer.statusCode, 200);
-    assert.match(answer.headers['strict-transport-security'], /max-age/);
-  },
-);
+test('with a certificate it speaks HTTPS', async (t) => {
+  const own = await emptyDatabase(t);
+  const [key, cert] = ['key.pem', 'cert.pem'].map((name) =>
+    join(own.dataDir, name),
+  );
+  const certificate = await ownCertificate();
+  writeFileSync(key, certificate.key);
+  writeFileSync(cert, certificate.cert);
+  const env = {TLS_KEY_FILE: key, TLS_CERT_FILE: cert};
+  const secure = await startServerProcess({
+    command: ['serve'],
+    database: own,
+    env,
+  });
+  const answer = await new Promise((resolve) =>
+    get(`${secure.origin}/api/health`, {ca: readFileSync(cert)}, resolve),
+  );
+  await secure.stop();
+  assert.equal(answer.statusCode, 200);
+  assert.match(answer.headers['strict-transport-security'], /max-age/);
+});

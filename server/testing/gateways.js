@@ -27,7 +27,9 @@ function smsCentre(state, certificate) {
     session
       .on('error', () => {})
       .on('bind_transmitter', (pdu) => bind(session, pdu))
-      .on('submit_sm', (pdu) => state.isDown ? session.destroy() : submit(session, pdu))
+      .on('submit_sm', (pdu) =>
+        state.isDown ? session.destroy() : submit(session, pdu),
+      )
       .on('enquire_link', (pdu) => session.send(pdu.response()))
       .on('unbind', (pdu) => session.send(pdu.response()));
   });
@@ -45,7 +47,8 @@ function mailServer(state, certificate) {
     disableReverseLookup: true,
     closeTimeout: 100,
     onConnect: (_session, done) => reply(state.isDown ? 421 : null, done),
-    onRcptTo: (_address, _session, done) => reply(state.recipientAnswers.shift(), done),
+    onRcptTo: (_address, _session, done) =>
+      reply(state.recipientAnswers.shift(), done),
     async onData(stream, {envelope, secure}, done) {
       state.mails.push({
         to: envelope.rcptTo.map(({address}) => address).join(),

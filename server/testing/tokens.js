@@ -9,7 +9,9 @@ async function using(database, work) {
 /** A restore ends every token and feed. This gives the original's back, so that their answers can be compared. */
 export async function carryTokensOver(original, restored) {
   for (const table of ['devices', 'calendarFeeds']) {
-    const rows = await using(original, (db) => db.selectFrom(table).selectAll().execute());
+    const rows = await using(original, (db) =>
+      db.selectFrom(table).selectAll().execute(),
+    );
     await using(restored, (db) => insertAll(db, table, rows));
   }
 }

@@ -7,5 +7,7 @@ loopback.addAddress('::1', 'ipv6');
 /** An IPv6 address may have the brackets that it has in a URL. */
 export function isLoopback(host) {
   const bare = host.replace(/^\[|\]$/g, '');
-  return bare === 'localhost' || loopback.check(bare, isIPv6(bare) ? 'ipv6' : 'ipv4');
+  return (
+    bare === 'localhost' || loopback.check(bare, isIPv6(bare) ? 'ipv6' : 'ipv4')
+  );
 }

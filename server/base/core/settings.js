@@ -46,7 +46,12 @@ const VARIABLES = {
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: z.email('Use an e-mail address.'),
   SMPP_URL: address(/^s?smpp$/, 'ssmpp://system:password@sms.example.org'),
-  SMS_FROM: z.string().regex(/^(\+?\d{3,15}|[ -~]{1,11})$/, 'Use a number, or a name of at most 11 plain letters.'),
+  SMS_FROM: z
+    .string()
+    .regex(
+      /^(\+?\d{3,15}|[ -~]{1,11})$/,
+      'Use a number, or a name of at most 11 plain letters.',
+    ),
   SMS_COUNTRIES: commaList(country),
   TURN_URLS: commaList(
     z.string().regex(/^(stun|turn)s?:/, 'Start each with turn: or stun:'),
@@ -79,7 +84,8 @@ const environmentSchema = z
       }
     }
     if (env.SMPP_URL && !env.SMS_COUNTRIES && !env.PHONE_COUNTRY) {
-      const message = 'With SMPP_URL, list the countries that codes may go to, such as DE,AT.';
+      const message =
+        'With SMPP_URL, list the countries that codes may go to, such as DE,AT.';
       context.addIssue({code: 'custom', path: ['SMS_COUNTRIES'], message});
     }
   });
@@ -119,7 +125,11 @@ export function readSettings(environment, {port, host, data, standIn} = {}) {
       region: env.S3_REGION ?? 'us-east-1',
     },
     mail: env.SMTP_URL && {url: env.SMTP_URL, from: env.MAIL_FROM},
-    sms: env.SMPP_URL && {url: env.SMPP_URL, from: env.SMS_FROM, countries: env.SMS_COUNTRIES ?? [env.PHONE_COUNTRY]},
+    sms: env.SMPP_URL && {
+      url: env.SMPP_URL,
+      from: env.SMS_FROM,
+      countries: env.SMS_COUNTRIES ?? [env.PHONE_COUNTRY],
+    },
     turn: {urls: env.TURN_URLS ?? [], secret: env.TURN_SECRET},
   };
 }

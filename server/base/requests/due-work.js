@@ -44,7 +44,9 @@ function repeatAll(services, signal) {
       repeat(job.name, JOB_PAUSE_MS, () => runJob(services, job, options)),
     ),
     ...chores.map((chore) =>
-      repeat(chore.name, chore.seconds * 1000, () => chore.run(services)).then(() => chore.stop?.(services)),
+      repeat(chore.name, chore.seconds * 1000, () => chore.run(services)).then(
+        () => chore.stop?.(services),
+      ),
     ),
   ]);
 }

@@ -10,7 +10,10 @@ export function s3Storage({url, ...credentials}) {
 
   async function reach(key, request, [wait, ...waits] = RETRY_WAITS_MS) {
     try {
-      return await client.fetch(`${url}/${key}`, {...request, redirect: 'error'});
+      return await client.fetch(`${url}/${key}`, {
+        ...request,
+        redirect: 'error',
+      });
     } catch (error) {
       if (!wait) throw error.cause ?? error;
       await sleep(wait);

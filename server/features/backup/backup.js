@@ -53,7 +53,10 @@ export async function backUp(db, settings, folder) {
       rows[name] = await writeTable(batches, tablePath(folder, name));
     }
     const files = batchesOf(snapshot, engine, 'files');
-    const faults = await copyFiles(rowsOf(files), copierTo(filesOf(folder), storage));
+    const faults = await copyFiles(
+      rowsOf(files),
+      copierTo(filesOf(folder), storage),
+    );
     return {version: FORMAT_VERSION, migration, rows, faults};
   });
   // Written last: a folder without it is an unfinished backup.

@@ -16,7 +16,10 @@ export async function copyFiles(files, copy) {
         if (!isMissing(error)) throw error;
       });
       if (size === sizes[index]) continue;
-      const fault = size === undefined ? 'is missing' : `has ${size} of its ${sizes[index]} bytes`;
+      const fault =
+        size === undefined
+          ? 'is missing'
+          : `has ${size} of its ${sizes[index]} bytes`;
       faults.push(`The ${file.kind} ${key} ${fault}.`);
     }
   }

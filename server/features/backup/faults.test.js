@@ -17,7 +17,9 @@ async function backUpAndRestore(t, original, meanwhile) {
   const server = await startServerProcess({database});
   t.after(() => server.stop().then(database.drop).then(original.stop));
   const signIn = async ({login}, role) =>
-    server.as((await server.guest.post('/auth/sign-in', {...login, role})).token);
+    server.as(
+      (await server.guest.post('/auth/sign-in', {...login, role})).token,
+    );
   return {backup, restore, server, signIn};
 }
 
@@ -25,9 +27,11 @@ test('a truncated and a missing photo are named, and cost nothing else', async (
   const original = await startTestServer();
   const therapist = await original.register();
   const urls = [];
-  for (let count = 0; count < 3; count++) urls.push(await therapist.upload(PHOTO));
+  for (let count = 0; count < 3; count++)
+    urls.push(await therapist.upload(PHOTO));
   const [cut, lost] = urls.map(fileIdOf);
-  const pathOf = (id) => join(original.services.settings.filesDir, id.slice(-2), id);
+  const pathOf = (id) =>
+    join(original.services.settings.filesDir, id.slice(-2), id);
   truncateSync(pathOf(cut), 10);
   rmSync(pathOf(lost));
   const whole = await therapist.get(urls[2]);

@@ -10,14 +10,14 @@ const moving = (move, verb) => async (folder, _options, command) => {
   const settings = readSettings(process.env, command.optsWithGlobals());
   if (move === backUp) requireDatabase(settings);
   const db = await openDatabase(settings);
-  const {rows, faults} = await move(db, settings, folder).finally(() => db.destroy());
+  const {rows, faults} = await move(db, settings, folder).finally(() =>
+    db.destroy(),
+  );
   console.log(
     `${verb} ${sum(Object.values(rows))} rows and ${rows.files} files.`,
   );
   if (!faults.length) return;
-  throw new OperatorError(
-    [...faults, 'Everything else is whole.'].join('\n'),
-  );
+  throw new OperatorError([...faults, 'Everything else is whole.'].join('\n'));
 };
 
 function commands(program) {

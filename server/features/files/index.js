@@ -27,7 +27,10 @@ async function download(ctx) {
       ? [thumbnailKey(file.id), file.thumbnailBytes]
       : [file.id, file.bytes];
   const range = askedRange(ctx, bytes);
-  const stream = ctx.request.method === 'HEAD' ? Readable.from([]) : await services.storage.get(key, range);
+  const stream =
+    ctx.request.method === 'HEAD'
+      ? Readable.from([])
+      : await services.storage.get(key, range);
   reply.type(file.contentType).headers({
     'accept-ranges': 'bytes',
     'content-length': range ? range.end - range.start + 1 : bytes,

@@ -32,7 +32,10 @@ const senders = new WeakMap();
 function senderFor({settings}, channel) {
   const gateway = settings[channel];
   if (!senders.has(gateway)) {
-    senders.set(gateway, SENDERS[channel]().then(({openSender}) => openSender(gateway)));
+    senders.set(
+      gateway,
+      SENDERS[channel]().then(({openSender}) => openSender(gateway)),
+    );
   }
   return senders.get(gateway);
 }

@@ -9,11 +9,15 @@ export async function requireTextable({standIn, sms}, phone) {
   const {parsePhoneNumberWithError} = await import('libphonenumber-js/max');
   const number = parsePhoneNumberWithError(phone);
   if (!MOBILE.includes(number.getType())) {
-    throw invalid({phone: 'This is not a mobile number. Codes go only to those.'});
+    throw invalid({
+      phone: 'This is not a mobile number. Codes go only to those.',
+    });
   }
   if (!sms.countries.includes(number.country)) {
     const names = new Intl.DisplayNames('en', {type: 'region'});
     const served = sms.countries.map((country) => names.of(country)).join(', ');
-    throw invalid({phone: `This server sends codes only to numbers in: ${served}.`});
+    throw invalid({
+      phone: `This server sends codes only to numbers in: ${served}.`,
+    });
   }
 }

@@ -8,14 +8,22 @@ import * as mail from './mail.js';
 import * as sms from './sms.js';
 
 const certificate = await ownCertificate();
-const MESSAGE = {id: 'one', subject: 'Code', body: '123456 is your code', expiresAt: '2027-01-06T12:10:00.000Z'};
+const MESSAGE = {
+  id: 'one',
+  subject: 'Code',
+  body: '123456 is your code',
+  expiresAt: '2027-01-06T12:10:00.000Z',
+};
 
 async function texting(t, {query = '', ...settings} = {}) {
   const gateways = await startGateways({certificate});
   const url = gateways.env.SMPP_URL + query;
   const sender = sms.openSender({url, from: 'Rehab', ...settings});
   t.after(() => sender.close().then(gateways.stop));
-  return [gateways, () => sender.send({...MESSAGE, recipient: '+447700900111'})];
+  return [
+    gateways,
+    () => sender.send({...MESSAGE, recipient: '+447700900111'}),
+  ];
 }
 
 async function mailing(t, query = '') {
@@ -23,7 +31,10 @@ async function mailing(t, query = '') {
   t.after(gateways.stop);
   const {SMTP_URL: url, MAIL_FROM: from} = gateways.env;
   const sender = mail.openSender({url: url + query, from});
-  return [gateways, () => sender.send({...MESSAGE, recipient: 'ana@example.org'})];
+  return [
+    gateways,
+    () => sender.send({...MESSAGE, recipient: 'ana@example.org'}),
+  ];
 }
 
 test('texts share one bind at version 3.4, in the default alphabet, with a validity period', async (t) => {
@@ -39,7 +50,11 @@ test('texts share one bind at version 3.4, in the default alphabet, with a valid
   assert.equal(texts[0].pdu.validity_period.toISOString(), MESSAGE.expiresAt);
 });
 
-for (const [from, types] of [['Rehab', [5, 0]], ['61234', [3, 0]], ['+447700900000', [1, 1]]]) {
+for (const [from, types] of [
+  ['Rehab', [5, 0]],
+  ['61234', [3, 0]],
+  ['+447700900000', [1, 1]],
+]) {
   test(`the sender ${from} has its own type of number`, async (t) => {
     const [{texts}, send] = await texting(t, {from});
     await send();
@@ -61,9 +76,13 @@ test("the centre's keep-alive is answered, and after its unbind a new bind is ma
   const [{sessions, binds}, send] = await texting(t);
   await send();
   const [session] = sessions;
-  const asked = (command) => new Promise((resolve) => session[command](resolve));
+  const asked = (command) =>
+    new Promise((resolve) => session[command](resolve));
   assert.equal((await asked('enquire_link')).command, 'enquire_link_resp');
-  await Promise.all([asked('unbind'), new Promise((resolve) => session.on('close', resolve))]);
+  await Promise.all([
+    asked('unbind'),
+    new Promise((resolve) => session.on('close', resolve)),
+  ]);
   await send();
   assert.equal(binds.length, 2);
 });
@@ -71,7 +90,10 @@ test("the centre's keep-alive is answered, and after its unbind a new bind is ma
 test('a centre that hangs is given up, and bound anew', async (t) => {
   const [{smsAnswers, texts}, send] = await texting(t, {patienceMs: 1500});
   smsAnswers.push(HANG);
-  await assert.rejects(send(), {code: 'no answer to submit_sm', isFinal: false});
+  await assert.rejects(send(), {
+    code: 'no answer to submit_sm',
+    isFinal: false,
+  });
   await send();
   assert.equal(texts.length, 1);
 });

@@ -48,7 +48,10 @@ function loginOf(address) {
 export function openBind(address, patienceMs = PATIENCE_MS) {
   const session = connect(address);
   const waiting = new Set();
-  const keepAlive = setInterval(() => ask('enquire_link').catch(end), KEEP_ALIVE_MS);
+  const keepAlive = setInterval(
+    () => ask('enquire_link').catch(end),
+    KEEP_ALIVE_MS,
+  );
   let ending = null;
 
   function end(cause) {
@@ -60,7 +63,11 @@ export function openBind(address, patienceMs = PATIENCE_MS) {
 
   async function ask(command, fields = {}) {
     if (ending) throw ending;
-    const timer = setTimeout(end, patienceMs, refusal(`no answer to ${command}`));
+    const timer = setTimeout(
+      end,
+      patienceMs,
+      refusal(`no answer to ${command}`),
+    );
     let giveUp;
     const {command_status: status} = await new Promise((resolve, reject) => {
       waiting.add((giveUp = reject));
@@ -85,6 +92,9 @@ export function openBind(address, patienceMs = PATIENCE_MS) {
   return {
     isOpen: () => !ending,
     submit: (fields) => bound.then(() => ask('submit_sm', fields)),
-    close: () => ask('unbind').catch(() => {}).then(() => end(refusal('unbound'))),
+    close: () =>
+      ask('unbind')
+        .catch(() => {})
+        .then(() => end(refusal('unbound'))),
   };
 }
