@@ -75,9 +75,12 @@
   display: grid;
   clear: both;
   grid-template-columns: repeat(7, 1fr);
-  gap: 0.3em;
   padding-top: 0.3em;
   text-align: center;
+}
+.ticks div + div,
+.week td {
+  border-left: 1px solid #cdd2d4;
 }
 .ticks span {
   display: flex;
@@ -87,9 +90,9 @@
 .handout i {
   display: inline-block;
   box-sizing: border-box;
-  width: 1.15em;
-  height: 1.15em;
-  margin: 0.07em;
+  width: 4mm;
+  height: 4mm;
+  margin: 0.25mm;
   border: 1px solid #333333;
   border-radius: 2px;
   vertical-align: middle;
@@ -122,7 +125,11 @@
 }
 .large .picture {
   width: 100%;
-  height: 58mm;
+  height: 54mm;
+}
+.large i {
+  width: 6.5mm;
+  height: 6.5mm;
 }
 .large .code {
   width: 36mm;
