@@ -7,7 +7,9 @@ const around = (count) =>
     const angle = (index / count) * FULL_TURN;
     return [Math.cos(angle), Math.sin(angle)];
   });
-const PROBES = around(32);
+// Corners this small are not worth an arc.
+const SHARP = 0.6;
+const PROBES = around(20);
 const RING = around(12);
 
 export const ball = ([x, y, z], radius) => [x, y, z, radius];
@@ -29,6 +31,13 @@ export const ring = (centre, [a, aSize], [b, bSize], radius = 0.5) =>
 export const rounded = (value) => Math.round(value * 10) / 10;
 
 function outermost(circles) {
+  if (circles.length === 1) return circles;
+  if (circles.length === 2) {
+    const [a, b] = circles;
+    const isNested =
+      Math.hypot(a[0] - b[0], a[1] - b[1]) <= Math.abs(a[2] - b[2]);
+    return isNested ? [a[2] > b[2] ? a : b] : circles;
+  }
   const found = [];
   for (const [cos, sin] of PROBES) {
     let best;
@@ -72,6 +81,9 @@ export function outline(circles) {
   const edge = outermost(circles);
   if (edge.length === 1) {
     return `M${pointOn(edge[0], 0)}${arc(edge[0], 0, FULL_TURN)}Z`;
+  }
+  if (edge.every((circle) => circle[2] <= SHARP) && edge.length > 3) {
+    return `M${edge.map(([x, y]) => `${rounded(x)} ${rounded(y)}`).join('L')}Z`;
   }
   const leaving = edge.map((circle, index) =>
     tangentAngle(circle, edge[(index + 1) % edge.length]),

@@ -69,7 +69,7 @@ export default [
     equipment: ['chair'],
     fields: ['neuro', 'post-surgical'],
     instructions:
-      'Sit tall, away from the back of the chair. Lift one knee without leaning back. Lower it, and lift the other.',
+      'Sit tall on a chair. Lift one knee without leaning back. Lower it, and lift the other.',
   },
   {
     id: 'seated-side-reach',

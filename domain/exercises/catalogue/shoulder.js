@@ -193,17 +193,6 @@ export default [
       'Hold a weight at shoulder height. Push it up until your arm is straight, without arching your back. Lower it slowly.',
   },
   {
-    id: 'cross-body-stretch',
-    name: 'Cross-body shoulder stretch',
-    otherNames: 'posterior capsule stretch, horizontal adduction',
-    position: 'standing',
-    fields: ['sports', 'post-surgical'],
-    isSided: true,
-    measure: 'hold',
-    instructions:
-      'Bring your affected arm across your chest. With the other hand, draw it closer until you feel a stretch behind the shoulder. Hold.',
-  },
-  {
     id: 'hand-behind-back',
     name: 'Hand behind back with a towel',
     otherNames: 'internal rotation stretch, frozen shoulder',

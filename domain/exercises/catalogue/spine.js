@@ -17,18 +17,18 @@ export default [
     fields: ['other'],
     isSided: true,
     instructions:
-      'Sit or stand tall. Turn your head slowly to look over your shoulder, as far as is comfortable. Come back to the middle.',
+      'Sit or stand tall. Turn your head slowly to look over the shoulder on the side shown, as far as is comfortable. Come back to the middle.',
   },
   {
     id: 'neck-side-bend',
     name: 'Neck side bend',
-    otherNames: 'cervical lateral flexion, upper trapezius stretch',
+    otherNames: 'cervical lateral flexion',
     position: 'standing',
     fields: ['other', 'postpartum'],
     isSided: true,
     measure: 'hold',
     instructions:
-      'Sit or stand tall and look ahead. Tip your ear toward your shoulder, keeping both shoulders down. Hold, then come back.',
+      'Sit or stand tall and look ahead. Tip your ear toward the shoulder on the side shown, keeping both shoulders down. Hold, then come back.',
   },
   {
     id: 'neck-flexion',
@@ -67,7 +67,7 @@ export default [
     fields: ['other'],
     isSided: true,
     instructions:
-      'Stand tall with your arms at your sides. Slide one hand down the outside of your leg, without leaning forward. Come up slowly.',
+      'Stand tall with your arms at your sides. On the side shown, slide your hand down the outside of your leg, without leaning forward. Come up slowly.',
   },
   {
     id: 'standing-back-bend',

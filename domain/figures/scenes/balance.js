@@ -53,13 +53,13 @@ export default {
     from: {...heelToToe, otherArm: handOnRail},
   },
   'single-leg-balance': {
-    view: QUARTER,
+    view: [18, 8],
     works: ['leg'],
     props: [railAtLeft],
     from: {
       ...standing,
       leg: flat(0, 3),
-      otherLeg: angles(25, 85),
+      otherLeg: angles(0, 80),
       arm: armsOut.arm,
       otherArm: handOnRail,
     },

@@ -55,7 +55,7 @@ export default {
       tilt: [-72],
       spine: [-36],
       head: [18],
-      ...arms(angles(18, 125, {turn: -70})),
+      ...arms(reach([-66, 6, 14], {pole: [0, 0.2, 1], fingers: [0, 0, -1]})),
     },
     to: {at: [0, 11], tilt: [-96], spine: [8], head: [0]},
     arrows: [push('waist', [4, 26], -90)],

@@ -194,7 +194,7 @@ export default {
     ...bothLegs,
     props: [counter(32)],
     from: atCounter,
-    to: {at: [-15, 74], tilt: [24], head: [-15]},
+    to: {at: [-10, 80], tilt: [17], head: [-12]},
     arrows: [push('pelvis', [-24, 8], -90)],
   },
   'wall-sit': {

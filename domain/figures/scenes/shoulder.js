@@ -151,10 +151,10 @@ export default {
   },
   'isometric-external-rotation': {
     ...rotating,
-    view: [84, 16],
-    props: [sideWall(27, [8, 36])],
+    view: [122, 14],
+    props: [sideWall(27, [-10, 42])],
     from: {...standing, arm: elbowIn(4)},
-    arrows: [push('hand', [14, 0], 180)],
+    arrows: [push('hand', [4, -11], 190)],
   },
   'band-external-rotation': {
     ...rotating,
@@ -215,20 +215,6 @@ export default {
     to: {arm: angles(0, 8, {out: 165, turn: 88})},
     arrows: [trace('hand', [-20, 0])],
   },
-  'cross-body-stretch': {
-    ...upperBody,
-    view: FRONT,
-    focus: ['head', 'pelvis', 'hand', 'shoulder'],
-    from: {
-      ...standing,
-      arm: angles(86, 0, {out: -56}),
-      otherArm: reach([34, 126, -10], {
-        fingers: [-0.2, 1, 0.1],
-        pole: [0.3, -1, -0.6],
-      }),
-    },
-    arrows: [push('hand', [-2, 11], 0)],
-  },
   'hand-behind-back': {
     ...upperBody,
     view: [-75, 6],
@@ -245,7 +231,7 @@ export default {
     arrows: [push('hand', [-8, 14], 90)],
   },
   'clasped-arm-raise': {
-    view: [24, 7],
+    view: [52, 7],
     works: ['arm'],
     props: [chair()],
     from: {...sitting, ...arms(angles(42, 4, {out: -17}))},
