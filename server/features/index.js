@@ -6,6 +6,7 @@ import backup from './backup/index.js';
 import consultations from './consultations/index.js';
 import upkeep from './upkeep/index.js';
 import earnings from './earnings/index.js';
+import exercises from './exercises/index.js';
 import experts from './experts/index.js';
 import files from './files/index.js';
 import followUps from './follow-ups/index.js';
@@ -31,6 +32,7 @@ export const features = [
   backup,
   patients,
   plans,
+  exercises,
   sessions,
   history,
   followUps,
