@@ -94,8 +94,17 @@ function readTypedNumber(value, context) {
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : typed;
 }
 
+// From here on, a bound guards the storage and tells the user nothing.
+const UNTOLD_BOUND = 1_000_000;
+
+function rangeWords(min, max, kind) {
+  if (max < UNTOLD_BOUND) return `Enter a ${kind} from ${min} to ${max}.`;
+  const floor = min > -UNTOLD_BOUND ? `, from ${min} up` : '';
+  return `Enter a ${kind} of ordinary size${floor}.`;
+}
+
 function typedNumber(min, max, kind, step) {
-  const message = `Enter a ${kind} from ${min} to ${max}.`;
+  const message = rangeWords(min, max, kind);
   return z.preprocess(
     readTypedNumber,
     z

@@ -79,11 +79,3 @@ export async function pickPhoto(bytes = PHOTO) {
   willPick(launchImageLibrary, bytes, 'image/png');
   await tap('Choose from library');
 }
-
-/** GiftedChat draws nothing until it has been measured. */
-export async function layOutChat() {
-  const layout = {width: 390, height: 600};
-  fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
-    nativeEvent: {layout},
-  });
-}

@@ -1,4 +1,4 @@
 export {screen, waitFor, within} from '@testing-library/react-native';
 export * from './app';
 export * from './gestures';
-export {setOffline} from './network';
+export {loseWrites, restoreNetwork, setOffline} from './network';

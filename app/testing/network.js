@@ -3,12 +3,18 @@ import {act} from '@testing-library/react-native';
 
 const sockets = new Set();
 let isOffline = false;
+let losing = null;
+
+const noNetwork = () => Promise.reject(new TypeError('Network request failed'));
+
+function fetchOrLose(url, options) {
+  if (isOffline) return noNetwork();
+  if (!losing || options.method === 'GET') return fetch(url, options);
+  return losing.arrives ? fetch(url, options).then(noNetwork) : noNetwork();
+}
 
 export const appNetwork = {
-  fetch: (url, options) =>
-    isOffline
-      ? Promise.reject(new TypeError('Network request failed'))
-      : fetch(url, options),
+  fetch: fetchOrLose,
   WebSocket: class extends WebSocket {
     constructor(...parameters) {
       super(...parameters);
@@ -22,6 +28,12 @@ export const appNetwork = {
 
 export function restoreNetwork() {
   isOffline = false;
+  losing = null;
+}
+
+/** Until `restoreNetwork`, the app's writes get no answer. With `arrives`, the server still acts on them. */
+export function loseWrites({arrives = false} = {}) {
+  losing = {arrives};
 }
 
 /** Airplane mode, for the app only. */

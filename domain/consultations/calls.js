@@ -20,9 +20,10 @@ export const callDeadline = (call) =>
 
 /**
  * How a call ended and how long it lasted. Only time with media counts, so a
- * dropped call lasts until both parties were last heard.
+ * dropped call lasts until both parties were last heard, and none lasts longer
+ * than the party who ended it says.
  */
-export function callEnding(call, reason, now) {
+export function callEnding(call, reason, now, atMost = Infinity) {
   if (!call.answeredAt) {
     const wasRefused = reason === 'declined' || reason === 'busy';
     return {outcome: wasRefused ? reason : 'unanswered', seconds: 0};
@@ -34,7 +35,7 @@ export function callEnding(call, reason, now) {
   const elapsed = Date.parse(end) - Date.parse(call.connectedAt);
   return {
     outcome: wasDropped ? 'dropped' : 'completed',
-    seconds: Math.max(0, Math.round(elapsed / 1000)),
+    seconds: Math.max(0, Math.min(atMost, Math.round(elapsed / 1000))),
   };
 }
 

@@ -13,11 +13,12 @@ import {
 import {END_REASONS} from './calls.js';
 
 const LONGEST_REASON = 1000;
+const LONGEST_CALL_SECONDS = 86_400;
 const LONGEST_SDP = 40_000;
 
 export const requestSchema = z.object({reason: optional(text(LONGEST_REASON))});
 
-const messageText = requiredText(LONGEST_TEXT);
+export const messageText = requiredText(LONGEST_TEXT);
 
 export const messageSchema = z.discriminatedUnion(
   'kind',
@@ -59,6 +60,10 @@ export const iceSchema = callSchema.extend({
   }),
 });
 
-export const callEndSchema = callSchema.extend({
+export const callEndingSchema = z.object({
   reason: oneOf(END_REASONS).default('hung-up'),
+  // How long it lasted on the sender's side, since this can arrive late.
+  seconds: wholeNumber(0, LONGEST_CALL_SECONDS).optional(),
 });
+
+export const callEndSchema = callSchema.extend(callEndingSchema.shape);

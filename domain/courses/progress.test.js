@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {
+  isWatched,
   lessonToOpen,
   NOT_STARTED,
   percentPlayed,
@@ -12,7 +13,7 @@ const lessons = [{seconds: 600}, {seconds: 300}, {seconds: 100}];
 const played = (...stops) =>
   stops.reduce(
     (progress, [lessonIndex, positionSec]) =>
-      withPosition(progress, {lessonIndex, positionSec}),
+      withPosition(progress, lessons, {lessonIndex, positionSec}),
     NOT_STARTED,
   );
 
@@ -28,6 +29,13 @@ test('a finished lesson starts again, and the course opens on the next', () => {
   assert.equal(resumeAt(progress, lessons, 0), 0);
   assert.equal(lessonToOpen(progress, lessons), 1);
   assert.equal(lessonToOpen(played([2, 100]), lessons), 2);
+});
+
+test('playing a watched lesson again leaves it watched', () => {
+  const progress = played([0, 600], [0, 2]);
+  assert.equal(isWatched(progress, lessons, 0), true);
+  assert.equal(resumeAt(progress, lessons, 0), 2);
+  assert.equal(percentPlayed(progress, lessons), 60);
 });
 
 test('progress through a course that was shortened still opens a lesson', () => {

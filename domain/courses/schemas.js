@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {
   FIELDS_OF_PRACTICE,
   httpsAddress,
+  instant,
   oneOf,
   reference,
   requiredText,
@@ -45,4 +46,5 @@ export const courseFilter = course
 export const playPosition = z.object({
   lessonIndex: wholeNumber(0, MOST_LESSONS - 1),
   positionSec: wholeNumber(0, LONGEST_LESSON_SECONDS),
+  playedAt: instant.optional(),
 });

@@ -37,7 +37,7 @@ export const SYNCED_KINDS = {
   expertFollow: {scope: 'account', read: 'start', version: 1},
 
   conversation: {scope: 'patient', read: 'after', version: 1},
-  courseProgress: {scope: 'account', read: 'start', version: 1},
+  courseProgress: {scope: 'account', read: 'start', version: 2},
 };
 
 /** The names of the kinds that have these properties, such as `{read: 'start'}`. */

@@ -6,7 +6,6 @@ import STYLE_NAMES from 'react-native/Libraries/Components/View/ReactNativeStyle
 import {SAMPLE_LOGIN} from '../../../server/stand-in/sample/login';
 import {
   currentScreen,
-  layOutChat,
   open,
   renderApp,
   screen,
@@ -103,7 +102,6 @@ test('every tab and inner screen', async () => {
   for (const {name} of innerScreens) {
     if (TESTED_ELSEWHERE.includes(name)) continue;
     await open(name, paramsOf(name));
-    if (name === 'Conversation') await layOutChat();
     await expectFitForAPhone(name);
     await act(async () => navigationRef.reset({routes: [{name: 'Tabs'}]}));
   }

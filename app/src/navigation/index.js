@@ -4,6 +4,7 @@ import {OverlayProvider} from '../components/Overlay';
 import {useAccount, useSession} from '../hook/data';
 import ActivityAgent from '../screen/Activities/ActivityAgent';
 import StorageFailed from '../screen/Auth/StorageFailed';
+import AwaitedAnswer from '../screen/UnsentEdits/AwaitedAnswer';
 import CallAgent from '../screen/Call/CallAgent';
 import ReminderAgent from '../screen/Reminders/ReminderAgent';
 import guestScreens from './guestScreens';
@@ -29,6 +30,7 @@ function SignedIn() {
     <Stack screens={SCREENS} initialState={start}>
       {isDrawn && <ReminderAgent />}
       {isDrawn && <ActivityAgent />}
+      <AwaitedAnswer />
       <CallAgent />
     </Stack>
   );

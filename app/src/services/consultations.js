@@ -1,4 +1,30 @@
+import {nowInstant} from '../utils/clock';
 import {api, pagedList} from './api';
+
+const chatWith = (patientId) => `chat/${patientId}`;
+
+/** The edit that sends `{text}` or `{photo}`, after all that was sent to this patient before. */
+export function chatEdit(patientId, id, {text, photo}) {
+  const body = photo ? {id, kind: 'image'} : {id, kind: 'text', body: text};
+  const put = {...body, sender: 'therapist', sentAt: nowInstant()};
+  return {
+    method: 'POST',
+    path: `/patients/${patientId}/messages`,
+    body,
+    ...(photo && {photo, photoField: 'body'}),
+    inOrderOf: chatWith(patientId),
+    shows: [{kind: 'conversation', id: patientId, list: 'queued', put}],
+  };
+}
+
+/** The edit that ends a call on the server, with its `reason` and `seconds`. */
+export const hangUpEdit = ({consultationId, callId, ...ending}) => ({
+  method: 'POST',
+  path: `/consultations/${consultationId}/calls/${callId}/end`,
+  body: ending,
+  isUrgent: true,
+  isDisposable: true,
+});
 
 const consultationsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -10,9 +36,11 @@ const consultationsApi = api.injectEndpoints({
     }),
     // A step is accept, decline or close.
     moveConsultation: build.mutation({
-      query: ({id, step}) => ({
+      query: ({id, patientId, step}) => ({
         method: 'POST',
         path: `/consultations/${id}/${step}`,
+        // A message that arrived after the close would open another consultation.
+        inOrderOf: step === 'close' && chatWith(patientId),
       }),
     }),
     // A mutation, so that the credentials are never cached.

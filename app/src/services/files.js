@@ -38,6 +38,7 @@ export const {
         method: 'POST',
         path: '/links',
         body: {path},
+        changesNothing: true,
       }),
       transformResponse: (link) => ({...link, url: serverAddress() + link.url}),
     }),

@@ -1,5 +1,7 @@
 import {concatBytes} from '@noble/ciphers/utils.js';
+import {PROTOCOL, PROTOCOL_HEADER} from '#domain/protocol.js';
 import {base64OfBytes, bytesOfBase64, bytesOfText} from '../device/bytes';
+import {inPlainWords} from '../utils/errorWords';
 import {newId} from '../utils/newId';
 import {failure} from './failure';
 
@@ -75,6 +77,7 @@ export function createRequester({
   token,
   onReachable = () => {},
   onRevoked = () => {},
+  onAppTooOld = () => {},
 }) {
   const inFlight = new Set();
 
@@ -87,6 +90,7 @@ export function createRequester({
       body: content,
       headers: {
         'Cache-Control': 'no-store',
+        [PROTOCOL_HEADER]: String(PROTOCOL),
         ...(token && {Authorization: `Bearer ${token}`}),
         ...(type && {'Content-Type': type}),
         ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),
@@ -116,9 +120,10 @@ export function createRequester({
   async function request(options) {
     const {response, answer} = await withDeadline(options);
     onReachable(true);
+    onAppTooOld(response.status === 426);
     if (response.ok) return answer;
     if (response.status === 401 && token) onRevoked();
-    throw {...answer.error, status: response.status};
+    throw inPlainWords({...answer.error, status: response.status});
   }
 
   const abortAll = () => inFlight.forEach((controller) => controller.abort());

@@ -3,6 +3,7 @@ import {createRequester} from '../services/request';
 import {takingTurns} from '../utils/scheduling';
 import {createStore} from './createStore';
 import {diskOf} from './disk';
+import {tokenAsker} from './tokenAsker';
 import {openWorkspace} from './workspace';
 
 const SESSION = 'session';
@@ -21,6 +22,8 @@ export function createClient(device) {
       options,
     );
   const asGuest = (options) => requestAs(null, options);
+
+  const askForToken = tokenAsker(asGuest);
 
   function publish(next) {
     state = next;
@@ -103,7 +106,7 @@ export function createClient(device) {
       }),
     async signIn(path, fields) {
       const body = {timeZone: device.deviceTimeZone(), ...fields};
-      const {token, account} = await asGuest({method: 'POST', path, body});
+      const {token, account} = await askForToken(path, body);
       if (account.role !== 'therapist') throw failure('notTherapist', 403);
       await orFail(async () => {
         if (state.status === 'signedIn') return;

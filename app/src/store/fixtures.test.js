@@ -1,6 +1,7 @@
 // Today's app on the storage that releases wrote, and on the database that goes with it.
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
 import filter from 'lodash/filter';
+import sortBy from 'lodash/sortBy';
 import * as Keychain from 'react-native-keychain';
 import {
   fixtureDatabase,
@@ -90,8 +91,10 @@ describe.each(fixtureVersions())('the phone of %s', (version) => {
       ([, {headers}]) => headers['Idempotency-Key'],
     );
     const sentKeys = phone.edits.map(({key}) => key);
+    // A photo lets the others pass.
+    const inTurn = sortBy(waiting, ({label}) => /^(new )?photo/i.test(label));
     expect([...new Set(keys.filter((key) => sentKeys.includes(key)))]).toEqual(
-      waiting.map(({key}) => key),
+      inTurn.map(({key}) => key),
     );
     for (const [path, fields] of phone.outcomes) {
       const answer = await server.as(phone.token).get(path);

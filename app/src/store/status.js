@@ -6,6 +6,8 @@ export const statusSlice = createSlice({
     online: true,
     socketReady: false,
     hasConversations: false,
+    isAwaitingAnswer: false,
+    isAppTooOld: false,
     isFresh: false,
     isCopyWhole: true,
     isCopyStored: true,

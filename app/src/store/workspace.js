@@ -10,6 +10,7 @@ import {persistedLists} from './cachedLists';
 import {createClock} from './clock';
 import {createStore} from './createStore';
 import {createDrafts} from './drafts';
+import {createOnlineActions} from './onlineActions';
 import {createOutbox} from './outbox/outbox';
 import {createReplica} from './records/replica';
 import {seenPhotos} from './seenPhotos';
@@ -23,7 +24,7 @@ import {createSynchroniser} from './synchroniser';
 export async function openWorkspace({device, session, vaults, onRevoked}) {
   const {account, token} = session;
   const server = {...device, origin: device.serverAddress(), token};
-  const requester = createRequester({...server, onReachable, onRevoked});
+  const requester = createRequester({...server, onReachable, onRevoked, onAppTooOld});
   const socket = createSocket(server);
   const store = createStore(
     {
@@ -37,7 +38,9 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   const replica = createReplica({store, vaults, request, clock});
   const outbox = createOutbox({store, vault: vaults.edits});
   const drafts = createDrafts(vaults.edits);
+  const actions = createOnlineActions({store, vault: vaults.edits, request, now: clock.now});
   const synchroniser = createSynchroniser({
+    actions,
     outbox,
     replica,
     request,
@@ -62,6 +65,11 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     if (!online) return store.dispatch(statusChanged({isFresh: false}));
     socket.wake();
     refetchLists();
+  }
+
+  function onAppTooOld(isAppTooOld) {
+    if (isAppTooOld === store.getState().status.isAppTooOld) return;
+    store.dispatch(statusChanged({isAppTooOld}));
   }
 
   const knownZone = () =>
@@ -121,7 +129,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     async (...inputs) => {
       await change(...inputs);
       // While offline, the backoff decides when to try.
-      if (store.getState().status.online) refresh();
+      if (store.getState().status.online) synchroniser.send();
     };
 
   await Promise.all([
@@ -141,6 +149,8 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     socket,
     drafts,
     refresh,
+    download: synchroniser.download,
+    stopWaiting: actions.stopWaiting,
     tick,
     loadDetail: replica.loadDetail,
     dismissLosses: replica.dismissLosses,
@@ -153,8 +163,6 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     wake() {
       tick();
       store.dispatch(statusChanged({isFresh: false}));
-      // Not left to the download, which may wait behind the outbox. That tries again after a fault.
-      replica.restoreConversations().catch(() => {});
       zoneToReport = device.deviceTimeZone();
       socket.wake();
       synchroniser.forgetFailures();

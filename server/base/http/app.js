@@ -14,6 +14,7 @@ import {toApiError} from './error-answer.js';
 import {ApiError, notFound, tooLarge} from '../core/errors.js';
 import {BODY_LIMITS} from '../core/input.js';
 import {boundUnreadAnswers} from './memory-bounds.js';
+import {refuseOldApps} from './old-apps.js';
 import {mountRoutes} from './routes.js';
 
 const manifest = JSON.parse(
@@ -138,6 +139,7 @@ export async function buildApp(services) {
   });
   answerErrors(app, services);
   acceptEmptyBodies(app);
+  app.addHook('onRequest', refuseOldApps);
   boundUnreadAnswers(app);
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(multipart);

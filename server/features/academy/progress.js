@@ -1,38 +1,54 @@
-import {NOT_STARTED, withPosition} from '#domain/courses/progress.js';
+import mapValues from 'lodash/mapValues.js';
+import {NOT_STARTED, withReport} from '#domain/courses/progress.js';
 import {playPosition} from '#domain/courses/schemas.js';
 import {invalid} from '../../base/core/errors.js';
 
-export async function loadProgress(ctx, courseIds) {
-  const rows = await ctx
+const storedProgress = (ctx, courseIds) =>
+  ctx
     .own('courseProgress')
     .selectAll()
     .where('courseId', 'in', courseIds)
     .execute();
-  return rows.map(({courseId, lessonIndex, positions}) => ({
-    id: courseId,
-    courseId,
-    lessonIndex,
-    positionSec: positions[lessonIndex],
-    positions,
-  }));
+
+const present = ({courseId, lessonIndex, positions, watched}) => ({
+  id: courseId,
+  courseId,
+  lessonIndex,
+  positionSec: positions[lessonIndex] ?? 0,
+  positions,
+  watched,
+});
+
+export const loadProgress = async (ctx, courseIds) =>
+  (await storedProgress(ctx, courseIds)).map(present);
+
+async function progressOfCourse(ctx) {
+  const courseId = ctx.record.id;
+  const [row] = await storedProgress(ctx, [courseId]);
+  return row ?? {courseId, ...NOT_STARTED, playedAt: {}};
 }
 
-async function readProgress(ctx) {
-  const {id} = ctx.record;
-  const [progress] = await loadProgress(ctx, [id]);
-  return progress ?? {id, courseId: id, ...NOT_STARTED};
-}
+const readProgress = async (ctx) => present(await progressOfCourse(ctx));
 
 async function savePosition(ctx) {
-  const {record: course, account, body} = ctx;
+  const {record: course, account, body, now} = ctx;
   const last = course.lessons.length - 1;
   if (body.lessonIndex > last) {
     throw invalid({lessonIndex: `This course's lessons are 0 to ${last}.`});
   }
-  const progress = withPosition(await readProgress(ctx), body);
+  // A clock that was ahead must not outrank every later position.
+  const notAhead = (at) => (at < now ? at : now);
+  const stored = await progressOfCourse(ctx);
+  const progress = withReport(
+    {...stored, playedAt: mapValues(stored.playedAt, notAhead)},
+    course.lessons,
+    {...body, playedAt: notAhead(body.playedAt)},
+  );
   const columns = {
     lessonIndex: progress.lessonIndex,
     positions: JSON.stringify(progress.positions),
+    watched: JSON.stringify(progress.watched),
+    playedAt: JSON.stringify(progress.playedAt),
   };
   await ctx.db
     .insertInto('courseProgress')
@@ -42,7 +58,7 @@ async function savePosition(ctx) {
     )
     .execute();
   ctx.changed(account.id, 'courseProgress', course.id);
-  return {id: course.id, courseId: course.id, ...progress};
+  return present({...progress, courseId: course.id});
 }
 
 const ofCourse = {

@@ -35,19 +35,22 @@ export async function updateCall(ctx, call, changes) {
   return {...call, ...changes};
 }
 
+const addToConsultation = (ctx, call, seconds) =>
+  ctx.db
+    .updateTable('consultations')
+    .set((eb) => ({callSeconds: eb('callSeconds', '+', seconds)}))
+    .where('id', '=', call.consultationId)
+    .execute();
+
 /** Logs the duration to the consultation, and a line to the conversation. */
-export async function endCall(ctx, call, reason) {
-  const {outcome, seconds} = callEnding(call, reason, ctx.now);
+export async function endCall(ctx, call, reason, atMost) {
+  const {outcome, seconds} = callEnding(call, reason, ctx.now, atMost);
   const ended = await updateCall(ctx, call, {
     endedAt: ctx.now,
     outcome,
     seconds,
   });
-  await ctx.db
-    .updateTable('consultations')
-    .set((eb) => ({callSeconds: eb('callSeconds', '+', seconds)}))
-    .where('id', '=', call.consultationId)
-    .execute();
+  await addToConsultation(ctx, call, seconds);
   await appendMessage(ctx, call, {
     id: newId(),
     consultationId: call.consultationId,
@@ -59,6 +62,21 @@ export async function endCall(ctx, call, reason) {
   });
   emitToBoth(ctx, call, 'call-end', presentCall(ended));
   return ended;
+}
+
+/** For a hang-up that arrives after the other party has ended the call. */
+export async function shortenCall(ctx, call, seconds) {
+  await addToConsultation(ctx, call, seconds - call.seconds);
+  await ctx.db
+    .updateTable('messages')
+    .set({callSeconds: seconds})
+    .where('patientId', '=', call.patientId)
+    .where('kind', '=', 'call')
+    .where('sentAt', '=', call.endedAt)
+    .where('callSeconds', '=', call.seconds)
+    .execute();
+  ctx.changed(call.therapistId, 'conversation', call.patientId);
+  return updateCall(ctx, call, {seconds});
 }
 
 export async function endCallsWith(ctx, therapistId, patientId) {

@@ -67,6 +67,25 @@ test('the duration is logged to the consultation once, whoever hangs up', async 
   );
 });
 
+test('a hang-up that is sent again frees the line, and logs the time at which it was made', async () => {
+  const {therapist, home, callId, path} = await talking();
+  await atSecond(33);
+  await therapist.post(`${path}/calls/${callId}/end`, {seconds: 9});
+  await therapist.post(`${path}/calls/${callId}/end`, {seconds: 9});
+  assert.deepEqual(await endingSeenBy(home), ['completed', 9]);
+  assert.equal((await therapist.get(path)).callSeconds, 9);
+});
+
+test('a hang-up that arrives after the other party’s corrects the log', async () => {
+  const {therapist, patient, home, callId, path} = await talking();
+  await atSecond(33);
+  await home.ask('call-end', {callId});
+  await therapist.post(`${path}/calls/${callId}/end`, {seconds: 9});
+  assert.equal((await therapist.get(path)).callSeconds, 9);
+  const [line] = await therapist.list(`${patient.path}/messages`);
+  assert.equal(line.callSeconds, 9);
+});
+
 test('a declined call ends on both sides', async () => {
   const {clinic, home, callId} = await ringing();
   await home.ask('call-end', {callId, reason: 'declined'});

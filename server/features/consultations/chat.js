@@ -5,13 +5,14 @@ import {
   readSchema,
 } from '#domain/consultations/schemas.js';
 import {namedIn, requireOwnFile} from '../files/store.js';
+import {unverified} from '../../base/core/errors.js';
 import {page, pageQuery} from '../../base/http/paging.js';
-import {requireOpen} from './lifecycle.js';
+import {requireOpen, startConsultation} from './lifecycle.js';
 import {appendMessage, markRead, presentMessage} from './message-store.js';
-import {PARTIES, findResent, idTaken} from './store.js';
+import {PARTIES, findResent, idTaken, latestConsultation} from './store.js';
 
-async function send(ctx) {
-  const {record: consultation, account} = ctx;
+async function sendIn(ctx, consultation) {
+  const {account} = ctx;
   const {id, kind, body} = ctx.body;
   if (consultation.status === 'open') {
     if (kind === 'image') await requireOwnFile(ctx, body, 'body');
@@ -29,6 +30,28 @@ async function send(ctx) {
   if (earlier?.sender === account.role) return presentMessage(earlier);
   requireOpen(consultation, ctx.now);
   throw idTaken();
+}
+
+const send = (ctx) => sendIn(ctx, ctx.record);
+
+/** One request, so that a first message cannot be parted from the start of its consultation. */
+async function sendToPatient(ctx) {
+  const {record: patient, account, body} = ctx;
+  const earlier = await ctx
+    .own('messages')
+    .selectAll()
+    .where('id', '=', body.id)
+    .executeTakeFirst();
+  if (earlier?.patientId === patient.id && earlier.sender === account.role) {
+    return presentMessage(earlier);
+  }
+  let consultation = await latestConsultation(ctx.db, patient.id);
+  if (consultation?.status !== 'open') {
+    if (account.status !== 'verified') throw unverified();
+    await startConsultation(ctx, patient);
+    consultation = await latestConsultation(ctx.db, patient.id);
+  }
+  return sendIn(ctx, consultation);
 }
 
 const read = (ctx) => markRead(ctx, ctx.record, ctx.account.role, ctx.body.seq);
@@ -81,6 +104,15 @@ export const chatRoutes = [
     ...asParty,
     body: readSchema,
     handle: read,
+  },
+  {
+    method: 'POST',
+    path: '/patients/:id/messages',
+    summary: 'Send a message, starting a free consultation if none is open',
+    role: 'therapist',
+    owns: 'patients',
+    body: messageSchema,
+    handle: sendToPatient,
   },
   {
     method: 'GET',

@@ -12,10 +12,10 @@ import {
   settleOnDischarge,
 } from './lifecycle.js';
 import {consultationRoutes} from './routes.js';
-import {callEvents} from './signalling.js';
+import {callEvents, callRoutes} from './signalling.js';
 
 export default {
-  routes: [...consultationRoutes, ...chatRoutes],
+  routes: [...consultationRoutes, ...chatRoutes, ...callRoutes],
   socketEvents: {...chatEvents, ...callEvents},
   synced: {conversation: loadConversations},
   jobs: [expireRequests, endAbandonedCalls],

@@ -1,17 +1,19 @@
 import {callDeadline} from '#domain/consultations/calls.js';
 import {
   callAnswerSchema,
+  callEndingSchema,
   callEndSchema,
   callOfferSchema,
   callSchema,
   iceSchema,
 } from '#domain/consultations/schemas.js';
 import {otherParty} from '#domain/consultations/status.js';
-import {conflict} from '../../base/core/errors.js';
+import {conflict, notFound} from '../../base/core/errors.js';
 import {
   endCall,
   endOverdueCalls,
   presentCall,
+  shortenCall,
   updateCall,
 } from './call-store.js';
 import {requireOpen} from './lifecycle.js';
@@ -90,8 +92,12 @@ function keepAlive(ctx, call) {
 }
 
 function end(ctx, call) {
-  const {reason} = ctx.body;
-  if (reason !== 'declined') return endCall(ctx, call, reason);
+  const {reason, seconds} = ctx.body;
+  if (call.endedAt) {
+    return seconds < call.seconds ? shortenCall(ctx, call, seconds) : call;
+  }
+  if (call.deadline <= ctx.now) return endCall(ctx, call, 'dropped', seconds);
+  if (reason !== 'declined') return endCall(ctx, call, reason, seconds);
   // A second device must not cut off the call that the first one took.
   const mayDecline = !call.answeredAt && call.caller !== ctx.account.role;
   return mayDecline ? endCall(ctx, call, reason) : call;
@@ -113,6 +119,22 @@ const duringCall = (data, act) => ({
   },
 });
 
+export const callRoutes = [
+  {
+    method: 'POST',
+    path: '/consultations/:id/calls/:callId/end',
+    summary: 'End a call without a socket',
+    role: PARTIES,
+    owns: 'consultations',
+    body: callEndingSchema,
+    async handle(ctx) {
+      const call = await findResent(ctx, 'calls', ctx.params.callId);
+      if (!call) throw notFound();
+      return presentCall(await end(ctx, call));
+    },
+  },
+];
+
 export const callEvents = {
   'call-offer': {
     role: PARTIES,
@@ -124,5 +146,5 @@ export const callEvents = {
   'call-answer': duringCall(callAnswerSchema, answer),
   ice: duringCall(iceSchema, relayCandidate),
   'call-alive': duringCall(callSchema, keepAlive),
-  'call-end': duringCall(callEndSchema, end),
+  'call-end': {role: PARTIES, owns: 'calls', idField: 'callId', data: callEndSchema, handle: async (ctx) => presentCall(await end(ctx, ctx.record))},
 };

@@ -5,6 +5,7 @@ import {layout, sizes, space, tints} from '../../assets/styles';
 import {
   useClockOffsetMs,
   useCopyHealth,
+  useIsAppTooOld,
   useIsOnline,
   useLastUpdated,
   useLosses,
@@ -54,6 +55,12 @@ function Offline({waiting, onPress}) {
   );
 }
 
+function AppTooOld() {
+  const {t} = useTranslation('offline');
+  if (!useIsAppTooOld()) return null;
+  return <Strip tone="warning" icon="update" message={t('tooOld')} />;
+}
+
 function CopyFaults() {
   const {t} = useTranslation();
   const {isStored, isWhole} = useCopyHealth();
@@ -94,6 +101,7 @@ export default function OfflineNotice() {
   return (
     <>
       {!isOnline && <Offline waiting={waiting} onPress={openUnsent} />}
+      <AppTooOld />
       <CopyFaults />
       {screen === 'Patients' && <WrongClock />}
       {losses.length > 0 && screen !== 'ServerLosses' && (

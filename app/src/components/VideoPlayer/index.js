@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, layout, space} from '../../assets/styles';
 import {useIsOnline} from '../../hook/data';
+import {useIsInCall} from '../../hook/useIsInCall';
 import {useTranslation} from '../../hook/useTranslation';
 import {useShortLinkMutation} from '../../services/files';
 import Button from '../Button';
@@ -61,6 +62,10 @@ export default function VideoPlayer(props) {
   useEffect(() => {
     if (isOnline) setFailed(false);
   }, [isOnline]);
+  // Even a paused player takes the audio session from a call on iOS.
+  const isInCall = useIsInCall();
+  const [wasInterrupted, setInterrupted] = useState(false);
+  if (isInCall && !wasInterrupted) setInterrupted(true);
 
   return (
     <View role="group" aria-label={props.label} style={styles.frame}>
@@ -70,7 +75,7 @@ export default function VideoPlayer(props) {
           onRetry={isOnline && (() => setFailed(false))}
         />
       ) : (
-        <Attempt key={props.url} onFailure={setFailed} {...props} />
+        !isInCall && <Attempt key={props.url} onFailure={setFailed} {...props} autoPlay={props.autoPlay && !wasInterrupted} />
       )}
     </View>
   );

@@ -5,6 +5,14 @@ import {useStableCallback} from './useStableCallback';
 
 export const useIsOnline = () => useSelector((state) => state.status.online);
 
+export const useIsAppTooOld = () =>
+  useSelector((state) => state.status.isAppTooOld);
+
+export const useAwaitedAnswer = () => ({
+  isAwaiting: useSelector((state) => state.status.isAwaitingAnswer),
+  stopWaiting: useWorkspace().stopWaiting,
+});
+
 export function useSocket() {
   const live = useSelector(({status}) => status.online && status.socketReady);
   const {send, request} = useWorkspace().socket;

@@ -50,7 +50,9 @@ export function useRefresh() {
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = useCallback(async () => {
     setRefreshing(true);
-    await workspace.wake();
+    // A slow photo must not keep the spinner turning.
+    workspace.wake();
+    await workspace.download();
     setRefreshing(false);
   }, [workspace]);
   return {refreshing, onRefresh};

@@ -1,14 +1,18 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {newId, useSocket, useSocketEvent} from '../../hook/data';
+import {newId, useQueueEdit, useSocket, useSocketEvent} from '../../hook/data';
+import {setInCall} from '../../hook/useIsInCall';
 import useOpenConsultation from '../../hook/useOpenConsultation';
+import {useTranslation} from '../../hook/useTranslation';
 import CallSession from '../../services/calls/CallSession';
-import {useRelayAccessMutation} from '../../services/consultations';
+import {hangUpEdit, useRelayAccessMutation} from '../../services/consultations';
 import CallScreen from './CallScreen';
 import {onCallRequest} from './callRequests';
 
 /** Holds this device's one call, and shows it over whatever screen is open. */
 export default function CallAgent() {
+  const {t} = useTranslation('consult');
+  const queueEdit = useQueueEdit();
   const {request} = useSocket();
   const openConsultation = useOpenConsultation();
   const [relayAccess] = useRelayAccessMutation();
@@ -22,14 +26,17 @@ export default function CallAgent() {
         callId,
         patientId,
         send: request,
+        queueEnding: (ending) => queueEdit({label: t('call.unsentLabel'), ...hangUpEdit(ending)}),
         loadIceServers: async (id) =>
           (await relayAccess(id).unwrap()).iceServers,
-        onChange: (next) =>
-          setView(next.isQuiet || next.outcome === 'completed' ? null : next),
+        onChange(next) {
+          setInCall(next.phase !== 'ended');
+          setView(next.isQuiet || next.outcome === 'completed' ? null : next);
+        },
       });
       return session.current;
     },
-    [request, relayAccess],
+    [request, queueEdit, relayAccess, t],
   );
 
   useEffect(

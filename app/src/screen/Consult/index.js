@@ -13,7 +13,7 @@ import {useTranslation} from '../../hook/useTranslation';
 import ConversationRow, {lastActivity} from './_Partials/ConversationRow';
 import RequestRow from './_Partials/RequestRow';
 
-const isRequest = ({consultation}) => consultation.status === 'requested';
+const isRequest = ({consultation}) => consultation?.status === 'requested';
 
 const renderItem = ({item}) =>
   isRequest(item) ? (
@@ -32,7 +32,7 @@ export default function Consult({navigation}) {
 
   const sections = useMemo(() => {
     const [requests, others] = partition(
-      conversations.filter(({consultation}) => consultation),
+      conversations,
       isRequest,
     );
     return [

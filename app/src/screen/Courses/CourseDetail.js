@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {
   isWatched,
@@ -43,7 +43,7 @@ function LessonRow({lessons, index, progress, isOpen, onPress}) {
   );
 }
 
-function Lessons({course, navigation}) {
+function Lessons({course, navigation, onChoose}) {
   const {t} = useTranslation('courses');
   const {lessons, expert} = course;
   const {progress, savePosition} = useCourseProgress(course);
@@ -85,7 +85,7 @@ function Lessons({course, navigation}) {
             {...{lessons, progress}}
             index={each}
             isOpen={each === index}
-            onPress={() => choose({index: each, plays: true})}
+            onPress={() => {choose({index: each, plays: true}); onChoose();}}
           />
         ))}
       </Section>
@@ -112,6 +112,8 @@ export default function CourseDetail({navigation, route}) {
   } = useCourseQuery(route.params.courseId);
   const hasSynced = useHasSynced();
   const isOnline = useIsOnline();
+  const scrollRef = useRef(null);
+  const showPlayer = () => scrollRef.current?.scrollTo({y: 0});
   const failure = course && error?.status !== 404 ? undefined : error;
   return (
     <Screen
@@ -120,9 +122,10 @@ export default function CourseDetail({navigation, route}) {
       loading={!failure && (!course || (isOnline && !hasSynced))}
       error={failure}
       onRetry={refetch}
+      scrollRef={scrollRef}
     >
       {course && (
-        <Lessons key={course.id} course={course} navigation={navigation} />
+        <Lessons key={course.id} course={course} navigation={navigation} onChoose={showPlayer} />
       )}
     </Screen>
   );

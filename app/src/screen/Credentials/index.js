@@ -22,11 +22,11 @@ export default function Credentials({navigation}) {
   const {t} = useTranslation('account');
   const toast = useToast();
   const account = useAccount();
-  const {form, save} = useCredentialsForm(account, ({status}) => {
+  const {form, save, clearDraft} = useCredentialsForm(account, ({status}) => {
     toast(t(status === 'verified' ? 'credentials.saved' : 'credentials.sent'));
     navigation.goBack();
   });
-  useLeaveGuard(form);
+  useLeaveGuard(form, clearDraft);
   const {control} = form;
   const isVerified = account.status === 'verified';
 

@@ -1,7 +1,7 @@
 import {List, Screen} from '../../components';
 import {useRefresh, useUnsentEdits} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
-import {dependentsOf} from '../../store/outbox/relations';
+import {dependentsOf, heldByRefusals} from '../../store/outbox/relations';
 import ConflictCard from './_Partials/ConflictCard';
 import RefusedCard from './_Partials/RefusedCard';
 import WaitingCard from './_Partials/WaitingCard';
@@ -12,7 +12,7 @@ export default function UnsentEdits() {
   const edits = useUnsentEdits();
   const refused = edits.filter(({state}) => state === 'refused');
   const waiting = edits.filter(({state}) => state === 'waiting');
-  const held = new Set(refused.flatMap((edit) => dependentsOf(edit, edits)));
+  const held = heldByRefusals(edits);
 
   function renderEdit({item: edit}) {
     if (edit.state === 'waiting') {

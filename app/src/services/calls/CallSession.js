@@ -24,8 +24,8 @@ const CONNECT_SECONDS = 30;
 export default class CallSession {
   link = new PeerLink();
 
-  constructor({callId, patientId, send, loadIceServers, onChange}) {
-    Object.assign(this, {callId, send, loadIceServers, onChange});
+  constructor({callId, patientId, send, queueEnding, loadIceServers, onChange}) {
+    Object.assign(this, {callId, send, queueEnding, loadIceServers, onChange});
     this.view = {patientId, isMuted: false, isCameraOff: false};
   }
 
@@ -42,14 +42,14 @@ export default class CallSession {
       const sdp = await this.link.describe();
       if (this.isOver) return;
       this.giveUpAfter(RING_SECONDS, 'unanswered');
-      this.isKnownToServer = true;
+      this.consultationId = consultationId;
       await this.signalDescription('call-offer', {consultationId, sdp});
     });
   }
 
   ring(offer) {
     this.offer = offer;
-    this.isKnownToServer = true;
+    this.consultationId = offer.consultationId;
     startRinging();
     this.giveUpAfter(RING_SECONDS, 'unanswered');
     this.show({phase: 'incoming'});
@@ -182,11 +182,17 @@ export default class CallSession {
     this.release({outcome: reason === 'dropped' ? wasLost : reason, ...ending});
     // The ring ran out here, but another device may have taken the call.
     if (this.offer && reason === 'unanswered') return;
-    if (this.isKnownToServer) {
-      this.signalIfPossible('call-end', {
-        reason: isRefusal ? 'declined' : reason,
-      });
-    }
+    const {callId, consultationId} = this;
+    // The server has not been told of this call.
+    if (!consultationId) return;
+    const {connectedAt} = this.view;
+    const report = {
+      reason: isRefusal ? 'declined' : reason,
+      seconds: connectedAt && Math.max(0, Math.round((Date.now() - connectedAt) / 1000)),
+    };
+    // The frame keeps its order with the offer. The edit outlasts a dead socket and a kill.
+    this.signalIfPossible('call-end', report);
+    this.queueEnding({callId, consultationId, ...report}).catch(noop);
   }
 
   release(ending) {

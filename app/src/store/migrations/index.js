@@ -1,3 +1,4 @@
+import {markUnsentEdits} from './markUnsentEdits';
 import {setConversationsApart} from './setConversationsApart';
 
 /**
@@ -9,5 +10,6 @@ export const MIGRATIONS = {
   1: [setConversationsApart],
   2: [
     // One step a line
+    markUnsentEdits,
   ],
 };

@@ -1,15 +1,11 @@
 import sortBy from 'lodash/sortBy';
 import {failure} from '../../services/failure';
+import {nowInstant} from '../../utils/clock';
 import {newId} from '../../utils/newId';
 import {takingTurns} from '../../utils/scheduling';
 import {UNREADABLE} from '../vault';
-import {
-  amends,
-  dependentsOf,
-  folded,
-  nextToSend,
-  withChoices,
-} from './relations';
+import {partedAtClash, withChoices} from './clashes';
+import {amends, dependentsOf, folded, nextToSend} from './relations';
 import {outboxChanged} from './slice';
 
 export const UNSENT_PHOTO = 'unsent-photo/';
@@ -32,6 +28,13 @@ const showingPhoto = (shows, url) =>
     effect.put ? {...effect, put: {...effect.put, url}} : effect,
   );
 
+function refusalOf(edit, error) {
+  if (edit.isDisposable) return {remove: [edit]};
+  const [refused, others] = partedAtClash(edit, error) ?? [edit];
+  const put = [{...refused, state: 'refused', error}];
+  return {put: others ? [...put, asNew(others)] : put};
+}
+
 /** The edits that the server has yet to confirm. Every change is on disk before it shows. */
 export function createOutbox({store, vault}) {
   const inTurn = takingTurns();
@@ -42,7 +45,7 @@ export function createOutbox({store, vault}) {
   const publish = (edits) =>
     store.dispatch(outboxChanged(sortBy(edits, 'order')));
 
-  async function commit({remove = [], put = [], rows = {}}) {
+  async function commit({remove = [], put = [], rows = {}, mayNotLast}) {
     const changes = {};
     for (const edit of remove) {
       changes[rowOf(edit)] = null;
@@ -51,7 +54,7 @@ export function createOutbox({store, vault}) {
     }
     for (const edit of put) changes[rowOf(edit)] = edit;
     await vault.write({...changes, ...rows}).catch(() => {
-      throw failure('storage');
+      if (!mayNotLast) throw failure('storage');
     });
     publish([...all().filter((edit) => !(rowOf(edit) in changes)), ...put]);
   }
@@ -78,7 +81,7 @@ export function createOutbox({store, vault}) {
       shows: photo ? showingPhoto(shows, photoUrl) : shows,
       photoUrl,
       order: (all().at(-1)?.order ?? 0) + 1,
-      savedAt: new Date().toISOString(),
+      savedAt: nowInstant(),
     });
     const earlier = all().findLast(
       ({supersedes}) => supersedes && supersedes === edit.supersedes,
@@ -109,16 +112,26 @@ export function createOutbox({store, vault}) {
       );
     },
     add: (edit) => inTurn(() => add(edit)),
-    takeNext: () =>
+    takeNext: (mayStart) =>
       inTurn(async () => {
         await foldAmendments();
-        const edit = nextToSend(all());
+        const edit = nextToSend(all(), mayStart);
         untried.delete(edit?.id);
         return edit;
       }),
     update: (id, fields) =>
       inTurn(() => find(id) && commit({put: [{...find(id), ...fields}]})),
-    forget: (edits) => inTurn(() => edits.length && commit({remove: edits})),
+    // A full disk must not stop the sending. After a restart, the edit's key makes it a harmless repeat.
+    markSent: (id) =>
+      inTurn(
+        () =>
+          find(id) &&
+          commit({put: [{...find(id), state: 'sent'}], mayNotLast: true}),
+      ),
+    markRefused: (id, error) =>
+      inTurn(() => find(id) && commit(refusalOf(find(id), error))),
+    forget: (edits) =>
+      inTurn(() => edits.length && commit({remove: edits, mayNotLast: true})),
     retry: (id) =>
       changeRefused(id, (edit) => ({
         put: [{...edit, state: 'waiting', error: null}],

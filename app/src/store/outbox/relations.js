@@ -2,6 +2,7 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 import uniqWith from 'lodash/uniqWith';
 
 const createdId = ({method, body}) => (method === 'POST' ? body?.id : null);
@@ -14,10 +15,16 @@ export function needs({path, body}, edit) {
   return Boolean(id) && JSON.stringify([path, body]).includes(id);
 }
 
-/** Whether an online request would act on a record that `edit` has yet to write. */
-export const overtakes = (request, edit) =>
-  needs(request, edit) ||
-  (edit.method !== 'POST' && `${request.path}/`.startsWith(`${edit.path}/`));
+const isInLine = (later, earlier) =>
+  Boolean(later.inOrderOf) && later.inOrderOf === earlier.inOrderOf;
+
+/** Whether an online request would act on a record that `edit` has yet to write. A refused PATCH leaves its record usable. */
+export function overtakes(request, edit) {
+  if (needs(request, edit) || isInLine(request, edit)) return true;
+  if (edit.method === 'POST') return false;
+  if (edit.method === 'PATCH' && edit.state === 'refused') return false;
+  return `${request.path}/`.startsWith(`${edit.path}/`);
+}
 
 /** Whether `later` writes again what `earlier` writes. */
 export function amends(later, earlier) {
@@ -69,22 +76,6 @@ export const folded = (earlier, amendment) => ({
   ).reverse(),
 });
 
-/** The edit with the therapist's choice for each field that clashed. */
-export function withChoices(edit, choices) {
-  const base = {...edit.body.base, ...edit.error.current};
-  const chosenIn = (fields) =>
-    fields && {...fields, ...pick(choices, Object.keys(fields))};
-  return {
-    ...edit,
-    body: {...edit.body, ...choices, base},
-    shows: edit.shows.map((effect) => ({
-      ...effect,
-      set: chosenIn(effect.set),
-      update: chosenIn(effect.update),
-    })),
-  };
-}
-
 /** The edits after `root` that cannot be sent without it. */
 export function dependentsOf(root, edits) {
   const chain = [root];
@@ -95,17 +86,51 @@ export function dependentsOf(root, edits) {
   return chain.slice(1);
 }
 
-/** The first waiting edit that nothing holds back. An urgent one passes all that it does not depend on. */
-export function nextToSend(edits) {
+const changeTheSame = (one, other) =>
+  one.kind === other.kind &&
+  one.id === other.id &&
+  (one.remove ||
+    other.remove ||
+    (one.list && one.list === other.list) ||
+    Object.keys(one.set ?? {}).some((field) => field in (other.set ?? {})));
+
+// Photos of one patient share a list, yet any of them may arrive first.
+const keepsOrderWith = (later, earlier) =>
+  !earlier.photoUrl &&
+  (later.path === earlier.path ||
+    later.shows.some((one) =>
+      earlier.shows.some((other) => changeTheSame(one, other)),
+    ));
+
+/** Whether `later` may go only after `earlier`. One that was refused holds back only what cannot do without it. */
+export const waitsFor = (later, earlier) =>
+  needs(later, earlier) ||
+  amends(later, earlier) ||
+  isInLine(later, earlier) ||
+  (earlier.state === 'waiting' && keepsOrderWith(later, earlier));
+
+/** The waiting edits that cannot go until the therapist has dealt with a refused one. */
+export function heldByRefusals(edits) {
+  const stuck = [];
+  for (const edit of edits) {
+    const isStuck =
+      edit.state === 'refused' || stuck.some((each) => waitsFor(edit, each));
+    if (isStuck) stuck.push(edit);
+  }
+  return new Set(stuck.filter(({state}) => state === 'waiting'));
+}
+
+const rankOf = ({isUrgent, photoUrl}) => (isUrgent ? 0 : photoUrl ? 2 : 1);
+
+/** The first waiting edit that `mayStart` and that nothing holds back: an urgent one first, and a photo last. */
+export function nextToSend(edits, mayStart) {
   const unsent = edits.filter(({state}) => state !== 'sent');
-  const isHeld = (edit, index) =>
-    unsent
-      .slice(0, index)
-      .some((earlier) => needs(edit, earlier) || amends(edit, earlier));
-  const isFree = (edit, index) =>
-    edit.state === 'waiting' && !isHeld(edit, index);
-  return (
-    unsent.find((edit, index) => edit.isUrgent && isFree(edit, index)) ??
-    unsent.find(isFree)
+  const isFree = (edit) =>
+    !unsent
+      .slice(0, unsent.indexOf(edit))
+      .some((earlier) => waitsFor(edit, earlier));
+  const ready = unsent.filter(
+    (edit) => edit.state === 'waiting' && mayStart(edit),
   );
+  return sortBy(ready, rankOf).find(isFree);
 }

@@ -1,76 +1,126 @@
 import {failure} from '../../services/failure';
 import {coalesced} from '../../utils/scheduling';
 
-const NOT_A_VERDICT = [401, 408, 429];
+const NOT_A_VERDICT = [401, 408, 426, 429];
 const MOST_SERVER_FAULTS = 8;
+// More would starve one another on a weak signal, and with one, a stalled photo stops the rest.
+const PHOTOS_AT_ONCE = 2;
 
 const isRefusal = ({status, code}) =>
   code === 'unreadable' ||
   (status >= 400 && status < 500 && !NOT_A_VERDICT.includes(status));
 
-/** Sends the outbox in order. `send` throws at the first edit that has no verdict yet. */
-export function createSender({outbox, request}) {
-  let faulty = null;
+const isQuick = (edit) => !edit.photoUrl;
 
-  async function uploadPhoto({id, body, photoUrl}) {
+/** Quick edits go one at a time, and photos beside them. An urgent edit waits for neither. */
+function hasRoomFor(edit, underWay) {
+  if (edit.isUrgent) return !underWay.some(({isUrgent}) => isUrgent);
+  if (underWay.some(isQuick)) return false;
+  return isQuick(edit) || underWay.length < PHOTOS_AT_ONCE;
+}
+
+export function createSender({outbox, request}) {
+  const underWay = new Map();
+  // Of this round: these are not tried again until the next.
+  const failures = new Map();
+  const serverFaults = new Map();
+
+  async function uploadPhoto({id, body, photoUrl, photoField = 'url'}) {
     const photo = await outbox.readPhoto(photoUrl);
     if (!photo) throw failure('unreadable');
     const {url} = await request({
       method: 'POST',
       path: '/files',
       photo,
-      idempotencyKey: `${id}-photo${body?.url ?? ''}`,
+      idempotencyKey: `${id}-photo${body?.[photoField] ?? ''}`,
     });
-    await outbox.update(id, {body: {...body, url}});
-    return {...body, url};
+    const withAddress = {...body, [photoField]: url};
+    await outbox.update(id, {body: withAddress});
+    return withAddress;
   }
 
   async function deliver(edit) {
-    const {id, method, path, photoUrl} = edit;
+    const {id, method, path, photoUrl, photoField = 'url'} = edit;
     const sendWith = (body) =>
       request({method, path, body, idempotencyKey: id});
     if (!photoUrl) return sendWith(edit.body);
     const sendWithUpload = async () => sendWith(await uploadPhoto(edit));
-    if (!edit.body?.url) return sendWithUpload();
+    if (!edit.body?.[photoField]) return sendWithUpload();
     // The server removes an upload that has waited for months.
     return sendWith(edit.body).catch((error) =>
-      error.fields?.url ? sendWithUpload() : Promise.reject(error),
+      error.fields?.[photoField] ? sendWithUpload() : Promise.reject(error),
     );
   }
 
-  function countFault(id, error) {
-    const count = faulty?.id === id ? faulty.count : 0;
-    faulty = error.status === 500 ? {id, error, count: count + 1} : null;
-  }
-
-  async function verdictOn(edit) {
-    const {id, method} = edit;
+  async function settle(edit) {
     try {
       await deliver(edit);
-      return {state: 'sent'};
     } catch (error) {
-      if (method === 'DELETE' && error.status === 404) return {state: 'sent'};
-      if (isRefusal(error)) return {state: 'refused', error};
-      countFault(id, error);
-      throw error;
+      const isGoneAlready = edit.method === 'DELETE' && error.status === 404;
+      if (!isRefusal(error)) throw error;
+      if (!isGoneAlready) return outbox.markRefused(edit.id, error);
     }
+    return outbox.markSent(edit.id);
   }
 
-  const send = coalesced(async () => {
-    for (let edit; (edit = await outbox.takeNext());) {
-      const verdict = await verdictOn(edit);
-      faulty = null;
-      await outbox.update(edit.id, verdict);
+  async function attempt(edit) {
+    const faults = serverFaults.get(edit.id)?.count ?? 0;
+    serverFaults.delete(edit.id);
+    await settle(edit).catch((error) => {
+      failures.set(edit.id, error);
+      if (error.status !== 500) return;
+      serverFaults.set(edit.id, {error, count: faults + 1});
+    });
+    underWay.delete(edit.id);
+  }
+
+  const sending = () => [...underWay.values()].map(({edit}) => edit);
+
+  // A 500 may be about one edit. Any other failure would meet the next one too.
+  const mayStart = (edit) =>
+    !underWay.has(edit.id) &&
+    !failures.has(edit.id) &&
+    [...failures.values()].every(({status}) => status === 500) &&
+    hasRoomFor(edit, sending());
+
+  const startWhatCan = coalesced(async () => {
+    for (let edit; (edit = await outbox.takeNext(mayStart));) {
+      underWay.set(edit.id, {edit, done: attempt(edit)});
     }
   });
 
-  /** For when the server is otherwise well: an edit that keeps breaking it stops holding up the rest. */
-  async function setAsideFaulty() {
-    if (!faulty || faulty.count < MOST_SERVER_FAULTS) return;
-    const {id, error} = faulty;
-    faulty = null;
-    await outbox.update(id, {state: 'refused', error});
+  async function sendWhile(isWanted) {
+    await startWhatCan();
+    while (underWay.size && isWanted(sending())) {
+      await Promise.race([...underWay.values()].map(({done}) => done));
+      await startWhatCan();
+    }
   }
 
-  return {send, setAsideFaulty};
+  return {
+    /** Begins a round, in which each edit is tried once. Throws if any has no verdict at its end. */
+    async sendAll() {
+      failures.clear();
+      await sendWhile(() => true);
+      if (failures.size) throw [...failures.values()][0];
+    },
+    /** Resolves once only photos are left of the round, and none that `isAwaited`. */
+    passQuickOnes: (isAwaited = () => false) =>
+      sendWhile(
+        (edits) =>
+          edits.some(isQuick) ||
+          outbox
+            .all()
+            .some((edit) => edit.state === 'waiting' && isAwaited(edit)),
+      ),
+    lastFailure: () => [...failures.values()].at(-1),
+    /** For when the server is otherwise well: an edit that keeps breaking it is put before the therapist. */
+    async setAsideFaulty() {
+      for (const [id, {error, count}] of serverFaults) {
+        if (count < MOST_SERVER_FAULTS) continue;
+        serverFaults.delete(id);
+        await outbox.markRefused(id, error);
+      }
+    },
+  };
 }

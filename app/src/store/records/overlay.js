@@ -1,4 +1,5 @@
 // How unsent edits show in the records. Laying an edit over a record that has it already changes nothing.
+import {fieldsShown} from '../outbox/clashes';
 
 const marked = (value, {state}) =>
   state === 'sent' || value.unsent === 'refused'
@@ -31,7 +32,7 @@ function withEffect(stored, effect, edit) {
   return marked(
     {
       ...record,
-      ...effect.set,
+      ...fieldsShown(record, effect.set, edit),
       ...(list && {[list]: editedList(record[list], effect, edit)}),
     },
     edit,

@@ -8,18 +8,15 @@ import {callText, isMissedCall} from './wording';
 
 const PHOTO_SIZE = 2 * sizes.thumbnail;
 
-const deliveryOf = ({seq, readAt, unsent = 'sending'}) => {
-  if (!seq) return unsent;
-  return readAt ? 'read' : 'sent';
-};
+const deliveryOf = ({readAt, unsent}) => unsent ?? (readAt ? 'read' : 'sent');
 
 function Content({message, tone}) {
   const {t} = useTranslation('consult');
-  const {kind, body, sentAt} = message;
+  const {kind, body, url = body, sentAt} = message;
   if (kind === 'image') {
     const label = t('chat.photoAt', {time: formatDateTime(sentAt)});
     return (
-      <Photo url={body} label={label} size={PHOTO_SIZE} style={styles.photo} />
+      <Photo url={url} label={label} size={PHOTO_SIZE} style={styles.photo} />
     );
   }
   if (kind === 'call') {

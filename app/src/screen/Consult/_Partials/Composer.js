@@ -1,4 +1,5 @@
-import {ActivityIndicator, StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {messageText} from '#domain/consultations/schemas.js';
 import {
   colors,
   inputs,
@@ -11,63 +12,39 @@ import {
 import {IconButton, Text, usePhotoPicker, useToast} from '../../../components';
 import {useDraftForm} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
-import {useUploadPhotoMutation} from '../../../services/files';
 
 const BLANK = {defaultValues: {text: ''}};
 
-function PhotoButton({disabled, onSend}) {
-  const {t} = useTranslation('consult');
-  const toast = useToast();
-  const pickPhoto = usePhotoPicker();
-  const [upload, {isLoading}] = useUploadPhotoMutation();
-
-  async function sendPhoto(photo) {
-    try {
-      await onSend('image', (await upload(photo).unwrap()).url);
-    } catch (error) {
-      const action = {title: t('retry'), onPress: () => sendPhoto(photo)};
-      toast(error.message, {tone: 'danger', action});
-    }
-  }
-
-  if (isLoading) {
-    return (
-      <ActivityIndicator
-        aria-label={t('chat.uploading')}
-        color={colors.primary}
-        style={styles.square}
-      />
-    );
-  }
-  return (
-    <IconButton
-      icon="image-plus-outline"
-      label={t('chat.attach')}
-      disabled={disabled}
-      onPress={() => pickPhoto(sendPhoto)}
-    />
-  );
-}
-
-/** What is typed survives leaving the screen, and comes back if sending fails. */
+/** What is typed survives leaving the screen, and comes back if it cannot be stored. */
 export default function Composer({patientId, note, disabled, onSend}) {
   const {t} = useTranslation('consult');
   const toast = useToast();
-  const {form} = useDraftForm(`chat/${patientId}`, BLANK);
+  const pickPhoto = usePhotoPicker();
+  const {form, clearDraft} = useDraftForm(`chat/${patientId}`, BLANK);
   const typed = form.watch('text');
   const setTyped = (text) => form.setValue('text', text);
 
   async function sendText() {
     const text = form.getValues('text').trim();
     if (!text) return;
+    const problem = messageText.safeParse(text).error?.issues[0].message;
+    if (problem) return toast(problem, {tone: 'danger'});
     setTyped('');
     try {
-      await onSend('text', text);
+      await onSend({text});
+      // Or a kill would bring the sent text back into the box.
+      if (!form.getValues('text')) clearDraft();
     } catch (error) {
       setTyped(`${text}\n${form.getValues('text')}`.trim());
-      toast(error.fields?.body ?? error.message, {tone: 'danger'});
+      toast(error.message, {tone: 'danger'});
     }
   }
+
+  const sendPhoto = (photo) =>
+    onSend({photo}).catch(({message}) => {
+      const action = {title: t('retry'), onPress: () => sendPhoto(photo)};
+      toast(message, {tone: 'danger', action});
+    });
 
   return (
     <View style={styles.composer}>
@@ -83,7 +60,7 @@ export default function Composer({patientId, note, disabled, onSend}) {
         </Text>
       )}
       <View style={styles.line}>
-        <PhotoButton disabled={disabled} onSend={onSend} />
+        <IconButton icon="image-plus-outline" label={t('chat.attach')} disabled={disabled} onPress={() => pickPhoto(sendPhoto)} />
         <View style={[inputs.box, styles.box]}>
           {/* An unseen copy of the text makes the box grow with it. */}
           <Text aria-hidden style={[styles.text, styles.unseen]}>
@@ -125,7 +102,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.xs,
   },
-  square: {width: sizes.target, height: sizes.target},
   box: {flex: 1, minHeight: sizes.target, borderRadius: radius.bubble},
   text: {
     ...type.body,

@@ -51,10 +51,11 @@ function CloseButton({consultation, name}) {
 function Details({consultation}) {
   const {t} = useTranslation('consult');
   const {currency} = useAccount();
-  const {openedAt, closedAt, callSeconds} = consultation;
+  const {openedAt, closedAt, callSeconds, status} = consultation;
   return [
     closedAt && formatShortDate(closedAt),
-    openedAt ? feeText(t, consultation, currency) : t('summary.nothingEarned'),
+    openedAt && feeText(t, consultation, currency),
+    status === 'expired' && t('summary.unanswered'),
     callSeconds > 0 &&
       t('summary.calls', {duration: formatDuration(callSeconds)}),
   ]

@@ -12,8 +12,8 @@ import {previewText} from './wording';
 
 const STATUS_TONES = {open: 'success', expired: 'warning', declined: 'muted'};
 
-export const lastActivity = ({consultation, lastMessage}) =>
-  max([lastMessage?.sentAt, consultation.openedAt, consultation.requestedAt]);
+export const lastActivity = ({consultation, lastMessage, queued}) =>
+  max([queued?.[0].sentAt, lastMessage?.sentAt, consultation?.openedAt, consultation?.requestedAt]);
 
 function ConversationRow({conversation}) {
   const {t} = useTranslation('consult');
@@ -23,12 +23,12 @@ function ConversationRow({conversation}) {
   const at = lastActivity(conversation);
   const isToday = useToday() === formatAs('YYYY-MM-DD', at);
   const when = isToday ? formatTime(at) : formatShortDate(at);
-  const status = t(`status.${consultation.status}`);
-  const tone = STATUS_TONES[consultation.status];
+  const tone = STATUS_TONES[consultation?.status];
+  const [queued] = conversation.queued ?? [];
   const isCramped = useIsCramped();
   const line = isCramped ? styles.stacked : layout.row;
   const grown = !isCramped && layout.fill;
-  const preview = previewText(t, conversation.lastMessage);
+  const preview = previewText(t, queued ?? conversation.lastMessage);
 
   return (
     <Row
@@ -41,7 +41,8 @@ function ConversationRow({conversation}) {
           <Text variant="strong" numberOfLines={1} style={layout.shrink}>
             {name}
           </Text>
-          {tone && <Badge label={status} tone={tone} />}
+          {tone && <Badge label={t(`status.${consultation.status}`)} tone={tone} />}
+{queued?.unsent && <Badge label={t(`chat.delivery.${queued.unsent}`)} tone="warning" />}
         </View>
         <Text variant="caption" tone={unread ? 'info' : 'muted'}>
           {when}

@@ -1,8 +1,8 @@
-import uniqBy from 'lodash/uniqBy';
 import {useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GiftedChat} from 'react-native-gifted-chat';
-import {colors, space} from '../../../assets/styles';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {MessagesContainer} from 'react-native-gifted-chat';
+import {colors, layout, space} from '../../../assets/styles';
 import {
   Banner,
   Button,
@@ -11,6 +11,7 @@ import {
   Loading,
   Text,
 } from '../../../components';
+import {KeyboardAvoidingView} from '../../../device/keyboard';
 import {useToday} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatLongDay} from '../../../utils/format';
@@ -20,8 +21,6 @@ import useChatHistory from './useChatHistory';
 import useChatSender from './useChatSender';
 
 const ME = {_id: 'therapist'};
-// The library assumes that the chat starts right under the status bar.
-const KEYBOARD = {automaticOffset: true, keyboardVerticalOffset: 0};
 const LIST = {tabIndex: 0, initialNumToRender: 15, windowSize: 7};
 
 const forGiftedChat = (message) => ({
@@ -72,64 +71,61 @@ export default function Thread({patient, conversation, note, disabled}) {
   const {t} = useTranslation('consult');
   const list = useRef(null);
   const history = useChatHistory(patient.id, conversation);
-  const {sending, send} = useChatSender(patient, conversation?.consultation);
+  const send = useChatSender(patient);
   const {messages} = history;
   const queued = conversation?.queued;
 
   const lines = useMemo(() => {
     const stored = new Set(messages.map(({id}) => id));
-    const unstored = [...sending, ...(queued ?? [])].filter(
+    const unstored = (queued ?? []).filter(
       ({id}) => !stored.has(id),
     );
-    return [...uniqBy(unstored, 'id'), ...messages].map(forGiftedChat);
-  }, [messages, sending, queued]);
+    return [...unstored, ...messages].map(forGiftedChat);
+  }, [messages, queued]);
 
-  function sendAndShow(kind, body) {
+  function sendAndShow(content) {
     list.current?.scrollToOffset({offset: 0});
-    return send(kind, body);
+    return send(content);
   }
 
+  // Only the library's list: its whole chat mounts a second keyboard provider, which breaks the first on Android.
   return (
-    <GiftedChat
-      user={ME}
-      messages={lines}
-      messagesContainerRef={list}
-      messagesContainerStyle={styles.ground}
-      keyboardAvoidingViewProps={KEYBOARD}
-      listProps={LIST}
-      isDayAnimationEnabled={false}
-      renderDay={renderDay}
-      renderMessage={renderLine}
-      loadEarlierMessagesProps={{
-        isAvailable: history.hasNextPage,
-        isInfiniteScrollEnabled: !history.error,
-        isLoading: history.isFetching,
-        onPress: history.fetchNextPage,
-      }}
-      renderLoadEarlier={() => (
-        <Button
-          variant="text"
-          title={t('chat.earlier')}
-          loading={history.isFetchingNextPage}
-          onPress={() => history.fetchNextPage()}
-        />
-      )}
-      renderChatFooter={() => (
-        <Missing history={history} isBlank={lines.length === 0} />
-      )}
-      renderInputToolbar={() => (
-        <Composer
-          patientId={patient.id}
-          note={note}
-          disabled={disabled}
-          onSend={sendAndShow}
-        />
-      )}
-    />
+    <GestureHandlerRootView style={styles.frame}>
+      <KeyboardAvoidingView automaticOffset behavior="translate-with-padding" style={layout.fill}>
+        <View style={styles.ground}>
+          <MessagesContainer
+            user={ME}
+            messages={lines}
+            forwardRef={list}
+            listProps={LIST}
+            isDayAnimationEnabled={false}
+            renderDay={renderDay}
+            renderMessage={renderLine}
+            loadEarlierMessagesProps={{
+              isAvailable: history.hasNextPage,
+              isInfiniteScrollEnabled: !history.error,
+              isLoading: history.isFetching,
+              onPress: history.fetchNextPage,
+            }}
+            renderLoadEarlier={() => (
+              <Button
+                variant="text"
+                title={t('chat.earlier')}
+                loading={history.isFetchingNextPage}
+                onPress={() => history.fetchNextPage()}
+              />
+            )}
+          />
+          <Missing history={history} isBlank={lines.length === 0} />
+        </View>
+        <Composer patientId={patient.id} note={note} disabled={disabled} onSend={sendAndShow} />
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: {backgroundColor: colors.band},
+  frame: {flex: 1, overflow: 'hidden'},
+  ground: {flex: 1, backgroundColor: colors.band},
   day: {paddingTop: space.sm, paddingBottom: space.inset},
 });

@@ -2,8 +2,9 @@ import {NOT_STARTED, withPosition} from '#domain/courses/progress.js';
 import {useToast} from '../../../components';
 import {useQueueEdit, useRecord} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
+import {nowInstant} from '../../../utils/clock';
 
-export default function useCourseProgress({id, title}) {
+export default function useCourseProgress({id, title, lessons}) {
   const {t} = useTranslation('courses');
   const queueEdit = useQueueEdit();
   const toast = useToast();
@@ -15,14 +16,16 @@ export default function useCourseProgress({id, title}) {
       label: t('unsentLabel', {title, lesson: lessonIndex + 1}),
       method: 'PUT',
       path: `/courses/${id}/progress`,
-      body: position,
-      supersedes: `position/${id}/${lessonIndex}`,
+      body: {...position, playedAt: nowInstant()},
+isDisposable: true,
+      // Reaching the end is never replaced by a replay, as it marks the lesson watched.
+      supersedes: positionSec < lessons[lessonIndex].seconds && `position/${id}/${lessonIndex}`,
       shows: [
         {
           kind: 'courseProgress',
           id,
           create: {id},
-          set: withPosition(progress, position),
+          set: withPosition(progress, lessons, position),
         },
       ],
     }).catch(({message}) => toast(message, {tone: 'danger'}));

@@ -1,3 +1,4 @@
+import {zodResolver} from '@hookform/resolvers/zod';
 import times from 'lodash/times';
 import {z} from 'zod';
 import {
@@ -5,7 +6,8 @@ import {
   MOST_SITES,
   needsNewReview,
 } from '#domain/accounts/schemas.js';
-import {useConfirm, useSchemaForm} from '../../../components';
+import {useConfirm} from '../../../components';
+import {useDraftForm} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useSubmitCredentialsMutation} from '../../../services/account';
 import {useUploadPhotoMutation} from '../../../services/files';
@@ -25,12 +27,14 @@ export default function useCredentialsForm(account, onSaved) {
   const confirm = useConfirm();
   const [uploadPhoto] = useUploadPhotoMutation();
   const [submitCredentials] = useSubmitCredentialsMutation();
-  const form = useSchemaForm(
-    credentials.extend({
-      licencePhotoUrl: z.string().min(1, t('credentials.photoMissing')),
-    }),
-    startingValues(account),
-  );
+  const {form, clearDraft} = useDraftForm('credentials', {
+    resolver: zodResolver(
+      credentials.extend({
+        licencePhotoUrl: z.string().min(1, t('credentials.photoMissing')),
+      }),
+    ),
+    defaultValues: startingValues(account),
+  });
 
   async function uploaded(photo) {
     if (!photo.startsWith('data:')) return photo;
@@ -57,8 +61,10 @@ export default function useCredentialsForm(account, onSaved) {
       account.status === 'verified' && needsNewReview(account, values);
     if (losesStatus && !(await acceptsNewReview())) return;
     const licencePhotoUrl = await uploaded(values.licencePhotoUrl);
-    onSaved(await submitCredentials({...values, licencePhotoUrl}).unwrap());
+    const saved = await submitCredentials({...values, licencePhotoUrl}).unwrap();
+    await clearDraft();
+    onSaved(saved);
   }
 
-  return {form, save};
+  return {form, save, clearDraft};
 }

@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {layout} from '../../../assets/styles';
 import {Button, Card, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
+import {fieldName} from '../../../utils/errorWords';
+import EditContents from './EditContents';
 import EditHeading from './EditHeading';
-import {fieldName} from './fieldWords';
 
 export default function ConflictCard({edit}) {
   const {t} = useTranslation('offline');
@@ -13,6 +14,7 @@ export default function ConflictCard({edit}) {
     <Card>
       <EditHeading edit={edit} icon="call-merge" tone="warning" />
       <Text>{t('conflict.summary', {fields})}</Text>
+      <EditContents edit={edit} />
       <Button
         compact
         title={t('conflict.compare')}

@@ -4,32 +4,28 @@ import {layout} from '../../../assets/styles';
 import {
   Button,
   Card,
-  Fact,
   Text,
   useConfirm,
   useToast,
 } from '../../../components';
-import {useAccount, useRecord, useRefusedEditActions} from '../../../hook/data';
+import {useRecord, useRefusedEditActions} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
+import {canFix, canRetry} from '../../../store/outbox/remedies';
+import {fieldName, inPlainWords} from '../../../utils/errorWords';
+import EditContents from './EditContents';
 import EditHeading from './EditHeading';
-import {enteredIn, fieldName, valueInWords} from './fieldWords';
 
-/** What was entered is shown, so that it can be copied even if its record is gone. */
 export default function RefusedCard({edit, dependents}) {
   const {t} = useTranslation('offline');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
   const {retryEdit, discardEdit} = useRefusedEditActions();
-  const {id, label, error, fix} = edit;
-  const {currency} = useAccount();
+  const {id, label, fix} = edit;
+  const error = inPlainWords(edit.error);
   const patient = useRecord('patient', fix?.params?.patientId);
   const showFailure = ({message}) => toast(message, {tone: 'danger'});
   const reasons = {404: t('gone'), 422: t('invalid')};
-  const isFinal = ['unreadable', 'entered-in-error'].includes(error.code);
-  const isHopeless = error.status === 404 || isFinal;
-  // A draft that was deleted elsewhere can be kept as a new one, while its patient is there.
-  const canFix = fix && !isFinal && (!isHopeless || Boolean(patient));
 
   async function discard() {
     const isSure = await confirm({
@@ -55,22 +51,16 @@ export default function RefusedCard({edit, dependents}) {
           {t('fieldProblem', {field: fieldName(path), sentence})}
         </Text>
       ))}
-      {enteredIn(edit).map(([field, value]) => (
-        <Fact
-          key={field}
-          label={fieldName(field)}
-          value={valueInWords(field, value, currency)}
-        />
-      ))}
+      <EditContents edit={edit} />
       <View style={layout.wrap}>
-        {canFix && (
+        {canFix(edit, Boolean(patient)) && (
           <Button
             compact
             title={t('fix')}
             onPress={() => navigation.navigate(fix.name, fix.params)}
           />
         )}
-        {!isHopeless && (
+        {canRetry(edit) && (
           <Button
             compact
             variant="outline"

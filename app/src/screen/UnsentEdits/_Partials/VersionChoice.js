@@ -10,7 +10,8 @@ import {
   TextField,
 } from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
-import {fieldName, valueInWords} from './fieldWords';
+import {fieldName} from '../../../utils/errorWords';
+import {valueInWords} from './fieldWords';
 
 function Version({title, words, isChosen, onPress}) {
   return (

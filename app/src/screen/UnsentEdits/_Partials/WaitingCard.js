@@ -1,5 +1,6 @@
 import {Card, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
+import EditContents from './EditContents';
 import EditHeading from './EditHeading';
 
 export default function WaitingCard({edit, isHeld}) {
@@ -12,6 +13,7 @@ export default function WaitingCard({edit, isHeld}) {
           {t('held')}
         </Text>
       )}
+      <EditContents edit={edit} />
     </Card>
   );
 }

@@ -1,16 +1,18 @@
 import i18next from 'i18next';
-import lowerCase from 'lodash/lowerCase';
-import upperFirst from 'lodash/upperFirst';
+import isEmpty from 'lodash/isEmpty';
 import {amountWords} from '#domain/follow-ups/measurements.js';
 import {formatMoney} from '#domain/money.js';
+import {fieldName} from '../../../utils/errorWords';
 import {
   formatDate,
   formatDateTime,
-  formatDuration,
 } from '../../../utils/format';
 import {nameOf, summaryOf} from '../../../utils/planWords';
 
-const NOT_TYPED = /^(id|url|base|kind|lessonIndex|notifications|.*Id)$/;
+const NOT_TYPED = /^(id|url|base|kind|reading|continues|lineage|.*(Id|Ids|Url))$/;
+const FREE_TEXT = /^(notes?|findings|feedback|body|diagnosis|contraindications)$/;
+const DATE = /^\d{4}-\d\d-\d\d$/;
+const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 const choiceIn = (list) => (value) => i18next.t(`${list}.${value}`);
 const itemWords = (item) =>
@@ -22,36 +24,49 @@ const itemWords = (item) =>
 const WORDINGS = {
   fee: formatMoney,
   consultationFee: formatMoney,
-  until: (instant) => formatDateTime(instant),
-  positionSec: formatDuration,
   sex: choiceIn('patients:sexes'),
   channel: choiceIn('followUps:channels'),
-  outcome: choiceIn('followUps:outcomes'),
+  outcome: choiceIn('offline:outcomes'),
   measurement: (measured) => `${measured.name} ${amountWords(measured)}`,
   items: (items) => items.map(itemWords).join('\n\n'),
-  texts: (texts) => texts.join('\n'),
 };
 
-/** `items.0.freqHz` is named by its last part. */
-export function fieldName(path) {
-  const field = path.split('.').at(-1);
-  return i18next.t(`offline:fieldNames.${field}`, {
-    defaultValue: upperFirst(lowerCase(field)),
-  });
-}
+const isBlank = (value) =>
+  value == null || value === '' || (typeof value === 'object' && isEmpty(value));
 
-const isBlank = (value) => value == null || value === '';
-
-export function valueInWords(field, value, currency) {
-  if (isBlank(value)) return i18next.t('offline:blank');
-  if (/date$/i.test(field)) return formatDate(value);
-  return WORDINGS[field]?.(value, currency) ?? String(value);
-}
-
-/** The `[field, value]` pairs of an edit that the therapist typed or chose. */
-export function enteredIn({body = {}}) {
-  if (body.kind === 'image') return [];
-  return Object.entries(body).filter(
+const typedIn = (fields) =>
+  Object.entries(fields).filter(
     ([field, value]) => !NOT_TYPED.test(field) && !isBlank(value),
   );
+
+/** A field with no wording of its own is read by its shape. */
+export function valueInWords(field, value, currency) {
+  if (isBlank(value)) return i18next.t('offline:blank');
+  if (WORDINGS[field]) return WORDINGS[field](value, currency);
+  if (FREE_TEXT.test(field)) return String(value);
+  if (typeof value === 'boolean') {
+    return i18next.t(value ? 'offline:yes' : 'offline:no');
+  }
+  if (Array.isArray(value)) {
+    return value.map((each) => valueInWords('', each, currency)).join('\n');
+  }
+  if (typeof value === 'object') {
+    return typedIn(value)
+      .map(([name, each]) =>
+        i18next.t('offline:fieldProblem', {
+          field: fieldName(name),
+          sentence: valueInWords(name, each, currency),
+        }),
+      )
+      .join(', ');
+  }
+  if (DATE.test(value)) return formatDate(value);
+  return INSTANT.test(value) ? formatDateTime(value) : String(value);
+}
+
+/** The `[field, value]` pairs that the therapist typed or chose, or cleared in a record. */
+export function enteredIn({body = {}, method, isDisposable}) {
+  if (body.kind === 'image' || isDisposable) return [];
+  if (method !== 'PATCH') return typedIn(body);
+  return Object.entries(body).filter(([field]) => !NOT_TYPED.test(field));
 }
