@@ -13,7 +13,8 @@ const isAtEnd = (progress, lessons, index) =>
   positionIn(progress, index) >= lessons[index].seconds;
 
 export const isWatched = (progress, lessons, index) =>
-  isAtEnd(progress, lessons, index) || Boolean(progress.watched?.includes(index));
+  isAtEnd(progress, lessons, index) ||
+  Boolean(progress.watched?.includes(index));
 
 const watchedIn = (progress, lessons) =>
   [...lessons.keys()].filter((index) => isWatched(progress, lessons, index));
@@ -24,17 +25,28 @@ export function withPosition(progress, lessons, {lessonIndex, positionSec}) {
     positions: {...progress.positions, [lessonIndex]: positionSec},
     watched: watchedIn(progress, lessons),
   };
-  return {...moved, lessonIndex, positionSec, watched: watchedIn(moved, lessons)};
+  return {
+    ...moved,
+    lessonIndex,
+    positionSec,
+    watched: watchedIn(moved, lessons),
+  };
 }
 
 /** The same for a report that can arrive late. `playedAt` holds an instant for each position. */
 export function withReport(progress, lessons, report) {
   const {lessonIndex, playedAt: at} = report;
   const moved = withPosition(progress, lessons, report);
-  if (at < progress.playedAt[lessonIndex]) return {...progress, watched: moved.watched};
+  if (at < progress.playedAt[lessonIndex])
+    return {...progress, watched: moved.watched};
   const playedAt = {...progress.playedAt, [lessonIndex]: at};
   if (at < progress.playedAt[progress.lessonIndex]) {
-    return {...progress, positions: moved.positions, watched: moved.watched, playedAt};
+    return {
+      ...progress,
+      positions: moved.positions,
+      watched: moved.watched,
+      playedAt,
+    };
   }
   return {...moved, playedAt};
 }
@@ -62,7 +74,9 @@ export const totalSeconds = (lessons) =>
 /** The share of the course's running time that has been played, rounded down. */
 export function percentPlayed(progress, lessons) {
   const played = lessons.map(({seconds}, index) => ({
-    seconds: isWatched(progress, lessons, index) ? seconds : positionIn(progress, index),
+    seconds: isWatched(progress, lessons, index)
+      ? seconds
+      : positionIn(progress, index),
   }));
   return Math.floor((100 * totalSeconds(played)) / totalSeconds(lessons));
 }

@@ -21,13 +21,14 @@ export default function usePatientAction(
 
   async function run(body) {
     const {id: patientId, name} = patient;
-    const question = {
-      title: t('question', {name}),
-      message: t('consequence'),
-      confirmTitle: t('title'),
-      destructive,
-    };
-    if (asksFirst && !(await confirm(question))) return;
+    const ask = () =>
+      confirm({
+        title: t('question', {name}),
+        message: t('consequence'),
+        confirmTitle: t('title'),
+        destructive,
+      });
+    if (asksFirst && !(await ask())) return;
     setLoading(true);
     const {error} = await dispatch(actOnPatient({patientId, action, body}));
     setLoading(false);

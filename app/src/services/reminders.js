@@ -7,8 +7,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     sendReminder: build.mutation({
-      query: ({patientId, idempotencyKey, body}) => ({
-        idempotencyKey,
+      query: ({patientId, body}) => ({
         method: 'POST',
         path: `/patients/${patientId}/reminders`,
         body,

@@ -35,19 +35,28 @@ const chatOf = async ({companion}) =>
 test('fields that do not clash go at once, and both devices’ contraindications show while they do clash', async () => {
   const {therapist, phone, id, path} = await bench.caseload();
   const edit = (changes) =>
-    phone.workspace.queueEdit(profileEdit(phone.record('patient', id), changes));
+    phone.workspace.queueEdit(
+      profileEdit(phone.record('patient', id), changes),
+    );
   await therapist.patch(path, {notes: 'Theirs'});
   await edit({notes: 'Mine', contraindications: 'Pacemaker'});
   await phone.workspace.refresh();
-  expect(await therapist.get(path)).toMatchObject({notes: 'Theirs', contraindications: 'Pacemaker'});
-  expect(phone.unsent().map(({body}) => body)).toEqual([{notes: 'Mine', base: {notes: 'Week 1'}}]);
+  expect(await therapist.get(path)).toMatchObject({
+    notes: 'Theirs',
+    contraindications: 'Pacemaker',
+  });
+  expect(phone.unsent().map(({body}) => body)).toEqual([
+    {notes: 'Mine', base: {notes: 'Week 1'}},
+  ]);
 
   await therapist.patch(path, {contraindications: 'Open wound'});
   await edit({contraindications: 'Pregnant'});
   await phone.workspace.refresh();
   const shown = () => phone.record('patient', id).contraindications;
   expect(shown()).toBe('Open wound\nPregnant');
-  await phone.workspace.resolveConflict(phone.unsent()[1].id, {contraindications: 'Pregnant'});
+  await phone.workspace.resolveConflict(phone.unsent()[1].id, {
+    contraindications: 'Pregnant',
+  });
   expect(shown()).toBe('Pregnant');
 });
 
@@ -79,8 +88,14 @@ test('a message, and closing the consultation, wait for the photo that was sent 
   const release = stallUploads(phone);
   const first = chatEdit(patient.id, newId(), {photo});
   await phone.workspace.queueEdit(first);
-  await phone.workspace.queueEdit(chatEdit(patient.id, newId(), {text: 'Like this'}));
-  const closing = phone.write({method: 'POST', path: `${path}/close`, inOrderOf: first.inOrderOf});
+  await phone.workspace.queueEdit(
+    chatEdit(patient.id, newId(), {text: 'Like this'}),
+  );
+  const closing = phone.write({
+    method: 'POST',
+    path: `${path}/close`,
+    inOrderOf: first.inOrderOf,
+  });
   await phone.workspace.queueEdit(followUp(patient.id, 'Passes them'));
   await until(() => phone.unsent().length === 2);
   expect(await chatOf(patient)).toEqual([]);
@@ -88,7 +103,9 @@ test('a message, and closing the consultation, wait for the photo that was sent 
   release();
   await closing;
   expect(await chatOf(patient)).toEqual(['image', 'Like this']);
-  expect(await therapist.list('/consultations')).toMatchObject([{status: 'closed'}]);
+  expect(await therapist.list('/consultations')).toMatchObject([
+    {status: 'closed'},
+  ]);
 });
 
 test('an urgent edit goes first, but not before one that changes the same thing', async () => {
@@ -101,7 +118,11 @@ test('an urgent edit goes first, but not before one that changes the same thing'
     isUrgent,
   });
   await phone.workspace.queueEdit(followUp(id, 'Routine'));
-  for (const edit of [care('first', true), care('second'), care('third', true)]) {
+  for (const edit of [
+    care('first', true),
+    care('second'),
+    care('third', true),
+  ]) {
     await phone.workspace.queueEdit(edit);
   }
   await phone.workspace.refresh();
@@ -137,7 +158,10 @@ test('a full disk does not stop saved edits from being sent', async () => {
 test('an app that is too old for its server says so, and its edits go once it is updated', async () => {
   const {therapist, phone, id, path} = await bench.caseload();
   phone.network = (url, options) =>
-    fetch(url, {...options, headers: {...options.headers, 'app-protocol': '0'}});
+    fetch(url, {
+      ...options,
+      headers: {...options.headers, 'app-protocol': '0'},
+    });
   await phone.workspace.queueEdit(followUp(id, 'Kept'));
   await phone.workspace.wake();
   expect(phone.state.status).toMatchObject({isAppTooOld: true, isFresh: false});

@@ -48,11 +48,14 @@ function createKeys(vault) {
       ]);
       return keys[0].key;
     },
-    drop: (isDropped) => change((all) => all.filter((each) => !isDropped(each))),
+    drop: (isDropped) =>
+      change((all) => all.filter((each) => !isDropped(each))),
     age: (now, isUnderWay) =>
       change((all) =>
         all
-          .map((each) => (isUnderWay(each.key) ? each : {shownAt: now, ...each}))
+          .map((each) =>
+            isUnderWay(each.key) ? each : {shownAt: now, ...each},
+          )
           .filter(({shownAt = now}) => now - shownAt < KEPT_ONCE_SHOWN_MS),
       ),
   };

@@ -20,7 +20,8 @@ async function reminding(options) {
   return {
     phone,
     therapist,
-    remind: () => phone.write({method: 'POST', path: `${path}/reminders`, body}),
+    remind: () =>
+      phone.write({method: 'POST', path: `${path}/reminders`, body}),
     received: async () => (await companion.list('/companion/reminders')).length,
   };
 }
@@ -68,18 +69,29 @@ test('a change of password whose answer is lost is reported as done', async () =
   const {email, password: currentPassword} = therapist.login;
   const password = 'another long password';
   loseAnswers(phone, 1);
-  await phone.write({method: 'PUT', path: '/me/password', body: {currentPassword, password}});
+  await phone.write({
+    method: 'PUT',
+    path: '/me/password',
+    body: {currentPassword, password},
+  });
   await bench.server.guest.post('/auth/sign-in', {email, password});
   expect(phone.status).toBe('signedIn');
 });
 
-test.each([1, 2])('a registration signs in after %i lost answers', async (count) => {
-  const {phone} = await reminding();
-  await phone.client.signOut();
-  const login = {email: `lost-${count}@example.org`, password: 'a long password'};
-  const register = () => phone.client.signIn('/auth/register', login);
-  loseAnswers(phone, count);
-  if (count > 1) await expect(register()).rejects.toMatchObject({code: 'offline'});
-  await register();
-  expect(phone.status).toBe('signedIn');
-});
+test.each([1, 2])(
+  'a registration signs in after %i lost answers',
+  async (count) => {
+    const {phone} = await reminding();
+    await phone.client.signOut();
+    const login = {
+      email: `lost-${count}@example.org`,
+      password: 'a long password',
+    };
+    const register = () => phone.client.signIn('/auth/register', login);
+    loseAnswers(phone, count);
+    if (count > 1)
+      await expect(register()).rejects.toMatchObject({code: 'offline'});
+    await register();
+    expect(phone.status).toBe('signedIn');
+  },
+);

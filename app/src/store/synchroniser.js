@@ -79,7 +79,9 @@ export function createSynchroniser({
   async function writeOnline({isUrgent, changesNothing, ...options}) {
     if (!isUrgent) await waitForTurn(options);
     try {
-      const answer = await (changesNothing ? request : actions.perform)(options);
+      const answer = await (changesNothing ? request : actions.perform)(
+        options,
+      );
       await download();
       return answer;
     } catch (error) {

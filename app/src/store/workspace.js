@@ -24,7 +24,12 @@ import {createSynchroniser} from './synchroniser';
 export async function openWorkspace({device, session, vaults, onRevoked}) {
   const {account, token} = session;
   const server = {...device, origin: device.serverAddress(), token};
-  const requester = createRequester({...server, onReachable, onRevoked, onAppTooOld});
+  const requester = createRequester({
+    ...server,
+    onReachable,
+    onRevoked,
+    onAppTooOld,
+  });
   const socket = createSocket(server);
   const store = createStore(
     {
@@ -38,7 +43,12 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   const replica = createReplica({store, vaults, request, clock});
   const outbox = createOutbox({store, vault: vaults.edits});
   const drafts = createDrafts(vaults.edits);
-  const actions = createOnlineActions({store, vault: vaults.edits, request, now: clock.now});
+  const actions = createOnlineActions({
+    store,
+    vault: vaults.edits,
+    request,
+    now: clock.now,
+  });
   const synchroniser = createSynchroniser({
     actions,
     outbox,

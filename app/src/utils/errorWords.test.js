@@ -6,7 +6,10 @@ test.each([
   ['items.0.freqHz', 'Frequency: Not right.'],
   ['sites.2', 'Sites: Not right.'],
 ])('an error of %s names its field in words', (path, words) => {
-  const error = {message: `${path}: Not right.`, fields: {[path]: 'Not right.'}};
+  const error = {
+    message: `${path}: Not right.`,
+    fields: {[path]: 'Not right.'},
+  };
   expect(inPlainWords(error).message).toBe(words);
 });
 

@@ -115,10 +115,18 @@ test('a position that arrives late does not replace a newer one', async () => {
   const playedAt = '2020-01-01T00:00:00Z';
   await therapist.put(path, {lessonIndex: 0, positionSec: 200});
   await therapist.put(path, {lessonIndex: 0, positionSec: 30, playedAt});
-  const saved = await therapist.put(path, {lessonIndex: 1, positionSec: 9, playedAt});
+  const saved = await therapist.put(path, {
+    lessonIndex: 1,
+    positionSec: 9,
+    playedAt,
+  });
   assert.deepEqual([saved.lessonIndex, saved.positions], [0, {0: 200, 1: 9}]);
 
-  await therapist.put(path, {lessonIndex: 0, positionSec: 5, playedAt: '2100-01-01T00:00:00Z'});
+  await therapist.put(path, {
+    lessonIndex: 0,
+    positionSec: 5,
+    playedAt: '2100-01-01T00:00:00Z',
+  });
   const later = await therapist.put(path, {lessonIndex: 0, positionSec: 6});
   assert.equal(later.positionSec, 6);
 });

@@ -146,5 +146,11 @@ export const callEvents = {
   'call-answer': duringCall(callAnswerSchema, answer),
   ice: duringCall(iceSchema, relayCandidate),
   'call-alive': duringCall(callSchema, keepAlive),
-  'call-end': {role: PARTIES, owns: 'calls', idField: 'callId', data: callEndSchema, handle: async (ctx) => presentCall(await end(ctx, ctx.record))},
+  'call-end': {
+    role: PARTIES,
+    owns: 'calls',
+    idField: 'callId',
+    data: callEndSchema,
+    handle: async (ctx) => presentCall(await end(ctx, ctx.record)),
+  },
 };

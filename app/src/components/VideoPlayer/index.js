@@ -75,7 +75,14 @@ export default function VideoPlayer(props) {
           onRetry={isOnline && (() => setFailed(false))}
         />
       ) : (
-        !isInCall && <Attempt key={props.url} onFailure={setFailed} {...props} autoPlay={props.autoPlay && !wasInterrupted} />
+        !isInCall && (
+          <Attempt
+            key={props.url}
+            onFailure={setFailed}
+            {...props}
+            autoPlay={props.autoPlay && !wasInterrupted}
+          />
+        )
       )}
     </View>
   );

@@ -11,5 +11,5 @@ export * from './useImageSource';
 export * from './useStableCallback';
 export * from './usePagedRows';
 export {PauseRedraws} from './PauseRedraws';
-export {useReadAhead, useReadAheadOf} from './useReadAhead';
+export {useReadAhead} from './useReadAhead';
 export {useNextPage} from './useNextPage';

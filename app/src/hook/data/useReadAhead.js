@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useWorkspace} from './DataProvider';
 
 // Rows that only scroll past are not read.
@@ -19,15 +19,4 @@ export function useReadAhead(...kinds) {
     {viewabilityConfig: WHEN_SETTLED, onViewableItemsChanged},
   ]);
   return {viewabilityConfigCallbackPairs: pairs};
-}
-
-/** The same for these items, once they have stayed as they are for a moment. */
-export function useReadAheadOf(items, kind) {
-  const {loadDetail} = useWorkspace();
-  useEffect(() => {
-    const read = () =>
-      items.forEach(({patient}) => loadDetail(kind, patient.id));
-    const timer = setTimeout(read, WHEN_SETTLED.minimumViewTime);
-    return () => clearTimeout(timer);
-  }, [items, kind, loadDetail]);
 }

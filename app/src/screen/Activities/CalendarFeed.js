@@ -72,13 +72,14 @@ export default function CalendarFeed() {
     loading: isLoading && change === method,
     disabled: !isOnline,
     async onPress() {
-      const question = {
-        title: t(`feed.${name}Title`),
-        message: t('feed.oldStops'),
-        confirmTitle: t(`feed.${name}`),
-        destructive: true,
-      };
-      if (path && !(await confirm(question))) return;
+      const ask = () =>
+        confirm({
+          title: t(`feed.${name}Title`),
+          message: t('feed.oldStops'),
+          confirmTitle: t(`feed.${name}`),
+          destructive: true,
+        });
+      if (path && !(await ask())) return;
       const answer = await changeFeed(method);
       if (answer.error) toast(answer.error.message, {tone: 'danger'});
     },

@@ -26,7 +26,8 @@ export default function CallAgent() {
         callId,
         patientId,
         send: request,
-        queueEnding: (ending) => queueEdit({label: t('call.unsentLabel'), ...hangUpEdit(ending)}),
+        queueEnding: (ending) =>
+          queueEdit({label: t('call.unsentLabel'), ...hangUpEdit(ending)}),
         loadIceServers: async (id) =>
           (await relayAccess(id).unwrap()).iceServers,
         onChange(next) {

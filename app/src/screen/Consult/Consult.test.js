@@ -163,7 +163,10 @@ test('a first message that cannot get through shows in the inbox, outlasts a res
   restoreNetwork();
   await setOffline(false);
   await waitFor(async () =>
-    expect(await bodiesFor(patient.companion)).toEqual(['Use 20 mA', 'Sorry, I meant 10 mA']),
+    expect(await bodiesFor(patient.companion)).toEqual([
+      'Use 20 mA',
+      'Sorry, I meant 10 mA',
+    ]),
   );
 });
 

@@ -31,10 +31,7 @@ export default function Consult({navigation}) {
   const {live} = useSocket();
 
   const sections = useMemo(() => {
-    const [requests, others] = partition(
-      conversations,
-      isRequest,
-    );
+    const [requests, others] = partition(conversations, isRequest);
     return [
       {
         title: t('inbox.requests'),

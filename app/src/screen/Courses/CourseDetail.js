@@ -85,7 +85,10 @@ function Lessons({course, navigation, onChoose}) {
             {...{lessons, progress}}
             index={each}
             isOpen={each === index}
-            onPress={() => {choose({index: each, plays: true}); onChoose();}}
+            onPress={() => {
+              choose({index: each, plays: true});
+              onChoose();
+            }}
           />
         ))}
       </Section>
@@ -125,7 +128,12 @@ export default function CourseDetail({navigation, route}) {
       scrollRef={scrollRef}
     >
       {course && (
-        <Lessons key={course.id} course={course} navigation={navigation} onChoose={showPlayer} />
+        <Lessons
+          key={course.id}
+          course={course}
+          navigation={navigation}
+          onChoose={showPlayer}
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useRoute} from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {
@@ -13,7 +12,6 @@ import {
   useToast,
 } from '../../components';
 import {
-  newId,
   useDraftForm,
   useIsOnline,
   useRecord,
@@ -81,7 +79,6 @@ function SendReminder({patient}) {
   const reminders = useRecord('patientReminders', patient.id);
   const blockedReason = useBlockedReason(patient);
   const [sendReminder] = useSendReminderMutation();
-  const attempt = useRef(null);
   const blank = blankReminder(useToday(patient.timeZone));
   const {form, clearDraft} = useDraftForm(`reminder ${patient.id}`, {
     resolver: zodResolver(reminderFormSchema(patient.timeZone)),
@@ -89,12 +86,7 @@ function SendReminder({patient}) {
   });
 
   async function send(body) {
-    // If only the answer was lost, sending the same again must not remind twice.
-    if (!isEqual(attempt.current?.body, body)) {
-      attempt.current = {patientId: patient.id, idempotencyKey: newId(), body};
-    }
-    const {status} = await sendReminder(attempt.current).unwrap();
-    attempt.current = null;
+    const {status} = await sendReminder({patientId: patient.id, body}).unwrap();
     form.reset(blank);
     clearDraft();
     setView('status');

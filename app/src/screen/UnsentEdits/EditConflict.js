@@ -16,6 +16,7 @@ const FREE_TEXT_FIELDS = [
   'contraindications',
   'notes',
   'feedback',
+  'reflection',
 ];
 
 const canMerge = (field, mine, theirs) =>

@@ -24,7 +24,14 @@ const CONNECT_SECONDS = 30;
 export default class CallSession {
   link = new PeerLink();
 
-  constructor({callId, patientId, send, queueEnding, loadIceServers, onChange}) {
+  constructor({
+    callId,
+    patientId,
+    send,
+    queueEnding,
+    loadIceServers,
+    onChange,
+  }) {
     Object.assign(this, {callId, send, queueEnding, loadIceServers, onChange});
     this.view = {patientId, isMuted: false, isCameraOff: false};
   }
@@ -188,7 +195,9 @@ export default class CallSession {
     const {connectedAt} = this.view;
     const report = {
       reason: isRefusal ? 'declined' : reason,
-      seconds: connectedAt && Math.max(0, Math.round((Date.now() - connectedAt) / 1000)),
+      seconds:
+        connectedAt &&
+        Math.max(0, Math.round((Date.now() - connectedAt) / 1000)),
     };
     // The frame keeps its order with the offer. The edit outlasts a dead socket and a kill.
     this.signalIfPossible('call-end', report);

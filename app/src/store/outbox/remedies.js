@@ -1,7 +1,8 @@
 // What can be done about a refused edit, besides discarding it.
 
 // States of a record or account that can pass, after which the same request is accepted.
-const PASSING = /^(unverified|discharged|not-linked|consultation-requested|too-many.*)$/;
+const PASSING =
+  /^(unverified|discharged|not-linked|consultation-requested|too-many.*)$/;
 const FINAL = ['unreadable', 'entered-in-error'];
 
 /** Any other refusal would be given again. */

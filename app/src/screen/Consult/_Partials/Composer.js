@@ -60,7 +60,12 @@ export default function Composer({patientId, note, disabled, onSend}) {
         </Text>
       )}
       <View style={styles.line}>
-        <IconButton icon="image-plus-outline" label={t('chat.attach')} disabled={disabled} onPress={() => pickPhoto(sendPhoto)} />
+        <IconButton
+          icon="image-plus-outline"
+          label={t('chat.attach')}
+          disabled={disabled}
+          onPress={() => pickPhoto(sendPhoto)}
+        />
         <View style={[inputs.box, styles.box]}>
           {/* An unseen copy of the text makes the box grow with it. */}
           <Text aria-hidden style={[styles.text, styles.unseen]}>

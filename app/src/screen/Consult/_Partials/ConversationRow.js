@@ -13,7 +13,12 @@ import {previewText} from './wording';
 const STATUS_TONES = {open: 'success', expired: 'warning', declined: 'muted'};
 
 export const lastActivity = ({consultation, lastMessage, queued}) =>
-  max([queued?.[0].sentAt, lastMessage?.sentAt, consultation?.openedAt, consultation?.requestedAt]);
+  max([
+    queued?.[0].sentAt,
+    lastMessage?.sentAt,
+    consultation?.openedAt,
+    consultation?.requestedAt,
+  ]);
 
 function ConversationRow({conversation}) {
   const {t} = useTranslation('consult');
@@ -41,8 +46,12 @@ function ConversationRow({conversation}) {
           <Text variant="strong" numberOfLines={1} style={layout.shrink}>
             {name}
           </Text>
-          {tone && <Badge label={t(`status.${consultation.status}`)} tone={tone} />}
-{queued?.unsent && <Badge label={t(`chat.delivery.${queued.unsent}`)} tone="warning" />}
+          {tone && (
+            <Badge label={t(`status.${consultation.status}`)} tone={tone} />
+          )}
+          {queued?.unsent && (
+            <Badge label={t(`chat.delivery.${queued.unsent}`)} tone="warning" />
+          )}
         </View>
         <Text variant="caption" tone={unread ? 'info' : 'muted'}>
           {when}

@@ -77,9 +77,7 @@ export default function Thread({patient, conversation, note, disabled}) {
 
   const lines = useMemo(() => {
     const stored = new Set(messages.map(({id}) => id));
-    const unstored = (queued ?? []).filter(
-      ({id}) => !stored.has(id),
-    );
+    const unstored = (queued ?? []).filter(({id}) => !stored.has(id));
     return [...unstored, ...messages].map(forGiftedChat);
   }, [messages, queued]);
 
@@ -91,7 +89,11 @@ export default function Thread({patient, conversation, note, disabled}) {
   // Only the library's list: its whole chat mounts a second keyboard provider, which breaks the first on Android.
   return (
     <GestureHandlerRootView style={styles.frame}>
-      <KeyboardAvoidingView automaticOffset behavior="translate-with-padding" style={layout.fill}>
+      <KeyboardAvoidingView
+        automaticOffset
+        behavior="translate-with-padding"
+        style={layout.fill}
+      >
         <View style={styles.ground}>
           <MessagesContainer
             user={ME}
@@ -118,7 +120,12 @@ export default function Thread({patient, conversation, note, disabled}) {
           />
           <Missing history={history} isBlank={lines.length === 0} />
         </View>
-        <Composer patientId={patient.id} note={note} disabled={disabled} onSend={sendAndShow} />
+        <Composer
+          patientId={patient.id}
+          note={note}
+          disabled={disabled}
+          onSend={sendAndShow}
+        />
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );

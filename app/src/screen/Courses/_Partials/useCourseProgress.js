@@ -17,9 +17,11 @@ export default function useCourseProgress({id, title, lessons}) {
       method: 'PUT',
       path: `/courses/${id}/progress`,
       body: {...position, playedAt: nowInstant()},
-isDisposable: true,
+      isDisposable: true,
       // Reaching the end is never replaced by a replay, as it marks the lesson watched.
-      supersedes: positionSec < lessons[lessonIndex].seconds && `position/${id}/${lessonIndex}`,
+      supersedes:
+        positionSec < lessons[lessonIndex].seconds &&
+        `position/${id}/${lessonIndex}`,
       shows: [
         {
           kind: 'courseProgress',

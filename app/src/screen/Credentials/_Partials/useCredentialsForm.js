@@ -61,7 +61,10 @@ export default function useCredentialsForm(account, onSaved) {
       account.status === 'verified' && needsNewReview(account, values);
     if (losesStatus && !(await acceptsNewReview())) return;
     const licencePhotoUrl = await uploaded(values.licencePhotoUrl);
-    const saved = await submitCredentials({...values, licencePhotoUrl}).unwrap();
+    const saved = await submitCredentials({
+      ...values,
+      licencePhotoUrl,
+    }).unwrap();
     await clearDraft();
     onSaved(saved);
   }

@@ -64,6 +64,8 @@ export default function InviteCode({patient, navigation}) {
     if (outcome === 'failed') toast(t('invite.shareFailed'), {tone: 'danger'});
   }
 
+  // The code may have been made, and then shows as soon as it is downloaded.
+  const isUnanswered = error?.code === 'unanswered';
   const footer = (
     <>
       {invite && (
@@ -87,12 +89,15 @@ export default function InviteCode({patient, navigation}) {
     <Screen padded title={t('invite.title')} footer={footer}>
       {invite && <CodeCard invite={invite} name={name} />}
       {!invite && isLoading && <Loading />}
-      {error && (
+      {error && !isUnanswered && (
         <Banner
           tone="danger"
           title={t('invite.failed')}
           message={error.message}
         />
+      )}
+      {isUnanswered && !invite && (
+        <Banner tone="warning" message={error.message} />
       )}
       {invite && <Text>{t('invite.howTo')}</Text>}
       {!invite && !isLoading && !linkedAppUserId && (

@@ -1,7 +1,7 @@
 import {memo, useMemo, useState} from 'react';
 import {searchCases} from '#domain/patients/caseload.js';
 import {List} from '../../../components/basics';
-import {useReadAhead, useReadAheadOf, useRefresh} from '../../../hook/data';
+import {useReadAhead, useRefresh} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {renderCase} from './PatientRow';
 import {sectionsOf} from './sections';
@@ -9,8 +9,7 @@ import {sectionsOf} from './sections';
 // It counts the section's heading.
 const ROWS_IN_VIEW = 9;
 
-// Rows keep their place and change their words, which costs less than making new ones.
-const placeOf = (_item, index) => String(index);
+const keyOfCase = ({patient}) => patient.id;
 
 /** Until it is scrolled, the list holds only a screenful. After that, a new search starts a new list, at the top. */
 function useScreenful(query) {
@@ -30,13 +29,6 @@ function SearchResults({cases, query}) {
     [cases, query, t],
   );
   const readAhead = useReadAhead('patientSessions');
-  // The list does not tell of a row that only changed its patient.
-  useReadAheadOf(
-    sections
-      .flatMap(({data}) => data.slice(0, ROWS_IN_VIEW))
-      .slice(0, ROWS_IN_VIEW),
-    'patientSessions',
-  );
 
   return (
     <List
@@ -45,7 +37,7 @@ function SearchResults({cases, query}) {
       {...screenful}
       {...readAhead}
       sections={sections}
-      keyExtractor={placeOf}
+      keyExtractor={keyOfCase}
       renderItem={renderCase}
       keyboardDismissMode="on-drag"
       onRefresh={onRefresh}

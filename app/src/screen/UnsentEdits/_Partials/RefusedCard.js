@@ -1,13 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {layout} from '../../../assets/styles';
-import {
-  Button,
-  Card,
-  Text,
-  useConfirm,
-  useToast,
-} from '../../../components';
+import {Button, Card, Text, useConfirm, useToast} from '../../../components';
 import {useRecord, useRefusedEditActions} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {canFix, canRetry} from '../../../store/outbox/remedies';

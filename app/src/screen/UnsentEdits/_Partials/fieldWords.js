@@ -3,14 +3,13 @@ import isEmpty from 'lodash/isEmpty';
 import {amountWords} from '#domain/follow-ups/measurements.js';
 import {formatMoney} from '#domain/money.js';
 import {fieldName} from '../../../utils/errorWords';
-import {
-  formatDate,
-  formatDateTime,
-} from '../../../utils/format';
+import {formatDate, formatDateTime} from '../../../utils/format';
 import {nameOf, summaryOf} from '../../../utils/planWords';
 
-const NOT_TYPED = /^(id|url|base|kind|reading|continues|lineage|.*(Id|Ids|Url))$/;
-const FREE_TEXT = /^(notes?|findings|feedback|body|diagnosis|contraindications)$/;
+const NOT_TYPED =
+  /^(id|url|base|kind|at|decidedAt|reading|continues|lineage|.*(Id|Ids|Url))$/;
+const FREE_TEXT =
+  /^(notes?|findings|feedback|body|diagnosis|contraindications|reflection)$/;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
@@ -32,7 +31,9 @@ const WORDINGS = {
 };
 
 const isBlank = (value) =>
-  value == null || value === '' || (typeof value === 'object' && isEmpty(value));
+  value == null ||
+  value === '' ||
+  (typeof value === 'object' && isEmpty(value));
 
 const typedIn = (fields) =>
   Object.entries(fields).filter(
