@@ -67,6 +67,14 @@ test('a photo that could only be decoded whole is refused if that takes too much
   assert.match(await refusalOf(small), /^413 .*not progressive/);
 });
 
+test('a photo that is costly to decode is stored, or refused if it is cut short', async () => {
+  const large = await canvas(3000, 3000)
+    .jpeg({progressive: true, chromaSubsampling: '4:4:4'})
+    .toBuffer();
+  assert.equal((await describe(await therapist.upload(large))).width, 2560);
+  assert.match(await refusalOf(large.subarray(0, large.length / 2)), /^422 .*whole/);
+});
+
 test('a licence photo opens for its owner and reviewers only', async () => {
   const owner = await server.pendingTherapist();
   const {licencePhotoUrl} = await owner.get('/me');
