@@ -55,23 +55,3 @@ export async function page(
     next: rows.length > limit ? encodeCursor(by.map(valueOf)) : null,
   };
 }
-
-const LARGE_ITEMS_AT_ONCE = 4;
-const FULL_PAGE_BYTES = 2_000_000;
-
-/** Wraps the handler of a list whose items can be 1 MB each, so that a page ends early. */
-export const inBoundedPages = (list) => async (ctx) => {
-  const {query} = ctx;
-  const items = [];
-  let next = query.cursor;
-  let bytes = 0;
-  do {
-    const limit = Math.min(LARGE_ITEMS_AT_ONCE, query.limit - items.length);
-    ctx.query = {...query, limit, cursor: next};
-    const part = await list(ctx);
-    items.push(...part.items);
-    bytes += JSON.stringify(part.items).length;
-    next = part.next;
-  } while (next && items.length < query.limit && bytes < FULL_PAGE_BYTES);
-  return {items, next};
-};

@@ -72,7 +72,10 @@ test('a photo that is costly to decode is stored, or refused if it is cut short'
     .jpeg({progressive: true, chromaSubsampling: '4:4:4'})
     .toBuffer();
   assert.equal((await describe(await therapist.upload(large))).width, 2560);
-  assert.match(await refusalOf(large.subarray(0, large.length / 2)), /^422 .*whole/);
+  assert.match(
+    await refusalOf(large.subarray(0, large.length / 2)),
+    /^422 .*whole/,
+  );
 });
 
 test('a licence photo opens for its owner and reviewers only', async () => {

@@ -29,7 +29,8 @@ function bytesToDecode({format, width, height, channels, depth, ...kind}) {
     const samples = kind.chromaSubsampling === '4:2:0' ? 1.5 : channels;
     return kind.isProgressive ? pixels * samples * 2 : pixels / 2;
   }
-  const lines = Math.min(height, LINES_HELD) + (kind.isProgressive ? height : 0);
+  const lines =
+    Math.min(height, LINES_HELD) + (kind.isProgressive ? height : 0);
   return width * lines * channels * (depth === 'uchar' ? 1 : 2);
 }
 
