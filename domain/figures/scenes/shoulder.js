@@ -151,10 +151,10 @@ export default {
   },
   'isometric-external-rotation': {
     ...rotating,
-    view: [122, 14],
+    view: [106, 16],
     props: [sideWall(27, [-10, 42])],
     from: {...standing, arm: elbowIn(4)},
-    arrows: [push('hand', [4, -11], 190)],
+    arrows: [push('hand', [16, 0], 176)],
   },
   'band-external-rotation': {
     ...rotating,
