@@ -105,9 +105,10 @@ test("the patient's app gets each picture as an SVG", async () => {
     {electrodes},
   ]) {
     const {headers, body} = await companion.send('GET', pictureUrlOf(item));
-    assert.match(headers['content-type'], /^image\/svg\+xml/);
-    assert.match(String(body), /^<svg xmlns.*<path d="M.*<\/svg>$/);
-    pictures.push(String(body));
+    const svg = Buffer.from(body).toString();
+    assert.match(headers.get('content-type'), /^image\/svg\+xml/);
+    assert.match(svg, /^<svg xmlns.*<path d="M.*<\/svg>$/);
+    pictures.push(svg);
   }
   assert.equal(new Set(pictures).size, 4);
 });
