@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: colors.surface,
     overflow: 'hidden',
+    pointerEvents: 'none',
   },
   panel: {flex: 1, height: '100%'},
   whole: {width: '100%', height: '100%'},

@@ -1,9 +1,16 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Icon, IconButton, Tappable, Text} from '../../../components';
 import Figure from '../../../components/Figure';
 import {useTranslation} from '../../../hook/useTranslation';
+
+// Drawn after its card, in slices that a scroll can interrupt.
+const Picture = memo(({exercise}) => {
+  const isDrawn = useDeferredValue(true, false);
+  if (!isDrawn) return <View style={styles.picture} />;
+  return <Figure item={exercise} style={styles.picture} />;
+});
 
 function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
   const {t} = useTranslation('exercises');
@@ -17,7 +24,7 @@ function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
         onPress={() => onToggle(exercise.id)}
         style={layout.fill}
       >
-        <Figure item={exercise} style={styles.picture} />
+        <Picture exercise={exercise} />
         <View style={[styles.footer, isTicked && styles.tickedFooter]}>
           <Icon
             name={isTicked ? 'check-circle' : 'checkbox-blank-circle-outline'}
@@ -56,7 +63,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   ticked: {borderColor: colors.selected},
-  picture: {width: '100%', height: sizes.ring, borderRadius: 0},
+  picture: {
+    width: '100%',
+    height: sizes.ring,
+    borderRadius: 0,
+    backgroundColor: colors.surface,
+  },
   footer: {
     flexGrow: 1,
     flexDirection: 'row',
