@@ -13,9 +13,11 @@ const UNCOMPILED = [
   '@reduxjs',
   '@expo',
   'immer',
+  'p-limit',
   'react-redux',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
 ];
 
 const runningAs = (platform) => ({

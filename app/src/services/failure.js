@@ -6,3 +6,9 @@ export const failure = (code, status = 0) => ({
   code,
   message: i18next.t(`offline:failures.${code}`),
 });
+
+const NOT_A_VERDICT = [401, 408, 426, 429];
+
+/** Whether the server has judged the request itself, so that sending it again would change nothing. */
+export const isVerdict = ({status}) =>
+  status >= 400 && status < 500 && !NOT_A_VERDICT.includes(status);

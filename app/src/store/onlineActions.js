@@ -1,5 +1,5 @@
 import {v5} from 'uuid';
-import {failure} from '../services/failure';
+import {failure, isVerdict} from '../services/failure';
 import {newId} from '../utils/newId';
 import {statusChanged} from './status';
 
@@ -16,7 +16,14 @@ const digestOf = ({method, path, body}) =>
 
 const recordOf = ({path}) => path.split('/', 3).join('/');
 
-const isAnswer = ({status}) => status >= 400 && status < 500;
+/** After a release, a hold that had gone unanswered is a new hold. Two reminders leave each other alone. */
+const mayUndo = (later, earlier) =>
+  recordOf(later) === recordOf(earlier) &&
+  !(
+    later.method === 'POST' &&
+    earlier.method === 'POST' &&
+    later.path === earlier.path
+  );
 
 /** The keys of actions that have had no answer. They outlast a restart, if the disk allows. */
 function createKeys(vault) {
@@ -41,7 +48,8 @@ function createKeys(vault) {
       const keys = await change((all) => [
         {
           digest,
-          record: recordOf(options),
+          method: options.method,
+          path: options.path,
           key: all.find((each) => each.digest === digest)?.key ?? newId(),
         },
         ...all.filter((each) => each.digest !== digest),
@@ -66,7 +74,9 @@ export function createOnlineActions({store, vault, request, now}) {
   const keys = createKeys(vault);
   const underWay = new Set();
   const givingUp = new Set();
+  let isStopped = false;
 
+  const stopWaiting = () => givingUp.forEach((giveUp) => giveUp());
   const tell = () =>
     store.dispatch(statusChanged({isAwaitingAnswer: givingUp.size > 0}));
 
@@ -106,14 +116,15 @@ export function createOnlineActions({store, vault, request, now}) {
     underWay.add(idempotencyKey);
     try {
       const answer = await send().catch((error) => {
-        if (error.code !== 'offline' || !wasOnline) throw error;
+        if (error.code !== 'offline' || !wasOnline || isStopped) throw error;
         return untilAnswered(send);
       });
-      // After a release, a hold that had gone unanswered is a new hold.
-      await keys.drop(({record}) => record === recordOf(options));
+      await keys.drop(
+        (each) => each.key === idempotencyKey || mayUndo(options, each),
+      );
       return answer;
     } catch (error) {
-      if (isAnswer(error)) await keys.drop(({key}) => key === idempotencyKey);
+      if (isVerdict(error)) await keys.drop(({key}) => key === idempotencyKey);
       throw error;
     } finally {
       underWay.delete(idempotencyKey);
@@ -122,7 +133,11 @@ export function createOnlineActions({store, vault, request, now}) {
 
   return {
     perform,
-    stopWaiting: () => givingUp.forEach((giveUp) => giveUp()),
+    stopWaiting,
+    stop() {
+      isStopped = true;
+      stopWaiting();
+    },
     noteDownload: () => keys.age(now(), (key) => underWay.has(key)),
   };
 }

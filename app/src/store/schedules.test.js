@@ -1,111 +1,35 @@
 // The real store against the real server, through every kind of fault. SCHEDULES=1000 runs more.
 import fc from 'fast-check';
-import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
-import union from 'lodash/union';
+import {patientOnPlan} from '../../../server/features/sessions/testing/story';
 import {storeBench} from './testing/bench';
-import {followUp, newPatient, profileEdit} from './testing/edits';
+import {until} from './testing/phone';
+import {DOINGS} from './testing/schedules/doings';
+import {FAULTS, heal, TROUBLE, wordsOf} from './testing/schedules/faults';
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 25);
 const SEED = Number(process.env.SCHEDULES_SEED ?? 20270106);
+const TODAY = '2027-03-10';
+const NOW = `${TODAY}T12:00:00.000Z`;
 const FIELDS = ['notes', 'diagnosis'];
+const STEPS = {...DOINGS, ...TROUBLE};
+const WEIGHTS = {
+  edit: 6,
+  chat: 6,
+  troubleAhead: 7,
+  wake: 6,
+  followUp: 3,
+  remind: 3,
+  remindAgain: 2,
+  reportPain: 2,
+  endStalls: 2,
+};
+// The therapist goes on while these wait for the network.
+const UNAWAITED = ['wake', 'remind', 'remindAgain'];
+
 const bench = storeBench();
+beforeAll(() => bench.server.clock(NOW));
 
-const wordsOf = (text) => text.split(' ').filter(Boolean);
-const noNetwork = () => Promise.reject(new TypeError('No network.'));
-const serverFault = () =>
-  Response.json({error: {code: 'internal', message: 'Fault.'}}, {status: 500});
-
-const FAULTS = {
-  none: (send) => send(),
-  dropped: noNetwork,
-  answerLost: (send) => send().then(noNetwork),
-  faultBefore: serverFault,
-  faultAfter: (send) => send().then(serverFault),
-  deliveredLate(send, {run}) {
-    run.late.push(send);
-    return noNetwork();
-  },
-  killedAwaitingAnswer: (send, {phone}) =>
-    send().then(() => {
-      phone.kill();
-      return noNetwork();
-    }),
-};
-
-/** What was saved while the app said so must arrive. What it could not save may. */
-async function save(run, phone, edit, words) {
-  await phone.workspace.queueEdit(edit).then(
-    () => run.saved.push(...words),
-    () => {},
-  );
-}
-
-function patientOn(phone, {pick: index}) {
-  const patients = phone.records('patient');
-  return patients[index % patients.length];
-}
-
-const STEPS = {
-  create({run, phone}) {
-    const word = run.newWord();
-    return save(run, phone, newPatient(word), [word]);
-  },
-  edit({run, phone, step}) {
-    const patient = patientOn(phone, step);
-    if (!patient) return;
-    const words = step.fields.map(run.newWord);
-    const changes = {};
-    step.fields.forEach((field, index) => {
-      changes[field] = `${patient[field]} ${words[index]}`.trim();
-      (run.writers[patient.id + field] ??= new Set()).add(phone);
-    });
-    return save(run, phone, profileEdit(patient, changes), words);
-  },
-  followUp({run, phone, step}) {
-    const patient = patientOn(phone, step);
-    const word = run.newWord();
-    return patient && save(run, phone, followUp(patient.id, word), [word]);
-  },
-  troubleAhead({run, phone, step}) {
-    const faults = [...step.faults];
-    phone.network = async (url, options) =>
-      FAULTS[faults.shift() ?? 'none'](
-        () => fetch(url, {...options, signal: undefined}),
-        {run, phone},
-      );
-  },
-  killWhileWriting({phone, step}) {
-    let left = step.pick;
-    phone.beforeStorage = ({method}) => {
-      if (!method.startsWith('get') && left-- === 0) phone.kill();
-    };
-  },
-  goOffline: ({phone}) => phone.cutNetwork(),
-  sync: ({phone}) => phone.workspace.refresh(),
-  restart: ({phone}) => phone.restart(),
-  revoke: ({phone}) => bench.revoke(phone),
-  deliverLate: ({run}) => Promise.all(run.late.splice(0).map((send) => send())),
-  async decide({run, phone}) {
-    const {workspace} = phone;
-    for (const {id, state, error, body, path} of phone.unsent()) {
-      if (state !== 'refused') continue;
-      if (error.code !== 'conflict') {
-        expect(error.status).toBe(500);
-        await workspace.retryEdit(id).catch(() => {});
-        continue;
-      }
-      const merged = mapValues(error.current, (theirs, field) => {
-        // A phone never clashes with itself.
-        expect(run.writers[path.split('/')[2] + field].size).toBe(2);
-        return union(wordsOf(theirs), wordsOf(body[field])).join(' ');
-      });
-      await workspace.resolveConflict(id, merged).catch(() => {});
-    }
-  },
-};
-
-const WEIGHTS = {create: 2, edit: 8, followUp: 4, troubleAhead: 5, sync: 5};
 const steps = fc.array(
   fc.record({
     action: fc.oneof(
@@ -116,16 +40,12 @@ const steps = fc.array(
     ),
     phone: fc.nat(1),
     pick: fc.nat(5),
+    isOther: fc.boolean(),
     fields: fc.subarray(FIELDS, {minLength: 1}),
     faults: fc.array(fc.constantFrom(...Object.keys(FAULTS)), {maxLength: 6}),
   }),
-  {minLength: 8, maxLength: 30, size: 'max'},
+  {minLength: 12, maxLength: 45, size: 'max'},
 );
-
-function heal(phone) {
-  phone.restoreNetwork();
-  phone.beforeStorage = () => {};
-}
 
 const isRunning = (phone) => !phone.isKilled && phone.status === 'signedIn';
 
@@ -144,6 +64,15 @@ async function onRunning(phone, therapist, act) {
   return act();
 }
 
+const aMoment = () => new Promise((resolve) => setTimeout(resolve, 60));
+
+function take(step, run, phone) {
+  const taking = STEPS[step.action]({run, phone, step});
+  if (!UNAWAITED.includes(step.action)) return taking;
+  run.underWay.push(taking);
+  return Promise.race([taking, aMoment()]);
+}
+
 async function settle(run, phone) {
   for (let round = 0; round < 20; round++) {
     const isThrough = await onRunning(phone, run.therapist, () =>
@@ -157,55 +86,97 @@ async function settle(run, phone) {
   throw new Error(`Stranded: ${JSON.stringify(phone.state.outbox)}`);
 }
 
-async function play(schedule) {
-  const {therapist, phone: first} = await bench.caseload();
-  const phones = [first, await bench.phoneOf(therapist)];
+async function begin() {
   let count = 0;
   const run = {
-    therapist,
-    saved: [],
-    late: [],
-    writers: {},
+    ...(await patientOnPlan(bench.server, TODAY)),
+    bench,
+    today: TODAY,
     newWord: () => `w${++count}`,
+    alerts: 0,
+    skews: [0, 0],
+    said: [[], []],
+    writers: {},
+    hadDiskFault: new Set(),
+    saved: [],
+    unconfirmed: [],
+    late: [],
+    stalls: [],
+    underWay: [],
+    faults: [],
   };
+  const phoneOf = (index) =>
+    bench.phoneOf(run.therapist, {now: () => Date.now() + run.skews[index]});
+  return {run, phones: await Promise.all([0, 1].map(phoneOf))};
+}
 
-  for (const step of schedule) {
-    const phone = phones[step.phone];
-    await onRunning(phone, therapist, () =>
-      STEPS[step.action]({run, phone, step}),
-    );
-  }
-  phones.forEach(heal);
-  for (const phone of phones) await settle(run, phone);
-  await STEPS.deliverLate({run});
-
-  const patients = await therapist.list('/patients');
-  const stored = [];
+async function wordsOnServer({therapist, companion}, patients) {
+  const texts = (await companion.list('/companion/reminders')).map(
+    ({text}) => text,
+  );
   for (const {id, name, notes, diagnosis} of patients) {
     const followUps = await therapist.list(`/patients/${id}/follow-ups`);
-    const texts = [
+    texts.push(
       name,
       notes,
       diagnosis,
       ...followUps.map(({findings}) => findings),
-    ];
-    stored.push(...texts.flatMap(wordsOf));
+    );
   }
+  return texts.flatMap(wordsOf);
+}
+
+async function checkServer(run, patients) {
+  const messages = await run.companion.list('/companion/messages');
+  const chat = messages.map(({id}) => id).reverse();
+  const stored = [...(await wordsOnServer(run, patients)), ...chat];
   expect(stored).toEqual(expect.arrayContaining(run.saved));
   expect(stored).toEqual([...new Set(stored)]);
-
-  const profiles = (list) =>
-    new Set(list.map((each) => pick(each, 'id', 'name', FIELDS)));
-  for (const phone of phones) {
-    await settle(run, phone);
-    phone.cutNetwork();
-    await phone.restart();
-    expect(profiles(phone.records('patient'))).toEqual(profiles(patients));
+  for (const said of run.said) {
+    expect(chat.filter((id) => said.includes(id))).toEqual(
+      said.filter((id) => chat.includes(id)),
+    );
   }
 }
 
+async function checkPhone(run, phone, patients) {
+  const profiles = (list) =>
+    new Set(list.map((each) => pick(each, 'id', 'name', FIELDS)));
+  await settle(run, phone);
+  phone.cutNetwork();
+  await phone.restart();
+  expect(profiles(phone.records('patient'))).toEqual(profiles(patients));
+  expect(phone.records('alert')).toHaveLength(run.alerts);
+  expect(phone.state.status.now.slice(0, TODAY.length)).toBe(TODAY);
+}
+
+async function play(schedule) {
+  const {run, phones} = await begin();
+  for (const step of schedule) {
+    const phone = phones[step.phone];
+    await onRunning(phone, run.therapist, () => take(step, run, phone));
+  }
+
+  phones.forEach(heal);
+  let isQuiet = false;
+  const ending = (async () => {
+    await Promise.all(run.underWay);
+    for (const phone of phones) await settle(run, phone);
+  })().finally(() => (isQuiet = true));
+  await Promise.all([
+    ending,
+    until(() => STEPS.endStalls({run, step: {pick: 0}}) || isQuiet),
+  ]);
+  await STEPS.deliverLate({run});
+
+  const patients = await run.therapist.list('/patients');
+  await checkServer(run, patients);
+  for (const phone of phones) await checkPhone(run, phone, patients);
+  expect(run.faults).toEqual([]);
+}
+
 test(
-  `no edit is lost or doubled in ${SCHEDULES} schedules on two phones`,
+  `nothing is lost, doubled or reordered, and no all-clear is false, in ${SCHEDULES} schedules on two phones`,
   () =>
     fc.assert(fc.asyncProperty(steps, play).afterEach(bench.switchOff), {
       seed: SEED,

@@ -101,7 +101,7 @@ export function createSynchroniser({
     stop() {
       stopped = true;
       retry.reset();
-      actions.stopWaiting();
+      actions.stop();
     },
   };
 }

@@ -1,14 +1,7 @@
-const ignore = () => {};
+import pLimit from 'p-limit';
 
 /** Gives `inTurn(task)`, which starts each task after the one before has ended. */
-export function takingTurns() {
-  let last = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(ignore);
-    return result;
-  };
-}
+export const takingTurns = () => pLimit(1);
 
 /** One run at a time. Callers share the next run that begins after their call. */
 export function coalesced(task) {

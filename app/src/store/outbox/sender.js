@@ -1,14 +1,11 @@
-import {failure} from '../../services/failure';
+import {failure, isVerdict} from '../../services/failure';
 import {coalesced} from '../../utils/scheduling';
 
-const NOT_A_VERDICT = [401, 408, 426, 429];
 const MOST_SERVER_FAULTS = 8;
 // More would starve one another on a weak signal, and with one, a stalled photo stops the rest.
 const PHOTOS_AT_ONCE = 2;
 
-const isRefusal = ({status, code}) =>
-  code === 'unreadable' ||
-  (status >= 400 && status < 500 && !NOT_A_VERDICT.includes(status));
+const isRefusal = (error) => error.code === 'unreadable' || isVerdict(error);
 
 const isQuick = (edit) => !edit.photoUrl;
 

@@ -27,6 +27,7 @@ export function createReplica({store, vaults, request, clock}) {
   const unread = new Map();
   let position = {cursor: null, updatedAt: null};
   let isDamaged = false;
+  let pullsAskedFor = 0;
   // A download from the start, over the old copy: `{seen, isRestored}`.
   let renewal = null;
 
@@ -154,6 +155,7 @@ export function createReplica({store, vaults, request, clock}) {
   }
 
   async function pullAll() {
+    const askedBefore = pullsAskedFor;
     try {
       // A shard is written whole, so none may change before it has been read.
       await restoreConversations();
@@ -164,7 +166,8 @@ export function createReplica({store, vaults, request, clock}) {
       throw error;
     }
     receive({updatedAt: position.updatedAt});
-    report({isFresh: true});
+    // An answer that was held up while the app slept says nothing of the present.
+    if (pullsAskedFor === askedBefore) report({isFresh: true});
     reportDamage();
     const isCopyStored = await checkpoint();
     report({isCopyStored});
@@ -203,11 +206,16 @@ export function createReplica({store, vaults, request, clock}) {
     receive({losses: []});
   }
 
+  const pullInTurn = coalesced(pullAll);
+
   return {
     restore,
     restoreConversations,
     loadDetail,
     dismissLosses,
-    pull: coalesced(pullAll),
+    pull() {
+      pullsAskedFor += 1;
+      return pullInTurn();
+    },
   };
 }
