@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {fixtureDatabase, readRecording} from '../../testing/fixtures.js';
+import {SAMPLE_LOGIN} from '../../stand-in/sample/login.js';
+import {fixtureDatabase} from '../../testing/fixtures.js';
 import {startServerProcess} from '../../testing/process.js';
 
 test('the exercises that 0.2.0 remembered keep their dose, and can be saved', async (t) => {
   const database = await fixtureDatabase('0.2.0');
   const server = await startServerProcess({database});
   t.after(() => server.stop().then(database.drop));
-  const therapist = server.as(
-    readRecording('0.2.0', 'answers').readers[0].token,
-  );
+  const {token} = await server.guest.post('/auth/sign-in', SAMPLE_LOGIN);
+  const therapist = server.as(token);
   const exercises = await therapist.list('/exercises');
   assert.ok(exercises.length > 10);
   for (const {sets, reps, uses, isSaved, isSided} of exercises) {
