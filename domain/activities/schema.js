@@ -17,7 +17,7 @@ import {
 } from '../fields.js';
 import {LONGEST_DAYS, earliestStartUnended} from './timing.js';
 
-const LARGEST_CAPACITY = 10_000;
+export const LARGEST_CAPACITY = 10_000;
 
 /** Text that may be left out or cleared, and is then empty. */
 const blankable = (longest) =>

@@ -1,4 +1,5 @@
 import {
+  LARGEST_CAPACITY,
   activityChanges,
   attendanceMarks,
   cancellation,
@@ -79,6 +80,8 @@ export const reviewerRoutes = [
     summary: 'Mark who attended',
     finds: 'activities',
     body: attendanceMarks,
+    // One request marks a whole congress, and a mark has three values.
+    limits: {list: LARGEST_CAPACITY, values: 3 * LARGEST_CAPACITY + 1},
     handle: thenRead(markAttendance),
   },
 ].map((route) => ({...route, role: 'reviewer'}));

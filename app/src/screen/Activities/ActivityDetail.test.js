@@ -113,7 +113,6 @@ test('a sign-up that the server refuses says why', async () => {
   await server.clock(morningIn(10).startsAt);
   await tap('Sign up: Taping');
   expect(await see('Sign-up for this activity has closed.')).toBeOnTheScreen();
-  await server.clock(null);
 });
 
 test('the calendar feed is made, shared, replaced and turned off', async () => {
@@ -157,12 +156,7 @@ test('a move between online platforms names both', async () => {
 test('a phone keeps its own zone when another device signs in from Tokyo', async () => {
   const timeZone = 'Europe/Berlin';
   const therapist = await server.therapist({timeZone});
-  const year = Number(morningIn(0).startsAt.slice(0, 4)) + 2;
-  const activity = await publish({
-    timeZone,
-    startsAt: `${year}-01-15T09:00:00Z`,
-    endsAt: `${year}-01-15T12:00:00Z`,
-  });
+  const activity = await publish({timeZone});
   await openDetail(therapist, activity, {timeZone});
   await see('10:00–13:00');
   await therapist.patch('/me', {timeZone: 'Asia/Tokyo'});
@@ -185,7 +179,6 @@ test('a notice stops asking for an answer once the activity has ended', async ()
   await seeNo('New place');
   await tap('Back');
   await control(/^Academy$/);
-  await server.clock(null);
 });
 
 test('a note goes with the one tap on Sign up, and can be changed later', async () => {

@@ -155,7 +155,6 @@ test('Past and the record hold what was attended', async () => {
   for (const [index, activity] of all.entries()) {
     await activity.mark(therapist, index < 2);
   }
-  await server.clock(null);
   await renderApp(therapist, 'Academy');
   await tap('Mine');
   await see('You have no activities ahead');

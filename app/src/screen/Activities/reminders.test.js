@@ -66,5 +66,4 @@ test('with notifications off, a reminder that rang five minutes ago waits until 
   await restartApp();
   await control(/^Reminders$/);
   await control(/^Academy$/);
-  await server.clock(null);
 });

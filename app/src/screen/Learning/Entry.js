@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import pick from 'lodash/pick';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {yearOf} from '#domain/learning/record.js';
 import {
   ENTRY_DEFAULTS,
@@ -34,17 +34,24 @@ import useLearningEdits from './_Partials/useLearningEdits';
 
 const resolver = zodResolver(entrySchema);
 
-function EntryFields({control, today}) {
+function EntryFields({control, today, evidence}) {
   const {t} = useTranslation('learning');
   const isCramped = useIsCramped();
   const field = (name) => ({control, name, label: t(`entry.fields.${name}`)});
-  const half = !isCramped && layout.fill;
   return (
     <>
       <TextField {...field('title')} />
       <View style={isCramped ? layout.loose : layout.columns}>
-        <DateField {...field('date')} max={today} style={half} />
-        <NumberField {...field('hours')} decimal style={half} />
+        <DateField
+          {...field('date')}
+          max={today}
+          style={!isCramped && styles.date}
+        />
+        <NumberField
+          {...field('hours')}
+          decimal
+          style={!isCramped && layout.fill}
+        />
       </View>
       <SelectField
         {...field('type')}
@@ -54,6 +61,7 @@ function EntryFields({control, today}) {
         }))}
       />
       <TextField {...field('provider')} optional />
+      {evidence}
       <TextField
         {...field('reflection')}
         optional
@@ -140,8 +148,15 @@ export default function LearningEntry({navigation, route}) {
           action={{title: t('form.discard'), onPress: discard}}
         />
       )}
-      <EntryFields control={form.control} today={today} />
-      <EvidenceField control={evidence.form.control} saved={saved} />
+      <EntryFields
+        control={form.control}
+        today={today}
+        evidence={
+          <EvidenceField control={evidence.form.control} saved={saved} />
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({date: {flex: 2}});
