@@ -165,7 +165,10 @@ export async function tour(phone, therapist, inspect) {
 
   async function look(view) {
     await onTop(view).waitFor();
-    await onTop(view).getByLabel('Loading', {exact: true}).first().waitFor({state: 'hidden'});
+    await onTop(view)
+      .getByLabel('Loading', {exact: true})
+      .first()
+      .waitFor({state: 'hidden'});
     await inspect(view);
   }
 

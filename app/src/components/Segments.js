@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.rule,
   },
-  share: {flex: undefined, flexGrow: 1},
+  share: {flex: 0, flexGrow: 1, flexBasis: 'auto'},
   tab: {
     paddingVertical: 0,
     gap: space.xs,

@@ -2,10 +2,12 @@ import {activitiesAhead} from '../../../testing/activities';
 import {
   control,
   fill,
+  loseWrites,
   pickDate,
   pickOption,
   renderApp,
   restartApp,
+  restoreNetwork,
   screen,
   see,
   seeNo,
@@ -43,6 +45,18 @@ test('signs up in one tap, points out a clash, and withdraws after asking', asyn
   await tap('Withdraw');
   await control('Sign up: Taping');
   expect(await taping.roster()).toEqual([]);
+});
+
+test('a sign-up whose answer is lost is reported as the success that it was', async () => {
+  const activity = await publish({title: 'Taping'});
+  await renderApp(await server.therapist(), 'Academy');
+  await control('Sign up: Taping');
+  loseWrites({arrives: true});
+  await tap('Sign up: Taping');
+  await see('No answer yet');
+  restoreNetwork();
+  await see('You are signed up');
+  expect(await activity.roster()).toHaveLength(1);
 });
 
 test('follows the line live, up to a notice that waits until it is seen', async () => {
@@ -163,7 +177,6 @@ test('Past and the record hold what was attended', async () => {
   await see('Did not attend');
   expect(screen.getAllByText('Attended')).toHaveLength(2);
   await tap('My record');
-  await tap('2020');
   await see('5 hours in 2020');
 });
 

@@ -15,6 +15,7 @@ import {
   useCatalogueInfiniteQuery,
   useFoundActivitiesInfiniteQuery,
 } from '../../../services/activities';
+import {fromDeviceClock} from '../../../utils/clock';
 import useCurrentSeating from './useCurrentSeating';
 
 const TYPING_PAUSE_MS = 250;
@@ -65,7 +66,8 @@ function useUpcoming(filter, matches, {isOnline, now, timeZone}) {
   return {
     activities,
     error: isOnline || !currentData ? wanted.error : undefined,
-    loadedAt: shown.fulfilledTimeStamp,
+    loadedAt:
+      shown.fulfilledTimeStamp && fromDeviceClock(shown.fulfilledTimeStamp),
     loading: !wanted.currentData && !wanted.error,
     loadingMore: wanted.isFetchingNextPage,
     onEndReached: isOnline ? nextPage : undefined,

@@ -12,7 +12,7 @@ export default function useMarkSeen() {
 
   return useMemo(() => {
     const post = (edit) =>
-      queueEdit({method: 'POST', ...edit}).catch((error) =>
+      queueEdit({method: 'POST', isDisposable: true, ...edit}).catch((error) =>
         toast(error.message, {tone: 'danger'}),
       );
     return {

@@ -40,6 +40,7 @@ export default function EvidenceField({control, saved}) {
           icon="camera-outline"
           title={t('photos.add')}
           onPress={() => pickPhoto(add)}
+          style={layout.shrink}
         />
       )}
     </View>
