@@ -1,7 +1,7 @@
+import {readFileSync} from 'node:fs';
 import {fireEvent} from '@testing-library/react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {anElectro} from '#domain/plans/testing/items.js';
-import {VIDEO} from '../../../../server/testing/video';
 import {
   control,
   currentScreen,
@@ -18,6 +18,10 @@ import {
 } from '../../../testing';
 import {willPick} from '../../../testing/fakes/imagePicker';
 import {caseloadOn} from '../Plans/testing/caseload';
+
+const VIDEO = readFileSync(
+  require.resolve('../../../../server/stand-in/sample/lesson.mp4'),
+);
 
 const server = withServer();
 
