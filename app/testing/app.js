@@ -1,9 +1,11 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {getTimeZone} from 'react-native-localize';
 import {startServerProcess} from '../../server/testing/process';
 import App from '../App';
 import {createClient} from '../src/store/client';
+import {whenClientStopped} from '../src/store/sharedClient';
 import {thisDevice} from '../src/store/thisDevice';
 import {navigationRef, openScreen} from '../src/utils/navigationRef';
 import {restoreNetwork} from './network';
@@ -18,6 +20,7 @@ export function withServer(options) {
   beforeEach(() => {
     clearAllMockStorages();
     restoreNetwork();
+    AppState.currentState = 'active';
     jest.spyOn(console, 'error');
   });
   afterEach(() => {
@@ -29,7 +32,8 @@ export function withServer(options) {
   return server;
 }
 
-async function signInOnThisPhone({login}) {
+/** Leaves the app signed in, with a first download done, and closed. */
+export async function signInOnThisPhone({login}) {
   const client = createClient(thisDevice());
   await client.start();
   await client.signIn('/auth/sign-in', login);
@@ -61,9 +65,25 @@ export async function renderApp(
   if (route) await open(route, params);
 }
 
+export async function closeApp() {
+  await screen.unmountAsync();
+  await whenClientStopped();
+}
+
+/** Takes the app to the 'background', or back to 'active'. */
+export async function moveAppTo(state) {
+  AppState.currentState = state;
+  const {calls, results} = AppState.addEventListener.mock;
+  const listening = calls.filter(
+    ([event], index) =>
+      event === 'change' && results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => listening.forEach(([, listener]) => listener(state)));
+}
+
 /** Closes the app and starts it again on what it saved. */
 export async function restartApp(route, params) {
-  await screen.unmountAsync();
+  await closeApp();
   await launch();
   if (route) await open(route, params);
 }

@@ -1,12 +1,20 @@
 // The only file that imports notifee. A trigger is {id, at, title, body, route}.
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   EventType,
   TriggerType,
 } from '@notifee/react-native';
+import {onDeviceClock} from '../utils/clock';
+import {isInBackground} from './backgroundFetch';
 
-const CHANNEL_ID = 'reminders';
+const REMINDERS = 'reminders';
+const NOTICES = 'notices';
+// Doze holds back the default for hours, and Android 14 denies exact alarms.
+const ALARM = {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE};
+const CLOSE_ENOUGH_MS = 60_000;
+const STILL_WORTH_RINGING_MS = 12 * 3_600_000;
 
 const permissionIn = ({authorizationStatus}) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'allowed' : 'off';
@@ -25,28 +33,44 @@ function inTurn(change) {
   return lastChange;
 }
 
+const openChannel = (id, name) =>
+  notifee.createChannel({id, name, importance: AndroidImportance.HIGH});
+
+const notificationOf = (trigger, channelId) => ({
+  id: trigger.id,
+  title: trigger.title,
+  body: trigger.body,
+  data: {trigger: JSON.stringify(trigger)},
+  android: {channelId, smallIcon: 'app_mark', pressAction: {id: 'default'}},
+  ios: {sound: 'default'},
+});
+
 async function addTrigger(trigger) {
-  const {id, at, title, body} = trigger;
-  const timestamp = Date.parse(at);
+  const timestamp = onDeviceClock(trigger.at);
   // Notifee throws on a time that passed while earlier triggers were being added.
   if (timestamp <= Date.now()) return;
-  await notifee.createTriggerNotification(
-    {
-      id,
-      title,
-      body,
-      data: {trigger: JSON.stringify(trigger)},
-      android: {
-        channelId: CHANNEL_ID,
-        smallIcon: 'app_mark',
-        pressAction: {id: 'default'},
-      },
-      ios: {sound: 'default'},
-    },
-    // No exact alarm is asked for: Android 14 denies those by default.
-    {type: TriggerType.TIMESTAMP, timestamp},
+  await notifee.createTriggerNotification(notificationOf(trigger, REMINDERS), {
+    type: TriggerType.TIMESTAMP,
+    timestamp,
+    alarmManager: ALARM,
+  });
+}
+
+// An alarm may be late. Cancelled as past while nobody is looking, it would never be heard.
+async function ringIfLate({notification, trigger}) {
+  const lateness = Date.now() - Number(trigger.timestamp);
+  if (lateness < 0 || lateness > STILL_WORTH_RINGING_MS) return;
+  await notifee.displayNotification(
+    notificationOf(JSON.parse(notification.data.trigger), REMINDERS),
   );
 }
+
+// The device's clock may have been set since.
+const isOnTime = ({trigger}, {at}) =>
+  Math.abs(Number(trigger.timestamp) - onDeviceClock(at)) < CLOSE_ENOUGH_MS;
+
+// A force-stop clears Android's alarms and not notifee's list, so each start sets them anew.
+let isListTrusted = false;
 
 /** Makes the pending triggers equal `triggers`, touching only what differs. */
 export const setTriggers = (triggers, channelName) =>
@@ -55,19 +79,31 @@ export const setTriggers = (triggers, channelName) =>
       triggers.map((trigger) => [JSON.stringify(trigger), trigger]),
     );
     const outdated = [];
-    for (const {notification} of await notifee.getTriggerNotifications()) {
-      const isWanted = missing.delete(notification.data?.trigger);
-      if (!isWanted) outdated.push(notification.id);
+    for (const pending of await notifee.getTriggerNotifications()) {
+      const {id, data} = pending.notification;
+      const wanted = missing.get(data?.trigger);
+      if (!wanted) {
+        outdated.push(id);
+        if (isInBackground()) await ringIfLate(pending);
+      } else if (isListTrusted && isOnTime(pending, wanted)) {
+        missing.delete(data.trigger);
+      }
     }
     if (outdated.length > 0) await notifee.cancelTriggerNotifications(outdated);
-    if (missing.size === 0) return;
-    await notifee.createChannel({
-      id: CHANNEL_ID,
-      name: channelName,
-      importance: AndroidImportance.HIGH,
-    });
+    if (missing.size > 0) await openChannel(REMINDERS, channelName);
     for (const trigger of missing.values()) await addTrigger(trigger);
+    isListTrusted = true;
   });
+
+/** Shows `{id, title, body, route}` now, in place of an earlier one with that id. */
+export const showNotice = (notice, channelName) =>
+  inTurn(async () => {
+    await openChannel(NOTICES, channelName);
+    await notifee.displayNotification(notificationOf(notice, NOTICES));
+  });
+
+export const withdrawNotice = (id) =>
+  inTurn(() => notifee.cancelDisplayedNotification(id));
 
 export const clearNotifications = () =>
   inTurn(() => notifee.cancelAllNotifications());
@@ -88,7 +124,8 @@ async function handleEvent({type, detail}) {
 }
 
 /** Called once at start-up, since a press can arrive before any screen exists. */
-export function listenForNotificationPresses() {
+export function startNotifications() {
+  isListTrusted = false;
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
 }

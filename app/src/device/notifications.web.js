@@ -5,5 +5,4 @@ export const notificationPermission = async () => 'unavailable';
 export const askNotificationPermission = notificationPermission;
 export const setTriggers = async () => {};
 export const clearNotifications = async () => {};
-export const listenForNotificationPresses = nothing;
 export const onNotificationPress = () => nothing;

@@ -65,7 +65,9 @@ export function createClient(device) {
       device,
       session,
       vaults: await diskOf(device, session.account.id).openVaults(),
+      // Nobody is signed out in the background. The first request in the foreground does it.
       onRevoked: () =>
+        device.isInBackground() ||
         orFail(async () => session === entered && leave('expired')),
     });
     publish({status: 'signedIn', workspace});
@@ -78,6 +80,8 @@ export function createClient(device) {
     session = JSON.parse(await keychain.readSecret(SESSION));
     // On iOS the keychain outlives a reinstall, and the files do not.
     if (session && !(await diskOf(device, session.account.id).exists())) {
+      // On a locked phone they may only be out of reach.
+      if (device.isInBackground()) return;
       session.leaving = 'signedOut';
     }
     if (session && !session.leaving) return enter();

@@ -1,3 +1,4 @@
+import {isInBackground} from '../device/backgroundFetch';
 import * as ciphers from '../device/cipher';
 import * as keychain from '../device/keychain';
 import {serverAddress} from '../device/serverAddress';
@@ -11,6 +12,7 @@ export const thisDevice = () => ({
   openStorage,
   serverAddress,
   deviceTimeZone,
+  isInBackground,
   now: () => Date.now(),
   fetch: (url, options) => fetch(url, options),
   WebSocket,

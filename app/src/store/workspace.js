@@ -6,6 +6,7 @@ import {createRequester} from '../services/request';
 import {createSocket} from '../services/socket';
 import {followClock} from '../utils/clock';
 import {setDisplayZone} from '../utils/format';
+import {toldMarksIn} from './background/toldMarks';
 import {persistedLists} from './cachedLists';
 import {createClock} from './clock';
 import {createStore} from './createStore';
@@ -158,6 +159,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     store,
     socket,
     drafts,
+    toldMarks: toldMarksIn(vaults.lists),
     refresh,
     download: synchroniser.download,
     stopWaiting: actions.stopWaiting,

@@ -9,7 +9,7 @@ export const system = {status: 2, config: null};
 
 let listeners;
 let headlessTask;
-let onFinish;
+const waiting = [];
 
 function send({isClosed, timeout}) {
   if (Platform.OS === 'ios' || !isClosed) {
@@ -23,7 +23,7 @@ function send({isClosed, timeout}) {
 /** The system's wake-up. Resolves when the app says that it has finished. */
 export const wakeApp = ({isClosed = true, timeout = false} = {}) =>
   new Promise((resolve) => {
-    onFinish = resolve;
+    waiting.push(resolve);
     send({isClosed, timeout});
   });
 
@@ -39,5 +39,7 @@ export default {
     headlessTask = task;
   },
   status: async () => system.status,
-  finish: (taskId) => taskId === TASK_ID && onFinish(),
+  finish(taskId) {
+    if (taskId === TASK_ID) waiting.splice(0).forEach((resolve) => resolve());
+  },
 };

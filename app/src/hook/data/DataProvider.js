@@ -9,8 +9,7 @@ import {
 import {AppState} from 'react-native';
 import {Provider} from 'react-redux';
 import {watchNetwork} from '../../device/network';
-import {createClient} from '../../store/client';
-import {thisDevice} from '../../store/thisDevice';
+import {holdClient} from '../../store/sharedClient';
 import {nowMs} from '../../utils/clock';
 
 const MINUTE_MS = 60_000;
@@ -51,18 +50,23 @@ function followDevice(workspace) {
   };
 }
 
+// The app may have been started in the background, while the phone was locked.
+function startAgainWhenOpened(client) {
+  const appState = AppState.addEventListener('change', (next) => {
+    const isStuck = ['starting', 'failed'].includes(client.getState().status);
+    if (next === 'active' && isStuck) client.start();
+  });
+  return () => appState.remove();
+}
+
 export function DataProvider({children}) {
-  const [client] = useState(() => createClient(thisDevice()));
+  const [{client, release}] = useState(holdClient);
   const state = useSyncExternalStore(client.subscribe, client.getState);
   const {workspace} = state;
   const value = useMemo(() => ({client, state}), [client, state]);
 
-  useEffect(() => {
-    client.start();
-    return () => {
-      client.stop();
-    };
-  }, [client]);
+  useEffect(() => release, [release]);
+  useEffect(() => startAgainWhenOpened(client), [client]);
   useEffect(() => workspace && followDevice(workspace), [workspace]);
 
   return (

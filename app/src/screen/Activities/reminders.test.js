@@ -10,7 +10,7 @@ import {
   withServer,
 } from '../../../testing';
 import {activitiesAhead, morningIn} from '../../../testing/activities';
-import {notificationCentre} from '../Reminders/testing/notifications';
+import {notificationCentre} from '../../../testing/fakes/notificationCentre';
 
 const server = withServer();
 const {publish} = activitiesAhead(server);

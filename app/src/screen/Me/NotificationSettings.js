@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import {useTranslation} from '../../hook/useTranslation';
 import PermissionNotice from '../Reminders/PermissionNotice';
+import ClosedAppNotice from './_Partials/ClosedAppNotice';
 import usePreferences from './_Partials/usePreferences';
 
 export default function NotificationSettings({navigation}) {
@@ -49,6 +50,7 @@ export default function NotificationSettings({navigation}) {
         <Text variant="caption" tone="muted">
           {t('notifications.privacy')}
         </Text>
+        <ClosedAppNotice />
       </Section>
       <Section title={t('notifications.reminders')}>
         <TimeBox

@@ -19,7 +19,7 @@ import {
   withServer,
 } from '../../../testing';
 import {day, patientDue} from '../FollowUps/testing/caseload';
-import {notificationCentre} from './testing/notifications';
+import {notificationCentre} from '../../../testing/fakes/notificationCentre';
 
 const server = withServer();
 

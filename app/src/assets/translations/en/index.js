@@ -1,5 +1,6 @@
 import account from './account.json';
 import activities from './activities.json';
+import background from './background.json';
 import common from './common.json';
 import consult from './consult.json';
 import courses from './courses.json';
@@ -18,6 +19,7 @@ import reminders from './reminders.json';
 export default {
   account,
   activities,
+  background,
   common,
   consult,
   courses,

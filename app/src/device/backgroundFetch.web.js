@@ -1,0 +1,3 @@
+// Nothing wakes a closed page, and a hidden one runs as usual.
+export const isInBackground = () => false;
+export const backgroundPermission = async () => 'unavailable';
