@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, VirtualizedList} from 'react-native';
 // eslint-disable-next-line @react-native/no-deep-imports
 import STYLE_NAMES from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 import {SAMPLE_LOGIN} from '../../../server/stand-in/sample/login';
+import {paramsFromTheSample, TESTED_ELSEWHERE} from '../../../server/testing/screen-params';
 import {
   currentScreen,
   open,
@@ -17,8 +18,6 @@ import innerScreens from './screens';
 
 const server = withServer({command: ['stand-in']});
 
-// It needs a clash, which UnsentEdits.test.js makes.
-const TESTED_ELSEWHERE = ['EditConflict'];
 // The navigator sets this one on covered screens, for browsers.
 const STYLES = {...STYLE_NAMES, visibility: true};
 const TEXT_HOSTS = /^(Text|RNSVG(Text|TSpan))$/;
@@ -64,36 +63,8 @@ async function expectFitForAPhone(name) {
   }).toEqual({name, faults: [], nestedLists: 0, hasFailed: false});
 }
 
-async function paramsFromTheSample() {
-  const {token} = await server.guest.post('/auth/sign-in', SAMPLE_LOGIN);
-  const therapist = server.as(token);
-  const first = async (path) => (await therapist.get(path)).items[0];
-  const {patientId, sessionId, date} = await first('/alerts');
-  const path = `/patients/${patientId}`;
-  const plan = await first(`${path}/plans`);
-  const note = {date, channel: 'phone', findings: 'Walks well'};
-  const draft = await therapist.post(`${path}/plans`, {
-    ...plan,
-    id: undefined,
-    items: plan.items.map((item) => ({...item, id: undefined})),
-  });
-  const params = {
-    patientId,
-    sessionId,
-    date,
-    followUpId: (await therapist.post(`${path}/follow-ups`, note)).id,
-    activityId: (await first('/activities')).id,
-    courseId: (await first('/courses')).id,
-    expertId: (await first('/experts')).id,
-  };
-  return (name) => ({
-    ...params,
-    planId: name === 'PlanDetail' ? plan.id : draft.id,
-  });
-}
-
 test('every tab and inner screen', async () => {
-  const paramsOf = await paramsFromTheSample();
+  const paramsOf = await paramsFromTheSample(server);
   await renderApp({login: SAMPLE_LOGIN});
   for (const name of ['Consult', 'Academy', 'Me', 'Patients']) {
     await open(name);
