@@ -5,13 +5,7 @@ import {
   offerIn,
   withConsultation,
 } from '../../../server/features/consultations/testing/consulting';
-import {
-  control,
-  renderApp,
-  tap,
-  waitFor,
-  withServer,
-} from '../../testing';
+import {control, renderApp, tap, waitFor, withServer} from '../../testing';
 import {audio} from '../../testing/fakes/inCallManager';
 import {granted} from '../../testing/fakes/permissions';
 

@@ -4,7 +4,10 @@ import {ScrollView, StyleSheet, VirtualizedList} from 'react-native';
 // eslint-disable-next-line @react-native/no-deep-imports
 import STYLE_NAMES from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 import {SAMPLE_LOGIN} from '../../../server/stand-in/sample/login';
-import {paramsFromTheSample, TESTED_ELSEWHERE} from '../../../server/testing/screen-params';
+import {
+  paramsFromTheSample,
+  TESTED_ELSEWHERE,
+} from '../../../server/testing/screen-params';
 import {
   currentScreen,
   open,

@@ -8,8 +8,12 @@ import validateNotification from '@notifee/react-native/dist/validators/validate
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import {Platform} from 'react-native';
 import {startNotifications} from '../../src/device/notifications';
+import {fromDeviceClock} from '../../src/utils/clock';
 
 const {AUTHORIZED, DENIED} = AuthorizationStatus;
+
+const toTheMinute = (time) =>
+  new Date(Math.round(new Date(time) / 60_000) * 60_000).toISOString();
 
 const without = (list, ids) =>
   list.filter(({notification}) => !ids.includes(notification.id));
@@ -27,7 +31,10 @@ export function notificationCentre({isAllowed = true, willAllow = true} = {}) {
   });
 
   function show(notification) {
-    centre.shown = [...without(centre.shown, [notification.id]), {notification}];
+    centre.shown = [
+      ...without(centre.shown, [notification.id]),
+      {notification},
+    ];
     centre.rings += 1;
   }
 
@@ -72,7 +79,7 @@ export function notificationCentre({isAllowed = true, willAllow = true} = {}) {
   return Object.assign(centre, {
     times: () =>
       centre.pending
-        .map(({trigger}) => new Date(trigger.timestamp).toISOString())
+        .map(({trigger}) => toTheMinute(fromDeviceClock(trigger.timestamp)))
         .sort(),
     titles: () => centre.shown.map(({notification}) => notification.title),
     press: ({notification}) =>

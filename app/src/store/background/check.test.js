@@ -1,11 +1,12 @@
 // The closed app, woken by the system, against a real server.
 import notifee from '@notifee/react-native';
-import {act} from '@testing-library/react-native';
+import {act, render} from '@testing-library/react-native';
 import {
   textIn,
   withRequest,
 } from '../../../../server/features/consultations/testing/consulting';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
+import App from '../../../App';
 import {
   closeApp,
   control,
@@ -191,14 +192,14 @@ test('before the first unlock it does nothing, and the app that it started opens
   await closedAppWithAlert();
   keychain.isLocked = 'since restart';
   await moveAppTo('background');
-  const starting = launch();
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  render(<App />);
   await wakeApp({isClosed: false});
   expect(centre.shown).toEqual([]);
 
   keychain.isLocked = false;
   await moveAppTo('active');
-  await starting;
-  expect(currentScreen()).toBe('Patients');
+  await control(/^Patients/);
 });
 
 test('files that are out of reach are not taken for a reinstall', async () => {

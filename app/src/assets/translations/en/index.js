@@ -5,6 +5,7 @@ import common from './common.json';
 import consult from './consult.json';
 import courses from './courses.json';
 import earnings from './earnings.json';
+import exercises from './exercises.json';
 import experts from './experts.json';
 import followUps from './followUps.json';
 import history from './history.json';
@@ -24,6 +25,7 @@ export default {
   consult,
   courses,
   earnings,
+  exercises,
   experts,
   followUps,
   history,
