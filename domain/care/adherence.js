@@ -1,5 +1,8 @@
 import {dayNumber} from '../calendar.js';
-import {activePlan, patientStatus, sessionsOnDay} from './schedule.js';
+import {asOf} from './holds.js';
+import {sessionsOnDay, stillDue} from './schedule.js';
+import {isOpen} from './spans.js';
+import {activePlan, isOnPaper, patientStatus} from './standing.js';
 
 const WINDOW_DAYS = 7;
 const GOOD_FROM_PERCENT = 80;
@@ -71,21 +74,26 @@ export function missedDays(care, today, enough = Infinity) {
   return missed.size;
 }
 
+/** Whether anybody reports this patient's sessions: their app, or the therapist from paper. */
+export const isReporting = ({care, linkedAppUserId}) =>
+  Boolean(linkedAppUserId) ||
+  (isOnPaper(care) && !isOpen(care.discharges));
+
 /** What a list shows for a patient on their `today`. */
-export function careSummary({care, linkedAppUserId}, today) {
+export function careSummary(patient, today) {
+  const care = asOf(patient.care, today);
   const status = patientStatus(care, today);
   const plan = activePlan(care, today);
-  if (!linkedAppUserId) {
+  if (!isReporting(patient)) {
     const adherence = {percent: null, completed: 0, scheduled: 0};
     return {status, activePlan: plan, adherence, dueToday: 0, missed: false};
   }
   const day = dayNumber(today);
-  const {scheduled, completed} = sessionsOnDay(care, day);
   return {
     status,
     activePlan: plan,
     adherence: adherenceOverDays(care, day - WINDOW_DAYS + 1, day),
-    dueToday: scheduled - completed,
+    dueToday: stillDue(care, day),
     missed:
       status === 'active' &&
       plan !== null &&

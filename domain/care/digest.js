@@ -6,16 +6,28 @@
  *   plans           in order of publishing:
  *     first, last     the days that it was written for
  *     until           its last day, after later plans and discharge
+ *     items           each item's rhythm, in the plan's order
+ *     done            by item type, a tally per day of the sessions that count
+ *     marks           by day, for the days where single bouts matter
+ *    and where they apply:
+ *     from            its first day, if it takes over a course under way
  *     outcome         'superseded' or 'completed', once something has closed it
- *     due, done       by item type, a tally per weekday and per day of the plan
- *   pauses, holds, discharges   spans
+ *     phases          {first, title, rises}
+ *     stops           by an item's position, the day that it was stopped
+ *     awaitsLink      until the patient's app can see it
+ *     countsFrom      the day of that link, or an earlier one that was filled in
+ *     entered         a tally of the days that were entered from paper
+ *     unreviewed      it has not been checked against the reviewed contraindications
+ *   pauses, holds, discharges, paper   spans; `holds` are of all electrotherapy
+ *   itemHolds       {id, type, name, side, span, receivedAt, lineages, items}
  *   lastCompleted   the day of the latest completed session, extra or not
  */
-import {dayNumber, weekdayOf} from '../calendar.js';
-import {before, isOpen, spanOn, withSpan} from './spans.js';
-import {addAt, tallyOf} from './tally.js';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import {dateOfDayNumber, dayNumber} from '../calendar.js';
+import {phaseSpans} from '../plans/phases.js';
+import {withHoldsFollowing} from './holds.js';
+import {hasBegun, recounted} from './recording.js';
+import {rhythmOf} from './rhythm.js';
+import {before, spanOn, withSpan} from './spans.js';
 
 export const NO_CARE = Object.freeze({
   plans: [],
@@ -25,16 +37,6 @@ export const NO_CARE = Object.freeze({
   lastCompleted: null,
 });
 
-function dueByWeekday(items, type) {
-  const ofType = items.filter((item) => item.type === type);
-  if (ofType.length === 0) return '';
-  return tallyOf(
-    WEEKDAYS.map(
-      (weekday) => ofType.filter(({days}) => days.includes(weekday)).length,
-    ),
-  );
-}
-
 const closePlans = (plans, {stopDay, today, outcome}) =>
   plans.map((plan) => ({
     ...plan,
@@ -42,60 +44,57 @@ const closePlans = (plans, {stopDay, today, outcome}) =>
     outcome: plan.outcome ?? (plan.last < today ? 'completed' : outcome),
   }));
 
-/**
- * Earlier plans keep the days before the changeover. A hold ends there too, and
- * no sooner, so that the electrotherapy that was held never comes back.
- */
-export function withPublishedPlan(care, plan, todayDate) {
+/** The first date that earlier plans give up. They keep a day that the patient has begun. */
+export function changeoverDate(care, {startDate}, todayDate) {
   const today = dayNumber(todayDate);
+  // The day after, too, where "today" has gone back.
+  const begun = [today + 1, today].find((day) => hasBegun(care, day));
+  return dateOfDayNumber(
+    Math.max(dayNumber(startDate), (begun ?? today - 1) + 1),
+  );
+}
+
+function digestOfPlan(plan) {
+  const {id, title, phases = []} = plan;
   const first = dayNumber(plan.startDate);
   const last = first + plan.weeks * 7 - 1;
-  const stopDay = Math.max(first, today);
   return {
-    ...care,
-    holds: before(care.holds, stopDay),
-    plans: [
-      ...closePlans(care.plans, {stopDay, today, outcome: 'superseded'}),
-      {
-        id: plan.id,
-        title: plan.title,
-        first,
-        last,
-        until: last,
-        due: {
-          exercise: dueByWeekday(plan.items, 'exercise'),
-          electro: dueByWeekday(plan.items, 'electro'),
-        },
-        done: {exercise: '', electro: ''},
-      },
-    ],
+    id,
+    title,
+    first,
+    last,
+    until: last,
+    items: plan.items.map((item) => rhythmOf(item, phases)),
+    done: {exercise: '', electro: ''},
+    marks: {},
+    ...(phases.length > 0 && {
+      phases: phaseSpans(plan).map((phase) => ({
+        first: dayNumber(phase.from),
+        title: phase.title,
+        rises: phase.rises,
+      })),
+    }),
   };
 }
 
-// Pauses, holds and later plans can still change, so they are applied on reading.
-function tallySession(plans, {planId, type, days}, date, amount) {
-  const day = dayNumber(date);
-  if (!days.includes(weekdayOf(date))) return plans;
-  return plans.map((plan) => {
-    if (plan.id !== planId || day < plan.first || day > plan.last) return plan;
-    const tally = addAt(plan.done[type], day - plan.first, amount);
-    return {...plan, done: {...plan.done, [type]: tally}};
-  });
+export function withPublishedPlan(care, plan, todayDate, {awaitsLink} = {}) {
+  const today = dayNumber(todayDate);
+  const stopDay = dayNumber(changeoverDate(care, plan, todayDate));
+  const added = {
+    ...digestOfPlan(plan),
+    ...(plan.continues && {from: Math.max(today, dayNumber(plan.startDate))}),
+    ...(awaitsLink && {awaitsLink}),
+  };
+  const closed = closePlans(care.plans, {stopDay, today, outcome: 'superseded'});
+  return withHoldsFollowing({...care, plans: [...closed, added]}, plan);
 }
 
-/** For a session whose `done` has just become true, scheduled or extra. */
-export const withCompletedSession = (care, item, date) => ({
-  ...care,
-  plans: tallySession(care.plans, item, date, 1),
-  lastCompleted: Math.max(care.lastCompleted ?? -Infinity, dayNumber(date)),
-});
-
-/** `lastCompletedOn` is the latest date that still has a completed session, or null. */
-export const withUndoneSession = (care, item, date, lastCompletedOn) => ({
-  ...care,
-  plans: tallySession(care.plans, item, date, -1),
-  lastCompleted: lastCompletedOn ? dayNumber(lastCompletedOn) : null,
-});
+/** `from` is the pause's first day. */
+export const withoutPause = (care, from) =>
+  recounted({
+    ...care,
+    pauses: care.pauses.filter(([first]) => first !== dayNumber(from)),
+  });
 
 /** `replaces` is the first day of a pause whose dates are being corrected. */
 export function withPause(care, {from, until, replaces}) {
@@ -103,7 +102,7 @@ export function withPause(care, {from, until, replaces}) {
     ([first]) => !replaces || first !== dayNumber(replaces),
   );
   const added = [dayNumber(from), until ? dayNumber(until) : null];
-  return {...care, pauses: withSpan(kept, added)};
+  return recounted({...care, pauses: withSpan(kept, added)});
 }
 
 /** Ends today's pause, or else calls off the next one. */
@@ -111,24 +110,15 @@ export function withResume(care, todayDate) {
   const today = dayNumber(todayDate);
   const ended =
     spanOn(care.pauses, today) ?? care.pauses.find(([first]) => first > today);
-  return {
+  return recounted({
     ...care,
     pauses: care.pauses.flatMap((pause) =>
       pause === ended ? before([pause], today) : [pause],
     ),
-  };
+  });
 }
 
-export const withHold = (care, today) => ({
-  ...care,
-  holds: withSpan(care.holds, [dayNumber(today), null]),
-});
-
-export const withHoldLifted = (care, today) => ({
-  ...care,
-  holds: before(care.holds, dayNumber(today)),
-});
-
+/** Holds stay, since their reasons outlive a readmission. */
 export function withDischarge(care, todayDate) {
   const today = dayNumber(todayDate);
   return {
@@ -139,16 +129,33 @@ export function withDischarge(care, todayDate) {
       outcome: 'completed',
     }),
     pauses: before(care.pauses, today),
-    holds: before(care.holds, today),
     discharges: withSpan(care.discharges, [today, null]),
   };
 }
 
-export const withReadmission = (care, today) => ({
-  ...care,
-  discharges: before(care.discharges, dayNumber(today)),
+export const withReadmission = (care, today) =>
+  recounted({...care, discharges: before(care.discharges, dayNumber(today))});
+
+/** Without a link, nobody could have reported the days since the last session either. */
+export function withPaper(care, today, {isLinked}) {
+  const first = isLinked ? dayNumber(today) : (care.lastCompleted ?? -1) + 1;
+  return {...care, paper: withSpan(care.paper ?? [], [first, null])};
+}
+
+export const withoutPaper = (care, today) =>
+  care.paper ? {...care, paper: before(care.paper, dayNumber(today))} : care;
+
+export const withLink = (care, today) => ({
+  ...withoutPaper(care, today),
+  plans: care.plans.map(({awaitsLink, ...plan}) =>
+    awaitsLink ? {...plan, countsFrom: dayNumber(today)} : plan,
+  ),
 });
 
-/** A move westwards can take "today" back a day, and a hold must go with it. */
-export const withTodayMoved = (care, today) =>
-  isOpen(care.holds) ? withHold(care, today) : care;
+/** `planIds` are the plans that the reviewed contraindications were not checked against. */
+export const withUnreviewed = (care, planIds) => ({
+  ...care,
+  plans: care.plans.map(({unreviewed, ...plan}) =>
+    planIds.includes(plan.id) ? {...plan, unreviewed: true} : plan,
+  ),
+});

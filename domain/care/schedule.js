@@ -1,112 +1,153 @@
-// What the digest says about status and schedule on a given date.
-import {dateOfDayNumber, dayNumber, weekdayOf} from '../calendar.js';
-import {asDates, covers, isOpen, spanOn} from './spans.js';
+// What the digest asks of the patient on a given day, and how much of it counts.
+import {dayNumber} from '../calendar.js';
+import {
+  COUNTED,
+  EXTRA,
+  REPORTED,
+  gaveElectrotherapy,
+  markOf,
+  markedBouts,
+} from './marks.js';
+import {ITEM_TYPES, boutsOf, isWritten, typeOf} from './rhythm.js';
+import {covers} from './spans.js';
 import {countAt} from './tally.js';
 
-export const PATIENT_STATUSES = ['active', 'paused', 'discharged'];
-
-const NOTHING = Object.freeze({scheduled: 0, completed: 0});
-
-// Day 0 was a Thursday.
-const daysSinceMonday = (day) => (((day + 3) % 7) + 7) % 7;
+export const planById = (care, planId) =>
+  care.plans.find(({id}) => id === planId);
 
 // The earliest published wins, which is why a backdated plan only fills gaps.
-const planOnDay = (care, day) =>
+export const planOnDay = (care, day) =>
   covers(care.discharges, day)
     ? undefined
-    : care.plans.find((plan) => plan.first <= day && day <= plan.until);
+    : care.plans.find(
+        (plan) => (plan.from ?? plan.first) <= day && day <= plan.until,
+      );
 
 const runningPlanOnDay = (care, day) =>
   covers(care.pauses, day) ? undefined : planOnDay(care, day);
 
-const countOf = ({exercise, electro}, index, isHeld) =>
-  countAt(exercise, index) + (isHeld ? 0 : countAt(electro, index));
+export const holdsItem = (hold, planId, position) =>
+  hold.items.some((item) => item[0] === planId && item[1] === position);
 
+export const isStopped = (plan, position, day) =>
+  plan.stops?.[position] <= day;
+
+/** Held or stopped on its own, rather than with all electrotherapy. */
+export const isWithdrawn = (care, plan, position, day) =>
+  isStopped(plan, position, day) ||
+  (care.itemHolds?.some(
+    (hold) => covers([hold.span], day) && holdsItem(hold, plan.id, position),
+  ) ??
+    false);
+
+// One day never gets the electrotherapy of two plans.
+const isTypeOff = (care, plan, type, day) =>
+  type === 'electro' &&
+  (covers(care.holds, day) ||
+    care.plans.some(
+      (other) => other !== plan && gaveElectrotherapy(other, day),
+    ));
+
+const isItemOn = (care, plan, position, day) =>
+  isWritten(plan, position, day) && !isWithdrawn(care, plan, position, day);
+
+/** Whether the patient is asked to do a bout, as things stand. */
+export const isAsked = (care, plan, {day, position, bout}) =>
+  runningPlanOnDay(care, day) === plan &&
+  bout <= boutsOf(plan.items[position]) &&
+  isItemOn(care, plan, position, day) &&
+  !isTypeOff(care, plan, typeOf(plan.items[position]), day);
+
+const doneOn = (plan, type, day) => countAt(plan.done[type], day - plan.first);
+
+/** False before the patient's link, and for a day on paper that nobody has entered. */
+function isFollowed(care, plan, day) {
+  if (countAt(plan.entered ?? '', day - plan.first) > 0) return true;
+  if (ITEM_TYPES.some((type) => doneOn(plan, type, day) > 0)) return true;
+  return !(day < plan.countsFrom || (care.paper && covers(care.paper, day)));
+}
+
+function undoneOfType(care, plan, type, day) {
+  if (isTypeOff(care, plan, type, day)) return 0;
+  let asked = 0;
+  let isAnyOff = false;
+  plan.items.forEach((rhythm, position) => {
+    if (typeOf(rhythm) !== type || !isWritten(plan, position, day)) return;
+    if (isWithdrawn(care, plan, position, day)) isAnyOff = true;
+    else asked += boutsOf(rhythm);
+  });
+  const doneOfWithdrawn = isAnyOff
+    ? markedBouts(plan, day, COUNTED).filter(
+        (slot) =>
+          slot.type === type && isWithdrawn(care, plan, slot.position, day),
+      ).length
+    : 0;
+  return Math.max(0, asked + doneOfWithdrawn - doneOn(plan, type, day));
+}
+
+/** What has counted stays scheduled, whatever has left the schedule since. */
 export function sessionsOnDay(care, day) {
+  let completed = 0;
+  for (const plan of care.plans) {
+    if (day < plan.first) continue;
+    completed += doneOn(plan, 'exercise', day) + doneOn(plan, 'electro', day);
+  }
   const plan = runningPlanOnDay(care, day);
-  if (!plan) return NOTHING;
-  const isHeld = covers(care.holds, day);
-  return {
-    scheduled: countOf(plan.due, daysSinceMonday(day), isHeld),
-    completed: countOf(plan.done, day - plan.first, isHeld),
-  };
+  const undone =
+    plan && isFollowed(care, plan, day)
+      ? undoneOfType(care, plan, 'exercise', day) +
+        undoneOfType(care, plan, 'electro', day)
+      : 0;
+  return {scheduled: completed + undone, completed};
 }
 
 /** `{scheduled, completed}` on one date. Extra sessions are in neither. */
 export const sessionsOn = (care, date) => sessionsOnDay(care, dayNumber(date));
 
+/** Today's bouts that are neither completed nor reported as not done. */
+export function stillDue(care, day) {
+  const {scheduled, completed} = sessionsOnDay(care, day);
+  if (scheduled === completed) return 0;
+  const plan = planOnDay(care, day);
+  const declined = markedBouts(plan, day, REPORTED).filter(
+    (slot) => !(slot.mark & COUNTED) && isAsked(care, plan, slot),
+  );
+  return scheduled - completed - declined.length;
+}
+
 /** The plan that a date belongs to, paused or not. */
 export const planIdOn = (care, date) =>
   planOnDay(care, dayNumber(date))?.id ?? null;
 
-export const isPausedOn = (care, date) => covers(care.pauses, dayNumber(date));
+// An `item` below is `{planId, position}`, its place in its plan.
 
-export const isHeldOn = (care, date) => covers(care.holds, dayNumber(date));
+export const slotOf = ({position}, date, bout = 1) => ({
+  day: dayNumber(date),
+  position,
+  bout,
+});
 
-/** A session of an item that is not scheduled on its date is extra. */
-export const isScheduled = (care, {planId, type, days}, date) =>
-  runningPlanOnDay(care, dayNumber(date))?.id === planId &&
-  days.includes(weekdayOf(date)) &&
-  !(type === 'electro' && isHeldOn(care, date));
-
-export function patientStatus(care, today) {
-  if (isOpen(care.discharges)) return 'discharged';
-  return isPausedOn(care, today) ? 'paused' : 'active';
+export function isScheduled(care, item, date, bout) {
+  const plan = planById(care, item.planId);
+  return Boolean(plan) && isAsked(care, plan, slotOf(item, date, bout));
 }
 
-const statusOfPlan = (plan, today) =>
-  plan.outcome ?? (plan.last < dayNumber(today) ? 'completed' : 'active');
+export const isDayFollowed = (care, date) => {
+  const day = dayNumber(date);
+  const plan = planOnDay(care, day);
+  return Boolean(plan) && isFollowed(care, plan, day);
+};
 
-/** A plan that the digest does not know is a draft. */
-export function planStatus(care, planId, today) {
-  const plan = care.plans.find(({id}) => id === planId);
-  return plan ? statusOfPlan(plan, today) : 'draft';
+/** Whether a completed session counts. Marks are kept for each one that could, and does not. */
+export const hasCounted = (plan, slot) =>
+  slot.bout <= boutsOf(plan.items[slot.position]) &&
+  isWritten(plan, slot.position, slot.day) &&
+  !(markOf(plan, slot) & EXTRA);
+
+/** An extra session never counts toward adherence. */
+export function isExtra(care, item, {date, bout, done}) {
+  const plan = planById(care, item.planId);
+  return done && plan
+    ? !hasCounted(plan, slotOf(item, date, bout))
+    : !isScheduled(care, item, date, bout);
 }
-
-/** The latest plan while it is active, even before its start date. */
-export function activePlan(care, today) {
-  const plan = care.plans.at(-1);
-  return plan && statusOfPlan(plan, today) === 'active'
-    ? {id: plan.id, title: plan.title}
-    : null;
-}
-
-/** `runsUntil` is before `startDate` for a plan that never got to run. */
-export const publishedPlans = (care) =>
-  care.plans.map(({id, title, first, last, until}) => ({
-    id,
-    title,
-    startDate: dateOfDayNumber(first),
-    endDate: dateOfDayNumber(last),
-    runsUntil: dateOfDayNumber(until),
-  }));
-
-/** The plans that were completed by their last day, and not by a discharge. */
-export const finishedPlans = (care, today) =>
-  publishedPlans(care).filter(
-    ({id, endDate, runsUntil}) =>
-      runsUntil === endDate && planStatus(care, id, today) === 'completed',
-  );
-
-export const pausesOf = (care) => care.pauses.map(asDates);
-
-export const holdsOf = (care) => care.holds.map(asDates);
-
-/** Today's pause, or else the next one, as `{from, until}`. */
-export const comingPause = (care, today) =>
-  pausesOf(care).find(({until}) => until === null || until >= today) ?? null;
-
-export function holdOn(care, date) {
-  const hold = spanOn(care.holds, dayNumber(date));
-  return hold ? asDates(hold) : null;
-}
-
-/** Whether a plan still has electrotherapy to run, on hold or not. */
-export const hasElectrotherapyAhead = (care, today) =>
-  care.plans.some(
-    ({due, first, until}) =>
-      due.electro !== '' && until >= Math.max(first, dayNumber(today)),
-  );
-
-export const lastCompletedOn = ({lastCompleted}) =>
-  lastCompleted === null ? null : dateOfDayNumber(lastCompleted);

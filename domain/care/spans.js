@@ -36,3 +36,7 @@ export const asDates = ([first, last]) => ({
   from: dateOfDayNumber(first),
   until: last === null ? null : dateOfDayNumber(last),
 });
+
+/** An open span that starts after `day` starts on it instead. */
+export const openFrom = (spans, day) =>
+  isOpen(spans) && spans.at(-1)[0] > day ? withSpan(spans, [day, null]) : spans;

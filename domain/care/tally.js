@@ -4,8 +4,6 @@ const ZERO_CODE = ZERO.charCodeAt(0);
 
 const characterFor = (count) => String.fromCharCode(ZERO_CODE + count);
 
-export const tallyOf = (counts) => counts.map(characterFor).join('');
-
 export const countAt = (tally, index) =>
   index < tally.length ? tally.charCodeAt(index) - ZERO_CODE : 0;
 
@@ -13,3 +11,6 @@ export const addAt = (tally, index, amount) =>
   tally.slice(0, index).padEnd(index, ZERO) +
   characterFor(countAt(tally, index) + amount) +
   tally.slice(index + 1);
+
+export const withCountAt = (tally, index, count) =>
+  addAt(tally, index, count - countAt(tally, index));

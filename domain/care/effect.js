@@ -1,0 +1,84 @@
+// What a change will do, read from the digest that applying it gives.
+import uniq from 'lodash/uniq.js';
+import {addDays, datesFrom, dayNumber} from '../calendar.js';
+import {applyChange, placedItems} from './changes.js';
+import {asOf, itemsOnHold, openHolds} from './holds.js';
+import {COUNTED, markedBouts} from './marks.js';
+import {boutsOf} from './rhythm.js';
+import {isScheduled, planById, planIdOn} from './schedule.js';
+import {
+  isItemAhead,
+  isPausedOn,
+  nextDateOf,
+  planStanding,
+  publishedPlans,
+} from './standing.js';
+
+function askedOn(care, items, date) {
+  const planId = planIdOn(care, date);
+  const plan = planById(care, planId);
+  const counted = plan ? markedBouts(plan, dayNumber(date), COUNTED) : [];
+  return {
+    date,
+    planId,
+    planTitle: plan?.title ?? null,
+    paused: isPausedOn(care, date),
+    asked: items
+      .filter((item) => isScheduled(care, item, date))
+      .map((item) => ({
+        item,
+        bouts: boutsOf(plan.items[item.position]),
+        done: counted.filter(({position}) => position === item.position).length,
+      })),
+  };
+}
+
+const firstAskedFrom = (care, items, from) =>
+  publishedPlans(care)
+    .flatMap(({startDate, runsUntil}) =>
+      datesFrom(startDate > from ? startDate : from, runsUntil),
+    )
+    .sort()
+    .find((date) => items.some((item) => isScheduled(care, item, date)));
+
+/** The date on which a change that lies ahead has run its course. */
+function turningDate(care, change, today) {
+  if (change.kind === 'publish') return nextDateOf(care, change.plan.id, today);
+  return change.kind === 'pause' && change.until && addDays(change.until, 1);
+}
+
+/**
+ * `days` are today, the next day with anything to do, and the first such day of a
+ * new plan or after a pause. `ended` are the plans that stop today, `cancelled` those
+ * that were waiting to start, and `holds` those that go on keeping something off.
+ */
+export function effectOf(patient, change, today, plans) {
+  const before = asOf(patient.care, today);
+  const care = applyChange(patient, change, today, plans);
+  const items = placedItems(change.plan ? [...plans, change.plan] : plans);
+  const tomorrow = addDays(today, 1);
+  const turn = turningDate(care, change, today);
+  const dates = [
+    today,
+    firstAskedFrom(care, items, tomorrow),
+    turn > tomorrow && firstAskedFrom(care, items, turn),
+  ];
+  const endedWhile = (standing) =>
+    publishedPlans(before).filter(
+      ({id}) =>
+        planStanding(before, id, today) === standing &&
+        planStanding(care, id, today) === 'ended',
+    );
+  return {
+    care,
+    days: uniq(dates.filter(Boolean)).map((date) => askedOn(care, items, date)),
+    keepsToday:
+      change.plan?.startDate <= today &&
+      ![null, change.plan.id].includes(planIdOn(care, today)),
+    ended: endedWhile('running'),
+    cancelled: endedWhile('next'),
+    holds: openHolds(care).filter(({id}) =>
+      itemsOnHold(care, id).some((item) => isItemAhead(care, item, today)),
+    ),
+  };
+}
