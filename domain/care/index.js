@@ -5,8 +5,11 @@ export {withDeviceRun, withSession} from './recording.js';
 export {
   isDayFollowed,
   isExtra,
+  isHeldBack,
   isScheduled,
+  isStray,
   planIdOn,
   sessionsOn,
+  takesOverOn,
 } from './schedule.js';
 export * from './standing.js';

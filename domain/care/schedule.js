@@ -151,3 +151,25 @@ export function isExtra(care, item, {date, bout, done}) {
     ? !hasCounted(plan, slotOf(item, date, bout))
     : !isScheduled(care, item, date, bout);
 }
+
+/** Electrotherapy on another plan's day, which takes that plan's own off the day. */
+export const isStray = (care, {planId, type}, date) =>
+  type === 'electro' && ![planId, null].includes(planIdOn(care, date));
+
+/** Whether the running plan has the item on that date, and something keeps it off. */
+export function isHeldBack(care, item, date) {
+  const slot = slotOf(item, date);
+  const plan = runningPlanOnDay(care, slot.day);
+  return (
+    plan?.id === item.planId &&
+    isWritten(plan, slot.position, slot.day) &&
+    !isAsked(care, plan, slot)
+  );
+}
+
+/** Whether a new course starts on that date. A plan that changes the running one does not. */
+export function takesOverOn(care, date) {
+  const day = dayNumber(date);
+  const plan = planOnDay(care, day);
+  return plan !== undefined && !plan.from && plan !== planOnDay(care, day - 1);
+}

@@ -125,3 +125,7 @@ export const comingPause = (care, today) =>
 
 export const lastCompletedOn = ({lastCompleted}) =>
   lastCompleted === null ? null : dateOfDayNumber(lastCompleted);
+
+/** Whether any session is known of, completed or entered from paper. */
+export const hasSessions = ({plans, lastCompleted}) =>
+  lastCompleted !== null || plans.some(({entered}) => entered);

@@ -5,6 +5,7 @@ import {instantAt} from '../calendar.js';
 import {finishedPlans} from '../care/index.js';
 import {oneOf, optional, text} from '../fields.js';
 import {fold, hasEveryWord, searchWords} from '../search.js';
+import {versionOf} from '../sessions/alerts.js';
 
 export const HISTORY_KINDS = [
   'follow-up',
@@ -68,8 +69,8 @@ export const planEndEntries = ({care, timeZone}, today) =>
   }));
 
 /** Both the server and, until it has been sent, the phone make this entry. */
-export const acknowledgementEntry = ({alert, reading, note, at}) => ({
-  id: `${alert.id}-acknowledged-${reading}`,
+export const acknowledgementEntry = ({alert, reading, occurrence, note, at}) => ({
+  id: `${alert.id}-acknowledged-${versionOf({reading, occurrence})}`,
   kind: 'alert',
   at,
   data: {

@@ -1,16 +1,20 @@
-import {dayNumber, daysBetween} from '../calendar.js';
+import {addDays, dayNumber, daysBetween} from '../calendar.js';
 import {
   adherenceBand,
   adherenceOnEndedDays,
+  isReporting,
   missedDays,
+  phaseOn,
 } from '../care/index.js';
-import {needsReview} from './contraindications.js';
+import {isExposed} from './contraindications.js';
+import {answeringLow, answeringMissed} from './outreach.js';
 
+const PHASE_STARTS_WITHIN_DAYS = 2;
 const PLAN_ENDS_WITHIN_DAYS = 3;
 const PLAN_ENDED_WITHIN_DAYS = 7;
 
 // A finder gives the facts that its row shows, and an `urgency` that ranks
-// patients who have the same reason.
+// patients who have the same reason. With an `outreach`, the reason steps back.
 const alertOf =
   (kind, urgencyOf) =>
   ({alerts}) =>
@@ -20,13 +24,19 @@ const alertOf =
       .map((alert) => ({alert, urgency: urgencyOf(alert)}))
       .sort((a, b) => b.urgency - a.urgency)[0];
 
-const review = ({patient, today}) =>
-  needsReview(patient, today) && {urgency: 0};
+const review = ({patient, today}) => isExposed(patient, today) && {urgency: 0};
+
+// The newest is quoted, and the patient who has waited longest comes first.
+function unreadComment({comments = []}) {
+  if (comments.length === 0) return null;
+  const byAge = [...comments].sort((a, b) => a.unreadAt.localeCompare(b.unreadAt));
+  return {comments: byAge.reverse(), urgency: -Date.parse(byAge.at(-1).unreadAt)};
+}
 
 function missed({patient, summary, today}) {
   if (!summary.missed) return null;
   const days = missedDays(patient.care, today);
-  return {days, urgency: days};
+  return {days, urgency: days, outreach: answeringMissed(patient, today)};
 }
 
 function overdueFollowUp({nextFollowUp, therapistToday}) {
@@ -36,7 +46,7 @@ function overdueFollowUp({nextFollowUp, therapistToday}) {
 }
 
 const isInTherapy = ({patient, summary}) =>
-  summary.status === 'active' && Boolean(patient.linkedAppUserId);
+  summary.status === 'active' && isReporting(patient);
 
 // Missed sessions say the same thing more sharply.
 function lowAdherence(facts) {
@@ -51,6 +61,7 @@ function lowAdherence(facts) {
     adherenceBand(ended.percent) === 'low' && {
       ...ended,
       urgency: -ended.percent,
+      outreach: answeringLow(facts.patient, facts.today, ended.percent),
     }
   );
 }
@@ -67,28 +78,47 @@ function planEnding(facts) {
   return isNear && {planId: latest.id, daysLeft, urgency: -daysLeft};
 }
 
-const FINDERS = Object.entries({
-  'over-current': alertOf('over-current', ({peakMa, maxMa}) => peakMa - maxMa),
-  pain: alertOf('pain', ({painAfter}) => painAfter),
-  review,
-  missed,
-  'follow-up': overdueFollowUp,
-  'low-adherence': lowAdherence,
-  'plan-ending': planEnding,
-}).map(([kind, find], rank) => ({kind, find, rank}));
+function comingPhase(facts) {
+  const {patient, today} = facts;
+  if (!patient.care.plans.at(-1)?.phases || !isInTherapy(facts)) return null;
+  for (let days = 1; days <= PHASE_STARTS_WITHIN_DAYS; days++) {
+    const date = addDays(today, days);
+    const phase = phaseOn(patient.care, date);
+    if (phase?.firstDay === date && phase.index > 0) {
+      return {phase, days, urgency: -days};
+    }
+  }
+  return null;
+}
+
+/** The weightiest first. */
+const REASONS = [
+  {kind: 'over-current', find: alertOf('over-current', ({peakMa, maxMa}) => peakMa - maxMa)},
+  {kind: 'off-plan-run', find: alertOf('off-plan-run', ({minutes}) => minutes)},
+  {kind: 'pain', find: alertOf('pain', ({painAfter}) => painAfter)},
+  {kind: 'comment', find: unreadComment},
+  {kind: 'review', find: review},
+  {kind: 'missed', find: missed},
+  {kind: 'follow-up', find: overdueFollowUp},
+  {kind: 'low-adherence', find: lowAdherence},
+  {kind: 'phase', find: comingPhase},
+  {kind: 'plan-ending', find: planEnding},
+];
+
+export const hasSteppedBack = ({outreach}) => Boolean(outreach);
 
 /**
- * Why a patient needs the therapist, the weightiest reason first. `today` is the
- * patient's, and `summary` their care summary for it.
- * @param facts {patient, summary, today, therapistToday, alerts, nextFollowUp}
+ * Why a patient needs the therapist, the weightiest reason first and those that have
+ * stepped back last. `today` is the patient's, and `summary` their care summary for it.
+ * @param facts {patient, summary, today, therapistToday, alerts, comments, nextFollowUp}
  */
 export function attentionReasons(facts) {
   const reasons = [];
-  FINDERS.forEach(({kind, find, rank}) => {
+  REASONS.forEach(({kind, find}, rank) => {
     const found = find(facts);
     if (found) reasons.push({kind, rank, ...found});
   });
-  return reasons;
+  return reasons.sort((a, b) => hasSteppedBack(a) - hasSteppedBack(b));
 }
 
 /** Orders two patients by their reasons. */

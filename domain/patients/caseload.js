@@ -3,6 +3,7 @@ import {
   adherenceBand,
   adherenceOnEndedDays,
   careSummary,
+  isReporting,
   lastCompletedOn,
   percentOf,
 } from '../care/index.js';
@@ -24,7 +25,7 @@ export function caseOf(patient, today) {
     today,
     summary,
     band: bandOf(patient, summary, today),
-    awaitsLink: !patient.linkedAppUserId && summary.status !== 'discharged',
+    awaitsLink: !isReporting(patient) && summary.status !== 'discharged',
     lastSessionOn: lastCompletedOn(patient.care),
     sortName: fold(patient.name),
   };
@@ -74,9 +75,9 @@ export function countByStatus(cases) {
   return counts;
 }
 
-/** Linked patients, and the share of all their week's sessions that were done. */
+/** Patients who are linked or on paper, and the share of all their week's sessions that were done. */
 export function caseloadTotals(cases) {
-  const linked = cases.filter(({patient}) => patient.linkedAppUserId);
+  const linked = cases.filter(({patient}) => isReporting(patient));
   const total = (field) =>
     linked.reduce((sum, {summary}) => sum + summary.adherence[field], 0);
   return {

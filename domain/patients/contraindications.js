@@ -1,4 +1,4 @@
-import {hasElectrotherapyAhead} from '../care/index.js';
+import {electrotherapyAhead, holdIdOf, holdOn} from '../care/index.js';
 import {fold} from '../search.js';
 
 export const USUAL_CONTRAINDICATIONS = [
@@ -24,7 +24,22 @@ export function togglePick(written, pick) {
   return (others.length < lines.length ? others : [...lines, pick]).join('\n');
 }
 
-/** Whether the text has changed since electrotherapy was last checked against it. */
+/** The electrotherapy to come that has not been checked against the text as it stands. */
+export function unreviewedItems(patient, today) {
+  const {care} = patient;
+  const hasChanged = patient.contraindications !== patient.reviewedContraindications;
+  const planIds = care.plans
+    .filter(({unreviewed}) => hasChanged || unreviewed)
+    .map(({id}) => id);
+  return planIds.length === 0
+    ? []
+    : electrotherapyAhead(care, today).filter(({planId}) => planIds.includes(planId));
+}
+
 export const needsReview = (patient, today) =>
-  patient.contraindications !== patient.reviewedContraindications &&
-  hasElectrotherapyAhead(patient.care, today);
+  unreviewedItems(patient, today).length > 0;
+
+/** Whether any of it would reach the patient, since no hold keeps it off. */
+export const isExposed = (patient, today) =>
+  holdOn(patient.care, today)?.until !== null &&
+  unreviewedItems(patient, today).some((item) => !holdIdOf(patient.care, item));

@@ -57,12 +57,14 @@ export const BLANK_PROFILE = Object.freeze({
 
 export const profileSchema = profile;
 
-export const newPatientSchema = profile.extend({id: uuid.optional()});
+const onPaper = z.boolean('Use true or false.').optional();
+
+export const newPatientSchema = profile.extend({id: uuid.optional(), onPaper});
 
 /** `base` holds the values that the editor started from. */
 export const patientEditSchema = profile
   .partial()
-  .extend({base: profile.partial().optional()});
+  .extend({onPaper, base: profile.partial().optional()});
 
 /** A surgery or a hospital discharge may be planned; a birth may not. */
 export const profileDateErrors = ({birthDate}, today) =>

@@ -1,5 +1,15 @@
 import {addDays} from '../calendar.js';
-import {isHeldOn, planIdOn, publishedPlans} from '../care/index.js';
+import {placedItems} from '../care/changes.js';
+import {
+  changeoverDate,
+  isHeldOn,
+  isItemAhead,
+  planIdOn,
+  publishedPlans,
+  withPublishedPlan,
+} from '../care/index.js';
+import {itemChanges} from './changes.js';
+import {itemsOfPhase, phaseSpanOn} from './phases.js';
 
 export const lastDayOf = ({startDate, weeks}) =>
   addDays(startDate, weeks * 7 - 1);
@@ -12,7 +22,7 @@ const later = (a, b) => (a > b ? a : b);
  * with its last day, and `restDays` says that days without a plan lie between.
  */
 export function changeover(care, plan, today) {
-  const day = later(plan.startDate, today);
+  const day = changeoverDate(care, plan, today);
   const eve = addDays(day, -1);
   const before = publishedPlans(care)
     .filter(({runsUntil}) => runsUntil >= today)
@@ -28,7 +38,7 @@ export function changeover(care, plan, today) {
     lastDay,
     before: before ? {title: before.title, until: before.until} : null,
     restDays: Boolean(before) && before.until < eve,
-    isBackdated: plan.startDate < today,
+    isBackdated: plan.startDate < today && !plan.continues,
     isOver: lastDay < today,
   };
 }
@@ -44,3 +54,22 @@ export const isPlanHeld = (care, {startDate, runsUntil}, today) => {
   const next = later(startDate, today);
   return next <= runsUntil && isHeldOn(care, next);
 };
+
+/**
+ * What the patient would go on doing until `draft` takes over, although it drops or
+ * lowers it: `{item, kind}`, with kind 'dropped' or 'lowered'.
+ */
+export function itemsToStop(care, plans, draft, today) {
+  const after = withPublishedPlan(care, draft, today);
+  const phase = phaseSpanOn({phases: [], ...draft}, changeoverDate(care, draft, today));
+  const coming = phase ? itemsOfPhase(draft.items, phase.index) : draft.items;
+  return plans.flatMap((plan) => {
+    const running = placedItems([plan]).filter((item) => isItemAhead(after, item, today));
+    return itemChanges(running, coming)
+      .filter(({fall}) => fall)
+      .map(({earlier, kind}) => ({
+        item: earlier,
+        kind: kind === 'removed' ? 'dropped' : 'lowered',
+      }));
+  });
+}

@@ -1,15 +1,18 @@
 import groupBy from 'lodash/groupBy.js';
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
-import {addDays, datesFrom} from '../calendar.js';
-import {isPausedOn, isScheduled, planIdOn, sessionsOn} from '../care/index.js';
+import {datesFrom} from '../calendar.js';
+import {isDayFollowed, isExtra, isHeldBack, isPausedOn, isScheduled, sessionsOn, takesOverOn} from '../care/index.js';
 import {isFlagged} from '../sessions/alerts.js';
 
-/** Each date's highest pain-after score. A date with no score is absent. */
-export function painByDate(sessions) {
+/** Each date's highest score, after a session or in a follow-up. A date with none is absent. */
+export function painByDate(sessions, followUps = []) {
   const pain = new Map();
-  for (const {date, painAfter} of sessions) {
-    if (painAfter == null) continue;
-    pain.set(date, Math.max(painAfter, pain.get(date) ?? 0));
+  const note = (date, score) =>
+    score != null && pain.set(date, Math.max(score, pain.get(date) ?? 0));
+  for (const {date, painAfter} of sessions) note(date, painAfter);
+  for (const {date, painScore, enteredInErrorAt} of followUps) {
+    if (!enteredInErrorAt) note(date, painScore);
   }
   return pain;
 }
@@ -24,15 +27,10 @@ export const minutesRun = (sessions) =>
       ),
   ) / 10;
 
-function startsPlan(care, date) {
-  const planId = planIdOn(care, date);
-  return planId !== null && planId !== planIdOn(care, addDays(date, -1));
-}
-
 /** One row per date of a journal, as the chart and its table show it. */
-export function daySeries(care, {items, sessions}, {from, to}) {
+export function daySeries(care, {items, sessions, followUps}, {from, to}) {
   const sessionsByDate = groupBy(sessions, 'date');
-  const pain = painByDate(sessions);
+  const pain = painByDate(sessions, followUps);
   const electroItems = items.filter(({type}) => type === 'electro');
 
   return datesFrom(from, to).map((date) => {
@@ -52,30 +50,52 @@ export function daySeries(care, {items, sessions}, {from, to}) {
       overCurrent: recorded.some((session) => session.overCurrent),
       flagged: recorded.some(isFlagged),
       paused: isPausedOn(care, date),
-      planStarts: startsPlan(care, date),
+      planStarts: takesOverOn(care, date),
     };
   });
 }
 
-function stateOf(session, date, today) {
+function stateOf(session, {care, item, date, today}) {
   if (session) return session.done ? 'done' : 'not-done';
-  if (date === today) return 'due';
-  return date < today ? 'missed' : 'upcoming';
+  if (!isScheduled(care, item, date)) return 'held';
+  if (date > today) return 'upcoming';
+  if (!isDayFollowed(care, date)) return 'unreported';
+  return date === today ? 'due' : 'missed';
 }
 
-/** A date's scheduled items in the plan's order, then its extra sessions. */
-export function dayAgenda(care, {items, sessions}, date, today) {
-  const recorded = sessions.filter((session) => session.date === date);
-  return items
-    .map((item) => {
-      const session = recorded.find(({planItemId}) => planItemId === item.id);
+function boutsOf(sessions, place) {
+  const {care, item, date} = place;
+  const isOffered = isScheduled(care, item, date) || isHeldBack(care, item, date);
+  const prescribed = isOffered ? range(1, (item.timesPerDay ?? 1) + 1) : [];
+  const numbers = new Set([...prescribed, ...sessions.map(({bout}) => bout)]);
+  return [...numbers]
+    .sort((a, b) => a - b)
+    .map((bout) => {
+      const session = sessions.find((each) => each.bout === bout);
       return {
-        item,
+        bout,
         session,
-        extra: !isScheduled(care, item, date),
-        state: stateOf(session, date, today),
+        state: stateOf(session, place),
+        extra: Boolean(session) && isExtra(care, item, session),
       };
-    })
-    .filter(({session, extra}) => session || !extra)
-    .sort((a, b) => a.extra - b.extra);
+    });
+}
+
+/**
+ * `{item, bouts}` for each of a date's items in the plan's order, held ones included,
+ * and then for those with extra sessions only.
+ */
+export function dayAgenda(care, {items, sessions}, date, today) {
+  const recorded = groupBy(
+    sessions.filter((session) => session.date === date),
+    'planItemId',
+  );
+  const isAllExtra = ({bouts}) => bouts.every(({extra}) => extra);
+  return items
+    .map((item) => ({
+      item,
+      bouts: boutsOf(recorded[item.id] ?? [], {care, item, date, today}),
+    }))
+    .filter(({bouts}) => bouts.length > 0)
+    .sort((a, b) => isAllExtra(a) - isAllExtra(b));
 }

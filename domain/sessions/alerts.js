@@ -14,22 +14,37 @@ export function painConcern({painBefore, painAfter}) {
 export const isOverCurrent = ({peakMa}, {maxMa}) =>
   maxMa != null && peakMa > maxMa;
 
-/** How bad an alert is: the higher, the worse. */
-export const readingOf = ({kind, peakMa, painAfter}) =>
-  kind === 'over-current' ? peakMa : painAfter;
+// The weightiest first, each with the fact that says how bad it is.
+const READINGS = {
+  'over-current': 'peakMa',
+  'off-plan-run': 'minutes',
+  pain: 'painAfter',
+};
+const KINDS = Object.keys(READINGS);
 
-/** `{reading, acknowledgedAt, note}` for each reading that was acknowledged. */
+/** How bad an alert is: the higher, the worse. */
+export const readingOf = (alert) => alert[READINGS[alert.kind]];
+
+/** Names what the therapist saw of an alert: its reading, after so many runs. */
+export const versionOf = ({reading, occurrence = 1}) =>
+  occurrence > 1 ? `${reading}-${occurrence}` : String(reading);
+
+/** `{reading, occurrence, acknowledgedAt, note}` for each time that it was acknowledged. */
 export function acknowledgementsOf(alert) {
-  const {acknowledgedAt, note, earlierAcknowledgements: earlier = []} = alert;
-  const latest = {reading: readingOf(alert), acknowledgedAt, note};
+  const {occurrence, acknowledgedAt, note} = alert;
+  const earlier = alert.earlierAcknowledgements ?? [];
+  const latest = {reading: readingOf(alert), occurrence, acknowledgedAt, note};
   return acknowledgedAt ? [...earlier, latest] : earlier;
 }
 
-/** Over-current first, then the newest. */
+/** By kind, then the newest. */
 export const byUrgency = (a, b) =>
-  (b.kind === 'over-current') - (a.kind === 'over-current') ||
+  KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) ||
   b.raisedAt.localeCompare(a.raisedAt);
+
+export const hasOffPlanRun = ({deviceRuns = []}) =>
+  deviceRuns.some(({offPlan}) => offPlan);
 
 /** A red session. */
 export const isFlagged = (session) =>
-  session.overCurrent || painConcern(session) !== null;
+  session.overCurrent || hasOffPlanRun(session) || painConcern(session) !== null;

@@ -7,7 +7,7 @@ export const recordStatus = (ctx, patient, event, details = {}) =>
     patientId: patient.id,
     kind: 'status',
     data: {event, ...details},
-    searchText: details.reason ?? details.contraindications ?? undefined,
+    searchText: details.reason ?? details.contraindications ?? details.itemName,
   });
 
 /** Tells the companion app to read its schedule again. */

@@ -4,8 +4,9 @@ import {holdRoutes} from './hold.js';
 import {inviteRoute} from './invites.js';
 import {linkRoute} from './link.js';
 import {listPatients} from './list.js';
+import {noteOutreach} from './outreach.js';
 import {recordRoutes} from './records.js';
-import {markReviewed, reviewRoute} from './review.js';
+import {reviewRoute} from './review.js';
 import {statusRoutes} from './status.js';
 import {synced} from './synced.js';
 import {followAccountZone} from './zones.js';
@@ -25,6 +26,6 @@ export default {
   fileUse: namedIn('attachments', 'url'),
   listeners: {
     'account-changed': followAccountZone,
-    'plan-published': markReviewed,
+    'patient-contacted': noteOutreach,
   },
 };

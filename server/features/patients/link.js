@@ -1,3 +1,5 @@
+import {dateIn} from '#domain/calendar.js';
+import {withLink} from '#domain/care/index.js';
 import {linkSchema} from '#domain/patients/invites.js';
 import {clearTries, countTries} from '../../base/requests/tries.js';
 import {conflict, invalid, tooManyTries} from '../../base/core/errors.js';
@@ -74,8 +76,10 @@ export const linkRoute = {
     await clearTries(ctx, WRONG_CODES, account.id);
 
     const before = await rowOf(db, 'patients', invite.patientId);
+    const {timeZone, care} = moveToZone(before, account.timeZone, now);
     const patient = await updatePatient(ctx, before, {
-      ...moveToZone(before, account.timeZone, now),
+      timeZone,
+      care: withLink(care, dateIn(timeZone, now)),
       linkedAppUserId: account.id,
       appUserId: account.id,
       linkedAt: now,

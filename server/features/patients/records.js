@@ -1,5 +1,5 @@
 import {dateIn} from '#domain/calendar.js';
-import {NO_CARE} from '#domain/care/index.js';
+import {NO_CARE, hasSessions} from '#domain/care/index.js';
 import {mergeEdit} from '#domain/patients/edits.js';
 import {
   BLANK_PROFILE,
@@ -13,6 +13,7 @@ import {newId} from '../../base/core/ids.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
 import {discardPhotosOf} from './attachments.js';
 import {recordStatus} from './events.js';
+import {setOnPaper} from './paper.js';
 import {insertPatient, updatePatient} from './store.js';
 import {patientView} from './view.js';
 
@@ -33,9 +34,10 @@ const createPatient = {
     if (ctx.body.id && (await hasTrail(ctx.db, ctx.body.id))) {
       throw conflict('exists', 'A record has had this id already.');
     }
+    const {onPaper, ...profile} = ctx.body;
     const patient = await insertPatient(ctx, {
       ...BLANK_PROFILE,
-      ...ctx.body,
+      ...profile,
       id: ctx.body.id ?? newId(),
       therapistId: ctx.account.id,
       timeZone: ctx.account.timeZone,
@@ -43,7 +45,7 @@ const createPatient = {
       createdAt: ctx.now,
     });
     ctx.audit([patient.id]);
-    return patientView(patient, ctx.now);
+    return patientView(await setOnPaper(ctx, patient, onPaper), ctx.now);
   },
 };
 
@@ -71,10 +73,10 @@ const editPatient = {
         current: clashes,
       });
     }
-    if (Object.keys(changes).length === 0)
-      return patientView(ctx.record, ctx.now);
+    const before = await setOnPaper(ctx, ctx.record, ctx.body.onPaper);
+    if (Object.keys(changes).length === 0) return patientView(before, ctx.now);
 
-    const patient = await updatePatient(ctx, ctx.record, changes);
+    const patient = await updatePatient(ctx, before, changes);
     if ('contraindications' in changes) {
       await recordStatus(ctx, patient, 'contraindications-changed', {
         contraindications: patient.contraindications,
@@ -92,11 +94,16 @@ const deletePatient = {
   owns: 'patients',
   async handle(ctx) {
     const patient = ctx.record;
-    // Only a linked account records sessions, so this rules those out too.
     if (patient.appUserId) {
       throw conflict(
         'was-linked',
         'A patient who has been linked cannot be deleted. Discharge them instead.',
+      );
+    }
+    if (hasSessions(patient.care)) {
+      throw conflict(
+        'has-sessions',
+        'A patient with sessions cannot be deleted. Discharge them instead.',
       );
     }
     await ctx.announce('patient-deleting', {patient});

@@ -1,17 +1,9 @@
+import {withUnreviewed} from '#domain/care/index.js';
 import {reviewSchema} from '#domain/patients/schemas.js';
 import {invalid} from '../../base/core/errors.js';
 import {patientAction, refuseIfDischarged} from './action.js';
 import {recordStatus} from './events.js';
 import {updatePatient} from './store.js';
-
-/** Publishing a plan includes a review of the contraindications as they stand. */
-export async function markReviewed(ctx, {patient}) {
-  const {contraindications, reviewedContraindications} = patient;
-  if (contraindications === reviewedContraindications) return patient;
-  return updatePatient(ctx, patient, {
-    reviewedContraindications: contraindications,
-  });
-}
 
 export const reviewRoute = patientAction({
   name: 'review-contraindications',
@@ -32,6 +24,9 @@ export const reviewRoute = patientAction({
       contraindications,
       reviewedBy: ctx.account.name,
     });
-    return markReviewed(ctx, {patient});
+    return updatePatient(ctx, patient, {
+      reviewedContraindications: contraindications,
+      care: withUnreviewed(patient.care, []),
+    });
   },
 });

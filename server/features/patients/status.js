@@ -1,17 +1,13 @@
 import {dateIn} from '#domain/calendar.js';
-import {
-  comingPause,
-  withDischarge,
-  withPause,
-  withReadmission,
-  withResume,
-} from '#domain/care/index.js';
+import {comingPause, pausesOf, withReadmission} from '#domain/care/index.js';
+import {pauseRemovalSchema} from '#domain/care/schemas.js';
 import {dischargeSchema, pauseSchema} from '#domain/patients/schemas.js';
 import {conflict} from '../../base/core/errors.js';
 import {patientAction, refuseIfDischarged} from './action.js';
-import {recordStatus, signalSchedule} from './events.js';
+import {changeCare, storeCare} from './care.js';
+import {recordStatus} from './events.js';
 import {voidInvites} from './invites.js';
-import {rereadPatient, updatePatient} from './store.js';
+import {rereadPatient} from './store.js';
 
 const pause = patientAction({
   name: 'pause',
@@ -20,11 +16,25 @@ const pause = patientAction({
   async act(ctx, before) {
     refuseIfDischarged(before);
     const {from, until = null} = ctx.body;
-    const patient = await updatePatient(ctx, before, {
-      care: withPause(before.care, ctx.body),
-    });
+    const patient = await changeCare(ctx, before, {kind: 'pause', ...ctx.body});
     await recordStatus(ctx, patient, 'paused', {from, until});
-    signalSchedule(ctx, patient);
+    if (ctx.body.replaces) await ctx.announce('patient-resumed', {patient});
+    return patient;
+  },
+});
+
+const removePause = patientAction({
+  name: 'remove-pause',
+  summary: 'Remove the pause that starts on a date, past or not',
+  body: pauseRemovalSchema,
+  async act(ctx, before) {
+    refuseIfDischarged(before);
+    const {from} = ctx.body;
+    const removed = pausesOf(before.care).find((each) => each.from === from);
+    if (!removed) throw conflict('not-paused', 'No pause starts on that day.');
+    const patient = await changeCare(ctx, before, {kind: 'remove-pause', from});
+    await recordStatus(ctx, patient, 'pause-removed', removed);
+    await ctx.announce('patient-resumed', {patient});
     return patient;
   },
 });
@@ -36,15 +46,12 @@ const resume = patientAction({
     refuseIfDischarged(before);
     const ended = comingPause(before.care, today);
     if (!ended) throw conflict('not-paused', 'This patient is not paused.');
-    const patient = await updatePatient(ctx, before, {
-      care: withResume(before.care, today),
-    });
+    const patient = await changeCare(ctx, before, {kind: 'resume'});
     await recordStatus(
       ctx,
       patient,
       ended.from > today ? 'pause-cancelled' : 'resumed',
     );
-    signalSchedule(ctx, patient);
     await ctx.announce('patient-resumed', {patient});
     return patient;
   },
@@ -54,19 +61,18 @@ const discharge = patientAction({
   name: 'discharge',
   summary: 'End therapy',
   body: dischargeSchema,
-  async act(ctx, before, today) {
+  async act(ctx, before) {
     if (before.dischargedAt)
       throw conflict('discharged', 'This patient is already discharged.');
     const {reason = null, keepFollowUp = false} = ctx.body;
-    const patient = await updatePatient(ctx, before, {
-      care: withDischarge(before.care, today),
+    const columns = {
       dischargedAt: ctx.now,
       dischargeReason: reason,
       linkedAppUserId: null,
-    });
+    };
+    const patient = await changeCare(ctx, before, {kind: 'discharge'}, {columns});
     await voidInvites(ctx, patient);
     await recordStatus(ctx, patient, 'discharged', {reason});
-    signalSchedule(ctx, before);
     await ctx.announce('patient-discharged', {patient, keepFollowUp});
     // Listeners may write to the row, so the answer is read after them.
     return rereadPatient(ctx, patient);
@@ -80,8 +86,8 @@ const readmit = patientAction({
     if (!before.dischargedAt)
       throw conflict('not-discharged', 'This patient is not discharged.');
     const {timeZone} = ctx.account;
-    const patient = await updatePatient(ctx, before, {
-      care: withReadmission(before.care, dateIn(timeZone, ctx.now)),
+    const care = withReadmission(before.care, dateIn(timeZone, ctx.now));
+    const patient = await storeCare(ctx, before, care, {
       dischargedAt: null,
       dischargeReason: null,
       timeZone,
@@ -91,4 +97,4 @@ const readmit = patientAction({
   },
 });
 
-export const statusRoutes = [pause, resume, discharge, readmit];
+export const statusRoutes = [pause, removePause, resume, discharge, readmit];

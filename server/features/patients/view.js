@@ -2,7 +2,11 @@ import {
   careSummary,
   comingPause,
   holdOn,
+  isOnPaper,
   lastCompletedOn,
+  openHolds,
+  pausesOf,
+  phaseOn,
 } from '#domain/care/index.js';
 import {needsReview} from '#domain/patients/contraindications.js';
 import {todayOf} from './store.js';
@@ -30,13 +34,16 @@ const FACTS = [
 ];
 
 const factsOf = (row) =>
-  Object.fromEntries(FACTS.map((name) => [name, row[name]]));
+  Object.assign(Object.fromEntries(FACTS.map((name) => [name, row[name]])), {onPaper: isOnPaper(row.care)});
 
 function standingOf(row, today) {
   const hold = holdOn(row.care, today);
   return Object.assign(careSummary(row, today), {
     lastSessionOn: lastCompletedOn(row.care),
     pause: comingPause(row.care, today),
+    pauses: pausesOf(row.care),
+    heldItems: openHolds(row.care).filter(({name}) => name),
+    phase: phaseOn(row.care, today),
     hold: hold && {...hold, receivedAt: row.holdReceivedAt},
     needsReview: needsReview(row, today),
   });
@@ -50,6 +57,7 @@ export const patientView = (row, now) =>
 export const syncedPatient = (row, invite) =>
   Object.assign(factsOf(row), {
     care: row.care,
+    outreach: row.outreach,
     reviewedContraindications: row.reviewedContraindications,
     holdReceivedAt: row.holdReceivedAt,
     invite: invite ? {code: invite.code, expiresAt: invite.expiresAt} : null,

@@ -1,11 +1,11 @@
 import {dateIn} from '#domain/calendar.js';
-import {withTodayMoved} from '#domain/care/index.js';
+import {asOf} from '#domain/care/index.js';
 import {changePatient} from './store.js';
 
 /** The changes that make `timeZone` decide this patient's "today". */
 export const moveToZone = (patient, timeZone, now) => ({
   timeZone,
-  care: withTodayMoved(patient.care, dateIn(timeZone, now)),
+  care: asOf(patient.care, dateIn(timeZone, now)),
 });
 
 const recordsFollowing = (db, {id, role}) => {

@@ -1,5 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
-import {withPublishedPlan} from '#domain/care/index.js';
+import {placedItems} from '#domain/care/changes.js';
+import {openHolds} from '#domain/care/index.js';
+import {changeoverChoices} from '#domain/care/schemas.js';
 import {fieldErrors} from '#domain/fields.js';
 import {withLineages} from '#domain/plans/lineage.js';
 import {
@@ -10,8 +12,9 @@ import {
 import {recordHistory} from '../history/record.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
 import {refuseIfDischarged} from '../patients/action.js';
-import {signalSchedule} from '../patients/events.js';
-import {todayOf, updatePatient} from '../patients/store.js';
+import {changeCare, plansInReach} from '../patients/care.js';
+import {recordStatus} from '../patients/events.js';
+import {recordRelease} from '../patients/hold.js';
 import {plansChanged, requireDraft} from './drafts.js';
 import {rememberExercises} from './exercises.js';
 import {withOwnIds} from './item-ids.js';
@@ -81,19 +84,44 @@ async function store(ctx, items, {contraindications}) {
     .executeTakeFirstOrThrow();
 }
 
+/** Publishing includes a review of the contraindications as they stand. */
+async function takeOver(ctx, before, plan) {
+  const {stop, release} = ctx.body;
+  const plans = stop.length > 0 ? await plansInReach(ctx, before) : [];
+  const stopped = placedItems(plans).filter(({id}) => stop.includes(id));
+  const released = openHolds(before.care).filter(({id}) => release.includes(id));
+  refuseFields({
+    ...(stopped.length < new Set(stop).size && {
+      stop: 'Name items of plans that have not ended.',
+    }),
+    ...(released.length < new Set(release).size && {
+      release: 'Name holds that are in force.',
+    }),
+  });
+  for (const {name: itemName} of stopped) {
+    await recordStatus(ctx, before, 'item-stopped', {itemName});
+  }
+  for (const hold of released) await recordRelease(ctx, before, hold);
+  return changeCare(
+    ctx,
+    before,
+    {kind: 'publish', plan, stop, release},
+    {plans, columns: {reviewedContraindications: before.contraindications}},
+  );
+}
+
 async function publish(ctx) {
   requireDraft(ctx.record);
   const before = await patientOf(ctx, ctx.record);
-  const today = todayOf(before, ctx.now);
   const draft = contentOf(ctx.record);
   refuseIfDischarged(before);
   requireSeen(draft, ctx.body.seen);
-  const {items} = await checked(ctx, draft, before);
+  const plan = await checked(ctx, draft, before);
+
+  const {items} = plan;
 
   const row = await store(ctx, items, before);
-  const patient = await updatePatient(ctx, before, {
-    care: withPublishedPlan(before.care, {...row, items}, today),
-  });
+  const patient = await takeOver(ctx, before, {...plan, id: row.id});
   const {id: planId, therapistId, patientId, title, startDate, weeks} = row;
   await rememberExercises(
     ctx,
@@ -104,14 +132,13 @@ async function publish(ctx) {
     therapistId,
     patientId,
     kind: 'plan',
-    data: {event: 'published', planId, title, startDate, weeks},
+    data: {event: plan.continues ? 'changed' : 'published', planId, title, startDate, weeks},
     searchText: [title, ...items.map(({name}) => name)].join(' '),
   });
   plansChanged(ctx, row);
-  signalSchedule(ctx, patient);
-  const plan = await planView(ctx, row, patient);
-  await ctx.announce('plan-published', {patient, plan: {...plan, therapistId}});
-  return plan;
+  const view = await planView(ctx, row, patient);
+  await ctx.announce('plan-published', {patient, plan: {...view, therapistId}});
+  return view;
 }
 
 export const publishRoute = {
@@ -121,6 +148,6 @@ export const publishRoute = {
   role: 'therapist',
   verified: true,
   owns: 'plans',
-  body: publishRequest,
+  body: publishRequest.extend(changeoverChoices),
   handle: publish,
 };

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {isScheduled, planIdOn} from '#domain/care/index.js';
+import {asOf, isScheduled, phaseOn, planIdOn} from '#domain/care/index.js';
 import {calendarDate, optional} from '#domain/fields.js';
 import {doseSentence} from '#domain/plans/dose.js';
 import {decodeCursor, encodeCursor, pageQuery} from '../../base/http/paging.js';
@@ -8,19 +8,33 @@ import {todayOf} from '../patients/store.js';
 import {itemView} from './items.js';
 import {itemsOfPlans} from './read.js';
 
+async function phaseView({db}, phase) {
+  if (!phase) return null;
+  const {phases} = await db
+    .selectFrom('plans')
+    .select('phases')
+    .where('id', '=', phase.planId)
+    .executeTakeFirstOrThrow();
+  const {number, count, title, week} = phase;
+  return {number, count, title, week, advice: phases[phase.index].advice ?? null};
+}
+
 async function scheduledItems(ctx) {
   const {patient} = ctx;
   // A former account must not see what is prescribed after a readmission.
   if (!patient?.linkedAppUserId && !patient?.dischargedAt) return [];
-  const date = ctx.query.date ?? todayOf(patient, ctx.now);
-  const planId = planIdOn(patient.care, date);
+  const today = todayOf(patient, ctx.now);
+  const date = ctx.query.date ?? today;
+  const care = asOf(patient.care, today);
+  const planId = planIdOn(care, date);
   const items = await itemsOfPlans(ctx, planId ? [planId] : []);
   await noteScheduleRead(ctx, patient, date);
-  const planTitle = patient.care.plans.find(({id}) => id === planId)?.title;
+  const planTitle = care.plans.find(({id}) => id === planId)?.title;
+  const phase = await phaseView(ctx, phaseOn(care, date));
   return items
     .map((row) => ({...itemView(row), planId, position: row.position}))
-    .filter((item) => isScheduled(patient.care, item, date))
-    .map((item) => ({...item, dose: doseSentence(item), planTitle, date}));
+    .filter((item) => isScheduled(care, item, date))
+    .map((item) => ({...item, dose: doseSentence(item), planTitle, phase, date}));
 }
 
 async function listSchedule(ctx) {

@@ -1,5 +1,5 @@
 import {acknowledgementEntry} from '#domain/history/timeline.js';
-import {acknowledgementsOf, readingOf} from '#domain/sessions/alerts.js';
+import {acknowledgementsOf, readingOf, versionOf} from '#domain/sessions/alerts.js';
 import {newId} from '../../base/core/ids.js';
 import {recordHistory} from '../history/record.js';
 import {page} from '../../base/http/paging.js';
@@ -12,9 +12,12 @@ export const alertView = ({therapistId, facts, ...alert}) => ({
 const openAlerts = (ctx) =>
   ctx.own('alerts').selectAll().where('acknowledgedAt', 'is', null);
 
-/** A session has one alert of each kind. A worse reading replaces its own, and reopens it. */
-export async function raiseAlert(ctx, session, item, kind, reported) {
-  const {therapistId, patientId, id: sessionId, date} = session;
+/**
+ * A session has one alert of each kind. A worse reading opens it again, and so does
+ * a new run of the device. While it is open, it shows the worst reading.
+ */
+export async function raiseAlert(ctx, session, item, kind, reported, {isNewRun} = {}) {
+  const {therapistId, patientId, id: sessionId, date, bout} = session;
   const row = await ctx.db
     .selectFrom('alerts')
     .selectAll()
@@ -22,15 +25,20 @@ export async function raiseAlert(ctx, session, item, kind, reported) {
     .where('kind', '=', kind)
     .executeTakeFirst();
   const earlier = row && alertView(row);
-  const reading = readingOf({kind, ...reported});
-  if (earlier && readingOf(earlier) >= reading) return;
+  const isWorse = !earlier || readingOf({kind, ...reported}) > readingOf(earlier);
+  if (!isWorse && !isNewRun) return;
 
   const id = earlier?.id ?? newId();
   const wasOpen = earlier && !earlier.acknowledgedAt;
   const acknowledgements = earlier ? acknowledgementsOf(earlier) : [];
-  const facts = {date, itemName: item.name, ...reported};
+  const facts =
+    wasOpen && !isWorse
+      ? row.facts
+      : {date, bout, planItemId: item.id, itemName: item.name, ...reported};
+  const occurrence = earlier ? earlier.occurrence + (isNewRun ? 1 : 0) : 1;
   const stored = {
     facts: JSON.stringify(facts),
+    occurrence,
     raisedAt: wasOpen ? earlier.raisedAt : ctx.now,
     acknowledgedAt: null,
     note: null,
@@ -43,7 +51,7 @@ export async function raiseAlert(ctx, session, item, kind, reported) {
     .execute();
   // An entry that has been answered is not rewritten.
   const entry = acknowledgements.length
-    ? {id: `${id}-reopened-${reading}`, at: ctx.now, event: 'reopened'}
+    ? {id: `${id}-reopened-${versionOf({reading: readingOf({kind, ...facts}), occurrence})}`, at: ctx.now, event: 'reopened'}
     : {id, at: stored.raisedAt, event: 'raised'};
   await recordHistory(ctx, {
     id: entry.id,
@@ -73,26 +81,34 @@ export async function syncedAlerts(ctx, ids) {
   return alerts.map(alertView);
 }
 
-function columnsWith(alert, {reading, ...answer}) {
-  if (reading === readingOf(alert)) return answer;
+function seenOf(alert, {reading, occurrence = alert.occurrence}) {
+  const latest = readingOf(alert);
+  return occurrence < alert.occurrence
+    ? {reading: reading ?? latest, occurrence}
+    : {reading: Math.min(reading ?? latest, latest), occurrence: alert.occurrence};
+}
+
+function columnsWith(alert, seen, answer) {
+  const latest = {reading: readingOf(alert), occurrence: alert.occurrence};
+  if (versionOf(seen) === versionOf(latest)) return answer;
   const others = alert.earlierAcknowledgements.filter(
-    (each) => each.reading !== reading,
+    (each) => versionOf(each) !== versionOf(seen),
   );
   return {
-    earlierAcknowledgements: JSON.stringify([...others, {reading, ...answer}]),
+    earlierAcknowledgements: JSON.stringify([...others, {...seen, ...answer}]),
   };
 }
 
 /**
  * Two phones may both acknowledge an alert offline, and both notes are kept. One
- * that saw a lower reading than the latest leaves the alert open.
+ * that saw a lower reading, or fewer runs, than the latest leaves the alert open.
  */
 export async function acknowledgeAlert(ctx) {
   const {record, body} = ctx;
   const alert = alertView(record);
-  const reading = Math.min(body.reading ?? Infinity, readingOf(alert));
+  const seen = seenOf(alert, body);
   const before = acknowledgementsOf(alert).find(
-    (each) => each.reading === reading,
+    (each) => versionOf(each) === versionOf(seen),
   );
   const added = before?.note?.includes(body.note) ? null : body.note;
   if (before && !added) return alert;
@@ -101,13 +117,13 @@ export async function acknowledgeAlert(ctx) {
   const note = [before?.note, added].filter(Boolean).join('\n\n') || null;
   const row = await ctx.db
     .updateTable('alerts')
-    .set(columnsWith(alert, {reading, acknowledgedAt, note}))
+    .set(columnsWith(alert, seen, {acknowledgedAt, note}))
     .where('id', '=', alert.id)
     .returningAll()
     .executeTakeFirstOrThrow();
   const {therapistId, patientId} = record;
   await recordHistory(ctx, {
-    ...acknowledgementEntry({alert, reading, note, at: acknowledgedAt}),
+    ...acknowledgementEntry({alert, ...seen, note, at: acknowledgedAt}),
     therapistId,
     patientId,
     searchText: [alert.itemName, note].join(' '),

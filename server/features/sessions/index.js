@@ -13,10 +13,12 @@ import {
   listOpenAlerts,
   syncedAlerts,
 } from './alerts.js';
+import {commentRoutes, syncedComments} from './comments.js';
 import {recordDeviceRun} from './device-runs.js';
 import {saveFeedback} from './feedback.js';
 import {journalsOf, progressOfPatient, syncedJournals} from './journal.js';
-import {preloadItem, recordSession} from './record-session.js';
+import {paperRoutes} from './paper.js';
+import {preloadBout, recordSession} from './record-session.js';
 import {sessionViews, viewOfSession} from './views.js';
 
 const LONGEST_JOURNAL_DAYS = 31;
@@ -56,10 +58,10 @@ const companionRoutes = [
   {
     method: 'POST',
     path: '/companion/sessions',
-    summary: 'Record the session of an item on a date, or update it',
+    summary: 'Record one bout of an item on a date, or update it',
     body: sessionSchema,
     grouped: true,
-    preload: preloadItem,
+    preload: preloadBout,
     handle: recordSession,
   },
   {
@@ -83,6 +85,8 @@ const companionRoutes = [
 ];
 
 const therapistRoutes = [
+  ...paperRoutes,
+  ...commentRoutes,
   {
     method: 'GET',
     path: '/patients/:id/sessions',
@@ -146,7 +150,7 @@ export default {
     ...companionRoutes.map((route) => ({...route, role: 'patient'})),
     ...therapistRoutes.map((route) => ({...route, role: 'therapist'})),
   ],
-  synced: {alert: syncedAlerts, patientSessions: syncedJournals},
+  synced: {alert: syncedAlerts, comment: syncedComments, patientSessions: syncedJournals},
   listeners: {
     'plan-published': (ctx, {patient}) =>
       ctx.changed(patient.therapistId, 'patientSessions', patient.id),

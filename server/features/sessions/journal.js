@@ -9,7 +9,7 @@ import {ITEM_COLUMNS, RUN_COLUMNS, sessionItem} from './views.js';
 const SYNCED_DAYS = 14;
 const NO_END = '9999-12-31';
 
-const UNSENT = new Set(['therapistId', 'patientId', 'planId', 'searchText']);
+const UNSENT = new Set(['therapistId', 'patientId', 'planId', 'searchText', 'unreadAt']);
 
 function withoutNulls(record, leftOut) {
   const kept = {};

@@ -1,13 +1,10 @@
 import {instantAt} from '#domain/calendar.js';
-import {
-  publishedPlans,
-  withCompletedSession,
-  withUndoneSession,
-} from '#domain/care/index.js';
+import {asOf, isStray, publishedPlans, withSession} from '#domain/care/index.js';
 import {painConcern} from '#domain/sessions/alerts.js';
 import {newId} from '../../base/core/ids.js';
 import {insertRow, lookup} from '../../base/db/rows.js';
 import {conflict, invalid, notFound} from '../../base/core/errors.js';
+import {signalSchedule} from '../patients/events.js';
 import {changePatient, todayOf} from '../patients/store.js';
 import {raiseAlert} from './alerts.js';
 import {
@@ -28,127 +25,150 @@ const UNREPORTED = {
   feedback: null,
   feedbackAt: null,
 };
-const ITEM_FIELDS = ITEM_COLUMNS.map((column) => `planItems.${column}`);
 
-const findItem = lookup((db, {planItemId, date}) =>
+const findItem = lookup((db, {planItemId, date, bout}) =>
   db
     .selectFrom('planItems')
     .leftJoin('sessions', (join) =>
       join
         .onRef('sessions.planItemId', '=', 'planItems.id')
-        .on('sessions.date', '=', date),
+        .on('sessions.date', '=', date)
+        .on('sessions.bout', '=', bout),
     )
-    .select([...ITEM_FIELDS, 'planItems.patientId', 'sessions.id as sessionId'])
+    .select(ITEM_COLUMNS.map((column) => `planItems.${column}`))
+    .select(['planItems.patientId', 'sessions.id as sessionId'])
     .where('planItems.id', '=', planItemId),
 );
 
-const therapyEnded = () =>
-  conflict('discharged', 'Therapy has ended. No session can be added.');
-
-export async function preloadItem(ctx) {
-  const {planItemId, date} = ctx.readInput().body;
-  const [row] = await findItem(ctx.db, {planItemId, date});
-  return (
-    row && {
-      ...sessionItem(row),
-      patientId: row.patientId,
-      sessionId: row.sessionId,
-    }
-  );
+/** `{item, patientId, sessionId}` of the bout that a report is about. */
+export async function findBout(db, {planItemId, date, bout}) {
+  const [row] = await findItem(db, {planItemId, date, bout});
+  if (!row) return undefined;
+  const {patientId, sessionId} = row;
+  return {item: sessionItem(row), patientId, sessionId};
 }
 
-async function ownItem(ctx) {
-  const item = ctx.preloaded;
-  if (item && item.patientId === ctx.patient?.id) return item;
+export const therapyEnded = () =>
+  conflict('discharged', 'Therapy has ended. No session can be added.');
+
+function checkDate({care}, item, date, today) {
+  if (date > today) {
+    throw invalid({date: `Use a date up to today, ${today}.`});
+  }
+  const {startDate} = publishedPlans(care).find(({id}) => id === item.planId);
+  if (date < startDate) {
+    throw invalid({date: `This plan starts on ${startDate}.`});
+  }
+}
+
+// What the therapist enters, they have read.
+const unreadSince = ({account, now}, comment) =>
+  comment && account.role === 'patient' ? now : null;
+
+async function insertSession(ctx, patient, {item}, report) {
+  const {now} = ctx;
+  const isLate = report.date !== todayOf(patient, now);
+  const session = {
+    id: newId(),
+    therapistId: patient.therapistId,
+    patientId: patient.id,
+    at: isLate ? instantAt(patient.timeZone, report.date, '12:00') : now,
+    recordedAt: now,
+    enteredBy: ctx.account.role,
+    ...UNREPORTED,
+    ...report,
+    unreadAt: unreadSince(ctx, report.comment),
+    searchText: searchTextOf(item, report),
+  };
+  await insertRow(ctx.db, 'sessions', session);
+  return {session, deviceRuns: []};
+}
+
+async function updateSession(ctx, _patient, {item, sessionId}, report) {
+  const {db} = ctx;
+  const earlier = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow();
+  const merged = {...earlier, ...report};
+  const changes = {
+    ...report,
+    searchText: searchTextOf(item, merged),
+    ...(merged.comment !== earlier.comment && {
+      unreadAt: unreadSince(ctx, merged.comment),
+    }),
+  };
+  await db.updateTable('sessions').set(changes).where('id', '=', sessionId).execute();
+  const deviceRuns = await runsOf(db, [sessionId]);
+  return {session: {...earlier, ...changes}, earlier, deviceRuns};
+}
+
+async function lastCompletedDate(db, patientId) {
+  const latest = await db
+    .selectFrom('sessions')
+    .select('date')
+    .where('patientId', '=', patientId)
+    .where('done', '=', true)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latest?.date ?? null;
+}
+
+async function careAfter({db}, patient, item, {session, earlier}, today) {
+  const {date, bout, done} = session;
+  const wasDone = earlier?.done ?? false;
+  const lastCompletedOn =
+    wasDone && !done ? await lastCompletedDate(db, patient.id) : undefined;
+  const facts = {date, bout, done, wasDone, lastCompletedOn};
+  return withSession(asOf(patient.care, today), item, facts, today);
+}
+
+/** Stores the session of one bout, or updates it. The caller stores the `care` that follows. */
+export async function storeSession(ctx, patient, found, report) {
+  const {item} = found;
+  const today = todayOf(patient, ctx.now);
+  checkDate(patient, item, report.date, today);
+
+  const store = found.sessionId ? updateSession : insertSession;
+  const stored = await store(ctx, patient, found, report);
+  const {session, earlier, deviceRuns} = stored;
+  const care = await careAfter(ctx, patient, item, stored, today);
+  if (painConcern(session)) {
+    const {painBefore, painAfter} = session;
+    await raiseAlert(ctx, session, item, 'pain', {painBefore, painAfter});
+  }
+  if (session.unreadAt || earlier?.unreadAt) {
+    ctx.changed(patient.therapistId, 'comment', session.id);
+  }
+  ctx.changed(patient.therapistId, 'patientSessions', patient.id);
+  return {care, session: sessionView(session, {care, item, deviceRuns})};
+}
+
+async function ownBout(ctx) {
+  const found = ctx.preloaded;
+  if (found && found.patientId === ctx.patient?.id) return found;
   const formerRecord =
-    item &&
+    found &&
     (await ctx
       .own('patients')
       .select('id')
-      .where('id', '=', item.patientId)
+      .where('id', '=', found.patientId)
       .executeTakeFirst());
   throw formerRecord
     ? therapyEnded()
     : notFound('That item is in none of your plans.');
 }
 
-function checkAllowed({account, patient, body: {date}}, item, today) {
-  if (patient.linkedAppUserId !== account.id) throw therapyEnded();
-  if (date > today) {
-    throw invalid({date: `Use a date up to today, ${today}.`});
-  }
-  const {startDate} = publishedPlans(patient.care).find(
-    ({id}) => id === item.planId,
-  );
-  if (date < startDate) {
-    throw invalid({date: `This plan starts on ${startDate}.`});
-  }
-}
+export const preloadBout = (ctx) => findBout(ctx.db, ctx.readInput().body);
 
-async function insertSession({db, patient, body, now}, item, today) {
-  const session = {
-    id: newId(),
-    therapistId: patient.therapistId,
-    patientId: patient.id,
-    at:
-      body.date === today
-        ? now
-        : instantAt(patient.timeZone, body.date, '12:00'),
-    recordedAt: now,
-    ...UNREPORTED,
-    ...body,
-    searchText: searchTextOf(item, body),
-  };
-  await insertRow(db, 'sessions', session);
-  return {session, wasDone: false, deviceRuns: []};
-}
-
-async function updateSession({db, body}, item) {
-  const earlier = await db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('id', '=', item.sessionId)
-    .executeTakeFirstOrThrow();
-  const session = {...earlier, ...body};
-  await db
-    .updateTable('sessions')
-    .set({...body, searchText: searchTextOf(item, session)})
-    .where('id', '=', session.id)
-    .execute();
-  const deviceRuns = await runsOf(db, [session.id]);
-  return {session, wasDone: earlier.done, deviceRuns};
-}
-
-async function careAfter({db, patient}, item, {done, date}) {
-  if (done) return withCompletedSession(patient.care, item, date);
-  const latest = await db
-    .selectFrom('sessions')
-    .select('date')
-    .where('patientId', '=', patient.id)
-    .where('done', '=', true)
-    .orderBy('date', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return withUndoneSession(patient.care, item, date, latest?.date ?? null);
-}
-
-/** Stores the one session of an item on a date, or updates it. */
 export async function recordSession(ctx) {
-  const {patient} = ctx;
-  const item = await ownItem(ctx);
-  const today = todayOf(patient, ctx.now);
-  checkAllowed(ctx, item, today);
-
-  const store = item.sessionId ? updateSession : insertSession;
-  const {session, wasDone, deviceRuns} = await store(ctx, item, today);
-  if (session.done !== wasDone) {
-    const care = await careAfter(ctx, item, session);
-    await changePatient(ctx, patient, {care});
-  }
-  if (painConcern(session)) {
-    const {painBefore, painAfter} = session;
-    await raiseAlert(ctx, session, item, 'pain', {painBefore, painAfter});
-  }
-  ctx.changed(patient.therapistId, 'patientSessions', patient.id);
-  return sessionView(session, {care: patient.care, item, deviceRuns});
+  const {patient, account, body} = ctx;
+  const found = await ownBout(ctx);
+  if (patient.linkedAppUserId !== account.id) throw therapyEnded();
+  const {care, session} = await storeSession(ctx, patient, found, body);
+  await changePatient(ctx, patient, {care});
+  if (isStray(care, found.item, body.date)) signalSchedule(ctx, patient);
+  return session;
 }

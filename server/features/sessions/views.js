@@ -3,13 +3,13 @@ import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
-import {isScheduled} from '#domain/care/index.js';
+import {isExtra} from '#domain/care/index.js';
 import {DOSE} from '#domain/plans/dose.js';
 import {fold} from '#domain/search.js';
 import {ITEM_COLUMNS as PLAN_ITEM_COLUMNS, itemView} from '../plans/items.js';
 
 /** What a session needs of its plan item, to show done against prescribed. */
-export const ITEM_COLUMNS = [...PLAN_ITEM_COLUMNS, 'planId'];
+export const ITEM_COLUMNS = [...PLAN_ITEM_COLUMNS, 'planId', 'position'];
 
 const NO_DOSE = mapValues({...DOSE.exercise, ...DOSE.electro}, () => null);
 
@@ -17,6 +17,7 @@ export const sessionItem = (row) => ({
   ...NO_DOSE,
   ...omit(itemView(row), ['instructions', 'placement', 'videoUrl']),
   planId: row.planId,
+  position: row.position,
 });
 
 export const RUN_COLUMNS = [
@@ -27,17 +28,18 @@ export const RUN_COLUMNS = [
   'minutes',
   'peakMa',
   'aborted',
+  'offPlan',
 ];
 
 export const searchTextOf = (item, {comment, feedback}) =>
   fold([item.name, comment, feedback].join(' '));
 
 export function sessionView(row, {care, item, deviceRuns}) {
-  const {therapistId, searchText, ...session} = row;
+  const {therapistId, searchText, unreadAt, ...session} = row;
   return {
     ...session,
-    extra: !isScheduled(care, item, row.date),
-    item: omit(item, ['patientId', 'sessionId']),
+    extra: isExtra(care, item, row),
+    item,
     deviceRuns,
   };
 }
