@@ -21,6 +21,7 @@ import {
   withRelease,
   withStop,
 } from './holds.js';
+import {DAYS_IN_REACH} from './recording.js';
 import {electrotherapyAhead, isItemAhead} from './standing.js';
 
 /** Every item of `plans`, with its `planId` and `position`. */
@@ -29,9 +30,9 @@ export const placedItems = (plans) =>
     items.map((item, position) => ({...item, planId, position})),
   );
 
-/** The plans that a change made today can touch. */
-export const unendedPlanIds = (care, today) =>
-  care.plans.filter(({until}) => until >= dayNumber(today)).map(({id}) => id);
+/** The plans that a change made today can touch: those that have not ended, or only just. */
+export const planIdsInReach = (care, today) =>
+  care.plans.filter(({until}) => until >= dayNumber(today) - DAYS_IN_REACH).map(({id}) => id);
 
 const itemWithId = (plans, itemId) =>
   placedItems(plans).find(({id}) => id === itemId);
@@ -84,11 +85,11 @@ function publish(before, change, {patient, today, plans}) {
 
 function hold(care, {planItemId}, {today, plans}) {
   if (!planItemId) return withHold(care, today);
-  const unended = unendedPlanIds(care, today);
+  const inReach = planIdsInReach(care, today);
   return withItemHold(
     care,
     itemWithId(plans, planItemId),
-    plans.filter(({id}) => unended.includes(id)),
+    plans.filter(({id}) => inReach.includes(id)),
     today,
   );
 }
@@ -112,8 +113,8 @@ const APPLIERS = {
 };
 
 /**
- * The patient's digest after `change`. `plans` are the published ones that have not
- * ended, and that of an item which the change names, each with its items in order.
+ * The patient's digest after `change`. `plans` are the published ones
+ * in reach, and that of an item which the change names, each with its items in order.
  *
  *   {kind: 'publish', plan, stop?: item ids, release?: hold ids}
  *   {kind: 'hold' | 'release', planItemId?}    with no item, all electrotherapy

@@ -24,7 +24,7 @@ import {covers} from './spans.js';
 import {addAt, withCountAt} from './tally.js';
 
 // A hold can still reach these days, should "today" go back.
-const DAYS_IN_REACH = 2;
+export const DAYS_IN_REACH = 2;
 
 const withPlan = (care, changed) => ({
   ...care,

@@ -12,7 +12,7 @@ export const SYNCED_KINDS = {
   me: {scope: 'account', read: 'start', version: 1},
   stockTexts: {scope: 'account', read: 'start', version: 1},
 
-  patient: {scope: 'patient', read: 'start', version: 1},
+  patient: {scope: 'patient', read: 'start', version: 2},
   patientPhotos: {scope: 'patient', read: 'on-demand', version: 1},
 
   patientPlans: {scope: 'patient', read: 'on-demand', version: 1},
@@ -20,8 +20,9 @@ export const SYNCED_KINDS = {
 
   exercise: {scope: 'account', read: 'start', version: 1},
 
-  patientSessions: {scope: 'patient', read: 'on-demand', version: 1},
-  alert: {scope: 'account', read: 'start', version: 1},
+  patientSessions: {scope: 'patient', read: 'on-demand', version: 2},
+  alert: {scope: 'account', read: 'start', version: 2},
+  comment: {scope: 'account', read: 'start', version: 1},
 
   followUpState: {scope: 'patient', read: 'start', version: 1},
   patientFollowUps: {scope: 'patient', read: 'on-demand', version: 1},

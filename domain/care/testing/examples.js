@@ -1,11 +1,12 @@
 import {addDays} from '../../calendar.js';
-import {NO_CARE, withCompletedSession, withPublishedPlan} from '../index.js';
+import {NO_CARE, withPublishedPlan, withSession} from '../index.js';
 
 export const TODAY = '2027-01-10';
 export const day = (offset) => addDays(TODAY, offset);
 
 export const dailyItem = (type = 'exercise', planId = 'A') => ({
   planId,
+  position: 0,
   type,
   days: [1, 2, 3, 4, 5, 6, 7],
 });
@@ -21,10 +22,13 @@ export const withPlan = (
     TODAY,
   );
 
+export const withDone = (care, item, date, bout) =>
+  withSession(care, item, {date, bout, done: true}, date);
+
 /** Plan A, with its first item completed on the days `doneOn`, counted from today. */
 export const careWith = ({doneOn = [], ...plan}) =>
   doneOn.reduce(
     (care, offset) =>
-      withCompletedSession(care, plan.items?.[0] ?? dailyItem(), day(offset)),
+      withDone(care, plan.items?.[0] ?? dailyItem(), day(offset)),
     withPlan(NO_CARE, plan),
   );

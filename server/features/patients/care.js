@@ -1,16 +1,16 @@
 // Applies the changes of `domain/care` to a patient's record.
 import groupBy from 'lodash/groupBy.js';
-import {applyChange, unendedPlanIds} from '#domain/care/changes.js';
+import {applyChange, planIdsInReach} from '#domain/care/changes.js';
 import {newId} from '../../base/core/ids.js';
 import {itemView} from '../plans/items.js';
 import {itemsOfPlans} from '../plans/read.js';
 import {signalSchedule} from './events.js';
 import {todayOf, updatePatient} from './store.js';
 
-/** The plans that have not ended, and any `otherIds`, each with its items. */
+/** The plans that a change can touch, and any `otherIds`, each with its items. */
 export async function plansInReach(ctx, patient, otherIds = []) {
-  const unended = unendedPlanIds(patient.care, todayOf(patient, ctx.now));
-  const rows = await itemsOfPlans(ctx, [...unended, ...otherIds]);
+  const planIds = planIdsInReach(patient.care, todayOf(patient, ctx.now));
+  const rows = await itemsOfPlans(ctx, [...planIds, ...otherIds]);
   return Object.entries(groupBy(rows, 'planId')).map(([id, items]) => ({
     id,
     items: items.map(itemView),
