@@ -76,8 +76,7 @@ export function missedDays(care, today, enough = Infinity) {
 
 /** Whether anybody reports this patient's sessions: their app, or the therapist from paper. */
 export const isReporting = ({care, linkedAppUserId}) =>
-  Boolean(linkedAppUserId) ||
-  (isOnPaper(care) && !isOpen(care.discharges));
+  Boolean(linkedAppUserId) || (isOnPaper(care) && !isOpen(care.discharges));
 
 /** What a list shows for a patient on their `today`. */
 export function careSummary(patient, today) {

@@ -27,7 +27,8 @@ function digestSubject() {
       if (change.kind === 'discharge') patient.linkedAppUserId = null;
     },
     record: (...facts) => keep(rules.withSession(patient.care, ...facts)),
-    run: ({item, date}, today) => keep(rules.withDeviceRun(patient.care, item, date, today)),
+    run: ({item, date}, today) =>
+      keep(rules.withDeviceRun(patient.care, item, date, today)),
     canHold: () => true,
     readmit: (today) => keep(rules.withReadmission(patient.care, today)),
     link(today) {
@@ -35,7 +36,11 @@ function digestSubject() {
       patient.linkedAppUserId = 'account';
     },
     setOnPaper: (onPaper, today) =>
-      keep((onPaper ? rules.withPaper : rules.withoutPaper)(patient.care, today, {isLinked: patient.linkedAppUserId})),
+      keep(
+        (onPaper ? rules.withPaper : rules.withoutPaper)(patient.care, today, {
+          isLinked: patient.linkedAppUserId,
+        }),
+      ),
     travel: (_zone, today) => keep(rules.asOf(patient.care, today)),
     wait() {},
   };
@@ -46,7 +51,9 @@ function holdsThroughout(numRuns, checkerFor) {
   const property = fc.asyncProperty(courseOfTherapy, (steps) => {
     const subject = digestSubject();
     const check = checkerFor();
-    return playCourse(steps, subject, (...state) => check(subject.patient, ...state));
+    return playCourse(steps, subject, (...state) =>
+      check(subject.patient, ...state),
+    );
   });
   return fc.assert(property, {
     seed: 7,
@@ -60,7 +67,10 @@ test('status, adherence and the missed flag equal a day-by-day count', () =>
       assert.deepEqual(rules.careSummary(patient, date), plain.summary(date));
     }
     for (const plan of plain.plans) {
-      assert.equal(rules.planStatus(patient.care, plan.id, today), plain.planStatus(plan, today));
+      assert.equal(
+        rules.planStatus(patient.care, plan.id, today),
+        plain.planStatus(plan, today),
+      );
     }
   }));
 
@@ -73,7 +83,10 @@ test('so do the items of each day, and adherence over a long range', () =>
         plain.itemsOn(date),
       );
     }
-    assert.deepEqual(rules.adherenceBetween(care, from, to), plain.adherence(from, to));
+    assert.deepEqual(
+      rules.adherenceBetween(care, from, to),
+      plain.adherence(from, to),
+    );
   }));
 
 test('no completed session stops counting', () =>
@@ -81,7 +94,9 @@ test('no completed session stops counting', () =>
     let counted = [];
     return ({care}, plain) => {
       const before = counted;
-      counted = plain.completed.filter((session) => !rules.isExtra(care, session.item, session));
+      counted = plain.completed.filter(
+        (session) => !rules.isExtra(care, session.item, session),
+      );
       for (const {item, date, bout} of before) {
         const session = plain.sessionOf(item, date, bout);
         assert.equal(counted.includes(session), session.done);
@@ -102,9 +117,14 @@ test('no day asks for more electrotherapy than one plan gives it', () =>
     for (const date of datesFrom(addDays(today, -2), addDays(today, 2))) {
       const others = (asked) =>
         given.filter(
-          (each) => each.date === date && each.item.type === 'electro' && each.item.planId !== asked.planId,
+          (each) =>
+            each.date === date &&
+            each.item.type === 'electro' &&
+            each.item.planId !== asked.planId,
         );
-      const asked = electro.filter((item) => rules.isScheduled(care, item, date));
+      const asked = electro.filter((item) =>
+        rules.isScheduled(care, item, date),
+      );
       assert.ok(new Set(asked.map(({planId}) => planId)).size <= 1);
       assert.deepEqual(asked.flatMap(others), []);
     }

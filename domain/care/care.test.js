@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {datesFrom} from '../calendar.js';
 import * as rules from './index.js';
-import {TODAY, careWith, dailyItem, day, withDone, withPlan} from './testing/examples.js';
+import {
+  TODAY,
+  careWith,
+  dailyItem,
+  day,
+  withDone,
+  withPlan,
+} from './testing/examples.js';
 
 const summaryOf = (care, today = TODAY) =>
   rules.careSummary({care, linkedAppUserId: 'account'}, today);
@@ -103,7 +110,10 @@ test('a pause can be given new dates', () => {
 });
 
 test('the longest plan, with the most items, stays exact and under 2 kB', () => {
-  const items = Array.from({length: 50}, (_, position) => ({...dailyItem(), position}));
+  const items = Array.from({length: 50}, (_, position) => ({
+    ...dailyItem(),
+    position,
+  }));
   const dates = datesFrom(day(-181), TODAY);
   let care = careWith({startsOn: -181, weeks: 26, items});
   for (const date of dates) {
@@ -118,8 +128,17 @@ test('the longest plan, with the most items, stays exact and under 2 kB', () => 
 });
 
 test('a phase is told with the week of the plan', () => {
-  const phases = [2, 3, 1, 2].map((weeks, index) => ({title: `P${index}`, weeks}));
-  const plan = {id: 'A', startDate: day(-15), weeks: 8, phases, items: [dailyItem()]};
+  const phases = [2, 3, 1, 2].map((weeks, index) => ({
+    title: `P${index}`,
+    weeks,
+  }));
+  const plan = {
+    id: 'A',
+    startDate: day(-15),
+    weeks: 8,
+    phases,
+    items: [dailyItem()],
+  };
   const care = rules.withPublishedPlan(rules.NO_CARE, plan, TODAY);
   const {number, count, week, lastDay} = rules.phaseOn(care, TODAY);
   assert.deepEqual([number, count, week, lastDay], [2, 4, 3, day(19)]);

@@ -32,7 +32,9 @@ export const placedItems = (plans) =>
 
 /** The plans that a change made today can touch: those that have not ended, or only just. */
 export const planIdsInReach = (care, today) =>
-  care.plans.filter(({until}) => until >= dayNumber(today) - DAYS_IN_REACH).map(({id}) => id);
+  care.plans
+    .filter(({until}) => until >= dayNumber(today) - DAYS_IN_REACH)
+    .map(({id}) => id);
 
 const itemWithId = (plans, itemId) =>
   placedItems(plans).find(({id}) => id === itemId);

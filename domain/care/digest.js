@@ -85,7 +85,11 @@ export function withPublishedPlan(care, plan, todayDate, {awaitsLink} = {}) {
     ...(plan.continues && {from: Math.max(today, dayNumber(plan.startDate))}),
     ...(awaitsLink && {awaitsLink}),
   };
-  const closed = closePlans(care.plans, {stopDay, today, outcome: 'superseded'});
+  const closed = closePlans(care.plans, {
+    stopDay,
+    today,
+    outcome: 'superseded',
+  });
   return withHoldsFollowing({...care, plans: [...closed, added]}, plan);
 }
 

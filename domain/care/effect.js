@@ -41,6 +41,11 @@ const firstAskedFrom = (care, items, from) =>
     .sort()
     .find((date) => items.some((item) => isScheduled(care, item, date)));
 
+const plansUnder = (care, hold, today) =>
+  itemsOnHold(care, hold.id)
+    .filter((item) => isItemAhead(care, item, today))
+    .map(({planId}) => planId);
+
 /** The date on which a change that lies ahead has run its course. */
 function turningDate(care, change, today) {
   if (change.kind === 'publish') return nextDateOf(care, change.plan.id, today);
@@ -77,8 +82,8 @@ export function effectOf(patient, change, today, plans) {
       ![null, change.plan.id].includes(planIdOn(care, today)),
     ended: endedWhile('running'),
     cancelled: endedWhile('next'),
-    holds: openHolds(care).filter(({id}) =>
-      itemsOnHold(care, id).some((item) => isItemAhead(care, item, today)),
-    ),
+    holds: openHolds(care)
+      .map((hold) => ({...hold, planIds: plansUnder(care, hold, today)}))
+      .filter(({planIds}) => planIds.length > 0),
   };
 }

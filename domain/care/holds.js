@@ -16,6 +16,7 @@ import {
   spanOn,
   withSpan,
 } from './spans.js';
+import {hasElectrotherapyAhead} from './standing.js';
 
 export const ALL_ELECTROTHERAPY = 'electrotherapy';
 
@@ -71,6 +72,9 @@ export const openHolds = (care) => [
     receivedAt,
   })),
 ];
+
+export const canHoldElectrotherapy = (care, today) =>
+  !isOpen(care.holds) && hasElectrotherapyAhead(care, today);
 
 /** The id of the open hold on this one item, or null. */
 export const holdIdOf = (care, {planId, position}) =>
@@ -137,7 +141,10 @@ export function withItemHold(care, item, plans, today) {
     lineages: lineage ? [lineage] : [],
     items: [],
   };
-  const itemHolds = [...(care.itemHolds ?? []), plans.reduce(followedInto, hold)];
+  const itemHolds = [
+    ...(care.itemHolds ?? []),
+    plans.reduce(followedInto, hold),
+  ];
   return {...care, itemHolds};
 }
 
@@ -147,13 +154,21 @@ export function withRelease(care, holdId, todayDate) {
   if (holdId === ALL_ELECTROTHERAPY) {
     return recounted({...care, holds: before(care.holds, today)});
   }
-  return recounted(
-    changingOpenHolds(care, ({lineages, ...hold}) =>
-      hold.id === holdId
-        ? before([hold.span], today).map((span) => ({...hold, span}))
-        : {...hold, lineages},
+  const released = unreleased(care).find(({id}) => id === holdId);
+  if (!released) return care;
+  // An earlier hold on the item reaches today too, where "today" has gone back.
+  const isEnded = (hold) =>
+    hold === released ||
+    (!isUnreleased(hold) &&
+      hold.items.some((item) => holdsItem(released, ...item)));
+  const ended = ({lineages, ...hold}) =>
+    before([hold.span], today).map((span) => ({...hold, span}));
+  return recounted({
+    ...care,
+    itemHolds: care.itemHolds.flatMap((hold) =>
+      isEnded(hold) ? ended(hold) : hold,
     ),
-  );
+  });
 }
 
 export const withStop = (care, {planId, position}, today) => ({
@@ -188,7 +203,9 @@ export const withHoldsReceived = (care, now) =>
   }));
 
 const startsAfter = (care, day) =>
-  [care.holds, care.discharges].some((spans) => openFrom(spans, day) !== spans) ||
+  [care.holds, care.discharges].some(
+    (spans) => openFrom(spans, day) !== spans,
+  ) ||
   unreleased(care).some(({span}) => span[0] > day) ||
   care.plans.some(
     ({stops}) => stops && Object.values(stops).some((first) => first > day),
@@ -210,7 +227,10 @@ export function asOf(care, today) {
     discharges: openFrom(care.discharges, day),
     plans: care.plans.map((plan) =>
       plan.stops
-        ? {...plan, stops: mapValues(plan.stops, (first) => Math.min(first, day))}
+        ? {
+            ...plan,
+            stops: mapValues(plan.stops, (first) => Math.min(first, day)),
+          }
         : plan,
     ),
   };

@@ -29,8 +29,7 @@ const runningPlanOnDay = (care, day) =>
 export const holdsItem = (hold, planId, position) =>
   hold.items.some((item) => item[0] === planId && item[1] === position);
 
-export const isStopped = (plan, position, day) =>
-  plan.stops?.[position] <= day;
+export const isStopped = (plan, position, day) => plan.stops?.[position] <= day;
 
 /** Held or stopped on its own, rather than with all electrotherapy. */
 export const isWithdrawn = (care, plan, position, day) =>

@@ -69,7 +69,13 @@ export const planEndEntries = ({care, timeZone}, today) =>
   }));
 
 /** Both the server and, until it has been sent, the phone make this entry. */
-export const acknowledgementEntry = ({alert, reading, occurrence, note, at}) => ({
+export const acknowledgementEntry = ({
+  alert,
+  reading,
+  occurrence,
+  note,
+  at,
+}) => ({
   id: `${alert.id}-acknowledged-${versionOf({reading, occurrence})}`,
   kind: 'alert',
   at,

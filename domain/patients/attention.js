@@ -29,8 +29,13 @@ const review = ({patient, today}) => isExposed(patient, today) && {urgency: 0};
 // The newest is quoted, and the patient who has waited longest comes first.
 function unreadComment({comments = []}) {
   if (comments.length === 0) return null;
-  const byAge = [...comments].sort((a, b) => a.unreadAt.localeCompare(b.unreadAt));
-  return {comments: byAge.reverse(), urgency: -Date.parse(byAge.at(-1).unreadAt)};
+  const byAge = [...comments].sort((a, b) =>
+    a.unreadAt.localeCompare(b.unreadAt),
+  );
+  return {
+    comments: byAge.reverse(),
+    urgency: -Date.parse(byAge.at(-1).unreadAt),
+  };
 }
 
 function missed({patient, summary, today}) {
@@ -93,7 +98,10 @@ function comingPhase(facts) {
 
 /** The weightiest first. */
 const REASONS = [
-  {kind: 'over-current', find: alertOf('over-current', ({peakMa, maxMa}) => peakMa - maxMa)},
+  {
+    kind: 'over-current',
+    find: alertOf('over-current', ({peakMa, maxMa}) => peakMa - maxMa),
+  },
   {kind: 'off-plan-run', find: alertOf('off-plan-run', ({minutes}) => minutes)},
   {kind: 'pain', find: alertOf('pain', ({painAfter}) => painAfter)},
   {kind: 'comment', find: unreadComment},

@@ -27,13 +27,16 @@ export function togglePick(written, pick) {
 /** The electrotherapy to come that has not been checked against the text as it stands. */
 export function unreviewedItems(patient, today) {
   const {care} = patient;
-  const hasChanged = patient.contraindications !== patient.reviewedContraindications;
+  const hasChanged =
+    patient.contraindications !== patient.reviewedContraindications;
   const planIds = care.plans
     .filter(({unreviewed}) => hasChanged || unreviewed)
     .map(({id}) => id);
   return planIds.length === 0
     ? []
-    : electrotherapyAhead(care, today).filter(({planId}) => planIds.includes(planId));
+    : electrotherapyAhead(care, today).filter(({planId}) =>
+        planIds.includes(planId),
+      );
 }
 
 export const needsReview = (patient, today) =>
@@ -43,3 +46,9 @@ export const needsReview = (patient, today) =>
 export const isExposed = (patient, today) =>
   holdOn(patient.care, today)?.until !== null &&
   unreviewedItems(patient, today).some((item) => !holdIdOf(patient.care, item));
+
+/** Whether saving `edited` writes a new contraindication over electrotherapy that would go on. */
+export const asksForHold = (patient, {contraindications}, today) =>
+  Boolean(contraindications) &&
+  contraindications !== patient.contraindications &&
+  isExposed({...patient, contraindications}, today);

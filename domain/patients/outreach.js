@@ -1,6 +1,10 @@
 // Once the therapist has reached out about a lapse, it waits a few days for the answer.
 import {dayNumber, daysBetween} from '../calendar.js';
-import {adherenceBand, adherenceOnEndedDays, careSummary} from '../care/index.js';
+import {
+  adherenceBand,
+  adherenceOnEndedDays,
+  careSummary,
+} from '../care/index.js';
 
 export const WAITING_DAYS = 3;
 const WORSE_BY_POINTS = 20;
@@ -27,5 +31,7 @@ export function answeringMissed(patient, today) {
 /** The outreach that low adherence waits on, unless `percent` has fallen well below. */
 export function answeringLow(patient, today, percent) {
   const outreach = recent(patient, today);
-  return outreach && outreach.percent - percent < WORSE_BY_POINTS ? outreach : null;
+  return outreach && outreach.percent - percent < WORSE_BY_POINTS
+    ? outreach
+    : null;
 }

@@ -61,10 +61,15 @@ export const isPlanHeld = (care, {startDate, runsUntil}, today) => {
  */
 export function itemsToStop(care, plans, draft, today) {
   const after = withPublishedPlan(care, draft, today);
-  const phase = phaseSpanOn({phases: [], ...draft}, changeoverDate(care, draft, today));
+  const phase = phaseSpanOn(
+    {phases: [], ...draft},
+    changeoverDate(care, draft, today),
+  );
   const coming = phase ? itemsOfPhase(draft.items, phase.index) : draft.items;
   return plans.flatMap((plan) => {
-    const running = placedItems([plan]).filter((item) => isItemAhead(after, item, today));
+    const running = placedItems([plan]).filter((item) =>
+      isItemAhead(after, item, today),
+    );
     return itemChanges(running, coming)
       .filter(({fall}) => fall)
       .map(({earlier, kind}) => ({

@@ -1,7 +1,13 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {addDays, datesFrom} from '../calendar.js';
-import {adherenceBetween, isDayFollowed, isExtra, isScheduled, percentOf} from '../care/index.js';
+import {
+  adherenceBetween,
+  isDayFollowed,
+  isExtra,
+  isScheduled,
+  percentOf,
+} from '../care/index.js';
 import {fold} from '../search.js';
 
 /** Newest first, counted back from `to`, so that the first is "the last 7 days". */
@@ -28,7 +34,10 @@ function countsOf(care, item, dates, sessions = []) {
     isScheduled(care, item, date) && isDayFollowed(care, date)
       ? (item.timesPerDay ?? 1)
       : completedOn(date);
-  return {completed: sumBy(dates, completedOn), scheduled: sumBy(dates, scheduledOn)};
+  return {
+    completed: sumBy(dates, completedOn),
+    scheduled: sumBy(dates, scheduledOn),
+  };
 }
 
 /** The most skipped first. An item with nothing scheduled is left out. */
@@ -37,7 +46,9 @@ export function adherenceByItem(care, {items, sessions}, {from, to}) {
   const sessionsByItem = groupBy(sessions, 'planItemId');
   return Object.values(groupBy(items, sameExercise))
     .map((versions) => {
-      const counts = versions.map((item) => countsOf(care, item, dates, sessionsByItem[item.id]));
+      const counts = versions.map((item) =>
+        countsOf(care, item, dates, sessionsByItem[item.id]),
+      );
       const completed = sumBy(counts, 'completed');
       const scheduled = sumBy(counts, 'scheduled');
       const {id, type, name, side = null} = versions.at(-1);

@@ -2,7 +2,15 @@ import groupBy from 'lodash/groupBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import {datesFrom} from '../calendar.js';
-import {isDayFollowed, isExtra, isHeldBack, isPausedOn, isScheduled, sessionsOn, takesOverOn} from '../care/index.js';
+import {
+  isDayFollowed,
+  isExtra,
+  isHeldBack,
+  isPausedOn,
+  isScheduled,
+  sessionsOn,
+  takesOverOn,
+} from '../care/index.js';
 import {isFlagged} from '../sessions/alerts.js';
 
 /** Each date's highest score, after a session or in a follow-up. A date with none is absent. */
@@ -65,7 +73,8 @@ function stateOf(session, {care, item, date, today}) {
 
 function boutsOf(sessions, place) {
   const {care, item, date} = place;
-  const isOffered = isScheduled(care, item, date) || isHeldBack(care, item, date);
+  const isOffered =
+    isScheduled(care, item, date) || isHeldBack(care, item, date);
   const prescribed = isOffered ? range(1, (item.timesPerDay ?? 1) + 1) : [];
   const numbers = new Set([...prescribed, ...sessions.map(({bout}) => bout)]);
   return [...numbers]

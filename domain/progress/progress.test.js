@@ -106,8 +106,8 @@ test('the agenda tells done, not done, missed, due and extra apart', () => {
   story.record(done, 0);
   story.record(stopped, 0, {done: false});
   const states = (date, today) =>
-    dayAgenda(story.care, story, day(date), day(today)).map(({bouts: [bout]}) =>
-      bout.extra ? 'extra' : bout.state,
+    dayAgenda(story.care, story, day(date), day(today)).map(
+      ({bouts: [bout]}) => (bout.extra ? 'extra' : bout.state),
     );
   assert.deepEqual(states(0, 0), ['done', 'not-done', 'due', 'extra']);
   assert.deepEqual(states(0, 1), ['done', 'not-done', 'missed', 'extra']);
@@ -119,7 +119,9 @@ test('an item is one entry of the agenda, with a state for each bout', () => {
   const [item] = story.publish(0, 1, [{type: 'electro', timesPerDay: 3}]);
   story.record(item, 0, {bout: 2});
   const states = () =>
-    dayAgenda(story.care, story, day(0), day(0)).map(({bouts}) => bouts.map(({state}) => state));
+    dayAgenda(story.care, story, day(0), day(0)).map(({bouts}) =>
+      bouts.map(({state}) => state),
+    );
   assert.deepEqual(states(), [['due', 'done', 'due']]);
   story.care = withHold(story.care, day(0));
   assert.deepEqual(states(), [['held', 'done', 'held']]);
@@ -133,7 +135,10 @@ test("a follow-up's pain score counts for its day, unless it was entered in erro
     {date: day(1), painScore: 0},
     {date: day(2), painScore: 9, enteredInErrorAt: '2027-01-06T10:00:00Z'},
   ];
-  assert.deepEqual(story.progress(0, 2).days.map(({pain}) => pain), [5, 0, null]);
+  assert.deepEqual(
+    story.progress(0, 2).days.map(({pain}) => pain),
+    [5, 0, null],
+  );
 });
 
 test('days, weeks and items all add up to the same adherence', () => {

@@ -47,4 +47,17 @@ export const hasOffPlanRun = ({deviceRuns = []}) =>
 
 /** A red session. */
 export const isFlagged = (session) =>
-  session.overCurrent || hasOffPlanRun(session) || painConcern(session) !== null;
+  session.overCurrent ||
+  hasOffPlanRun(session) ||
+  painConcern(session) !== null;
+
+/** Whether the device's last run ended early, whatever the patient ticked. */
+export const wasStopped = ({deviceRuns}) => Boolean(deviceRuns.at(-1)?.aborted);
+
+/** The pain-after score that raised an alert, where the patient has since changed it. */
+export function correctedPain(session, alerts) {
+  const alert = alerts.find(({kind}) => kind === 'pain');
+  return alert && alert.painAfter !== session.painAfter
+    ? alert.painAfter
+    : null;
+}

@@ -28,14 +28,28 @@ export function isTooLong(minutes, item) {
  * 'discharged', 'paused', 'held', 'unscheduled', 'too-long' or null. `careThen` is the
  * digest as it was when the run started, on `startedOn`. `minutes` are the session's.
  */
-export function offPlanReason({care, careThen, item, session, startedOn, minutes}) {
+export function offPlanReason({
+  care,
+  careThen,
+  item,
+  session,
+  startedOn,
+  minutes,
+}) {
   const then = asOf(careThen, startedOn);
   if (covers(then.discharges, dayNumber(startedOn))) return 'discharged';
   if (isPausedOn(then, startedOn)) return 'paused';
-  if (isHeldOn(then, startedOn) || holdIdOf(then, item) || isItemHeld(then, item, startedOn)) {
+  if (
+    isHeldOn(then, startedOn) ||
+    holdIdOf(then, item) ||
+    isItemHeld(then, item, startedOn)
+  ) {
     return 'held';
   }
-  if (isExtra(care, item, session) && !isScheduled(then, item, session.date, session.bout)) {
+  if (
+    isExtra(care, item, session) &&
+    !isScheduled(then, item, session.date, session.bout)
+  ) {
     return 'unscheduled';
   }
   return isTooLong(minutes, item) ? 'too-long' : null;

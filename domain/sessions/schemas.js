@@ -15,7 +15,9 @@ import {
 const MOST_BOUTS = 12;
 const DAYS_AT_ONCE = 7;
 
-const bout = optional(wholeNumber(1, MOST_BOUTS)).transform((value) => value ?? 1);
+const bout = optional(wholeNumber(1, MOST_BOUTS)).transform(
+  (value) => value ?? 1,
+);
 
 /** Posted again, a missing field keeps its value and a null clears it. */
 export const sessionSchema = z.object({
@@ -32,7 +34,9 @@ export const sessionSchema = z.object({
 
 const paperDay = z.object({
   date: calendarDate,
-  bouts: z.array(sessionSchema.pick({planItemId: true, bout: true, done: true})),
+  bouts: z.array(
+    sessionSchema.pick({planItemId: true, bout: true, done: true}),
+  ),
 });
 
 export const paperDaysSchema = z.object({

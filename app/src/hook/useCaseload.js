@@ -1,6 +1,10 @@
 import groupBy from 'lodash/groupBy';
 import {useDeferredValue, useMemo} from 'react';
-import {attentionReasons, byAttention} from '#domain/patients/attention.js';
+import {
+  attentionReasons,
+  byAttention,
+  hasSteppedBack,
+} from '#domain/patients/attention.js';
 import {caseOf} from '#domain/patients/caseload.js';
 import {
   useAccount,
@@ -29,7 +33,7 @@ function onceForEach(compute) {
 const caseFor = onceForEach(caseOf);
 
 const attentionFor = onceForEach(
-  ({patient, summary, today}, therapistToday, nextFollowUp, ...alerts) => ({
+  ({patient, summary, today}, therapistToday, nextFollowUp, ...news) => ({
     id: patient.id,
     patient,
     reasons: attentionReasons({
@@ -38,7 +42,8 @@ const attentionFor = onceForEach(
       today,
       therapistToday,
       nextFollowUp,
-      alerts,
+      alerts: news.filter(({raisedAt}) => raisedAt),
+      comments: news.filter(({unreadAt}) => unreadAt),
     }),
   }),
 );
@@ -60,14 +65,15 @@ export function useCase(patientId) {
   return patient ? caseFor(patient, today) : null;
 }
 
-/** `[{id, patient, reasons}]`, the most urgent first. */
-export function useAttention(cases) {
+/** `[{id, patient, reasons}]` of everyone who has a reason, the most urgent first. */
+export function useReasons(cases) {
   const alerts = useRecords('alert');
+  const comments = useRecords('comment');
   // Deferred, so that saving a follow-up does not wait for this ranking.
   const followUps = useDeferredValue(useRecords('followUpState'));
   const therapistToday = useToday(useAccount()?.timeZone);
   return useMemo(() => {
-    const alertsOf = groupBy(alerts, 'patientId');
+    const newsOf = groupBy([...alerts, ...comments], 'patientId');
     const nextDateOf = new Map();
     followUps.forEach(({id, nextDate}) => nextDateOf.set(id, nextDate));
     return cases
@@ -77,10 +83,19 @@ export function useAttention(cases) {
           each,
           therapistToday,
           nextDateOf.get(id),
-          ...(alertsOf[id] ?? []),
+          ...(newsOf[id] ?? []),
         );
       })
       .filter(({reasons}) => reasons.length > 0)
       .sort((a, b) => byAttention(a.reasons, b.reasons));
-  }, [cases, alerts, followUps, therapistToday]);
+  }, [cases, alerts, comments, followUps, therapistToday]);
+}
+
+/** Whether all of a row's reasons wait for the patient's answer. */
+export const isWaiting = ({reasons}) => hasSteppedBack(reasons[0]);
+
+/** The rows that need the therapist now. */
+export function useAttention(cases) {
+  const rows = useReasons(cases);
+  return useMemo(() => rows.filter((row) => !isWaiting(row)), [rows]);
 }

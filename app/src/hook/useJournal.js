@@ -65,9 +65,12 @@ export function useProgress(patient, period) {
   );
   const {care} = patient;
   const {from, to} = period;
+  const followUps = useRecord('patientFollowUps', patient.id)?.items;
   const progress = useMemo(
-    () => fetched ?? progressOf(care, recent ?? NO_DAYS, {from, to}),
-    [fetched, care, recent, from, to],
+    () =>
+      fetched ??
+      progressOf(care, {...(recent ?? NO_DAYS), followUps}, {from, to}),
+    [fetched, care, recent, followUps, from, to],
   );
   return {progress, ...state};
 }

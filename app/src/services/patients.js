@@ -7,8 +7,6 @@ const patientsApi = api.injectEndpoints({
         method: 'POST',
         path: `/patients/${patientId}/${action}`,
         body,
-        // No slow photo or refused edit may stand in the way of a hold.
-        isUrgent: action === 'hold',
       }),
     }),
     deletePatient: build.mutation({

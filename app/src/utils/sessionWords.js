@@ -19,15 +19,29 @@ export function painChange({painBefore, painAfter}) {
 
 export const alertTitle = (kind) => t(`alerts.kinds.${kind}`);
 
+const READING_WORDS = {
+  'over-current': milliamps,
+  'off-plan-run': minutes,
+  pain: (painAfter) => painChange({painAfter}),
+};
+
 /** Such as "90 mA" or "Pain 7". */
-export const readingWords = (kind, reading) =>
-  kind === 'pain' ? painChange({painAfter: reading}) : milliamps(reading);
+export const readingWords = (kind, reading) => READING_WORDS[kind](reading);
+
+/** Why a run was off the plan. `facts` has the session's `minutes`, and those `prescribed`. */
+export const offPlanWords = (reason, facts) =>
+  t(`alerts.offPlan.${reason}`, {
+    minutes: minutes(facts.minutes),
+    prescribed: facts.prescribed && minutes(facts.prescribed),
+  });
 
 /** What raised an alert, in a sentence. */
-export function alertFacts(kind, {peakMa, maxMa, painBefore, painAfter}) {
+export function alertFacts(kind, facts) {
+  const {peakMa, maxMa, painBefore, painAfter} = facts;
   if (kind === 'over-current') {
     return t('alerts.peak', {peak: milliamps(peakMa), cap: milliamps(maxMa)});
   }
+  if (kind === 'off-plan-run') return offPlanWords(facts.reason, facts);
   const key = painBefore == null ? 'alerts.painAfter' : 'alerts.painChange';
   return t(key, {painBefore, painAfter});
 }

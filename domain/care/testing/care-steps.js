@@ -27,7 +27,10 @@ const step = (weight, kind, fields = {}) => ({
 const items = fc.array(
   fc.record({
     type: fc.constantFrom('exercise', 'electro'),
-    days: fc.oneof(fc.constant(EVERY_DAY), fc.subarray(EVERY_DAY, {minLength: 1})),
+    days: fc.oneof(
+      fc.constant(EVERY_DAY),
+      fc.subarray(EVERY_DAY, {minLength: 1}),
+    ),
     timesPerDay: fc.constantFrom(1, 1, 2, 3),
     phases: fc.option(fc.subarray([0, 1, 2], {minLength: 1}), {freq: 2}),
   }),
@@ -79,14 +82,18 @@ const nth = (list, which) => list[which % list.length];
 /** A phase a week, with the first item in all of them. An item keeps its name from plan to plan. */
 function draftOf({weeks, isPhased, items: drafted}, title, startDate) {
   const phasesOf = ({phases}, index) => {
-    const within = isPhased && index > 0 && phases?.filter((phase) => phase < weeks);
+    const within =
+      isPhased && index > 0 && phases?.filter((phase) => phase < weeks);
     return within?.length > 0 ? within : null;
   };
   return {
     title,
     startDate,
     weeks,
-    phases: Array.from({length: isPhased ? weeks : 0}, (_, index) => ({title: `Phase ${index + 1}`, weeks: 1})),
+    phases: Array.from({length: isPhased ? weeks : 0}, (_, index) => ({
+      title: `Phase ${index + 1}`,
+      weeks: 1,
+    })),
     items: drafted.map((item, index) =>
       (item.type === 'electro' ? anElectro : anExercise)({
         ...item,
@@ -109,8 +116,10 @@ export async function playCourse(steps, subject, check) {
   let zone = 'UTC';
   const today = () => dateIn(zone, now);
   const change = (facts) => subject.change(facts, today());
-  const recentItem = (index) => plain.items.at(-1 - (index % plain.items.length));
-  const holdOf = (name) => (name === ALL_ELECTROTHERAPY ? {} : {planItemId: holdIds.get(name)});
+  const recentItem = (index) =>
+    plain.items.at(-1 - (index % plain.items.length));
+  const holdOf = (name) =>
+    name === ALL_ELECTROTHERAPY ? {} : {planItemId: holdIds.get(name)};
 
   async function record(item, date, bout, done) {
     const isHeard = plain.isLinked || plain.isOnPaper;
@@ -118,25 +127,50 @@ export async function playCourse(steps, subject, check) {
     const wasDone = plain.sessionOf(item, date, bout)?.done ?? false;
     plain.record(item, date, bout, done);
     const lastCompletedOn = plain.lastCompletedOn();
-    await subject.record(item, {date, bout, done, wasDone, lastCompletedOn}, today());
+    await subject.record(
+      item,
+      {date, bout, done, wasDone, lastCompletedOn},
+      today(),
+    );
   }
 
   const actions = {
     async publish({stops, releases, ...drafted}) {
       const startDate = addDays(today(), drafted.startsIn);
-      const draft = draftOf(drafted, `Plan ${plain.plans.length + 1}`, startDate);
+      const draft = draftOf(
+        drafted,
+        `Plan ${plain.plans.length + 1}`,
+        startDate,
+      );
       const running = plain.itemsOn(today());
       const holds = [...plain.openHolds.keys()];
-      const stop = stops === null || !running.length ? [] : [nth(running, stops).id];
-      const release = releases === null || !holds.length ? [] : [nth(holds, releases)];
+      const stop =
+        stops === null || !running.length ? [] : [nth(running, stops).id];
+      const release =
+        releases === null || !holds.length ? [] : [nth(holds, releases)];
       const plan = await subject.draft(draft);
-      await change({kind: 'publish', plan, stop, release: release.map((name) => holdIds.get(name) ?? name)});
-      const placed = plan.items.map((item, position) => ({...item, planId: plan.id, position, startDate}));
+      await change({
+        kind: 'publish',
+        plan,
+        stop,
+        release: release.map((name) => holdIds.get(name) ?? name),
+      });
+      const placed = plan.items.map((item, position) => ({
+        ...item,
+        planId: plan.id,
+        position,
+        startDate,
+      }));
       plain.publish({...plan, items: placed}, today(), {stop, release});
     },
     session({daysAgo, bout, done, ...chosen}) {
       const item = recentItem(chosen.recentItem);
-      return record(item, addDays(today(), -daysAgo), 1 + (bout % item.timesPerDay), done);
+      return record(
+        item,
+        addDays(today(), -daysAgo),
+        1 + (bout % item.timesPerDay),
+        done,
+      );
     },
     async run({which}) {
       const session = nth([...plain.sessions.values()], which);
@@ -213,7 +247,8 @@ export async function playCourse(steps, subject, check) {
   };
 
   for (const next of steps) {
-    if (plain.isDischarged && !['readmit', 'wait'].includes(next.kind)) continue;
+    if (plain.isDischarged && !['readmit', 'wait'].includes(next.kind))
+      continue;
     await actions[next.kind](next);
     plain.recount();
     await check(plain, today(), next);

@@ -57,7 +57,9 @@ export class PlainCare {
 
   publish(plan, today, {stop = [], release = []}) {
     this.#close(today, 'superseded');
-    const begun = [addDays(today, 1), today].find((date) => this.#givenOn(date).length > 0);
+    const begun = [addDays(today, 1), today].find(
+      (date) => this.#givenOn(date).length > 0,
+    );
     const free = begun ? addDays(begun, 1) : today;
     for (const date of this.#onwards(plan.startDate)) {
       if (date >= free) this.planOfDate.delete(date);
@@ -68,25 +70,36 @@ export class PlainCare {
       if (!this.planOfDate.has(date)) this.planOfDate.set(date, added);
     }
     const isReleased = ({type, name}) =>
-      release.includes(name) || (type === 'electro' && release.includes(ELECTROTHERAPY));
+      release.includes(name) ||
+      (type === 'electro' && release.includes(ELECTROTHERAPY));
     for (const item of this.items) {
-      const isAhead = this.#onwards(today).some((date) => this.#isWritten(item, date));
+      const isAhead = this.#onwards(today).some((date) =>
+        this.#isWritten(item, date),
+      );
       if (isAhead && (stop.includes(item.id) || isReleased(item))) {
         this.stoppedFrom.set(item.id, this.stoppedFrom.get(item.id) ?? today);
       }
     }
     this.plans.push(added);
-    for (const [hold, from] of this.openHolds) this.#holdFrom(hold, from, added.items);
+    for (const [hold, from] of this.openHolds)
+      this.#holdFrom(hold, from, added.items);
     for (const hold of release) this.release(today, hold);
   }
 
   #keyOf = (item, date, bout) => `${item.id} ${date} ${bout}`;
 
-  sessionOf = (item, date, bout) => this.sessions.get(this.#keyOf(item, date, bout));
+  sessionOf = (item, date, bout) =>
+    this.sessions.get(this.#keyOf(item, date, bout));
 
   record(item, date, bout, done) {
     const counts = done && Boolean(this.sessionOf(item, date, bout)?.counts);
-    this.sessions.set(this.#keyOf(item, date, bout), {item, date, bout, done, counts});
+    this.sessions.set(this.#keyOf(item, date, bout), {
+      item,
+      date,
+      bout,
+      done,
+      counts,
+    });
     const plan = this.plans.find(({id}) => id === item.planId);
     if (date > plan.lastDate) return;
     if (this.paperDates.has(date)) this.entered.add(`${plan.id} ${date}`);
@@ -104,13 +117,20 @@ export class PlainCare {
     }
   }
 
-  lastCompletedOn = () => this.completed.map(({date}) => date).sort().at(-1) ?? null;
+  lastCompletedOn = () =>
+    this.completed
+      .map(({date}) => date)
+      .sort()
+      .at(-1) ?? null;
 
   pause(from, until) {
     const dates = datesFrom(from, until ?? this.horizon);
     const touches = (pause) => pause.some((date) => dates.includes(date));
     const joined = new Set([dates, ...this.pauses.filter(touches)].flat());
-    this.pauses = [...this.pauses.filter((pause) => !touches(pause)), [...joined].sort()];
+    this.pauses = [
+      ...this.pauses.filter((pause) => !touches(pause)),
+      [...joined].sort(),
+    ];
   }
 
   removePause(from) {
@@ -118,13 +138,18 @@ export class PlainCare {
   }
 
   pauseToResume(today) {
-    const next = this.pauses.flat().filter((date) => date >= today).sort()[0];
+    const next = this.pauses
+      .flat()
+      .filter((date) => date >= today)
+      .sort()[0];
     return this.pauses.find((pause) => pause.includes(next));
   }
 
   #endPauses(today, isEnded) {
     this.pauses = this.pauses
-      .map((pause) => (isEnded(pause) ? pause.filter((date) => date < today) : pause))
+      .map((pause) =>
+        isEnded(pause) ? pause.filter((date) => date < today) : pause,
+      )
       .filter((pause) => pause.length > 0);
   }
 
@@ -134,11 +159,16 @@ export class PlainCare {
   }
 
   #keysOf = (hold, items = this.items) =>
-    hold === ELECTROTHERAPY ? [hold] : items.filter(({name}) => name === hold).map(({id}) => id);
+    hold === ELECTROTHERAPY
+      ? [hold]
+      : items.filter(({name}) => name === hold).map(({id}) => id);
 
   #holdFrom(hold, from, items) {
     for (const key of this.#keysOf(hold, items)) {
-      this.held.set(key, new Set([...(this.held.get(key) ?? []), ...this.#onwards(from)]));
+      this.held.set(
+        key,
+        new Set([...(this.held.get(key) ?? []), ...this.#onwards(from)]),
+      );
     }
   }
 
@@ -212,7 +242,9 @@ export class PlainCare {
 
   #hasNoElectrotherapy = (date, planId) =>
     this.held.get(ELECTROTHERAPY)?.has(date) ||
-    this.#givenOn(date).some(({item}) => item.type === 'electro' && item.planId !== planId);
+    this.#givenOn(date).some(
+      ({item}) => item.type === 'electro' && item.planId !== planId,
+    );
 
   itemsOn(date) {
     if (this.isPaused(date)) return [];
@@ -221,11 +253,15 @@ export class PlainCare {
         this.#isWritten(item, date) &&
         !this.held.get(item.id)?.has(date) &&
         !(this.stoppedFrom.get(item.id) <= date) &&
-        !(item.type === 'electro' && this.#hasNoElectrotherapy(date, item.planId)),
+        !(
+          item.type === 'electro' &&
+          this.#hasNoElectrotherapy(date, item.planId)
+        ),
     );
   }
 
-  countedOn = (date) => this.completed.filter((each) => each.counts && each.date === date);
+  countedOn = (date) =>
+    this.completed.filter((each) => each.counts && each.date === date);
 
   #isFollowed(date) {
     const plan = this.planOfDate.get(date);
@@ -240,14 +276,17 @@ export class PlainCare {
   #undoneOn = (date) =>
     (this.#isFollowed(date) ? this.itemsOn(date) : [])
       .flatMap((item) =>
-        Array.from({length: item.timesPerDay}, (_, index) => this.sessionOf(item, date, index + 1)),
+        Array.from({length: item.timesPerDay}, (_, index) =>
+          this.sessionOf(item, date, index + 1),
+        ),
       )
       .filter((session) => !session?.done);
 
   planStatus = (plan, today) =>
     plan.closedAs ?? (plan.lastDate < today ? 'completed' : 'active');
 
-  activePlan = (today) => this.plans.find((plan) => this.planStatus(plan, today) === 'active');
+  activePlan = (today) =>
+    this.plans.find((plan) => this.planStatus(plan, today) === 'active');
 
   adherence(from, to) {
     const dates = datesFrom(from, to);
@@ -263,9 +302,17 @@ export class PlainCare {
     const plan = this.activePlan(today);
     let status = this.isPaused(today) ? 'paused' : 'active';
     if (this.isDischarged) status = 'discharged';
-    const standing = {status, activePlan: plan ? {id: plan.id, title: plan.title} : null};
+    const standing = {
+      status,
+      activePlan: plan ? {id: plan.id, title: plan.title} : null,
+    };
     if (this.isDischarged || !(this.isLinked || this.isOnPaper)) {
-      return {...standing, adherence: {percent: null, completed: 0, scheduled: 0}, dueToday: 0, missed: false};
+      return {
+        ...standing,
+        adherence: {percent: null, completed: 0, scheduled: 0},
+        dueToday: 0,
+        missed: false,
+      };
     }
     const since = this.lastCompletedOn() ?? '';
     const missedDates = [...this.planOfDate.keys()].filter(

@@ -23,6 +23,10 @@ async function sendIn(ctx, consultation) {
       kind,
       body,
     });
+    if (message && account.role === 'therapist') {
+      const {patientId} = consultation;
+      await ctx.announce('patient-contacted', {patientId, kind: 'message'});
+    }
     if (message) return message;
   }
   // A resend is acknowledged even if the consultation has closed meanwhile.

@@ -41,9 +41,13 @@ function subjectOf(therapist, patient) {
     async change(change, today) {
       const preview = effectOf(await record(), change, today, plans);
       const {kind, plan, ...body} = change;
-      if (plan) plans.push(await therapist.post(`/plans/${plan.id}/publish`, body));
+      if (plan)
+        plans.push(await therapist.post(`/plans/${plan.id}/publish`, body));
       else await therapist.post(`${path}/${ROUTES[kind] ?? kind}`, body);
-      assert.deepEqual((await record()).care, JSON.parse(JSON.stringify(preview.care)));
+      assert.deepEqual(
+        (await record()).care,
+        JSON.parse(JSON.stringify(preview.care)),
+      );
       await assertPreviewHolds(preview);
     },
     async record(item, {date, bout, done}) {
@@ -54,18 +58,30 @@ function subjectOf(therapist, patient) {
       sessionIds.set([item.id, date, bout].join(), id);
     },
     run: ({item, date, bout}) =>
-      companion.post(`/companion/sessions/${sessionIds.get([item.id, date, bout].join())}/device-runs`, {
-        deviceSerial: 'RS2-4471',
-        startedAt: now,
-        minutes: 5,
-        peakMa: 5,
-      }),
-    canHold: async (today) => hasElectrotherapyAhead((await record()).care, today),
+      companion.post(
+        `/companion/sessions/${sessionIds.get([item.id, date, bout].join())}/device-runs`,
+        {
+          deviceSerial: 'RS2-4471',
+          startedAt: now,
+          minutes: 5,
+          peakMa: 5,
+        },
+      ),
+    canHold: async (today) =>
+      hasElectrotherapyAhead((await record()).care, today),
     readmit: () => therapist.post(`${path}/readmit`),
-    link: async () => companion.post('/companion/link', await therapist.post(`${path}/invites`)),
+    link: async () =>
+      companion.post(
+        '/companion/link',
+        await therapist.post(`${path}/invites`),
+      ),
     setOnPaper: (onPaper) => therapist.patch(path, {onPaper}),
     travel: (timeZone) =>
-      Promise.all([therapist, companion].map((account) => account.patch('/me', {timeZone}))),
+      Promise.all(
+        [therapist, companion].map((account) =>
+          account.patch('/me', {timeZone}),
+        ),
+      ),
     wait: (instant) => server.clock((now = instant)),
   };
 }

@@ -42,7 +42,12 @@ async function holdElectrotherapy(ctx, before, today) {
     );
   }
   await recordStatus(ctx, before, 'held');
-  return changeCare(ctx, before, {kind: 'hold'}, {columns: {holdReceivedAt: null}});
+  return changeCare(
+    ctx,
+    before,
+    {kind: 'hold'},
+    {columns: {holdReceivedAt: null}},
+  );
 }
 
 async function holdItem(ctx, before) {

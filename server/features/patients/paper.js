@@ -4,7 +4,8 @@ import {todayOf, updatePatient} from './store.js';
 
 /** Puts the patient on paper, or takes them off. With `onPaper` left out, nothing changes. */
 export async function setOnPaper(ctx, before, onPaper) {
-  if (onPaper === undefined || onPaper === isOnPaper(before.care)) return before;
+  if (onPaper === undefined || onPaper === isOnPaper(before.care))
+    return before;
   const today = todayOf(before, ctx.now);
   const care = onPaper
     ? withPaper(before.care, today, {isLinked: Boolean(before.linkedAppUserId)})

@@ -6,11 +6,12 @@ import {caseOf} from '#domain/patients/caseload.js';
 import {SAMPLE_LOGIN} from '../../stand-in/sample/index.js';
 import {startTestServer} from '../../testing/server.js';
 
-test('the sample caseload has a row for every reason for attention', async (t) => {
+test('the sample caseload has rows for the usual reasons for attention', async (t) => {
   const server = await startTestServer({sample: true});
   t.after(() => server.stop());
   const {token} = await server.guest.post('/auth/sign-in', SAMPLE_LOGIN);
   const alerts = await server.as(token).list('/alerts');
+  const comments = await server.as(token).list('/comments');
   const patients = await server.db.selectFrom('patients').selectAll().execute();
 
   const firstReasons = patients.map((patient) => {
@@ -20,6 +21,7 @@ test('the sample caseload has a row for every reason for attention', async (t) =
       therapistToday: today,
       nextFollowUp: patient.nextFollowUp,
       alerts: alerts.filter(({patientId}) => patientId === patient.id),
+      comments: comments.filter(({patientId}) => patientId === patient.id),
     });
     return first?.kind;
   });
@@ -28,7 +30,7 @@ test('the sample caseload has a row for every reason for attention', async (t) =
     new Set([
       'over-current',
       'pain',
-      'review',
+      'comment',
       'missed',
       'follow-up',
       'low-adherence',

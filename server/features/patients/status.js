@@ -70,7 +70,12 @@ const discharge = patientAction({
       dischargeReason: reason,
       linkedAppUserId: null,
     };
-    const patient = await changeCare(ctx, before, {kind: 'discharge'}, {columns});
+    const patient = await changeCare(
+      ctx,
+      before,
+      {kind: 'discharge'},
+      {columns},
+    );
     await voidInvites(ctx, patient);
     await recordStatus(ctx, patient, 'discharged', {reason});
     await ctx.announce('patient-discharged', {patient, keepFollowUp});

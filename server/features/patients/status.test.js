@@ -88,7 +88,7 @@ test('a hold is received when the companion app reads a day that it covers', asy
   assert.equal((await act('hold')).hold.receivedAt, null);
 });
 
-test('a hold lasts until the next plan takes over', async () => {
+test('a hold outlasts the start of the next plan', async () => {
   const {act, publish, plan, typesOn, day} = await onPlan();
   await act('hold');
   await publish({
@@ -97,7 +97,7 @@ test('a hold lasts until the next plan takes over', async () => {
   });
   assert.deepEqual(
     [await typesOn(0), await typesOn(1)],
-    [['exercise'], ['exercise', 'electro']],
+    [['exercise'], ['exercise']],
   );
 });
 

@@ -34,7 +34,9 @@ const FACTS = [
 ];
 
 const factsOf = (row) =>
-  Object.assign(Object.fromEntries(FACTS.map((name) => [name, row[name]])), {onPaper: isOnPaper(row.care)});
+  Object.assign(Object.fromEntries(FACTS.map((name) => [name, row[name]])), {
+    onPaper: isOnPaper(row.care),
+  });
 
 function standingOf(row, today) {
   const hold = holdOn(row.care, today);

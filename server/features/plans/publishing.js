@@ -89,7 +89,9 @@ async function takeOver(ctx, before, plan) {
   const {stop, release} = ctx.body;
   const plans = stop.length > 0 ? await plansInReach(ctx, before) : [];
   const stopped = placedItems(plans).filter(({id}) => stop.includes(id));
-  const released = openHolds(before.care).filter(({id}) => release.includes(id));
+  const released = openHolds(before.care).filter(({id}) =>
+    release.includes(id),
+  );
   refuseFields({
     ...(stopped.length < new Set(stop).size && {
       stop: 'Name items of plans that have not ended.',
@@ -132,7 +134,13 @@ async function publish(ctx) {
     therapistId,
     patientId,
     kind: 'plan',
-    data: {event: plan.continues ? 'changed' : 'published', planId, title, startDate, weeks},
+    data: {
+      event: plan.continues ? 'changed' : 'published',
+      planId,
+      title,
+      startDate,
+      weeks,
+    },
     searchText: [title, ...items.map(({name}) => name)].join(' '),
   });
   plansChanged(ctx, row);

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {asOf, isScheduled, phaseOn, planIdOn} from '#domain/care/index.js';
+import {pictureUrlOf} from '#domain/exercises/lookup.js';
 import {calendarDate, optional} from '#domain/fields.js';
 import {doseSentence} from '#domain/plans/dose.js';
 import {decodeCursor, encodeCursor, pageQuery} from '../../base/http/paging.js';
@@ -16,7 +17,13 @@ async function phaseView({db}, phase) {
     .where('id', '=', phase.planId)
     .executeTakeFirstOrThrow();
   const {number, count, title, week} = phase;
-  return {number, count, title, week, advice: phases[phase.index].advice ?? null};
+  return {
+    number,
+    count,
+    title,
+    week,
+    advice: phases[phase.index].advice ?? null,
+  };
 }
 
 async function scheduledItems(ctx) {
@@ -34,7 +41,14 @@ async function scheduledItems(ctx) {
   return items
     .map((row) => ({...itemView(row), planId, position: row.position}))
     .filter((item) => isScheduled(care, item, date))
-    .map((item) => ({...item, dose: doseSentence(item), planTitle, phase, date}));
+    .map((item) => ({
+      ...item,
+      dose: doseSentence(item),
+      pictureUrl: pictureUrlOf(item),
+      planTitle,
+      phase,
+      date,
+    }));
 }
 
 async function listSchedule(ctx) {

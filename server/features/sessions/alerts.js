@@ -1,5 +1,9 @@
 import {acknowledgementEntry} from '#domain/history/timeline.js';
-import {acknowledgementsOf, readingOf, versionOf} from '#domain/sessions/alerts.js';
+import {
+  acknowledgementsOf,
+  readingOf,
+  versionOf,
+} from '#domain/sessions/alerts.js';
 import {newId} from '../../base/core/ids.js';
 import {recordHistory} from '../history/record.js';
 import {page} from '../../base/http/paging.js';
@@ -16,7 +20,14 @@ const openAlerts = (ctx) =>
  * A session has one alert of each kind. A worse reading opens it again, and so does
  * a new run of the device. While it is open, it shows the worst reading.
  */
-export async function raiseAlert(ctx, session, item, kind, reported, {isNewRun} = {}) {
+export async function raiseAlert(
+  ctx,
+  session,
+  item,
+  kind,
+  reported,
+  {isNewRun} = {},
+) {
   const {therapistId, patientId, id: sessionId, date, bout} = session;
   const row = await ctx.db
     .selectFrom('alerts')
@@ -25,7 +36,8 @@ export async function raiseAlert(ctx, session, item, kind, reported, {isNewRun} 
     .where('kind', '=', kind)
     .executeTakeFirst();
   const earlier = row && alertView(row);
-  const isWorse = !earlier || readingOf({kind, ...reported}) > readingOf(earlier);
+  const isWorse =
+    !earlier || readingOf({kind, ...reported}) > readingOf(earlier);
   if (!isWorse && !isNewRun) return;
 
   const id = earlier?.id ?? newId();
@@ -51,7 +63,11 @@ export async function raiseAlert(ctx, session, item, kind, reported, {isNewRun} 
     .execute();
   // An entry that has been answered is not rewritten.
   const entry = acknowledgements.length
-    ? {id: `${id}-reopened-${versionOf({reading: readingOf({kind, ...facts}), occurrence})}`, at: ctx.now, event: 'reopened'}
+    ? {
+        id: `${id}-reopened-${versionOf({reading: readingOf({kind, ...facts}), occurrence})}`,
+        at: ctx.now,
+        event: 'reopened',
+      }
     : {id, at: stored.raisedAt, event: 'raised'};
   await recordHistory(ctx, {
     id: entry.id,
@@ -85,7 +101,10 @@ function seenOf(alert, {reading, occurrence = alert.occurrence}) {
   const latest = readingOf(alert);
   return occurrence < alert.occurrence
     ? {reading: reading ?? latest, occurrence}
-    : {reading: Math.min(reading ?? latest, latest), occurrence: alert.occurrence};
+    : {
+        reading: Math.min(reading ?? latest, latest),
+        occurrence: alert.occurrence,
+      };
 }
 
 function columnsWith(alert, seen, answer) {

@@ -16,11 +16,11 @@ test('a run at the cap is fine, and an aborted one above it is flagged for good'
   const {therapist} = story;
   const session = await story.record(story.electro, 0);
   const read = () => therapist.get(`/sessions/${session.id}`);
-  await story.reportRun(session, {peakMa: 40, deviceSerial: 'A'});
+  await story.reportRun(session, {peakMa: 40, minutes: 5, deviceSerial: 'A'});
   assert.equal((await read()).overCurrent, false);
 
-  await story.reportRun(session, {peakMa: 90, aborted: true});
-  await story.reportRun(session, {peakMa: 20, startedAt: LATER});
+  await story.reportRun(session, {peakMa: 90, minutes: 5, aborted: true});
+  await story.reportRun(session, {peakMa: 20, minutes: 5, startedAt: LATER});
   await story.record(story.electro, 0);
   const {overCurrent, deviceRuns} = await read();
   assert.deepEqual([overCurrent, deviceRuns.length], [true, 3]);
@@ -133,7 +133,6 @@ for (const [kind, report, [lower, first, worse]] of [
     async (story, peakMa) =>
       story.reportRun(await story.record(story.electro, 0), {
         peakMa,
-        deviceSerial: `${peakMa}`,
       }),
     [45, 50, 50.5],
   ],
@@ -143,7 +142,7 @@ for (const [kind, report, [lower, first, worse]] of [
     [7, 8, 9],
   ],
 ]) {
-  test(`only a worse reading reopens an acknowledged ${kind} alert`, async () => {
+  test(`a repeated report reopens an acknowledged ${kind} alert only if it is worse`, async () => {
     const story = await start();
     const {therapist} = story;
     const openIds = async () =>

@@ -33,10 +33,16 @@ async function markSeen(ctx) {
   const wasSeen = ({id, comment}) =>
     !body.comments ||
     body.comments.some((seen) => seen.id === id && seen.comment === comment);
-  const unread = await unreadComments(ctx).where('patientId', '=', patient.id).execute();
+  const unread = await unreadComments(ctx)
+    .where('patientId', '=', patient.id)
+    .execute();
   const seen = unread.filter(wasSeen);
   for (const {id} of seen) {
-    await ctx.db.updateTable('sessions').set({unreadAt: null}).where('id', '=', id).execute();
+    await ctx.db
+      .updateTable('sessions')
+      .set({unreadAt: null})
+      .where('id', '=', id)
+      .execute();
     ctx.changed(patient.therapistId, 'comment', id);
   }
   return {unread: unread.length - seen.length};

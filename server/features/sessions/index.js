@@ -150,7 +150,11 @@ export default {
     ...companionRoutes.map((route) => ({...route, role: 'patient'})),
     ...therapistRoutes.map((route) => ({...route, role: 'therapist'})),
   ],
-  synced: {alert: syncedAlerts, comment: syncedComments, patientSessions: syncedJournals},
+  synced: {
+    alert: syncedAlerts,
+    comment: syncedComments,
+    patientSessions: syncedJournals,
+  },
   listeners: {
     'plan-published': (ctx, {patient}) =>
       ctx.changed(patient.therapistId, 'patientSessions', patient.id),

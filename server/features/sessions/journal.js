@@ -7,9 +7,17 @@ import {ITEM_COLUMNS, RUN_COLUMNS, sessionItem} from './views.js';
 
 // Two weeks in any patient's zone, which can be a day behind UTC.
 const SYNCED_DAYS = 14;
+// A phone takes a record of about 1 MB.
+const MOST_SYNCED_CHARACTERS = 300_000;
 const NO_END = '9999-12-31';
 
-const UNSENT = new Set(['therapistId', 'patientId', 'planId', 'searchText', 'unreadAt']);
+const UNSENT = new Set([
+  'therapistId',
+  'patientId',
+  'planId',
+  'searchText',
+  'unreadAt',
+]);
 
 function withoutNulls(record, leftOut) {
   const kept = {};
@@ -33,13 +41,34 @@ const inPeriod = (db, patientIds) =>
     .where('date', '<=', parameter('to'));
 
 // Told how many patients there are, PostgreSQL reads the joined tables whole.
-const sessionsIn = listQuery((db, patientIds) =>
+const withPlanIn = (db, patientIds) =>
   inPeriod(db, patientIds)
     .innerJoin('planItems', 'planItems.id', 'sessions.planItemId')
-    .selectAll('sessions')
     .select('planId')
     .orderBy('date', 'desc')
-    .orderBy('sessions.id', 'desc'),
+    .orderBy('sessions.id', 'desc');
+
+const sessionsIn = listQuery((db, patientIds) =>
+  withPlanIn(db, patientIds).selectAll('sessions'),
+);
+
+const FIGURES = [
+  'id',
+  'patientId',
+  'planItemId',
+  'date',
+  'bout',
+  'done',
+  'painBefore',
+  'painAfter',
+  'overCurrent',
+];
+
+// Years of comments would not fit in memory, and progress shows none.
+const figuresIn = listQuery((db, patientIds) =>
+  withPlanIn(db, patientIds).select(
+    FIGURES.map((column) => `sessions.${column}`),
+  ),
 );
 
 const runsIn = listQuery((db, patientIds) =>
@@ -60,9 +89,14 @@ function planIdsOf(care, sessions, {from, to}) {
 }
 
 /** Each patient's journal of a period, in three queries however many they are. */
-export async function journalsOf(db, patients, {from, to = NO_END}) {
+export async function journalsOf(
+  db,
+  patients,
+  {from, to = NO_END},
+  read = sessionsIn,
+) {
   const ids = patients.map(({id}) => id);
-  const sessions = await sessionsIn(db, ids, {from, to});
+  const sessions = await read(db, ids, {from, to});
   const runs = await runsIn(db, ids, {from, to});
 
   const sessionsByPatient = groupBy(sessions, 'patientId');
@@ -95,8 +129,31 @@ export async function journalsOf(db, patients, {from, to = NO_END}) {
 }
 
 export async function progressOfPatient(db, patient, period) {
-  const [journal] = await journalsOf(db, [patient], period);
-  return progressOf(patient.care, journal, period);
+  const [journal] = await journalsOf(db, [patient], period, figuresIn);
+  const followUps = await db
+    .selectFrom('followUps')
+    .select(['date', 'painScore', 'enteredInErrorAt'])
+    .where('patientId', '=', patient.id)
+    .where('date', '>=', period.from)
+    .where('date', '<=', period.to)
+    .execute();
+  return progressOf(patient.care, {...journal, followUps}, period);
+}
+
+/** Without its oldest days, if they would make it too long. The phone then asks for them. */
+function shortened(journal) {
+  let length = 0;
+  const tooMany = journal.sessions.find(
+    (session) =>
+      (length += JSON.stringify(session).length) > MOST_SYNCED_CHARACTERS,
+  );
+  if (!tooMany) return journal;
+  const from = addDays(tooMany.date, 1);
+  return {
+    ...journal,
+    from,
+    sessions: journal.sessions.filter(({date}) => date >= from),
+  };
 }
 
 /**
@@ -111,5 +168,5 @@ export async function syncedJournals(ctx, ids) {
     .execute();
   const from = addDays(dateIn('UTC', ctx.now), -SYNCED_DAYS);
   const journals = await journalsOf(ctx.db, patients, {from});
-  return journals.map((journal) => ({...journal, readAt: ctx.now}));
+  return journals.map((journal) => ({...shortened(journal), readAt: ctx.now}));
 }

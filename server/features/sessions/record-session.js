@@ -1,5 +1,10 @@
 import {instantAt} from '#domain/calendar.js';
-import {asOf, isStray, publishedPlans, withSession} from '#domain/care/index.js';
+import {
+  asOf,
+  isStray,
+  publishedPlans,
+  withSession,
+} from '#domain/care/index.js';
 import {painConcern} from '#domain/sessions/alerts.js';
 import {newId} from '../../base/core/ids.js';
 import {insertRow, lookup} from '../../base/db/rows.js';
@@ -99,7 +104,11 @@ async function updateSession(ctx, _patient, {item, sessionId}, report) {
       unreadAt: unreadSince(ctx, merged.comment),
     }),
   };
-  await db.updateTable('sessions').set(changes).where('id', '=', sessionId).execute();
+  await db
+    .updateTable('sessions')
+    .set(changes)
+    .where('id', '=', sessionId)
+    .execute();
   const deviceRuns = await runsOf(db, [sessionId]);
   return {session: {...earlier, ...changes}, earlier, deviceRuns};
 }

@@ -70,8 +70,8 @@ test('undoing the latest session brings back the missed flag', async () => {
 test('a session on a day off or a paused day is extra', async () => {
   const story = await start({items: [anExercise({days: [1, 6]})]});
   const {therapist, exercise, path, day} = story;
-  for (const offset of [-6, -1, 0]) await story.record(exercise, offset);
   await therapist.post(`${path}/pause`, {from: day(-1)});
+  for (const offset of [-6, -1, 0]) await story.record(exercise, offset);
   const sessions = await therapist.list(`${path}/sessions`);
   assert.deepEqual(
     sessions.map(({extra}) => extra),

@@ -1,9 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
+import {formatMoney} from '#domain/money.js';
 import {dischargeSchema} from '#domain/patients/schemas.js';
 import {layout} from '../../assets/styles';
 import {
+  Banner,
   CheckboxField,
   Chips,
   Icon,
@@ -14,11 +16,12 @@ import {
   useLeaveGuard,
   useToast,
 } from '../../components';
-import {useDraftForm, useRecord} from '../../hook/data';
+import {useAccount, useDraftForm, useRecord} from '../../hook/data';
 import useServerAccess from '../../hook/useServerAccess';
 import {useTranslation} from '../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../services/patients';
 import {formatDay} from '../../utils/format';
+import ChangeEffect from '../Progress/ChangeEffect';
 import withCase from './withCase';
 
 const resolver = zodResolver(dischargeSchema);
@@ -28,6 +31,25 @@ const CONSEQUENCES = [
   ['link', 'link-off'],
   ['history', 'history'],
 ];
+
+const DISCHARGE = {kind: 'discharge'};
+
+/** Discharge settles the consultation, which can book its fee. */
+function ConsultationNotice({patient}) {
+  const {t} = useTranslation('patients', {keyPrefix: 'discharge.consultation'});
+  const {currency} = useAccount();
+  const {status, fee} =
+    useRecord('conversation', patient.id)?.consultation ?? {};
+  if (status === 'requested')
+    return <Banner tone="warning" message={t('declined')} />;
+  if (status !== 'open') return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t(fee > 0 ? 'paid' : 'free', {fee: formatMoney(fee, currency)})}
+    />
+  );
+}
 
 function DischargePatient({patient, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'discharge'});
@@ -72,6 +94,10 @@ function DischargePatient({patient, navigation}) {
             <Text style={layout.fill}>{t(`consequences.${key}`)}</Text>
           </View>
         ))}
+        <ConsultationNotice patient={patient} />
+        {patient.care.plans.length > 0 && (
+          <ChangeEffect patient={patient} change={DISCHARGE} />
+        )}
       </View>
       <View style={layout.stack}>
         <TextField

@@ -1,5 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import pick from 'lodash/pick';
+import {ALL_ELECTROTHERAPY} from '#domain/care/index.js';
+import {asksForHold} from '#domain/patients/contraindications.js';
 import {
   BLANK_PROFILE,
   PROFILE_FIELDS,
@@ -51,7 +53,13 @@ function ProfileForm({patient, navigation, route}) {
     if (patient) {
       await editPatient(patient.id, form.formState.defaultValues, profile);
       await clearDraft();
-      navigation.goBack();
+      if (asksForHold(patient, profile, today)) {
+        navigation.replace('HoldTreatment', {
+          patientId: patient.id,
+          target: ALL_ELECTROTHERAPY,
+          isForContraindications: true,
+        });
+      } else navigation.goBack();
     } else {
       const patientId = await addPatient(profile);
       await clearDraft();

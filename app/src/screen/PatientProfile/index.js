@@ -5,6 +5,7 @@ import {Button, Screen, useActionSheet} from '../../components';
 import {useRefresh} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import AlertsSection from '../Progress/AlertsSection';
+import CommentsSection from '../Progress/CommentsSection';
 import Cautions from './_Partials/Cautions';
 import Chapters from './_Partials/Chapters';
 import Hero from './_Partials/Hero';
@@ -51,6 +52,7 @@ function PatientProfile(thisCase) {
         <View style={styles.notices}>
           <Cautions {...thisCase} actions={actions} />
           <AlertsSection patientId={patient.id} />
+          <CommentsSection patient={patient} />
           <Standing {...thisCase} actions={actions} />
         </View>
       </Chapters>

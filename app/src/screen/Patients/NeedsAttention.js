@@ -1,6 +1,7 @@
+import partition from 'lodash/partition';
 import {List, Screen} from '../../components';
 import {useRefresh} from '../../hook/data';
-import {useAttention, useCaseload} from '../../hook/useCaseload';
+import {isWaiting, useCaseload, useReasons} from '../../hook/useCaseload';
 import {useTranslation} from '../../hook/useTranslation';
 import AttentionRow from './_Partials/AttentionRow';
 import {useAllClear} from './_Partials/useAllClear';
@@ -9,13 +10,16 @@ const renderRow = ({item}) => <AttentionRow {...item} />;
 
 export default function NeedsAttention() {
   const {t} = useTranslation('patients');
-  const attention = useAttention(useCaseload());
+  const [waiting, attention] = partition(useReasons(useCaseload()), isWaiting);
   const {onRefresh} = useRefresh();
   const {icon, title} = useAllClear();
   return (
     <Screen scroll={false} title={t('attention.title')}>
       <List
-        data={attention}
+        sections={[
+          {key: 'now', data: attention},
+          {key: 'waiting', title: t('attention.waiting'), data: waiting},
+        ]}
         renderItem={renderRow}
         onRefresh={onRefresh}
         empty={{icon, title}}

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue} from 'react';
+import {hasSessions} from '#domain/care/index.js';
 import {periodNamed} from '#domain/progress/periods.js';
 import {Section, Text} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
@@ -57,7 +58,9 @@ export default function ProgressSection({patientId}) {
   const patient = useRecord('patient', patientId);
   if (!patient) return null;
   const hasPlan = patient.care.plans.length > 0;
-  if (hasPlan && patient.linkedAt) return <LatestDays patient={patient} />;
+  const isHeardFrom =
+    patient.linkedAt || patient.onPaper || hasSessions(patient.care);
+  if (hasPlan && isHeardFrom) return <LatestDays patient={patient} />;
   return (
     <Section title={t('sessions')}>
       <Text tone="muted">{t(hasPlan ? 'needsLink' : 'needsPlan')}</Text>

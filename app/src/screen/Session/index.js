@@ -1,61 +1,31 @@
 import {View} from 'react-native';
-import {isScheduled} from '#domain/care/index.js';
-import {acknowledgementsOf} from '#domain/sessions/alerts.js';
+import {
+  acknowledgementsOf,
+  correctedPain,
+  versionOf,
+} from '#domain/sessions/alerts.js';
 import {layout} from '../../assets/styles';
 import {
-  Badge,
   Fact,
   PatientStrip,
   Screen,
   Section,
   SubmitButton,
-  Text,
 } from '../../components';
-import {useRecord} from '../../hook/data';
+import {useRecord, useRecords} from '../../hook/data';
 import {useSessionRecord} from '../../hook/useJournal';
 import {useTranslation} from '../../hook/useTranslation';
-import {formatDateTime, formatLongDay} from '../../utils/format';
-import {fieldText, joined} from '../../utils/planWords';
+import {formatDateTime} from '../../utils/format';
+import {joined} from '../../utils/planWords';
 import {alertTitle, readingWords} from '../../utils/sessionWords';
 import AlertsSection from '../Progress/AlertsSection';
 import DeviceLog from './_Partials/DeviceLog';
 import Feedback from './_Partials/Feedback';
+import Heading from './_Partials/Heading';
 import PainReading from './_Partials/PainReading';
+import PatientWords from './_Partials/PatientWords';
 import Prescribed from './_Partials/Prescribed';
 import useFeedback from './_Partials/useFeedback';
-
-function Heading({patient, session}) {
-  const {t} = useTranslation('progress');
-  const {item, date, done, overCurrent} = session;
-  return (
-    <View style={[layout.padded, layout.stack]}>
-      <View>
-        <Text heading={2} variant="heading">
-          {joined([item.name, fieldText('side', item.side)])}
-        </Text>
-        <Text tone="muted">{formatLongDay(date)}</Text>
-      </View>
-      <View style={layout.wrap}>
-        <Badge
-          tone={done ? 'success' : 'muted'}
-          icon={done ? 'check' : 'close'}
-          label={t(done ? 'states.done' : 'states.not-done')}
-        />
-        {overCurrent && (
-          <Badge
-            tone="danger"
-            icon="flash-alert-outline"
-            label={alertTitle('over-current')}
-          />
-        )}
-        {!isScheduled(patient.care, item, date) && (
-          <Badge label={t('session.extra')} />
-        )}
-      </View>
-      <Prescribed session={session} />
-    </View>
-  );
-}
 
 function Acknowledged({alerts}) {
   const {t} = useTranslation('progress');
@@ -65,9 +35,9 @@ function Acknowledged({alerts}) {
   if (closed.length === 0) return null;
   return (
     <Section title={t('session.acknowledged')}>
-      {closed.map(({kind, reading, acknowledgedAt, note}) => (
+      {closed.map(({kind, reading, occurrence, acknowledgedAt, note}) => (
         <Fact
-          key={`${kind} ${reading}`}
+          key={`${kind} ${versionOf({reading, occurrence})}`}
           label={joined([
             alertTitle(kind),
             readingWords(kind, reading),
@@ -83,6 +53,9 @@ function Acknowledged({alerts}) {
 function Report({patient, session, alerts}) {
   const {t} = useTranslation('progress');
   const feedback = useFeedback(patient, session);
+  const open = useRecords('alert').filter(
+    ({sessionId}) => sessionId === session.id,
+  );
   return (
     <Screen
       title={t('session.title')}
@@ -97,17 +70,19 @@ function Report({patient, session, alerts}) {
         )
       }
     >
-      <Heading patient={patient} session={session} />
+      <View style={[layout.padded, layout.stack]}>
+        {session.comment ? <PatientWords {...{patient, session}} /> : null}
+        <Heading patient={patient} session={session} />
+        <Prescribed session={session} />
+      </View>
       <AlertsSection patientId={patient.id} sessionId={session.id} />
-      <DeviceLog session={session} />
+      <DeviceLog session={session} timeZone={patient.timeZone} />
       <Section title={t('session.pain')}>
-        <PainReading session={session} />
+        <PainReading
+          session={session}
+          firstScore={correctedPain(session, [...open, ...alerts])}
+        />
       </Section>
-      {session.comment ? (
-        <Section title={t('session.comment')}>
-          <Text selectable>{session.comment}</Text>
-        </Section>
-      ) : null}
       <Acknowledged alerts={alerts} />
       <Feedback {...feedback} sentAt={session.feedbackAt} />
     </Screen>

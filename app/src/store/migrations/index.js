@@ -1,3 +1,4 @@
+import {itemiseCare} from './itemiseCare';
 import {markUnsentEdits} from './markUnsentEdits';
 import {setConversationsApart} from './setConversationsApart';
 
@@ -10,6 +11,7 @@ export const MIGRATIONS = {
   1: [setConversationsApart],
   2: [
     // One step a line
+    itemiseCare,
     markUnsentEdits,
   ],
 };

@@ -57,7 +57,9 @@ function convertedPlan(care, plan, items, sessionsByItem, lastDay) {
       1,
     ]),
     done: {exercise: asTally(done.exercise), electro: asTally(done.electro)},
-    marks: Object.fromEntries([...kept].map((day) => [day, asTally(marks[day])])),
+    marks: Object.fromEntries(
+      [...kept].map((day) => [day, asTally(marks[day])]),
+    ),
   };
 }
 
@@ -90,7 +92,13 @@ async function convertedCare(db, {id, care, linkedAppUserId}) {
   return {
     ...care,
     plans: care.plans.map((plan) => ({
-      ...convertedPlan(care, plan, itemsByPlan[plan.id], sessionsByItem, lastDay),
+      ...convertedPlan(
+        care,
+        plan,
+        itemsByPlan[plan.id],
+        sessionsByItem,
+        lastDay,
+      ),
       ...(awaitsLink(plan) && {awaitsLink: true}),
     })),
   };

@@ -1,6 +1,7 @@
 import account from './account.json';
 import activities from './activities.json';
 import background from './background.json';
+import care from './care.json';
 import common from './common.json';
 import consult from './consult.json';
 import courses from './courses.json';
@@ -21,6 +22,7 @@ export default {
   account,
   activities,
   background,
+  care,
   common,
   consult,
   courses,

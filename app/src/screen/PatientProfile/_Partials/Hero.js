@@ -1,14 +1,15 @@
 import {StyleSheet, View} from 'react-native';
-import {adherenceOverall} from '#domain/care/index.js';
+import {adherenceOverall, isReporting, phaseOn} from '#domain/care/index.js';
 import {ageOn, sinceSurgery} from '#domain/patients/elapsed.js';
 import {layout, space} from '../../../assets/styles';
 import {ProgressRing, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
+import {phaseWords} from '../../../utils/careWords';
 
-function periodOf({linkedAppUserId}, {status, dueToday}, hasFigure) {
+function periodOf(patient, {status, dueToday}, hasFigure) {
   if (status === 'discharged') return hasFigure ? 'overall' : 'neverScheduled';
-  if (!linkedAppUserId) return 'notTracked';
+  if (!isReporting(patient)) return 'notTracked';
   if (!hasFigure) return 'nothingScheduled';
   return dueToday > 0 ? 'weekWithDue' : 'week';
 }
@@ -26,10 +27,12 @@ export default function Hero({patient, summary, today}) {
     patient.birthDate && inWords('age', ageOn(patient.birthDate, today)),
     patient.sex && t(`sexes.${patient.sex}`),
   ];
+  const phase = phaseOn(patient.care, today);
   const lines = [
     identity.filter(Boolean).join(' · '),
     patient.surgeryDate &&
       inWords('surgery', sinceSurgery(patient.surgeryDate, today)),
+    phase && phaseWords(phase),
   ];
   return (
     <View style={[layout.onBlue, styles.hero, !isCramped && styles.sideBySide]}>

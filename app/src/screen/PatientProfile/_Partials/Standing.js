@@ -57,6 +57,15 @@ export default function Standing({
                     : 'profile.notInvited',
                 )
           }
+          action={plain(actions.paper)}
+        />
+      )}
+      {patient.onPaper && summary.status !== 'discharged' && (
+        <Banner
+          flush
+          icon="file-document-outline"
+          title={t('status.onPaper')}
+          action={plain(actions.paperWeek)}
         />
       )}
       {pause && (

@@ -1,11 +1,16 @@
-import {comingPause, isHeldOn} from '#domain/care/index.js';
+import {
+  ALL_ELECTROTHERAPY,
+  canHoldElectrotherapy,
+  comingPause,
+  hasSessions,
+} from '#domain/care/index.js';
 import {useConfirm, useDialler, useToast} from '../../../components';
-import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
 import useOpenDocument from '../../../hook/useOpenDocument';
 import usePatientAction from '../../../hook/usePatientAction';
 import useServerAccess from '../../../hook/useServerAccess';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useDeletePatientMutation} from '../../../services/patients';
+import useSetOnPaper from '../../Paper/useSetOnPaper';
 
 const SHEET_ORDER = [
   'followUp',
@@ -15,11 +20,13 @@ const SHEET_ORDER = [
   'remind',
   'newPlan',
   'hold',
-  'liftHold',
+  'holdItem',
+  'paperWeek',
   'edit',
   'exportRecord',
   'exportWithPhotos',
   'invite',
+  'paper',
   'resume',
   'pause',
   'discharge',
@@ -51,8 +58,6 @@ function useDeletion({patient, navigation}) {
 function useServerActions(thisCase) {
   const {patient, summary, today} = thisCase;
   const {whyNotOnline, whyNotVerified} = useServerAccess();
-  const {canHold, hold, ...holding} = useHoldElectrotherapy(patient);
-  const liftHold = usePatientAction(patient, 'lift-hold', {asksFirst: true});
   const resume = usePatientAction(patient, 'resume', {
     context: summary.status === 'paused' ? undefined : 'planned',
   });
@@ -66,18 +71,16 @@ function useServerActions(thisCase) {
     onPress: () => run(),
   });
   return {
-    hold: canHold && online({...holding, run: hold}, 'flash-off'),
-    liftHold:
-      isHeldOn(patient.care, today) && online(liftHold, 'flash-outline'),
     resume:
       comingPause(patient.care, today) && online(resume, 'play-circle-outline'),
     readmit:
       summary.status === 'discharged' &&
       online(readmit, 'account-reactivate-outline'),
-    remove: !patient.linkedAt && {
-      ...online(deletion, 'trash-can-outline'),
-      destructive: true,
-    },
+    remove: !patient.linkedAt &&
+      !hasSessions(patient.care) && {
+        ...online(deletion, 'trash-can-outline'),
+        destructive: true,
+      },
     review: {
       ...online(review),
       disabledReason: whyNotVerified,
@@ -93,6 +96,7 @@ function useScreenActions({patient, summary, today, navigation}) {
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const openDocument = useOpenDocument();
   const dial = useDialler();
+  const setOnPaper = useSetOnPaper(patient, today);
   const isLinked = Boolean(patient.linkedAppUserId);
   const isCurrent = summary.status !== 'discharged';
   const opens = (words, icon, screen, {params, disabledReason} = {}) => ({
@@ -108,7 +112,7 @@ function useScreenActions({patient, summary, today, navigation}) {
     disabledReason: whyNotOnline,
     onPress: () => openDocument(`/patients/${patient.id}/export${query}`),
   });
-  const pauseWords = comingPause(patient.care, today) ? 'changePause' : 'pause';
+  const pauseWords = patient.care.pauses.length > 0 ? 'pauses' : 'pause';
   return {
     edit: opens('edit', 'pencil-outline', 'PatientEdit'),
     exportRecord: exporting('export', 'download-outline'),
@@ -118,6 +122,24 @@ function useScreenActions({patient, summary, today, navigation}) {
       '?photos=true',
     ),
     followUp: opens('followUp', 'clipboard-text-outline', 'FollowUpForm'),
+    hold:
+      canHoldElectrotherapy(patient.care, today) &&
+      opens('hold', 'flash-off', 'HoldTreatment', {
+        params: {target: ALL_ELECTROTHERAPY},
+      }),
+    holdItem:
+      summary.activePlan &&
+      opens('holdItem', 'hand-back-left-outline', 'HoldTreatment'),
+    paperWeek:
+      isCurrent &&
+      patient.onPaper &&
+      patient.care.plans.length > 0 &&
+      opens('paperWeek', 'checkbox-multiple-marked-outline', 'PaperWeek'),
+    paper: isCurrent && {
+      title: t(patient.onPaper ? 'offPaper' : 'onPaper'),
+      icon: 'file-document-outline',
+      onPress: () => setOnPaper(!patient.onPaper),
+    },
     newPlan:
       isCurrent && opens('newPlan', 'clipboard-plus-outline', 'PlanEditor'),
     message:

@@ -5,6 +5,7 @@ import {colors, layout, sizes, space} from '../../../assets/styles';
 import {Button, Icon, Tappable, Text} from '../../../components/basics';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
+import {formatDay} from '../../../utils/format';
 import {ATTENTION_KINDS} from './attentionKinds';
 
 function AttentionRow({patient, reasons: [reason, ...others]}) {
@@ -12,13 +13,21 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
   const navigation = useNavigation();
   const isCramped = useIsCramped();
   const {id: patientId, name} = patient;
-  const {icon, tone, factsOf, next} = ATTENTION_KINDS[reason.kind];
+  const {icon, factsOf, next, ...look} = ATTENTION_KINDS[reason.kind];
+  const tone = reason.outreach ? 'muted' : look.tone;
   const [screen, params] = next(reason);
   const action = t(`${reason.kind}.action`);
   const why = t(`${reason.kind}.reason`, factsOf(reason));
-  const also =
+  const outreach = [reason, ...others].find((each) => each.outreach)?.outreach;
+  const also = [
     others.length > 0 &&
-    t('also', {reasons: others.map(({kind}) => t(`${kind}.short`)).join(', ')});
+      t('also', {
+        reasons: others.map(({kind}) => t(`${kind}.short`)).join(', '),
+      }),
+    outreach && t(`outreach.${outreach.kind}`, {date: formatDay(outreach.on)}),
+  ]
+    .filter(Boolean)
+    .join('. ');
   return (
     <View style={[styles.row, !isCramped && layout.row]}>
       <Tappable
@@ -34,11 +43,11 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
           <Text variant="caption" tone={tone}>
             {why}
           </Text>
-          {also && (
+          {also ? (
             <Text variant="caption" tone="muted">
               {also}
             </Text>
-          )}
+          ) : null}
         </View>
       </Tappable>
       <Button

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import partition from 'lodash/partition';
 import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {caseloadTotals} from '#domain/patients/caseload.js';
 import {layout, space} from '../../../assets/styles';
 import {BarText, Row, Section, Text} from '../../../components/basics';
-import {useAttention} from '../../../hook/useCaseload';
+import {isWaiting, useReasons} from '../../../hook/useCaseload';
 import {useTranslation} from '../../../hook/useTranslation';
 import DueSummary from '../../FollowUps/DueSummary';
 import AttentionRow from './AttentionRow';
@@ -30,7 +31,7 @@ function Figure({value, label}) {
 function Overview({cases}) {
   const {t} = useTranslation('patients');
   const navigation = useNavigation();
-  const attention = useAttention(cases);
+  const [waiting, attention] = partition(useReasons(cases), isWaiting);
   const {inTherapy, percent} = useMemo(() => caseloadTotals(cases), [cases]);
   const allClear = useAllClear();
   const count = attention.length;
@@ -62,6 +63,13 @@ function Overview({cases}) {
         </Section>
       ) : (
         <Row {...allClear} />
+      )}
+      {waiting.length > 0 && count <= MOST_SHOWN && (
+        <Row
+          icon="timer-sand"
+          title={t('attention.waitingCount', {count: waiting.length})}
+          onPress={showAll.onPress}
+        />
       )}
       <DueSummary />
     </>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import memoize from 'lodash/memoize';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {comingPause} from '#domain/care/index.js';
+import {comingPause, isReporting} from '#domain/care/index.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {Avatar, Dot, Row, Text} from '../../../components/basics';
 import useIsCramped from '../../../hook/useIsCramped';
@@ -23,7 +23,8 @@ function standingOf(t, {patient, summary, today, awaitsLink}) {
   }
   if (awaitsLink && !summary.activePlan)
     return t(patient.invite ? 'row.invited' : 'row.notInvited');
-  return summary.activePlan?.title ?? t('row.noPlan');
+  const plan = summary.activePlan?.title ?? t('row.noPlan');
+  return patient.onPaper ? t('row.onPaper', {plan}) : plan;
 }
 
 // Rows share a few dozen figures, and wording one takes longer than drawing it.
@@ -58,7 +59,7 @@ function PatientRow(thisCase) {
           <View>
             <Avatar
               name={patient.name}
-              tone={patient.linkedAppUserId ? 'info' : 'muted'}
+              tone={isReporting(patient) ? 'info' : 'muted'}
             />
             {missed && <Dot tone="danger" style={styles.dot} />}
           </View>

@@ -1,3 +1,7 @@
+import truncate from 'lodash/truncate';
+
+const excerpt = (text) => truncate(text, {length: 120, omission: '…'});
+
 const openSession = ({alert}) => [
   'SessionDetail',
   {sessionId: alert.sessionId},
@@ -11,6 +15,12 @@ export const ATTENTION_KINDS = {
     factsOf: ({alert}) => alert,
     next: openSession,
   },
+  'off-plan-run': {
+    icon: 'flash-alert',
+    tone: 'danger',
+    factsOf: ({alert}) => ({...alert, context: alert.reason}),
+    next: openSession,
+  },
   pain: {
     icon: 'alert-circle',
     tone: 'danger',
@@ -19,6 +29,19 @@ export const ATTENTION_KINDS = {
       context: alert.painBefore == null ? undefined : 'from',
     }),
     next: openSession,
+  },
+  comment: {
+    icon: 'comment-text-outline',
+    tone: 'info',
+    factsOf: ({comments: [{comment}, ...others]}) => ({
+      comment: excerpt(comment),
+      more: others.length,
+      context: others.length > 0 ? 'several' : undefined,
+    }),
+    next: ({comments}) =>
+      comments.length > 1
+        ? ['PatientProfile']
+        : ['SessionDetail', {sessionId: comments[0].id}],
   },
   review: {
     icon: 'alert-octagon',
@@ -43,6 +66,18 @@ export const ATTENTION_KINDS = {
     tone: 'warning',
     factsOf: (adherence) => adherence,
     next: () => ['Conversation'],
+  },
+  phase: {
+    icon: 'stairs-up',
+    tone: 'info',
+    factsOf: ({phase: {number, title, rises}, days}) => ({
+      count: days,
+      number,
+      title,
+      rises: excerpt(rises.join(', ')),
+      context: rises.length > 0 ? 'rises' : undefined,
+    }),
+    next: ({phase}) => ['PlanDetail', {planId: phase.planId}],
   },
   'plan-ending': {
     icon: 'flag-checkered',

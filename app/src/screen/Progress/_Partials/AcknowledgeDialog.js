@@ -5,6 +5,7 @@ import {acknowledgementSchema} from '#domain/sessions/schemas.js';
 import {Button, Dialog, SubmitButton, TextField} from '../../../components';
 import {useDraftForm, useQueueEdit} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
+import {nowInstant} from '../../../utils/clock';
 import {alertFacts, alertTitle} from '../../../utils/sessionWords';
 
 const resolver = zodResolver(acknowledgementSchema);
@@ -19,20 +20,20 @@ export default function AcknowledgeDialog({alert, patient, onClose}) {
   });
 
   async function acknowledge({note}) {
-    const at = new Date().toISOString();
-    const reading = readingOf(alert);
+    const at = nowInstant();
+    const seen = {reading: readingOf(alert), occurrence: alert.occurrence};
     await queueEdit({
       label: t('alerts.unsentLabel', {name: patient.name}),
       method: 'POST',
       path: `/alerts/${alert.id}/acknowledge`,
-      body: {note, reading},
+      body: {note, ...seen},
       shows: [
         {kind: 'alert', id: alert.id, remove: true},
         {
           kind: 'patientHistory',
           id: patient.id,
           list: 'items',
-          put: acknowledgementEntry({alert, reading, note, at}),
+          put: acknowledgementEntry({alert, ...seen, note, at}),
         },
       ],
     });

@@ -1,30 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {holdChoices} from '#domain/care/hold-choices.js';
+import {ALL_ELECTROTHERAPY} from '#domain/care/index.js';
 import {layout, space} from '../../../assets/styles';
 import {Button, Card, Icon, Text} from '../../../components';
-import {useHoldElectrotherapy} from '../../../hook/useHoldElectrotherapy';
+import {useCareFacts} from '../../../hook/useCareChange';
+import {useRecentJournal} from '../../../hook/useJournal';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
 import {alertFacts, alertTitle} from '../../../utils/sessionWords';
 
+/** Pain offers to hold its item, and the device's alerts all electrotherapy. */
+function HoldButton({alert, patient}) {
+  const {t} = useTranslation('care', {keyPrefix: 'hold'});
+  const navigation = useNavigation();
+  const {today, plans} = useCareFacts(patient);
+  const session = useRecentJournal(patient.id)?.sessions.find(
+    ({id}) => id === alert.sessionId,
+  );
+  const isPain = alert.kind === 'pain';
+  const target = isPain
+    ? (alert.planItemId ?? session?.planItemId)
+    : ALL_ELECTROTHERAPY;
+  const choices = plans ? holdChoices(patient.care, plans, today) : [];
+  if (!choices.some(({itemIds}) => itemIds.includes(target))) return null;
+  return (
+    <Button
+      compact
+      tone="danger"
+      title={t(isPain ? 'thisItem' : 'electrotherapy')}
+      onPress={() =>
+        navigation.navigate('HoldTreatment', {patientId: patient.id, target})
+      }
+      style={styles.action}
+    />
+  );
+}
+
+/** With no `onPress` it is on its session's screen, which has the facts. */
 export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
   const {t} = useTranslation('progress');
-  const {canHold, hold, title, loading} = useHoldElectrotherapy(patient);
   const {kind, itemName, date, deviceSerial} = alert;
-  const isOverCurrent = kind === 'over-current';
 
   const actions = (
     <View style={[layout.wrap, styles.actions]}>
-      {isOverCurrent && canHold && (
-        <Button
-          compact
-          tone="danger"
-          title={title}
-          loading={loading}
-          onPress={hold}
-          style={styles.action}
-        />
-      )}
+      <HoldButton alert={alert} patient={patient} />
       <Button
         compact
         variant="outline"
@@ -39,7 +60,7 @@ export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
     <Card tone="danger" onPress={onPress} footer={actions}>
       <View style={layout.columns}>
         <Icon
-          name={isOverCurrent ? 'flash-alert-outline' : 'alert-circle-outline'}
+          name={deviceSerial ? 'flash-alert-outline' : 'alert-circle-outline'}
           tone="danger"
         />
         <View style={[layout.fill, styles.words]}>
@@ -49,18 +70,19 @@ export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
             </Text>
             {onPress && <Icon name="chevron-right" tone="muted" />}
           </View>
-          <Text>{alertFacts(kind, alert)}</Text>
+          {onPress && <Text>{alertFacts(kind, alert)}</Text>}
           {alert.earlierAcknowledgements?.length > 0 && (
             <Text variant="label" tone="danger">
-              {t('alerts.worse')}
+              {t(alert.occurrence > 1 ? 'alerts.again' : 'alerts.worse')}
             </Text>
           )}
-          <Text variant="caption" tone="muted">
-            {joined([itemName, formatDay(date)])}
-          </Text>
-          {isOverCurrent && (
+          {onPress && (
             <Text variant="caption" tone="muted">
-              {t('device.serial', {deviceSerial})}
+              {joined([
+                itemName,
+                formatDay(date),
+                deviceSerial && t('device.serial', {deviceSerial}),
+              ])}
             </Text>
           )}
         </View>

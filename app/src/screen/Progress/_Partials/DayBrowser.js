@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {isHeldOn, isPausedOn, planIdOn} from '#domain/care/index.js';
+import {isPausedOn, planIdOn} from '#domain/care/index.js';
 import {dayAgenda, daySeries} from '#domain/progress/days.js';
 import {weekAround} from '#domain/progress/periods.js';
 import {layout} from '../../../assets/styles';
@@ -28,11 +28,8 @@ function Agenda({patient: {id: patientId, care}, journal, date, today, most}) {
         <ItemCard
           key={entry.item.id}
           {...entry}
-          onPress={() =>
-            navigation.navigate('SessionDetail', {
-              patientId,
-              sessionId: entry.session.id,
-            })
+          onOpen={({id: sessionId}) =>
+            navigation.navigate('SessionDetail', {patientId, sessionId})
           }
         />
       ))}
@@ -46,11 +43,6 @@ function Agenda({patient: {id: patientId, care}, journal, date, today, most}) {
       {agenda.length === 0 && (
         <Text center tone="muted">
           {t(whyEmpty(care, date))}
-        </Text>
-      )}
-      {isHeldOn(care, date) && (
-        <Text center variant="caption" tone="muted">
-          {t('agenda.held')}
         </Text>
       )}
     </>

@@ -5,7 +5,7 @@ import {translatorFor} from '../../../utils/translator';
 const t = translatorFor('progress', 'day');
 
 function scheduleWords({paused, scheduled, completed}) {
-  if (paused) return t('paused');
+  if (paused && !scheduled) return t('paused');
   return scheduled ? t('done', {completed, scheduled}) : t('rest');
 }
 

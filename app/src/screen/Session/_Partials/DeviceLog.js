@@ -1,54 +1,78 @@
+import uniq from 'lodash/uniq';
+import {StyleSheet} from 'react-native';
+import {minutesRun} from '#domain/progress/days.js';
 import {isOverCurrent} from '#domain/sessions/alerts.js';
+import {space} from '../../../assets/styles';
 import {Row, Section, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDateTime} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
-import {milliamps, minutes} from '../../../utils/sessionWords';
+import {milliamps, minutes, offPlanWords} from '../../../utils/sessionWords';
 
-function Run({run, item, ruled}) {
+function Run({run, session, timeZone}) {
   const {t} = useTranslation('progress');
+  const {item, deviceRuns} = session;
   const isOver = isOverCurrent(run, item);
-  const peak = milliamps(run.peakMa);
+  const isAlarming = isOver || Boolean(run.offPlan);
+  const isLast = run === deviceRuns.at(-1);
   return (
     <Row
-      ruled={ruled}
-      icon={isOver ? 'flash-alert-outline' : 'flash-outline'}
-      tone={isOver ? 'danger' : undefined}
+      ruled={!isLast}
+      icon={isAlarming ? 'flash-alert-outline' : 'flash-outline'}
+      tone={isAlarming ? 'danger' : undefined}
       title={t(isOver ? 'device.overCap' : 'device.peak', {
-        peak,
+        peak: milliamps(run.peakMa),
         cap: milliamps(item.maxMa),
       })}
       subtitle={joined([
-        formatDateTime(run.startedAt),
+        formatDateTime(run.startedAt, timeZone),
         minutes(run.minutes),
-        run.aborted && t('device.aborted'),
+        // The heading says so of the last.
+        run.aborted && !isLast && t('states.stopped'),
       ])}
     >
-      <Text selectable variant="caption" tone="muted">
-        {t('device.serial', run)}
-      </Text>
+      {run.offPlan && (
+        <Text variant="label" tone="danger">
+          {offPlanWords(run.offPlan, {
+            minutes: minutesRun([session]),
+            prescribed: item.minutes,
+          })}
+        </Text>
+      )}
     </Row>
   );
 }
 
-export default function DeviceLog({session: {item, deviceRuns}}) {
+export default function DeviceLog({session, timeZone}) {
   const {t} = useTranslation('progress');
-  const hasRuns = deviceRuns.length > 0;
-  if (!hasRuns && item.type !== 'electro') return null;
+  const {item, deviceRuns} = session;
+  if (deviceRuns.length === 0) {
+    return (
+      item.type === 'electro' && (
+        <Section title={t('device.title')}>
+          <Text tone="muted">{t('device.none')}</Text>
+        </Section>
+      )
+    );
+  }
+  const deviceSerial = uniq(deviceRuns.map((run) => run.deviceSerial)).join(
+    ', ',
+  );
   return (
-    <Section flush={hasRuns} title={t('device.title')}>
-      {hasRuns ? (
-        deviceRuns.map((run) => (
-          <Run
-            key={run.id}
-            run={run}
-            item={item}
-            ruled={run !== deviceRuns.at(-1)}
-          />
-        ))
-      ) : (
-        <Text tone="muted">{t('device.none')}</Text>
-      )}
+    <Section flush title={t('device.title')}>
+      {deviceRuns.map((run) => (
+        <Run key={run.id} {...{run, session, timeZone}} />
+      ))}
+      <Text selectable variant="caption" tone="muted" style={styles.source}>
+        {joined([
+          t('device.serial', {deviceSerial}),
+          t('device.zone', {zone: timeZone.replaceAll('_', ' ')}),
+        ])}
+      </Text>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  source: {paddingHorizontal: space.md, paddingBottom: space.inset},
+});

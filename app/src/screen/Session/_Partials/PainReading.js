@@ -36,11 +36,16 @@ function Scale({label, score, concern}) {
   );
 }
 
-export default function PainReading({session}) {
+export default function PainReading({session, firstScore}) {
   const {t} = useTranslation('progress');
   const {painBefore, painAfter} = session;
+  const correction = firstScore !== null && (
+    <Text variant="label" tone="warning">
+      {t('pain.corrected', {firstScore})}
+    </Text>
+  );
   if (painBefore == null && painAfter == null) {
-    return <Text tone="muted">{t('pain.noScores')}</Text>;
+    return correction || <Text tone="muted">{t('pain.noScores')}</Text>;
   }
   return (
     <View style={layout.stack}>
@@ -57,6 +62,7 @@ export default function PainReading({session}) {
           </Text>
         ))}
       </View>
+      {correction}
     </View>
   );
 }
