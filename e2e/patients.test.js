@@ -87,7 +87,7 @@ test('an over-current run reaches the open list, and a hold answers it', async (
   await phone.tap(/^Test Patient\. Over-current/);
   await phone.shot('profile-alert');
   await phone.tap('Hold electrotherapy');
-  await phone.see('Hold electrotherapy for Test Patient?');
+  await phone.see(/^Electrotherapy leaves the schedule now/);
   await phone.tap('Hold electrotherapy');
   await phone.see(/^Not received by the patient's app yet/);
   await phone.shot('profile-hold');

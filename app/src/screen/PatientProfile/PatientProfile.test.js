@@ -12,6 +12,7 @@ import {
   waitFor,
   withServer,
 } from '../../../testing';
+import {formatDay} from '../../utils/format';
 
 const server = withServer();
 
@@ -41,7 +42,7 @@ test('new contraindications ask for a review, and a hold shows when it is receiv
     therapist.patch(path, {contraindications: 'Pregnancy'}),
   );
   await tap('Hold electrotherapy');
-  await see('Hold electrotherapy for Test Patient?');
+  await see(/^Electrotherapy leaves the schedule now/);
   await tap('Hold electrotherapy');
   await see(/^Not received by the patient's app yet/);
   await companion.list('/companion/schedule');
@@ -49,10 +50,9 @@ test('new contraindications ask for a review, and a hold shows when it is receiv
 
   await tap('Mark as reviewed');
   await seeNo('Mark as reviewed');
-  await tap('Lift the hold');
-  await see(/use electrotherapy again\?$/);
-  await tap('Lift the hold');
-  await see('The hold is lifted');
+  await tap('Release Electrotherapy');
+  await tap('Release the hold');
+  await see('The hold is released');
   expect(await read()).toMatchObject({hold: null, needsReview: false});
 });
 
@@ -67,7 +67,9 @@ test('a pause is set, given other dates, and ended', async () => {
   await control('Resume today');
   expect((await read()).pause).toEqual({from: day(0), until: day(13)});
 
-  await choose('Change the pause');
+  await choose('Pauses');
+  await tap(new RegExp(`^${formatDay(day(0))} to`));
+  await see('Paused, nothing to do');
   await tap('1 week');
   await tap('Save pause');
   await control('Resume today');
@@ -75,6 +77,37 @@ test('a pause is set, given other dates, and ended', async () => {
   await tap('Resume today');
   await see('Therapy has resumed');
   expect((await read()).status).toBe('active');
+});
+
+test('a second pause keeps the first, and a past one is removed', async () => {
+  const {read, day} = await openProfile(({therapist, path, day: on}) =>
+    therapist.post(`${path}/pause`, {from: on(-5), until: on(-2)}),
+  );
+  await choose('Pauses');
+  await tap('1 week');
+  await tap('Save pause');
+  await control('Resume today');
+  expect((await read()).pauses).toHaveLength(2);
+
+  await choose('Pauses');
+  await tap(new RegExp(`^${formatDay(day(-5))} to`));
+  await tap('Remove this pause');
+  await tap('Remove it');
+  await see('The pause is removed');
+  expect((await read()).pauses).toEqual([{from: day(0), until: day(6)}]);
+});
+
+test('discharge says which plan ends, and that a paid consultation is booked', async () => {
+  const {plan} = await openProfile(async ({therapist, companion}) => {
+    await therapist.patch('/me', {consultationFee: 3000});
+    const {id} = await companion.post('/companion/consultations');
+    await therapist.post(`/consultations/${id}/accept`);
+  });
+  await choose('Discharge');
+  await see(
+    /^The open consultation closes, and its fee of .*30\.00.* is booked/,
+  );
+  await see(`“${plan.title}” ends now.`);
 });
 
 test('discharge takes a reason and can keep a check-in, and readmission follows', async () => {

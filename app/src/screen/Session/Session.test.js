@@ -38,11 +38,22 @@ test('shows the device log, pain, comment and an acknowledged note', async () =>
   await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
 
   await see('Peak 90 mA, above the cap of 40 mA');
-  await see(/4\.5 min · Stopped early$/);
+  await see(/4\.5.min$/);
+  await see('Stopped early');
+  await seeNo('Done');
+  await see(/Times are the patient's, in UTC$/);
   await see('Risen · 4 of 10');
   await see('It stung.');
   await see('New pads');
   await see('Pain alert');
+});
+
+test('a pain score that was corrected after its alert says so', async () => {
+  const story = await start();
+  await story.record(story.exercise, 0, {painAfter: 8});
+  const session = await story.record(story.exercise, 0, {painAfter: 3});
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+  await see('Corrected: pain after was first given as 8 of 10.');
 });
 
 test('a note stays when a worse reading reopens its alert', async () => {

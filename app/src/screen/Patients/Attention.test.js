@@ -1,0 +1,84 @@
+import {dateIn} from '#domain/calendar.js';
+import {anExercise} from '#domain/plans/testing/items.js';
+import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
+import {
+  open,
+  renderApp,
+  see,
+  seeNo,
+  setOffline,
+  tap,
+  waitFor,
+  withServer,
+} from '../../../testing';
+
+const server = withServer();
+const start = (options) =>
+  patientOnPlan(server, dateIn('UTC', Date.now()), options);
+const CALF = 'My calf is hot and swollen';
+
+test('a comment is quoted until its session is opened', async () => {
+  const story = await start({began: 0});
+  await renderApp(story.therapist);
+  await see('Nobody needs attention');
+  await story.record(story.exercise, 0, {done: false, comment: CALF});
+  await see(`“${CALF}”`);
+  await tap('Read: Test Patient');
+  await see(CALF);
+  await waitFor(async () =>
+    expect(await story.therapist.list('/comments')).toEqual([]),
+  );
+  await tap('Back');
+  await see('Nobody needs attention');
+});
+
+test('one tap marks comments as seen, and one that changed meanwhile comes back', async () => {
+  const story = await start({began: 0});
+  await story.record(story.exercise, 0, {comment: 'Fine'});
+  await story.record(story.electro, 0, {comment: 'Tingles'});
+  await renderApp(story.therapist, 'PatientProfile', {patientId: story.id});
+  await setOffline(true);
+  await tap('Mark as seen');
+  await seeNo('Mark as seen');
+  await story.record(story.exercise, 0, {comment: CALF});
+  await setOffline(false);
+  await see('Mark as seen');
+  expect(await story.therapist.list('/comments')).toMatchObject([
+    {comment: CALF},
+  ]);
+});
+
+test('missed sessions step back after a reminder, and say so', async () => {
+  const story = await start();
+  await renderApp(story.therapist);
+  await see('No session on 6 scheduled days');
+  await story.therapist.post(`${story.path}/reminders`, {
+    text: 'How is it going?',
+  });
+  await see('Nobody needs attention');
+  await tap('1 contacted, waiting to hear back');
+  await see(/^Reminded /);
+});
+
+test('a phase is announced two days ahead with what rises, and named on the profile', async () => {
+  const story = await start({began: 0});
+  const plan = await story.publish({
+    startDate: story.day(-19),
+    weeks: 5,
+    phases: [1, 2, 1, 1].map((weeks, index) => ({
+      title: `Stage ${index + 1}`,
+      weeks,
+    })),
+    items: [
+      anExercise({name: 'Walk'}),
+      anExercise({phases: [0, 1]}),
+      anExercise({phases: [2, 3], reps: 20}),
+    ],
+  });
+  for (let offset = -6; offset < 0; offset++)
+    await story.record(plan.items[0], offset);
+  await renderApp(story.therapist);
+  await see('Phase 3, Stage 3, starts in 2 days. New or higher: Bridge');
+  await open('PatientProfile', {patientId: story.id});
+  await see('Phase 2 of 4, week 3');
+});

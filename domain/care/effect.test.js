@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {itemsToStop} from '../plans/changeover.js';
+import {aPlan, anElectro, anExercise} from '../plans/testing/items.js';
+import {applyChange} from './changes.js';
+import {effectOf} from './effect.js';
+import {NO_CARE} from './index.js';
+import {TODAY, day, withDone} from './testing/examples.js';
+
+const planOf = (id, startsOn, items = [anExercise(), anElectro()]) =>
+  aPlan({
+    id,
+    title: id,
+    startDate: day(startsOn),
+    items: items.map((item, index) => ({...item, id: `${id}${index}`})),
+  });
+
+const patientOn = (plans) =>
+  plans.reduce(
+    (patient, plan) => ({
+      ...patient,
+      care: applyChange(patient, {kind: 'publish', plan}, TODAY),
+    }),
+    {care: NO_CARE, linkedAppUserId: 'account'},
+  );
+
+const daysOf = ({days}) =>
+  days.map(({date, asked}) => [
+    date,
+    ...asked.map(({item, done}) => `${item.id} ${done}`),
+  ]);
+
+test('publishing tells that today stays, and names the plan that it cancels', () => {
+  const plans = [planOf('A', -3), planOf('B', 9)];
+  const patient = patientOn(plans);
+  patient.care = withDone(patient.care, {planId: 'A', position: 1}, TODAY);
+  const effect = effectOf(
+    patient,
+    {kind: 'publish', plan: planOf('C', 0)},
+    TODAY,
+    plans,
+  );
+  assert.deepEqual(daysOf(effect), [
+    [TODAY, 'A0 0', 'A1 1'],
+    [day(1), 'C0 0', 'C1 0'],
+  ]);
+  assert.deepEqual(
+    [effect.keepsToday, effect.ended, effect.cancelled.map(({id}) => id)],
+    [true, [], ['B']],
+  );
+});
+
+test('a pause that lies ahead tells the day that therapy returns', () => {
+  const plans = [planOf('A', -3, [anExercise()])];
+  const effect = effectOf(
+    patientOn(plans),
+    {kind: 'pause', from: day(3), until: day(6)},
+    TODAY,
+    plans,
+  );
+  assert.deepEqual(
+    effect.days.map(({date}) => date),
+    [TODAY, day(1), day(7)],
+  );
+});
+
+test('what a later plan drops or lowers is offered to stop, while the old one still runs', () => {
+  const plans = [
+    planOf('A', -3, [anExercise(), anElectro(), anExercise({name: 'Walk'})]),
+  ];
+  const {care} = patientOn(plans);
+  const offeredFrom = (startsOn) =>
+    itemsToStop(
+      care,
+      plans,
+      planOf('B', startsOn, [
+        anExercise({reps: 1}),
+        anExercise({name: 'Walk', reps: 50}),
+      ]),
+      TODAY,
+    ).map(({item, kind}) => `${item.id} ${kind}`);
+  assert.deepEqual(offeredFrom(5), ['A0 lowered', 'A1 dropped']);
+  assert.deepEqual(offeredFrom(0), []);
+});
