@@ -16,7 +16,7 @@ import {
 import {commentRoutes, syncedComments} from './comments.js';
 import {recordDeviceRun} from './device-runs.js';
 import {saveFeedback} from './feedback.js';
-import {journalsOf, progressOfPatient, syncedJournals} from './journal.js';
+import {progressOfPatient, readJournal, syncedJournals} from './journal.js';
 import {paperRoutes} from './paper.js';
 import {preloadBout, recordSession} from './record-session.js';
 import {sessionViews, viewOfSession} from './views.js';
@@ -101,8 +101,7 @@ const therapistRoutes = [
     summary: 'The sessions of up to a month, with the items that were planned',
     owns: 'patients',
     query: periodSchema(LONGEST_JOURNAL_DAYS),
-    handle: async ({db, record, query}) =>
-      (await journalsOf(db, [record], query))[0],
+    handle: readJournal,
   },
   {
     method: 'GET',

@@ -2,13 +2,16 @@ import groupBy from 'lodash/groupBy.js';
 import {addDays, dateIn} from '#domain/calendar.js';
 import {publishedPlans} from '#domain/care/index.js';
 import {progressOf} from '#domain/progress/index.js';
+import {tooLarge} from '../../base/core/errors.js';
 import {listQuery, parameter} from '../../base/db/lists.js';
+import {laterStarts} from './journal-size.js';
 import {ITEM_COLUMNS, RUN_COLUMNS, sessionItem} from './views.js';
 
 // Two weeks in any patient's zone, which can be a day behind UTC.
 const SYNCED_DAYS = 14;
 // A phone takes a record of about 1 MB.
 const MOST_SYNCED_CHARACTERS = 300_000;
+const MOST_CHARACTERS = 15_000_000;
 const NO_END = '9999-12-31';
 
 const UNSENT = new Set([
@@ -140,25 +143,19 @@ export async function progressOfPatient(db, patient, period) {
   return progressOf(patient.care, {...journal, followUps}, period);
 }
 
-/** Without its oldest days, if they would make it too long. The phone then asks for them. */
-function shortened(journal) {
-  let length = 0;
-  const tooMany = journal.sessions.find(
-    (session) =>
-      (length += JSON.stringify(session).length) > MOST_SYNCED_CHARACTERS,
-  );
-  if (!tooMany) return journal;
-  const from = addDays(tooMany.date, 1);
-  return {
-    ...journal,
-    from,
-    sessions: journal.sessions.filter(({date}) => date >= from),
-  };
+export async function readJournal({db, record, query}) {
+  const starts = await laterStarts(db, [record.id], query, MOST_CHARACTERS);
+  if (starts[record.id]) {
+    throw tooLarge('These days hold too much text. Ask for fewer of them.');
+  }
+  const [journal] = await journalsOf(db, [record], query);
+  return journal;
 }
 
 /**
  * It stays complete from `from` on, since every session and plan marks it
  * changed. `readAt` tells the phone that older days may have changed too.
+ * A long one goes without its oldest days, which the phone then asks for.
  */
 export async function syncedJournals(ctx, ids) {
   const patients = await ctx
@@ -167,6 +164,12 @@ export async function syncedJournals(ctx, ids) {
     .where('id', 'in', ids)
     .execute();
   const from = addDays(dateIn('UTC', ctx.now), -SYNCED_DAYS);
-  const journals = await journalsOf(ctx.db, patients, {from});
-  return journals.map((journal) => ({...shortened(journal), readAt: ctx.now}));
+  const period = {from, to: NO_END};
+  const starts = await laterStarts(ctx.db, ids, period, MOST_SYNCED_CHARACTERS);
+  const byStart = groupBy(patients, ({id}) => starts[id] ?? from);
+  const journals = [];
+  for (const [start, some] of Object.entries(byStart)) {
+    journals.push(...(await journalsOf(ctx.db, some, {from: start})));
+  }
+  return journals.map((journal) => ({...journal, readAt: ctx.now}));
 }

@@ -1,12 +1,11 @@
 // Loads the records that marks name, as many as fit a page.
-import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 import {SYNCED_KINDS} from '#domain/sync/kinds.js';
 
 export const PAGE_BYTES = 1_000_000;
 // Loaders keep one record to about a page, so this bounds what a call holds in memory.
-const MARKS_AT_A_TIME = 40;
+const OF_A_KIND_AT_A_TIME = 10;
 
 const isOfPatient = ({kind}) => SYNCED_KINDS[kind]?.scope === 'patient';
 
@@ -41,11 +40,25 @@ async function withRecords(ctx, marks) {
   });
 }
 
+function* batchesOf(marks) {
+  let batch = [];
+  let counts = {};
+  for (const mark of marks) {
+    if (counts[mark.kind] === OF_A_KIND_AT_A_TIME) {
+      yield batch;
+      [batch, counts] = [[], {}];
+    }
+    batch.push(mark);
+    counts[mark.kind] = (counts[mark.kind] ?? 0) + 1;
+  }
+  yield batch;
+}
+
 /** The leading marks that fit a page, and at least one, each with its `record` and that one's JSON `text`. */
 export async function pageOf(ctx, marks) {
   const page = [];
   let bytes = 0;
-  for (const some of chunk(marks, MARKS_AT_A_TIME)) {
+  for (const some of batchesOf(marks)) {
     for (const change of await withRecords(ctx, some)) {
       bytes += Buffer.byteLength(change.text);
       if (bytes > PAGE_BYTES && page.length) return page;
