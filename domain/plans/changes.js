@@ -4,10 +4,9 @@ import {fold} from '../search.js';
 import {DOSE} from './dose.js';
 import {ITEM_FIELDS, wholeItem} from './item-schemas.js';
 import {itemsOfPhase} from './phases.js';
+import {isOneSide} from './sides.js';
 
 const NOT_COMPARED = ['id', 'type', 'lineage', 'phases'];
-
-const isOneSide = (side) => side === 'left' || side === 'right';
 
 const RISES = mapValues(DOSE, (fields) => ({
   ...mapValues(fields, 'rises'),

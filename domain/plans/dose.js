@@ -7,6 +7,8 @@
  *   choices       one of these, instead of a range; with neither, it is text
  *   isRequired    publishing needs it; otherwise it is `unlessGiven`, or null
  *   isFolded      the editor keeps it under "More"
+ *   isSetting     it is set on the device, and listed apart from the brief dose
+ *   isPersonal    it is decided for each patient, so a template leaves it out
  *   appliesTo     the items that have it; it is null on the others
  *   rises         whether a change asks more of the patient
  *   brief, plain  its part of the dose in figures, and in words for the patient
@@ -150,6 +152,7 @@ export const DOSE = {
       label: 'Intensity cap',
       unit: 'mA',
       range: [1, 80],
+      isPersonal: true,
       isDecimal: true,
       isRequired: true,
       rises: more,
@@ -168,6 +171,7 @@ export const DOSE = {
       label: 'Frequency',
       unit: 'Hz',
       range: [1, 150],
+      isSetting: true,
       isRequired: true,
       rises: more,
       plain: (hertz) => `at ${hertz} Hz`,
@@ -176,6 +180,7 @@ export const DOSE = {
       label: 'Pulse width',
       unit: 'µs',
       range: [50, 400],
+      isSetting: true,
       isRequired: true,
       rises: more,
       plain: (width) => `with a pulse width of ${width} µs`,
@@ -184,6 +189,7 @@ export const DOSE = {
       label: 'On time',
       unit: 's',
       range: [1, 60],
+      isSetting: true,
       appliesTo: isNmes,
       // Without on and off seconds the current never rests.
       rises: (from, to) => more(from ?? Infinity, to ?? Infinity),
@@ -193,6 +199,7 @@ export const DOSE = {
       label: 'Off time',
       unit: 's',
       range: [1, 300],
+      isSetting: true,
       appliesTo: isNmes,
       rises: less,
     },

@@ -21,8 +21,8 @@ import {
   MOST_ELECTRODES,
   MOST_PHASES,
   SIDES,
+  TEMPLATE_SIDES,
 } from './limits.js';
-import {TEMPLATE_SIDES} from './sides.js';
 
 const LARGEST_DRAFT_NUMBER = 1_000_000_000;
 

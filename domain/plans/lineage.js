@@ -3,6 +3,7 @@ import {v5} from 'uuid';
 import {fold} from '../search.js';
 import {isInPhase} from './phases.js';
 
+// Stored lineages were made from this and from `lineageByName`, so neither may change.
 const NAMESPACE = '0c5f3f0e-6a53-4f0b-9d0c-3b1f6f5a7e21';
 
 // From the words, so that an item written again from nothing is still the same item.

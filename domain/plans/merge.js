@@ -1,9 +1,8 @@
 import differenceWith from 'lodash/differenceWith.js';
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
-import {DRAFT_FIELDS, mostItemsOf} from './schemas.js';
-
-const HEAD_FIELDS = DRAFT_FIELDS.filter((field) => field !== 'items');
+import without from 'lodash/without.js';
+import {mostItemsOf} from './schemas.js';
 
 const idsOf = (items) => items.map(({id}) => id);
 
@@ -27,7 +26,7 @@ const isRenumbered = (base, one, other) =>
   differenceWith(placesOf(other), placesOf(base), isEqual).length > 0;
 
 /**
- * Joins two edits of one draft, field by field and item by item. `clashes` names
+ * Joins two edits of one draft or template, field by field and item by item. `clashes` names
  * what both changed in different ways; `mine` stands in the draft there.
  */
 export function mergeDrafts({base, mine, theirs}) {
@@ -69,7 +68,13 @@ export function mergeDrafts({base, mine, theirs}) {
     clashes.push('phases');
   }
 
-  const head = chooseFields('', HEAD_FIELDS, base, mine, theirs);
+  const head = chooseFields(
+    '',
+    without(Object.keys(mine), 'items'),
+    base,
+    mine,
+    theirs,
+  );
   if (items.length > mostItemsOf(head)) clashes.push('items');
   return {draft: {...head, items}, clashes: [...new Set(clashes)]};
 }

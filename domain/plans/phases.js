@@ -20,3 +20,10 @@ export const phaseSpans = ({startDate, phases}) =>
 export const phaseSpanOn = (plan, date) =>
   phaseSpans(plan).find(({from, until}) => from <= date && date <= until) ??
   null;
+
+/** The index of the phase on `date`: the first before the plan, and the last after it. */
+export const phaseIndexNear = (plan, date) =>
+  Math.max(
+    0,
+    phaseSpans(plan).findLastIndex(({from}) => from <= date),
+  );

@@ -76,18 +76,21 @@ export const planDraft = draftOf(draftFields);
 
 export const newPlan = draftOf({...draftFields, id: uuid.optional()});
 
-/** `base` is the draft that the editor started from. */
-export const planEdit = draftOf({
-  ...draftFields,
-  base: planDraft
-    .refine(
-      ({items}) => items.every(({id}) => id),
-      'Send the items of the base with their ids.',
-    )
-    .optional(),
-});
+/** `base` is what the editor started from. */
+const editOf = (fields) =>
+  draftOf({
+    ...fields,
+    base: draftOf(fields)
+      .refine(
+        ({items}) => items.every(({id}) => id),
+        'Send the items of the base with their ids.',
+      )
+      .optional(),
+  });
 
-/** A plan or template with every field of today, whichever release stored it. */
+export const planEdit = editOf(draftFields);
+
+/** A plan with every field of today, whichever release stored it. */
 export const wholePlan = (stored) => ({
   continues: null,
   copyOf: null,
@@ -102,13 +105,18 @@ export const publishRequest = z.object({
   seen: planDraft.optional(),
 });
 
-export const planTemplate = draftOf({
-  id: uuid.optional(),
+const templateFields = {
   title: requiredText(LONGEST_NAME),
   weeks: draftFields.weeks,
   phases: draftFields.phases,
   items: draftFields.items,
-});
+};
+
+export const planTemplate = draftOf(templateFields);
+
+export const newTemplate = draftOf({...templateFields, id: uuid.optional()});
+
+export const templateEdit = editOf(templateFields);
 
 const isObjectList = (list) =>
   Array.isArray(list) && list.every((each) => each && typeof each === 'object');

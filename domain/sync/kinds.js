@@ -15,8 +15,8 @@ export const SYNCED_KINDS = {
   patient: {scope: 'patient', read: 'start', version: 2},
   patientPhotos: {scope: 'patient', read: 'on-demand', version: 1},
 
-  patientPlans: {scope: 'patient', read: 'on-demand', version: 1},
-  planTemplate: {scope: 'account', read: 'start', version: 1},
+  patientPlans: {scope: 'patient', read: 'on-demand', version: 2},
+  planTemplate: {scope: 'account', read: 'start', version: 2},
 
   exercise: {scope: 'account', read: 'start', version: 1},
 

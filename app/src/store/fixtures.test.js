@@ -18,6 +18,7 @@ import {
   screen,
   see,
   setOffline,
+  tap,
   waitFor,
 } from '../../testing';
 import {openStorage} from '../device/storage';
@@ -72,6 +73,9 @@ describe.each(fixtureVersions())('the phone of %s', (version) => {
     await see(new RegExp(`${waiting.length} edits waiting`));
     await open('Consult');
     await see('Open');
+    await open('PlanTemplates');
+    await tap(/^Sample template/);
+    await see('Week at a glance');
     await open('FollowUpForm', {patientId: phone.form.patientId});
     expect(await field('Findings')).toHaveDisplayValue(phone.form.findings);
 

@@ -29,3 +29,22 @@ export const aPlan = (changes) => ({
   items: [anExercise()],
   ...changes,
 });
+
+/** Six weeks from 10 January: the squat's dose rises in phase 2, and NMES stops after it. */
+export const aPhasedPlan = (changes) =>
+  aPlan({
+    title: 'Knee',
+    weeks: 6,
+    phases: [
+      {title: 'Protect', weeks: 2, advice: 'Ice after exercise.'},
+      {title: 'Move', weeks: 3},
+      {title: 'Load', weeks: 1},
+    ],
+    items: [
+      anExercise(),
+      anExercise({name: 'Squat', reps: 5, phases: [0]}),
+      anExercise({name: 'Squat', reps: 10, phases: [1, 2]}),
+      anElectro({phases: [0, 1]}),
+    ],
+    ...changes,
+  });

@@ -1,9 +1,9 @@
-import {mergeDrafts} from '#domain/plans/merge.js';
 import {MOST_DRAFTS} from '#domain/plans/limits.js';
 import {newPlan, planEdit} from '#domain/plans/schemas.js';
 import {newId} from '../../base/core/ids.js';
 import {conflict} from '../../base/core/errors.js';
 import {withOwnIds} from './item-ids.js';
+import {joinedWithStored} from './joining.js';
 import {contentOf, planView} from './read.js';
 
 export function requireDraft(plan) {
@@ -61,25 +61,15 @@ async function createDraft(ctx) {
   return planView(ctx, plan, patient);
 }
 
-function joinedWithStored(stored, mine, base) {
-  const {draft, clashes} = mergeDrafts({base, mine, theirs: stored});
-  if (clashes.length > 0) {
-    throw conflict(
-      'conflict',
-      'The same part of this draft was changed on another device.',
-      {clashes},
-    );
-  }
-  return draft;
-}
-
 async function editDraft(ctx) {
   requireDraft(ctx.record);
   const {base, ...edit} = ctx.body;
   const mine = {...edit, items: await withOwnIds(ctx, edit.items)};
-  const draft = base
-    ? joinedWithStored(contentOf(ctx.record), mine, base)
-    : mine;
+  const draft = joinedWithStored('draft', {
+    base,
+    mine,
+    stored: contentOf(ctx.record),
+  });
   const plan = await ctx.db
     .updateTable('plans')
     .set(columnsFor(ctx, draft))

@@ -1,21 +1,22 @@
-import {page, pageQuery} from '../../base/http/paging.js';
+import {pageQuery} from '../../base/http/paging.js';
 import {draftRoutes} from './drafts.js';
 import {handoutRoute} from './handout.js';
 import {isPrescribedFile, planFileUses} from './media.js';
 import {publishRoute} from './publishing.js';
-import {planView, planViews} from './read.js';
+import {PLAN_SIZE, planView, planViews} from './read.js';
 import {scheduleRoute} from './schedule.js';
+import {newestFirst} from './sizes.js';
 import {synced} from './synced.js';
 import {templateRoutes} from './templates.js';
 
 async function listPlans(ctx) {
   const patient = ctx.record;
-  const {items, next} = await page(
-    ctx.db.selectFrom('plans').selectAll().where('patientId', '=', patient.id),
+  const {rows, next} = await newestFirst(
+    ctx.db.selectFrom('plans').where('patientId', '=', patient.id),
+    PLAN_SIZE,
     ctx.query,
-    {by: ['createdAt', 'id'], direction: 'desc'},
   );
-  return {items: await planViews(ctx, items, {[patient.id]: patient}), next};
+  return {items: await planViews(ctx, rows, {[patient.id]: patient}), next};
 }
 
 export default {

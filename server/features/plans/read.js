@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import {planStatus} from '#domain/care/index.js';
@@ -5,6 +6,10 @@ import {wholeItem} from '#domain/plans/item-schemas.js';
 import {DRAFT_FIELDS} from '#domain/plans/schemas.js';
 import {rereadPatient, todayOf} from '../patients/store.js';
 import {itemView} from './items.js';
+import {sizeOf} from './sizes.js';
+
+export const PLAN_SIZE = sql`${sizeOf('draftItems', 'phases')} + coalesce((
+  select cast(sum(${sizeOf('details')}) as integer) from "planItems" where "planId" = plans.id), 0)`;
 
 /** What a therapist wrote in a draft's row. */
 export const contentOf = (row) =>

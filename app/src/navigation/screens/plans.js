@@ -17,6 +17,15 @@ export default [
   },
   {
     name: 'PlanTemplates',
-    getComponent: () => require('../../screen/Plans/PlanTemplates').default,
+    getComponent: () => require('../../screen/Plans/Templates').default,
+  },
+  {
+    name: 'TemplateEditor',
+    getComponent: () => require('../../screen/Plans/Templates/Editor').default,
+  },
+  {
+    name: 'PhaseReview',
+    getComponent: () =>
+      require('../../screen/Plans/Review/PhaseReview').default,
   },
 ];

@@ -53,6 +53,11 @@ export default function Me({navigation}) {
           title={t('exercises:own.title')}
           onPress={opening('OwnExercises')}
         />
+        <Row
+          icon="bookmark-outline"
+          title={t('plans:templates.title')}
+          onPress={opening('PlanTemplates')}
+        />
         <ContactLineRow />
       </Section>
       <Section flush title={t('me.income')}>

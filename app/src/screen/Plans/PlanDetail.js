@@ -1,9 +1,14 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {isItemHeld, nextDateOf} from '#domain/care/index.js';
 import {formatMoney} from '#domain/money.js';
-import {isPlanHeld} from '#domain/plans/changeover.js';
+import {
+  itemsOfPhase,
+  phaseIndexNear,
+  phaseSpans,
+} from '#domain/plans/phases.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
-import {layout} from '../../assets/styles';
+import {layout, space} from '../../assets/styles';
 import {
   Button,
   Fact,
@@ -14,43 +19,54 @@ import {
   Text,
   useActionSheet,
 } from '../../components';
-import {useAccount, useIsOnline} from '../../hook/data';
-import useOpenDocument from '../../hook/useOpenDocument';
+import {useAccount} from '../../hook/data';
+import useHandoutActions from '../../hook/useHandoutActions';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatDateTime} from '../../utils/format';
 import ItemDetails from './_Partials/ItemDetails';
 import Missing from './_Partials/Missing';
-import StatusBadge from './_Partials/StatusBadge';
+import PhaseHeading from './_Partials/PhaseHeading';
+import PhaseTabs from './_Partials/PhaseTabs';
+import {PlanBadges} from './_Partials/StatusBadge';
 import TemplateDialog from './_Partials/TemplateDialog';
 import WeekAtAGlance from './_Partials/WeekAtAGlance';
 import {datesText, planHeadings} from './_Partials/timing';
+import usePhaseSteps from './_Partials/usePhaseSteps';
 import {usePatientPlans, usePublishedPlan} from './_Partials/usePlans';
 
-function Overview({heading, plan}) {
+function Overview({heading, plan, phase, onPhase}) {
   const {t} = useTranslation('plans');
+  const spans = phaseSpans(plan);
   return (
     <>
-      <View style={[layout.padded, layout.loose]}>
-        <View style={layout.tight}>
-          <StatusBadge status={heading.status} />
-          <Text heading={2} variant="heading">
-            {plan.title}
-          </Text>
-          <Text tone="muted">{heading.timing}</Text>
-        </View>
-        <WeekAtAGlance week={weekAtAGlance(plan.items)} />
+      <View style={[layout.padded, layout.tight]}>
+        <Text heading={2} variant="heading">
+          {plan.title}
+        </Text>
+        <Text tone="muted">{heading.timing}</Text>
+        <PlanBadges heading={heading} />
       </View>
-      <Section title={t('detail.items')} />
+      {spans.length > 0 ? (
+        <Section flush title={t('phases.title')}>
+          <PhaseTabs count={spans.length} value={phase} onChange={onPhase} />
+          <View style={[layout.gutters, styles.phase]}>
+            <PhaseHeading phase={spans[phase]} />
+          </View>
+        </Section>
+      ) : (
+        <Section title={t('detail.items')} />
+      )}
     </>
   );
 }
 
-function Provenance({heading, plan}) {
+function Provenance({heading, plan, items}) {
   const {t} = useTranslation('plans');
   const {currency} = useAccount();
   const publishedAt = formatDateTime(plan.publishedAt);
   return (
     <View style={[layout.padded, layout.stack]}>
+      <WeekAtAGlance week={weekAtAGlance(items)} />
       <Fact
         label={t('detail.writtenFor')}
         value={datesText(heading.startDate, heading.endDate)}
@@ -74,14 +90,13 @@ export default function PlanDetail({navigation, route}) {
   const {patient, today} = usePatientPlans(patientId);
   const {plan, isLoading, error, retry} = usePublishedPlan(patientId, planId);
   const [isNaming, setNaming] = useState(false);
-  const openDocument = useOpenDocument();
-  const isOnline = useIsOnline();
+  const handoutActions = useHandoutActions();
   const showActions = useActionSheet();
+  const [chosenPhase, setPhase] = useState(null);
+  const heading =
+    patient && planHeadings(patient.care, today).find(({id}) => id === planId);
+  const steps = usePhaseSteps(plan, heading, today);
   if (!patient) return <Missing title={t('detail.title')} what="patient" />;
-
-  const heading = planHeadings(patient.care, today).find(
-    ({id}) => id === planId,
-  );
   if (!plan || !heading) {
     return (
       <Screen
@@ -93,21 +108,37 @@ export default function PlanDetail({navigation, route}) {
     );
   }
 
-  const print = () => openDocument(`/plans/${planId}/handout`);
+  const write = (params) => () =>
+    navigation.replace('PlanEditor', {patientId, ...params});
+  const isActive = heading.status === 'active';
+  const renew = {title: t('renewPlan'), onPress: write({copyOf: planId})};
+  const change = {title: t('changePlan'), onPress: write({changeOf: planId})};
   const actions = [
-    {
-      title: t('detail.print'),
-      icon: 'printer-outline',
-      disabledReason: !isOnline && t('needsConnection'),
-      onPress: print,
+    ...steps,
+    heading.standing !== 'ended' && {
+      title: t('care:hold.title'),
+      icon: 'hand-back-left-outline',
+      onPress: () => navigation.navigate('HoldTreatment', {patientId}),
     },
+    isActive && {...renew, icon: 'autorenew'},
+    ...handoutActions(plan),
     {
       title: t('templates.saveAs'),
       icon: 'bookmark-plus-outline',
       onPress: () => setNaming(true),
     },
   ];
-  const isHeld = isPlanHeld(patient.care, heading, today);
+  const nextDate = nextDateOf(patient.care, planId, today);
+  const phase =
+    chosenPhase ?? phaseIndexNear(plan, nextDate ?? heading.runsUntil);
+  const items = itemsOfPhase(plan.items, phase);
+  const isHeld = (item) =>
+    nextDate !== null &&
+    isItemHeld(
+      patient.care,
+      {planId, position: plan.items.indexOf(item)},
+      nextDate,
+    );
   const held = {label: t('onHold'), tone: 'warning', icon: 'pause'};
   return (
     <Screen
@@ -120,26 +151,16 @@ export default function PlanDetail({navigation, route}) {
         onPress: () => showActions({title: plan.title, actions}),
       }}
       footer={
-        !patient.dischargedAt && (
-          <Button
-            title={t(heading.status === 'active' ? 'progressPlan' : 'copyPlan')}
-            onPress={() =>
-              navigation.replace('PlanEditor', {patientId, copyOf: planId})
-            }
-          />
-        )
+        !patient.dischargedAt && <Button {...(isActive ? change : renew)} />
       }
     >
       <List
         cards
-        data={plan.items}
-        header={<Overview {...{heading, plan}} />}
-        footer={<Provenance {...{heading, plan}} />}
+        data={items}
+        header={<Overview {...{heading, plan, phase}} onPhase={setPhase} />}
+        footer={<Provenance {...{heading, plan, items}} />}
         renderItem={({item}) => (
-          <ItemDetails
-            item={item}
-            badge={isHeld && item.type === 'electro' && held}
-          />
+          <ItemDetails item={item} badge={isHeld(item) && held} />
         )}
       />
       {isNaming && (
@@ -148,3 +169,5 @@ export default function PlanDetail({navigation, route}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({phase: {paddingTop: space.sm}});

@@ -1,47 +1,44 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {planIdOn} from '#domain/care/index.js';
+import {itemsOfPhase, phaseIndexNear} from '#domain/plans/phases.js';
 import {layout} from '../../assets/styles';
-import {Button, Card, Section, Text} from '../../components';
+import {Button, Card, Section, Text, useActionSheet} from '../../components';
 import {useTranslation} from '../../hook/useTranslation';
-import {nameOf, summaryOf} from '../../utils/planWords';
+import {joined} from '../../utils/planWords';
 import ItemLine from './_Partials/ItemLine';
 import {DraftRow, PublishedRow} from './_Partials/PlanRows';
-import StatusBadge from './_Partials/StatusBadge';
+import {PlanBadges} from './_Partials/StatusBadge';
 import {planHeadings} from './_Partials/timing';
+import usePhaseSteps from './_Partials/usePhaseSteps';
 import {usePatientPlans, usePublishedPlan} from './_Partials/usePlans';
 
-const ITEMS_SHOWN = 4;
+const ITEMS_SHOWN = 3;
 
-function LatestPlan({patientId, heading}) {
+function LatestPlan({patientId, heading, plan, today}) {
   const {t} = useTranslation('plans');
   const navigation = useNavigation();
-  const {plan} = usePublishedPlan(patientId, heading.id);
-  const items = heading.status === 'active' ? (plan?.items ?? []) : [];
+  const isAhead = plan && heading.standing !== 'ended';
+  const phase = isAhead ? phaseIndexNear(plan, today) : null;
+  const items = isAhead ? itemsOfPhase(plan.items, phase) : [];
   return (
     <Card
       onPress={() =>
         navigation.navigate('PlanDetail', {patientId, planId: heading.id})
       }
     >
-      <View>
-        <View style={layout.columns}>
-          <Text variant="subheading" style={layout.fill}>
-            {heading.title}
+      <View style={layout.tight}>
+        <View>
+          <Text variant="subheading">
+            {joined([heading.title, plan?.phases[phase]?.title])}
           </Text>
-          <StatusBadge status={heading.status} />
+          <Text variant="caption" tone="muted">
+            {heading.timing}
+          </Text>
         </View>
-        <Text variant="caption" tone="muted">
-          {heading.timing}
-        </Text>
+        <PlanBadges heading={heading} />
       </View>
       {items.slice(0, ITEMS_SHOWN).map((item) => (
-        <ItemLine
-          key={item.id}
-          type={item.type}
-          name={nameOf(item)}
-          summary={summaryOf(item)}
-        />
+        <ItemLine key={item.id} item={item} />
       ))}
       {items.length > ITEMS_SHOWN && (
         <Text variant="label" tone="info">
@@ -52,54 +49,69 @@ function LatestPlan({patientId, heading}) {
   );
 }
 
+function PlanButtons({patientId, heading, plan, today}) {
+  const {t} = useTranslation('plans');
+  const navigation = useNavigation();
+  const showActions = useActionSheet();
+  const steps = usePhaseSteps(plan, heading, today);
+  const write = (params) => () =>
+    navigation.navigate('PlanEditor', {patientId, ...params});
+  const buttons = [
+    heading?.status === 'active' && {
+      title: t('changePlan'),
+      onPress: write({changeOf: heading.id}),
+    },
+    heading?.standing === 'ended' && {
+      title: t('renewPlan'),
+      onPress: write({copyOf: heading.id}),
+    },
+    steps.length > 0 && {
+      title: t('phases.move'),
+      onPress: () => showActions({title: heading.timing, actions: steps}),
+    },
+    {title: t('newPlan'), onPress: write()},
+  ];
+  return (
+    <View style={layout.wrap}>
+      {buttons.filter(Boolean).map((button) => (
+        <Button key={button.title} compact variant="outline" {...button} />
+      ))}
+    </View>
+  );
+}
+
 /** The profile's plan: the latest, any that runs until it starts, and the drafts. */
 export default function PlanSection({patientId}) {
   const {t} = useTranslation('plans');
   const navigation = useNavigation();
-  const {patient, today, drafts} = usePatientPlans(patientId);
+  const {patient, today, drafts, otherDrafts} = usePatientPlans(patientId);
+  const [heading, ...earlier] = patient
+    ? planHeadings(patient.care, today)
+    : [];
+  const {plan} = usePublishedPlan(patientId, heading?.id);
   if (!patient) return null;
 
-  const [latest, ...earlier] = planHeadings(patient.care, today);
-  const runningId = planIdOn(patient.care, today);
-  const outgoing = earlier.find(({id}) => id === runningId);
-  const write = (params) =>
-    navigation.navigate('PlanEditor', {patientId, ...params});
-  const allPlans = {
+  const latest = {patientId, heading, plan, today};
+  const outgoing = earlier.filter(({standing}) => standing !== 'ended');
+  const allPlans = (heading || otherDrafts.length > 0) && {
     title: t('section.all'),
     onPress: () => navigation.navigate('PatientPlans', {patientId}),
   };
   return (
-    <Section flush title={t('section.title')} action={latest && allPlans}>
-      {outgoing && <PublishedRow patientId={patientId} heading={outgoing} />}
+    <Section flush title={t('section.title')} action={allPlans}>
+      {outgoing.map((each) => (
+        <PublishedRow key={each.id} patientId={patientId} heading={each} />
+      ))}
       {drafts.map((draft) => (
         <DraftRow key={draft.id} patientId={patientId} draft={draft} />
       ))}
       <View style={[layout.padded, layout.stack]}>
-        {latest ? (
-          <LatestPlan patientId={patientId} heading={latest} />
+        {heading ? (
+          <LatestPlan {...latest} />
         ) : (
           <Text tone="muted">{t('section.none')}</Text>
         )}
-        {!patient.dischargedAt && (
-          <View style={layout.wrap}>
-            {latest && (
-              <Button
-                compact
-                variant="outline"
-                icon="trending-up"
-                title={t('progressPlan')}
-                onPress={() => write({copyOf: latest.id})}
-              />
-            )}
-            <Button
-              compact
-              variant="outline"
-              icon="plus"
-              title={t('newPlan')}
-              onPress={() => write()}
-            />
-          </View>
-        )}
+        {!patient.dischargedAt && <PlanButtons {...latest} />}
       </View>
     </Section>
   );

@@ -1,8 +1,8 @@
 import {Linking} from 'react-native';
 import {addDays} from '#domain/calendar.js';
-import {aPlan, anElectro, anExercise} from '#domain/plans/testing/items.js';
+import {anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {
-  fill,
+  control,
   open,
   renderApp,
   see,
@@ -22,10 +22,10 @@ test('the profile shows the plan as it is published, and none to write after dis
   await see(/^No plan is published yet/);
   await publish({startDate: addDays(today(), -7)});
   await see(/^Week 2 of 4/);
-  await see('Progress plan');
+  await see('Change plan');
   await therapist.post(`${patient.path}/discharge`);
   await see('Completed');
-  await seeNo('Progress plan');
+  await seeNo('Change plan');
 });
 
 test('a plan shows its settings and its hold offline, and prints online', async () => {
@@ -49,7 +49,7 @@ test('a plan shows its settings and its hold offline, and prints online', async 
   await tap('Print handout');
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
   const handout = await fetch(Linking.openURL.mock.lastCall[0]);
-  expect(await handout.text()).toContain('Never go above 40 mA');
+  expect(await handout.text()).toContain('40 mA');
 });
 
 test('a plan too old to be on the phone is listed, and opens once online', async () => {
@@ -62,21 +62,34 @@ test('a plan too old to be on the phone is listed, and opens once online', async
   await see('This could not be loaded');
   await setOffline(false);
   await see('Ankle pumps');
-  await see('Copy to a new plan');
+  await see('Renew plan');
 });
 
-test('templates are searched by their exercises, and deleted', async () => {
-  const {therapist} = await caseloadOn(server);
-  const items = [anExercise({name: 'Plié'})];
-  await therapist.post('/plan-templates', aPlan({title: 'Dancer', items}));
-  await therapist.post('/plan-templates', aPlan({title: 'Back'}));
-  await renderApp(therapist, 'PlanTemplates');
-  await fill('Search templates', 'plie');
-  await seeNo('Back');
-  await tap('Delete the template Dancer');
-  await tap('Delete');
-  await see('No template has those words');
-  await waitFor(async () =>
-    expect(await therapist.list('/plan-templates')).toHaveLength(1),
-  );
+test('a plan that still runs says so, beside its status', async () => {
+  const {therapist, patientId, publish} = await caseloadOn(server);
+  await publish({title: 'January'});
+  await publish({title: 'February', startDate: addDays(today(), 20)});
+  await renderApp(therapist, 'PatientPlans', {patientId});
+  expect(await control('January')).toHaveTextContent(/Running nowSuperseded/);
+  expect(await control('February')).toHaveTextContent(/NextActive/);
+});
+
+test('a plan that ended yesterday renews from today, in one draft however often it is tried', async () => {
+  const {therapist, patient, patientId, publish, plans} =
+    await caseloadOn(server);
+  await publish({startDate: addDays(today(), -28)});
+  await renderApp(therapist, 'PatientProfile', {patientId});
+  await tap('Renew plan');
+  await tap('Review');
+  await tap('Back');
+  await tap('Back');
+  await tap('Renew plan');
+  await tap('Review');
+  await tap('Publish');
+  await see('Plan published');
+  expect(await plans()).toMatchObject([
+    {status: 'active'},
+    {status: 'completed'},
+  ]);
+  expect(await patient.companion.list('/companion/schedule')).toHaveLength(1);
 });

@@ -9,12 +9,14 @@ import {usePatientPlans} from './_Partials/usePlans';
 export default function PatientPlans({navigation, route}) {
   const {t} = useTranslation('plans');
   const {patientId} = route.params;
-  const {patient, today, drafts, isLoading} = usePatientPlans(patientId);
+  const {patient, today, drafts, otherDrafts, isLoading} =
+    usePatientPlans(patientId);
   const {onRefresh} = useRefresh();
   if (!patient) return <Missing title={t('list.title')} what="patient" />;
 
+  const allDrafts = [...drafts, ...otherDrafts];
   const sections = [
-    {title: t('list.drafts'), data: drafts},
+    {title: t('list.drafts'), data: allDrafts},
     {title: t('list.published'), data: planHeadings(patient.care, today)},
   ];
   return (
@@ -36,7 +38,7 @@ export default function PatientPlans({navigation, route}) {
         loading={isLoading}
         onRefresh={onRefresh}
         renderItem={({item, section}) =>
-          section.data === drafts ? (
+          section.data === allDrafts ? (
             <DraftRow patientId={patientId} draft={item} />
           ) : (
             <PublishedRow patientId={patientId} heading={item} />

@@ -1,25 +1,33 @@
-import {memo} from 'react';
+import pick from 'lodash/pick';
+import {memo, useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
+import {phasesOf} from '#domain/plans/phase-edits.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {Button, Card, Icon, IconButton, Tappable} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
-import {nameOf, summaryOf} from '../../../utils/planWords';
+import {joined, nameOf, phasesText, summaryOf} from '../../../utils/planWords';
 import ItemLine from '../_Partials/ItemLine';
 import {useEditor} from './EditorContext';
-import {ElectroFields, ExerciseFields} from './ItemFields';
+import ItemFields from './ItemFields';
 
-const FIELDS = {exercise: ExerciseFields, electro: ElectroFields};
+const PICTURED = ['type', 'exerciseId', 'photoUrl', 'side', 'electrodes'];
 
 /** Read by id, since the index is a render behind while items move. */
-function useItemWords(id, index) {
+function useItemHead(id, index) {
   const {form} = useEditor();
   return useWatch({
     control: form.control,
     name: `items.${index}`,
     compute() {
-      const item = form.getValues('items').find((each) => each.id === id);
-      return item ? {name: nameOf(item), summary: summaryOf(item)} : {};
+      const {items, phases} = form.getValues();
+      const item = items.find((each) => each.id === id);
+      if (!item) return null;
+      return {
+        item: {...pick(item, PICTURED), name: nameOf(item)},
+        dose: summaryOf(item),
+        runsIn: phasesOf(item, phases),
+      };
     },
   });
 }
@@ -44,8 +52,12 @@ function Arrows({id, name, isFirst, isLast, actions}) {
   );
 }
 
-function ItemHead({id, type, index, isOpen, isMovable, isLast, actions}) {
-  const {name, summary} = useItemWords(id, index);
+function ItemHead(props) {
+  const {id, index, isOpen, isMovable, phase, phaseCount, actions} = props;
+  const head = useItemHead(id, index);
+  if (!head) return null;
+  const {item, dose, runsIn} = head;
+  const isOnlyHere = runsIn.length === 1 && runsIn[0] === phase;
   return (
     <View style={[styles.line, isOpen && styles.openLine]}>
       <Tappable
@@ -53,57 +65,72 @@ function ItemHead({id, type, index, isOpen, isMovable, isLast, actions}) {
         onPress={() => actions.toggle(id)}
         style={[layout.row, layout.fill, styles.head]}
       >
-        <ItemLine {...{type, name, summary}} style={layout.fill} />
+        <ItemLine
+          item={item}
+          summary={joined([
+            dose,
+            !isOnlyHere && phasesText(runsIn, phaseCount),
+          ])}
+          style={layout.fill}
+        />
         {!isMovable && (
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
         )}
       </Tappable>
-      {isMovable && (
-        <Arrows {...{id, name, isLast, actions}} isFirst={index === 0} />
+      {isMovable && <Arrows {...props} name={item.name} />}
+    </View>
+  );
+}
+
+function ItemActions({id, index, phase, isFull, actions}) {
+  const {t} = useTranslation('plans');
+  const {form} = useEditor();
+  const runsIn = useWatch({
+    control: form.control,
+    name: `items.${index}.phases`,
+    compute: (phases) => phasesOf({phases}, form.getValues('phases')),
+  });
+  const isShared = runsIn.length > 1 && runsIn.includes(phase);
+  const action = (icon, title, onPress, more) => (
+    <Button compact variant="text" {...{icon, title, onPress}} {...more} />
+  );
+  return (
+    <View style={[layout.wrap, styles.actions]}>
+      {isShared &&
+        runsIn.some((each) => each < phase) &&
+        action('call-split', t('editor.split'), () => actions.split(id))}
+      {action(
+        'content-copy',
+        t('editor.duplicate'),
+        () => actions.duplicate(id),
+        {disabled: isFull},
+      )}
+      {action(
+        'trash-can-outline',
+        t(isShared ? 'editor.removeFromPhase' : 'remove'),
+        () => actions.remove(id),
+        {tone: 'muted'},
       )}
     </View>
   );
 }
 
-function ItemActions({id, isFull, actions}) {
-  const {t} = useTranslation('plans');
-  return (
-    <View style={[layout.wrap, styles.actions]}>
-      <Button
-        compact
-        variant="text"
-        icon="content-copy"
-        title={t('editor.duplicate')}
-        disabled={isFull}
-        onPress={() => actions.duplicate(id)}
-      />
-      <Button
-        compact
-        variant="text"
-        tone="muted"
-        icon="trash-can-outline"
-        title={t('remove')}
-        onPress={() => actions.remove(id)}
-      />
-    </View>
-  );
-}
-
 /** Closed, it mounts no inputs, which keeps a plan of 50 items light. */
-function ItemCard(item) {
+function ItemCard(props) {
+  const {id, index, type, isOpen, phaseCount} = props;
   const {anchor} = useEditor();
-  const Fields = FIELDS[item.type];
+  const viewRef = useRef(null);
   return (
-    <View ref={anchor(item.id)} collapsable={false}>
-      <Card flush style={item.isOpen && styles.open}>
-        <ItemHead {...item} />
-        {item.isOpen && (
-          <>
+    <View {...anchor(id, viewRef)}>
+      <Card flush style={isOpen && styles.open}>
+        <ItemHead {...props} />
+        {isOpen && (
+          <View key={index}>
             <View style={styles.fields}>
-              <Fields key={item.index} id={item.id} index={item.index} />
+              <ItemFields {...{id, index, type, phaseCount}} />
             </View>
-            <ItemActions {...item} />
-          </>
+            <ItemActions {...props} />
+          </View>
         )}
       </Card>
     </View>
@@ -113,7 +140,7 @@ function ItemCard(item) {
 export default memo(ItemCard);
 
 const styles = StyleSheet.create({
-  head: {paddingVertical: space.sm, paddingHorizontal: space.inset},
+  head: {padding: space.sm},
   // From edge to edge, so that seven weekdays fit on one line of a narrow phone.
   open: {
     marginHorizontal: -space.md,
@@ -122,10 +149,11 @@ const styles = StyleSheet.create({
     borderRadius: 0,
   },
   line: {flexDirection: 'row', alignItems: 'center'},
-  openLine: {paddingHorizontal: space.xs, backgroundColor: colors.blueTint},
+  openLine: {paddingHorizontal: space.sm, backgroundColor: colors.blueTint},
   fields: {padding: space.md, gap: space.inset},
   actions: {
     justifyContent: 'space-between',
+    rowGap: 0,
     paddingHorizontal: space.sm,
     borderTopWidth: sizes.rule,
     borderTopColor: colors.band,

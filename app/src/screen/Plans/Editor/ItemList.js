@@ -1,65 +1,78 @@
-import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useState} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
-import {MOST_ITEMS_A_PHASE as MOST_ITEMS} from '#domain/plans/limits.js';
+import {StyleSheet, View} from 'react-native';
+import {exerciseById} from '#domain/exercises/lookup.js';
+import {MOST_ITEMS} from '#domain/plans/limits.js';
+import {isInPhase, itemsOfPhase} from '#domain/plans/phases.js';
+import {treatedSideOf} from '#domain/plans/sides.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
-import {layout} from '../../../assets/styles';
+import {layout, radius, space, tints} from '../../../assets/styles';
 import {Button, FieldError, Section, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
-import TemplateRow from '../_Partials/TemplateRow';
+import {fullText, nameOf} from '../../../utils/planWords';
+import useExercisePicker from '../../Exercises/useExercisePicker';
 import WeekAtAGlance from '../_Partials/WeekAtAGlance';
-import {useTemplates} from '../_Partials/useTemplates';
 import {useEditor} from './EditorContext';
 import ItemCard from './ItemCard';
 
-const TEMPLATES_SHOWN = 3;
 const FIRST_SCREENFUL = 5;
 
-function TemplateStart({onChoose}) {
-  const {t} = useTranslation('plans');
-  const navigation = useNavigation();
-  const templates = useTemplates();
-  if (templates.length === 0) return null;
-  const all = {
-    title: t('templates.all'),
-    onPress: () => navigation.navigate('PlanTemplates'),
-  };
-  return (
-    <Section flush title={t('templates.start')} action={all}>
-      {templates.slice(0, TEMPLATES_SHOWN).map((template) => (
-        <TemplateRow key={template.id} {...{template, onChoose}} />
-      ))}
-    </Section>
-  );
-}
-
-function LiveWeek() {
+function LiveWeek({phase}) {
   const {control} = useEditor().form;
-  const week = useWatch({control, name: 'items', compute: weekAtAGlance});
+  const week = useWatch({
+    control,
+    name: 'items',
+    compute: (items) => weekAtAGlance(itemsOfPhase(items, phase)),
+  });
   return <WeekAtAGlance week={week} />;
 }
 
-function NoItemsError() {
-  const {form, anchor} = useEditor();
-  const {items} = useFormState({control: form.control, name: 'items'}).errors;
-  const message = items?.message ?? items?.root?.message;
-  if (!message) return null;
+function ListError() {
+  const {control} = useEditor().form;
+  const {items} = useFormState({control, name: 'items'}).errors;
+  return <FieldError message={items?.message ?? items?.root?.message} />;
+}
+
+/** In the list and not in a toast, so that it cannot be tapped once the draft has moved on. */
+function Removed({removed, onUndo}) {
+  const {t} = useTranslation('plans');
   return (
-    <View ref={anchor('items')} collapsable={false}>
-      <FieldError message={message} />
+    <View role="status" style={[layout.row, tints.default, styles.removed]}>
+      <Text variant="caption" style={layout.fill}>
+        {t('editor.removed', {name: nameOf(removed.item)})}
+      </Text>
+      <Button
+        compact
+        variant="text"
+        title={t('editor.undo')}
+        onPress={() => onUndo(removed)}
+      />
     </View>
   );
 }
 
-function AddButtons({isFull, onAdd}) {
+const forTreatedSide = (item) =>
+  exerciseById(item.exerciseId)?.isSided ? {...item, side: 'treated'} : item;
+
+function AddButtons({actions}) {
   const {t} = useTranslation('plans');
-  if (isFull) {
-    return <Text tone="muted">{t('editor.full', {count: MOST_ITEMS})}</Text>;
-  }
+  const {form, isTemplate} = useEditor();
+  const pickExercises = useExercisePicker();
+  const adding = {
+    exercise: () =>
+      pickExercises(
+        {
+          room: actions.room(),
+          side: treatedSideOf(form.getValues('items')),
+          withSide: !isTemplate,
+        },
+        (items) => actions.add(isTemplate ? items.map(forTreatedSide) : items),
+      ),
+    electro: () => actions.add([{type: 'electro', name: t('types.electro')}]),
+  };
   return (
     <View style={layout.wrap}>
-      {['exercise', 'electro'].map((type) => (
+      {Object.entries(adding).map(([type, add]) => (
         <Button
           key={type}
           compact
@@ -67,54 +80,88 @@ function AddButtons({isFull, onAdd}) {
           icon="plus"
           title={t(`types.${type}`)}
           label={t(`editor.add.${type}`)}
-          onPress={() => onAdd(type)}
+          onPress={add}
         />
       ))}
     </View>
   );
 }
 
-export default function ItemList({fields, openIds, actions}) {
+/** The items of the chosen phase, and any that is open, such as for an error. */
+function useShownItems({items, phase, openIds}) {
+  const {control} = useEditor().form;
+  const placings = useWatch({
+    control,
+    name: 'items',
+    compute: (all) => Object.fromEntries(all.map((it) => [it.id, it.phases])),
+  });
+  return items
+    .map(({id, type, phases}, index) => ({
+      id,
+      type,
+      index,
+      phases: id in placings ? placings[id] : phases,
+    }))
+    .filter((item) => isInPhase(item, phase) || openIds.includes(item.id));
+}
+
+export default function ItemList(content) {
+  const {phases, phase, openIds, removed, actions} = content;
   const {t} = useTranslation('plans');
+  const shown = useShownItems(content);
   const [wantsReorder, setReorder] = useState(false);
-  const isMovable = wantsReorder && openIds.length === 0 && fields.length > 1;
+  const isMovable = wantsReorder && openIds.length === 0 && shown.length > 1;
   // A tap is answered first, and the rest of a long plan is drawn behind it.
   const drawnCount = useDeferredValue(MOST_ITEMS, FIRST_SCREENFUL);
   const hasArrows = useDeferredValue(isMovable);
-  const isFull = fields.length >= MOST_ITEMS;
+  const isFull = actions.room() <= 0;
   const reorder = {
     title: t(isMovable ? 'done' : 'editor.reorder'),
     onPress() {
-      actions.closeAll();
+      actions.showPhase(phase);
       setReorder(!isMovable);
     },
   };
-  function add(type) {
-    setReorder(false);
-    actions.add(type);
+
+  const rows = shown
+    .slice(0, drawnCount)
+    .map(({id, type, index}, place) => (
+      <ItemCard
+        key={id}
+        {...{id, type, index, phase, actions, isFull}}
+        phaseCount={phases.length}
+        isMovable={hasArrows}
+        isOpen={openIds.includes(id)}
+        isFirst={place === 0}
+        isLast={place === shown.length - 1}
+      />
+    ));
+  if (removed) {
+    rows.splice(
+      shown.filter(({index}) => index < removed.index).length,
+      0,
+      <Removed key="removed" removed={removed} onUndo={actions.bringBack} />,
+    );
   }
 
+  const title =
+    phases.length > 0
+      ? t('editor.itemsOfPhase', {number: phase + 1})
+      : t('editor.items');
   return (
-    <>
-      {fields.length === 0 && <TemplateStart onChoose={actions.addTemplate} />}
-      <Section title={t('editor.items')} action={fields.length > 1 && reorder}>
-        {fields.length > 0 && <LiveWeek />}
-        {fields.length === 0 && <NoItemsError />}
-        {fields.length > 0 && (
-          <View style={layout.stack}>
-            {fields.slice(0, drawnCount).map(({id, type}, index) => (
-              <ItemCard
-                key={id}
-                {...{id, type, index, actions, isFull}}
-                isMovable={hasArrows}
-                isOpen={openIds.includes(id)}
-                isLast={index === fields.length - 1}
-              />
-            ))}
-          </View>
-        )}
-        <AddButtons isFull={isFull} onAdd={add} />
-      </Section>
-    </>
+    <Section title={title} action={shown.length > 1 && reorder}>
+      {shown.length === 0 || isFull ? <ListError /> : null}
+      {rows.length > 0 && <View style={layout.stack}>{rows}</View>}
+      {isFull ? (
+        <Text tone="muted">{fullText()}</Text>
+      ) : (
+        <AddButtons actions={actions} />
+      )}
+      {shown.length > 0 && <LiveWeek key={phase} phase={phase} />}
+    </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  removed: {paddingLeft: space.inset, borderRadius: radius.card},
+});

@@ -1,14 +1,14 @@
 import {Banner} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 
-export function RefusedNotice({refusal, onKeep}) {
+export function RefusedNotice({what = 'draft', refusal, onKeep}) {
   const {t} = useTranslation('plans');
   return (
     <Banner
       tone="warning"
       title={t('editor.refusedTitle')}
-      message={t('editor.refusedMessage', {reason: refusal.message})}
-      action={{title: t('editor.keepBoth'), onPress: onKeep}}
+      message={t(`editor.refusedMessage.${what}`, {reason: refusal.message})}
+      action={{title: t(`editor.keepBoth.${what}`), onPress: onKeep}}
     />
   );
 }

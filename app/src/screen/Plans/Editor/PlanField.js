@@ -1,51 +1,50 @@
 import {StyleSheet, View} from 'react-native';
-import {DOSE} from '#domain/plans/dose.js';
 import {WEEKS} from '#domain/plans/limits.js';
 import {sizes, space} from '../../../assets/styles';
 import {NumberField} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
-import {unitOf} from '../../../utils/planWords';
 import {useEditor} from './EditorContext';
 
-/** A field of the plan, or of the item at `index`, drawn by the kit's field `as`. */
-export function PlanField({as: Field, field, index, style, ...props}) {
+/** The field at the path `name`, drawn by the kit's field `as`. */
+export function PlanField({as: Field, name, label, ...props}) {
   const {t} = useTranslation('plans');
-  const {form, anchor} = useEditor();
-  const name = index === undefined ? field : `items.${index}.${field}`;
+  const {form} = useEditor();
   return (
-    <View ref={anchor(name)} collapsable={false} style={style}>
-      <Field
-        control={form.control}
-        name={name}
-        label={t(`labels.${field}`)}
-        {...props}
-      />
-    </View>
-  );
-}
-
-/** A number with its unit, and its allowed range under it. */
-export function RangeField({field, ...props}) {
-  const {t} = useTranslation('plans');
-  const [least, most] =
-    (DOSE.electro[field] ?? DOSE.exercise[field])?.range ?? WEEKS;
-  const isCramped = useIsCramped();
-  return (
-    <PlanField
-      as={NumberField}
-      field={field}
-      unit={unitOf(field)}
-      hint={t('editor.range', {least, most})}
-      style={isCramped ? styles.whole : styles.half}
+    <Field
+      control={form.control}
+      name={name}
+      label={label ?? t(`labels.${name.split('.').pop()}`)}
       {...props}
     />
   );
 }
 
+/** A number with its allowed range under it. */
+export function RangeField({range: [least, most], ...props}) {
+  const {t} = useTranslation('plans');
+  const isCramped = useIsCramped();
+  return (
+    <PlanField
+      as={NumberField}
+      hint={t('editor.range', {least, most})}
+      style={isCramped ? widths.whole : widths.third}
+      {...props}
+    />
+  );
+}
+
+export const WeeksField = (props) => <RangeField range={WEEKS} {...props} />;
+
 export const FieldRow = ({children}) => (
   <View style={styles.row}>{children}</View>
 );
+
+export const widths = StyleSheet.create({
+  whole: {width: '100%'},
+  twoThirds: {flexGrow: 2, flexBasis: sizes.ring + sizes.dateBlock},
+  third: {flexGrow: 1, flexBasis: sizes.thumbnail},
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -54,6 +53,4 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.inset,
   },
-  whole: {width: '100%'},
-  half: {flexGrow: 1, flexBasis: sizes.dateBlock},
 });

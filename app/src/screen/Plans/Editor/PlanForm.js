@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
-import {layout, sizes, space} from '../../../assets/styles';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {layout, space} from '../../../assets/styles';
 import {
   Button,
   FormError,
@@ -12,22 +12,21 @@ import {
   useLeaveGuard,
   useToast,
 } from '../../../components';
-import {useAccount, useRecord} from '../../../hook/data';
+import {useAccount} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import Contraindications from '../_Partials/Contraindications';
 import TemplateDialog from '../_Partials/TemplateDialog';
 import {EditorContext} from './EditorContext';
 import ItemList from './ItemList';
 import {RefusedNotice, RestoredNotice} from './Notices';
+import Phases from './Phases';
 import {PlanField} from './PlanField';
-import PlanHead from './PlanHead';
-import useAnchors from './useAnchors';
+import PlanHead, {SplitIntoPhases} from './PlanHead';
+import TemplateStart, {useTemplateChoice} from './TemplateStart';
 import useDraftEdits from './useDraftEdits';
+import useEditing from './useEditing';
 import useEditorMenu from './useEditorMenu';
-import useItems from './useItems';
 import usePlanForm from './usePlanForm';
-
-const ROOM_FOR_ITEM_NAME = 3 * sizes.row;
 
 function FeeField() {
   const {t} = useTranslation('plans');
@@ -35,72 +34,47 @@ function FeeField() {
   return (
     <PlanField
       as={NumberField}
-      field="fee"
+      name="fee"
       decimal
       optional
       unit={currency}
       hint={t('editor.feeHint')}
-      style={[layout.gutters, styles.fee]}
     />
   );
 }
 
-function useChosenTemplate(templateId, addTemplate) {
-  const navigation = useNavigation();
-  const template = useRecord('planTemplate', templateId);
-  useEffect(() => {
-    if (!template) return;
-    navigation.setParams({templateId: undefined});
-    addTemplate(template);
-  }, [template, navigation, addTemplate]);
-}
-
-export default function PlanForm({title, params, patient, initial, stored}) {
+export default function PlanForm({
+  title,
+  params,
+  patient,
+  today,
+  opened,
+  stored,
+}) {
   const {t} = useTranslation('plans');
   const navigation = useNavigation();
   const toast = useToast();
-  const {patientId, planId, copyOf, templateId} = params;
-  const {form, restored, clearDraft, readBase, submit, markSaved} = usePlanForm(
-    `plan/${patientId}/${planId ?? copyOf ?? 'new'}`,
-    {initial, stored},
-  );
+  const {patientId, templateId} = params;
+  const {initial, formKey, firstPhase} = opened;
+  const {form, restored, clearDraft, readBase, checkAs, markSaved} =
+    usePlanForm(formKey, {initial, stored});
   const {refusal, saveDraft, deleteDraft} = useDraftEdits(patient, stored);
-  const {scrollRef, pageRef, anchor, reveal} = useAnchors();
-  const items = useItems(form, reveal);
+  const {context, content, scrollRef, pageRef, submit, isUploading} =
+    useEditing(form, {firstPhase});
+  const chooseTemplate = useTemplateChoice(
+    templateId,
+    content.actions.addTemplate,
+  );
   const [isRestored, setRestored] = useState(restored);
   const [templateDraft, setTemplateDraft] = useState(null);
-  const [uploads, setUploads] = useState(0);
   const [isDeleted, setDeleted] = useState(false);
   useLeaveGuard(form, clearDraft);
   // In an effect, so that the guard has let go by then.
   useEffect(() => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
-  useChosenTemplate(templateId, items.actions.addTemplate);
 
-  const editor = useMemo(
-    () => ({
-      form,
-      anchor,
-      whileUploading(upload) {
-        setUploads((count) => count + 1);
-        return upload.finally(() => setUploads((count) => count - 1));
-      },
-    }),
-    [form, anchor],
-  );
-
-  const checkedAs = (kind, then) => async () => {
-    Keyboard.dismiss();
-    const bad = await submit(kind, then);
-    if (bad.length === 0) return;
-    const all = form.getValues('items');
-    items.actions.open(bad.flatMap(([, index]) => all[index]?.id ?? []));
-    reveal(
-      bad.map((path) => path.join('.')),
-      ROOM_FOR_ITEM_NAME,
-    );
-  };
+  const checkedAs = (kind, then) => () => submit(checkAs(kind), then);
 
   async function save(draft) {
     const id = await saveDraft(draft, readBase());
@@ -132,14 +106,16 @@ export default function PlanForm({title, params, patient, initial, stored}) {
     setRestored(false);
   }
 
+  const isEmpty = content.items.length === 0;
+  const hasPhases = content.phases.length > 0;
+  const isUnderWay = Boolean(initial.continues) && initial.startDate <= today;
   const menu = useEditorMenu({
-    onSaveTemplate:
-      items.fields.length > 0 && checkedAs('draft', setTemplateDraft),
+    onSaveTemplate: !isEmpty && checkedAs('draft', setTemplateDraft),
     onDelete: stored && deleteAndClose,
   });
-  const button = {disabled: uploads > 0, style: styles.button};
+  const button = {disabled: isUploading, style: styles.button};
   return (
-    <EditorContext.Provider value={editor}>
+    <EditorContext.Provider value={context}>
       <Screen
         title={title}
         action={menu}
@@ -148,7 +124,7 @@ export default function PlanForm({title, params, patient, initial, stored}) {
         footer={
           <>
             <FormError form={form} />
-            {uploads > 0 && <Text tone="muted">{t('video.uploading')}</Text>}
+            {isUploading && <Text tone="muted">{t('video.uploading')}</Text>}
             <View style={layout.columns}>
               <Button
                 {...button}
@@ -168,10 +144,17 @@ export default function PlanForm({title, params, patient, initial, stored}) {
             )}
             {isRestored && <RestoredNotice onDiscard={startAgain} />}
             <Contraindications patient={patient} />
-            <PlanHead />
+            <PlanHead hasDate={!isUnderWay} hasPhases={hasPhases} />
           </View>
-          <ItemList {...items} />
-          <FeeField />
+          {isEmpty && !hasPhases && <TemplateStart onChoose={chooseTemplate} />}
+          <Phases {...content} />
+          <ItemList {...content} />
+          <View style={[layout.gutters, styles.foot]}>
+            {!hasPhases && (
+              <SplitIntoPhases onPress={content.actions.addPhase} />
+            )}
+            <FeeField />
+          </View>
         </View>
         {templateDraft && (
           <TemplateDialog
@@ -187,5 +170,5 @@ export default function PlanForm({title, params, patient, initial, stored}) {
 const styles = StyleSheet.create({
   head: {padding: space.md, gap: space.inset},
   button: {flexGrow: 1, flexShrink: 1},
-  fee: {paddingBottom: space.md},
+  foot: {paddingBottom: space.md, gap: space.sm},
 });

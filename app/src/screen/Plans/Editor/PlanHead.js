@@ -1,27 +1,42 @@
 import {memo} from 'react';
-import {Platform, StyleSheet} from 'react-native';
-import {sizes} from '../../../assets/styles';
-import {DateField, TextField} from '../../../components';
-import {FieldRow, PlanField, RangeField} from './PlanField';
+import {Platform} from 'react-native';
+import {layout} from '../../../assets/styles';
+import {Button, DateField, TextField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
+import {FieldRow, PlanField, WeeksField, widths} from './PlanField';
 
-function PlanHead() {
+// On iOS the calendar opens under its field, and needs the whole line.
+const DATE_WIDTH = Platform.OS === 'ios' ? widths.whole : widths.twoThirds;
+
+function PlanHead({hasDate, hasPhases, titleLabel}) {
   return (
-    <>
-      <PlanField as={TextField} field="title" />
-      <FieldRow>
-        <PlanField as={DateField} field="startDate" style={styles.date} />
-        <RangeField field="weeks" />
-      </FieldRow>
-    </>
+    <FieldRow>
+      <PlanField
+        as={TextField}
+        name="title"
+        label={titleLabel}
+        style={hasDate ? widths.whole : widths.twoThirds}
+      />
+      {hasDate && (
+        <PlanField as={DateField} name="startDate" style={DATE_WIDTH} />
+      )}
+      {!hasPhases && <WeeksField name="weeks" />}
+    </FieldRow>
   );
 }
 
 export default memo(PlanHead);
 
-const styles = StyleSheet.create({
-  date: {
-    flexGrow: 2,
-    // On iOS the calendar opens under its field, and needs the whole line.
-    flexBasis: Platform.OS === 'ios' ? '100%' : sizes.ring + sizes.dateBlock,
-  },
-});
+export function SplitIntoPhases({onPress}) {
+  const {t} = useTranslation('plans');
+  return (
+    <Button
+      compact
+      variant="text"
+      icon="stairs-up"
+      title={t('phases.start')}
+      onPress={onPress}
+      style={layout.start}
+    />
+  );
+}

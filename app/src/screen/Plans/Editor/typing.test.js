@@ -26,7 +26,7 @@ test('a keystroke in a plan of 50 items redraws only its own item', async () => 
   await renderApp(therapist, 'PlanEditor', {patientId, planId: id});
   await tap(/^Drill 0\./);
   await tap(/^Drill 1\./);
-  await see('A plan holds at most 50 items.');
+  await see(/holds at most 50 items/);
 
   mockDrawn.length = 0;
   await fill('Reps', '1');

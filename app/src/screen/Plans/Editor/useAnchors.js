@@ -1,39 +1,29 @@
 import {useMemo, useRef} from 'react';
 import {space} from '../../../assets/styles';
 
-const topWithin = (page, view) =>
-  new Promise((resolve) =>
-    view.measureLayout(
-      page,
-      (_left, top) => resolve(top),
-      () => resolve(Infinity),
-    ),
-  );
-
-/** Lets the editor scroll to any part by name, also one that takes no focus. */
+/** `reveal(id)` scrolls to a new item, once the view with `anchor(id, ref)` as props is laid out. */
 export default function useAnchors() {
   const scrollRef = useRef(null);
   const pageRef = useRef(null);
   return useMemo(() => {
-    const views = new Map();
+    let wanted = null;
+    const scrollTo = (_left, top) =>
+      scrollRef.current?.scrollTo({y: Math.max(0, top - space.lg)});
     return {
       scrollRef,
       pageRef,
-      anchor: (name) => (view) => {
-        views.set(name, view);
-        return () => views.delete(name);
+      reveal(id) {
+        wanted = id;
       },
-      /** Shows the highest of the named parts, once they have been laid out. */
-      reveal: (names, headroom = space.lg) =>
-        requestAnimationFrame(async () => {
-          const tops = await Promise.all(
-            names
-              .filter((name) => views.has(name))
-              .map((name) => topWithin(pageRef.current, views.get(name))),
-          );
-          const y = Math.max(0, Math.min(...tops) - headroom);
-          if (Number.isFinite(y)) scrollRef.current?.scrollTo({y});
-        }),
+      anchor: (id, viewRef) => ({
+        ref: viewRef,
+        collapsable: false,
+        onLayout() {
+          if (id !== wanted) return;
+          wanted = null;
+          viewRef.current?.measureLayout(pageRef.current, scrollTo);
+        },
+      }),
     };
   }, []);
 }

@@ -1,21 +1,13 @@
-import {
-  newId,
-  useQueueEdit,
-  useRefusedEditActions,
-  useUnsentEdits,
-} from '../../../hook/data';
+import {newId, useQueueEdit} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {titleOf} from '../../../utils/planWords';
+import useRefusedEdit from '../_Partials/useRefusedEdit';
 
 /** Saves and deletes a draft through the outbox. `stored` is the draft as the phone has it, if it does. */
 export default function useDraftEdits(patient, stored) {
   const {t} = useTranslation('plans');
   const queueEdit = useQueueEdit();
-  const {discardEdit} = useRefusedEditActions();
-  const refused = useUnsentEdits().find(
-    ({state, fix}) =>
-      state === 'refused' && stored && fix?.params?.planId === stored.id,
-  );
+  const refused = useRefusedEdit('planId', stored?.id);
   const inDrafts = {kind: 'patientPlans', id: patient.id, list: 'drafts'};
   const wordsFor = (draft) => ({title: titleOf(draft), name: patient.name});
 
@@ -34,19 +26,23 @@ export default function useDraftEdits(patient, stored) {
       shows: [{...inDrafts, put: {...draft, id}}],
       fix: {name: 'PlanEditor', params: {patientId: patient.id, planId: id}},
     });
-    if (refused) await discardEdit(refused.id);
+    await refused?.discard();
     return id;
   }
 
   /** Deleting a refused version leaves the other device's version alone. */
   const deleteDraft = () =>
     refused
-      ? discardEdit(refused.id)
+      ? refused.discard()
       : queueEdit({
           label: t('editor.unsentDeletion', wordsFor(stored)),
           method: 'DELETE',
           path: `/plans/${stored.id}`,
-          shows: [{...inDrafts, drop: stored.id}],
+          shows: ['drafts', 'otherDrafts'].map((list) => ({
+            ...inDrafts,
+            list,
+            drop: stored.id,
+          })),
         });
 
   return {refusal: refused?.error, saveDraft, deleteDraft};

@@ -28,7 +28,7 @@ export default function useEditorMenu({onSaveTemplate, onDelete}) {
     {
       title: t('templates.add'),
       icon: 'bookmark-outline',
-      onPress: () => navigation.navigate('PlanTemplates'),
+      onPress: () => navigation.navigate('PlanTemplates', {isChoosing: true}),
     },
     onSaveTemplate && {
       title: t('templates.saveAs'),

@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import isEqual from 'lodash/isEqual';
 import {useEffect, useRef} from 'react';
-import {submitForm} from '../../../components';
 import {useAccount, useDraftForm} from '../../../hook/data';
 import {formSchemas, formValues} from './values';
 
@@ -30,12 +29,10 @@ export default function usePlanForm(key, {initial, stored}) {
     clearDraft,
     /** The draft that the typing started from. */
     readBase: () => schemas.draft.parse(defaultValues),
-    /** Runs `save(draft)`, or resolves with the paths of the fields that stopped it. */
-    async submit(as, save) {
-      check.current = as;
-      const {error} = schemas[as].safeParse(form.getValues());
-      await submitForm(form, save);
-      return error?.issues.map(({path}) => path) ?? [];
+    /** Switches the form's check, and gives its schema. */
+    checkAs(kind) {
+      check.current = kind;
+      return schemas[kind];
     },
     markSaved(draft) {
       check.current = 'draft';

@@ -1,53 +1,51 @@
 import sortBy from 'lodash/sortBy';
 import {View} from 'react-native';
-import {itemChanges} from '#domain/plans/changes.js';
 import {layout, sizes} from '../../../assets/styles';
 import {Badge, Banner, Card, Icon, Section, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
-import {fieldText, nameOf, summaryOf} from '../../../utils/planWords';
+import {labelOf, valueOf} from '../../../utils/planWords';
 import ItemDetails from '../_Partials/ItemDetails';
 import ItemLine from '../_Partials/ItemLine';
 
 const RISE = {tone: 'warning', icon: 'arrow-up'};
 
-function FieldChange({field, from, to, rise}) {
+// Their values mean nothing in words.
+const UNSPOKEN = ['videoUrl', 'photoUrl', 'exerciseId', 'electrodes'];
+
+function FieldChange({change: {item, earlier}, field, rise}) {
   const {t} = useTranslation('plans');
-  const wordsFor = (value, videoKey) =>
-    (field === 'videoUrl' ? value && t(videoKey) : fieldText(field, value)) ||
-    t('review.nothing');
+  const wordsFor = (version) => valueOf(version, field) || t('review.nothing');
+  const words = UNSPOKEN.includes(field)
+    ? t('review.changed')
+    : t('review.change', {from: wordsFor(earlier), to: wordsFor(item)});
   return (
-    <View>
-      <Text variant="label" tone="muted">
-        {t(`labels.${field}`)}
+    <View style={[layout.row, layout.tight]}>
+      <Text
+        variant={rise ? 'label' : 'caption'}
+        tone={rise ? 'warning' : 'default'}
+        style={layout.shrink}
+      >
+        {t('review.field', {label: labelOf(item.type, field), words})}
       </Text>
-      <View style={[layout.row, layout.tight]}>
-        <Text
-          variant={rise ? 'strong' : 'body'}
-          tone={rise ? 'warning' : 'default'}
-          style={layout.shrink}
-        >
-          {t('review.change', {
-            from: wordsFor(from, 'video.earlier'),
-            to: wordsFor(to, 'video.another'),
-          })}
-        </Text>
-        {rise && <Icon name="arrow-up" tone="warning" size={sizes.iconSmall} />}
-      </View>
+      {rise && <Icon name="arrow-up" tone="warning" size={sizes.iconSmall} />}
     </View>
   );
 }
 
-const lineOf = (item) => (
-  <ItemLine
-    key={item.id}
-    type={item.type}
-    name={nameOf(item)}
-    summary={summaryOf(item)}
-  />
-);
+/** A load is shown with its unit, so the unit has a line only when it alone changes. */
+export const FieldChanges = ({change}) =>
+  change.fields
+    .filter(
+      ({field}, _index, all) =>
+        field !== 'loadUnit' || !all.some((each) => each.field === 'load'),
+    )
+    .map(({field, rise}) => (
+      <FieldChange key={field} {...{change, field, rise}} />
+    ));
 
-function ChangeCard({kind, item, fields, rise}) {
+export function ChangeCard({change}) {
   const {t} = useTranslation('plans');
+  const {kind, item, rise} = change;
   if (kind === 'added') {
     return (
       <ItemDetails item={item} badge={{...RISE, label: t('review.added')}} />
@@ -57,40 +55,41 @@ function ChangeCard({kind, item, fields, rise}) {
     <Card>
       {rise && <Badge {...RISE} label={t('review.rise')} />}
       {kind === 'removed' && <Badge icon="minus" label={t('review.removed')} />}
-      {lineOf(item)}
-      {fields.map((change) => (
-        <FieldChange key={change.field} {...change} />
-      ))}
+      <ItemLine item={item} />
+      <View>
+        <FieldChanges change={change} />
+      </View>
     </Card>
   );
 }
 
-/** What differs from the earlier plan, with rises in dose first. */
-export default function Changes({earlier, draft}) {
+/** What differs from the plan that the patient follows, with rises in dose first. */
+export default function Changes({earlierTitle, changes: all, children}) {
   const {t} = useTranslation('plans');
-  const all = itemChanges(earlier.items, draft.items);
   const changes = all.filter(({kind}) => kind !== 'kept');
   const kept = all.filter(({kind}) => kind === 'kept');
   const count = changes.filter(({rise}) => rise).length;
   return (
-    <>
-      <Section title={t('review.changes', {title: earlier.title})}>
-        {count > 0 ? (
-          <Banner {...RISE} title={t('review.rises', {count})} />
-        ) : (
-          <Text tone="muted">
-            {t(changes.length > 0 ? 'review.noRise' : 'review.noChange')}
-          </Text>
-        )}
-        {sortBy(changes, ({rise}) => !rise).map((change) => (
-          <ChangeCard key={change.item.id} {...change} />
-        ))}
-      </Section>
-      {kept.length > 0 && (
-        <Section title={t('review.unchanged')}>
-          {kept.map(({item}) => lineOf(item))}
-        </Section>
+    <Section title={t('review.changes', {title: earlierTitle})}>
+      {children}
+      {count > 0 ? (
+        <Banner {...RISE} title={t('review.rises', {count})} />
+      ) : (
+        <Text tone="muted">
+          {t(changes.length > 0 ? 'review.noRise' : 'review.noChange')}
+        </Text>
       )}
-    </>
+      {sortBy(changes, ({rise}) => !rise).map((change) => (
+        <ChangeCard key={change.item.id} change={change} />
+      ))}
+      {kept.length > 0 && changes.length > 0 && (
+        <Text heading={3} variant="label">
+          {t('review.unchanged')}
+        </Text>
+      )}
+      {kept.map(({item}) => (
+        <ItemLine key={item.id} item={item} />
+      ))}
+    </Section>
   );
 }

@@ -15,34 +15,6 @@ import {caseloadOn, today} from '../testing/caseload';
 const server = withServer();
 const TICK = 'I have reviewed these contraindications';
 
-test('the review shows rises, removals, the changeover and the end of a hold', async () => {
-  const {therapist, patient, patientId, publish, plans} =
-    await caseloadOn(server);
-  const {id} = await publish({items: [anExercise(), anElectro()]});
-  await therapist.post(`${patient.path}/hold`);
-  await renderApp(therapist, 'PatientPlans', {patientId});
-  await open('PlanEditor', {patientId, copyOf: id});
-  await tap(/^Bridge/);
-  await tap('Remove');
-  await tap(/^Thigh stimulation/);
-  await fill('Intensity cap', '50');
-  await fill('Duration', '15');
-  await tap('Review');
-  await see(/^Starts tomorrow/);
-  await see('The dose rises in 1 item');
-  await see(/40\smA → 50\smA/);
-  await see(/20\smin → 15\smin/);
-  await see('Removed');
-  await see(/^Electrotherapy is on hold. Publishing starts it again/);
-  await tap('Publish');
-  await see('Superseded');
-  expect(currentScreen()).toBe('PatientPlans');
-  expect(await plans()).toMatchObject([
-    {status: 'active', startDate: addDays(today(), 1), items: [{maxMa: 50}]},
-    {status: 'superseded'},
-  ]);
-});
-
 test('the tick is needed, and comes off when the contraindications change', async () => {
   const {therapist, patient, patientId, draft, plans} = await caseloadOn(
     server,
@@ -72,6 +44,67 @@ test('a therapist under review is told why they cannot publish', async () => {
   const {id} = await therapist.post(`/patients/${patientId}/plans`, plan);
   await renderApp(therapist, 'PlanEditor', {patientId, planId: id});
   await tap('Review');
+  await see(/once they enter your invite code/);
   await see(/once your credentials are verified/);
   expect(await control('Publish')).toBeDisabled();
+});
+
+test('the review shows rises and removals, and a hold goes on unless it is released', async () => {
+  const {therapist, patient, patientId, publish, plans} =
+    await caseloadOn(server);
+  const startDate = addDays(today(), -9);
+  const squat = anExercise({
+    name: 'Squat',
+    load: 1,
+    loadUnit: 'kg',
+    timesPerDay: 3,
+  });
+  const {id} = await publish({
+    startDate,
+    items: [anExercise(), squat, anElectro()],
+  });
+  await therapist.post(`${patient.path}/hold`);
+  await renderApp(therapist, 'PatientPlans', {patientId});
+  await open('PlanEditor', {patientId, changeOf: id});
+  await tap(/^Bridge/);
+  await tap('Remove');
+  await tap(/^Squat/);
+  await tap(/^Load, effort/);
+  await fill('Load', '4');
+  await fill('Times a day', '5');
+  await tap('Review');
+  await see('The dose rises in 1 item');
+  await see(/^Load: 1\skg → 4\skg/);
+  await see('Times a day: 3 → 5');
+  await see('Removed');
+  await tap(/^Release/);
+  await tap('Publish');
+  await see('Superseded');
+  expect(currentScreen()).toBe('PatientPlans');
+  expect(await plans()).toMatchObject([
+    {status: 'active', startDate, weeks: 4, continues: id},
+    {status: 'superseded'},
+  ]);
+  expect(await patient.companion.list('/companion/schedule')).toMatchObject([
+    {load: 4},
+    {type: 'electro'},
+  ]);
+});
+
+test('the review names the waiting plan that publishing cancels', async () => {
+  const {therapist, patientId, publish, draft} = await caseloadOn(server);
+  await publish({title: 'February', startDate: addDays(today(), 20)});
+  const {id} = await draft();
+  await renderApp(therapist, 'PlanEditor', {patientId, planId: id});
+  await tap('Review');
+  await see(/cancels “February”/);
+});
+
+test('a draft that was published elsewhere meanwhile says so', async () => {
+  const {therapist, patientId, draft} = await caseloadOn(server);
+  const {id} = await draft();
+  await renderApp(therapist, 'PlanReview', {patientId, planId: id});
+  await control('Publish');
+  await therapist.post(`/plans/${id}/publish`);
+  await see('This plan has been published');
 });

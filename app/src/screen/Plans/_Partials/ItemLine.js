@@ -1,16 +1,28 @@
 import {View} from 'react-native';
-import {layout} from '../../../assets/styles';
-import {Icon, Text} from '../../../components';
+import {needsSide} from '#domain/plans/sides.js';
+import {layout, sizes} from '../../../assets/styles';
+import {Text} from '../../../components';
+import Figure from '../../../components/Figure';
+import useIsCramped from '../../../hook/useIsCramped';
+import {nameOf, summaryOf} from '../../../utils/planWords';
 
-export const TYPE_ICONS = {exercise: 'run', electro: 'flash-outline'};
-
-/** An item's icon, name and one line about it. `children` go under them. */
-export default function ItemLine({type, name, summary, style, children}) {
+/** An item's picture, name and one line about it. `children` go under them. */
+export default function ItemLine({
+  item,
+  summary = summaryOf(item),
+  style,
+  children,
+}) {
+  const isCramped = useIsCramped();
+  const hasSide = item.side && !needsSide(item);
   return (
-    <View style={[layout.columns, style]}>
-      <Icon name={TYPE_ICONS[type]} tone="info" />
+    <View style={[layout.row, style]}>
+      <Figure
+        item={hasSide ? item : {...item, side: null}}
+        size={isCramped ? sizes.target : sizes.row}
+      />
       <View style={layout.fill}>
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong">{nameOf(item)}</Text>
         {summary ? (
           <Text variant="caption" tone="muted">
             {summary}

@@ -1,7 +1,7 @@
 import {EmptyState, Screen} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 
-/** For a `patient` or a `draft` that went away on another device. */
+/** For something that changed or went away on another device. `what` names the sentence. */
 export default function Missing({title, what}) {
   const {t} = useTranslation('plans');
   return (

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Row} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {titleOf} from '../../../utils/planWords';
-import StatusBadge from './StatusBadge';
+import StatusBadge, {PlanBadges} from './StatusBadge';
 
 export function DraftRow({patientId, draft}) {
   const {t} = useTranslation('plans');
@@ -10,7 +10,7 @@ export function DraftRow({patientId, draft}) {
   return (
     <Row
       title={titleOf(draft)}
-      subtitle={t('itemCount', {count: draft.items.length})}
+      subtitle={draft.items && t('itemCount', {count: draft.items.length})}
       right={<StatusBadge status={draft.unsent ?? 'draft'} />}
       onPress={() =>
         navigation.navigate('PlanEditor', {patientId, planId: draft.id})
@@ -25,10 +25,11 @@ export function PublishedRow({patientId, heading}) {
     <Row
       title={heading.title}
       subtitle={heading.timing}
-      right={<StatusBadge status={heading.status} />}
       onPress={() =>
         navigation.navigate('PlanDetail', {patientId, planId: heading.id})
       }
-    />
+    >
+      <PlanBadges heading={heading} />
+    </Row>
   );
 }

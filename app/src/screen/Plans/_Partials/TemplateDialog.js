@@ -16,11 +16,11 @@ const naming = z.object({title: planTemplate.shape.title});
 export default function TemplateDialog({plan, onClose}) {
   const {t} = useTranslation('plans');
   const toast = useToast();
-  const {keepTemplate} = useTemplateEdits();
+  const {saveTemplate} = useTemplateEdits();
   const form = useSchemaForm(naming, {title: plan.title});
 
   async function save({title}) {
-    await keepTemplate({...plan, title});
+    await saveTemplate({...plan, title});
     onClose();
     toast(t('templates.saved'));
   }

@@ -5,8 +5,8 @@ import {colors, layout, radius, sizes, space} from '../../../assets/styles';
 import {BarText, Icon, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {shortWeekdayName, weekdayName} from '../../../utils/format';
-import {TYPE_ICONS} from './ItemLine';
 
+const TYPE_ICONS = {exercise: 'run', electro: 'flash-outline'};
 const TYPES = Object.keys(TYPE_ICONS);
 
 function Day({load}) {

@@ -1,5 +1,11 @@
 import {daysBetween} from '#domain/calendar.js';
-import {planStatus, publishedPlans} from '#domain/care/index.js';
+import {
+  nextDateOf,
+  phaseOn,
+  planStanding,
+  planStatus,
+  publishedPlans,
+} from '#domain/care/index.js';
 import {formatDate, formatDay} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
 import {translatorFor} from '../../../utils/translator';
@@ -9,29 +15,44 @@ const t = translatorFor('plans');
 export const datesText = (from, until) =>
   t('dates', {from: formatDate(from), until: formatDate(until)});
 
-function timingText({startDate, endDate, runsUntil}, status, today) {
+function timingText(care, plan, today) {
+  const {id, startDate, endDate, runsUntil, status, standing} = plan;
   const weekOf = (date) => Math.floor(daysBetween(startDate, date) / 7) + 1;
-  if (runsUntil < startDate) return t('timing.neverRan');
-  if (runsUntil < today) return datesText(startDate, runsUntil);
-  if (status !== 'active') {
-    return t('timing.runsUntil', {day: formatDay(runsUntil)});
+  if (standing === 'ended') {
+    return runsUntil < startDate
+      ? t('timing.neverRan')
+      : datesText(startDate, runsUntil);
   }
-  return startDate > today
-    ? joined([
-        t('timing.starts', {day: formatDay(startDate)}),
-        t('weeks', {count: weekOf(endDate)}),
-      ])
-    : joined([
-        t('timing.week', {week: weekOf(today), weeks: weekOf(endDate)}),
-        t('timing.ends', {day: formatDay(endDate)}),
-      ]);
+  const end =
+    status === 'active'
+      ? t('timing.ends', {day: formatDay(endDate)})
+      : t('timing.runsUntil', {day: formatDay(runsUntil)});
+  if (standing === 'next') {
+    const day = formatDay(nextDateOf(care, id, today));
+    return joined([t('timing.starts', {day}), end]);
+  }
+  const phase = phaseOn(care, today);
+  return joined([
+    phase
+      ? t('timing.phase', {
+          number: phase.number,
+          of: phase.count,
+          week: phase.week,
+        })
+      : t('timing.week', {week: weekOf(today), weeks: weekOf(endDate)}),
+    end,
+  ]);
 }
 
-/** Every published plan, newest first, with its status and its timing in words. */
+/** Every published plan, newest first, with its status, its standing and its timing in words. */
 export const planHeadings = (care, today) =>
   publishedPlans(care)
-    .map((plan) => {
-      const status = planStatus(care, plan.id, today);
-      return {...plan, status, timing: timingText(plan, status, today)};
+    .map((dates) => {
+      const plan = {
+        ...dates,
+        status: planStatus(care, dates.id, today),
+        standing: planStanding(care, dates.id, today),
+      };
+      return {...plan, timing: timingText(care, plan, today)};
     })
     .reverse();

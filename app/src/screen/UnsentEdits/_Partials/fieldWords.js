@@ -7,7 +7,7 @@ import {formatDate, formatDateTime} from '../../../utils/format';
 import {nameOf, summaryOf} from '../../../utils/planWords';
 
 const NOT_TYPED =
-  /^(id|url|base|kind|at|decidedAt|reading|continues|lineage|.*(Id|Ids|Url))$/;
+  /^(id|url|base|kind|at|decidedAt|reading|continues|copyOf|lineage|.*(Id|Ids|Url))$/;
 const FREE_TEXT =
   /^(notes?|findings|feedback|body|diagnosis|contraindications|reflection)$/;
 const DATE = /^\d{4}-\d\d-\d\d$/;

@@ -1,24 +1,25 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {fold, hasEveryWord, searchWords} from '#domain/search.js';
-import {colors, layout, sizes, space} from '../../assets/styles';
+import {colors, layout, sizes, space} from '../../../assets/styles';
 import {
+  Button,
   IconButton,
   List,
   Screen,
   SearchField,
   useConfirm,
   useToast,
-} from '../../components';
-import {useTranslation} from '../../hook/useTranslation';
-import TemplateRow from './_Partials/TemplateRow';
-import {useTemplateEdits, useTemplates} from './_Partials/useTemplates';
+} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
+import TemplateRow from '../_Partials/TemplateRow';
+import {useTemplateEdits, useTemplates} from '../_Partials/useTemplates';
 
 const wordsIn = ({title, items}) =>
   fold([title, ...items.map(({name}) => name)].join(' '));
 
-/** Opens from the editor, and returns to it with the chosen template. */
-export default function PlanTemplates({navigation}) {
+/** With `isChoosing` it returns to the plan editor with a template. Otherwise a tap edits one. */
+export default function PlanTemplates({navigation, route}) {
   const {t} = useTranslation('plans');
   const templates = useTemplates();
   const {dropTemplate} = useTemplateEdits();
@@ -27,8 +28,11 @@ export default function PlanTemplates({navigation}) {
   const toast = useToast();
   const words = searchWords(query);
 
+  const isChoosing = route.params?.isChoosing;
   const choose = ({id}) =>
-    navigation.popTo('PlanEditor', {templateId: id}, {merge: true});
+    isChoosing
+      ? navigation.popTo('PlanEditor', {templateId: id}, {merge: true})
+      : navigation.navigate('TemplateEditor', {templateId: id});
 
   async function remove(template) {
     const isSure = await confirm({
@@ -49,7 +53,18 @@ export default function PlanTemplates({navigation}) {
     message: t('templates.emptyMessage'),
   };
   return (
-    <Screen title={t('templates.title')} scroll={false}>
+    <Screen
+      title={t('templates.title')}
+      scroll={false}
+      footer={
+        !isChoosing && (
+          <Button
+            title={t('templates.new')}
+            onPress={() => navigation.navigate('TemplateEditor')}
+          />
+        )
+      }
+    >
       {templates.length > 0 && (
         <View style={styles.search}>
           <SearchField

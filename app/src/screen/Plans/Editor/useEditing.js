@@ -1,0 +1,42 @@
+import {useMemo, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {submitForm} from '../../../components';
+import useAnchors from './useAnchors';
+import useContent from './useContent';
+
+/** What the editors of a plan and of a template share. */
+export default function useEditing(form, {isTemplate = false, firstPhase = 0}) {
+  const {scrollRef, pageRef, anchor, reveal} = useAnchors();
+  const content = useContent(form, {reveal, firstPhase});
+  const [uploads, setUploads] = useState(0);
+
+  const context = useMemo(
+    () => ({
+      form,
+      isTemplate,
+      anchor,
+      whileUploading(upload) {
+        setUploads((count) => count + 1);
+        return upload.finally(() => setUploads((count) => count - 1));
+      },
+    }),
+    [form, isTemplate, anchor],
+  );
+
+  /** Runs `save(values)`, or opens every part in which `schema` finds fault. */
+  function submit(schema, save) {
+    Keyboard.dismiss();
+    const {error} = schema.safeParse(form.getValues());
+    content.actions.showFaults(error?.issues.map(({path}) => path) ?? []);
+    return submitForm(form, save);
+  }
+
+  return {
+    context,
+    content,
+    scrollRef,
+    pageRef,
+    submit,
+    isUploading: uploads > 0,
+  };
+}

@@ -1,0 +1,46 @@
+import {useDeferredValue, useMemo} from 'react';
+import {publishedPlans} from '#domain/care/index.js';
+import {precedingPlanId} from '#domain/plans/changeover.js';
+import {reviewOf} from '#domain/plans/review.js';
+import {Banner, Loading, Section} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
+import ItemDetails from '../_Partials/ItemDetails';
+import PhaseHeading from '../_Partials/PhaseHeading';
+import {usePublishedPlan} from '../_Partials/usePlans';
+import Changes from './Changes';
+import LaterPhases from './LaterPhases';
+
+/** What the patient changes over to, beside what they do now, and then the phases to come. */
+export default function Items({patient, draft, today}) {
+  const {t} = useTranslation('plans');
+  const {care} = patient;
+  const earlierId = precedingPlanId(care, draft, today);
+  const {plan, isLoading, error} = usePublishedPlan(patient.id, earlierId);
+  const isBelowDrawn = useDeferredValue(true, false);
+  const {phase, items, changes, later} = useMemo(() => {
+    const dates = publishedPlans(care).find(({id}) => id === plan?.id);
+    const earlier = dates ? {...plan, runsUntil: dates.runsUntil} : null;
+    return reviewOf(draft, earlier, today);
+  }, [care, plan, draft, today]);
+  if (isLoading) return <Loading />;
+
+  const heading = phase && <PhaseHeading phase={phase} />;
+  return (
+    <>
+      {changes ? (
+        <Changes earlierTitle={plan.title} changes={changes}>
+          {heading}
+        </Changes>
+      ) : (
+        <Section title={t('detail.items')}>
+          {error && <Banner tone="warning" message={t('review.notCompared')} />}
+          {heading}
+          {items.map((item) => (
+            <ItemDetails key={item.id} item={item} />
+          ))}
+        </Section>
+      )}
+      {isBelowDrawn && <LaterPhases later={later} />}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import {sideClashes} from '#domain/plans/sides.js';
+import {Banner, Text} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
+
+export default function SideClashes({draft, patient}) {
+  const {t} = useTranslation('plans');
+  const sentences = sideClashes(draft, patient.diagnosis).map(
+    ({field, says, side, item, phase}) =>
+      t(`clashes.${field}`, {
+        name: item?.name ?? phase?.title,
+        says: t(`clashes.${says}`),
+        side: t(`clashes.${side}`),
+      }),
+  );
+  if (sentences.length === 0) return null;
+  return (
+    <Banner tone="danger" icon="swap-horizontal" title={t('clashes.check')}>
+      {[...new Set(sentences)].map((sentence) => (
+        <Text key={sentence} variant="caption">
+          {sentence}
+        </Text>
+      ))}
+    </Banner>
+  );
+}
