@@ -2,9 +2,8 @@ import {readFileSync} from 'node:fs';
 import moment from 'moment';
 import {z} from 'zod';
 import {addDays} from '#domain/calendar.js';
-import {publishedPlans} from '#domain/care/index.js';
+import {isItemHeld, isPausedOn, publishedPlans} from '#domain/care/index.js';
 import {oneOf, wholeNumber} from '#domain/fields.js';
-import {isPlanHeld} from '#domain/plans/changeover.js';
 import {EVERY_DAY, MOST_PHASES} from '#domain/plans/limits.js';
 import {isInPhase, phaseSpans} from '#domain/plans/phases.js';
 import {conflict, invalid} from '../../base/core/errors.js';
@@ -36,7 +35,7 @@ function phaseToPrint(plan, number, today) {
 }
 
 /** Monday to Sunday, from this week to the phase's last. */
-function weeksOf({from, until}, today) {
+function weeksOf(care, {from, until}, today) {
   const first = today > from && today <= until ? today : from;
   const weeks = [];
   let monday = addDays(first, 1 - moment.utc(first).isoWeekday());
@@ -44,7 +43,8 @@ function weeksOf({from, until}, today) {
     const days = EVERY_DAY.map((day) => {
       const date = addDays(monday, day - 1);
       const label = written('ddd D')(date);
-      return {day, label, isInPhase: from <= date && date <= until};
+      const isDue = from <= date && date <= until && !isPausedOn(care, date);
+      return {day, label, isDue};
     });
     weeks.push({title: `Week of ${longDate(monday)}`, days});
   }
@@ -64,11 +64,15 @@ async function printHandout(ctx) {
   );
   const phase = phaseToPrint(plan, number, today);
   const until = runsUntil < phase.until ? runsUntil : phase.until;
-  const isElectroHeld = isPlanHeld(patient.care, {...plan, runsUntil}, today);
+  const firstDay = today > phase.from ? today : phase.from;
   const items = [];
-  for (const item of plan.items) {
+  for (const [position, item] of plan.items.entries()) {
     if (!isInPhase(item, phase.index)) continue;
-    const isHeld = isElectroHeld && item.type === 'electro';
+    const isHeld = isItemHeld(
+      patient.care,
+      {planId: plan.id, position},
+      firstDay,
+    );
     items.push(await printedItem(ctx, {...item, isHeld}));
   }
   const {name, title, sites, contactLine} = await findAccount(
@@ -91,7 +95,9 @@ async function printHandout(ctx) {
       day,
       name: moment.weekdaysShort(day % 7),
     })),
-    weeks: sheet === 'ticks' && weeksOf({from: phase.from, until}, today),
+    weeks:
+      sheet === 'ticks' &&
+      weeksOf(patient.care, {from: phase.from, until}, today),
   });
 }
 

@@ -134,3 +134,24 @@ test('it warns of a hold or a replaced plan, and a draft has none', async () => 
   const answer = await therapist.send('GET', `/plans/${draft.id}/handout`);
   assert.deepEqual(refusalOf(answer), [409, 'draft']);
 });
+
+test('one held exercise, and paused days, have no boxes', async () => {
+  const patient = await admit();
+  const daily = {days: [1, 2, 3, 4, 5, 6, 7]};
+  const {id, items} = await patient.publish({
+    weeks: 1,
+    items: [
+      anExercise({name: 'Kept', ...daily}),
+      anExercise({name: 'Sore', ...daily}),
+    ],
+  });
+  await therapist.post(`${patient.path}/hold`, {planItemId: items[1].id});
+  await therapist.post(`${patient.path}/pause`, {
+    from: '2027-01-12',
+    until: '2027-01-13',
+  });
+  const page = wordsOf(await therapist.get(`/plans/${id}/handout`));
+  assert.match(page, /Kept 2 sets.*Sore On hold\. Do not do this/);
+  const ticks = await therapist.get(`/plans/${id}/handout?sheet=ticks`);
+  assert.equal(countOf(ticks, '<i></i>'), 5);
+});
