@@ -2,7 +2,6 @@ import {addDays} from '../calendar.js';
 import {placedItems} from '../care/changes.js';
 import {
   changeoverDate,
-  isHeldOn,
   isItemAhead,
   planIdOn,
   publishedPlans,
@@ -48,12 +47,6 @@ export const precedingPlanId = (care, plan, today) =>
   planIdOn(care, later(addDays(plan.startDate, -1), today)) ??
   care.plans.at(-1)?.id ??
   null;
-
-/** Whether a published plan's electrotherapy is on hold on the next day that it runs. */
-export const isPlanHeld = (care, {startDate, runsUntil}, today) => {
-  const next = later(startDate, today);
-  return next <= runsUntil && isHeldOn(care, next);
-};
 
 /**
  * What the patient would go on doing until `draft` takes over, although it drops or

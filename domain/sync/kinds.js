@@ -18,7 +18,7 @@ export const SYNCED_KINDS = {
   patientPlans: {scope: 'patient', read: 'on-demand', version: 2},
   planTemplate: {scope: 'account', read: 'start', version: 2},
 
-  exercise: {scope: 'account', read: 'start', version: 1},
+  exercise: {scope: 'account', read: 'start', version: 2},
 
   patientSessions: {scope: 'patient', read: 'on-demand', version: 2},
   alert: {scope: 'account', read: 'start', version: 2},

@@ -16,7 +16,7 @@ import {changeCare, plansInReach} from '../patients/care.js';
 import {recordStatus} from '../patients/events.js';
 import {recordRelease} from '../patients/hold.js';
 import {plansChanged, requireDraft} from './drafts.js';
-import {rememberExercises} from './exercises.js';
+import {rememberExercises} from '../exercises/remember.js';
 import {withOwnIds} from './item-ids.js';
 import {itemRow} from './items.js';
 import {mediaProblems} from './media.js';
@@ -125,11 +125,7 @@ async function publish(ctx) {
   const row = await store(ctx, items, before);
   const patient = await takeOver(ctx, before, {...plan, id: row.id});
   const {id: planId, therapistId, patientId, title, startDate, weeks} = row;
-  await rememberExercises(
-    ctx,
-    therapistId,
-    items.filter(({reps}) => reps),
-  );
+  await rememberExercises(ctx, therapistId, items);
   await recordHistory(ctx, {
     therapistId,
     patientId,

@@ -7,7 +7,6 @@ import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import {planIdOn} from '#domain/care/index.js';
 import {todayOf} from '../patients/store.js';
-import {exerciseView} from './exercises.js';
 import {planViews} from './read.js';
 import {firstWithin, sizeOf} from './sizes.js';
 import {templateView} from './templates.js';
@@ -72,6 +71,4 @@ export const synced = {
   patientPlans,
   planTemplate: async (ctx, ids) =>
     (await ownRows(ctx, 'planTemplates', ids)).map(templateView),
-  exercise: async (ctx, ids) =>
-    (await ownRows(ctx, 'exercises', ids)).map(exerciseView),
 };

@@ -1,2 +1,0 @@
-export {rememberExercises} from '../exercises/remember.js';
-export {exerciseView} from '../exercises/own.js';
