@@ -168,7 +168,7 @@ test('a hold that is released on publishing ends with the new plan, and no soone
     release: ['electrotherapy'],
     stop: ['nothing'],
   });
-  assert.deepEqual(Object.keys(refused.data.error.fields), ['stop', 'release']);
+  assert.deepEqual(Object.keys(refused.body.error.fields), ['stop', 'release']);
 });
 
 test("the review on publishing does not cover the old plan's electrotherapy", async () => {
