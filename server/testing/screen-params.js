@@ -22,6 +22,8 @@ export async function paramsFromTheSample(server) {
     patientId,
     sessionId,
     date,
+    target: 'electrotherapy',
+    holdId: 'electrotherapy',
     followUpId: (await therapist.post(`${path}/follow-ups`, note)).id,
     activityId: (await first('/activities')).id,
     courseId: (await first('/courses')).id,
