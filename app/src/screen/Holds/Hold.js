@@ -99,7 +99,7 @@ function Hold({patient: live, navigation, route}) {
           label={t('what')}
           options={(choices ?? []).map((each) => ({
             value: each.id,
-            label: heldName(each),
+            label: each.name ? heldName(each) : t('all'),
           }))}
           value={chosen?.id}
           onChange={choose}

@@ -93,8 +93,8 @@ function Week({patient, today, lastDay, onMove, navigation}) {
     navigation.goBack();
   }
 
-  // Today is left to a tap of its own, since the day is not over.
-  const ended = cells.filter(({date}) => date < today);
+  // Today is not over, and what was entered before is not overwritten.
+  const blank = cells.filter(({date, saved}) => date < today && saved === null);
   let content = <Grid {...{rows, dates, ticks}} onSet={setCounts} />;
   if (!isWhole)
     content = error ? (
@@ -119,12 +119,12 @@ function Week({patient, today, lastDay, onMove, navigation}) {
     >
       <View style={[layout.padded, layout.stack]}>
         <WeekBar {...{period, today, onMove}} isLocked={sessions.length > 0} />
-        {ended.length > 0 && (
+        {blank.length > 0 && (
           <Button
             variant="outline"
             icon="check-all"
             title={t(lastDay === today ? 'tickToYesterday' : 'tickAll')}
-            onPress={() => setCounts(ended, ({bouts}) => bouts)}
+            onPress={() => setCounts(blank, ({bouts}) => bouts)}
           />
         )}
         <Text variant="caption" tone="muted">

@@ -15,8 +15,10 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
   const {id: patientId, name} = patient;
   const {icon, factsOf, next, ...look} = ATTENTION_KINDS[reason.kind];
   const tone = reason.outreach ? 'muted' : look.tone;
-  const [screen, params] = next(reason);
-  const action = t(`${reason.kind}.action`);
+  // Without an app, a patient is reached in a follow-up.
+  const isUnreachable = look.needsApp && !patient.linkedAppUserId;
+  const [screen, params] = isUnreachable ? ['FollowUpForm'] : next(reason);
+  const action = t(`${isUnreachable ? 'follow-up' : reason.kind}.action`);
   const why = t(`${reason.kind}.reason`, factsOf(reason));
   const outreach = [reason, ...others].find((each) => each.outreach)?.outreach;
   const also = [

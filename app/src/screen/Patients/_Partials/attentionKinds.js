@@ -54,6 +54,7 @@ export const ATTENTION_KINDS = {
     tone: 'danger',
     factsOf: ({days}) => ({count: days}),
     next: () => ['SendReminder'],
+    needsApp: true,
   },
   'follow-up': {
     icon: 'calendar-clock-outline',
@@ -66,6 +67,7 @@ export const ATTENTION_KINDS = {
     tone: 'warning',
     factsOf: (adherence) => adherence,
     next: () => ['Conversation'],
+    needsApp: true,
   },
   phase: {
     icon: 'stairs-up',

@@ -16,7 +16,7 @@ const STATE_ICONS = {
   due: 'clock-outline',
   upcoming: 'calendar-blank-outline',
   held: 'hand-back-left-outline',
-  unreported: 'minus',
+  unreported: 'checkbox-blank-outline',
 };
 
 const stateOf = ({state, session}) =>
