@@ -4,7 +4,6 @@ import {
   changeoverDate,
   isItemAhead,
   planIdOn,
-  publishedPlans,
   withPublishedPlan,
 } from '../care/index.js';
 import {itemChanges} from './changes.js';
@@ -14,33 +13,6 @@ export const lastDayOf = ({startDate, weeks}) =>
   addDays(startDate, weeks * 7 - 1);
 
 const later = (a, b) => (a > b ? a : b);
-
-/**
- * What publishing today would do to the patient's calendar. `day` is the first
- * day from now that the plan decides. `before` is the last plan to run up to then,
- * with its last day, and `restDays` says that days without a plan lie between.
- */
-export function changeover(care, plan, today) {
-  const day = changeoverDate(care, plan, today);
-  const eve = addDays(day, -1);
-  const before = publishedPlans(care)
-    .filter(({runsUntil}) => runsUntil >= today)
-    .map(({title, startDate, runsUntil}) => ({
-      title,
-      startDate,
-      until: runsUntil < eve ? runsUntil : eve,
-    }))
-    .findLast(({startDate, until}) => startDate <= until);
-  const lastDay = lastDayOf(plan);
-  return {
-    day,
-    lastDay,
-    before: before ? {title: before.title, until: before.until} : null,
-    restDays: Boolean(before) && before.until < eve,
-    isBackdated: plan.startDate < today && !plan.continues,
-    isOver: lastDay < today,
-  };
-}
 
 /** The plan whose doses the patient will have followed last when `plan` starts. */
 export const precedingPlanId = (care, plan, today) =>

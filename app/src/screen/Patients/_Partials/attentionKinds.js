@@ -54,7 +54,6 @@ export const ATTENTION_KINDS = {
     tone: 'danger',
     factsOf: ({days}) => ({count: days}),
     next: () => ['SendReminder'],
-    needsApp: true,
   },
   'follow-up': {
     icon: 'calendar-clock-outline',
@@ -67,7 +66,6 @@ export const ATTENTION_KINDS = {
     tone: 'warning',
     factsOf: (adherence) => adherence,
     next: () => ['Conversation'],
-    needsApp: true,
   },
   phase: {
     icon: 'stairs-up',
