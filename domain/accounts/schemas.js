@@ -48,23 +48,51 @@ const code = text(40)
   .transform((value) => value.normalize('NFKC').replace(/[\s-]/g, ''))
   .pipe(z.string().regex(/^\d{6}$/, `Enter the ${CODE_LENGTH} digits.`));
 
+const deviceKey = optional(
+  text(200).pipe(z.string().min(20, 'Use at least 20 random characters.')),
+);
+
 const device = {
   role: oneOf(['therapist', 'patient']).optional(),
   timeZone: timeZone.optional(),
   deviceName: optional(text(100)),
+  deviceKey,
 };
+
+// Whether an account has a password is for the server to know.
+const passwordIfAny = z
+  .string('Enter your password.')
+  .max(1000, 'Use at most 1000 characters.')
+  .optional();
 
 export const registration = z.object({email, password: newPassword, ...device});
 export const signIn = z.object({email, password: typedPassword, ...device});
 export const codeRequest = z.object({phone});
-export const codeSignIn = z.object({phone, code, ...device});
+export const codeSignIn = z.object({
+  phone,
+  code,
+  password: passwordIfAny,
+  ...device,
+});
 export const resetRequest = z.object({email});
-export const passwordReset = z.object({email, code, password: newPassword});
+export const passwordReset = z.object({
+  email,
+  code,
+  password: newPassword,
+  deviceKey,
+});
 
 export const passwordChange = z.object({
-  currentPassword: typedPassword,
+  currentPassword: passwordIfAny,
   password: newPassword,
 });
+
+export const withPassword = z.object({password: passwordIfAny});
+export const emailChange = withPassword.extend({email});
+export const phoneChange = withPassword.extend({phone});
+export const emailConfirmation = z.object({email, code});
+export const phoneConfirmation = z.object({phone, code});
+export const deletion = withPassword.extend({code: optional(code)});
 
 export const preferences = z
   .object({

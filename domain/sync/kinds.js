@@ -9,7 +9,7 @@
  * version   raise it when the record's shape changes, and phones download afresh
  */
 export const SYNCED_KINDS = {
-  me: {scope: 'account', read: 'start', version: 1},
+  me: {scope: 'account', read: 'start', version: 2},
   stockTexts: {scope: 'account', read: 'start', version: 1},
 
   patient: {scope: 'patient', read: 'start', version: 2},

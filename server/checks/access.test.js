@@ -32,7 +32,7 @@ async function idOfSample(route) {
 
 test('only these routes are open to a guest', () => {
   const open = routes.filter((route) => allows(route, 'guest'));
-  const expected = /^\/(health|auth\/|stand-in\/|calendar)/;
+  const expected = /^\/(health|auth\/|stand-in\/|calendar|privacy)/;
   assert.deepEqual(
     open.map(({path}) => path).filter((path) => !expected.test(path)),
     [],

@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {z} from 'zod';
 import {fieldErrors, optional, wholeNumber} from '#domain/fields.js';
@@ -37,6 +38,7 @@ const VARIABLES = {
       'List IP addresses or CIDR ranges, with commas between.',
     ),
   ),
+  PRIVACY_NOTICE_FILE: z.string(),
   FILES_DIR: z.string(),
   FILE_QUOTA_GB: wholeNumber(1, 100_000),
   S3_URL: address(/^https?$/, 'https://store.example.org/bucket'),
@@ -90,6 +92,19 @@ const environmentSchema = z
     }
   });
 
+function readNotice(path) {
+  try {
+    const decoder = new TextDecoder('utf-8', {fatal: true});
+    const notice = decoder.decode(readFileSync(path));
+    if (notice.trim()) return notice;
+    throw new Error('It is empty.');
+  } catch ({message}) {
+    throw new OperatorError(
+      `PRIVACY_NOTICE_FILE: Name a text file in UTF-8. ${message}`,
+    );
+  }
+}
+
 /** Settings from the environment. The command's `options` come first. */
 export function readSettings(environment, {port, host, data, standIn} = {}) {
   const {data: env, error} = environmentSchema.safeParse({
@@ -116,6 +131,8 @@ export function readSettings(environment, {port, host, data, standIn} = {}) {
     databasePoolSize: env.DATABASE_POOL_SIZE ?? 10,
     tls: env.TLS_CERT_FILE && {cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE},
     trustedProxies: env.TRUSTED_PROXIES,
+    privacyNotice:
+      env.PRIVACY_NOTICE_FILE && readNotice(env.PRIVACY_NOTICE_FILE),
     filesDir: resolve(env.FILES_DIR ?? `${dataDir}/files`),
     fileQuotaGb: env.FILE_QUOTA_GB ?? 20,
     s3: env.S3_URL && {

@@ -24,7 +24,10 @@ export const selectSignedIn = (db) =>
       'consultationFee',
       'devices.id as deviceId',
       'lastUsedAt',
-    ]);
+    ])
+    // A sign-in that raced the closing of its account may have left a token.
+    .where('accounts.suspendedAt', 'is', null)
+    .where('accounts.deletedAt', 'is', null);
 
 const accountsOfToken = lookup(
   (db, {tokenHash}) =>
@@ -46,7 +49,11 @@ export async function authenticate({db, clock, deviceUses}, token) {
   return account;
 }
 
-export async function issueToken({db, now}, accountId, name = null) {
+export async function issueToken(
+  {db, now},
+  accountId,
+  {name = null, keyHash = null} = {},
+) {
   const token = newSecret();
   await db
     .insertInto('devices')
@@ -55,6 +62,7 @@ export async function issueToken({db, now}, accountId, name = null) {
       accountId,
       tokenHash: hashSecret(token),
       name,
+      keyHash,
       createdAt: now,
       lastUsedAt: now,
     })

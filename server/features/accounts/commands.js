@@ -1,25 +1,15 @@
-import {randomBytes} from 'node:crypto';
 import {email as emailField} from '#domain/accounts/schemas.js';
 import {transact} from '../../base/requests/context.js';
 import {OperatorError} from '../../base/core/operator-error.js';
 import {parseOrRefuse} from '../../base/core/input.js';
-import {hashPassword, replacePassword} from './passwords.js';
+import {
+  ACCOUNT,
+  accountNamed,
+  inTherapyWords,
+  madeUpPassword,
+  operatorCommands,
+} from './operator-commands.js';
 import {createAccount, findAccount} from './store.js';
-
-// Made here rather than typed, so that no password stays in a shell's history.
-async function madeUpPassword() {
-  const password = randomBytes(12).toString('base64url');
-  return {password, passwordHash: await hashPassword(password)};
-}
-
-async function accountNamed(db, name) {
-  const account =
-    (await findAccount(db, 'email', name.trim().toLowerCase())) ??
-    (await findAccount(db, 'phone', name.replace(/[\s()-]/g, ''))) ??
-    (await findAccount(db, 'id', name));
-  if (!account) throw new OperatorError(`No account matches "${name}".`);
-  return account;
-}
 
 async function addReviewer({services}, typed) {
   const email = parseOrRefuse(emailField, typed);
@@ -33,14 +23,6 @@ async function addReviewer({services}, typed) {
   console.log(`Added ${email}. Password: ${password}`);
 }
 
-async function resetPassword({services}, name) {
-  const {id, email} = await accountNamed(services.db, name);
-  if (!email) throw new OperatorError('This account signs in by SMS code.');
-  const {password, passwordHash} = await madeUpPassword();
-  await transact(services, {}, (ctx) => replacePassword(ctx, id, passwordHash));
-  console.log(`${email} is signed out everywhere. Password: ${password}`);
-}
-
 async function listTherapists({reviewer}, {status = ''}) {
   const therapists = await reviewer.list(
     `/review/therapists?${new URLSearchParams({status, limit: 500})}`,
@@ -51,7 +33,7 @@ async function listTherapists({reviewer}, {status = ''}) {
       account: therapist.email ?? therapist.phone,
       name: therapist.name,
       licence: therapist.licenceNo,
-      status: therapist.status,
+      status: therapist.suspendedAt ? 'suspended' : therapist.status,
     })),
   );
 }
@@ -60,12 +42,15 @@ const decide =
   (status) =>
   async ({services, reviewer}, name, {reason}) => {
     const {id} = await accountNamed(services.db, name);
-    await reviewer.post(`/review/therapists/${id}/status`, {status, reason});
+    const {patientsInTherapy} = await reviewer.post(
+      `/review/therapists/${id}/status`,
+      {status, reason},
+    );
     console.log(`${name} is ${status}.`);
+    if (status === 'rejected') console.log(inTherapyWords(patientsInTherapy));
   };
 
 export function commands(program, onDatabase) {
-  const account = 'an e-mail address, phone number or id';
   program
     .command('reviewer')
     .description('Manage reviewers')
@@ -73,11 +58,7 @@ export function commands(program, onDatabase) {
     .description('Add a reviewer, and print their password')
     .argument('<email>')
     .action(onDatabase(addReviewer));
-  program
-    .command('reset-password')
-    .description('Give an account a new password, and print it')
-    .argument('<account>', account)
-    .action(onDatabase(resetPassword));
+  operatorCommands(program, onDatabase);
 
   const therapist = program
     .command('therapist')
@@ -90,12 +71,12 @@ export function commands(program, onDatabase) {
   therapist
     .command('verify')
     .description('Accept the credentials')
-    .argument('<account>', account)
+    .argument(...ACCOUNT)
     .action(onDatabase(decide('verified')));
   therapist
     .command('reject')
     .description('Refuse the credentials')
-    .argument('<account>', account)
+    .argument(...ACCOUNT)
     .requiredOption('--reason <text>', 'what the therapist will read')
     .action(onDatabase(decide('rejected')));
 }

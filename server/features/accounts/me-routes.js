@@ -1,17 +1,12 @@
 import pick from 'lodash/pick.js';
 import * as schemas from '#domain/accounts/schemas.js';
-import {throttle} from '../../base/requests/tries.js';
 import {requireOwnFile} from '../files/store.js';
-import {invalid, notFound} from '../../base/core/errors.js';
-import {page, pageQuery} from '../../base/http/paging.js';
-import {oldestLiveUse, revokeDevices} from '../../base/tokens/devices.js';
-import {hashPassword, isPasswordOf, replacePassword} from './passwords.js';
-import {findAccount, presentAccount, updateAccount} from './store.js';
-
-const EVERYONE = ['therapist', 'patient', 'reviewer'];
-const CHANGE_LIMIT = {name: 'password changes', most: 10, minutes: 15};
-
-const ownAccount = ({db, account}) => findAccount(db, 'id', account.id);
+import {
+  hashPassword,
+  replacePassword,
+  requireOwnPassword,
+} from './passwords.js';
+import {EVERYONE, ownAccount, presentAccount, updateAccount} from './store.js';
 
 export const presentMe = async (ctx) =>
   presentAccount(ctx, await ownAccount(ctx));
@@ -39,32 +34,8 @@ async function submitCredentials(ctx) {
 }
 
 async function hashReplacement(ctx) {
-  await throttle(ctx, CHANGE_LIMIT, ctx.account.id);
-  if (!(await isPasswordOf(await ownAccount(ctx), ctx.body.currentPassword))) {
-    throw invalid({currentPassword: 'This is not your current password.'});
-  }
+  await requireOwnPassword(ctx, 'currentPassword');
   return hashPassword(ctx.body.password);
-}
-
-async function listDevices({db, account, now, query}) {
-  const devices = db
-    .selectFrom('devices')
-    .select(['id', 'name', 'createdAt', 'lastUsedAt'])
-    .where('accountId', '=', account.id)
-    .where('lastUsedAt', '>', oldestLiveUse(now));
-  const {items, next} = await page(devices, query, {
-    by: ['id'],
-    direction: 'desc',
-  });
-  const mark = (item) => ({...item, current: item.id === account.deviceId});
-  return {items: items.map(mark), next};
-}
-
-async function signOutDevice(ctx) {
-  const revoked = await revokeDevices(ctx, (where) =>
-    where.and({id: ctx.params.deviceId, accountId: ctx.account.id}),
-  );
-  if (!revoked) throw notFound();
 }
 
 export const meRoutes = [
@@ -94,25 +65,10 @@ export const meRoutes = [
   {
     method: 'PUT',
     path: '/me/password',
-    summary: 'Change the password, and sign out other devices',
+    summary: 'Add or change the password, and sign out other devices',
     role: EVERYONE,
     body: schemas.passwordChange,
     prepare: hashReplacement,
-    handle: (ctx) => replacePassword(ctx, ctx.account.id, ctx.prepared),
-  },
-  {
-    method: 'GET',
-    path: '/me/devices',
-    summary: 'The devices that are signed in',
-    role: EVERYONE,
-    query: pageQuery,
-    handle: listDevices,
-  },
-  {
-    method: 'DELETE',
-    path: '/me/devices/:deviceId',
-    summary: 'Sign a device out',
-    role: EVERYONE,
-    handle: signOutDevice,
+    handle: (ctx) => replacePassword(ctx, ctx.account, ctx.prepared),
   },
 ];

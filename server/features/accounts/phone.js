@@ -17,3 +17,6 @@ export function internationalNumber(typed, country) {
       'Enter the whole number with its country code, such as +44 7700 900123.',
   });
 }
+
+export const phoneOf = ({body, settings}) =>
+  internationalNumber(body.phone, settings.phoneCountry);

@@ -3,6 +3,7 @@ import {review, THERAPIST_STATUSES} from '#domain/accounts/schemas.js';
 import {oneOf, optional} from '#domain/fields.js';
 import {conflict, notFound} from '../../base/core/errors.js';
 import {page, pageQuery} from '../../base/http/paging.js';
+import {countInTherapy, endContact} from './contact.js';
 import {CREDENTIALS, updateAccount} from './store.js';
 
 const FOR_REVIEW = [
@@ -11,6 +12,7 @@ const FOR_REVIEW = [
   'phone',
   'status',
   'createdAt',
+  'suspendedAt',
   ...CREDENTIALS,
 ];
 
@@ -19,6 +21,7 @@ function listTherapists({db, query}) {
     .selectFrom('accounts')
     .select(FOR_REVIEW)
     .where('role', '=', 'therapist')
+    .where('deletedAt', 'is', null)
     .$if(Boolean(query.status), (all) =>
       all.where('status', '=', query.status),
     );
@@ -27,7 +30,7 @@ function listTherapists({db, query}) {
 
 async function setStatus(ctx) {
   const {record, body} = ctx;
-  if (record.role !== 'therapist') throw notFound();
+  if (record.role !== 'therapist' || record.deletedAt) throw notFound();
   if (!record.status) {
     const message = 'This therapist has not submitted credentials yet.';
     throw conflict('no-credentials', message);
@@ -35,8 +38,13 @@ async function setStatus(ctx) {
   const account = await updateAccount(ctx, record, {
     status: body.status,
     rejectReason: body.status === 'rejected' ? (body.reason ?? null) : null,
+    ...(body.status === 'verified' && {contactEndedAt: null}),
   });
-  return pick(account, FOR_REVIEW);
+  if (body.status === 'rejected') await endContact(ctx, account.id);
+  return {
+    ...pick(account, FOR_REVIEW),
+    patientsInTherapy: await countInTherapy(ctx.db, account.id),
+  };
 }
 
 export const reviewRoutes = [

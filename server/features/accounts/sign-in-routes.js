@@ -1,50 +1,51 @@
 import * as schemas from '#domain/accounts/schemas.js';
-import {clearTries, throttle} from '../../base/requests/tries.js';
-import {dispatch} from '../gateways/dispatch.js';
-import {requireTextable} from '../gateways/mobile-numbers.js';
 import {ApiError, conflict, unauthorised} from '../../base/core/errors.js';
-import {CODE_MINUTES, issueCode, redeemCode, throttleCodes} from './codes.js';
+import {parseOrRefuse} from '../../base/core/input.js';
 import {issueToken, revokeDevices} from '../../base/tokens/devices.js';
-import {hashPassword, isPasswordOf, replacePassword} from './passwords.js';
-import {internationalNumber} from './phone.js';
+import {
+  admitTextedCode,
+  dropCode,
+  sendCode,
+  sendsMail,
+  sendsSms,
+  tryCode,
+} from './codes.js';
+import {findKnownDevice, rememberDevice} from './known-devices.js';
+import {
+  hashPassword,
+  isPasswordOf,
+  throttleClient,
+  tryPassword,
+} from './passwords.js';
+import {phoneOf} from './phone.js';
 import {
   createAccount,
+  EVERYONE,
   findAccount,
   presentAccount,
   updateAccount,
 } from './store.js';
 
-const LIMITS = {
-  client: {name: 'sign-ins per client', most: 100, minutes: 15},
-  // Counted per client too, so that a stranger cannot lock the owner out so cheaply.
-  pair: {name: 'passwords per client', most: 10, minutes: 15},
-  account: {name: 'passwords per account', most: 50, minutes: 60},
-};
-
-const waysToSignIn = ({standIn, sms, mail}) => ({
-  phone: Boolean(standIn || sms),
-  passwordReset: Boolean(standIn || mail),
-  standIn,
-});
-
-function requireWay({settings}, way, message) {
-  if (!waysToSignIn(settings)[way]) throw conflict('not-offered', message);
-}
-
-const throttleClient = (ctx) => throttle(ctx, LIMITS.client, ctx.request.ip);
+const wrongLogin = () =>
+  unauthorised('The e-mail address or the password is wrong.');
 
 async function signInAs(ctx, found) {
-  const {role, timeZone, deviceName} = ctx.body;
+  const {role, timeZone, deviceName: name} = ctx.body;
   if (role && role !== found.role) {
     const message = `This is a ${found.role}'s account, so it cannot sign in here.`;
     throw new ApiError(403, 'wrong-role', message);
+  }
+  if (found.suspendedAt) {
+    const message = 'This account is suspended. Ask whoever runs this server.';
+    throw new ApiError(403, 'suspended', message);
   }
   const hasMoved = timeZone && timeZone !== found.timeZone;
   const account = hasMoved
     ? await updateAccount(ctx, found, {timeZone})
     : found;
+  const keyHash = await rememberDevice(ctx, account.id);
   return {
-    token: await issueToken(ctx, account.id, deviceName),
+    token: await issueToken(ctx, account.id, {name, keyHash}),
     account: presentAccount(ctx, account),
   };
 }
@@ -60,68 +61,73 @@ async function register(ctx) {
 }
 
 async function checkPassword(ctx) {
-  const {email, password} = ctx.body;
-  const pair = `${email} ${ctx.request.ip}`;
-  await throttleClient(ctx);
-  await throttle(ctx, LIMITS.pair, pair);
-  await throttle(ctx, LIMITS.account, email);
-  const account = await findAccount(ctx.db, 'email', email);
-  if (!(await isPasswordOf(account, password))) {
-    throw unauthorised('The e-mail address or the password is wrong.');
-  }
-  await clearTries(ctx, LIMITS.pair, pair);
+  const account = await findAccount(ctx.db, 'email', ctx.body.email);
+  if (!(await tryPassword(ctx, account))) throw wrongLogin();
   return account;
 }
 
-const phoneOf = ({body, settings}) =>
-  internationalNumber(body.phone, settings.phoneCountry);
+/** The account as it stands once no change to its sign-in is under way. */
+async function settledAccount(ctx, column, value) {
+  const found = await findAccount(ctx.db, column, value);
+  if (!found) return undefined;
+  await ctx.lock(found.id);
+  return findAccount(ctx.db, column, value);
+}
 
-const sendCode = async (ctx, channel, recipient, purpose) =>
-  dispatch(ctx, {
-    channel,
-    recipient,
-    subject: `Your ${purpose} code`,
-    body: `${await issueCode(ctx, recipient)} is your Remote Rehab ${purpose} code. It lasts ${CODE_MINUTES} minutes. Share it with nobody.`,
-    minutes: CODE_MINUTES,
-  });
-
-async function verifyPhone(ctx) {
-  const {code, role, timeZone} = ctx.body;
-  const phone = phoneOf(ctx);
-  const refusal = await redeemCode(ctx, phone, code);
-  if (refusal) return refusal;
-  const account =
-    (await findAccount(ctx.db, 'phone', phone)) ??
-    (await createAccount(ctx, {phone, role, timeZone}));
+async function signInByPassword(ctx) {
+  const account = await settledAccount(ctx, 'email', ctx.body.email);
+  if (account?.passwordHash !== ctx.prepared.passwordHash) throw wrongLogin();
   return signInAs(ctx, account);
 }
 
-// The answer is the same whether or not the address has an account.
-async function mailResetCode(ctx) {
-  const {email} = ctx.body;
-  if (await findAccount(ctx.db, 'email', email)) {
-    await sendCode(ctx, 'mail', email, 'password reset');
-  } else {
-    await issueCode(ctx, email);
+/** The hash that the body's password matches or, for a new account, will have. */
+async function hashGivenPassword(ctx) {
+  await throttleClient(ctx);
+  const {password} = ctx.body;
+  if (!password) return null;
+  const account = await findAccount(ctx.db, 'phone', phoneOf(ctx));
+  if (!account) return hashPassword(password);
+  return (await isPasswordOf(account, password)) ? account.passwordHash : null;
+}
+
+/** A number can pass to someone else, so on a new device its code is not enough. */
+async function passwordRefusal(ctx, account) {
+  const {passwordHash} = account;
+  if (!passwordHash || passwordHash === ctx.prepared) return null;
+  const refusal = (code, sentence) =>
+    new ApiError(401, code, sentence, {fields: {password: sentence}});
+  if (ctx.body.password) {
+    return refusal('unauthorised', 'The password is wrong.');
   }
-  return {};
+  if (await findKnownDevice(ctx, account)) return null;
+  return refusal('password-needed', 'Enter your password too.');
 }
 
-async function resetPassword(ctx) {
-  const {email, code} = ctx.body;
-  const refusal = await redeemCode(ctx, email, code);
+function registerByPhone(ctx, phone) {
+  const {password, role, timeZone} = ctx.body;
+  if (password) parseOrRefuse(schemas.passwordChange, {password});
+  const login = {phone, passwordHash: ctx.prepared, role, timeZone};
+  return createAccount(ctx, login);
+}
+
+// Only the holder of the code learns of a password, and each guess costs one of its tries.
+async function signInByCode(ctx) {
+  const phone = phoneOf(ctx);
+  const account = await settledAccount(ctx, 'phone', phone);
+  const refusal =
+    (await tryCode(ctx, phone, ctx.body.code)) ??
+    (account && (await passwordRefusal(ctx, account)));
   if (refusal) return refusal;
-  const account = await findAccount(ctx.db, 'email', email);
-  if (account) await replacePassword(ctx, account.id, ctx.prepared);
-  return {};
+  await dropCode(ctx, phone);
+  return signInAs(ctx, account ?? (await registerByPhone(ctx, phone)));
 }
 
-async function hashNewPassword(ctx) {
+export async function hashNewPassword(ctx) {
   await throttleClient(ctx);
   return hashPassword(ctx.body.password);
 }
 
-const guestPost = (path, summary, route) => ({
+export const guestPost = (path, summary, route) => ({
   method: 'POST',
   role: 'guest',
   path,
@@ -135,7 +141,11 @@ export const signInRoutes = [
     path: '/auth/methods',
     summary: 'The ways of signing in that this server offers',
     role: 'guest',
-    handle: ({settings}) => waysToSignIn(settings),
+    handle: ({settings}) => ({
+      phone: sendsSms(settings),
+      passwordReset: sendsMail(settings),
+      standIn: settings.standIn,
+    }),
   },
   guestPost('/auth/register', 'Create an account', {
     body: schemas.registration,
@@ -145,46 +155,31 @@ export const signInRoutes = [
   guestPost('/auth/sign-in', 'Sign in with a password', {
     body: schemas.signIn,
     prepare: checkPassword,
-    handle: (ctx) => signInAs(ctx, ctx.prepared),
+    handle: signInByPassword,
   }),
   guestPost('/auth/code', 'Send a sign-in code by SMS', {
     body: schemas.codeRequest,
-    async prepare(ctx) {
-      requireWay(ctx, 'phone', 'This server sends no SMS. Sign in by e-mail.');
-      await requireTextable(ctx.settings, phoneOf(ctx));
-      return throttleCodes(ctx, phoneOf(ctx));
-    },
+    prepare: (ctx) => admitTextedCode(ctx, phoneOf(ctx)),
     async handle(ctx) {
       const phone = phoneOf(ctx);
-      await sendCode(ctx, 'sms', phone, 'sign-in');
+      await sendCode(ctx, {
+        channel: 'sms',
+        recipient: phone,
+        purpose: 'sign-in',
+      });
       return {phone};
     },
   }),
   guestPost('/auth/verify', 'Sign in or register with a code', {
     body: schemas.codeSignIn,
-    prepare: throttleClient,
-    handle: verifyPhone,
-  }),
-  guestPost('/auth/reset-code', 'Mail a code for a new password', {
-    body: schemas.resetRequest,
-    prepare(ctx) {
-      const message =
-        'This server sends no mail. Ask its operator to reset your password.';
-      requireWay(ctx, 'passwordReset', message);
-      return throttleCodes(ctx, ctx.body.email);
-    },
-    handle: mailResetCode,
-  }),
-  guestPost('/auth/reset', 'Set a new password with a mailed code', {
-    body: schemas.passwordReset,
-    prepare: hashNewPassword,
-    handle: resetPassword,
+    prepare: hashGivenPassword,
+    handle: signInByCode,
   }),
   {
     method: 'POST',
     path: '/auth/sign-out',
     summary: 'Revoke this token',
-    role: ['therapist', 'patient', 'reviewer'],
+    role: EVERYONE,
     lock: false,
     async handle(ctx) {
       await revokeDevices(ctx, (where) =>

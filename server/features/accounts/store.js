@@ -2,6 +2,8 @@ import pick from 'lodash/pick.js';
 import {NOTIFICATION_TOPICS} from '#domain/accounts/schemas.js';
 import {newId} from '../../base/core/ids.js';
 
+export const EVERYONE = ['therapist', 'patient', 'reviewer'];
+
 const SHOWN = [
   'id',
   'role',
@@ -28,6 +30,8 @@ export const findAccount = (db, column, value) =>
     .where(column, '=', value)
     .executeTakeFirst();
 
+export const ownAccount = ({db, account}) => findAccount(db, 'id', account.id);
+
 /** Every topic is on until it is switched off. */
 export const notificationsOf = ({notifications}) =>
   Object.fromEntries(
@@ -37,6 +41,7 @@ export const notificationsOf = ({notifications}) =>
 export function presentAccount({settings}, account) {
   const shown = {
     ...pick(account, SHOWN),
+    emailConfirmed: Boolean(account.emailConfirmedAt),
     hasPassword: Boolean(account.passwordHash),
   };
   if (account.role !== 'therapist') return shown;
@@ -49,6 +54,7 @@ export function presentAccount({settings}, account) {
       'consultationFee',
       'contactLine',
     ),
+    contactEnded: Boolean(account.contactEndedAt),
     notifications: notificationsOf(account),
     currency: settings.currency,
   };

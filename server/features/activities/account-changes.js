@@ -17,9 +17,11 @@ const selectActivityIds = (db, therapistId) =>
     .where('therapistId', '=', therapistId)
     .orderBy('activityId');
 
+const maySit = ({status, suspendedAt}) => status === 'verified' && !suspendedAt;
+
 /** A seat may have stayed free while this therapist could not take it. */
-export async function seatOnceVerified(ctx, {account, before}) {
-  if (account.status !== 'verified' || before.status === 'verified') return;
+async function seatOnceVerified(ctx, {account, before}) {
+  if (!maySit(account) || maySit(before)) return;
   const waitedFor = await selectActivityIds(ctx.db, account.id)
     .where('state', '=', 'waiting')
     .execute();
@@ -31,6 +33,17 @@ export async function seatOnceVerified(ctx, {account, before}) {
     await saveSeats(ctx, filled);
     markChanged(ctx, activity, line);
   }
+}
+
+async function resendJoiningLinks(ctx, {account, before}) {
+  if (account.contactEndedAt === before.contactEndedAt) return;
+  const signUps = await selectActivityIds(ctx.db, account.id).execute();
+  for (const {activityId: id} of signUps) markChanged(ctx, {id}, [account.id]);
+}
+
+export async function followStanding(ctx, change) {
+  await seatOnceVerified(ctx, change);
+  await resendJoiningLinks(ctx, change);
 }
 
 export async function leaveEverything(ctx, {accountId}) {

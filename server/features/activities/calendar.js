@@ -1,7 +1,6 @@
 import ical from 'ical-generator';
 import {placeWords} from '#domain/activities/moves.js';
-import {maySeeJoinUrl} from '#domain/activities/seats.js';
-import {hasWithdrawn} from './read.js';
+import {hasWithdrawn, joinUrlOf} from './read.js';
 
 const FEED_REFRESH_SECONDS = 60 * 60;
 
@@ -29,7 +28,7 @@ function statusOf(row) {
 
 // Times are in UTC, which every calendar reads without a zone table.
 function eventOf(row, now) {
-  const joinUrl = maySeeJoinUrl(row, row.state) && row.joinUrl;
+  const joinUrl = joinUrlOf(row);
   const isWaiting = statusOf(row) === 'TENTATIVE';
   return {
     id: `${row.id}@remote-rehab`,

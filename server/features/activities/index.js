@@ -1,7 +1,7 @@
 import {namedIn} from '../files/store.js';
 import {commands} from './commands.js';
 import {endFeed, feedRoutes} from './feed-routes.js';
-import {leaveEverything, seatOnceVerified} from './account-changes.js';
+import {leaveEverything, followStanding} from './account-changes.js';
 import {loadNewActivities, newActivityNotices} from './news.js';
 import {noticeView} from './notices.js';
 import {forgetOutdated} from './outdated.js';
@@ -42,7 +42,7 @@ export default {
   synced: {myActivity, activityNotice, newActivity: loadNewActivities},
   listeners: {
     'expert-changed': showNewHost,
-    'account-changed': seatOnceVerified,
+    'account-changed': followStanding,
     'account-deleting': leaveEverything,
     'signed-out-everywhere': endFeed,
   },

@@ -40,6 +40,12 @@ export const selectActivitiesFor = (db, therapistId) =>
       'mine.reminderSeen',
       'gone.therapistId as leftBy',
       placeInLine.as('position'),
+      (select) =>
+        select
+          .selectFrom('accounts')
+          .select('contactEndedAt')
+          .whereRef('accounts.id', '=', 'mine.therapistId')
+          .as('rejectedAt'),
     ]);
 
 export const selectSignedUp = (db, therapistId) =>
@@ -94,6 +100,10 @@ const commonView = (row) => ({
   cancelReason: row.cancelReason,
 });
 
+/** A rejected therapist keeps the seat, and gets the link again once verified. */
+export const joinUrlOf = (row) =>
+  maySeeJoinUrl(row, row.state) && !row.rejectedAt ? row.joinUrl : null;
+
 export const therapistView = (row) => ({
   ...commonView(row),
   signUp: row.state && {state: row.state, position: row.position},
@@ -101,7 +111,7 @@ export const therapistView = (row) => ({
   note: row.note,
   reminderSeen: row.reminderSeen,
   attended: row.attended,
-  joinUrl: maySeeJoinUrl(row, row.state) ? row.joinUrl : null,
+  joinUrl: joinUrlOf(row),
 });
 
 export const reviewerView = (row) => ({

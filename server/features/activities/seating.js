@@ -57,6 +57,7 @@ export async function fillSeats(ctx, activity) {
     .innerJoin('accounts', 'accounts.id', 'therapistId')
     .select('therapistId')
     .where('accounts.status', '=', 'verified')
+    .where('accounts.suspendedAt', 'is', null)
     .orderBy('arrivedIn')
     .limit(count);
   const promoted = await ctx.db

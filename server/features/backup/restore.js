@@ -12,7 +12,13 @@ import {filesOf, FORMAT_VERSION, manifestPath, tablePath} from './format.js';
 
 const BATCH = 500;
 // Since the backup, a token, feed or code may have been revoked, and a queued message sent.
-const ENDED = ['devices', 'calendarFeeds', 'codes', 'dispatches'];
+const ENDED = [
+  'devices',
+  'knownDevices',
+  'calendarFeeds',
+  'codes',
+  'dispatches',
+];
 
 const damaged = (what) => new OperatorError(`The backup is damaged: ${what}.`);
 
@@ -103,7 +109,9 @@ export async function restore(db, settings, folder) {
         throw damaged(`the table ${table.name} is not whole`);
       }
     }
-    for (const table of ENDED) await transaction.deleteFrom(table).execute();
+    for (const {name} of tables) {
+      if (ENDED.includes(name)) await transaction.deleteFrom(name).execute();
+    }
   });
   await migrate(db, engine);
   return {...manifest, faults};

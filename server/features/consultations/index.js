@@ -9,7 +9,8 @@ import {loadConversations} from './conversations.js';
 import {
   expireRequests,
   followNewAccount,
-  settleOnDischarge,
+  settleAll,
+  settleWithPatient,
 } from './lifecycle.js';
 import {consultationRoutes} from './routes.js';
 import {callEvents, callRoutes} from './signalling.js';
@@ -21,7 +22,9 @@ export default {
   jobs: [expireRequests, endAbandonedCalls],
   listeners: {
     'patient-linked': followNewAccount,
-    'patient-discharged': settleOnDischarge,
+    'patient-discharged': settleWithPatient,
+    'patient-unlinked': settleWithPatient,
+    'contact-ended': settleAll,
   },
   mayReadFile: isChatImageOfReader,
   fileUse: asChatImage,

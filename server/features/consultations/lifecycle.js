@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {requestExpiry, statusAt} from '#domain/consultations/status.js';
 import {newId} from '../../base/core/ids.js';
+import {requireContact} from '../accounts/contact.js';
 import {recordHistory} from '../history/record.js';
 import {conflict} from '../../base/core/errors.js';
 import {endCallsWith} from './call-store.js';
@@ -75,6 +76,7 @@ async function begin(ctx, patient, event, fields) {
       'A consultation needs a patient who is linked to the companion app.',
     );
   }
+  await requireContact(ctx, patient.therapistId);
   const latest = await latestConsultation(ctx.db, patient.id);
   const status = latest && statusAt(latest, ctx.now);
   if (status === fields.status) return presentConsultation(latest, ctx.now);
@@ -149,11 +151,23 @@ export const closeConsultation = step(
   },
 );
 
-export async function settleOnDischarge(ctx, {patient}) {
-  const latest = await latestConsultation(ctx.db, patient.id);
-  const status = latest && statusAt(latest, ctx.now);
-  if (status === 'open') await closeConsultation(ctx, latest);
-  if (status === 'requested') await declineRequest(ctx, latest);
+async function settle(ctx, row) {
+  const status = row && statusAt(row, ctx.now);
+  if (status === 'open') await closeConsultation(ctx, row);
+  if (status === 'requested') await declineRequest(ctx, row);
+}
+
+export const settleWithPatient = async (ctx, {patient}) =>
+  settle(ctx, await latestConsultation(ctx.db, patient.id));
+
+export async function settleAll(ctx, {therapistId}) {
+  const rows = await ctx.db
+    .selectFrom('consultations')
+    .selectAll()
+    .where('therapistId', '=', therapistId)
+    .where('status', 'in', ['requested', 'open'])
+    .execute();
+  for (const row of rows) await settle(ctx, row);
 }
 
 /** A patient who lost their account links a new one, and the old one hears no more. */

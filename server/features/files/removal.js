@@ -19,16 +19,24 @@ const isInUse =
       ),
     );
 
-/** For files that were just taken off a record. One that is used elsewhere stays. */
-export async function discardFiles({db, now, services}, urls) {
-  if (!urls.length) return;
-  await db
+const discardIfUnused = ({db, now, services}) =>
+  db
     .updateTable('files')
     .set({discardedAt: now})
-    .where('id', 'in', urls.map(fileIdOf))
-    .where((where) => where.not(isInUse(services.registry)(where)))
-    .execute();
+    .where((where) => where.not(isInUse(services.registry)(where)));
+
+/** For files that were just taken off a record. One that is used elsewhere stays. */
+export async function discardFiles(ctx, urls) {
+  if (!urls.length) return;
+  await discardIfUnused(ctx).where('id', 'in', urls.map(fileIdOf)).execute();
 }
+
+/** For a deleted account. What a kept record uses stays. */
+export const discardUploadsOf = (ctx, ownerId) =>
+  discardIfUnused(ctx)
+    .where('ownerId', '=', ownerId)
+    .where('discardedAt', 'is', null)
+    .execute();
 
 /** Discards a file that two checks, 90 days apart, found unused. */
 export async function discardUnused({db, registry, clock}) {

@@ -17,6 +17,17 @@ const sentTo = (messages, to) =>
 const firstTo = (messages, to) => until(() => sentTo(messages, to)[0]);
 const codeIn = ({body}) => body.match(/(\d{6}) is your/)[1];
 
+/** Registers and confirms the address, and takes that mail out of the box. */
+async function confirmedAccount() {
+  const account = await real.register();
+  const {email} = account.login;
+  await account.post('/me/email', {email});
+  const mail = await firstTo(gateways.mails, email);
+  gateways.mails.splice(gateways.mails.indexOf(mail), 1);
+  await account.post('/me/email/confirmation', {email, code: codeIn(mail)});
+  return account;
+}
+
 test('a code goes by SMS, and 000000 is no way in', async () => {
   const phone = '+447400123111';
   await real.guest.post('/auth/code', {phone});
@@ -31,7 +42,7 @@ test('a code goes by SMS, and 000000 is no way in', async () => {
 });
 
 test('a mailed code sets a new password and signs every device out', async () => {
-  const account = await real.register();
+  const account = await confirmedAccount();
   const {email} = account.login;
   await real.guest.post('/auth/reset-code', {email: 'nobody@example.org'});
   await real.guest.post('/auth/reset-code', {email});
@@ -44,7 +55,7 @@ test('a mailed code sets a new password and signs every device out', async () =>
 });
 
 test('an outage blocks no request, and the message goes once afterwards', async () => {
-  const {login} = await real.register();
+  const {login} = await confirmedAccount();
   gateways.isDown = true;
   await real.guest.post('/auth/code', {phone: '+447400123222'});
   await real.guest.post('/auth/reset-code', {email: login.email});

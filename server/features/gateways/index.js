@@ -3,7 +3,7 @@ import {countTries} from '../../base/requests/tries.js';
 import {deliveryChores} from './deliver.js';
 import {dispatch} from './dispatch.js';
 
-// Fixed sentences: nothing about a patient leaves through a gateway.
+// Fixed sentences that name nobody, so they are safe even for an unconfirmed address.
 const NOTICES = {
   alerts: 'An alert needs your attention',
   consultations: 'A consultation request is waiting',
@@ -17,7 +17,8 @@ const ALERT_NOTICES = {name: 'alert notices', most: 10, minutes: 60};
 async function notify(ctx, {therapistId, topic, notice = topic}) {
   const account = await findAccount(ctx.db, 'id', therapistId);
   const recipient = account.phone ?? account.email;
-  if (!recipient || !notificationsOf(account)[topic]) return;
+  if (!recipient || account.suspendedAt) return;
+  if (!notificationsOf(account)[topic]) return;
   if (topic === 'alerts') {
     const {isAllowed} = await countTries(ctx, ALERT_NOTICES, therapistId);
     if (!isAllowed) return;

@@ -13,6 +13,7 @@ import {
 import {holdSchema} from '#domain/care/schemas.js';
 import {transact} from '../../base/requests/context.js';
 import {conflict, notFound} from '../../base/core/errors.js';
+import {requireContact} from '../accounts/contact.js';
 import {itemView} from '../plans/items.js';
 import {patientAction, refuseIfDischarged} from './action.js';
 import {changeCare, plansInReach} from './care.js';
@@ -98,7 +99,8 @@ const liftHold = patientAction({
   name: 'lift-hold',
   summary: 'Release the hold on one item, or on all electrotherapy',
   body: holdSchema,
-  act(ctx, before, today) {
+  async act(ctx, before, today) {
+    await requireContact(ctx, before.therapistId);
     const act = ctx.body.planItemId ? releaseItem : releaseElectrotherapy;
     return act(ctx, before, today);
   },

@@ -1,7 +1,9 @@
 import {namedIn} from '../files/store.js';
+import {accessRoute} from './access.js';
+import {accountListeners} from './account-changes.js';
 import {attachmentRoutes} from './attachments.js';
 import {holdRoutes} from './hold.js';
-import {inviteRoute} from './invites.js';
+import {inviteRoutes} from './invites.js';
 import {linkRoute} from './link.js';
 import {listPatients} from './list.js';
 import {noteOutreach} from './outreach.js';
@@ -9,15 +11,17 @@ import {recordRoutes} from './records.js';
 import {reviewRoute} from './review.js';
 import {statusRoutes} from './status.js';
 import {synced} from './synced.js';
-import {followAccountZone} from './zones.js';
+import {unlinkRoute} from './unlink.js';
 
 export default {
   routes: [
     listPatients,
     ...recordRoutes,
     ...attachmentRoutes,
-    inviteRoute,
+    accessRoute,
+    ...inviteRoutes,
     linkRoute,
+    unlinkRoute,
     ...statusRoutes,
     ...holdRoutes,
     reviewRoute,
@@ -25,7 +29,7 @@ export default {
   synced,
   fileUse: namedIn('attachments', 'url'),
   listeners: {
-    'account-changed': followAccountZone,
+    ...accountListeners,
     'patient-contacted': noteOutreach,
   },
 };

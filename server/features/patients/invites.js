@@ -5,6 +5,7 @@ import {
   CODE_LENGTH,
   INVITE_HOURS,
 } from '#domain/patients/invites.js';
+import {requireContact} from '../accounts/contact.js';
 import {refuseIfDischarged} from './action.js';
 
 const randomCode = () =>
@@ -30,7 +31,7 @@ async function insertWithFreeCode(db, fields) {
   return invite ?? insertWithFreeCode(db, fields);
 }
 
-export const inviteRoute = {
+const inviteRoute = {
   method: 'POST',
   path: '/patients/:id/invites',
   summary: 'Invite a patient, or one who has lost their account',
@@ -40,9 +41,24 @@ export const inviteRoute = {
   async handle(ctx) {
     const {id: patientId, therapistId} = ctx.record;
     refuseIfDischarged(ctx.record);
+    await requireContact(ctx, therapistId);
     await voidInvites(ctx, ctx.record);
     ctx.changed(therapistId, 'patient', patientId);
     const expiresAt = addMinutes(ctx.now, INVITE_HOURS * 60);
     return insertWithFreeCode(ctx.db, {therapistId, patientId, expiresAt});
   },
 };
+
+const withdrawRoute = {
+  method: 'DELETE',
+  path: '/patients/:id/invites',
+  summary: 'Withdraw the open invite',
+  role: 'therapist',
+  owns: 'patients',
+  async handle(ctx) {
+    await voidInvites(ctx, ctx.record);
+    ctx.changed(ctx.account.id, 'patient', ctx.record.id);
+  },
+};
+
+export const inviteRoutes = [inviteRoute, withdrawRoute];

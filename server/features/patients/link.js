@@ -1,13 +1,20 @@
 import {dateIn} from '#domain/calendar.js';
 import {withLink} from '#domain/care/index.js';
 import {linkSchema} from '#domain/patients/invites.js';
-import {clearTries, countTries} from '../../base/requests/tries.js';
+import {clientAddress} from '../../base/requests/client-address.js';
+import {clearTries, countTries, throttle} from '../../base/requests/tries.js';
 import {conflict, invalid, tooManyTries} from '../../base/core/errors.js';
 import {recordStatus} from './events.js';
 import {updatePatient} from './store.js';
 import {moveToZone} from './zones.js';
 
 const WRONG_CODES = {name: 'invite code', most: 10, minutes: 60};
+// Anyone can register, so a limit for each account alone stops nobody.
+const WRONG_FROM_ADDRESS = {
+  name: 'invite codes per client',
+  most: 30,
+  minutes: 60,
+};
 const CODE_INVALID = 'code invalid';
 
 async function claimInvite(ctx) {
@@ -69,11 +76,15 @@ export const linkRoute = {
       account.id,
     );
     if (!isAllowed) throw tooManyTries(now, resetsAt);
+    const address = clientAddress(ctx.request);
+    await throttle(ctx, WRONG_FROM_ADDRESS, address);
     const invite = await claimInvite(ctx);
     // Returned, not thrown, so that the wrong try stays counted.
     if (!invite) return invalid({code: CODE_INVALID}, CODE_INVALID);
     await refuseSecondLink(ctx);
     await clearTries(ctx, WRONG_CODES, account.id);
+    // A right code gives its try back, so a ward on one network can link any number.
+    await throttle(ctx, WRONG_FROM_ADDRESS, address, -1);
 
     const before = await rowOf(db, 'patients', invite.patientId);
     const {timeZone, care} = moveToZone(before, account.timeZone, now);

@@ -1,5 +1,5 @@
 import {dateIn} from '#domain/calendar.js';
-import {NO_CARE, hasSessions} from '#domain/care/index.js';
+import {NO_CARE} from '#domain/care/index.js';
 import {mergeEdit} from '#domain/patients/edits.js';
 import {
   BLANK_PROFILE,
@@ -8,12 +8,11 @@ import {
   profileDateErrors,
 } from '#domain/patients/schemas.js';
 import {hasTrail} from '../../base/audit/trail.js';
-import {eraseAnswersNaming} from '../../base/requests/idempotency.js';
 import {newId} from '../../base/core/ids.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
-import {discardPhotosOf} from './attachments.js';
 import {recordStatus} from './events.js';
 import {setOnPaper} from './paper.js';
+import {reasonToKeep, removeRecord} from './removal.js';
 import {insertPatient, updatePatient} from './store.js';
 import {patientView} from './view.js';
 
@@ -93,24 +92,9 @@ const deletePatient = {
   role: 'therapist',
   owns: 'patients',
   async handle(ctx) {
-    const patient = ctx.record;
-    if (patient.appUserId) {
-      throw conflict(
-        'was-linked',
-        'A patient who has been linked cannot be deleted. Discharge them instead.',
-      );
-    }
-    if (hasSessions(patient.care)) {
-      throw conflict(
-        'has-sessions',
-        'A patient with sessions cannot be deleted. Discharge them instead.',
-      );
-    }
-    await ctx.announce('patient-deleting', {patient});
-    await discardPhotosOf(ctx, patient);
-    await eraseAnswersNaming(ctx, patient.id);
-    await ctx.db.deleteFrom('patients').where('id', '=', patient.id).execute();
-    ctx.changed(patient.therapistId, 'patient', patient.id);
+    const refusal = reasonToKeep(ctx.record);
+    if (refusal) throw refusal;
+    await removeRecord(ctx, ctx.record);
   },
 };
 

@@ -57,6 +57,24 @@ const resume = patientAction({
   },
 });
 
+export async function dischargePatient(
+  ctx,
+  before,
+  {reason = null, keepFollowUp = false},
+) {
+  const columns = {
+    dischargedAt: ctx.now,
+    dischargeReason: reason,
+    linkedAppUserId: null,
+  };
+  const patient = await changeCare(ctx, before, {kind: 'discharge'}, {columns});
+  await voidInvites(ctx, patient);
+  await recordStatus(ctx, patient, 'discharged', {reason});
+  await ctx.announce('patient-discharged', {patient, keepFollowUp});
+  // Listeners may write to the row, so the answer is read after them.
+  return rereadPatient(ctx, patient);
+}
+
 const discharge = patientAction({
   name: 'discharge',
   summary: 'End therapy',
@@ -64,23 +82,7 @@ const discharge = patientAction({
   async act(ctx, before) {
     if (before.dischargedAt)
       throw conflict('discharged', 'This patient is already discharged.');
-    const {reason = null, keepFollowUp = false} = ctx.body;
-    const columns = {
-      dischargedAt: ctx.now,
-      dischargeReason: reason,
-      linkedAppUserId: null,
-    };
-    const patient = await changeCare(
-      ctx,
-      before,
-      {kind: 'discharge'},
-      {columns},
-    );
-    await voidInvites(ctx, patient);
-    await recordStatus(ctx, patient, 'discharged', {reason});
-    await ctx.announce('patient-discharged', {patient, keepFollowUp});
-    // Listeners may write to the row, so the answer is read after them.
-    return rereadPatient(ctx, patient);
+    return dischargePatient(ctx, before, ctx.body);
   },
 });
 

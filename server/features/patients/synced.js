@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import keyBy from 'lodash/keyBy.js';
+import {loadAccess} from './access.js';
 import {ATTACHMENT_COLUMNS} from './attachments.js';
 import {syncedPatient} from './view.js';
 
@@ -9,14 +9,8 @@ async function patient(ctx, ids) {
     .selectAll()
     .where('id', 'in', ids)
     .execute();
-  const invites = await ctx
-    .own('invites')
-    .selectAll()
-    .where('patientId', 'in', ids)
-    .where('usedAt', 'is', null)
-    .execute();
-  const inviteOf = keyBy(invites, 'patientId');
-  return rows.map((row) => syncedPatient(row, inviteOf[row.id]));
+  const accessOf = await loadAccess(ctx, ids);
+  return rows.map((row) => syncedPatient(row, accessOf(row.id)));
 }
 
 async function patientPhotos(ctx, ids) {

@@ -56,11 +56,10 @@ export const patientView = (row, now) =>
   Object.assign(factsOf(row), standingOf(row, todayOf(row, now)));
 
 /** A patient as the phone keeps it: facts only, so that it never goes stale. */
-export const syncedPatient = (row, invite) =>
-  Object.assign(factsOf(row), {
+export const syncedPatient = (row, access) =>
+  Object.assign(factsOf(row), access, {
     care: row.care,
     outreach: row.outreach,
     reviewedContraindications: row.reviewedContraindications,
     holdReceivedAt: row.holdReceivedAt,
-    invite: invite ? {code: invite.code, expiresAt: invite.expiresAt} : null,
   });

@@ -46,9 +46,14 @@ const asExerciseVideo = (select) =>
     .selectFrom('accounts')
     .whereRef('accounts.id', '=', 'files.ownerId')
     .where('accounts.role', '=', 'therapist')
+    .where('accounts.deletedAt', 'is', null)
     .where('files.kind', '=', 'video');
 
-export const planFileUses = [asExerciseVideo, namedIn('planItems', 'photoUrl')];
+export const planFileUses = [
+  asExerciseVideo,
+  namedIn('planItems', 'photoUrl'),
+  namedIn('planItems', 'videoUrl'),
+];
 
 export async function isPrescribedFile({db, account}, {url}) {
   if (account.role !== 'patient') return false;

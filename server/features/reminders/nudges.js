@@ -5,6 +5,7 @@ import {
   nudgeTimeFrom,
 } from '#domain/reminders/nudges.js';
 import {nudgeSchema} from '#domain/reminders/schemas.js';
+import {requireContact} from '../accounts/contact.js';
 import {todayOf} from '../patients/store.js';
 import {sendNew} from './sending.js';
 import {markChanged, requireLink} from './store.js';
@@ -36,7 +37,10 @@ export const setNudge = {
   async handle(ctx) {
     const {id: patientId, therapistId, timeZone} = ctx.record;
     const {text} = ctx.body;
-    if (text) requireLink(ctx.record);
+    if (text) {
+      requireLink(ctx.record);
+      await requireContact(ctx, therapistId);
+    }
     const setting = {text, checkAt: text && nudgeTimeFrom(timeZone, ctx.now)};
     await ctx.db
       .insertInto('nudges')

@@ -2,6 +2,7 @@ import {nextOccurrence} from '#domain/reminders/repeats.js';
 import {reminderProblems, reminderSchema} from '#domain/reminders/schemas.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
 import {page, pageQuery} from '../../base/http/paging.js';
+import {requireContact} from '../accounts/contact.js';
 import {sendNew} from './sending.js';
 import {
   insertReminder,
@@ -28,6 +29,7 @@ async function checkRoom(ctx, patient) {
 async function create(ctx) {
   const {record: patient, body, now} = ctx;
   requireLink(patient);
+  await requireContact(ctx, patient.therapistId);
   refuseFields(reminderProblems(body, patient.timeZone, now));
   const {id, text, repeat} = body;
   const dueAt = repeat

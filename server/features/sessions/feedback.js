@@ -1,4 +1,5 @@
 import {conflict} from '../../base/core/errors.js';
+import {requireContact} from '../accounts/contact.js';
 import {searchTextOf, viewOfSession} from './views.js';
 
 export async function saveFeedback(ctx) {
@@ -6,6 +7,7 @@ export async function saveFeedback(ctx) {
   const {feedback, base} = body;
   const session = await viewOfSession(db, record);
   if (feedback === record.feedback) return session;
+  if (feedback) await requireContact(ctx, record.therapistId);
   if (base && base.feedback !== record.feedback) {
     throw conflict('conflict', 'The feedback was changed on another device.', {
       current: {feedback: record.feedback},

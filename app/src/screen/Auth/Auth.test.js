@@ -1,3 +1,4 @@
+import {confirmAddress} from '../../../../server/testing/people';
 import {
   currentScreen,
   field,
@@ -79,7 +80,7 @@ test('the code submits when full, and a wrong one is cleared', async () => {
 });
 
 test('a mailed code sets a new password and signs in', async () => {
-  const {email} = (await server.therapist()).login;
+  const {email} = (await confirmAddress(await server.therapist())).login;
   await renderApp();
   await fill('E-mail', email);
   await tap('Forgot your password?');
