@@ -2,10 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import {DOSE} from '#domain/plans/dose.js';
 import {layout, sizes} from '../../../assets/styles';
 import {NumberField} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 
 export default function DoseFields({control, fields}) {
   const {t} = useTranslation('exercises');
+  const isCramped = useIsCramped();
   return (
     <View style={[layout.wrap, styles.fields]}>
       {fields.map((field) => (
@@ -15,7 +17,7 @@ export default function DoseFields({control, fields}) {
           name={field}
           label={t(`dose.${field}`)}
           unit={DOSE.exercise[field].unit}
-          style={styles.field}
+          style={isCramped ? styles.whole : styles.field}
         />
       ))}
     </View>
@@ -24,5 +26,6 @@ export default function DoseFields({control, fields}) {
 
 const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start'},
+  whole: {width: '100%'},
   field: {flexGrow: 1, flexBasis: sizes.thumbnail},
 });
