@@ -9,7 +9,7 @@ function eventOf({enteredInErrorAt, amendedAt}) {
 /** A follow-up's one timeline entry. One entered late sits on its own day. */
 export function followUpEntry(followUp, timeZone) {
   const {id, date, createdAt, channel, outcome, findings} = followUp;
-  const {nextDate, painScore, measurement} = followUp;
+  const {nextDate, painScore, measurements} = followUp;
   const isLate = dateIn(timeZone, createdAt) !== date;
   return {
     id,
@@ -25,7 +25,20 @@ export function followUpEntry(followUp, timeZone) {
       findings: excerpt(findings),
       nextDate,
       painScore,
-      measurement,
+      measurements,
     },
   };
 }
+
+const textsOf = ({findings, measurements}, source) =>
+  [findings, ...measurements.map(({name}) => name)].map((text) => ({text, source}));
+
+/** All that a search reads of a follow-up, as `{text, source}`. */
+export const followUpTexts = (followUp) => [
+  ...textsOf(followUp),
+  {text: followUp.errorReason, source: 'reason'},
+  ...followUp.earlierVersions.flatMap((version) => [
+    ...textsOf(version, 'earlier'),
+    {text: version.replacedBecause, source: 'reason'},
+  ]),
+];

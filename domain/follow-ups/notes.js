@@ -4,11 +4,18 @@ import pick from 'lodash/pick.js';
 import {NOTE_FIELDS} from './schemas.js';
 
 export const KEPT_ON_THE_PHONE = 30;
+export const MOST_AMENDMENTS = 200;
 
-const noteOf = (record) =>
-  Object.fromEntries(
+// A note travels with its original and its last replaced versions. Carrying them
+// all would make each amendment cost as much as all before it.
+const LAST_VERSIONS_CARRIED = 2;
+
+const noteOf = (record) => ({
+  ...Object.fromEntries(
     NOTE_FIELDS.map((field) => [field, record[field] ?? null]),
-  );
+  ),
+  measurements: record.measurements ?? [],
+});
 
 export const savedFollowUp = (note, {id, patientId, sequence, now}) => ({
   id,
@@ -20,6 +27,7 @@ export const savedFollowUp = (note, {id, patientId, sequence, now}) => ({
   earlierVersions: [],
   enteredInErrorAt: null,
   errorReason: null,
+  replacedBooking: null,
 });
 
 /** The fields of `note` that are given and differ from the follow-up's. */
@@ -32,11 +40,21 @@ export const changesTo = (followUp, note) =>
     ),
   );
 
+export const amendmentCount = ({earlierVersions}) =>
+  earlierVersions.at(-1)?.number ?? 0;
+
+const carried = (versions) =>
+  versions.filter(
+    (_version, index) =>
+      index === 0 || index >= versions.length - LAST_VERSIONS_CARRIED,
+  );
+
 export function amended(followUp, {reason = null, ...note}, now) {
   const changes = changesTo(followUp, note);
   if (Object.keys(changes).length === 0) return followUp;
   const replaced = {
     ...noteOf(followUp),
+    number: amendmentCount(followUp) + 1,
     savedAt: followUp.amendedAt ?? followUp.createdAt,
     replacedBecause: reason,
   };
@@ -44,7 +62,7 @@ export function amended(followUp, {reason = null, ...note}, now) {
     ...followUp,
     ...changes,
     amendedAt: now,
-    earlierVersions: [...followUp.earlierVersions, replaced],
+    earlierVersions: carried([...followUp.earlierVersions, replaced]),
   };
 }
 
@@ -52,9 +70,3 @@ export const enteredInError = (followUp, {reason = null}, now) =>
   followUp.enteredInErrorAt
     ? followUp
     : {...followUp, enteredInErrorAt: now, errorReason: reason};
-
-export const stands = (followUp) => !followUp.enteredInErrorAt;
-
-/** By date, and the later saved first on a tie. */
-export const newestFirst = (a, b) =>
-  a.date === b.date ? b.sequence - a.sequence : a.date < b.date ? 1 : -1;

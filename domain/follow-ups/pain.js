@@ -1,5 +1,5 @@
 import {painByDate} from '../progress/days.js';
-import {stands} from './notes.js';
+import {stands} from './order.js';
 
 const DAYS_COMPARED = 14;
 

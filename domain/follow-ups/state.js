@@ -1,77 +1,80 @@
-// Where a patient's follow-up stands. The server stores it, and the phone runs
-// the same steps over its unsent edits, so both agree on the reminder.
+// Where a patient's follow-up stands. The server stores it, and the phone runs the same
+// steps for its preview and its unsent edits, so all three agree.
+// A `clock` is {now, timeZone}: when the therapist decided, and their zone.
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
+import {dateIn} from '../calendar.js';
 import {NO_FOLLOW_UPS} from './blank-state.js';
-import {stands} from './notes.js';
+import {
+  bookingFor,
+  bookingOf,
+  decisionOf,
+  decisionOfCorrection,
+  isOvertaken,
+} from './booking.js';
+import {savedFollowUp} from './notes.js';
+import {stands} from './order.js';
 
-export {NO_FOLLOW_UPS};
+const NO_CONTACT = pick(NO_FOLLOW_UPS, ['lastContact', 'unanswered', 'lastSaved']);
 
-const keyOf = (source) => (source ? `${source.id} ${source.nextDate}` : '');
-
-const isLatest = (followUp, other) => !other || followUp.date >= other.date;
-
-function withNextDate(state, before) {
-  const {source, booking} = state;
-  const nextDate =
-    booking?.source === keyOf(source)
-      ? booking.date
-      : (source?.nextDate ?? null);
+function withBooking(state, booking) {
+  if (!booking) return state;
   const isSameReminder =
-    nextDate === before.nextDate && keyOf(source) === keyOf(before.source);
+    booking.nextDate === state.nextDate && booking.time === state.time;
   return {
     ...state,
-    nextDate,
-    snoozedUntil: isSameReminder ? before.snoozedUntil : null,
+    ...booking,
+    snoozedUntil: isSameReminder ? state.snoozedUntil : null,
   };
 }
 
-function contactsAfter(state, followUp) {
-  const {id, date, channel, outcome} = followUp;
-  if (!isLatest(followUp, state.lastContact)) return {};
+function withContact(state, {id, date, channel, outcome, createdAt}) {
+  const saved = {...state, lastSaved: {id, channel, at: createdAt}};
+  if (date < state.lastContact?.date) return saved;
   return outcome === 'reached'
     ? {
+        ...saved,
         lastContact: {id, date, channel},
         unanswered: state.unanswered.filter((attempt) => attempt > date),
       }
-    : {unanswered: [...state.unanswered, date].sort()};
+    : {...saved, unanswered: [...state.unanswered, date].sort()};
 }
 
-export function afterFollowUp(state, followUp) {
-  const {id, date, channel, outcome, nextDate = null, createdAt} = followUp;
-  const setsReminder =
-    isLatest(followUp, state.source) && (outcome === 'reached' || nextDate);
-  return withNextDate(
-    {
-      ...state,
-      ...contactsAfter(state, followUp),
-      source: setsReminder ? {id, date, nextDate} : state.source,
-      lastSaved: {id, channel, at: createdAt},
-    },
-    state,
-  );
+/** The follow-up that `values` are saved as, and the state after it. */
+export function recorded(state, values, stamps, clock) {
+  const booking = bookingOf(state);
+  const decision = isOvertaken(values.date, state)
+    ? undefined
+    : decisionOf(booking, {...values, id: stamps.id}, clock);
+  const followUp = {
+    ...savedFollowUp(values, stamps),
+    replacedBooking: decision ? booking : null,
+  };
+  return {followUp, state: withContact(withBooking(state, decision), followUp)};
 }
 
-/** Moves the reminder, books one where there is none, or with null cancels. */
-export const afterBooking = (state, date) =>
-  withNextDate({...state, booking: {source: keyOf(state.source), date}}, state);
+/** Books, moves, or with a null `nextDate` cancels. */
+export const afterBooking = (state, {nextDate, ...details}, clock) => ({
+  ...withBooking(state, bookingFor(nextDate, details)),
+  bookedOn: dateIn(clock.timeZone, clock.now),
+});
+
+/** No correction of a note changes the booking after this, as at a discharge. */
+export const settled = (state) => ({...state, setBy: null, isFulfilled: false});
 
 export const afterSnooze = (state, until) =>
   state.nextDate ? {...state, snoozedUntil: until} : state;
 
-/** Works the state out again from `followUps`, once one has been corrected. */
-export function afterCorrection(state, followUps, {isDischarged}) {
-  const replayed = sortBy(followUps.filter(stands), 'sequence').reduce(
-    afterFollowUp,
-    NO_FOLLOW_UPS,
+/** `followUps` are the patient's notes as they were, and `after` is what `before` became. */
+export function afterCorrection(state, {before, after, followUps}, clock) {
+  const all = [...followUps.filter(({id}) => id !== after.id), after];
+  const decision = decisionOfCorrection(
+    bookingOf(state),
+    {before, after, followUps: all},
+    clock,
   );
-  const corrected = withNextDate(
-    {...state, ...replayed, booking: state.booking},
-    state,
-  );
-  // Tidying a discharged patient's notes must not bring an old reminder back.
-  const revives =
-    isDischarged &&
-    corrected.source?.id !== state.source?.id &&
-    !state.nextDate;
-  return revives ? afterBooking(corrected, null) : corrected;
+  return sortBy(all.filter(stands), 'sequence').reduce(withContact, {
+    ...withBooking(state, decision),
+    ...NO_CONTACT,
+  });
 }

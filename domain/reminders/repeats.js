@@ -1,4 +1,5 @@
 // A repeat is {days, time, until}, read on the wall of the patient's zone.
+import moment from 'moment-timezone';
 import {addDays, dateIn, datesFrom, instantAt, weekdayOf} from '../calendar.js';
 
 // Any weekday comes round within eight dates, even when today's time has passed.
@@ -32,4 +33,6 @@ export function latestOccurrence(repeat, timeZone, now) {
 
 /** The pending occurrence keeps its date, so travel neither skips nor doubles it. */
 export const dueAfterTravel = ({repeat, dueAt}, fromZone, toZone) =>
-  instantAt(toZone, dateIn(fromZone, dueAt), repeat.time);
+  repeat
+    ? instantAt(toZone, dateIn(fromZone, dueAt), repeat.time)
+    : moment.tz(dueAt, fromZone).tz(toZone, true).toISOString();

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {dateIn} from '../calendar.js';
-import {remindAt} from '../follow-ups/due.js';
+import {remindAt, ringsAt} from '../follow-ups/due.js';
 
 /** Android keeps 50 pending triggers and iOS 64. */
 export const MOST_TRIGGERS = 48;
@@ -33,6 +33,16 @@ export function reminderDays(states, account, now) {
       overdue: sumBy(dates, (each) => (each < date ? perDate[each] : 0)),
     }));
 }
+
+/** One entry for each time at which a booking is about to start. Bookings that clash share it. */
+export const bookingRings = (states, account, now) =>
+  uniqBy(
+    states
+      .filter(({time}) => time)
+      .map((state) => ({at: ringsAt(state, account), time: state.time}))
+      .filter(({at}) => at > now),
+    'at',
+  );
 
 /** The soonest of all the app's triggers: none past, none twice, within the cap. */
 export const triggerPlan = (triggers, now) =>

@@ -1,21 +1,33 @@
-import {book, dueListRoutes} from './due-list.js';
+import {bookingRoutes, settleAtDischarge} from './bookings.js';
+import {listDue} from './due-list.js';
+import {goalRoutes} from './goals.js';
 import {noteRoutes} from './notes.js';
 import {
   followReminderSettings,
   listOwnReminders,
   remindTherapists,
 } from './own-reminders.js';
+import {settingsRoutes, syncedSettings} from './settings.js';
 import {syncedStates} from './states.js';
-import {syncedFollowUps} from './store.js';
+import {syncedFollowUps} from './synced.js';
 
 export default {
-  routes: [...noteRoutes, ...dueListRoutes, listOwnReminders],
-  synced: {followUpState: syncedStates, patientFollowUps: syncedFollowUps},
+  routes: [
+    ...noteRoutes,
+    listDue,
+    ...bookingRoutes,
+    listOwnReminders,
+    ...goalRoutes,
+    ...settingsRoutes,
+  ],
+  synced: {
+    followUpState: syncedStates,
+    followUpSettings: syncedSettings,
+    patientFollowUps: syncedFollowUps,
+  },
   jobs: [remindTherapists],
   listeners: {
     'account-changed': followReminderSettings,
-    async 'patient-discharged'(ctx, {patient, keepFollowUp}) {
-      if (patient.nextFollowUp && !keepFollowUp) await book(ctx, patient, null);
-    },
+    'patient-discharged': settleAtDischarge,
   },
 };

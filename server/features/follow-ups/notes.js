@@ -1,29 +1,35 @@
 // Recording, reading and correcting follow-ups.
+import {sql} from 'kysely';
 import {dateIn} from '#domain/calendar.js';
 import {
   amended,
+  amendmentCount,
   enteredInError,
-  savedFollowUp,
+  MOST_AMENDMENTS,
 } from '#domain/follow-ups/notes.js';
+import {withMeasures} from '#domain/follow-ups/outlook.js';
 import {
   amendmentSchema,
   enteredInErrorSchema,
   followUpSchema,
+  NOTE_FIELDS,
   noteProblems,
+  NOTHING_AMENDED,
 } from '#domain/follow-ups/schemas.js';
-import {afterCorrection, afterFollowUp} from '#domain/follow-ups/state.js';
-import {newId} from '../../base/core/ids.js';
+import {afterCorrection, recorded} from '#domain/follow-ups/state.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
+import {newId} from '../../base/core/ids.js';
 import {page, pageQuery} from '../../base/http/paging.js';
-import {changeState} from './states.js';
+import {changeState, clockOf, patientOf} from './states.js';
 import {
+  factsOf,
   followUpsOf,
   IN_DATE_ORDER,
   insertFollowUp,
   nextSequence,
-  replayFacts,
   updateFollowUp,
   viewOf,
+  withEveryVersion,
 } from './store.js';
 
 function checkNote(ctx, note, acceptedDate) {
@@ -36,15 +42,26 @@ function checkNote(ctx, note, acceptedDate) {
 async function record(ctx) {
   const {record: patient, body, now} = ctx;
   checkNote(ctx, body);
-  const followUp = savedFollowUp(body, {
+  const stamps = {
     id: body.id ?? newId(),
     patientId: patient.id,
     sequence: await nextSequence(ctx, patient.id),
     now,
+  };
+  let saved;
+  await changeState(ctx, patient, async (before) => {
+    const {followUp, state} = recorded(before, body, stamps, clockOf(ctx));
+    saved = followUp;
+    await insertFollowUp(ctx, followUp);
+    return followUp.measurements.length > 0
+      ? withMeasures(state, await factsOf(ctx, patient.id))
+      : state;
   });
-  await insertFollowUp(ctx, followUp);
-  await changeState(ctx, patient, (state) => afterFollowUp(state, followUp));
-  return followUp;
+  await ctx.announce('patient-contacted', {
+    patientId: patient.id,
+    kind: 'follow-up',
+  });
+  return saved;
 }
 
 const NEWEST_FIRST = {
@@ -65,29 +82,25 @@ async function list(ctx) {
 const listMeasurements = (ctx) =>
   page(
     followUpsOf(ctx, ctx.record.id)
-      .select(['id', ...IN_DATE_ORDER, 'measurement', 'enteredInErrorAt'])
-      .where('measurement', 'is not', null),
+      .select(['id', ...IN_DATE_ORDER, 'measurements', 'enteredInErrorAt'])
+      .where(sql`cast("measurements" as text)`, '!=', '[]'),
     ctx.query,
     NEWEST_FIRST,
   );
 
 async function correct(ctx, change) {
   const before = viewOf(ctx.record);
-  const followUp = change(before);
-  if (followUp === before) return before;
-  await updateFollowUp(ctx, followUp);
-  const patient = await ctx
-    .own('patients')
-    .selectAll()
-    .where('id', '=', followUp.patientId)
-    .executeTakeFirstOrThrow();
-  const followUps = await replayFacts(ctx, patient.id);
-  await changeState(ctx, patient, (state) =>
-    afterCorrection(state, followUps, {
-      isDischarged: Boolean(patient.dischargedAt),
-    }),
+  const after = change(before);
+  if (after === before) return before;
+  await updateFollowUp(ctx, before, after);
+  const followUps = await factsOf(ctx, after.patientId);
+  await changeState(ctx, await patientOf(ctx, after.patientId), (state) =>
+    withMeasures(
+      afterCorrection(state, {before, after, followUps}, clockOf(ctx)),
+      followUps,
+    ),
   );
-  return followUp;
+  return after;
 }
 
 const amend = (ctx) =>
@@ -98,7 +111,16 @@ const amend = (ctx) =>
         'This follow-up is marked as entered in error, so it cannot be amended.',
       );
     }
+    if (amendmentCount(before) >= MOST_AMENDMENTS) {
+      throw conflict(
+        'too-many-amendments',
+        `A follow-up can be amended ${MOST_AMENDMENTS} times. Write a new one.`,
+      );
+    }
     const followUp = amended(before, ctx.body, ctx.now);
+    if (NOTE_FIELDS.every((field) => ctx.body[field] === undefined)) {
+      refuseFields({reason: NOTHING_AMENDED});
+    }
     checkNote(ctx, followUp, before.date);
     return followUp;
   });
@@ -134,10 +156,10 @@ export const noteRoutes = [
   {
     method: 'GET',
     path: '/follow-ups/:id',
-    summary: 'Read a follow-up with its earlier versions',
+    summary: 'Read a follow-up with all its earlier versions',
     role: 'therapist',
     owns: 'followUps',
-    handle: (ctx) => viewOf(ctx.record),
+    handle: (ctx) => withEveryVersion(ctx.db, viewOf(ctx.record)),
   },
   {
     method: 'POST',

@@ -1,6 +1,6 @@
 // The therapist's reminders: one for each patient with a follow-up booked.
 import groupBy from 'lodash/groupBy.js';
-import {remindAt} from '#domain/follow-ups/due.js';
+import {remindAt, ringsAt} from '#domain/follow-ups/due.js';
 import {page, pageQuery} from '../../base/http/paging.js';
 
 const reminderOf = ({patientId, state, dueAt, sentAt}) => ({
@@ -9,6 +9,7 @@ const reminderOf = ({patientId, state, dueAt, sentAt}) => ({
   target: 'therapist',
   text: 'A follow-up is due.',
   nextDate: state.nextDate,
+  time: state.time,
   snoozedUntil: state.snoozedUntil,
   dueAt,
   sentAt,
@@ -26,7 +27,7 @@ export const listOwnReminders = {
       ctx.query,
       {by: ['dueAt', 'patientId']},
     );
-    return {items: items.map(reminderOf), next};
+    return {items: items.map((row) => ({...reminderOf(row), ringsAt: ringsAt(row.state, ctx.account)})), next};
   },
 };
 

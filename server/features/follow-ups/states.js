@@ -1,6 +1,8 @@
 // Each patient's follow-up state, and with it the therapist's one reminder.
-import {remindAt} from '#domain/follow-ups/due.js';
-import {NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
+import isEqual from 'lodash/isEqual.js';
+import {NO_FOLLOW_UPS} from '#domain/follow-ups/blank-state.js';
+import {detailsOf} from '#domain/follow-ups/booking.js';
+import {agendaPosition, remindAt} from '#domain/follow-ups/due.js';
 import {updatePatient} from '../patients/store.js';
 
 const reminderSettingsOf = (ctx, therapistId) =>
@@ -12,6 +14,22 @@ const reminderSettingsOf = (ctx, therapistId) =>
 
 const isSameReminder = (a, b) =>
   a.nextDate === b.nextDate && a.snoozedUntil === b.snoozedUntil;
+
+export const isSameBooking = (a, b) =>
+  a.nextDate === b.nextDate && isEqual(detailsOf(a), detailsOf(b));
+
+/** When the therapist decided, which for an edit made offline is before it arrived. */
+export const clockOf = ({body, now, account}) => ({
+  now: body?.decidedAt < now ? body.decidedAt : now,
+  timeZone: account.timeZone,
+});
+
+export const patientOf = (ctx, patientId) =>
+  ctx
+    .own('patients')
+    .selectAll()
+    .where('id', '=', patientId)
+    .executeTakeFirstOrThrow();
 
 /** Stores `change(state)`, and answers with the synced record. */
 export async function changeState(ctx, patient, change) {
@@ -25,6 +43,7 @@ export async function changeState(ctx, patient, change) {
   const state = await change(before);
   const columns = {
     state: JSON.stringify(state),
+    position: agendaPosition(state),
     dueAt: remindAt(state, await reminderSettingsOf(ctx, therapistId)),
     sentAt: row && isSameReminder(before, state) ? row.sentAt : null,
   };
@@ -35,6 +54,12 @@ export async function changeState(ctx, patient, change) {
     .execute();
   if (state.nextDate !== patient.nextFollowUp) {
     await updatePatient(ctx, patient, {nextFollowUp: state.nextDate});
+  }
+  if (
+    (before.remindPatient || state.remindPatient) &&
+    !isSameBooking(before, state)
+  ) {
+    await ctx.announce('booking-changed', {patient});
   }
   ctx.changed(therapistId, 'followUpState', patientId);
   return {id: patientId, ...state};

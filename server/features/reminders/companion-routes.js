@@ -10,8 +10,8 @@ export const companionRoutes = [
     role: 'patient',
     query: pageQuery,
     async handle(ctx) {
-      const sent = ctx.db
-        .selectFrom('reminders')
+      const sent = ctx
+        .own('reminders')
         .selectAll()
         .where('appUserId', '=', ctx.account.id)
         .where('sentAt', 'is not', null);

@@ -1,3 +1,4 @@
+import {followBooking, followTherapistZone} from './bookings.js';
 import {companionRoutes} from './companion-routes.js';
 import {
   checkNudgeSoon,
@@ -5,7 +6,7 @@ import {
   setNudge,
   switchOffNudge,
 } from './nudges.js';
-import {moveRepeats, sendDueReminders} from './sending.js';
+import {moveScheduled, sendDueReminders} from './sending.js';
 import {setStockTexts, syncedStockTexts} from './stock-texts.js';
 import {
   markChanged,
@@ -26,9 +27,7 @@ async function stopAtDischarge(ctx, {patient}) {
   markChanged(ctx, {therapistId: patient.therapistId, patientId: patient.id});
 }
 
-async function followPatientZone(ctx, {account, before}) {
-  if (account.role !== 'patient' || account.timeZone === before.timeZone)
-    return;
+async function followPatientZone(ctx, account, before) {
   const record = await ctx.db
     .selectFrom('patients')
     .select(['id', 'therapistId'])
@@ -36,20 +35,27 @@ async function followPatientZone(ctx, {account, before}) {
     .executeTakeFirst();
   if (!record) return;
   const patient = {...record, timeZone: account.timeZone};
-  await moveRepeats(ctx, patient, before.timeZone);
+  await moveScheduled(ctx, patient, before.timeZone);
+  await followBooking(ctx, {patient});
   await checkNudgeSoon(ctx, {patient});
+}
+
+async function followZone(ctx, {account, before}) {
+  if (account.timeZone === before.timeZone) return;
+  if (account.role === 'patient') await followPatientZone(ctx, account, before);
+  if (account.role === 'therapist') await followTherapistZone(ctx, account);
 }
 
 /** What is still to be sent goes to the account that has replaced a lost one. */
 async function followNewAccount(ctx, {patient, before}) {
-  if (!before.linkedAppUserId) return;
   await ctx.db
     .updateTable('reminders')
     .set({appUserId: patient.linkedAppUserId})
     .where('patientId', '=', patient.id)
     .where('status', '=', 'scheduled')
     .execute();
-  await moveRepeats(ctx, patient, before.timeZone);
+  await moveScheduled(ctx, patient, before.timeZone);
+  await followBooking(ctx, {patient});
 }
 
 export default {
@@ -57,7 +63,8 @@ export default {
   synced: {patientReminders: syncedReminders, stockTexts: syncedStockTexts},
   jobs: [sendDueReminders, sendNudges],
   listeners: {
-    'account-changed': followPatientZone,
+    'account-changed': followZone,
+    'booking-changed': followBooking,
     'patient-discharged': stopAtDischarge,
     'patient-linked': followNewAccount,
     'patient-resumed': checkNudgeSoon,

@@ -23,6 +23,12 @@ export async function send(ctx, scheduled) {
     listedAt: ctx.now,
   });
   await recordDelivery(ctx, reminder);
+  if (reminder.origin === 'therapist') {
+    await ctx.announce('patient-contacted', {
+      patientId: reminder.patientId,
+      kind: 'reminder',
+    });
+  }
   ctx.emit(reminder.appUserId, 'reminder', companionViewOf(reminder));
   return reminder;
 }
@@ -80,14 +86,14 @@ export const sendDueReminders = {
   },
 };
 
-/** Repeats keep their time on the patient's wall when the patient travels. */
-export async function moveRepeats(ctx, patient, fromZone) {
-  const repeats = await scheduledReminders(ctx.db)
+/** Reminders keep their time on the patient's wall when the patient travels. */
+export async function moveScheduled(ctx, patient, fromZone) {
+  const scheduled = await scheduledReminders(ctx.db)
     .selectAll()
     .where('patientId', '=', patient.id)
-    .where('repeat', 'is not', null)
+    .where('origin', '!=', 'booking')
     .execute();
-  for (const reminder of repeats) {
+  for (const reminder of scheduled) {
     await updateReminder(ctx, reminder, {
       dueAt: dueAfterTravel(reminder, fromZone, patient.timeZone),
     });

@@ -1,0 +1,22 @@
+import {addDays, weekdayOf} from '../calendar.js';
+
+export const USUAL_WORK_DAYS = [1, 2, 3, 4, 5];
+
+export const NEXT_GAPS = [3, 7, 14, 28, 42];
+export const RETRY_GAPS = [1, 2, 3, 7];
+
+function workDayFrom(date, workDays, step) {
+  let day = date;
+  while (!workDays.includes(weekdayOf(day))) day = addDays(day, step);
+  return day;
+}
+
+/**
+ * The date of a quick choice, or null where there is none. A choice is a number of days
+ * after `from`, or 'phase'. A phase is reviewed before it ends, so that one looks back.
+ */
+export function quickDate(choice, {from, workDays, phaseEnd}) {
+  if (choice !== 'phase') return workDayFrom(addDays(from, choice), workDays, 1);
+  const day = phaseEnd && workDayFrom(phaseEnd, workDays, -1);
+  return day > from ? day : null;
+}
