@@ -1,7 +1,5 @@
 import {addDays, weekdayOf} from '../calendar.js';
 
-export const USUAL_WORK_DAYS = [1, 2, 3, 4, 5];
-
 export const NEXT_GAPS = [3, 7, 14, 28, 42];
 export const RETRY_GAPS = [1, 2, 3, 7];
 

@@ -1,8 +1,10 @@
-import {USUAL_WORK_DAYS} from './quick-dates.js';
-
 /** A therapist's own working days, stock phrases and measures, before they change any. */
 export const USUAL_SETTINGS = {
-  workDays: USUAL_WORK_DAYS,
-  phrases: [],
+  workDays: [1, 2, 3, 4, 5],
+  phrases: [
+    'Subjective:\nObjective:\nAssessment:\nPlan:',
+    'Doing the exercises as prescribed.',
+    'Continue with the current plan.',
+  ],
   measures: [],
 };

@@ -1,10 +1,10 @@
-import {reminderDays} from '#domain/reminders/triggers.js';
+import {bookingRings, reminderDays} from '#domain/reminders/triggers.js';
 import {translatorFor} from '../translator';
 
 /** Counts only: a lock screen must not name a patient. */
 export function followUpTriggers(states, account, now) {
   const t = translatorFor('reminders');
-  return reminderDays(states, account, now).map(({date, at, due, overdue}) => ({
+  const days = reminderDays(states, account, now).map(({date, at, due, overdue}) => ({
     id: `follow-ups-${date}`,
     at,
     title: t('notification.title'),
@@ -16,4 +16,12 @@ export function followUpTriggers(states, account, now) {
       .join(' '),
     route: {name: 'DueFollowUps'},
   }));
+  const rings = bookingRings(states, account, now).map(({at, time}) => ({
+    id: `booking-${at}`,
+    at,
+    title: t('notification.title'),
+    body: t('notification.soon', {time}),
+    route: {name: 'DueFollowUps'},
+  }));
+  return [...days, ...rings];
 }

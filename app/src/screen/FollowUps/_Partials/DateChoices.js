@@ -1,42 +1,70 @@
 import {StyleSheet, View} from 'react-native';
-import {addDays} from '#domain/calendar.js';
-import {space} from '../../../assets/styles';
-import {Cell} from '../../../components';
+import {quickDate} from '#domain/follow-ups/quick-dates.js';
+import {colors, layout, radius, space} from '../../../assets/styles';
+import {Tappable, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
+import {formatShortDate} from '../../../utils/format';
 
 const WEEK = 7;
 
-export const NEXT_GAPS = [3, 7, 14, 28];
-export const RETRY_GAPS = [1, 2, 3, 7];
+export function DateChoice({title, label = title, date, selected, onPress}) {
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={selected}
+      label={label}
+      accessibilityHint={formatShortDate(date)}
+      onPress={onPress}
+      style={[layout.centered, styles.choice, selected && styles.selected]}
+    >
+      <Text variant="label" tone={selected ? 'inverse' : 'default'}>
+        {title}
+      </Text>
+      <Text variant="tiny" tone={selected ? 'inverse' : 'muted'}>
+        {formatShortDate(date)}
+      </Text>
+    </Tappable>
+  );
+}
 
-/** One tap for a date some days after `from`. Tapping it again clears it. */
+function wordsOf(choice, t) {
+  if (choice === 'phase') {
+    return {title: t('gap.phaseShort'), label: t('gap.phase')};
+  }
+  const [unit, count] =
+    choice % WEEK ? ['days', choice] : ['weeks', choice / WEEK];
+  return {
+    title: t(`gap.${unit}Short`, {count}),
+    label: t(`gap.${unit}`, {count}),
+  };
+}
+
+/** One tap for each of `choices`, counted from `from`. `children` come first. */
 export default function DateChoices({
   label,
   from,
-  gaps,
-  value,
-  onChange,
-  style,
+  choices,
+  quickDates,
+  isChosen,
+  onChoose,
+  children,
 }) {
   const {t} = useTranslation('followUps');
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.choices, style]}>
-      {gaps.map((days) => {
-        const date = addDays(from, days);
-        const title =
-          days % WEEK
-            ? t('gap.days', {count: days})
-            : t('gap.weeks', {count: days / WEEK});
+    <View role="radiogroup" aria-label={label} style={styles.choices}>
+      {children}
+      {choices.map((choice) => {
+        const date = quickDate(choice, {from, ...quickDates});
         return (
-          <Cell
-            key={days}
-            role="radio"
-            label={title}
-            title={title}
-            selected={value === date}
-            onPress={() => onChange(value === date ? null : date)}
-            style={styles.choice}
-          />
+          date && (
+            <DateChoice
+              key={choice}
+              {...wordsOf(choice, t)}
+              date={date}
+              selected={isChosen(choice, date)}
+              onPress={() => onChoose(choice, date)}
+            />
+          )
         );
       })}
     </View>
@@ -45,5 +73,11 @@ export default function DateChoices({
 
 const styles = StyleSheet.create({
   choices: {flexDirection: 'row', flexWrap: 'wrap', gap: space.hair},
-  choice: {flexGrow: 1, paddingHorizontal: space.hair},
+  choice: {
+    flexGrow: 1,
+    paddingHorizontal: space.hair,
+    borderRadius: radius.input,
+    backgroundColor: colors.band,
+  },
+  selected: {backgroundColor: colors.selected},
 });

@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import truncate from 'lodash/truncate';
+import {memo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {newestFirst, stands} from '#domain/follow-ups/order.js';
+import {layout, space} from '../../../assets/styles';
+import {Chip, Text, TextField} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
+import {useSettings} from '../_Partials/useSettings';
+import NoAnswerToggle from './NoAnswerToggle';
+
+const CHIP_LETTERS = 28;
+
+const titleOf = (phrase) => truncate(phrase.replace(/\s+/g, ' '), {length: CHIP_LETTERS, omission: '…'});
+
+/** A sentence joins the line. An outline starts its own. */
+function joined(typed, phrase) {
+  if (!typed || /\s$/.test(typed)) return typed + phrase;
+  return `${typed}${phrase.includes('\n') ? '\n' : ' '}${phrase}`;
+}
+
+function Phrases({form, lastFindings}) {
+  const {t} = useTranslation('followUps');
+  const navigation = useNavigation();
+  const {phrases} = useSettings();
+
+  function insert(phrase) {
+    form.setValue('findings', joined(form.getValues('findings'), phrase), {shouldDirty: true});
+    form.clearErrors('findings');
+    form.setFocus('findings');
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={[layout.gutters, layout.tight]}
+    >
+      {lastFindings && <Chip icon="content-copy" title={t('form.copyLast')} onPress={() => insert(lastFindings)} />}
+      {phrases.map((phrase) => (
+        <Chip key={phrase} title={titleOf(phrase)} onPress={() => insert(phrase)} />
+      ))}
+      <Chip icon="pencil-outline" title={t('form.editPhrases')} onPress={() => navigation.navigate('FollowUpSettings')} />
+    </ScrollView>
+  );
+}
+
+function Findings({form, patientId, followUps, today, isNew}) {
+  const {t} = useTranslation('followUps');
+  const [last] = followUps
+    .filter((each) => stands(each) && each.outcome === 'reached' && each.findings)
+    .sort(newestFirst);
+  return (
+    <View>
+      <View style={[layout.spread, styles.heading]}>
+        <Text variant="label" style={layout.shrink}>{t('fields.findings')}</Text>
+        <NoAnswerToggle {...{form, patientId, today}} offersRetry={isNew} />
+      </View>
+      <TextField
+        multiline
+        short
+        autoFocus={isNew}
+        control={form.control}
+        name="findings"
+        aria-label={t('fields.findings')}
+      />
+      <Phrases form={form} lastFindings={isNew && last?.findings} />
+    </View>
+  );
+}
+
+export default memo(Findings);
+
+const styles = StyleSheet.create({
+  heading: {flexWrap: 'wrap', rowGap: 0},
+  strip: {marginHorizontal: -space.md},
+});

@@ -1,0 +1,36 @@
+import isEqual from 'lodash/isEqual';
+import {useController} from 'react-hook-form';
+import {Chip} from '../../../components';
+import {useRecord} from '../../../hook/data';
+import {useTranslation} from '../../../hook/useTranslation';
+
+const NEXT_WORKING_DAY = {choice: 1};
+
+export default function NoAnswerToggle({form, patientId, today, offersRetry}) {
+  const {t} = useTranslation('followUps');
+  const {field} = useController({control: form.control, name: 'outcome'});
+  const isBookedAhead = useRecord('followUpState', patientId)?.nextDate > today;
+  const isOn = field.value === 'no-answer';
+
+  function toggle() {
+    field.onChange(isOn ? 'reached' : 'no-answer');
+    form.clearErrors('findings');
+    // A retry must not take the place of a booking that is still to come.
+    if (!offersRetry || isBookedAhead) return;
+    // It is taken back if the tap was a slip.
+    const {next} = form.getValues();
+    if (!isOn && !next) form.setValue('next', NEXT_WORKING_DAY);
+    if (isOn && isEqual(next, NEXT_WORKING_DAY)) form.setValue('next', null);
+  }
+
+  return (
+    <Chip
+      role="checkbox"
+      aria-checked={isOn}
+      selected={isOn}
+      icon="phone-missed-outline"
+      title={t('outcomes.no-answer')}
+      onPress={toggle}
+    />
+  );
+}
