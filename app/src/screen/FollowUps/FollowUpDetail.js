@@ -17,7 +17,7 @@ import withCase from '../PatientProfile/withCase';
 import InErrorDialog from './_Partials/InErrorDialog';
 import NoteFacts from './_Partials/NoteFacts';
 import UnsentMark from './_Partials/UnsentMark';
-import useFollowUps from './_Partials/useFollowUps';
+import useFollowUps from './useFollowUps';
 
 function EarlierVersions({versions}) {
   const {t} = useTranslation('followUps');

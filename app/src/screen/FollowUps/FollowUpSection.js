@@ -10,7 +10,7 @@ import DueCard from './_Partials/DueCard';
 import MeasurementChart from './_Partials/MeasurementChart';
 import UnsentMark from './_Partials/UnsentMark';
 import useDueActions from './_Partials/useDueActions';
-import useFollowUps from './_Partials/useFollowUps';
+import useFollowUps from './useFollowUps';
 import {CHANNEL_ICONS, nearDate} from './_Partials/words';
 
 const NOTES_SHOWN = 2;

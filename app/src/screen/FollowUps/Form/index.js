@@ -3,7 +3,7 @@ import {Screen} from '../../../components';
 import {useRecord} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import withCase from '../../PatientProfile/withCase';
-import useFollowUps from '../_Partials/useFollowUps';
+import useFollowUps from '../useFollowUps';
 import CorrectNote from './CorrectNote';
 import NewNote from './NewNote';
 import useRound, {RoundContext} from './useRound';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {inReadingOrder} from '#domain/goals/goals.js';
 import {outcomesOf} from '#domain/measures/series.js';
-import {useFollowUpRecord} from '../_Partials/useFollowUps';
+import {useFollowUpRecord} from '../useFollowUps';
 
 /** A patient's measures and goals, over the whole course or a `period`. */
 export default function useOutcomes(patientId, period) {

@@ -1,8 +1,8 @@
 import uniqBy from 'lodash/uniqBy';
 import {useMemo} from 'react';
 import {amendmentCount} from '#domain/follow-ups/notes.js';
-import {useRecord} from '../../../hook/data';
-import {useFollowUpQuery} from '../../../services/followUps';
+import {useRecord} from '../../hook/data';
+import {useFollowUpQuery} from '../../services/followUps';
 
 const NONE = [];
 
