@@ -9,6 +9,8 @@ import {versionOf} from '../sessions/alerts.js';
 
 export const HISTORY_KINDS = [
   'follow-up',
+  'goal',
+  'letter',
   'session',
   'alert',
   'plan',
@@ -99,13 +101,19 @@ const SEARCHED_FIELDS = [
   'title',
   'itemName',
   'contraindications',
+  'recipient',
+  'purpose',
+  'site',
 ];
 
-/** The phone's own filter. It sees excerpts, where the server sees whole texts. */
+/** What a search reads of an entry: its whole `texts` where the phone has them, or else its excerpts. */
+export const entryTexts = ({texts, data}) =>
+  texts ?? SEARCHED_FIELDS.map((field) => ({text: data[field], source: field === 'feedback' ? field : undefined}));
+
+/** The phone's own filter. */
 export function entryFilter({kind, q}) {
   const words = searchWords(q ?? '');
-  const textOf = ({data}) =>
-    fold(SEARCHED_FIELDS.map((field) => data[field]).join(' '));
+  const textOf = (entry) => fold(entryTexts(entry).map((each) => each.text).join(' '));
   return (entry) =>
     (!kind || entry.kind === kind) &&
     (words.length === 0 || hasEveryWord(textOf(entry), words));

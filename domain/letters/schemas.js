@@ -14,5 +14,5 @@ export const letterSchema = periodSchema().safeExtend({
 });
 
 export const summaryQuerySchema = periodSchema().safeExtend({
-  notes: z.stringbool('Use true or false.').default(true),
+  withNotes: z.stringbool('Use true or false.').default(true),
 });

@@ -17,6 +17,7 @@ import {
 } from '#domain/follow-ups/state.js';
 import {changedGoal, newGoal} from '#domain/goals/goals.js';
 import {selectRecord, selectRecords} from '../store/records/selectors';
+import {nowInstant} from '../utils/clock';
 import {newId} from '../utils/newId';
 import {useQueueEdit} from './data';
 import {useTranslation} from './useTranslation';
@@ -24,7 +25,6 @@ import {useTranslation} from './useTranslation';
 const STAMPS = ['id', 'amendedAt', 'earlierVersions'];
 
 const facts = (record) => omit(record, 'unsent');
-const now = () => new Date().toISOString();
 const withItem = (item, items) => uniqBy([item, ...items], 'id');
 
 export const amendmentsPath = ({id}) => `/follow-ups/${id}/amendments`;
@@ -96,7 +96,7 @@ function followUpEdits(store, queueEdit, t) {
       const {followUp, state} = recorded(
         stateOf(patient),
         values,
-        {id, patientId: patient.id, sequence, now: now()},
+        {id, patientId: patient.id, sequence, now: nowInstant()},
         decided,
       );
       await queue(patient, 'record', {
@@ -116,7 +116,7 @@ function followUpEdits(store, queueEdit, t) {
     amend(patient, followUp, values, refused) {
       const note = refused
         ? {...followUp, ...changesTo(followUp, values)}
-        : amended(followUp, values, now());
+        : amended(followUp, values, nowInstant());
       // Only what it changes, or another phone's amendment would be hidden behind it.
       const isHeld = listOf(patient, 'items').some(({id}) => id === note.id);
       const changes = pick(note, [...STAMPS, ...Object.keys(values)]);
@@ -134,7 +134,7 @@ function followUpEdits(store, queueEdit, t) {
     },
 
     markInError(patient, followUp, body) {
-      const note = enteredInError(followUp, body, now());
+      const note = enteredInError(followUp, body, nowInstant());
       return queue(patient, 'markInError', {
         state: corrected(patient, followUp, note),
         inList: {put: facts(note)},
@@ -165,7 +165,7 @@ function followUpEdits(store, queueEdit, t) {
       }),
 
     setGoal(patient, values) {
-      const stamps = {id: newId(), patientId: patient.id, now: now()};
+      const stamps = {id: newId(), patientId: patient.id, now: nowInstant()};
       const goal = newGoal(values, stamps);
       return queueGoal(patient, goal, {
         inList: {list: 'goals', put: goal},
@@ -177,7 +177,7 @@ function followUpEdits(store, queueEdit, t) {
     /** `start` is the goal as the therapist saw it before changing it. */
     changeGoal(patient, goal, changes, start = goal) {
       const fields = Object.keys(changes);
-      const changed = changedGoal(goal, changes, now());
+      const changed = changedGoal(goal, changes, nowInstant());
       return queueGoal(patient, changed, {
         inList: {list: 'goals', update: pick(changed, ['id', 'closedAt', ...fields])},
         method: 'PATCH',

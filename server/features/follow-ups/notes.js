@@ -29,8 +29,8 @@ import {
   nextSequence,
   updateFollowUp,
   viewOf,
-  withEveryVersion,
 } from './store.js';
+import {withEveryVersion} from './versions.js';
 
 function checkNote(ctx, note, acceptedDate) {
   const today = dateIn(ctx.account.timeZone, ctx.now);

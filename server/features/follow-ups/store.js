@@ -1,9 +1,7 @@
-import differenceBy from 'lodash/differenceBy.js';
-import sortBy from 'lodash/sortBy.js';
 import {followUpEntry, followUpTexts} from '#domain/follow-ups/history.js';
-import {amendmentCount} from '#domain/follow-ups/notes.js';
-import {searchWords} from '#domain/search.js';
+import {fold} from '#domain/search.js';
 import {recordHistory} from '../history/record.js';
+import {setVersionAside} from './versions.js';
 
 export const IN_DATE_ORDER = ['date', 'sequence'];
 
@@ -37,30 +35,17 @@ export async function nextSequence(ctx, patientId) {
   return (last?.sequence ?? 0) + 1;
 }
 
-/** The follow-up with the versions that its row does not carry. */
-export async function withEveryVersion(db, followUp) {
-  const {id, earlierVersions} = followUp;
-  if (amendmentCount(followUp) === earlierVersions.length) return followUp;
-  const between = await db
-    .selectFrom('followUpVersions')
-    .select('version')
-    .where('followUpId', '=', id)
-    .execute();
-  const versions = [...earlierVersions, ...between.map(({version}) => version)];
-  return {...followUp, earlierVersions: sortBy(versions, 'number')};
-}
-
 /** Each word once, and those of `before` too, so that every version stays findable. */
 async function publish(ctx, followUp, before = '') {
   const {id: therapistId, timeZone} = ctx.account;
   const {patientId} = followUp;
   const texts = followUpTexts(followUp).map(({text}) => text);
-  const words = [before, ...texts].join(' ').split(/\s+/);
+  const words = new Set(fold([before, ...texts].join(' ')).split(' '));
   await recordHistory(ctx, {
     ...followUpEntry(followUp, timeZone),
     therapistId,
     patientId,
-    searchText: [...new Set(searchWords([...new Set(words)].join(' ')))].join(' '),
+    searchText: [...words].join(' '),
   });
   ctx.changed(therapistId, 'patientFollowUps', patientId);
 }
@@ -74,24 +59,8 @@ export async function insertFollowUp(ctx, followUp) {
 }
 
 export async function updateFollowUp(ctx, before, followUp) {
-  const {id, patientId} = followUp;
-  const [setAside] = differenceBy(
-    before.earlierVersions,
-    followUp.earlierVersions,
-    'number',
-  );
-  if (setAside) {
-    await ctx.db
-      .insertInto('followUpVersions')
-      .values({
-        followUpId: id,
-        number: setAside.number,
-        therapistId: ctx.account.id,
-        patientId,
-        version: JSON.stringify(setAside),
-      })
-      .execute();
-  }
+  const {id} = followUp;
+  await setVersionAside(ctx, before, followUp);
   await ctx.db
     .updateTable('followUps')
     .set(columnsOf(followUp))

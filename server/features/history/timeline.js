@@ -10,6 +10,7 @@ import {
 import {matchesSearch} from '../../base/db/portable.js';
 import {decodeCursor, encodeCursor, page} from '../../base/http/paging.js';
 import {todayOf} from '../patients/store.js';
+import {withPassages} from './passages.js';
 
 const SYNCED_ENTRIES = 20;
 const ENTRY_COLUMNS = ['id', 'kind', 'at', 'serial', 'data'];
@@ -21,6 +22,7 @@ function recordedPage({db, record, query}) {
   const select = db
     .selectFrom('history')
     .select(ENTRY_COLUMNS)
+    .$if(Boolean(q), (rows) => rows.select('searchText'))
     .where('patientId', '=', record.id)
     .where(matchesSearch('searchText', q ?? ''))
     .$if(Boolean(kind), (rows) => rows.where('kind', '=', kind));
@@ -74,7 +76,8 @@ export async function readTimeline(ctx) {
   const items = found.slice(0, ctx.query.limit);
   const hasMore = found.length > items.length || pages.some(({next}) => next);
   const last = items.at(-1);
-  return {items, next: hasMore ? encodeCursor([last.at, last.serial]) : null};
+  const {q} = ctx.query;
+  return {items: q ? await withPassages(ctx.db, items, q) : items, next: hasMore ? encodeCursor([last.at, last.serial]) : null};
 }
 
 // The instant of the first entry that does not fit, found in the index.

@@ -66,7 +66,7 @@ export default function DueSummary() {
             !isCramped && (
               <Badge
                 solid
-                tone={list.overdue.length > 0 ? 'danger' : 'info'}
+                tone={list.overdue.length > 0 ? 'warning' : 'info'}
                 label={String(count)}
               />
             )

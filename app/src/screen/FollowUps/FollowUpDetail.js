@@ -1,6 +1,9 @@
 import {useRoute} from '@react-navigation/native';
+import unionBy from 'lodash/unionBy';
+import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {amendmentCount} from '#domain/follow-ups/notes.js';
 import {layout} from '../../assets/styles';
 import {
   Banner,
@@ -22,13 +25,13 @@ import useFollowUps from './useFollowUps';
 function EarlierVersions({versions}) {
   const {t} = useTranslation('followUps');
   return versions
-    .map((version, index) => (
+    .map((version) => (
       <Section
-        key={index}
+        key={version.number}
         title={
-          index === 0
+          version.number === 1
             ? t('detail.original')
-            : t('detail.version', {number: index + 1})
+            : t('detail.version', {number: version.number})
         }
       >
         <NoteFacts note={version} />
@@ -47,12 +50,14 @@ function EarlierVersions({versions}) {
 function FollowUpDetail({navigation, patient}) {
   const {t} = useTranslation('followUps');
   const {followUpId} = useRoute().params;
-  const {followUp, isReady, waiting} = useFollowUps(patient.id, followUpId);
+  const {followUp, fetchedVersions, isReady, waiting} = useFollowUps(patient.id, followUpId);
   const [isMarking, setMarking] = useState(false);
   if (!isReady) return <Screen title={t('title')} {...waiting} />;
 
   const {enteredInErrorAt, errorReason, amendedAt, createdAt, unsent} =
     followUp;
+  const versions = sortBy(unionBy(followUp.earlierVersions, fetchedVersions, 'number'), 'number');
+  const missing = amendmentCount(followUp) - versions.length;
   const isRefused = unsent === 'refused';
   const canCorrect = !enteredInErrorAt && !isRefused;
   const amend = () =>
@@ -111,8 +116,9 @@ function FollowUpDetail({navigation, patient}) {
           })}
         </Text>
         {unsent === 'waiting' && <UnsentMark state={unsent} />}
+        {missing > 0 && <Banner tone="muted" message={t('detail.missing', {count: missing})} />}
       </View>
-      <EarlierVersions versions={followUp.earlierVersions} />
+      <EarlierVersions versions={versions} />
       {isMarking && (
         <InErrorDialog
           patient={patient}

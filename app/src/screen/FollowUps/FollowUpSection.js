@@ -1,27 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {newestFirst, stands} from '#domain/follow-ups/notes.js';
-import {NO_FOLLOW_UPS} from '#domain/follow-ups/state.js';
+import {NO_FOLLOW_UPS} from '#domain/follow-ups/blank-state.js';
+import {newestFirst, stands} from '#domain/follow-ups/order.js';
 import {layout} from '../../assets/styles';
 import {Row, Section, Text} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
-import DueCard from './_Partials/DueCard';
-import MeasurementChart from './_Partials/MeasurementChart';
+import {dotted, readingWords} from '../../utils/followUpWords';
+import BookingCard from './_Partials/BookingCard';
 import UnsentMark from './_Partials/UnsentMark';
-import useDueActions from './_Partials/useDueActions';
-import useFollowUps from './useFollowUps';
+import useDueActions from './useDueActions';
+import {useFollowUpRecord} from './useFollowUps';
 import {CHANNEL_ICONS, nearDate} from './_Partials/words';
 
 const NOTES_SHOWN = 2;
 
 function NoteRow({
-  followUp: {id, patientId, date, channel, outcome, findings, unsent},
+  followUp: {id, patientId, date, channel, outcome, findings, measurements, unsent},
 }) {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
   const today = useToday();
   const isReached = outcome === 'reached';
+  const words = findings || dotted(measurements.map(readingWords));
   return (
     <Row
       icon={isReached ? CHANNEL_ICONS[channel] : 'phone-missed-outline'}
@@ -30,9 +31,9 @@ function NoteRow({
         navigation.navigate('FollowUpDetail', {patientId, followUpId: id})
       }
     >
-      {findings ? (
+      {words ? (
         <Text variant="caption" tone="muted" numberOfLines={2}>
-          {findings}
+          {words}
         </Text>
       ) : null}
       {unsent && <UnsentMark state={unsent} />}
@@ -68,7 +69,7 @@ export default function FollowUpSection({patientId}) {
   const navigation = useNavigation();
   const patient = useRecord('patient', patientId);
   const state = useRecord('followUpState', patientId) ?? NO_FOLLOW_UPS;
-  const {followUps} = useFollowUps(patientId);
+  const {followUps} = useFollowUpRecord(patientId);
   const {onAction, dialog} = useDueActions();
   if (!patient) return null;
   const latest = followUps
@@ -85,14 +86,12 @@ export default function FollowUpSection({patientId}) {
         onPress: () => onAction('record', patient),
       }}
     >
-      <View style={[layout.padded, layout.loose]}>
-        <DueCard
-          inProfile
+      <View style={layout.padded}>
+        <BookingCard
           patient={patient}
           state={state}
           onAction={onAction}
         />
-        <MeasurementChart patientId={patientId} followUps={followUps} />
       </View>
       {latest.map((followUp) => (
         <NoteRow key={followUp.id} followUp={followUp} />

@@ -71,9 +71,9 @@ export default function History({navigation, route}) {
       title={t('title')}
       pinned={<PatientStrip patient={patient} />}
       action={{
-        icon: 'printer-outline',
-        label: t('summary.title'),
-        onPress: () => navigation.navigate('DoctorSummary', {patientId}),
+        icon: 'email-edit-outline',
+        label: t('letter.title'),
+        onPress: () => navigation.navigate('Letter', {patientId}),
       }}
     >
       <View style={styles.filters}>

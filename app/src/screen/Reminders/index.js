@@ -1,6 +1,8 @@
 import partition from 'lodash/partition';
 import {useMemo} from 'react';
+import {View} from 'react-native';
 import {earliestFirst, ringing} from '#domain/follow-ups/due.js';
+import {layout} from '../../assets/styles';
 import {List, Row, Screen} from '../../components';
 import {useAccount, useHasSynced, useNow, useRefresh} from '../../hook/data';
 import useDueList from '../../hook/useDueList';
@@ -8,8 +10,8 @@ import {useTranslation} from '../../hook/useTranslation';
 import ActivityReminder, {
   useListedReminders,
 } from '../Activities/ActivityReminder';
-import DueCard from '../FollowUps/_Partials/DueCard';
-import useDueActions from '../FollowUps/_Partials/useDueActions';
+import DueRow from '../FollowUps/DueRow';
+import useDueActions from '../FollowUps/useDueActions';
 import PermissionNotice from './PermissionNotice';
 
 /** The therapist's own reminders. It stands in for notifications where they are off. */
@@ -51,9 +53,9 @@ export default function Reminders({navigation}) {
 
   const renderItem = ({item, section}) =>
     section.key === 'activities' ? (
-      <ActivityReminder {...item} />
+      <View style={layout.padded}><ActivityReminder {...item} /></View>
     ) : (
-      <DueCard
+      <DueRow
         patient={item.patient}
         state={item.state}
         onAction={onAction}
@@ -64,7 +66,6 @@ export default function Reminders({navigation}) {
   return (
     <Screen title={t('title')} scroll={false}>
       <List
-        cards
         sections={sections}
         renderItem={renderItem}
         loading={!hasSynced}

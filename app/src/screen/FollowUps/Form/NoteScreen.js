@@ -1,19 +1,20 @@
 import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../assets/styles';
-import {Screen} from '../../../components';
+import {PainField, Screen} from '../../../components';
+import {useTranslation} from '../../../hook/useTranslation';
 import ContactLine from './ContactLine';
 import Findings from './Findings';
 import Measures from './Measures';
 import NextDateBar from './NextDateBar';
-import PainRow from './PainRow';
 import useFooterHasRoom from './useFooterHasRoom';
 
 function Results({control, measured, goals}) {
+  const {t} = useTranslation('followUps');
   if (useWatch({control, name: 'outcome'}) !== 'reached') return null;
   return (
     <>
-      <PainRow control={control} name="painScore" />
+      <PainField control={control} name="painScore" label={t('fields.painScore')} />
       <Measures {...{control, measured, goals}} />
     </>
   );

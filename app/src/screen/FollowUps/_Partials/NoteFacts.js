@@ -1,14 +1,16 @@
+import {seriesKey} from '#domain/measures/catalogue.js';
+import {amountWords} from '#domain/measures/values.js';
 import {Fact} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
+import {measureName} from '../../../utils/followUpWords';
 import {formatAs} from '../../../utils/format';
-import {amountWords} from './words';
 
 const fullDate = (date) => formatAs('ddd D MMM YYYY', date);
 
 /** One version of a follow-up. */
 export default function NoteFacts({note}) {
   const {t} = useTranslation('followUps');
-  const {date, channel, outcome, findings, painScore, measurement, nextDate} =
+  const {date, channel, outcome, findings, painScore, measurements, nextDate} =
     note;
   const contact = [
     fullDate(date),
@@ -26,12 +28,12 @@ export default function NoteFacts({note}) {
         label={t('fields.painScore')}
         value={painScore === null ? null : t('detail.pain', {score: painScore})}
       />
-      {measurement && (
-        <Fact label={measurement.name} value={amountWords(measurement)} />
-      )}
+      {measurements.map((reading) => (
+        <Fact key={seriesKey(reading)} label={measureName(reading)} value={amountWords(reading)} />
+      ))}
       <Fact
         label={t('fields.nextDate')}
-        value={nextDate ? fullDate(nextDate) : t('detail.noNext')}
+        value={nextDate && fullDate(nextDate)}
       />
     </>
   );

@@ -3,17 +3,19 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout, radius, sizes, space, tints} from '../../../assets/styles';
 import {Badge, Icon, Photo, Row, Text} from '../../../components';
+import useOpenDocument from '../../../hook/useOpenDocument';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
 import {describeEntry} from '../describeEntry';
 
+const SURELY_SHOWN = 100;
 const DISC = sizes.icon + space.sm;
 
 /** `dated` shows the day, for a list that has no day headings. */
 function EntryRow({entry, patientId, dated, ruled}) {
   const {t} = useTranslation('history');
   const navigation = useNavigation();
-  const {at, data, unsent} = entry;
+  const {at, data, unsent, passages = []} = entry;
   const {
     icon,
     tone,
@@ -25,13 +27,18 @@ function EntryRow({entry, patientId, dated, ruled}) {
     isWhole,
     photoUrl,
     opens,
+    prints,
   } = describeEntry(entry, formatAs('YYYY-MM-DD', at));
-  const open = () => navigation.navigate(opens[0], {patientId, ...opens[1]});
+  const openDocument = useOpenDocument();
+  const open = () => prints ? openDocument(prints) : navigation.navigate(opens[0], {patientId, ...opens[1]});
+  // A passage that the row shows anyway is not said twice.
+  const shown = [title, text?.slice(0, SURELY_SHOWN), detail].join(' ');
+  const unseen = passages.filter((each) => !shown.includes(each.text.replace(/^…|…$/g, '')));
   // A plan's end, and what was entered late, have a day but no true time.
   const time = data.late || data.endDate ? null : formatTime(at);
 
   return (
-    <Row ruled={ruled} onPress={opens && open} chevron={false}>
+    <Row ruled={ruled} onPress={(opens || prints) && open} chevron={false}>
       <View style={styles.entry}>
         <View style={[styles.disc, tints[tone]]}>
           <Icon name={icon} tone={tone} size={sizes.iconSmall} />
@@ -63,6 +70,11 @@ function EntryRow({entry, patientId, dated, ruled}) {
               {detail}
             </Text>
           ) : null}
+          {unseen.map((passage) => (
+            <Text key={passage.text} variant="caption" style={[styles.passage, tints.info]}>
+              {t(`found.${passage.source ?? 'text'}`, passage)}
+            </Text>
+          ))}
           {photoUrl && (
             <Photo
               url={photoUrl}
@@ -94,5 +106,6 @@ const styles = StyleSheet.create({
   },
   heading: {flexWrap: 'wrap', rowGap: 0},
   words: {flex: 1, alignSelf: 'center', gap: space.hair},
+  passage: {padding: space.xs, borderRadius: radius.input},
   struck: {textDecorationLine: 'line-through'},
 });

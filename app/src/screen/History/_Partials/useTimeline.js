@@ -1,15 +1,17 @@
 import uniqBy from 'lodash/uniqBy';
 import {useEffect, useMemo, useState} from 'react';
-import {followUpEntry} from '#domain/follow-ups/history.js';
+import {followUpEntry, followUpTexts} from '#domain/follow-ups/history.js';
+import {passagesOf} from '#domain/history/passages.js';
 import {
   entryFilter,
+  entryTexts,
   mergeTimeline,
   newestFirst,
   planEndEntries,
   sessionEntry,
 } from '#domain/history/timeline.js';
+import {deviceTimeZone} from '../../../device/timeZone';
 import {
-  useAccount,
   usePagedRows,
   useRecord,
   useToday,
@@ -24,7 +26,7 @@ const TYPING_PAUSE_MS = 300;
 export function useRecentEntries(patientId) {
   const history = useRecord('patientHistory', patientId);
   const followUps = useRecord('patientFollowUps', patientId);
-  const timeZone = useAccount()?.timeZone;
+  const timeZone = deviceTimeZone();
   const patient = useRecord('patient', patientId);
   const today = useToday(patient?.timeZone);
   return useMemo(() => {
@@ -35,6 +37,7 @@ export function useRecentEntries(patientId) {
       ...followUpEntry(followUp, timeZone),
       serial: recorded.find(({id}) => id === followUp.id)?.serial,
       unsent: followUp.unsent,
+      texts: followUpTexts(followUp),
     }));
     const planEnds = patient ? planEndEntries(patient, today) : [];
     return uniqBy([...fromFollowUps, ...recorded, ...planEnds], 'id').sort(
@@ -64,6 +67,15 @@ function useSettled(typed) {
   return typed && settled;
 }
 
+/** The server has read whole texts, so its passages come first. */
+function withPassages(entries, fetched = [], query) {
+  const found = new Map(fetched.map(({id, passages}) => [id, passages]));
+  return entries.map((entry) => ({
+    ...entry,
+    passages: (!entry.unsent && found.get(entry.id)) || passagesOf(entryTexts(entry), query),
+  }));
+}
+
 /** What the phone holds shows at once and stays live; the server's pages fill in the rest. */
 export function useTimeline(patientId, {kind, search}) {
   const onPhone = useEntriesOnPhone(patientId);
@@ -78,16 +90,15 @@ export function useTimeline(patientId, {kind, search}) {
   const isOffline = query.error?.code === 'offline';
   const hasMore = Boolean(fetched) && query.hasNextPage;
 
-  const entries = useMemo(
-    () =>
-      mergeTimeline({
-        onPhone,
-        fetched,
-        hasMore: hasMore && !isOffline,
-        matches: entryFilter({kind, q: typed}),
-      }),
-    [onPhone, fetched, hasMore, isOffline, kind, typed],
-  );
+  const entries = useMemo(() => {
+    const merged = mergeTimeline({
+      onPhone,
+      fetched,
+      hasMore: hasMore && !isOffline,
+      matches: entryFilter({kind, q: typed}),
+    });
+    return typed ? withPassages(merged, fetched, typed) : merged;
+  }, [onPhone, fetched, hasMore, isOffline, kind, typed]);
   const isAsking = !fetched && !query.error;
   return {
     ...paging,
