@@ -1,5 +1,5 @@
 import {amountWords} from '#domain/measures/values.js';
-import {formatDate, formatDay} from './format';
+import {formatDate, formatDay, shortWeekdayName} from './format';
 import {translatorFor} from './translator';
 
 const t = translatorFor('followUps');
@@ -34,3 +34,14 @@ export const whenWords = ({nextDate, time}) =>
 /** How, where and why. */
 export const bookingWords = ({channel, site, purpose}) =>
   dotted([purpose, channel && t(`channels.${channel}`), site]);
+
+/** For Unsent edits: the fields of notes, goals, letters and settings that are not plain text. */
+export const FOLLOW_UP_FIELD_WORDS = {
+  measurements: (readings) => readings.map(readingWords).join('\n') || '—',
+  booking: (details) => dotted([details.time, bookingWords(details)]) || '—',
+  measure: measureName,
+  state: (state) => t(`goal.states.${state}`),
+  workDays: (days) => days.map(shortWeekdayName).join(', '),
+  phrases: (phrases) => phrases.join('\n\n'),
+  measures: (measures) => measures.map(measureName).join('\n'),
+};

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
+import {outcomesOf} from '#domain/measures/series.js';
+import {engineOf} from '../../base/db/index.js';
+import {tablesOf} from '../../base/db/tables.js';
 import {startTestServer} from '../../testing/server.js';
 
 const server = await startTestServer();
@@ -35,7 +38,7 @@ test('due 10 January, seen on the 8th, next on the 22nd: one reminder, on the 22
   assert.equal((await therapist.get(patient.path)).nextFollowUp, '2027-01-22');
 });
 
-test('an older entry or an unanswered call leaves the reminder; a visit with no next date ends it', async () => {
+test('an older entry or an unanswered call leaves the reminder; a null next date ends it', async () => {
   await record({date: '2027-01-05', nextDate: '2027-01-12'});
   await record({date: '2027-01-02', nextDate: '2027-01-30'});
   await record({outcome: 'no-answer', findings: ''});
@@ -45,6 +48,8 @@ test('an older entry or an unanswered call leaves the reminder; a visit with no 
     ['2027-01-12', '2027-01-05'],
   );
   await record();
+  assert.deepEqual(await reminderDates(), ['2027-01-12']);
+  await record({nextDate: null});
   assert.deepEqual(await reminderDates(), []);
 });
 
@@ -87,14 +92,23 @@ test('each bad field is named, and numbers are read as people type them', async 
     await refusedFields({
       nextDate: '2027-02-30',
       painScore: 11,
-      measurement: {name: 'Girth', unit: 'cm'},
+      measurements: [{name: 'Girth', unit: 'cm'}],
     }),
-    ['nextDate', 'painScore', 'measurement.value'],
+    ['nextDate', 'painScore', 'measurements.0.value'],
   );
-  const {measurement} = await record({
-    measurement: {name: ' Girth ', value: '４１,5', unit: 'cm'},
+  const girth = {name: 'Girth', value: 41.5, unit: 'cm'};
+  assert.deepEqual(await refusedFields({measurement: girth}), ['measurement']);
+  assert.deepEqual(await refusedFields({measurements: [girth, girth]}), ['measurements.1.name']);
+  const {measurements} = await record({
+    findings: '',
+    measurements: [
+      {name: ' Girth ', value: '４１,5', unit: 'cm'},
+      {name: 'Quads MRC', value: '4 +', unit: '/5', side: 'left'},
+    ],
   });
-  assert.deepEqual(measurement, {name: 'Girth', value: 41.5, unit: 'cm'});
+  assert.deepEqual(measurements, [girth, {name: 'Quads MRC', value: '4+', unit: '/5', side: 'left'}]);
+  const [listed] = await therapist.list(`${patient.path}/measurements`);
+  assert.deepEqual(listed.measurements, measurements);
 });
 
 test('an amendment keeps the original, moves the reminder and is found by search', async () => {
@@ -158,4 +172,57 @@ test('nobody else reads or changes a follow-up', async () => {
     [await other.list('/follow-ups/due'), await other.list('/reminders')],
     [[], []],
   );
+});
+
+test('an amendment with only a reason is refused, and says why', async () => {
+  const {id} = await record();
+  const {status, body} = await therapist.send('POST', `/follow-ups/${id}/amendments`, {reason: 'Left knee'});
+  assert.deepEqual([status, Object.keys(body.error.fields)], [422, ['reason']]);
+});
+
+test('100 amendments of a long note take linear space, and every version is read and found', async () => {
+  const LENGTH = 19_000;
+  const textOf = (number) => `${'long note '.repeat(LENGTH / 10)}marker${number}x`;
+  const storedSize = async () => {
+    let size = 0;
+    for (const {name} of await tablesOf(server.db, engineOf(server.services.settings))) {
+      size += JSON.stringify(await server.db.selectFrom(name).selectAll().execute()).length;
+    }
+    return size;
+  };
+  const {id} = await record({findings: textOf(0)});
+  const sizes = [await storedSize()];
+  for (let number = 1; number <= 100; number++) {
+    await therapist.post(
+      `/follow-ups/${id}/amendments`,
+      {findings: textOf(number)},
+      {'Idempotency-Key': `amendment ${number}`},
+    );
+    if (number % 50 === 0) sizes.push(await storedSize());
+  }
+  const [firstHalf, secondHalf] = [sizes[1] - sizes[0], sizes[2] - sizes[1]];
+  assert.ok(secondHalf < firstHalf * 1.1 && secondHalf < 50 * 6 * LENGTH, `${sizes}`);
+
+  const {earlierVersions} = await therapist.get(`/follow-ups/${id}`);
+  assert.deepEqual(
+    earlierVersions.map(({findings}) => findings),
+    Array.from({length: 100}, (_, number) => textOf(number)),
+  );
+  for (const word of ['marker0x', 'marker50x']) {
+    const [{passages}] = await therapist.list(`${patient.path}/history?q=${word}`);
+    assert.equal(passages[0].source, 'earlier');
+    assert.match(passages[0].text, new RegExp(`^….*note ${word}$`));
+  }
+});
+
+test('the phone gets the measurements of notes that are too old or too long for it', async () => {
+  const reading = (value) => [{name: 'Knee flexion', value, unit: '°'}];
+  for (let value = 60; value < 92; value++) {
+    await record({measurements: reading(value), findings: 'x'.repeat(15_000)});
+  }
+  const {changes} = await therapist.get(`/sync?kinds=patientFollowUps&id=${patient.id}`);
+  const {items, earlier} = changes[0].record;
+  assert.ok(JSON.stringify(changes).length < 300_000);
+  const [{first, latest, points}] = outcomesOf([...items, ...earlier], []);
+  assert.deepEqual([first.value, latest.value, points.length], [60, 91, 32]);
 });

@@ -1,9 +1,8 @@
 // What a timeline entry says, how it looks, and where a tap on it leads.
-import {amountWords} from '#domain/follow-ups/measurements.js';
 import {isFlagged} from '#domain/sessions/alerts.js';
+import {aimWords, bookingWords, readingWords as measuredWords, whenWords} from '../../utils/followUpWords';
 import {
   formatDate,
-  formatDay,
   formatDuration,
   formatShortDate,
 } from '../../utils/format';
@@ -20,7 +19,7 @@ const t = translatorFor('history');
 const quoted = (text) => text && t('progress:quoted', {text});
 
 function followUp(data) {
-  const {event, outcome, channel, painScore, measurement, nextDate} = data;
+  const {event, outcome, channel, painScore, measurements, nextDate} = data;
   const isStruck = event === 'entered-in-error';
   const isUnanswered = outcome === 'no-answer';
   return {
@@ -31,7 +30,7 @@ function followUp(data) {
       event !== 'recorded' && t(`followUp.${event}`),
       isUnanswered && t('followUp.noAnswer'),
       painChange({painAfter: painScore}),
-      measurement && `${measurement.name} ${amountWords(measurement)}`,
+      ...measurements.map(measuredWords),
       nextDate &&
         !isStruck &&
         t('followUp.next', {date: formatShortDate(nextDate)}),
@@ -41,6 +40,26 @@ function followUp(data) {
     opens: ['FollowUpDetail', {followUpId: data.followUpId}],
   };
 }
+
+const goal = ({event, was, ...data}) => ({
+  icon: event === 'met' ? 'check-circle-outline' : 'flag-outline',
+  tone: {met: 'success', dropped: 'muted'}[event] ?? 'info',
+  title: t(`goal.${event}`),
+  text: data.text,
+  detail: joined([
+    aimWords(data),
+    was && t('goal.was', {words: joined([was.text !== data.text && was.text, aimWords(was)]) || '—'}),
+  ]),
+  opens: ['Outcomes'],
+});
+
+const letter = ({letterId, recipient, text}) => ({
+  icon: 'email-outline',
+  title: t('letter.entry'),
+  text,
+  detail: joined([recipient && t('letter.sentTo', {recipient}), t('letter.prints')]),
+  prints: `/letters/${letterId}`,
+});
 
 // The patient's day can differ from the therapist's.
 const otherDay = ({date}, day) =>
@@ -129,7 +148,8 @@ const plan = ({event, planId, title, startDate, endDate, weeks}) => ({
   opens: ['PlanDetail', {planId}],
 });
 
-function reminder({event, text, origin, nextDate, previousDate}) {
+function reminder(data) {
+  const {event, text, origin, nextDate, previousDate, previousTime} = data;
   if (!event.startsWith('follow-up')) {
     return {
       icon: 'bell-outline',
@@ -143,8 +163,9 @@ function reminder({event, text, origin, nextDate, previousDate}) {
     icon: 'calendar-clock-outline',
     title: t(`reminder.${event}`),
     detail: joined([
-      nextDate && t('reminder.due', {date: formatDay(nextDate)}),
-      previousDate && t('reminder.was', {date: formatDay(previousDate)}),
+      nextDate && t('reminder.due', {date: whenWords(data)}),
+      bookingWords(data),
+      previousDate && event !== 'follow-up-changed' && t('reminder.was', {date: whenWords({nextDate: previousDate, time: previousTime})}),
     ]),
     opens: ['DueFollowUps'],
   };
@@ -205,6 +226,8 @@ const status = ({
 
 const DESCRIBERS = {
   'follow-up': followUp,
+  goal,
+  letter,
   session,
   routine,
   alert,

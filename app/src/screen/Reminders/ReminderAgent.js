@@ -16,6 +16,7 @@ import useNotificationPermission, {
   recheckPermission,
 } from '../../hook/useNotificationPermission';
 import {useTranslation} from '../../hook/useTranslation';
+import {nowInstant} from '../../utils/clock';
 import {openScreen} from '../../utils/navigationRef';
 import useTriggers from './_Partials/useTriggers';
 
@@ -38,7 +39,7 @@ export default function ReminderAgent() {
 
   useEffect(() => {
     if (!hasSynced || !permission || isSignedOut.current) return;
-    const plan = triggerPlan(triggers, new Date().toISOString());
+    const plan = triggerPlan(triggers, nowInstant());
     setTriggers(permission === 'allowed' ? plan : [], t('title')).catch(
       console.warn,
     );

@@ -7,6 +7,7 @@ import {
   reminderText,
   repeatSchema,
 } from '#domain/reminders/schemas.js';
+import {nowInstant} from '../../../utils/clock';
 
 export const TIMINGS = ['now', 'later', 'repeat'];
 
@@ -45,7 +46,7 @@ export const reminderFormSchema = (timeZone) =>
       const problems = reminderProblems(
         body,
         timeZone,
-        new Date().toISOString(),
+        nowInstant(),
       );
       for (const [path, message] of Object.entries(problems)) {
         context.addIssue({
