@@ -65,15 +65,17 @@ test('a follow-up with its next date takes 3 taps from the due list, and each fu
 
 test('at midnight, tomorrow’s follow-up becomes due on the open list', async (t) => {
   const therapist = await therapistWithDue(['Patient A'], '2027-01-07');
+  await server.clock('2027-01-06T23:50:00Z');
   const phone = await openPhone(t, therapist, {now: '2027-01-06T23:50:00Z'});
   await phone.tap(phone.text('Next on Thu 7 Jan'));
-  await phone.see('Tomorrow');
+  await phone.see('Thu 7 Jan');
+  await server.clock('2027-01-07T00:10:00Z');
   await phone.page.context().clock.setSystemTime('2027-01-07T00:10:00Z');
   await phone.page.evaluate(() =>
     document.dispatchEvent(new Event('visibilitychange')),
   );
   await phone.tap('Due 1');
-  await phone.see('Due today');
+  await phone.see('Patient A');
 });
 
 test('a small phone holds long and non-Latin names, and reminds in the app', async (t) => {
@@ -89,7 +91,7 @@ test('a small phone holds long and non-Latin names, and reminds in the app', asy
   await phone.shot('follow-ups-reminders-small');
   await phone.tap(phone.text(long));
   await phone.tap('Save');
-  await phone.see('Write what you found.');
+  await phone.see('Write what you found, or give pain or a measure.');
   await phone.shot('follow-ups-form-small');
   for (const name of ['4 weeks', 'Save', `Call ${long}`]) {
     const {x, y, width, height} = await phone.control(name).boundingBox();
@@ -121,4 +123,24 @@ test('a reminder to the patient goes from scheduled to sent to received', async 
   await companion.post(`/companion/reminders/${id}/acknowledge`);
   await phone.see('Received 6 Jan, 17:00');
   await phone.shot('reminders-status');
+});
+
+test('a double tap on Save and next saves only the patient who was seen', async (t) => {
+  const therapist = await therapistWithDue(['Patient A', 'Patient B', 'Patient C']);
+  const phone = await openPhone(t, therapist, {now: NOW});
+  await phone.tap(phone.text('3 today'));
+  await phone.tap(phone.text('Patient B'));
+  await phone.fill('Findings', 'A draft that is left');
+  await phone.tap('Back');
+  await phone.tap(phone.text('Patient A'));
+  await phone.fill('Findings', 'Seen');
+  await phone.tap('Save and next');
+  await phone.see('This is the draft that you left.');
+  const {x, y} = await phone.control('Save and next').boundingBox();
+  await phone.page.mouse.click(x + 20, y + 20);
+
+  await phone.tap('Skip');
+  await phone.see('Follow-up 3 of 3');
+  await phone.tap('Back');
+  await phone.see('Due 2');
 });

@@ -133,27 +133,56 @@ test('a new record has an empty history', async () => {
   await see('Nothing has happened yet');
 });
 
-test('the summary opens for the chosen period, and only online', async () => {
+const lastOpenedPage = async () => {
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
+  const page = await (await fetch(Linking.openURL.mock.lastCall[0])).text();
+  Linking.openURL.mockClear();
+  return page;
+};
+
+test('a letter is previewed for the chosen period, issued, and printed again from the history', async () => {
   const story = await start();
   await followUp(story, -5, 'Too early');
   await followUp(story, -1, 'In the period');
   await openHistory(story);
-  await tap('Summary for the doctor');
+  await tap('Letter to the referrer');
+  await tap('Other dates');
   await pickDate('First day', story.day(-2));
   await pickDate('Last day', story.day(-3));
-  await tap('Open to print');
+  await fill('Your opinion', 'Ready for work.');
+  await tap('Issue and print');
   await see('End the period on or after its first day.');
 
   await pickDate('Last day', story.day(0));
-  await tap('Open to print');
-  await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
-  const page = await (await fetch(Linking.openURL.mock.lastCall[0])).text();
-  expect(page).toContain('In the period');
+  await tap(/^Add the chart and follow-up notes/);
+  await tap('Preview the figures');
+  expect(await lastOpenedPage()).toContain('In the period');
+  await tap('Issue and print');
+  const page = await lastOpenedPage();
+  expect(page).toMatch(/Ready for work\.[^]*In the period/);
   expect(page).not.toContain('Too early');
 
+  await tap(/Letter issued/);
+  expect(await lastOpenedPage()).toBe(page);
+});
+
+test('a letter written offline is issued on reconnect, and the next goes to the same person', async () => {
+  const story = await start();
+  await openHistory(story);
   await setOffline(true);
-  await see('This needs a connection.');
-  expect(await control('Open to print')).toBeDisabled();
+  await tap('Letter to the referrer');
+  await fill('To', 'The knee clinic');
+  await fill('Your opinion', 'Ready for work.');
+  expect(await control('Preview the figures')).toBeDisabled();
+  await tap('Issue the letter');
+  await see('Not sent yet');
+  await setOffline(false);
+  await seeNo('Not sent yet');
+  expect(await story.therapist.list(`${story.path}/letters`)).toMatchObject([
+    {recipient: 'The knee clinic', to: story.day(0), withNotes: false},
+  ]);
+  await tap('Letter to the referrer');
+  expect(await screen.findByLabelText('To')).toHaveDisplayValue('The knee clinic');
 });
 
 test("a plan's end shows offline, and only once online", async () => {

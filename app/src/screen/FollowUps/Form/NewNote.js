@@ -98,8 +98,7 @@ const SteadyScreen = memo(NewNoteScreen);
 function NewNote({channel: asked, ...props}) {
   const {patient} = props;
   const today = useToday();
-  const usual = useFirstChannel(patient.id, today);
-  const channel = asked ?? usual;
+  const channel = useFirstChannel(patient.id, today, asked);
   const quickDates = useQuickDates(patient);
   const blank = useMemo(() => blankNote({today, channel}), [today, channel]);
   const draft = useDraftForm(`follow-up ${patient.id}`, {

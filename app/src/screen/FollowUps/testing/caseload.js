@@ -1,8 +1,11 @@
-import {addDays, dateIn} from '#domain/calendar.js';
+import {addDays} from '#domain/calendar.js';
 
-/** A date counted from today, in the zone of the test's phone. */
-export const day = (offset, timeZone = 'UTC') =>
-  addDays(dateIn(timeZone, Date.now()), offset);
+/** A Wednesday. Hold the server's clock at it, and the app follows. */
+export const NOW = '2027-01-06T12:00:00Z';
+
+export const day = (offset) => addDays(NOW.slice(0, 10), offset);
+
+export const flexion = (value) => ({name: 'Knee flexion', value, unit: '°'});
 
 /** A patient who was last seen ten days ago. */
 export async function patientDue(therapist, name, nextDate, note) {
