@@ -1,4 +1,6 @@
-/** How edits to a record with these plain `fields` are told apart and merged. */
+import isEqual from 'lodash/isEqual.js';
+
+/** How edits to a record with these `fields` are told apart and merged. */
 export function editRulesFor(fields) {
   const pickFields = (source, isWanted) =>
     Object.fromEntries(
@@ -9,7 +11,7 @@ export function editRulesFor(fields) {
   const changedFields = (start, edited) =>
     pickFields(
       edited,
-      (field) => edited[field] !== undefined && edited[field] !== start[field],
+      (field) => edited[field] !== undefined && !isEqual(edited[field], start[field]),
     );
 
   /**
@@ -23,7 +25,7 @@ export function editRulesFor(fields) {
       (field) =>
         field in changes &&
         base[field] !== undefined &&
-        base[field] !== stored[field],
+        !isEqual(base[field], stored[field]),
     );
     return {changes, clashes};
   }

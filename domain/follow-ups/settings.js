@@ -1,3 +1,5 @@
+import {editRulesFor} from '../edits.js';
+
 /** A therapist's own working days, stock phrases and measures, before they change any. */
 export const USUAL_SETTINGS = {
   workDays: [1, 2, 3, 4, 5],
@@ -8,3 +10,5 @@ export const USUAL_SETTINGS = {
   ],
   measures: [],
 };
+
+export const settingsEdits = editRulesFor(Object.keys(USUAL_SETTINGS));

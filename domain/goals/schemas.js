@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editRulesFor} from '../edits.js';
 import {
   calendarDate,
   oneOf,
@@ -30,6 +31,8 @@ export const GOAL_FIELDS = Object.keys(goalFields.shape);
 export const newGoalSchema = goalFields.extend({id: uuid.optional()});
 
 const editedFields = goalFields.extend({state: oneOf(GOAL_STATES)}).partial();
+
+export const goalEdits = editRulesFor(Object.keys(editedFields.shape));
 
 export const goalEditSchema = editedFields.extend({
   base: editedFields.optional(),

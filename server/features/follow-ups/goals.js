@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy.js';
 import isEmpty from 'lodash/isEmpty.js';
-import {differing, mergeFields} from '#domain/follow-ups/merge.js';
 import {withGoals} from '#domain/follow-ups/outlook.js';
 import {changedGoal, goalEvent, newGoal} from '#domain/goals/goals.js';
 import {
+  goalEdits,
   goalEditSchema,
   MOST_GOALS,
   newGoalSchema,
@@ -78,14 +78,14 @@ async function create(ctx) {
 
 async function edit(ctx) {
   const before = viewOf(ctx.record);
-  const {changes, clashes} = mergeFields(before, ctx.body);
+  const {changes, clashes} = goalEdits.mergeEdit(before, ctx.body);
   if (!isEmpty(clashes)) {
     throw conflict('conflict', 'This was changed on another device.', {
       current: clashes,
     });
   }
   const goal = withTargetRead(changedGoal(before, changes, ctx.now));
-  if (isEmpty(differing(before, goal))) return before;
+  if (isEmpty(goalEdits.changedFields(before, goal))) return before;
   await ctx.db
     .updateTable('goals')
     .set(columnsOf(goal))

@@ -1,8 +1,7 @@
 // A therapist's working days, stock phrases and own measures.
 import isEmpty from 'lodash/isEmpty.js';
-import {mergeFields} from '#domain/follow-ups/merge.js';
 import {settingsEditSchema} from '#domain/follow-ups/schemas.js';
-import {USUAL_SETTINGS} from '#domain/follow-ups/settings.js';
+import {settingsEdits, USUAL_SETTINGS} from '#domain/follow-ups/settings.js';
 import {conflict} from '../../base/core/errors.js';
 
 async function settingsOf(ctx) {
@@ -16,7 +15,7 @@ async function settingsOf(ctx) {
 async function edit(ctx) {
   const therapistId = ctx.account.id;
   const before = await settingsOf(ctx);
-  const {changes, clashes} = mergeFields(before, ctx.body);
+  const {changes, clashes} = settingsEdits.mergeEdit(before, ctx.body);
   if (!isEmpty(clashes)) {
     throw conflict('conflict', 'This was changed on another device.', {
       current: clashes,

@@ -3,8 +3,8 @@ import {useController, useFieldArray} from 'react-hook-form';
 import {View} from 'react-native';
 import {z} from 'zod';
 import {text} from '#domain/fields.js';
-import {differing} from '#domain/follow-ups/merge.js';
 import {LONGEST_PHRASE, MOST_PHRASES, settingsFields} from '#domain/follow-ups/schemas.js';
+import {settingsEdits} from '#domain/follow-ups/settings.js';
 import {measureKey} from '#domain/measures/catalogue.js';
 import {layout} from '../../assets/styles';
 import {
@@ -105,7 +105,7 @@ export default function FollowUpSettings({navigation}) {
 
   async function save(values) {
     const start = settingsOf(form.formState.defaultValues);
-    const changes = differing(start, settingsOf(values));
+    const changes = settingsEdits.changedFields(start, settingsOf(values));
     if (!isEmpty(changes)) await changeSettings(changes, start);
     navigation.goBack();
   }

@@ -4,8 +4,7 @@ import pick from 'lodash/pick';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {differing} from '#domain/follow-ups/merge.js';
-import {GOAL_FIELDS, newGoalSchema, readTarget} from '#domain/goals/schemas.js';
+import {GOAL_FIELDS, goalEdits, newGoalSchema, readTarget} from '#domain/goals/schemas.js';
 import {seriesKey} from '#domain/measures/catalogue.js';
 import {amountWords} from '#domain/measures/values.js';
 import {layout} from '../../../assets/styles';
@@ -90,7 +89,7 @@ function Form({navigation, patient, goal, outcomes}) {
 
   async function save(values) {
     const start = form.formState.defaultValues;
-    const changes = differing(start, values);
+    const changes = goalEdits.changedFields(start, values);
     if (!goal) await edits.setGoal(patient, values);
     else if (!isEmpty(changes)) await edits.changeGoal(patient, goal, changes, start);
     clearDraft();
