@@ -37,11 +37,9 @@ export const bookingWords = ({channel, site, purpose}) =>
 
 /** For Unsent edits: the fields of notes, goals, letters and settings that are not plain text. */
 export const FOLLOW_UP_FIELD_WORDS = {
-  measurements: (readings) => readings.map(readingWords).join('\n') || '—',
-  booking: (details) => dotted([details.time, bookingWords(details)]) || '—',
+  measurements: (readings) => readings.map(readingWords).join('\n'),
   measure: measureName,
   state: (state) => t(`goal.states.${state}`),
   workDays: (days) => days.map(shortWeekdayName).join(', '),
-  phrases: (phrases) => phrases.join('\n\n'),
   measures: (measures) => measures.map(measureName).join('\n'),
 };
