@@ -1,14 +1,10 @@
 import {painByDate} from '../progress/days.js';
-import {stands} from './order.js';
 
 const DAYS_COMPARED = 14;
 
 /** The earliest and the latest of the last scored days, or null with no score. */
 export function painTrend(sessions, followUps) {
-  const asked = followUps
-    .filter(stands)
-    .map(({date, painScore}) => ({date, painAfter: painScore}));
-  const days = [...painByDate([...sessions, ...asked])]
+  const days = [...painByDate(sessions, followUps)]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .slice(-DAYS_COMPARED)
     .map(([date, score]) => ({date, score}));

@@ -101,7 +101,7 @@ export async function letterFacts(ctx, {withNotes, ...asked}) {
   const plans = await plansIn(db, care, period);
   return {
     period,
-    date: therapistToday,
+    writtenOn: therapistToday,
     endedOn: patient.dischargedAt && dateIn(patient.timeZone, patient.dischargedAt),
     // The patient's day can be behind the therapist's.
     progress: await progressOfPatient(db, patient, {

@@ -15,7 +15,7 @@ import {
   waitFor,
   withServer,
 } from '../../../testing';
-import {day} from '../FollowUps/testing/caseload';
+import {day, NOW} from '../FollowUps/testing/caseload';
 
 const TOKYO = 'Asia/Tokyo';
 const server = withServer();
@@ -23,6 +23,7 @@ const server = withServer();
 let therapist;
 let patient;
 beforeEach(async () => {
+  await server.clock(NOW);
   therapist = await server.therapist();
   patient = await server.linkedPatient(therapist, {timeZone: TOKYO});
   await renderApp(therapist, 'SendReminder', {patientId: patient.id});
@@ -71,7 +72,7 @@ test('a repeat needs a day, and is then scheduled', async () => {
   await tap('Schedule');
   await control('Stop repeating');
   expect(await reminders()).toMatchObject([
-    {repeat: {days: [7], time: '09:00', until: day(28, TOKYO)}},
+    {repeat: {days: [7], time: '09:00', until: day(28)}},
   ]);
 });
 
