@@ -25,7 +25,7 @@ const pageCountOf = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).le
 test('a review with four known measures and a next date takes at most 5 taps', async (t) => {
   const phone = await signedIn(t);
   await phone.tap(/Follow-ups.*overdue/);
-  await phone.see('Nine-week review · In clinic · City Hospital · ACL repair, left knee');
+  await phone.see('Nine-week review · ACL repair, left knee');
   await phone.shot('outcomes-agenda');
   const sixth = phone.page.getByRole('button', {name: /^More for/}).nth(5);
   assert.ok((await bottomOf(sixth)) <= 844, 'six bookings are in view');

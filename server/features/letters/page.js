@@ -49,7 +49,8 @@ const annexOf = (facts) =>
 
 /** The page for `ctx.query`. With an opinion it is a letter to sign, and without one a summary. */
 export async function printLetter(ctx) {
-  const {account: therapist, record: patient, query: letter} = ctx;
+  const {record: patient, query: letter} = ctx;
+  const therapist = await ctx.db.selectFrom('accounts').select(['name', 'title', 'licenceNo', 'timeZone']).where('id', '=', ctx.account.id).executeTakeFirstOrThrow();
   const facts = await letterFacts(ctx, letter);
   const kind = facts.endedOn ? 'Discharge letter' : 'Progress letter';
   return renderPage(ctx, LETTER, {

@@ -29,7 +29,7 @@ test('a round goes on from the tapped patient, keeps the channel, and can skip',
   await renderApp(therapist);
   await tap(/1 overdue · 2 today/);
   await see('2 days overdue');
-  await tap(/Ben Okoro.*Last contact/);
+  await tap(/^Ben Okoro$/);
   await see('Follow-up 1 of 3');
   await fill('Findings', 'Fine');
   await tap(/^Channel and date/);
@@ -114,7 +114,7 @@ test('the day is an agenda: timed bookings in order, then the rest, under the si
     await therapist.put(`/patients/${id}/next-follow-up`, {nextDate: day(0), ...booking});
   }
   await renderApp(therapist, 'DueFollowUps');
-  await see('Check the wound · Hospital · ACL repair');
+  await see('Check the wound · ACL repair');
   const names = () => screen.getAllByText(/ (Late|Timed|Untimed)$/).map(({props}) => props.children);
   expect(names()).toEqual(['Yan Timed', 'Zoe Timed', 'Maria Late', 'Émile Untimed', 'Maria Untimed']);
   expect(screen.getAllByText('Clashes with another booking')).toHaveLength(2);

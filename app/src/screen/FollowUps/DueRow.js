@@ -37,7 +37,8 @@ function DueRow({patient, state, clashes, canSnooze, onAction}) {
   const isCramped = useIsCramped();
   const {name} = patient;
   const due = dueStateOf(state.nextDate, today);
-  const about = dotted([bookingWords(state), patient.diagnosis]);
+  const about = dotted([state.purpose, patient.diagnosis]);
+  const where = bookingWords({...state, purpose: null});
   const lines = isCramped ? undefined : 1;
   const when = {
     overdue: () => dueWords(state.nextDate, today, t),
@@ -57,11 +58,11 @@ function DueRow({patient, state, clashes, canSnooze, onAction}) {
         {!isCramped && <When state={state} due={due} />}
         <View style={layout.fill}>
           <Text variant="strong" numberOfLines={isCramped ? undefined : 2}>{name}</Text>
-          {about ? <Text variant="caption" numberOfLines={lines}>{about}</Text> : null}
+          {about ? <Text variant="caption" numberOfLines={state.purpose && lines ? 2 : lines}>{about}</Text> : null}
           <Text variant="caption" tone="muted" numberOfLines={lines}>
             {when ? <Text variant="label" tone={TONES[due]}>{when}</Text> : null}
             {when ? ' · ' : ''}
-            {contactWords(state, today, t, {brief: Boolean(when)})}
+            {dotted([where, contactWords(state, today, t, {brief: Boolean(when || where)})])}
           </Text>
           <DueFlags {...{patient, state, clashes}} />
         </View>

@@ -44,6 +44,7 @@ function Phrases({control}) {
         <TextField
           key={field.id}
           multiline
+          short
           control={control}
           name={`phrases.${index}.words`}
           aria-label={t('settings.phrase', {number: index + 1})}

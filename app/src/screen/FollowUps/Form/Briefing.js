@@ -81,22 +81,18 @@ function Briefing({patient, followUps}) {
   return (
     <View style={[styles.card, tints.default]}>
       <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.body}>
-        <View style={styles.lines}>
-          {figures ? <Text variant="label">{figures}</Text> : null}
-          <Lines lines={alerts} isOpen={isOpen} countKey="briefing.alerts" />
-          <Lines lines={comments} isOpen={isOpen} countKey="briefing.comments" />
-          {patient.contraindications ? (
-            <Line
-              icon="alert-octagon"
-              tone="danger"
-              lead={t('briefing.contraindications')}
-              text={patient.contraindications}
-              isOpen={isOpen}
-            />
-          ) : null}
-          <Line tone="muted" lead={lastContactWords(last, today, t)} text={last?.findings} isOpen={isOpen} />
+        {figures ? <Text variant="label">{figures}</Text> : null}
+        <Lines lines={alerts} isOpen={isOpen} countKey="briefing.alerts" />
+        <Lines lines={comments} isOpen={isOpen} countKey="briefing.comments" />
+        {patient.contraindications ? (
+          <Line icon="alert-octagon" tone="danger" lead={t('briefing.contraindications')} text={patient.contraindications} isOpen={isOpen} />
+        ) : null}
+        <View style={styles.last}>
+          <View style={layout.fill}>
+            <Line tone="muted" lead={lastContactWords(last, today, t)} text={last?.findings} isOpen={isOpen} />
+          </View>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={sizes.iconSmall} />
         </View>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={sizes.iconSmall} />
       </Tappable>
       {patient.onPaper && !patient.dischargedAt && (
         <Button
@@ -116,6 +112,6 @@ export default memo(Briefing);
 
 const styles = StyleSheet.create({
   card: {borderRadius: radius.card},
-  body: {flexDirection: 'row', alignItems: 'flex-end', padding: space.sm},
-  lines: {flex: 1, alignSelf: 'center', gap: space.hair},
+  body: {justifyContent: 'center', gap: space.hair, padding: space.sm},
+  last: {flexDirection: 'row', alignItems: 'flex-end'},
 });

@@ -119,7 +119,7 @@ test('no answer offers a retry, and without one leaves the booking alone', async
   await tap('Save');
   await untilSaved({outcome: 'no-answer', nextDate: null, measurements: []});
   await open('DueFollowUps');
-  await see(/No answer once/);
+  await see(/No answer$/);
   await untilBooked({nextDate: day(0)});
 });
 
@@ -163,7 +163,7 @@ test('on a short screen with large text, the next date is chosen in the page', a
   const screenSize = jest.spyOn(Dimensions, 'get').mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 2});
   await openForm();
   await fill('Findings', 'Walks unaided');
-  const page = screen.UNSAFE_getAllByType(KeyboardAwareScrollView).at(-1);
+  const page = screen.UNSAFE_getAllByType(KeyboardAwareScrollView).findLast(({props}) => !props.horizontal);
   expect(within(page).getByText('1 wk')).toBeTruthy();
   await tap('1 week');
   await tap('Save');
@@ -198,7 +198,7 @@ test('the briefing has unread comments, open alerts, contraindications and the t
   await story.therapist.patch(story.path, {surgeryDate: day(-30), contraindications: 'Pacemaker'});
   await story.record(story.exercise, 0, {painAfter: 8, comment: 'My calf is hot and swollen'});
   await renderApp(story.therapist, 'FollowUpForm', {patientId: story.id});
-  await see(/^4 weeks since surgery/);
+  await see(/^4 weeks post-op/);
   await see(/^Unread, 6 Jan: .My calf is hot and swollen/);
   await see(/^Pain.*8/);
   await see('Contraindications: Pacemaker');

@@ -21,7 +21,6 @@ import {
   useSchemaForm,
 } from '../../../components';
 import {useAccount, useRecord, useRecords} from '../../../hook/data';
-import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate} from '../../../utils/format';
 import DateChoices from './DateChoices';
@@ -40,30 +39,25 @@ function Clash({id, time}) {
 
 function Details({control, patient, booking}) {
   const {t} = useTranslation('followUps');
-  const isCramped = useIsCramped();
   const sites = [...new Set([...(useAccount().sites ?? []), booking?.site])].filter(Boolean);
   const [nextDate, time] = useWatch({control, name: ['nextDate', 'time']});
   const clashes = clashesWith(
     {id: patient.id, nextDate, time},
     useRecords('followUpState'),
   );
-  const half = !isCramped && layout.fill;
   return (
     <>
-      <View style={isCramped ? layout.stack : layout.columns}>
-        <TimeField optional control={control} name="time" label={t('booking.time')} style={half} />
-        <SelectField
-          optional
-          control={control}
-          name="channel"
-          label={t('fields.channel')}
-          options={CHANNELS.map((value) => ({value, label: t(`channels.${value}`)}))}
-          style={half}
-        />
-      </View>
+      <TimeField optional control={control} name="time" label={t('booking.time')} />
       {clashes.map((other) => (
         <Clash key={other.id} {...other} />
       ))}
+      <SelectField
+        optional
+        control={control}
+        name="channel"
+        label={t('fields.channel')}
+        options={CHANNELS.map((value) => ({value, label: t(`channels.${value}`)}))}
+      />
       {sites.length > 0 && (
         <SelectField
           optional
