@@ -6,6 +6,7 @@ import {
   missedDays,
   phaseOn,
 } from '../care/index.js';
+import {overdueGoal, worseningMeasure} from '../follow-ups/attention.js';
 import {isExposed} from './contraindications.js';
 import {answeringLow, answeringMissed} from './outreach.js';
 
@@ -107,8 +108,10 @@ const REASONS = [
   {kind: 'comment', find: unreadComment},
   {kind: 'review', find: review},
   {kind: 'missed', find: missed},
+  {kind: 'worsening', find: worseningMeasure},
   {kind: 'follow-up', find: overdueFollowUp},
   {kind: 'low-adherence', find: lowAdherence},
+  {kind: 'goal', find: overdueGoal},
   {kind: 'phase', find: comingPhase},
   {kind: 'plan-ending', find: planEnding},
 ];
@@ -118,7 +121,7 @@ export const hasSteppedBack = ({outreach}) => Boolean(outreach);
 /**
  * Why a patient needs the therapist, the weightiest reason first and those that have
  * stepped back last. `today` is the patient's, and `summary` their care summary for it.
- * @param facts {patient, summary, today, therapistToday, alerts, comments, nextFollowUp}
+ * @param facts {patient, summary, today, therapistToday, alerts, comments, nextFollowUp, followUp}
  */
 export function attentionReasons(facts) {
   const reasons = [];

@@ -3,7 +3,7 @@ import {addDays, daysBetween, weekdayOf} from '../calendar.js';
 import {patientStatus, publishedPlans} from '../care/index.js';
 import {calendarDate} from '../fields.js';
 
-const LONGEST_PERIOD_DAYS = 1100;
+export const LONGEST_PERIOD_DAYS = 1100;
 export const PERIOD_NAMES = ['week', 'month', 'plan'];
 
 // A plan that starts within this many days of the last one continues it.

@@ -62,7 +62,16 @@ async function profile(walk) {
     stop(/^Chart from/, 'ProgressDay'),
   );
   await plans(walk);
-  await stop('Add follow-up', 'FollowUpForm');
+  await stop('Add follow-up', 'FollowUpForm', async () => {
+    await phone.tap('Add a measure');
+    await look('FollowUpForm measures');
+    await phone.tap('Cancel');
+    await phone.tap('Choose a date and time');
+    await look('FollowUpForm booking');
+    await phone.tap('Cancel');
+    await stop('Edit phrases', 'FollowUpSettings');
+  });
+  await stop(/Knee flexion, left.*75° →/, 'Outcomes', () => stop('Add goal', 'GoalForm'));
   await stop(/Stairs step over step/, 'FollowUpDetail');
   await stop(/Reminders to the patient/, 'SendReminder', async () => {
     await phone.tap('New');
@@ -70,7 +79,7 @@ async function profile(walk) {
     await stop('Edit the stock texts', 'StockTexts');
   });
   await stop('See all history', 'History', () =>
-    stop('Summary for the doctor', 'DoctorSummary'),
+    stop('Letter to the referrer', 'Letter'),
   );
   await phone.tap('Actions');
   await stop('Pause therapy', 'PausePatient');

@@ -13,6 +13,7 @@ import followUps from './follow-ups/index.js';
 import gateways from './gateways/index.js';
 import history from './history/index.js';
 import learning from './learning/index.js';
+import letters from './letters/index.js';
 import links from './links/index.js';
 import patients from './patients/index.js';
 import plans from './plans/index.js';
@@ -36,6 +37,7 @@ export const features = [
   sessions,
   history,
   followUps,
+  letters,
   reminders,
   experts,
   activities,

@@ -2,7 +2,6 @@ export * from './basics';
 export {default as CallButton} from './CallButton';
 export {default as Card} from './Card';
 export {default as ChartCanvas} from './Chart/ChartCanvas';
-export {default as LineChart} from './Chart/LineChart';
 export {default as DateCard} from './DateCard';
 export {default as Fact} from './Fact';
 export * from './Form';

@@ -33,7 +33,7 @@ function onceForEach(compute) {
 const caseFor = onceForEach(caseOf);
 
 const attentionFor = onceForEach(
-  ({patient, summary, today}, therapistToday, nextFollowUp, ...news) => ({
+  ({patient, summary, today}, therapistToday, followUp, ...news) => ({
     id: patient.id,
     patient,
     reasons: attentionReasons({
@@ -41,7 +41,8 @@ const attentionFor = onceForEach(
       summary,
       today,
       therapistToday,
-      nextFollowUp,
+      followUp,
+      nextFollowUp: followUp?.nextDate,
       alerts: news.filter(({raisedAt}) => raisedAt),
       comments: news.filter(({unreadAt}) => unreadAt),
     }),
@@ -74,15 +75,15 @@ export function useReasons(cases) {
   const therapistToday = useToday(useAccount()?.timeZone);
   return useMemo(() => {
     const newsOf = groupBy([...alerts, ...comments], 'patientId');
-    const nextDateOf = new Map();
-    followUps.forEach(({id, nextDate}) => nextDateOf.set(id, nextDate));
+    const followUpOf = new Map();
+    followUps.forEach((state) => followUpOf.set(state.id, state));
     return cases
       .map((each) => {
         const {id} = each.patient;
         return attentionFor(
           each,
           therapistToday,
-          nextDateOf.get(id),
+          followUpOf.get(id),
           ...(newsOf[id] ?? []),
         );
       })

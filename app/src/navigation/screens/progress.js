@@ -27,8 +27,4 @@ export default [
     name: 'History',
     getComponent: () => require('../../screen/History').default,
   },
-  {
-    name: 'DoctorSummary',
-    getComponent: () => require('../../screen/History/DoctorSummary').default,
-  },
 ];

@@ -65,11 +65,11 @@ function DischargePatient({patient, navigation}) {
   const {control} = form;
   const reason = useWatch({control, name: 'reason'});
 
-  async function save(body) {
+  async function save(body, goOn) {
     await act({patientId: patient.id, action: 'discharge', body}).unwrap();
     await clearDraft();
     toast(t('done', {name: patient.name}));
-    navigation.goBack();
+    goOn();
   }
 
   const reasons = USUAL_REASONS.map((key) => t(`reasons.${key}`));
@@ -78,12 +78,22 @@ function DischargePatient({patient, navigation}) {
       padded
       title={t('title')}
       footer={
+        <>
         <SubmitButton
           form={form}
+          title={t('saveAndWrite')}
+          disabled={Boolean(whyNotOnline)}
+          onSubmit={(body) => save(body, () => navigation.replace('Letter', {patientId: patient.id}))}
+        />
+        <SubmitButton
+          quiet
+          form={form}
+          variant="outline"
           title={t('save')}
           disabledReason={whyNotOnline}
-          onSubmit={save}
+          onSubmit={(body) => save(body, navigation.goBack)}
         />
+        </>
       }
     >
       <Text variant="heading">{t('question', {name: patient.name})}</Text>

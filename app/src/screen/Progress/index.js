@@ -18,6 +18,7 @@ import {useProgress} from '../../hook/useJournal';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatDate, formatDay, formatShortDate} from '../../utils/format';
 import {fieldText, joined} from '../../utils/planWords';
+import OutcomesSection from '../FollowUps/Outcomes/OutcomesSection';
 import AdherenceRow from './_Partials/AdherenceRow';
 import {dayInWords} from './_Partials/dayWords';
 import Figures from './_Partials/Figures';
@@ -97,7 +98,7 @@ function PeriodReport({patient, periodName, onOpenDay}) {
       data={asText ? days : []}
       keyExtractor={dateOf}
       header={header}
-      footer={hasOpened && <Breakdown progress={progress} {...reading} />}
+      footer={hasOpened && <><OutcomesSection patientId={patient.id} period={period} /><Breakdown progress={progress} {...reading} /></>}
       renderItem={({item: day}) => (
         <Row
           title={formatDay(day.date)}
@@ -121,9 +122,9 @@ export default function Progress({navigation, route}) {
       title={t('title')}
       pinned={<PatientStrip patient={patient} />}
       action={{
-        icon: 'printer-outline',
-        label: t('history:summary.title'),
-        onPress: () => navigation.navigate('DoctorSummary', {patientId}),
+        icon: 'email-edit-outline',
+        label: t('history:letter.title'),
+        onPress: () => navigation.navigate('Letter', {patientId}),
       }}
       error={!patient && {message: t('patientGone')}}
     >

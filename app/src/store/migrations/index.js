@@ -1,5 +1,6 @@
 import {itemiseCare} from './itemiseCare';
 import {markUnsentEdits} from './markUnsentEdits';
+import {listMeasurements} from './listMeasurements';
 import {setConversationsApart} from './setConversationsApart';
 
 /**
@@ -10,6 +11,7 @@ import {setConversationsApart} from './setConversationsApart';
 export const MIGRATIONS = {
   1: [setConversationsApart],
   2: [
+    listMeasurements,
     // One step a line
     itemiseCare,
     markUnsentEdits,

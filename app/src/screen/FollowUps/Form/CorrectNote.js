@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
 import {useMemo} from 'react';
 import {changesTo} from '#domain/follow-ups/notes.js';
 import {NOTHING_AMENDED} from '#domain/follow-ups/schemas.js';
@@ -63,8 +64,7 @@ export default function CorrectNote({navigation, patient, followUps, measured, g
   }
 
   async function save(values) {
-    const {reason, ...note} = values;
-    await (resend ? edits.record(patient, note, followUp) : amend(values));
+    await (resend ? edits.record(patient, omit(values, 'reason'), followUp) : amend(values));
     clearDraft();
     navigation.goBack();
   }

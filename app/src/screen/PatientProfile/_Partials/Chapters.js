@@ -5,6 +5,7 @@ import {space} from '../../../assets/styles';
 import {Chip} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import FollowUpSection from '../../FollowUps/FollowUpSection';
+import OutcomesSection from '../../FollowUps/Outcomes/OutcomesSection';
 import RecentHistorySection from '../../History/RecentHistorySection';
 import PlanSection from '../../Plans/PlanSection';
 import ProgressSection from '../../Progress/ProgressSection';
@@ -13,6 +14,7 @@ import Photos from './Photos';
 
 const CHAPTERS = [
   ['sessions', ProgressSection],
+  ['outcomes', OutcomesSection],
   ['plan', PlanSection],
   ['followUp', FollowUpSection],
   ['notes', Details],

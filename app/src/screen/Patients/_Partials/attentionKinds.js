@@ -1,4 +1,5 @@
 import truncate from 'lodash/truncate';
+import {changeWords, measureName} from '../../../utils/followUpWords';
 
 const excerpt = (text) => truncate(text, {length: 120, omission: '…'});
 
@@ -60,6 +61,18 @@ export const ATTENTION_KINDS = {
     tone: 'warning',
     factsOf: ({days}) => ({count: days}),
     next: () => ['FollowUpForm'],
+  },
+  worsening: {
+    icon: 'trending-down',
+    tone: 'warning',
+    factsOf: ({measure}) => ({name: measureName(measure), values: changeWords(measure.values, measure.unit)}),
+    next: () => ['Outcomes'],
+  },
+  goal: {
+    icon: 'flag-outline',
+    tone: 'info',
+    factsOf: ({goal, days}) => ({count: days, text: excerpt(goal.text)}),
+    next: () => ['Outcomes'],
   },
   'low-adherence': {
     icon: 'trending-down',

@@ -14,7 +14,7 @@ test.each([
   ['from', '2027-01-06', '6 Jan 2027'],
   ['notifications', {alerts: false}, 'Alerts: No'],
   ['phases', [{id: 'a', title: 'Early', weeks: 2}], 'Title: Early, Weeks: 2'],
-  ['measurement', {name: 'Flexion', value: 90, unit: '°'}, 'Flexion 90°'],
+  ['measurements', [{name: 'Flexion', value: 90, unit: '°'}], 'Flexion 90°'],
   ['painScore', 0, '0'],
   ['nextDate', '2027-01-06', '6 Jan 2027'],
   ['notes', '2027-01-06', '2027-01-06'],
