@@ -134,10 +134,13 @@ test('a double tap on Save and next saves only the patient who was seen', async 
   await phone.tap('Back');
   await phone.tap(phone.text('Patient A'));
   await phone.fill('Findings', 'Seen');
-  await phone.tap('Save and next');
+  await phone.control('Save and next').hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.up();
+  await phone.page.waitForTimeout(120);
+  await phone.page.mouse.down();
+  await phone.page.mouse.up();
   await phone.see('This is the draft that you left.');
-  const {x, y} = await phone.control('Save and next').boundingBox();
-  await phone.page.mouse.click(x + 20, y + 20);
 
   await phone.tap('Skip');
   await phone.see('Follow-up 3 of 3');

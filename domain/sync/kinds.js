@@ -24,9 +24,10 @@ export const SYNCED_KINDS = {
   alert: {scope: 'account', read: 'start', version: 2},
   comment: {scope: 'account', read: 'start', version: 1},
 
-  followUpState: {scope: 'patient', read: 'start', version: 1},
-  patientFollowUps: {scope: 'patient', read: 'on-demand', version: 1},
-  patientHistory: {scope: 'patient', read: 'on-demand', version: 1},
+  followUpSettings: {scope: 'account', read: 'start', version: 1},
+  followUpState: {scope: 'patient', read: 'start', version: 2},
+  patientFollowUps: {scope: 'patient', read: 'on-demand', version: 2},
+  patientHistory: {scope: 'patient', read: 'on-demand', version: 2},
   patientReminders: {scope: 'patient', read: 'on-demand', version: 1},
 
   myActivity: {scope: 'account', read: 'start', version: 2},

@@ -98,6 +98,12 @@ function committerOf(services, route) {
   };
 }
 
+async function prepare(services, route, call) {
+  const ctx = new Context(services, services.db, call);
+  if (route.owns) await loadScope(ctx, route);
+  return route.prepare(Object.assign(ctx, call.readInput()));
+}
+
 /** Returns the function that answers a call to a route that writes. */
 export function writerOf(services, route) {
   const commit = committerOf(services, route);
@@ -107,9 +113,7 @@ export function writerOf(services, route) {
       if (earlier) return earlier.answer ?? undefined;
     }
     // Slow work, such as hashing or resizing, is done before any lock is held.
-    call.prepared = await route.prepare?.(
-      new Context(services, services.db, {...call, ...call.readInput()}),
-    );
+    if (route.prepare) call.prepared = await prepare(services, route, call);
     const giveUpAt = lockDeadline();
     const answer = await inTurn(services.turns.writes, call, () =>
       commit(call, giveUpAt),

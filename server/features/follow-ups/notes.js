@@ -57,10 +57,7 @@ async function record(ctx) {
       ? withMeasures(state, await factsOf(ctx, patient.id))
       : state;
   });
-  await ctx.announce('patient-contacted', {
-    patientId: patient.id,
-    kind: 'follow-up',
-  });
+  if (saved.outcome === 'reached') await ctx.announce('patient-contacted', {patientId: patient.id, kind: 'follow-up'});
   return saved;
 }
 

@@ -3,7 +3,6 @@ import {buffer} from 'node:stream/consumers';
 import {letterEntry} from '#domain/letters/history.js';
 import {letterSchema, summaryQuerySchema} from '#domain/letters/schemas.js';
 import {isLongPeriod} from '#domain/progress/periods.js';
-import {notFound} from '../../base/core/errors.js';
 import {newId} from '../../base/core/ids.js';
 import {page, pageQuery} from '../../base/http/paging.js';
 import {recordHistory} from '../history/record.js';
@@ -16,10 +15,8 @@ const viewOf = ({period, ...letter}) => ({...letter, ...period});
 
 /** Drawn as the summary is, before the lock, and for a long period on the side thread. */
 async function drawPage(ctx) {
-  const record = await ctx.own('patients').selectAll().where('id', '=', ctx.params.id).executeTakeFirst();
-  if (!record) throw notFound();
   const reply = {type() {}, headers() {}};
-  const asSummary = Object.assign(Object.create(ctx), {record, query: ctx.body, reply});
+  const asSummary = Object.assign(Object.create(ctx), {query: ctx.body, reply});
   if (!isLongPeriod(ctx.body)) return printLetter(asSummary);
   const {turns, sideThread} = ctx.services;
   const drawn = await turns.heavyReads.take(ctx.account.id, () =>

@@ -40,7 +40,7 @@ function Phrases({form, lastFindings}) {
     >
       {lastFindings && <Chip icon="content-copy" title={t('form.copyLast')} onPress={() => insert(lastFindings)} />}
       {phrases.map((phrase) => (
-        <Chip key={phrase} title={titleOf(phrase)} label={phrase} onPress={() => insert(phrase)} />
+        <Chip key={phrase} title={titleOf(phrase)} onPress={() => insert(phrase)} />
       ))}
       <Chip icon="pencil-outline" title={t('form.editPhrases')} onPress={() => navigation.navigate('FollowUpSettings')} />
     </ScrollView>

@@ -104,7 +104,7 @@ test('an unplanned call starts on Keep, is filed as a call, and leaves the booki
   await see('The booking stays on Fri 15 Jan');
   await tap('No answer');
   await tap('Last findings');
-  await tap('Continue with the current plan.');
+  await tap(/^Continue with the current/);
   await tap('Save');
   await untilSaved({channel: 'phone', findings: 'Walks with a stick Continue with the current plan.'});
   await untilBooked({nextDate: '2027-01-15'});

@@ -1,8 +1,8 @@
 import i18next from 'i18next';
 import isEmpty from 'lodash/isEmpty';
-import {amountWords} from '#domain/follow-ups/measurements.js';
 import {formatMoney} from '#domain/money.js';
 import {fieldName} from '../../../utils/errorWords';
+import {FOLLOW_UP_FIELD_WORDS} from '../../../utils/followUpWords';
 import {formatDate, formatDateTime} from '../../../utils/format';
 import {nameOf, summaryOf} from '../../../utils/planWords';
 
@@ -26,7 +26,7 @@ const WORDINGS = {
   sex: choiceIn('patients:sexes'),
   channel: choiceIn('followUps:channels'),
   outcome: choiceIn('offline:outcomes'),
-  measurement: (measured) => `${measured.name} ${amountWords(measured)}`,
+  ...FOLLOW_UP_FIELD_WORDS,
   items: (items) => items.map(itemWords).join('\n\n'),
 };
 
