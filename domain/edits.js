@@ -11,7 +11,8 @@ export function editRulesFor(fields) {
   const changedFields = (start, edited) =>
     pickFields(
       edited,
-      (field) => edited[field] !== undefined && !isEqual(edited[field], start[field]),
+      (field) =>
+        edited[field] !== undefined && !isEqual(edited[field], start[field]),
     );
 
   /**

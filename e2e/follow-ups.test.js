@@ -126,7 +126,11 @@ test('a reminder to the patient goes from scheduled to sent to received', async 
 });
 
 test('a double tap on Save and next saves only the patient who was seen', async (t) => {
-  const therapist = await therapistWithDue(['Patient A', 'Patient B', 'Patient C']);
+  const therapist = await therapistWithDue([
+    'Patient A',
+    'Patient B',
+    'Patient C',
+  ]);
   const phone = await openPhone(t, therapist, {now: NOW});
   await phone.tap(phone.text('3 today'));
   await phone.tap(phone.text('Patient B'));

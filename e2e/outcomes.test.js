@@ -5,9 +5,12 @@ import {until} from '../server/testing/until.js';
 import {startApp} from './support/index.js';
 
 const {server, openPhone} = await startApp({sample: true});
-const therapist = server.as((await server.guest.post('/auth/sign-in', SAMPLE_LOGIN)).token);
+const therapist = server.as(
+  (await server.guest.post('/auth/sign-in', SAMPLE_LOGIN)).token,
+);
 const patients = await therapist.list('/patients');
-const pathOf = (name) => `/patients/${patients.find((patient) => patient.name === name).id}`;
+const pathOf = (name) =>
+  `/patients/${patients.find((patient) => patient.name === name).id}`;
 
 async function signedIn(t) {
   const phone = await openPhone(t);
@@ -20,7 +23,8 @@ const bottomOf = async (locator) => {
   return y + height;
 };
 
-const pageCountOf = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+const pageCountOf = (pdf) =>
+  pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 
 test('a review with four known measures and a next date takes at most 5 taps', async (t) => {
   const phone = await signedIn(t);
@@ -35,8 +39,13 @@ test('a review with four known measures and a next date takes at most 5 taps', a
   const first = phone.field('Knee flexion, left');
   await first.waitFor();
   await phone.shot('outcomes-form');
-  const {y: footerTop} = await phone.control('Choose a date and time').boundingBox();
-  assert.ok((await bottomOf(first)) <= footerTop, 'the first measure is in view');
+  const {y: footerTop} = await phone
+    .control('Choose a date and time')
+    .boundingBox();
+  assert.ok(
+    (await bottomOf(first)) <= footerTop,
+    'the first measure is in view',
+  );
 
   await phone.page.keyboard.type('Jogging on the spot');
   await phone.tap(first);
@@ -45,7 +54,9 @@ test('a review with four known measures and a next date takes at most 5 taps', a
   await phone.tap('Save');
   assert.equal(phone.taps, 4);
   await until(async () => {
-    const [{measurements}] = await therapist.list(`${pathOf('Daniel Ferreira')}/follow-ups`);
+    const [{measurements}] = await therapist.list(
+      `${pathOf('Daniel Ferreira')}/follow-ups`,
+    );
     return measurements.map(({value}) => value).join() === '130,0,5,60';
   });
 });
@@ -64,15 +75,25 @@ test('a discharge letter takes at most 5 taps, and fits one page', async (t) => 
   await phone.tap('Discharge');
   await phone.tap('Discharge and write the letter');
   await phone.field('Your opinion').waitFor();
-  if (!(await phone.field('To').inputValue())) await phone.page.keyboard.type('The knee clinic\n');
-  await phone.page.keyboard.type('He has regained the movement and strength that he needs for work.');
+  if (!(await phone.field('To').inputValue()))
+    await phone.page.keyboard.type('The knee clinic\n');
+  await phone.page.keyboard.type(
+    'He has regained the movement and strength that he needs for work.',
+  );
   await phone.tap(phone.field('Recommendation'));
-  await phone.page.keyboard.type('Please review before he returns to football.');
+  await phone.page.keyboard.type(
+    'Please review before he returns to football.',
+  );
   await phone.shot('outcomes-letter-form');
-  const [letter] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tap('Issue and print')]);
+  const [letter] = await Promise.all([
+    phone.page.context().waitForEvent('page'),
+    phone.tap('Issue and print'),
+  ]);
   assert.equal(phone.taps, 5);
 
-  await letter.getByText('Please review before he returns to football.').waitFor();
+  await letter
+    .getByText('Please review before he returns to football.')
+    .waitFor();
   await letter.getByText(/^Discharge letter/).waitFor();
   assert.equal(pageCountOf(await letter.pdf({format: 'A4'})), 1);
   assert.equal(pageCountOf(await letter.pdf({format: 'Letter'})), 1);

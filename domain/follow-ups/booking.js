@@ -69,7 +69,11 @@ function withoutNote(note, followUps) {
 }
 
 /** `followUps` holds the patient's notes, with `after` in the place of `before`. */
-export function decisionOfCorrection(booking, {before, after, followUps}, clock) {
+export function decisionOfCorrection(
+  booking,
+  {before, after, followUps},
+  clock,
+) {
   if (booking.setBy !== after.id) return undefined;
   if (!stands(after)) return withoutNote(after, followUps);
   if (after.nextDate !== before.nextDate) {

@@ -31,7 +31,10 @@ export function followUpEntry(followUp, timeZone) {
 }
 
 const textsOf = ({findings, measurements}, source) =>
-  [findings, ...measurements.map(({name}) => name)].map((text) => ({text, source}));
+  [findings, ...measurements.map(({name}) => name)].map((text) => ({
+    text,
+    source,
+  }));
 
 /** All that a search reads of a follow-up, as `{text, source}`. */
 export const followUpTexts = (followUp) => [

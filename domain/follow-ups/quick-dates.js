@@ -14,7 +14,8 @@ function workDayFrom(date, workDays, step) {
  * after `from`, or 'phase'. A phase is reviewed before it ends, so that one looks back.
  */
 export function quickDate(choice, {from, workDays, phaseEnd}) {
-  if (choice !== 'phase') return workDayFrom(addDays(from, choice), workDays, 1);
+  if (choice !== 'phase')
+    return workDayFrom(addDays(from, choice), workDays, 1);
   const day = phaseEnd && workDayFrom(phaseEnd, workDays, -1);
   return day > from ? day : null;
 }

@@ -10,36 +10,70 @@ import {afterBooking, afterCorrection, afterSnooze, recorded} from './state.js';
 
 const NOW = '2027-01-10T12:00:00.000Z';
 const CLOCK = {now: NOW, timeZone: 'UTC'};
-const SEEN = {date: '2027-01-10', channel: 'phone', outcome: 'reached', findings: 'Seen'};
+const SEEN = {
+  date: '2027-01-10',
+  channel: 'phone',
+  outcome: 'reached',
+  findings: 'Seen',
+};
 
 const saved = (notes) =>
   notes.map((note, sequence) =>
-    savedFollowUp({...SEEN, ...note}, {id: `note-${sequence}`, patientId: 'patient', sequence, now: NOW}),
+    savedFollowUp(
+      {...SEEN, ...note},
+      {id: `note-${sequence}`, patientId: 'patient', sequence, now: NOW},
+    ),
   );
 
 test('the preview names what becomes of the booking', () => {
   const effect = (booked, note) =>
-    previewOf(afterBooking(NO_FOLLOW_UPS, {nextDate: booked}, CLOCK), {...SEEN, ...note}, {}, CLOCK).effect;
+    previewOf(
+      afterBooking(NO_FOLLOW_UPS, {nextDate: booked}, CLOCK),
+      {...SEEN, ...note},
+      {},
+      CLOCK,
+    ).effect;
   assert.equal(effect('2027-01-15'), 'kept');
   assert.equal(effect('2027-01-10'), 'fulfilled');
   assert.equal(effect('2027-01-10', {outcome: 'no-answer'}), 'kept');
   assert.equal(effect('2027-01-15', {nextDate: null}), 'ended');
   assert.equal(effect('2027-01-15', {nextDate: '2027-01-20'}), 'booked');
-  assert.equal(effect('2027-01-15', {date: '2027-01-09', nextDate: '2027-01-20'}), 'overtaken');
+  assert.equal(
+    effect('2027-01-15', {date: '2027-01-09', nextDate: '2027-01-20'}),
+    'overtaken',
+  );
 });
 
 test('a retry keeps the booking’s purpose, and not its time', () => {
-  const state = afterBooking(NO_FOLLOW_UPS, {nextDate: '2027-01-10', time: '09:00', purpose: 'Wound'}, CLOCK);
-  const {booking} = previewOf(state, {...SEEN, outcome: 'no-answer', nextDate: '2027-01-11'}, {}, CLOCK);
+  const state = afterBooking(
+    NO_FOLLOW_UPS,
+    {nextDate: '2027-01-10', time: '09:00', purpose: 'Wound'},
+    CLOCK,
+  );
+  const {booking} = previewOf(
+    state,
+    {...SEEN, outcome: 'no-answer', nextDate: '2027-01-11'},
+    {},
+    CLOCK,
+  );
   assert.deepEqual([booking.time, booking.purpose], [null, 'Wound']);
 });
 
 test('amending the findings keeps a snooze, and a new next date ends it', () => {
   const stamps = {id: 'note', sequence: 1, now: NOW};
-  const {followUp: before, state} = recorded(NO_FOLLOW_UPS, {...SEEN, nextDate: '2027-01-11'}, stamps, CLOCK);
+  const {followUp: before, state} = recorded(
+    NO_FOLLOW_UPS,
+    {...SEEN, nextDate: '2027-01-11'},
+    stamps,
+    CLOCK,
+  );
   const snoozed = afterSnooze(state, NOW);
   const amend = (changes) =>
-    afterCorrection(snoozed, {before, after: amended(before, changes, NOW), followUps: [before]}, CLOCK);
+    afterCorrection(
+      snoozed,
+      {before, after: amended(before, changes, NOW), followUps: [before]},
+      CLOCK,
+    );
   assert.deepEqual(amend({findings: 'Left knee'}), snoozed);
   const {nextDate, snoozedUntil} = amend({nextDate: '2027-01-20'});
   assert.deepEqual([nextDate, snoozedUntil], ['2027-01-20', null]);
@@ -49,22 +83,42 @@ test('quick dates skip days off, and a phase is reviewed before it ends', () => 
   const wednesday = {from: '2027-01-06', workDays: [1, 2, 3, 4, 5]};
   assert.equal(quickDate(3, wednesday), '2027-01-11');
   assert.equal(quickDate(42, {...wednesday, workDays: [4]}), '2027-02-18');
-  assert.equal(quickDate('phase', {...wednesday, phaseEnd: '2027-01-17'}), '2027-01-15');
-  assert.equal(quickDate('phase', {...wednesday, phaseEnd: '2027-01-06'}), null);
+  assert.equal(
+    quickDate('phase', {...wednesday, phaseEnd: '2027-01-17'}),
+    '2027-01-15',
+  );
+  assert.equal(
+    quickDate('phase', {...wednesday, phaseEnd: '2027-01-06'}),
+    null,
+  );
   assert.equal(quickDate('phase', wednesday), null);
 });
 
 test('a day lists timed bookings in order, then Émile before Maria', () => {
-  const row = (name, time) => ({patient: {name}, state: {nextDate: '2027-01-10', time}});
-  const rows = [row('Maria'), row('Zoe', '14:30'), row('Émile'), row('Yan', '09:00')];
-  assert.deepEqual(earliestFirst(rows).map(({patient}) => patient.name), ['Yan', 'Zoe', 'Émile', 'Maria']);
+  const row = (name, time) => ({
+    patient: {name},
+    state: {nextDate: '2027-01-10', time},
+  });
+  const rows = [
+    row('Maria'),
+    row('Zoe', '14:30'),
+    row('Émile'),
+    row('Yan', '09:00'),
+  ];
+  assert.deepEqual(
+    earliestFirst(rows).map(({patient}) => patient.name),
+    ['Yan', 'Zoe', 'Émile', 'Maria'],
+  );
 });
 
 test('an early booking rings before the day’s reminder', () => {
   const states = [{nextDate: '2027-01-10', time: '08:00'}];
   const account = {timeZone: 'UTC', reminderTime: '09:00'};
   const times = ['2027-01-10T07:44:00.000Z', '2027-01-10T07:45:00.000Z'];
-  assert.deepEqual(times.map((now) => ringing(states, account, now).length), [0, 1]);
+  assert.deepEqual(
+    times.map((now) => ringing(states, account, now).length),
+    [0, 1],
+  );
 });
 
 test('a follow-up is due for its whole day and overdue from the next', () => {

@@ -15,7 +15,11 @@ import {
 import {savedFollowUp} from './notes.js';
 import {stands} from './order.js';
 
-const NO_CONTACT = pick(NO_FOLLOW_UPS, ['lastContact', 'unanswered', 'lastSaved']);
+const NO_CONTACT = pick(NO_FOLLOW_UPS, [
+  'lastContact',
+  'unanswered',
+  'lastSaved',
+]);
 
 function withBooking(state, booking) {
   if (!booking) return state;

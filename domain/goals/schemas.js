@@ -1,12 +1,6 @@
 import {z} from 'zod';
 import {editRulesFor} from '../edits.js';
-import {
-  calendarDate,
-  oneOf,
-  optional,
-  requiredText,
-  uuid,
-} from '../fields.js';
+import {calendarDate, oneOf, optional, requiredText, uuid} from '../fields.js';
 import {measureSchema, readValue, typedValue} from '../measures/schemas.js';
 
 export const GOAL_STATES = ['open', 'met', 'dropped'];
@@ -41,7 +35,8 @@ export const goalEditSchema = editedFields.extend({
 /** A goal's target as a value of its measure: `{target}`, or `{problems}` by field. */
 export function readTarget({measure, target}) {
   if (target == null) return {target: null};
-  if (!measure) return {problems: {measure: 'Choose what the target measures.'}};
+  if (!measure)
+    return {problems: {measure: 'Choose what the target measures.'}};
   const {value, problem} = readValue(target, measure);
   return problem ? {problems: {target: problem}} : {target: value};
 }

@@ -108,12 +108,21 @@ const SEARCHED_FIELDS = [
 
 /** What a search reads of an entry: its whole `texts` where the phone has them, or else its excerpts. */
 export const entryTexts = ({texts, data}) =>
-  texts ?? SEARCHED_FIELDS.map((field) => ({text: data[field], source: field === 'feedback' ? field : undefined}));
+  texts ??
+  SEARCHED_FIELDS.map((field) => ({
+    text: data[field],
+    source: field === 'feedback' ? field : undefined,
+  }));
 
 /** The phone's own filter. */
 export function entryFilter({kind, q}) {
   const words = searchWords(q ?? '');
-  const textOf = (entry) => fold(entryTexts(entry).map((each) => each.text).join(' '));
+  const textOf = (entry) =>
+    fold(
+      entryTexts(entry)
+        .map((each) => each.text)
+        .join(' '),
+    );
   return (entry) =>
     (!kind || entry.kind === kind) &&
     (words.length === 0 || hasEveryWord(textOf(entry), words));

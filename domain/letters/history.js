@@ -5,5 +5,12 @@ export const letterEntry = ({id, recipient, opinion, from, to}, at) => ({
   id,
   kind: 'letter',
   at,
-  data: {event: 'issued', letterId: id, recipient, text: excerpt(opinion), from, to},
+  data: {
+    event: 'issued',
+    letterId: id,
+    recipient,
+    text: excerpt(opinion),
+    from,
+    to,
+  },
 });

@@ -1,7 +1,11 @@
 import {daysBetween} from '../calendar.js';
 import {patientStatus, publishedPlans} from '../care/index.js';
 import {stands} from '../follow-ups/order.js';
-import {daysEndingOn, LONGEST_PERIOD_DAYS, periodNamed} from '../progress/periods.js';
+import {
+  daysEndingOn,
+  LONGEST_PERIOD_DAYS,
+  periodNamed,
+} from '../progress/periods.js';
 
 /** Besides the whole course, these are Progress's own periods. */
 export const LETTER_PERIODS = ['course', 'plan', 'month'];
@@ -16,8 +20,13 @@ function wholeCourse({care, followUps, today}) {
   const isOver = patientStatus(care, today) === 'discharged';
   const to = [isOver ? lastDayOfCare : today, ...noted].sort().at(-1);
   const [from] = [to, ...noted, ...starts].sort();
-  return daysEndingOn(to, Math.min(daysBetween(from, to) + 1, LONGEST_PERIOD_DAYS));
+  return daysEndingOn(
+    to,
+    Math.min(daysBetween(from, to) + 1, LONGEST_PERIOD_DAYS),
+  );
 }
 
 export const letterPeriod = (name, facts) =>
-  name === 'course' ? wholeCourse(facts) : periodNamed(name, facts.care, facts.today);
+  name === 'course'
+    ? wholeCourse(facts)
+    : periodNamed(name, facts.care, facts.today);

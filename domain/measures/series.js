@@ -20,7 +20,9 @@ export function measurementSeries(followUps) {
     unit: group[0].unit,
     side: group[0].side,
     better: group.map(betterOf).find(Boolean),
-    points: group.map(({date, value, noteId}) => ({date, value, noteId})).reverse(),
+    points: group
+      .map(({date, value, noteId}) => ({date, value, noteId}))
+      .reverse(),
   }));
 }
 

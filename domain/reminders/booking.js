@@ -16,7 +16,8 @@ export function bookingReminder(booking, {therapistZone, patientZone, now}) {
   const day = startsAt ? dateIn(patientZone, startsAt) : nextDate;
   const dayBefore = instantAt(patientZone, addDays(day, -1), NUDGE_HOURS.from);
   const dueAt = dayBefore > now ? dayBefore : nudgeTimeFrom(patientZone, now);
-  if (dueAt >= (startsAt ?? instantAt(patientZone, addDays(day, 1)))) return null;
+  if (dueAt >= (startsAt ?? instantAt(patientZone, addDays(day, 1))))
+    return null;
 
   const when = startsAt
     ? moment.tz(startsAt, patientZone).format('dddd D MMMM [at] HH:mm')

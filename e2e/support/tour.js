@@ -71,7 +71,9 @@ async function profile(walk) {
     await phone.tap('Cancel');
     await stop('Edit phrases', 'FollowUpSettings');
   });
-  await stop(/Knee flexion, left.*75° →/, 'Outcomes', () => stop('Add goal', 'GoalForm'));
+  await stop(/Knee flexion, left.*75° →/, 'Outcomes', () =>
+    stop('Add goal', 'GoalForm'),
+  );
   await stop(/Stairs step over step/, 'FollowUpDetail');
   await stop(/Reminders to the patient/, 'SendReminder', async () => {
     await phone.tap('New');

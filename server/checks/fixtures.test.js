@@ -18,14 +18,18 @@ const FIRST_PAGE = 50;
 
 /** Up to release 0.2.0 a note had one `measurement`. */
 const withOldFields = (answer) =>
-  answer.measurements ? {...answer, measurement: answer.measurements[0] ?? null} : answer;
+  answer.measurements
+    ? {...answer, measurement: answer.measurements[0] ?? null}
+    : answer;
 
 function withoutNewFields(answer, recorded) {
   if (Array.isArray(answer) && Array.isArray(recorded)) {
     return answer.map((item, index) => withoutNewFields(item, recorded[index]));
   }
   if (!isPlainObject(answer) || !isPlainObject(recorded)) return answer;
-  return mapValues(recorded, (old, key) => withoutNewFields(withOldFields(answer)[key], old));
+  return mapValues(recorded, (old, key) =>
+    withoutNewFields(withOldFields(answer)[key], old),
+  );
 }
 
 /** Release 0.1.0 listed no plan's end, so its first page reached further back. */

@@ -45,7 +45,10 @@ function followUpEdits(store, queueEdit, t) {
   const measured = (patient, state, note) =>
     withMeasures(
       state,
-      withItem(note, [...listOf(patient, 'items'), ...listOf(patient, 'earlier')]),
+      withItem(note, [
+        ...listOf(patient, 'items'),
+        ...listOf(patient, 'earlier'),
+      ]),
     );
 
   /** `inList` is how the edit shows among the patient's notes or goals. */
@@ -83,7 +86,10 @@ function followUpEdits(store, queueEdit, t) {
   const queueGoal = (patient, goal, request) =>
     queue(patient, 'goal', {
       ...request,
-      state: withGoals(stateOf(patient), withItem(goal, listOf(patient, 'goals'))),
+      state: withGoals(
+        stateOf(patient),
+        withItem(goal, listOf(patient, 'goals')),
+      ),
       fix: {name: 'GoalForm', params: {patientId: patient.id, goalId: goal.id}},
     });
 
@@ -179,7 +185,10 @@ function followUpEdits(store, queueEdit, t) {
       const fields = Object.keys(changes);
       const changed = changedGoal(goal, changes, nowInstant());
       return queueGoal(patient, changed, {
-        inList: {list: 'goals', update: pick(changed, ['id', 'closedAt', ...fields])},
+        inList: {
+          list: 'goals',
+          update: pick(changed, ['id', 'closedAt', ...fields]),
+        },
         method: 'PATCH',
         path: `/goals/${goal.id}`,
         body: {...changes, base: pick(start, fields)},

@@ -14,9 +14,16 @@ beforeEach(async () => {
 });
 
 const note = (fields) =>
-  therapist.post(`${path}/follow-ups`, {date: '2027-01-06', channel: 'phone', findings: 'Seen', ...fields});
-const book = (nextDate, details) => therapist.put(`${path}/next-follow-up`, {nextDate, ...details});
-const correct = ({id}, how, body) => therapist.post(`/follow-ups/${id}/${how}`, body);
+  therapist.post(`${path}/follow-ups`, {
+    date: '2027-01-06',
+    channel: 'phone',
+    findings: 'Seen',
+    ...fields,
+  });
+const book = (nextDate, details) =>
+  therapist.put(`${path}/next-follow-up`, {nextDate, ...details});
+const correct = ({id}, how, body) =>
+  therapist.post(`/follow-ups/${id}/${how}`, body);
 const booked = async () => (await therapist.get(path)).nextFollowUp;
 
 test('an unplanned call keeps the booking, and the booked contact fulfils it', async () => {
@@ -51,20 +58,35 @@ test('a morning call keeps the afternoon’s booking, even when it arrives in th
 });
 
 test('a booking has a time, place and purpose, is listed in order, and names a clash', async () => {
-  const details = {time: '14:30', channel: 'in-clinic', site: 'City Hospital', purpose: 'Check the wound'};
+  const details = {
+    time: '14:30',
+    channel: 'in-clinic',
+    site: 'City Hospital',
+    purpose: 'Check the wound',
+  };
   await note({nextDate: '2027-01-07', booking: details});
   const bookOther = async (name, time) => {
     const {id} = await therapist.post('/patients', {name});
-    return therapist.put(`/patients/${id}/next-follow-up`, {nextDate: '2027-01-07', time});
+    return therapist.put(`/patients/${id}/next-follow-up`, {
+      nextDate: '2027-01-07',
+      time,
+    });
   };
   await bookOther('Untimed');
   assert.deepEqual((await bookOther('Later', '15:00')).clashesWith, []);
-  assert.deepEqual((await bookOther('Earlier', '14:15')).clashesWith, [path.split('/')[2]]);
+  assert.deepEqual((await bookOther('Earlier', '14:15')).clashesWith, [
+    path.split('/')[2],
+  ]);
 
   const due = await therapist.list('/follow-ups/due?limit=1');
-  assert.deepEqual(due.map(({name}) => name), ['Earlier', 'Ana', 'Later', 'Untimed']);
+  assert.deepEqual(
+    due.map(({name}) => name),
+    ['Earlier', 'Ana', 'Later', 'Untimed'],
+  );
   assert.deepEqual({...due[1], ...details}, due[1]);
-  const reminder = (await therapist.list('/reminders')).find(({time}) => time === '14:30');
+  const reminder = (await therapist.list('/reminders')).find(
+    ({time}) => time === '14:30',
+  );
   assert.deepEqual(
     [reminder.dueAt, reminder.ringsAt],
     ['2027-01-07T09:00:00.000Z', '2027-01-07T14:15:00.000Z'],

@@ -98,7 +98,9 @@ test('each bad field is named, and numbers are read as people type them', async 
   );
   const girth = {name: 'Girth', value: 41.5, unit: 'cm'};
   assert.deepEqual(await refusedFields({measurement: girth}), ['measurement']);
-  assert.deepEqual(await refusedFields({measurements: [girth, girth]}), ['measurements.1.name']);
+  assert.deepEqual(await refusedFields({measurements: [girth, girth]}), [
+    'measurements.1.name',
+  ]);
   const {measurements} = await record({
     findings: '',
     measurements: [
@@ -106,7 +108,10 @@ test('each bad field is named, and numbers are read as people type them', async 
       {name: 'Quads MRC', value: '4 +', unit: '/5', side: 'left'},
     ],
   });
-  assert.deepEqual(measurements, [girth, {name: 'Quads MRC', value: '4+', unit: '/5', side: 'left'}]);
+  assert.deepEqual(measurements, [
+    girth,
+    {name: 'Quads MRC', value: '4+', unit: '/5', side: 'left'},
+  ]);
   const [listed] = await therapist.list(`${patient.path}/measurements`);
   assert.deepEqual(listed.measurements, measurements);
 });
@@ -176,17 +181,27 @@ test('nobody else reads or changes a follow-up', async () => {
 
 test('an amendment with only a reason is refused, and says why', async () => {
   const {id} = await record();
-  const {status, body} = await therapist.send('POST', `/follow-ups/${id}/amendments`, {reason: 'Left knee'});
+  const {status, body} = await therapist.send(
+    'POST',
+    `/follow-ups/${id}/amendments`,
+    {reason: 'Left knee'},
+  );
   assert.deepEqual([status, Object.keys(body.error.fields)], [422, ['reason']]);
 });
 
 test('100 amendments of a long note take linear space, and every version is read and found', async () => {
   const LENGTH = 19_000;
-  const textOf = (number) => `${'long note '.repeat(LENGTH / 10)}marker${number}x`;
+  const textOf = (number) =>
+    `${'long note '.repeat(LENGTH / 10)}marker${number}x`;
   const storedSize = async () => {
     let size = 0;
-    for (const {name} of await tablesOf(server.db, engineOf(server.services.settings))) {
-      size += JSON.stringify(await server.db.selectFrom(name).selectAll().execute()).length;
+    for (const {name} of await tablesOf(
+      server.db,
+      engineOf(server.services.settings),
+    )) {
+      size += JSON.stringify(
+        await server.db.selectFrom(name).selectAll().execute(),
+      ).length;
     }
     return size;
   };
@@ -201,7 +216,10 @@ test('100 amendments of a long note take linear space, and every version is read
     if (number % 50 === 0) sizes.push(await storedSize());
   }
   const [firstHalf, secondHalf] = [sizes[1] - sizes[0], sizes[2] - sizes[1]];
-  assert.ok(secondHalf < firstHalf * 1.1 && secondHalf < 50 * 6 * LENGTH, `${sizes}`);
+  assert.ok(
+    secondHalf < firstHalf * 1.1 && secondHalf < 50 * 6 * LENGTH,
+    `${sizes}`,
+  );
 
   const {earlierVersions} = await therapist.get(`/follow-ups/${id}`);
   assert.deepEqual(
@@ -209,7 +227,9 @@ test('100 amendments of a long note take linear space, and every version is read
     Array.from({length: 100}, (_, number) => textOf(number)),
   );
   for (const word of ['marker0x', 'marker50x']) {
-    const [{passages}] = await therapist.list(`${patient.path}/history?q=${word}`);
+    const [{passages}] = await therapist.list(
+      `${patient.path}/history?q=${word}`,
+    );
     assert.equal(passages[0].source, 'earlier');
     assert.match(passages[0].text, new RegExp(`^….*note ${word}$`));
   }
@@ -220,7 +240,9 @@ test('the phone gets the measurements of notes that are too old or too long for 
   for (let value = 60; value < 92; value++) {
     await record({measurements: reading(value), findings: 'x'.repeat(15_000)});
   }
-  const {changes} = await therapist.get(`/sync?kinds=patientFollowUps&id=${patient.id}`);
+  const {changes} = await therapist.get(
+    `/sync?kinds=patientFollowUps&id=${patient.id}`,
+  );
   const {items, earlier} = changes[0].record;
   assert.ok(JSON.stringify(changes).length < 300_000);
   const [{first, latest, points}] = outcomesOf([...items, ...earlier], []);

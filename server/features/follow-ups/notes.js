@@ -57,7 +57,11 @@ async function record(ctx) {
       ? withMeasures(state, await factsOf(ctx, patient.id))
       : state;
   });
-  if (saved.outcome === 'reached') await ctx.announce('patient-contacted', {patientId: patient.id, kind: 'follow-up'});
+  if (saved.outcome === 'reached')
+    await ctx.announce('patient-contacted', {
+      patientId: patient.id,
+      kind: 'follow-up',
+    });
   return saved;
 }
 

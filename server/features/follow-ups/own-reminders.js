@@ -27,7 +27,13 @@ export const listOwnReminders = {
       ctx.query,
       {by: ['dueAt', 'patientId']},
     );
-    return {items: items.map((row) => ({...reminderOf(row), ringsAt: ringsAt(row.state, ctx.account)})), next};
+    return {
+      items: items.map((row) => ({
+        ...reminderOf(row),
+        ringsAt: ringsAt(row.state, ctx.account),
+      })),
+      next,
+    };
   },
 };
 

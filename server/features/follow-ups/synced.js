@@ -41,7 +41,11 @@ export async function syncedFollowUps(ctx, ids) {
   const held = mapValues(latest, withinBudget);
   const measured = await measuredNotes(
     ctx,
-    ids.filter((id) => latest[id]?.length === KEPT_ON_THE_PHONE || held[id]?.length !== latest[id]?.length),
+    ids.filter(
+      (id) =>
+        latest[id]?.length === KEPT_ON_THE_PHONE ||
+        held[id]?.length !== latest[id]?.length,
+    ),
   );
   const goals = await goalsOfPatients(ctx, ids);
   return ids.map((id) => {

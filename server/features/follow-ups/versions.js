@@ -17,7 +17,11 @@ export async function withEveryVersion(db, followUp) {
 
 /** Keeps the version that `before` carried and `after` no longer does. */
 export async function setVersionAside(ctx, before, after) {
-  const [version] = differenceBy(before.earlierVersions, after.earlierVersions, 'number');
+  const [version] = differenceBy(
+    before.earlierVersions,
+    after.earlierVersions,
+    'number',
+  );
   if (!version) return;
   await ctx.db
     .insertInto('followUpVersions')

@@ -75,7 +75,10 @@ test('a plan that reaches its last day is listed once, at its end', async () => 
   await story.therapist.post(`${story.path}/discharge`);
   await server.clock('2027-02-01T12:00:00Z');
   for (const query of [{limit: 1}, {limit: 3}, {kind: 'plan'}, {q: 'LEG'}]) {
-    assert.deepEqual((await ends(query)).map(({passages, ...entry}) => entry), [end]);
+    assert.deepEqual(
+      (await ends(query)).map(({passages, ...entry}) => entry),
+      [end],
+    );
   }
   assert.deepEqual(await ends({kind: 'status'}), []);
   assert.deepEqual(await ends({q: 'shoulder'}), []);

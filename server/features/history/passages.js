@@ -9,7 +9,9 @@ import {withEveryVersion} from '../follow-ups/versions.js';
 const plain = (...texts) => texts.map((text) => ({text}));
 
 const holdsAll = (texts, q) =>
-  searchWords(q).every((word) => texts.some(({text}) => text && fold(text).includes(word)));
+  searchWords(q).every((word) =>
+    texts.some(({text}) => text && fold(text).includes(word)),
+  );
 
 /** For the kinds whose whole text is in a row of the entry's id: the table, its columns, and their texts. */
 const SOURCES = {
@@ -18,15 +20,24 @@ const SOURCES = {
     columns: ['findings', 'measurements', 'errorReason', 'earlierVersions'],
     async textsOf(row, db, q) {
       const carried = followUpTexts(row);
-      return holdsAll(carried, q) ? carried : followUpTexts(await withEveryVersion(db, row));
+      return holdsAll(carried, q)
+        ? carried
+        : followUpTexts(await withEveryVersion(db, row));
     },
   },
   session: {
     table: 'sessions',
     columns: ['comment', 'feedback'],
-    textsOf: ({comment, feedback}) => [{text: comment}, {text: feedback, source: 'feedback'}],
+    textsOf: ({comment, feedback}) => [
+      {text: comment},
+      {text: feedback, source: 'feedback'},
+    ],
   },
-  reminder: {table: 'reminders', columns: ['text'], textsOf: ({text}) => plain(text)},
+  reminder: {
+    table: 'reminders',
+    columns: ['text'],
+    textsOf: ({text}) => plain(text),
+  },
   letter: {
     table: 'letters',
     columns: ['opinion', 'recommendation'],
@@ -41,7 +52,11 @@ async function rowsOf(db, entries) {
     const found = await db
       .selectFrom(SOURCES[kind].table)
       .select(['id', ...SOURCES[kind].columns])
-      .where('id', 'in', ofKind.map(({id}) => id))
+      .where(
+        'id',
+        'in',
+        ofKind.map(({id}) => id),
+      )
       .execute();
     for (const row of found) rows.set(`${kind} ${row.id}`, row);
   }

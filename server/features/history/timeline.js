@@ -77,7 +77,10 @@ export async function readTimeline(ctx) {
   const hasMore = found.length > items.length || pages.some(({next}) => next);
   const last = items.at(-1);
   const {q} = ctx.query;
-  return {items: q ? await withPassages(ctx.db, items, q) : items, next: hasMore ? encodeCursor([last.at, last.serial]) : null};
+  return {
+    items: q ? await withPassages(ctx.db, items, q) : items,
+    next: hasMore ? encodeCursor([last.at, last.serial]) : null,
+  };
 }
 
 // The instant of the first entry that does not fit, found in the index.

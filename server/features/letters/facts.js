@@ -35,14 +35,22 @@ async function plansIn(db, care, period) {
   const rows = await db
     .selectFrom('planItems')
     .select([...new Set([...ITEM_COLUMNS, 'planId', 'position'])])
-    .where('planId', 'in', plans.map(({id}) => id))
+    .where(
+      'planId',
+      'in',
+      plans.map(({id}) => id),
+    )
     .orderBy('position')
     .execute();
   return plans.map((plan) => ({
     ...plan,
     items: rows
       .filter(({planId}) => planId === plan.id)
-      .map((row) => ({...itemView(row), planId: plan.id, position: row.position})),
+      .map((row) => ({
+        ...itemView(row),
+        planId: plan.id,
+        position: row.position,
+      })),
   }));
 }
 
@@ -61,7 +69,15 @@ function lastPlanOf(plans, care, {to}, today) {
 const followUpsIn = (db, patientId, {from, to}) =>
   db
     .selectFrom('followUps')
-    .select(['date', 'channel', 'outcome', 'findings', 'painScore', 'measurements', 'amendedAt'])
+    .select([
+      'date',
+      'channel',
+      'outcome',
+      'findings',
+      'painScore',
+      'measurements',
+      'amendedAt',
+    ])
     .where('patientId', '=', patientId)
     .where('date', '>=', from)
     .where('date', '<=', to)
@@ -96,13 +112,17 @@ export async function letterFacts(ctx, {withNotes, ...asked}) {
   const {id, care} = patient;
   const therapistToday = dateIn(account.timeZone, now);
   const patientToday = todayOf(patient, now);
-  const period = elapsedPart(asked, [therapistToday, patientToday].sort().at(-1));
+  const period = elapsedPart(
+    asked,
+    [therapistToday, patientToday].sort().at(-1),
+  );
   const goals = await goalsOf(ctx, id);
   const plans = await plansIn(db, care, period);
   return {
     period,
     writtenOn: therapistToday,
-    endedOn: patient.dischargedAt && dateIn(patient.timeZone, patient.dischargedAt),
+    endedOn:
+      patient.dischargedAt && dateIn(patient.timeZone, patient.dischargedAt),
     // The patient's day can be behind the therapist's.
     progress: await progressOfPatient(db, patient, {
       from: earlier(period.from, patientToday),

@@ -9,7 +9,16 @@ import {recordHistory} from '../history/record.js';
 import {printLetter} from './page.js';
 
 const SUMMARY = 'GET /patients/:id/summary';
-const VIEWED = ['id', 'patientId', 'recipient', 'opinion', 'recommendation', 'period', 'withNotes', 'issuedAt'];
+const VIEWED = [
+  'id',
+  'patientId',
+  'recipient',
+  'opinion',
+  'recommendation',
+  'period',
+  'withNotes',
+  'issuedAt',
+];
 
 const viewOf = ({period, ...letter}) => ({...letter, ...period});
 
@@ -31,13 +40,20 @@ async function issue(ctx) {
   const letter = {id, patientId, ...words, issuedAt: ctx.now};
   await ctx.db
     .insertInto('letters')
-    .values({...letter, therapistId, period: JSON.stringify({from, to}), page: ctx.prepared})
+    .values({
+      ...letter,
+      therapistId,
+      period: JSON.stringify({from, to}),
+      page: ctx.prepared,
+    })
     .execute();
   await recordHistory(ctx, {
     ...letterEntry({...letter, from, to}, ctx.now),
     therapistId,
     patientId,
-    searchText: [words.recipient, words.opinion, words.recommendation].join(' '),
+    searchText: [words.recipient, words.opinion, words.recommendation].join(
+      ' ',
+    ),
   });
   return {...letter, from, to};
 }

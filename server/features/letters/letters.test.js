@@ -15,15 +15,30 @@ async function start(profile) {
   return {
     ...story,
     followUp: (offset, findings, more) =>
-      therapist.post(`${path}/follow-ups`, {date: day(offset), channel: 'phone', findings, ...more}),
-    summaryPath: (from, to) => `${path}/summary?from=${day(from)}&to=${day(to)}`,
+      therapist.post(`${path}/follow-ups`, {
+        date: day(offset),
+        channel: 'phone',
+        findings,
+        ...more,
+      }),
+    summaryPath: (from, to) =>
+      `${path}/summary?from=${day(from)}&to=${day(to)}`,
     issue: (letter) =>
-      therapist.post(`${path}/letters`, {from: day(-6), to: TODAY, opinion: 'Doing well.', ...letter}),
+      therapist.post(`${path}/letters`, {
+        from: day(-6),
+        to: TODAY,
+        opinion: 'Doing well.',
+        ...letter,
+      }),
   };
 }
 
 const wordsOf = (html) =>
-  html.replace(/<style>[^]*?<\/style>/g, '').replace(/<\/?(bdi|b)>/g, '').replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+  html
+    .replace(/<style>[^]*?<\/style>/g, '')
+    .replace(/<\/?(bdi|b)>/g, '')
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ');
 
 function assertInOrder(text, parts) {
   let from = 0;
@@ -33,7 +48,9 @@ function assertInOrder(text, parts) {
   }
 }
 
-const flexion = (value) => ({measurements: [{name: 'Knee flexion', value, unit: '°', side: 'left'}]});
+const flexion = (value) => ({
+  measurements: [{name: 'Knee flexion', value, unit: '°', side: 'left'}],
+});
 
 test('the letter leads with the opinion and the outcome, and keeps the notes out', async () => {
   const story = await start({birthDate: '1970-05-04'});
@@ -46,10 +63,15 @@ test('the letter leads with the opinion and the outcome, and keeps the notes out
     measure: {name: 'Knee flexion', unit: '°', side: 'left'},
     target: 120,
   });
-  const {id} = await story.issue({recipient: 'Dr <i>Example', recommendation: 'Review in 6 weeks.'});
+  const {id} = await story.issue({
+    recipient: 'Dr <i>Example',
+    recommendation: 'Review in 6 weeks.',
+  });
 
   const text = wordsOf(await therapist.get(`/letters/${id}`));
-  const {adherence, pain} = await therapist.get(`${path}/progress?from=${story.day(-6)}&to=${TODAY}`);
+  const {adherence, pain} = await therapist.get(
+    `${path}/progress?from=${story.day(-6)}&to=${TODAY}`,
+  );
   const {name, licenceNo} = await therapist.get('/me');
   assert.equal(pain.highest, 8);
   assertInOrder(text, [
@@ -73,16 +95,24 @@ test('what was issued is in the history, and prints as it was', async () => {
   const story = await start();
   const {therapist, path} = story;
   const note = await story.followUp(0, 'First words');
-  const {id} = await story.issue({withNotes: true, recommendation: 'Hydrotherapy'});
+  const {id} = await story.issue({
+    withNotes: true,
+    recommendation: 'Hydrotherapy',
+  });
   const issued = await therapist.get(`/letters/${id}`);
   assert.match(issued, /First words/);
 
-  await therapist.post(`/follow-ups/${note.id}/amendments`, {findings: 'Other words'});
+  await therapist.post(`/follow-ups/${note.id}/amendments`, {
+    findings: 'Other words',
+  });
   await therapist.patch(path, {name: 'Other Name'});
   await server.clock('2027-01-30T12:00:00Z');
   assert.equal(await therapist.get(`/letters/${id}`), issued);
   const [entry] = await therapist.list(`${path}/history?q=hydro`);
-  assert.deepEqual([entry.kind, entry.data.letterId, entry.passages[0].text], ['letter', id, 'Hydrotherapy']);
+  assert.deepEqual(
+    [entry.kind, entry.data.letterId, entry.passages[0].text],
+    ['letter', id, 'Hydrotherapy'],
+  );
   assert.equal((await therapist.list(`${path}/letters`))[0].to, TODAY);
 });
 
@@ -92,12 +122,22 @@ test('a three-year letter is drawn away from the thread that answers others', as
   const queries = await server.queriesDuring(async () => {
     ({id} = await story.issue({from: story.day(-1095), withNotes: true}));
   });
-  assert.deepEqual(queries.filter((query) => /"sessions"/.test(query)), []);
-  assert.match(await story.therapist.get(`/letters/${id}`), /Doing well\.[^]*Annex/);
+  assert.deepEqual(
+    queries.filter((query) => /"sessions"/.test(query)),
+    [],
+  );
+  assert.match(
+    await story.therapist.get(`/letters/${id}`),
+    /Doing well\.[^]*Annex/,
+  );
 });
 
 test('the summary holds the period, as text, and nothing private', async () => {
-  const story = await start({name: '王芳 <b>', diagnosis: 'ACL repair', notes: 'Private remark'});
+  const story = await start({
+    name: '王芳 <b>',
+    diagnosis: 'ACL repair',
+    notes: 'Private remark',
+  });
   const {therapist} = story;
   await story.record(story.exercise, -1, {painAfter: 8});
   await story.followUp(-1, 'Flexion <90° & warm');
@@ -120,12 +160,19 @@ test('the summary holds the period, as text, and nothing private', async () => {
 
 test('a link needs no token, and once expired says so in words', async () => {
   const story = await start();
-  const {url, expiresAt} = await story.therapist.post('/links', {path: story.summaryPath(-6, 0)});
+  const {url, expiresAt} = await story.therapist.post('/links', {
+    path: story.summaryPath(-6, 0),
+  });
   assert.match(await server.guest.get(url), /Test Patient/);
   await server.clock(expiresAt);
-  const {status, body} = await server.guest.send('GET', url, undefined, {accept: 'text/html'});
+  const {status, body} = await server.guest.send('GET', url, undefined, {
+    accept: 'text/html',
+  });
   assert.equal(status, 401);
-  assert.match(body, /<p>This link has expired\. Open it again from the app\.<\/p>/);
+  assert.match(
+    body,
+    /<p>This link has expired\. Open it again from the app\.<\/p>/,
+  );
 });
 
 test('a patient with no app is not summarised as 0%', async () => {

@@ -26,12 +26,16 @@ const WORDS = {
   date,
   amountWords,
   doseSentence,
-  span: ({from, until}) => (until ? `${date(from)} to ${date(until)}` : `from ${date(from)}`),
+  span: ({from, until}) =>
+    until ? `${date(from)} to ${date(until)}` : `from ${date(from)}`,
   share: ({percent, completed, scheduled}) =>
     percent === null ? '—' : `${percent}% (${completed} of ${scheduled})`,
-  sideOf: ({side}) => (side ? `, ${side === 'both' ? 'both sides' : side}` : ''),
+  sideOf: ({side}) =>
+    side ? `, ${side === 'both' ? 'both sides' : side}` : '',
   daysOf: ({days: {length}}) =>
-    length === 7 ? 'every day' : `${length} ${length === 1 ? 'day' : 'days'} a week`,
+    length === 7
+      ? 'every day'
+      : `${length} ${length === 1 ? 'day' : 'days'} a week`,
 };
 
 /** Every character is escaped, so that a name cannot end the string or the style. */
@@ -50,7 +54,11 @@ const annexOf = (facts) =>
 /** The page for `ctx.query`. With an opinion it is a letter to sign, and without one a summary. */
 export async function printLetter(ctx) {
   const {record: patient, query: letter} = ctx;
-  const therapist = await ctx.db.selectFrom('accounts').select(['name', 'title', 'licenceNo', 'timeZone']).where('id', '=', ctx.account.id).executeTakeFirstOrThrow();
+  const therapist = await ctx.db
+    .selectFrom('accounts')
+    .select(['name', 'title', 'licenceNo', 'timeZone'])
+    .where('id', '=', ctx.account.id)
+    .executeTakeFirstOrThrow();
   const facts = await letterFacts(ctx, letter);
   const kind = facts.endedOn ? 'Discharge letter' : 'Progress letter';
   return renderPage(ctx, LETTER, {
@@ -63,7 +71,9 @@ export async function printLetter(ctx) {
     dayOf: (instant) => date(dateIn(therapist.timeZone, instant)),
     annex: letter.withNotes ? annexOf(facts) : '',
     pageFooter: cssString(
-      [patient.name, date(patient.birthDate), patient.hospitalNumber].filter(Boolean).join(' · '),
+      [patient.name, date(patient.birthDate), patient.hospitalNumber]
+        .filter(Boolean)
+        .join(' · '),
     ),
   });
 }

@@ -212,22 +212,41 @@ test('a reminder for later keeps its hour when the patient changes zone', async 
   assert.deepEqual(await sentTimes(), ['03-24T16:00']);
 });
 
-const book = (booking) => therapist.put(`${patient.path}/next-follow-up`, {remindPatient: true, ...booking});
+const book = (booking) =>
+  therapist.put(`${patient.path}/next-follow-up`, {
+    remindPatient: true,
+    ...booking,
+  });
 const scheduled = async () =>
   (await therapist.list(`${patient.path}/reminders`))
     .filter(({status}) => status === 'scheduled')
     .map(({dueAt, text}) => [dueAt.slice(5, 16), text]);
 
 test('the reminder of a booking is in the patient’s time, and moves and goes with it', async () => {
-  await book({nextDate: '2027-03-25', time: '14:30', site: 'City Hospital', purpose: 'Private'});
+  await book({
+    nextDate: '2027-03-25',
+    time: '14:30',
+    site: 'City Hospital',
+    purpose: 'Private',
+  });
   assert.deepEqual(await scheduled(), [
-    ['03-24T08:00', 'Your follow-up is on Thursday 25 March at 15:30, at City Hospital.'],
+    [
+      '03-24T08:00',
+      'Your follow-up is on Thursday 25 March at 15:30, at City Hospital.',
+    ],
   ]);
   await therapist.patch('/me', {timeZone: 'Europe/Berlin'});
   assert.match((await scheduled())[0][1], /at 14:30/);
   await book({nextDate: '2027-03-30', channel: 'video'});
-  assert.deepEqual(await scheduled(), [['03-29T07:00', 'Your follow-up is on Tuesday 30 March, by video.']]);
-  await therapist.post(`${patient.path}/follow-ups`, {date: '2027-03-22', channel: 'phone', findings: 'Well', nextDate: null});
+  assert.deepEqual(await scheduled(), [
+    ['03-29T07:00', 'Your follow-up is on Tuesday 30 March, by video.'],
+  ]);
+  await therapist.post(`${patient.path}/follow-ups`, {
+    date: '2027-03-22',
+    channel: 'phone',
+    findings: 'Well',
+    nextDate: null,
+  });
   await liveThrough('2027-03-23', '2027-03-31');
   assert.deepEqual([await scheduled(), await received()], [[], []]);
 });
@@ -239,5 +258,8 @@ test('a booking for tomorrow reminds at once, and only a new time reminds again'
   assert.equal((await received()).length, 1);
   await book({...booking, time: '11:00'});
   await liveThrough('2027-03-23', '2027-03-24');
-  assert.deepEqual((await received()).map(({text}) => text.slice(-6)), ['12:00.', '11:00.']);
+  assert.deepEqual(
+    (await received()).map(({text}) => text.slice(-6)),
+    ['12:00.', '11:00.'],
+  );
 });

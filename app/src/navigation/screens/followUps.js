@@ -14,10 +14,23 @@ export default [
     getComponent: () =>
       require('../../screen/FollowUps/FollowUpDetail').default,
   },
-  {name: 'FollowUpSettings', getComponent: () => require('../../screen/FollowUps/Settings').default},
-  {name: 'Outcomes', getComponent: () => require('../../screen/FollowUps/Outcomes').default},
-  {name: 'GoalForm', getComponent: () => require('../../screen/FollowUps/Outcomes/GoalForm').default},
-  {name: 'Letter', getComponent: () => require('../../screen/History/Letter').default},
+  {
+    name: 'FollowUpSettings',
+    getComponent: () => require('../../screen/FollowUps/Settings').default,
+  },
+  {
+    name: 'Outcomes',
+    getComponent: () => require('../../screen/FollowUps/Outcomes').default,
+  },
+  {
+    name: 'GoalForm',
+    getComponent: () =>
+      require('../../screen/FollowUps/Outcomes/GoalForm').default,
+  },
+  {
+    name: 'Letter',
+    getComponent: () => require('../../screen/History/Letter').default,
+  },
   {
     name: 'Reminders',
     getComponent: () => require('../../screen/Reminders').default,

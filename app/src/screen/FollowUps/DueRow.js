@@ -11,23 +11,38 @@ import {formatAs} from '../../utils/format';
 import DueFlags from './_Partials/DueFlags';
 import {contactWords, dueWords} from './_Partials/words';
 
-const TONES = {overdue: 'warning', today: 'info', upcoming: 'info', none: 'muted'};
+const TONES = {
+  overdue: 'warning',
+  today: 'info',
+  upcoming: 'info',
+  none: 'muted',
+};
 
 /** A pale date block, so that the name beside it is read first. */
 function When({state: {nextDate, time}, due}) {
   const tone = TONES[due];
   let lines = <Icon name="calendar-question" tone={tone} />;
   if (due === 'today' && time) {
-    lines = <Text variant="label" tone={tone}>{time}</Text>;
+    lines = (
+      <Text variant="label" tone={tone}>
+        {time}
+      </Text>
+    );
   } else if (nextDate) {
     lines = (
       <>
-        <Text variant="tiny" tone={tone}>{formatAs('MMM', nextDate)}</Text>
-        <Text variant="subheading" tone={tone}>{formatAs('D', nextDate)}</Text>
+        <Text variant="tiny" tone={tone}>
+          {formatAs('MMM', nextDate)}
+        </Text>
+        <Text variant="subheading" tone={tone}>
+          {formatAs('D', nextDate)}
+        </Text>
       </>
     );
   }
-  return <View style={[layout.centered, styles.when, tints[tone]]}>{lines}</View>;
+  return (
+    <View style={[layout.centered, styles.when, tints[tone]]}>{lines}</View>
+  );
 }
 
 /** A line of the agenda. With `canSnooze` it is a reminder. */
@@ -54,15 +69,34 @@ function DueRow({patient, state, clashes, canSnooze, onAction}) {
   );
   return (
     <View style={styles.row}>
-      <Tappable onPress={() => onAction('record', patient)} style={[layout.row, styles.main]}>
+      <Tappable
+        onPress={() => onAction('record', patient)}
+        style={[layout.row, styles.main]}
+      >
         {!isCramped && <When state={state} due={due} />}
         <View style={layout.fill}>
-          <Text variant="strong" numberOfLines={isCramped ? undefined : 2}>{name}</Text>
-          {about ? <Text variant="caption" numberOfLines={state.purpose && lines ? 2 : lines}>{about}</Text> : null}
+          <Text variant="strong" numberOfLines={isCramped ? undefined : 2}>
+            {name}
+          </Text>
+          {about ? (
+            <Text
+              variant="caption"
+              numberOfLines={state.purpose && lines ? 2 : lines}
+            >
+              {about}
+            </Text>
+          ) : null}
           <Text variant="caption" tone="muted" numberOfLines={lines}>
-            {when ? <Text variant="label" tone={TONES[due]}>{when}</Text> : null}
+            {when ? (
+              <Text variant="label" tone={TONES[due]}>
+                {when}
+              </Text>
+            ) : null}
             {when ? ' · ' : ''}
-            {dotted([where, contactWords(state, today, t, {brief: Boolean(when || where)})])}
+            {dotted([
+              where,
+              contactWords(state, today, t, {brief: Boolean(when || where)}),
+            ])}
           </Text>
           <DueFlags {...{patient, state, clashes}} />
         </View>
@@ -71,9 +105,15 @@ function DueRow({patient, state, clashes, canSnooze, onAction}) {
         {canSnooze ? (
           button('snooze', 'alarm-snooze')
         ) : (
-          <CallButton iconOnly patient={patient} onCall={() => onAction('call', patient)} />
+          <CallButton
+            iconOnly
+            patient={patient}
+            onCall={() => onAction('call', patient)}
+          />
         )}
-        {state.nextDate ? button('more', 'dots-vertical') : button('book', 'calendar-plus')}
+        {state.nextDate
+          ? button('more', 'dots-vertical')
+          : button('book', 'calendar-plus')}
       </View>
     </View>
   );
@@ -88,7 +128,15 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.band,
   },
-  main: {flex: 1, paddingVertical: space.xs + space.hair, paddingLeft: space.md},
-  when: {width: sizes.control, minHeight: sizes.control, borderRadius: radius.button},
+  main: {
+    flex: 1,
+    paddingVertical: space.xs + space.hair,
+    paddingLeft: space.md,
+  },
+  when: {
+    width: sizes.control,
+    minHeight: sizes.control,
+    borderRadius: radius.button,
+  },
   buttons: {flexDirection: 'row'},
 });

@@ -50,13 +50,19 @@ function EarlierVersions({versions}) {
 function FollowUpDetail({navigation, patient}) {
   const {t} = useTranslation('followUps');
   const {followUpId} = useRoute().params;
-  const {followUp, fetchedVersions, isReady, waiting} = useFollowUps(patient.id, followUpId);
+  const {followUp, fetchedVersions, isReady, waiting} = useFollowUps(
+    patient.id,
+    followUpId,
+  );
   const [isMarking, setMarking] = useState(false);
   if (!isReady) return <Screen title={t('title')} {...waiting} />;
 
   const {enteredInErrorAt, errorReason, amendedAt, createdAt, unsent} =
     followUp;
-  const versions = sortBy(unionBy(followUp.earlierVersions, fetchedVersions, 'number'), 'number');
+  const versions = sortBy(
+    unionBy(followUp.earlierVersions, fetchedVersions, 'number'),
+    'number',
+  );
   const missing = amendmentCount(followUp) - versions.length;
   const isRefused = unsent === 'refused';
   const canCorrect = !enteredInErrorAt && !isRefused;
@@ -116,7 +122,12 @@ function FollowUpDetail({navigation, patient}) {
           })}
         </Text>
         {unsent === 'waiting' && <UnsentMark state={unsent} />}
-        {missing > 0 && <Banner tone="muted" message={t('detail.missing', {count: missing})} />}
+        {missing > 0 && (
+          <Banner
+            tone="muted"
+            message={t('detail.missing', {count: missing})}
+          />
+        )}
       </View>
       <EarlierVersions versions={versions} />
       {isMarking && (

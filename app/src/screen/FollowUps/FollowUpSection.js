@@ -16,7 +16,16 @@ import {CHANNEL_ICONS, nearDate} from './_Partials/words';
 const NOTES_SHOWN = 2;
 
 function NoteRow({
-  followUp: {id, patientId, date, channel, outcome, findings, measurements, unsent},
+  followUp: {
+    id,
+    patientId,
+    date,
+    channel,
+    outcome,
+    findings,
+    measurements,
+    unsent,
+  },
 }) {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
@@ -87,11 +96,7 @@ export default function FollowUpSection({patientId}) {
       }}
     >
       <View style={layout.padded}>
-        <BookingCard
-          patient={patient}
-          state={state}
-          onAction={onAction}
-        />
+        <BookingCard patient={patient} state={state} onAction={onAction} />
       </View>
       {latest.map((followUp) => (
         <NoteRow key={followUp.id} followUp={followUp} />

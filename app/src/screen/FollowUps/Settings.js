@@ -3,7 +3,11 @@ import {useController, useFieldArray} from 'react-hook-form';
 import {View} from 'react-native';
 import {z} from 'zod';
 import {text} from '#domain/fields.js';
-import {LONGEST_PHRASE, MOST_PHRASES, settingsFields} from '#domain/follow-ups/schemas.js';
+import {
+  LONGEST_PHRASE,
+  MOST_PHRASES,
+  settingsFields,
+} from '#domain/follow-ups/schemas.js';
 import {settingsEdits} from '#domain/follow-ups/settings.js';
 import {measureKey} from '#domain/measures/catalogue.js';
 import {layout} from '../../assets/styles';
@@ -39,7 +43,9 @@ function Phrases({control}) {
   const {fields, append, remove} = useFieldArray({control, name: 'phrases'});
   return (
     <Section title={t('settings.phrases')}>
-      <Text variant="caption" tone="muted">{t('settings.phrasesHint')}</Text>
+      <Text variant="caption" tone="muted">
+        {t('settings.phrasesHint')}
+      </Text>
       {fields.map((field, index) => (
         <TextField
           key={field.id}
@@ -59,7 +65,12 @@ function Phrases({control}) {
         />
       ))}
       {fields.length < MOST_PHRASES && (
-        <Button variant="outline" icon="plus" title={t('settings.addPhrase')} onPress={() => append({words: ''})} />
+        <Button
+          variant="outline"
+          icon="plus"
+          title={t('settings.addPhrase')}
+          onPress={() => append({words: ''})}
+        />
       )}
     </Section>
   );
@@ -86,7 +97,9 @@ function OwnMeasures({control}) {
         />
       ))}
       <View style={layout.padded}>
-        <Text variant="caption" tone="muted">{t('settings.measuresHint')}</Text>
+        <Text variant="caption" tone="muted">
+          {t('settings.measuresHint')}
+        </Text>
       </View>
     </Section>
   );
@@ -117,7 +130,12 @@ export default function FollowUpSettings({navigation}) {
       footer={<SubmitButton form={form} title={t('save')} onSubmit={save} />}
     >
       <View style={layout.padded}>
-        <WeekdaysField control={control} name="workDays" label={t('settings.workDays')} hint={t('settings.workDaysHint')} />
+        <WeekdaysField
+          control={control}
+          name="workDays"
+          label={t('settings.workDays')}
+          hint={t('settings.workDaysHint')}
+        />
       </View>
       <Phrases control={control} />
       <OwnMeasures control={control} />

@@ -25,7 +25,11 @@ function sectionsOf(view, list, t) {
     const [timed, untimed] = partition(earliestFirst(list.today), 'state.time');
     return [
       {key: 'timed', title: t('list.timed'), data: timed},
-      {key: 'rest', title: timed.length > 0 && t('list.anyTime'), data: [...earliestFirst(list.overdue), ...untimed]},
+      {
+        key: 'rest',
+        title: timed.length > 0 && t('list.anyTime'),
+        data: [...earliestFirst(list.overdue), ...untimed],
+      },
     ];
   }
   const months = groupBy(earliestFirst(list.upcoming), ({state}) =>
@@ -44,7 +48,9 @@ function useSiteFilter(whole, site) {
     const rows = Object.values(whole).flat();
     return {
       list: site
-        ? mapValues(whole, (group) => group.filter((row) => siteOf(row) === site))
+        ? mapValues(whole, (group) =>
+            group.filter((row) => siteOf(row) === site),
+          )
         : whole,
       sites: [...new Set([...rows.map(siteOf), site])].filter(Boolean).sort(),
       timed: rows.map(({state}) => state).filter(({time}) => time),

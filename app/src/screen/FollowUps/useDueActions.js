@@ -85,12 +85,21 @@ export default function useDueActions({roundFrom} = {}) {
     showActions({
       title: patient.name,
       actions: [
-        {title: t('actions.move'), icon: 'calendar-edit', onPress: () => move(patient, state)},
-        {title: t('actions.cancelLong'), icon: 'calendar-remove-outline', onPress: () => cancel(patient, state)},
+        {
+          title: t('actions.move'),
+          icon: 'calendar-edit',
+          onPress: () => move(patient, state),
+        },
+        {
+          title: t('actions.cancelLong'),
+          icon: 'calendar-remove-outline',
+          onPress: () => cancel(patient, state),
+        },
         {
           title: t('actions.profile'),
           icon: 'account-outline',
-          onPress: () => navigation.navigate('PatientProfile', {patientId: patient.id}),
+          onPress: () =>
+            navigation.navigate('PatientProfile', {patientId: patient.id}),
         },
       ],
     });
@@ -111,7 +120,9 @@ export default function useDueActions({roundFrom} = {}) {
   const dialog = moving && (
     <BookingDialog
       {...moving}
-      title={t(moving.booking.nextDate ? 'actions.moveTitle' : 'actions.bookTitle')}
+      title={t(
+        moving.booking.nextDate ? 'actions.moveTitle' : 'actions.bookTitle',
+      )}
       min={today}
       choices={MOVE_CHOICES}
       onChoose={moveTo}

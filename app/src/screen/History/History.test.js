@@ -182,7 +182,9 @@ test('a letter written offline is issued on reconnect, and the next goes to the 
     {recipient: 'The knee clinic', to: story.day(0), withNotes: false},
   ]);
   await tap('Letter to the referrer');
-  expect(await screen.findByLabelText('To')).toHaveDisplayValue('The knee clinic');
+  expect(await screen.findByLabelText('To')).toHaveDisplayValue(
+    'The knee clinic',
+  );
 });
 
 test("a plan's end shows offline, and only once online", async () => {

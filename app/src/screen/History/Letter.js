@@ -18,7 +18,13 @@ import {
   TextField,
   useToast,
 } from '../../components';
-import {useDraftForm, useIsOnline, useQueueEdit, useRecord, useToday} from '../../hook/data';
+import {
+  useDraftForm,
+  useIsOnline,
+  useQueueEdit,
+  useRecord,
+  useToday,
+} from '../../hook/data';
 import useOpenDocument from '../../hook/useOpenDocument';
 import {useTranslation} from '../../hook/useTranslation';
 import {nowInstant} from '../../utils/clock';
@@ -35,17 +41,21 @@ const periodOf = ({period, from, to}, facts) =>
   period === OWN_DATES ? {from, to} : letterPeriod(period, facts);
 
 const resolver = (values, facts, options) =>
-  zodResolver(z.preprocess((typed) => ({...typed, ...periodOf(typed, facts)}), letterSchema))(
-    values,
-    facts,
-    options,
-  );
+  zodResolver(
+    z.preprocess(
+      (typed) => ({...typed, ...periodOf(typed, facts)}),
+      letterSchema,
+    ),
+  )(values, facts, options);
 
 function Figures({control, patientId, facts}) {
   const {t} = useTranslation('history');
   const openDocument = useOpenDocument();
   const isOnline = useIsOnline();
-  const [period, ownFrom, ownTo, withNotes] = useWatch({control, name: ['period', 'from', 'to', 'withNotes']});
+  const [period, ownFrom, ownTo, withNotes] = useWatch({
+    control,
+    name: ['period', 'from', 'to', 'withNotes'],
+  });
   const {from, to} = periodOf({period, from: ownFrom, to: ownTo}, facts);
   return (
     <View style={layout.stack}>
@@ -53,23 +63,47 @@ function Figures({control, patientId, facts}) {
         control={control}
         name="period"
         label={t('progress:period')}
-        hint={t('status.between', {from: formatDate(from), until: formatDate(to)})}
-        options={[...LETTER_PERIODS, OWN_DATES].map((value) => ({value, label: t(`letter.periods.${value}`)}))}
+        hint={t('status.between', {
+          from: formatDate(from),
+          until: formatDate(to),
+        })}
+        options={[...LETTER_PERIODS, OWN_DATES].map((value) => ({
+          value,
+          label: t(`letter.periods.${value}`),
+        }))}
       />
       {period === OWN_DATES &&
         ['from', 'to'].map((name) => (
-          <DateField key={name} control={control} name={name} label={t(`letter.${name}`)} max={facts.today} />
+          <DateField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`letter.${name}`)}
+            max={facts.today}
+          />
         ))}
-      <OutcomesSummary patientId={patientId} period={{from, to}} style={styles.flush} />
-      <Text variant="caption" tone="muted">{t('letter.contents')}</Text>
-      <SwitchField control={control} name="withNotes" label={t('letter.withNotes')} />
+      <OutcomesSummary
+        patientId={patientId}
+        period={{from, to}}
+        style={styles.flush}
+      />
+      <Text variant="caption" tone="muted">
+        {t('letter.contents')}
+      </Text>
+      <SwitchField
+        control={control}
+        name="withNotes"
+        label={t('letter.withNotes')}
+      />
       <Button
         variant="outline"
         icon="eye-outline"
         title={t('letter.preview')}
         disabledReason={!isOnline && t('needsConnection')}
         onPress={() =>
-          openDocument(`/patients/${patientId}/summary?from=${from}&to=${to}&withNotes=${withNotes}`)
+          openDocument(
+            `/patients/${patientId}/summary?from=${from}&to=${to}&withNotes=${withNotes}`,
+          )
         }
       />
     </View>
@@ -104,7 +138,14 @@ function Form({navigation, patient, facts, recipient, refused}) {
       method: 'POST',
       path: `/patients/${patient.id}/letters`,
       body: letter,
-      shows: [{kind: 'patientHistory', id: patient.id, list: 'items', put: letterEntry(letter, nowInstant())}],
+      shows: [
+        {
+          kind: 'patientHistory',
+          id: patient.id,
+          list: 'items',
+          put: letterEntry(letter, nowInstant()),
+        },
+      ],
       fix: {name: 'Letter', params: {patientId: patient.id, refused: letter}},
     });
     clearDraft();
@@ -137,8 +178,21 @@ function Form({navigation, patient, facts, recipient, refused}) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('opinion')}
       />
-      <TextField multiline control={control} name="opinion" label={t('letter.opinion')} autoFocus={Boolean(recipient)} />
-      <TextField optional multiline short control={control} name="recommendation" label={t('letter.recommendation')} />
+      <TextField
+        multiline
+        control={control}
+        name="opinion"
+        label={t('letter.opinion')}
+        autoFocus={Boolean(recipient)}
+      />
+      <TextField
+        optional
+        multiline
+        short
+        control={control}
+        name="recommendation"
+        label={t('letter.recommendation')}
+      />
       <Figures {...{control, facts}} patientId={patient.id} />
     </Screen>
   );
@@ -149,7 +203,8 @@ function Letter({navigation, route, patient}) {
   const {measured: followUps, isRead} = useFollowUpRecord(patient.id);
   const history = useRecord('patientHistory', patient.id);
   const today = useToday(patient.timeZone);
-  if (!isRead || history === undefined) return <Screen loading title={t('letter.title')} />;
+  if (!isRead || history === undefined)
+    return <Screen loading title={t('letter.title')} />;
   const last = history?.items.find(({kind}) => kind === 'letter');
   return (
     <Form

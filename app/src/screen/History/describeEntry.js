@@ -1,11 +1,12 @@
 // What a timeline entry says, how it looks, and where a tap on it leads.
 import {isFlagged} from '#domain/sessions/alerts.js';
-import {aimWords, bookingWords, readingWords as measuredWords, whenWords} from '../../utils/followUpWords';
 import {
-  formatDate,
-  formatDuration,
-  formatShortDate,
-} from '../../utils/format';
+  aimWords,
+  bookingWords,
+  readingWords as measuredWords,
+  whenWords,
+} from '../../utils/followUpWords';
+import {formatDate, formatDuration, formatShortDate} from '../../utils/format';
 import {joined} from '../../utils/planWords';
 import {
   alertFacts,
@@ -48,7 +49,11 @@ const goal = ({event, was, ...data}) => ({
   text: data.text,
   detail: joined([
     aimWords(data),
-    was && t('goal.was', {words: joined([was.text !== data.text && was.text, aimWords(was)]) || '—'}),
+    was &&
+      t('goal.was', {
+        words:
+          joined([was.text !== data.text && was.text, aimWords(was)]) || '—',
+      }),
   ]),
   opens: ['Outcomes'],
 });
@@ -57,7 +62,10 @@ const letter = ({letterId, recipient, text}) => ({
   icon: 'email-outline',
   title: t('letter.entry'),
   text,
-  detail: joined([recipient && t('letter.sentTo', {recipient}), t('letter.prints')]),
+  detail: joined([
+    recipient && t('letter.sentTo', {recipient}),
+    t('letter.prints'),
+  ]),
   prints: `/letters/${letterId}`,
 });
 
@@ -165,7 +173,11 @@ function reminder(data) {
     detail: joined([
       nextDate && t('reminder.due', {date: whenWords(data)}),
       bookingWords(data),
-      previousDate && event !== 'follow-up-changed' && t('reminder.was', {date: whenWords({nextDate: previousDate, time: previousTime})}),
+      previousDate &&
+        event !== 'follow-up-changed' &&
+        t('reminder.was', {
+          date: whenWords({nextDate: previousDate, time: previousTime}),
+        }),
     ]),
     opens: ['DueFollowUps'],
   };
@@ -197,6 +209,12 @@ const STATUS_LOOKS = {
   discharged: {icon: 'flag-checkered'},
   readmitted: {icon: 'account-arrow-left-outline'},
   held: {icon: 'flash-off-outline', tone: 'warning'},
+  'item-held': {icon: 'hand-back-left-outline', tone: 'warning'},
+  'item-stopped': {icon: 'hand-back-left-outline', tone: 'warning'},
+  'item-released': {icon: 'play-outline'},
+  'pause-removed': {icon: 'play-outline'},
+  'on-paper': {icon: 'file-document-outline'},
+  'off-paper': {icon: 'file-document-outline'},
   'hold-lifted': {icon: 'flash-outline'},
   'contraindications-changed': {icon: 'alert-outline', tone: 'warning'},
   'contraindications-reviewed': {icon: 'clipboard-check-outline'},
@@ -209,6 +227,7 @@ const status = ({
   reason,
   contraindications,
   reviewedBy,
+  itemName,
 }) => ({
   ...STATUS_LOOKS[event],
   title: t(`status.${event}`),
@@ -218,6 +237,7 @@ const status = ({
         from: formatDate(from),
         until: until && formatDate(until),
       }),
+    itemName,
     reviewedBy && t('status.by', {name: reviewedBy}),
     contraindications === '' && t('status.noneLeft'),
   ]),

@@ -79,20 +79,24 @@ function DischargePatient({patient, navigation}) {
       title={t('title')}
       footer={
         <>
-        <SubmitButton
-          form={form}
-          title={t('saveAndWrite')}
-          disabled={Boolean(whyNotOnline)}
-          onSubmit={(body) => save(body, () => navigation.replace('Letter', {patientId: patient.id}))}
-        />
-        <SubmitButton
-          quiet
-          form={form}
-          variant="outline"
-          title={t('save')}
-          disabledReason={whyNotOnline}
-          onSubmit={(body) => save(body, navigation.goBack)}
-        />
+          <SubmitButton
+            form={form}
+            title={t('saveAndWrite')}
+            disabled={Boolean(whyNotOnline)}
+            onSubmit={(body) =>
+              save(body, () =>
+                navigation.replace('Letter', {patientId: patient.id}),
+              )
+            }
+          />
+          <SubmitButton
+            quiet
+            form={form}
+            variant="outline"
+            title={t('save')}
+            disabledReason={whyNotOnline}
+            onSubmit={(body) => save(body, navigation.goBack)}
+          />
         </>
       }
     >

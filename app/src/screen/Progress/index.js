@@ -98,7 +98,14 @@ function PeriodReport({patient, periodName, onOpenDay}) {
       data={asText ? days : []}
       keyExtractor={dateOf}
       header={header}
-      footer={hasOpened && <><OutcomesSection patientId={patient.id} period={period} /><Breakdown progress={progress} {...reading} /></>}
+      footer={
+        hasOpened && (
+          <>
+            <OutcomesSection patientId={patient.id} period={period} />
+            <Breakdown progress={progress} {...reading} />
+          </>
+        )
+      }
       renderItem={({item: day}) => (
         <Row
           title={formatDay(day.date)}

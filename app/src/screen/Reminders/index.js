@@ -53,7 +53,9 @@ export default function Reminders({navigation}) {
 
   const renderItem = ({item, section}) =>
     section.key === 'activities' ? (
-      <View style={layout.padded}><ActivityReminder {...item} /></View>
+      <View style={layout.padded}>
+        <ActivityReminder {...item} />
+      </View>
     ) : (
       <DueRow
         patient={item.patient}

@@ -5,7 +5,8 @@ import {FIRST_SHARDS} from '../records/shards';
 import {UNREADABLE} from '../vault';
 import {rewriteFolder} from './rewriteFolder';
 
-const NOTE_PATH = /^\/(patients\/[^/]+\/follow-ups|follow-ups\/[^/]+\/amendments)$/;
+const NOTE_PATH =
+  /^\/(patients\/[^/]+\/follow-ups|follow-ups\/[^/]+\/amendments)$/;
 const BOOKING_PATH = /^\/patients\/[^/]+\/next-follow-up$/;
 const NOTE_DRAFT = /^(follow-up|amendment) /;
 const QUICK_GAPS = [1, 2, 3, 7, 14, 28];
@@ -30,7 +31,8 @@ const inNote = (note) =>
 function inState(state) {
   if (!state || !('source' in state)) return state;
   const {source, booking, ...kept} = state;
-  const isByHand = booking?.source === (source ? `${source.id} ${source.nextDate}` : '');
+  const isByHand =
+    booking?.source === (source ? `${source.id} ${source.nextDate}` : '');
   return {
     time: null,
     channel: null,
@@ -47,7 +49,8 @@ function inState(state) {
 }
 
 function inEffect(effect) {
-  if (effect.kind === 'followUpState') return {...effect, set: inState(effect.set)};
+  if (effect.kind === 'followUpState')
+    return {...effect, set: inState(effect.set)};
   if (effect.kind !== 'patientFollowUps') return effect;
   return {...effect, put: inNote(effect.put), update: inNote(effect.update)};
 }
@@ -62,10 +65,14 @@ function inBody({path, body, savedAt}) {
 }
 
 const isAboutFollowUps = ({shows}) =>
-  shows.some(({kind}) => kind === 'followUpState' || kind === 'patientFollowUps');
+  shows.some(
+    ({kind}) => kind === 'followUpState' || kind === 'patientFollowUps',
+  );
 
 const inEdit = (edit) =>
-  isAboutFollowUps(edit) ? {...edit, body: inBody(edit), shows: edit.shows.map(inEffect)} : edit;
+  isAboutFollowUps(edit)
+    ? {...edit, body: inBody(edit), shows: edit.shows.map(inEffect)}
+    : edit;
 
 function inForm({measurement, nextDate, ...values}, isNew) {
   const gap = nextDate && values.date && daysBetween(values.date, nextDate);
@@ -73,16 +80,26 @@ function inForm({measurement, nextDate, ...values}, isNew) {
   const isTyped = measurement && String(measurement.value).trim() !== '';
   return {
     ...values,
-    measurements: isTyped ? [{...measurement, name: measurement.name || '?'}] : [],
+    measurements: isTyped
+      ? [{...measurement, name: measurement.name || '?'}]
+      : [],
     next: nextDate ? next : null,
   };
 }
 
 function inDraft(draft, name) {
   const key = decodeURIComponent(name);
-  if (!NOTE_DRAFT.test(key) || !draft?.values || !('measurement' in draft.values)) return draft;
+  if (
+    !NOTE_DRAFT.test(key) ||
+    !draft?.values ||
+    !('measurement' in draft.values)
+  )
+    return draft;
   const isNew = key.startsWith('follow-up');
-  return {values: inForm(draft.values, isNew), defaults: inForm(draft.defaults, isNew)};
+  return {
+    values: inForm(draft.values, isNew),
+    defaults: inForm(draft.defaults, isNew),
+  };
 }
 
 const inEntry = (entry) =>
@@ -92,13 +109,20 @@ async function inStates(records) {
   const changes = {};
   (await records.read(FIRST_SHARDS)).forEach((shard, index) => {
     if (shard === UNREADABLE || !shard?.followUpState) return;
-    const states = Object.entries(shard.followUpState).map(([id, state]) => [id, inState(state)]);
-    changes[FIRST_SHARDS[index]] = {...shard, followUpState: Object.fromEntries(states)};
+    const states = Object.entries(shard.followUpState).map(([id, state]) => [
+      id,
+      inState(state),
+    ]);
+    changes[FIRST_SHARDS[index]] = {
+      ...shard,
+      followUpState: Object.fromEntries(states),
+    };
   });
   await records.write(changes);
 }
 
-const eachItem = (change) => (record) => record && {...record, items: record.items.map(change)};
+const eachItem = (change) => (record) =>
+  record && {...record, items: record.items.map(change)};
 
 export async function listMeasurements({edits, records, details}) {
   await rewriteFolder(edits, 'outbox', inEdit);

@@ -10,21 +10,45 @@ function vaultOf(rows) {
       Object.entries(rows)
         .filter(([name]) => name.startsWith(`${folder}/`))
         .map(([name, value]) => [name.slice(folder.length + 1), value]),
-    write: async (changes) => Object.assign(rows, JSON.parse(JSON.stringify(changes))),
+    write: async (changes) =>
+      Object.assign(rows, JSON.parse(JSON.stringify(changes))),
   };
 }
 
-const editOf = (path, body) => ({path, body, shows: [{kind: 'patientFollowUps', list: 'items', put: body}]});
+const editOf = (path, body) => ({
+  path,
+  body,
+  shows: [{kind: 'patientFollowUps', list: 'items', put: body}],
+});
 
 test('unsent notes, amendments and drafts keep their measurement, also when the step runs twice', async () => {
-  const blank = {date: '2027-01-11', findings: '', nextDate: null, measurement: {...FLEXION, value: ''}};
+  const blank = {
+    date: '2027-01-11',
+    findings: '',
+    nextDate: null,
+    measurement: {...FLEXION, value: ''},
+  };
   const edits = vaultOf({
-    'outbox/note': editOf('/patients/p/follow-ups', {id: 'n', outcome: 'reached', nextDate: null, measurement: FLEXION}),
-    'outbox/unanswered': editOf('/patients/p/follow-ups', {id: 'u', outcome: 'no-answer', nextDate: null, measurement: null}),
+    'outbox/note': editOf('/patients/p/follow-ups', {
+      id: 'n',
+      outcome: 'reached',
+      nextDate: null,
+      measurement: FLEXION,
+    }),
+    'outbox/unanswered': editOf('/patients/p/follow-ups', {
+      id: 'u',
+      outcome: 'no-answer',
+      nextDate: null,
+      measurement: null,
+    }),
     'outbox/amendment': editOf('/follow-ups/n/amendments', {measurement: null}),
     'draft/follow-up%20p': {
       defaults: blank,
-      values: {...blank, nextDate: '2027-01-18', measurement: {...FLEXION, value: '95'}},
+      values: {
+        ...blank,
+        nextDate: '2027-01-18',
+        measurement: {...FLEXION, value: '95'},
+      },
     },
   });
   const vaults = {edits, records: vaultOf({}), details: vaultOf({})};
@@ -32,9 +56,21 @@ test('unsent notes, amendments and drafts keep their measurement, also when the 
   await listMeasurements(vaults);
 
   const {rows} = edits;
-  expect(rows['outbox/note'].body).toEqual({id: 'n', outcome: 'reached', nextDate: null, measurements: [FLEXION]});
+  expect(rows['outbox/note'].body).toEqual({
+    id: 'n',
+    outcome: 'reached',
+    nextDate: null,
+    measurements: [FLEXION],
+  });
   expect(rows['outbox/note'].shows[0].put.measurements).toEqual([FLEXION]);
-  expect(rows['outbox/unanswered'].body).toEqual({id: 'u', outcome: 'no-answer', measurements: []});
+  expect(rows['outbox/unanswered'].body).toEqual({
+    id: 'u',
+    outcome: 'no-answer',
+    measurements: [],
+  });
   expect(rows['outbox/amendment'].body).toEqual({measurements: []});
-  expect(rows['draft/follow-up%20p'].values).toMatchObject({next: {choice: 7}, measurements: [{...FLEXION, value: '95'}]});
+  expect(rows['draft/follow-up%20p'].values).toMatchObject({
+    next: {choice: 7},
+    measurements: [{...FLEXION, value: '95'}],
+  });
 });

@@ -45,7 +45,9 @@ async function convertEntry(db, note) {
     version.measurement?.name,
     version.replacedBecause,
   ]);
-  const words = new Set(fold([...earlier, note.errorReason].join(' ')).split(' '));
+  const words = new Set(
+    fold([...earlier, note.errorReason].join(' ')).split(' '),
+  );
   await db
     .updateTable('history')
     .set({
@@ -112,9 +114,15 @@ async function noteWhatWasReplaced(db, patientId, source) {
     .orderBy('date', 'desc')
     .orderBy('sequence', 'desc')
     .execute();
-  const earlier = notes.find((note) => note.outcome === 'reached' || note.nextDate);
+  const earlier = notes.find(
+    (note) => note.outcome === 'reached' || note.nextDate,
+  );
   if (!earlier) return;
-  const replaced = {...NO_BOOKING, nextDate: earlier.nextDate, setBy: earlier.id};
+  const replaced = {
+    ...NO_BOOKING,
+    nextDate: earlier.nextDate,
+    setBy: earlier.id,
+  };
   await db
     .updateTable('followUps')
     .set({replacedBooking: JSON.stringify(replaced)})
@@ -155,7 +163,12 @@ export async function up(db) {
     .selectFrom('followUpStates')
     .innerJoin('patients', 'patients.id', 'followUpStates.patientId')
     .innerJoin('accounts', 'accounts.id', 'followUpStates.therapistId')
-    .select(['patientId', 'state', 'patients.dischargedAt', 'accounts.timeZone']);
+    .select([
+      'patientId',
+      'state',
+      'patients.dischargedAt',
+      'accounts.timeZone',
+    ]);
   for await (const row of rowsOf(states, 'patientId')) {
     await convertState(db, row);
   }

@@ -19,8 +19,14 @@ function Line({icon, tone, lead, text, isOpen}) {
   return (
     <View style={[layout.columns, layout.tight]}>
       {icon && <Icon name={icon} tone={tone} size={sizes.iconSmall} />}
-      <Text variant="caption" numberOfLines={isOpen ? undefined : FOLDED_LINES} style={layout.fill}>
-        <Text variant="label" tone={tone}>{text ? `${lead}: ` : lead}</Text>
+      <Text
+        variant="caption"
+        numberOfLines={isOpen ? undefined : FOLDED_LINES}
+        style={layout.fill}
+      >
+        <Text variant="label" tone={tone}>
+          {text ? `${lead}: ` : lead}
+        </Text>
         {text ? <Text variant="caption">{text}</Text> : null}
       </Text>
     </View>
@@ -33,13 +39,15 @@ function useFigures(patient, followUps) {
   const sessions = useRecord('patientSessions', patient.id)?.sessions ?? [];
   // The form can outlast its deleted patient by one render.
   const percent = useCase(patient.id)?.summary.adherence.percent ?? null;
-  const surgery = patient.surgeryDate && sinceSurgery(patient.surgeryDate, today);
+  const surgery =
+    patient.surgeryDate && sinceSurgery(patient.surgeryDate, today);
   const pain = painTrend(sessions, followUps);
   const scores = pain && [...new Set([pain.first, pain.last])];
   return dotted([
     surgery && t(`surgery.${surgery.unit}`, {count: surgery.count}),
     percent !== null && t('adherence', {percent}),
-    pain && t('pain', {scores: scores.map(({score}) => score).join('\u00a0→\u00a0')}),
+    pain &&
+      t('pain', {scores: scores.map(({score}) => score).join('\u00a0→\u00a0')}),
   ]);
 }
 
@@ -47,10 +55,17 @@ function useFigures(patient, followUps) {
 function Lines({lines, isOpen, countKey}) {
   const {t} = useTranslation('followUps');
   if (isOpen || lines.length < 2) {
-    return lines.map(({id, ...line}) => <Line key={id} {...line} isOpen={isOpen} />);
+    return lines.map(({id, ...line}) => (
+      <Line key={id} {...line} isOpen={isOpen} />
+    ));
   }
   const [{icon, tone, lead, text}] = lines;
-  return <Line {...{icon, tone, text}} lead={t(countKey, {count: lines.length, lead})} />;
+  return (
+    <Line
+      {...{icon, tone, text}}
+      lead={t(countKey, {count: lines.length, lead})}
+    />
+  );
 }
 
 /** What the therapist would otherwise leave the form to look up. A tap unfolds it. */
@@ -61,7 +76,8 @@ function Briefing({patient, followUps}) {
   const [isOpen, setOpen] = useState(false);
   const figures = useFigures(patient, followUps);
   const isOwn = ({patientId}) => patientId === patient.id;
-  const newest = (rows) => rows.filter(isOwn).sort((a, b) => (a.date < b.date ? 1 : -1));
+  const newest = (rows) =>
+    rows.filter(isOwn).sort((a, b) => (a.date < b.date ? 1 : -1));
   const alerts = newest(useRecords('alert')).map((alert) => ({
     id: alert.id,
     icon: 'alert-circle',
@@ -76,22 +92,43 @@ function Briefing({patient, followUps}) {
     lead: t('briefing.comment', {date: nearDate(date, today)}),
     text: t('progress:quoted', {text: comment}),
   }));
-  const [last] = followUps.filter((each) => stands(each) && each.outcome === 'reached').sort(newestFirst);
+  const [last] = followUps
+    .filter((each) => stands(each) && each.outcome === 'reached')
+    .sort(newestFirst);
 
   return (
     <View style={[styles.card, tints.default]}>
-      <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.body}>
+      <Tappable
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.body}
+      >
         {figures ? <Text variant="label">{figures}</Text> : null}
         <Lines lines={alerts} isOpen={isOpen} countKey="briefing.alerts" />
         <Lines lines={comments} isOpen={isOpen} countKey="briefing.comments" />
         {patient.contraindications ? (
-          <Line icon="alert-octagon" tone="danger" lead={t('briefing.contraindications')} text={patient.contraindications} isOpen={isOpen} />
+          <Line
+            icon="alert-octagon"
+            tone="danger"
+            lead={t('briefing.contraindications')}
+            text={patient.contraindications}
+            isOpen={isOpen}
+          />
         ) : null}
         <View style={styles.last}>
           <View style={layout.fill}>
-            <Line tone="muted" lead={lastContactWords(last, today, t)} text={last?.findings} isOpen={isOpen} />
+            <Line
+              tone="muted"
+              lead={lastContactWords(last, today, t)}
+              text={last?.findings}
+              isOpen={isOpen}
+            />
           </View>
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={sizes.iconSmall} />
+          <Icon
+            name={isOpen ? 'chevron-up' : 'chevron-down'}
+            tone="muted"
+            size={sizes.iconSmall}
+          />
         </View>
       </Tappable>
       {patient.onPaper && !patient.dischargedAt && (
@@ -100,7 +137,9 @@ function Briefing({patient, followUps}) {
           variant="text"
           icon="checkbox-marked-outline"
           title={t('briefing.paper')}
-          onPress={() => navigation.navigate('PaperWeek', {patientId: patient.id})}
+          onPress={() =>
+            navigation.navigate('PaperWeek', {patientId: patient.id})
+          }
           style={layout.start}
         />
       )}

@@ -16,7 +16,10 @@ function ContactLine({control, today}) {
   const {errors} = useFormState({control, name: 'date'});
   const [isAsked, setAsked] = useState(false);
   const isOpen = isAsked || Boolean(errors.date);
-  const words = dotted([t(`channels.${channel}`), date === today ? t('today') : date && formatDay(date)]);
+  const words = dotted([
+    t(`channels.${channel}`),
+    date === today ? t('today') : date && formatDay(date),
+  ]);
   return (
     <View style={layout.stack}>
       <Tappable
@@ -35,9 +38,17 @@ function ContactLine({control, today}) {
             control={control}
             name="channel"
             label={t('fields.channel')}
-            options={CHANNELS.map((value) => ({value, label: t(`channels.${value}`)}))}
+            options={CHANNELS.map((value) => ({
+              value,
+              label: t(`channels.${value}`),
+            }))}
           />
-          <DateField control={control} name="date" label={t('fields.date')} max={today} />
+          <DateField
+            control={control}
+            name="date"
+            label={t('fields.date')}
+            max={today}
+          />
         </>
       )}
     </View>

@@ -3,7 +3,13 @@ import omit from 'lodash/omit';
 import {useMemo} from 'react';
 import {changesTo} from '#domain/follow-ups/notes.js';
 import {NOTHING_AMENDED} from '#domain/follow-ups/schemas.js';
-import {Banner, PatientStrip, SubmitButton, TextField, useToast} from '../../../components';
+import {
+  Banner,
+  PatientStrip,
+  SubmitButton,
+  TextField,
+  useToast,
+} from '../../../components';
 import {useDraftForm, useToday, useUnsentEdits} from '../../../hook/data';
 import useFollowUpEdits, {amendmentsPath} from '../../../hook/useFollowUpEdits';
 import {useTranslation} from '../../../hook/useTranslation';
@@ -14,7 +20,11 @@ import NoteScreen from './NoteScreen';
 function Notice({restored, error}) {
   const {t} = useTranslation('followUps');
   if (!error) {
-    return <Banner message={t(restored ? 'form.amendRestored' : 'form.amendNotice')} />;
+    return (
+      <Banner
+        message={t(restored ? 'form.amendRestored' : 'form.amendNotice')}
+      />
+    );
   }
   return (
     <Banner
@@ -28,25 +38,41 @@ function Notice({restored, error}) {
 const withNextDate = (note) => ({...note, nextDate: note.nextDate ?? null});
 
 /** Amends a saved follow-up, mends its refused amendment, or with `resend` mends a refused follow-up. */
-export default function CorrectNote({navigation, patient, followUps, measured, goals, followUp, resend}) {
+export default function CorrectNote({
+  navigation,
+  patient,
+  followUps,
+  measured,
+  goals,
+  followUp,
+  resend,
+}) {
   const {t} = useTranslation('followUps');
   const toast = useToast();
   const edits = useFollowUpEdits();
   const quickDates = useQuickDates(patient);
   const refused = useUnsentEdits().findLast(
     ({state, path, body}) =>
-      state === 'refused' && (resend ? body?.id === followUp.id : path === amendmentsPath(followUp)),
+      state === 'refused' &&
+      (resend ? body?.id === followUp.id : path === amendmentsPath(followUp)),
   );
   const deviceToday = useToday();
-  const today = !resend && followUp.date > deviceToday ? followUp.date : deviceToday;
+  const today =
+    !resend && followUp.date > deviceToday ? followUp.date : deviceToday;
   const context = {today, quickDates};
-  const {form, restored, clearDraft} = useDraftForm(`amendment ${followUp.id}`, {
-    resolver: noteResolver,
-    context,
-    defaultValues: noteToCorrect(followUp, refused?.body),
-  });
+  const {form, restored, clearDraft} = useDraftForm(
+    `amendment ${followUp.id}`,
+    {
+      resolver: noteResolver,
+      context,
+      defaultValues: noteToCorrect(followUp, refused?.body),
+    },
+  );
   const earlier = useMemo(
-    () => measured.filter(({id, date}) => id !== followUp.id && date <= followUp.date),
+    () =>
+      measured.filter(
+        ({id, date}) => id !== followUp.id && date <= followUp.date,
+      ),
     [measured, followUp],
   );
 
@@ -64,7 +90,9 @@ export default function CorrectNote({navigation, patient, followUps, measured, g
   }
 
   async function save(values) {
-    await (resend ? edits.record(patient, omit(values, 'reason'), followUp) : amend(values));
+    await (resend
+      ? edits.record(patient, omit(values, 'reason'), followUp)
+      : amend(values));
     clearDraft();
     navigation.goBack();
   }
@@ -77,9 +105,22 @@ export default function CorrectNote({navigation, patient, followUps, measured, g
       title={t(resend ? 'title' : 'form.amendTitle')}
       pinned={<PatientStrip patient={patient} />}
       above={!resend && <Notice restored={restored} error={refused?.error} />}
-      buttons={<SubmitButton form={form} title={t(resend ? 'save' : 'form.saveAmendment')} onSubmit={save} />}
+      buttons={
+        <SubmitButton
+          form={form}
+          title={t(resend ? 'save' : 'form.saveAmendment')}
+          onSubmit={save}
+        />
+      }
     >
-      {!resend && <TextField optional control={form.control} name="reason" label={t('form.reason')} />}
+      {!resend && (
+        <TextField
+          optional
+          control={form.control}
+          name="reason"
+          label={t('form.reason')}
+        />
+      )}
     </NoteScreen>
   );
 }

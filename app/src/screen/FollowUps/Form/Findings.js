@@ -11,7 +11,8 @@ import NoAnswerToggle from './NoAnswerToggle';
 
 const CHIP_LETTERS = 28;
 
-const titleOf = (phrase) => truncate(phrase.replace(/\s+/g, ' '), {length: CHIP_LETTERS, omission: '…'});
+const titleOf = (phrase) =>
+  truncate(phrase.replace(/\s+/g, ' '), {length: CHIP_LETTERS, omission: '…'});
 
 /** A sentence joins the line. An outline starts its own. */
 function joined(typed, phrase) {
@@ -25,7 +26,9 @@ function Phrases({form, lastFindings}) {
   const {phrases} = useSettings();
 
   function insert(phrase) {
-    form.setValue('findings', joined(form.getValues('findings'), phrase), {shouldDirty: true});
+    form.setValue('findings', joined(form.getValues('findings'), phrase), {
+      shouldDirty: true,
+    });
     form.clearErrors('findings');
     form.setFocus('findings');
   }
@@ -38,11 +41,25 @@ function Phrases({form, lastFindings}) {
       style={styles.strip}
       contentContainerStyle={[layout.gutters, layout.tight]}
     >
-      {lastFindings && <Chip icon="content-copy" title={t('form.copyLast')} onPress={() => insert(lastFindings)} />}
+      {lastFindings && (
+        <Chip
+          icon="content-copy"
+          title={t('form.copyLast')}
+          onPress={() => insert(lastFindings)}
+        />
+      )}
       {phrases.map((phrase) => (
-        <Chip key={phrase} title={titleOf(phrase)} onPress={() => insert(phrase)} />
+        <Chip
+          key={phrase}
+          title={titleOf(phrase)}
+          onPress={() => insert(phrase)}
+        />
       ))}
-      <Chip icon="pencil-outline" title={t('form.editPhrases')} onPress={() => navigation.navigate('FollowUpSettings')} />
+      <Chip
+        icon="pencil-outline"
+        title={t('form.editPhrases')}
+        onPress={() => navigation.navigate('FollowUpSettings')}
+      />
     </ScrollView>
   );
 }
@@ -50,12 +67,16 @@ function Phrases({form, lastFindings}) {
 function Findings({form, patientId, followUps, today, isNew}) {
   const {t} = useTranslation('followUps');
   const [last] = followUps
-    .filter((each) => stands(each) && each.outcome === 'reached' && each.findings)
+    .filter(
+      (each) => stands(each) && each.outcome === 'reached' && each.findings,
+    )
     .sort(newestFirst);
   return (
     <View>
       <View style={[layout.spread, styles.heading]}>
-        <Text variant="label" style={layout.shrink}>{t('fields.findings')}</Text>
+        <Text variant="label" style={layout.shrink}>
+          {t('fields.findings')}
+        </Text>
         <NoAnswerToggle {...{form, patientId, today}} offersRetry={isNew} />
       </View>
       <TextField

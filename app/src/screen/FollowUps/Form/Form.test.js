@@ -30,16 +30,29 @@ beforeEach(async () => {
   therapist = await server.therapist();
   patient = await patientDue(therapist, 'Ana Reyes', day(0), {
     painScore: 6,
-    measurements: [flexion(90), {name: 'Quadriceps strength', value: 4, unit: '/5', side: 'left'}, {name: 'LEFS', value: 30, unit: '/80'}],
+    measurements: [
+      flexion(90),
+      {name: 'Quadriceps strength', value: 4, unit: '/5', side: 'left'},
+      {name: 'LEFS', value: 30, unit: '/80'},
+    ],
   });
 });
 
-const openForm = () => renderApp(therapist, 'FollowUpForm', {patientId: patient.id});
+const openForm = () =>
+  renderApp(therapist, 'FollowUpForm', {patientId: patient.id});
 const untilSaved = (expected) =>
-  waitFor(async () => expect(await therapist.list(`${patient.path}/follow-ups`)).toMatchObject([expected, {}]));
+  waitFor(async () =>
+    expect(await therapist.list(`${patient.path}/follow-ups`)).toMatchObject([
+      expected,
+      {},
+    ]),
+  );
 const untilBooked = (booking) =>
-  waitFor(async () => expect(await therapist.list('/follow-ups/due')).toMatchObject([booking]));
-const book = (nextDate) => therapist.put(`${patient.path}/next-follow-up`, {nextDate});
+  waitFor(async () =>
+    expect(await therapist.list('/follow-ups/due')).toMatchObject([booking]),
+  );
+const book = (nextDate) =>
+  therapist.put(`${patient.path}/next-follow-up`, {nextDate});
 
 test('a review is one number a row, and rows left empty are not saved', async () => {
   await openForm();
@@ -88,7 +101,9 @@ test('a measure comes from the catalogue or is the therapist’s own, with its u
       {name: 'Knee girth', value: 41, unit: 'cm', better: 'lower'},
     ],
   });
-  expect((await therapist.get('/me/follow-up-settings')).measures).toMatchObject([{name: 'Knee girth'}]);
+  expect(
+    (await therapist.get('/me/follow-up-settings')).measures,
+  ).toMatchObject([{name: 'Knee girth'}]);
 });
 
 test('an unplanned call starts on Keep, is filed as a call, and leaves the booking', async () => {
@@ -106,7 +121,10 @@ test('an unplanned call starts on Keep, is filed as a call, and leaves the booki
   await tap('Last findings');
   await tap(/^Continue with the current/);
   await tap('Save');
-  await untilSaved({channel: 'phone', findings: 'Walks with a stick Continue with the current plan.'});
+  await untilSaved({
+    channel: 'phone',
+    findings: 'Walks with a stick Continue with the current plan.',
+  });
   await untilBooked({nextDate: '2027-01-15'});
 });
 
@@ -143,7 +161,10 @@ test('quick dates skip days off, and follow the note’s date and the settings',
 
 test('a booking takes a time and a purpose, and a clash is pointed out', async () => {
   const other = await therapist.post('/patients', {name: 'Ben Okoro'});
-  await therapist.put(`/patients/${other.id}/next-follow-up`, {nextDate: day(1), time: '14:15'});
+  await therapist.put(`/patients/${other.id}/next-follow-up`, {
+    nextDate: day(1),
+    time: '14:15',
+  });
   await openForm();
   await fill('Findings', 'Wound is red');
   await tap('Choose a date and time');
@@ -155,15 +176,22 @@ test('a booking takes a time and a purpose, and a clash is pointed out', async (
   await see('Next follow-up: Thu 7 Jan, 14:30');
   await tap('Save');
   await waitFor(async () =>
-    expect((await therapist.list('/follow-ups/due'))[1]).toMatchObject({time: '14:30', purpose: 'Check the wound'}),
+    expect((await therapist.list('/follow-ups/due'))[1]).toMatchObject({
+      time: '14:30',
+      purpose: 'Check the wound',
+    }),
   );
 });
 
 test('on a short screen with large text, the next date is chosen in the page', async () => {
-  const screenSize = jest.spyOn(Dimensions, 'get').mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 2});
+  const screenSize = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 2});
   await openForm();
   await fill('Findings', 'Walks unaided');
-  const page = screen.UNSAFE_getAllByType(KeyboardAwareScrollView).findLast(({props}) => !props.horizontal);
+  const page = screen
+    .UNSAFE_getAllByType(KeyboardAwareScrollView)
+    .findLast(({props}) => !props.horizontal);
   expect(within(page).getByText('1 wk')).toBeTruthy();
   await tap('1 week');
   await tap('Save');
@@ -188,15 +216,26 @@ test('a draft finished a week later is dated then, and saved offline it is sent 
 
   await setOffline(false);
   await seeNo('Not sent yet');
-  await untilSaved({findings: 'Half a sent', date: day(7), nextDate: day(14), measurements: [{name: 'LEFS', value: 41}]});
+  await untilSaved({
+    findings: 'Half a sent',
+    date: day(7),
+    nextDate: day(14),
+    measurements: [{name: 'LEFS', value: 41}],
+  });
   await open('FollowUpForm', {patientId: patient.id});
   expect((await field('Findings')).props.value).toBe('');
 });
 
 test('the briefing has unread comments, open alerts, contraindications and the time since surgery', async () => {
   const story = await patientOnPlan(server, day(0));
-  await story.therapist.patch(story.path, {surgeryDate: day(-30), contraindications: 'Pacemaker'});
-  await story.record(story.exercise, 0, {painAfter: 8, comment: 'My calf is hot and swollen'});
+  await story.therapist.patch(story.path, {
+    surgeryDate: day(-30),
+    contraindications: 'Pacemaker',
+  });
+  await story.record(story.exercise, 0, {
+    painAfter: 8,
+    comment: 'My calf is hot and swollen',
+  });
   await renderApp(story.therapist, 'FollowUpForm', {patientId: story.id});
   await see(/^4 weeks post-op/);
   await see(/^Unread, 6 Jan: .My calf is hot and swollen/);

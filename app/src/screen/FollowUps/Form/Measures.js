@@ -20,20 +20,43 @@ function measureOf({name, unit, side, better}) {
   return {name, unit, ...(side && {side}), ...(isOwn && {better})};
 }
 
-function Row({rowKey, name, unit, side, last, target, value, error, isLast, isFresh, inputs, onType, onNext}) {
+function Row({
+  rowKey,
+  name,
+  unit,
+  side,
+  last,
+  target,
+  value,
+  error,
+  isLast,
+  isFresh,
+  inputs,
+  onType,
+  onNext,
+}) {
   const {t} = useTranslation('followUps');
   const today = useToday();
   const title = measureName({name, side});
   const before = dotted([
-    last && t('measure.last', {amount: amountWords({...last, unit}), date: nearDate(last.date, today)}),
-    target != null && t('measure.target', {amount: amountWords({value: target, unit})}),
+    last &&
+      t('measure.last', {
+        amount: amountWords({...last, unit}),
+        date: nearDate(last.date, today),
+      }),
+    target != null &&
+      t('measure.target', {amount: amountWords({value: target, unit})}),
   ]);
   return (
     <View>
       <View style={[layout.wrap, styles.row]}>
         <View style={styles.words}>
           <Text variant="label">{title}</Text>
-          {before ? <Text variant="caption" tone="muted">{before}</Text> : null}
+          {before ? (
+            <Text variant="caption" tone="muted">
+              {before}
+            </Text>
+          ) : null}
         </View>
         <TextBox
           {...keypadFor({name, unit})}
@@ -64,7 +87,10 @@ const MeasureRow = memo(Row);
 /** The patient's own measures, each with its last value, so that a review is one number a row. */
 function Measures({control, measured, goals}) {
   const {t} = useTranslation('followUps');
-  const {field, fieldState: {error}} = useController({control, name: 'measurements'});
+  const {
+    field,
+    fieldState: {error},
+  } = useController({control, name: 'measurements'});
   const typed = field.value;
   const inputs = useRef({});
   const [isPicking, setPicking] = useState(false);
@@ -85,13 +111,20 @@ function Measures({control, measured, goals}) {
   const onType = useStableCallback((key, value) => {
     const index = indexOf(key);
     const row = {...measureOf(typed[index] ?? rows[keys.indexOf(key)]), value};
-    field.onChange(index < 0 ? [...typed, row] : typed.map((each, at) => (at === index ? row : each)));
+    field.onChange(
+      index < 0
+        ? [...typed, row]
+        : typed.map((each, at) => (at === index ? row : each)),
+    );
   });
-  const onNext = useStableCallback((key) => inputs.current[keys[keys.indexOf(key) + 1]]?.focus());
+  const onNext = useStableCallback((key) =>
+    inputs.current[keys[keys.indexOf(key) + 1]]?.focus(),
+  );
 
   function add(measure) {
     const key = seriesKey(measure);
-    if (!keys.includes(key)) field.onChange([...typed, {...measureOf(measure), value: ''}]);
+    if (!keys.includes(key))
+      field.onChange([...typed, {...measureOf(measure), value: ''}]);
     setFreshKey(key);
   }
 
@@ -122,7 +155,9 @@ function Measures({control, measured, goals}) {
         onPress={() => setPicking(true)}
         style={layout.start}
       />
-      {isPicking && <MeasurePicker onPick={add} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <MeasurePicker onPick={add} onClose={() => setPicking(false)} />
+      )}
     </View>
   );
 }

@@ -1,7 +1,14 @@
 import {memo, useContext, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../../../assets/styles';
-import {Banner, FormError, PatientStrip, SubmitButton, Text, useToast} from '../../../components';
+import {
+  Banner,
+  FormError,
+  PatientStrip,
+  SubmitButton,
+  Text,
+  useToast,
+} from '../../../components';
 import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {useTranslation} from '../../../hook/useTranslation';
@@ -13,7 +20,14 @@ import NoteScreen from './NoteScreen';
 import useFirstChannel from './useFirstChannel';
 import {RoundContext} from './useRound';
 
-function NewNoteScreen({navigation, notice, blank, restored, clearDraft, ...note}) {
+function NewNoteScreen({
+  navigation,
+  notice,
+  blank,
+  restored,
+  clearDraft,
+  ...note
+}) {
   const {form, patient, followUps} = note;
   const {t} = useTranslation('followUps');
   const toast = useToast();
@@ -36,7 +50,11 @@ function NewNoteScreen({navigation, notice, blank, restored, clearDraft, ...note
   async function saveAndClose(values) {
     const state = await save(values);
     navigation.goBack();
-    toast(state.nextDate ? t('form.savedWithNext', {date: whenWords(state)}) : t('form.saved'));
+    toast(
+      state.nextDate
+        ? t('form.savedWithNext', {date: whenWords(state)})
+        : t('form.saved'),
+    );
   }
 
   async function saveAndGoOn(values) {
@@ -70,7 +88,12 @@ function NewNoteScreen({navigation, notice, blank, restored, clearDraft, ...note
               style={styles.button}
             />
             {nextId && (
-              <SubmitButton {...submit} title={t('form.saveAndNext')} onSubmit={saveAndGoOn} style={styles.main} />
+              <SubmitButton
+                {...submit}
+                title={t('form.saveAndNext')}
+                onSubmit={saveAndGoOn}
+                style={styles.main}
+              />
             )}
           </View>
         </>
@@ -83,7 +106,10 @@ function NewNoteScreen({navigation, notice, blank, restored, clearDraft, ...note
             </Text>
           )}
           {isRestored && (
-            <Banner message={t('form.restored')} action={{title: t('form.startAgain'), onPress: startAgain}} />
+            <Banner
+              message={t('form.restored')}
+              action={{title: t('form.startAgain'), onPress: startAgain}}
+            />
           )}
           <Briefing patient={patient} followUps={followUps} />
         </>

@@ -24,7 +24,17 @@ function consequenceOf({effect, booking}, outcome, t) {
   return t(`next.${effect}`, {date, context: date ? undefined : 'none'});
 }
 
-function NextDate({value: next, onChange, error, patient, followUps, date, outcome, quickDates, amending}) {
+function NextDate({
+  value: next,
+  onChange,
+  error,
+  patient,
+  followUps,
+  date,
+  outcome,
+  quickDates,
+  amending,
+}) {
   const {t} = useTranslation('followUps');
   const [isPicking, setPicking] = useState(false);
   const state = useRecord('followUpState', patient.id) ?? NO_FOLLOW_UPS;
@@ -41,7 +51,11 @@ function NextDate({value: next, onChange, error, patient, followUps, date, outco
         <Text
           variant="label"
           aria-live="polite"
-          tone={{booked: 'info', overtaken: 'warning', ended: 'warning'}[preview.effect] ?? 'default'}
+          tone={
+            {booked: 'info', overtaken: 'warning', ended: 'warning'}[
+              preview.effect
+            ] ?? 'default'
+          }
           style={layout.fill}
         >
           {consequenceOf(preview, outcome, t)}
@@ -58,7 +72,9 @@ function NextDate({value: next, onChange, error, patient, followUps, date, outco
         choices={CHOICES[outcome]}
         quickDates={quickDates}
         isChosen={(choice) => choice === next?.choice}
-        onChoose={(choice) => onChange(choice === next?.choice ? null : {choice})}
+        onChoose={(choice) =>
+          onChange(choice === next?.choice ? null : {choice})
+        }
       >
         {kept ? (
           <DateChoice
@@ -75,11 +91,17 @@ function NextDate({value: next, onChange, error, patient, followUps, date, outco
         <BookingDialog
           title={t('fields.nextDate')}
           patient={patient}
-          booking={preview.effect === 'overtaken' || amending ? {...chosen, ...chosen.booking} : preview.booking}
+          booking={
+            preview.effect === 'overtaken' || amending
+              ? {...chosen, ...chosen.booking}
+              : preview.booking
+          }
           min={addDays(date, 1)}
           dayOnly={Boolean(amending)}
           onChoose={onChange}
-          onClear={(chosen.nextDate || kept) && (() => onChange({nextDate: null}))}
+          onClear={
+            (chosen.nextDate || kept) && (() => onChange({nextDate: null}))
+          }
           onClose={() => setPicking(false)}
         />
       )}
@@ -91,7 +113,14 @@ const NextDateField = asField(NextDate);
 
 function NextDateBar({control, today, ...props}) {
   const [date, outcome] = useWatch({control, name: ['date', 'outcome']});
-  return <NextDateField {...props} {...{control, outcome}} name="next" date={date || today} />;
+  return (
+    <NextDateField
+      {...props}
+      {...{control, outcome}}
+      name="next"
+      date={date || today}
+    />
+  );
 }
 
 export default memo(NextDateBar);

@@ -14,7 +14,11 @@ function Results({control, measured, goals}) {
   if (useWatch({control, name: 'outcome'}) !== 'reached') return null;
   return (
     <>
-      <PainField control={control} name="painScore" label={t('fields.painScore')} />
+      <PainField
+        control={control}
+        name="painScore"
+        label={t('fields.painScore')}
+      />
       <Measures {...{control, measured, goals}} />
     </>
   );
@@ -40,7 +44,11 @@ export default function NoteScreen({
 }) {
   const {control} = form;
   const isInFooter = useFooterHasRoom();
-  const nextDate = <NextDateBar {...{control, patient, followUps, today, quickDates, amending}} />;
+  const nextDate = (
+    <NextDateBar
+      {...{control, patient, followUps, today, quickDates, amending}}
+    />
+  );
   return (
     <Screen
       {...screen}
@@ -53,7 +61,11 @@ export default function NoteScreen({
     >
       <View style={styles.page}>
         {above}
-        <Findings {...{form, followUps, today}} patientId={patient.id} isNew={!amending} />
+        <Findings
+          {...{form, followUps, today}}
+          patientId={patient.id}
+          isNew={!amending}
+        />
         {!isInFooter && nextDate}
         <Results {...{control, measured, goals}} />
         <ContactLine control={control} today={today} />

@@ -20,16 +20,26 @@ let patient;
 beforeEach(async () => {
   await server.clock(NOW);
   therapist = await server.therapist();
-  patient = await patientDue(therapist, 'Ana Reyes', day(0), {measurements: [flexion(40)]});
+  patient = await patientDue(therapist, 'Ana Reyes', day(0), {
+    measurements: [flexion(40)],
+  });
 });
 
 const openNote = (followUpId = patient.followUpId) =>
   renderApp(therapist, 'FollowUpDetail', {patientId: patient.id, followUpId});
 const record = (note) =>
-  therapist.post(`${patient.path}/follow-ups`, {date: day(-1), channel: 'phone', findings: 'Later', ...note});
-const amendElsewhere = (changes) => therapist.post(`/follow-ups/${patient.followUpId}/amendments`, changes);
+  therapist.post(`${patient.path}/follow-ups`, {
+    date: day(-1),
+    channel: 'phone',
+    findings: 'Later',
+    ...note,
+  });
+const amendElsewhere = (changes) =>
+  therapist.post(`/follow-ups/${patient.followUpId}/amendments`, changes);
 const untilNote = (expected, id = patient.followUpId) =>
-  waitFor(async () => expect(await therapist.get(`/follow-ups/${id}`)).toMatchObject(expected));
+  waitFor(async () =>
+    expect(await therapist.get(`/follow-ups/${id}`)).toMatchObject(expected),
+  );
 const booked = async () => (await therapist.get(patient.path)).nextFollowUp;
 
 test('offline, an amendment keeps the original and an error gives the booking back', async () => {
@@ -55,7 +65,11 @@ test('offline, an amendment keeps the original and an error gives the booking ba
 
   await setOffline(false);
   await untilNote(
-    {findings: 'Left knee swollen', errorReason: 'Wrong patient', earlierVersions: [{findings: 'Right knee swollen'}]},
+    {
+      findings: 'Left knee swollen',
+      errorReason: 'Wrong patient',
+      earlierVersions: [{findings: 'Right knee swollen'}],
+    },
     id,
   );
   expect(await booked()).toBe(day(0));
@@ -77,9 +91,14 @@ test('amendments to different fields from two phones are both kept', async () =>
   await tap('Amend');
   await fill('Findings', 'Walks with a frame');
   await amendElsewhere({measurements: [flexion(95)]});
-  await waitFor(async () => expect(await field('Knee flexion')).toHaveDisplayValue('95'));
+  await waitFor(async () =>
+    expect(await field('Knee flexion')).toHaveDisplayValue('95'),
+  );
   await tap('Save amendment');
-  await untilNote({findings: 'Walks with a frame', measurements: [{value: 95}]});
+  await untilNote({
+    findings: 'Walks with a frame',
+    measurements: [{value: 95}],
+  });
 });
 
 test('a note too old to be on the phone is amended, and the history follows', async () => {
@@ -99,10 +118,14 @@ test('a note too old to be on the phone is amended, and the history follows', as
 });
 
 test('every version of a note that was amended often is read, and offline it says what is missing', async () => {
-  for (let number = 2; number <= 6; number++) await amendElsewhere({findings: `Words ${number}`});
+  for (let number = 2; number <= 6; number++)
+    await amendElsewhere({findings: `Words ${number}`});
   await renderApp(therapist);
   await setOffline(true);
-  await open('FollowUpDetail', {patientId: patient.id, followUpId: patient.followUpId});
+  await open('FollowUpDetail', {
+    patientId: patient.id,
+    followUpId: patient.followUpId,
+  });
   await see('2 more versions need a connection.');
   await see('Walks with a stick');
   await setOffline(false);
@@ -168,7 +191,9 @@ test('a note that the server refuses is kept, mended and sent', async () => {
   await tap(/^Fix/);
   await control('Save');
   await server.clock(NOW);
-  await therapist.patch(patient.path, {notes: 'So that the phone reads the clock again'});
+  await therapist.patch(patient.path, {
+    notes: 'So that the phone reads the clock again',
+  });
   await see('Video · Today');
   await tap('Save');
   await waitFor(async () => expect(await booked()).toBe(day(7)));

@@ -31,7 +31,10 @@ function Form({followUps, measured, followUp, resend, ...shared}) {
 function PatientForm({navigation, route, patient}) {
   const {t} = useTranslation('followUps');
   const {patientId, followUpId, resend, channel, notice} = route.params;
-  const {isReady, waiting, followUps, measured, goals, followUp} = useFollowUps(patientId, followUpId);
+  const {isReady, waiting, followUps, measured, goals, followUp} = useFollowUps(
+    patientId,
+    followUpId,
+  );
   if (!isReady) return <Screen title={t('title')} {...waiting} />;
   return (
     <Form

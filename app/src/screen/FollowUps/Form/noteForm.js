@@ -7,7 +7,11 @@ import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import {fieldErrors} from '#domain/fields.js';
 import {quickDate} from '#domain/follow-ups/quick-dates.js';
-import {amendmentSchema, followUpSchema, noteProblems} from '#domain/follow-ups/schemas.js';
+import {
+  amendmentSchema,
+  followUpSchema,
+  noteProblems,
+} from '#domain/follow-ups/schemas.js';
 
 export const blankNote = ({today, channel}) => ({
   date: today,
@@ -21,7 +25,14 @@ export const blankNote = ({today, channel}) => ({
 
 /** `refused` is the body of an edit that the server did not take. */
 export const noteToCorrect = (followUp, refused) => ({
-  ...pick(followUp, ['date', 'channel', 'outcome', 'findings', 'painScore', 'measurements']),
+  ...pick(followUp, [
+    'date',
+    'channel',
+    'outcome',
+    'findings',
+    'painScore',
+    'measurements',
+  ]),
   next:
     followUp.nextDate || refused?.nextDate === null
       ? {nextDate: followUp.nextDate, ...refused?.booking}
@@ -34,7 +45,9 @@ export function nextOf(next, date, quickDates) {
   if (!next) return {};
   const {choice, nextDate, ...details} = next;
   if (choice) {
-    return {nextDate: quickDate(choice, {from: date, ...quickDates}) ?? undefined};
+    return {
+      nextDate: quickDate(choice, {from: date, ...quickDates}) ?? undefined,
+    };
   }
   return {nextDate, ...(Object.keys(details).length > 0 && {booking: details})};
 }

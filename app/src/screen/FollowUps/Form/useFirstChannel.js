@@ -12,7 +12,10 @@ export default function useFirstChannel(patientId, today, asked) {
     const states = selectRecords(store.getState(), 'followUpState');
     const booking = states.find(({id}) => id === patientId);
     if (booking?.channel && booking.nextDate <= today) return booking.channel;
-    return maxBy(states, ({lastSaved}) => lastSaved?.at)?.lastSaved.channel ?? CHANNELS[0];
+    return (
+      maxBy(states, ({lastSaved}) => lastSaved?.at)?.lastSaved.channel ??
+      CHANNELS[0]
+    );
   });
   return channel;
 }

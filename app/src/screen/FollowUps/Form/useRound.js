@@ -28,7 +28,8 @@ export default function useRound(navigation, params) {
       place,
       count,
       nextId,
-      goOn: (notice) => navigation.setParams({patientId: nextId, notice, channel: undefined}),
+      goOn: (notice) =>
+        navigation.setParams({patientId: nextId, notice, channel: undefined}),
     }),
     [navigation, place, count, nextId],
   );

@@ -4,7 +4,12 @@ import pick from 'lodash/pick';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {GOAL_FIELDS, goalEdits, newGoalSchema, readTarget} from '#domain/goals/schemas.js';
+import {
+  GOAL_FIELDS,
+  goalEdits,
+  newGoalSchema,
+  readTarget,
+} from '#domain/goals/schemas.js';
 import {seriesKey} from '#domain/measures/catalogue.js';
 import {amountWords} from '#domain/measures/values.js';
 import {layout} from '../../../assets/styles';
@@ -44,7 +49,8 @@ function Aim({form, outcomes}) {
   const today = useToday();
   const [isPicking, setPicking] = useState(false);
   const measure = useWatch({control: form.control, name: 'measure'});
-  const last = measure && outcomes.find(({key}) => key === seriesKey(measure))?.latest;
+  const last =
+    measure && outcomes.find(({key}) => key === seriesKey(measure))?.latest;
 
   // A target means nothing in another measure's unit.
   function setMeasure(chosen) {
@@ -57,8 +63,15 @@ function Aim({form, outcomes}) {
       {measure ? (
         <>
           <View style={layout.spread}>
-            <Text variant="strong" style={layout.shrink}>{measureName(measure)}</Text>
-            <IconButton icon="close" tone="muted" label={t('goal.removeMeasure')} onPress={() => setMeasure(null)} />
+            <Text variant="strong" style={layout.shrink}>
+              {measureName(measure)}
+            </Text>
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('goal.removeMeasure')}
+              onPress={() => setMeasure(null)}
+            />
           </View>
           <TextField
             optional
@@ -67,13 +80,30 @@ function Aim({form, outcomes}) {
             name="target"
             label={t('goal.target')}
             unit={measure.unit}
-            hint={last && t('measure.last', {amount: amountWords({...measure, ...last}), date: nearDate(last.date, today)})}
+            hint={
+              last &&
+              t('measure.last', {
+                amount: amountWords({...measure, ...last}),
+                date: nearDate(last.date, today),
+              })
+            }
           />
         </>
       ) : (
-        <Button variant="outline" icon="ruler" title={t('goal.addMeasure')} onPress={() => setPicking(true)} />
+        <Button
+          variant="outline"
+          icon="ruler"
+          title={t('goal.addMeasure')}
+          onPress={() => setPicking(true)}
+        />
       )}
-      {isPicking && <MeasurePicker patients={outcomes} onPick={setMeasure} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <MeasurePicker
+          patients={outcomes}
+          onPick={setMeasure}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </View>
   );
 }
@@ -91,7 +121,8 @@ function Form({navigation, patient, goal, outcomes}) {
     const start = form.formState.defaultValues;
     const changes = goalEdits.changedFields(start, values);
     if (!goal) await edits.setGoal(patient, values);
-    else if (!isEmpty(changes)) await edits.changeGoal(patient, goal, changes, start);
+    else if (!isEmpty(changes))
+      await edits.changeGoal(patient, goal, changes, start);
     clearDraft();
     navigation.goBack();
   }
@@ -103,9 +134,22 @@ function Form({navigation, patient, goal, outcomes}) {
       pinned={<PatientStrip patient={patient} />}
       footer={<SubmitButton form={form} title={t('save')} onSubmit={save} />}
     >
-      <TextField multiline short autoFocus={!goal} control={control} name="text" label={t('goal.text')} hint={t('goal.textHint')} />
+      <TextField
+        multiline
+        short
+        autoFocus={!goal}
+        control={control}
+        name="text"
+        label={t('goal.text')}
+        hint={t('goal.textHint')}
+      />
       <Aim form={form} outcomes={outcomes} />
-      <DateField optional control={control} name="date" label={t('goal.date')} />
+      <DateField
+        optional
+        control={control}
+        name="date"
+        label={t('goal.date')}
+      />
     </Screen>
   );
 }

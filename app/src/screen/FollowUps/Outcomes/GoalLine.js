@@ -18,18 +18,33 @@ const LOOKS = {
 export default function GoalLine({goal, brief}) {
   const {t} = useTranslation('followUps');
   const today = useToday();
-  const state = goal.state === 'open' && goal.date && goal.date < today ? 'late' : goal.state;
+  const state =
+    goal.state === 'open' && goal.date && goal.date < today
+      ? 'late'
+      : goal.state;
   const {icon, tone} = LOOKS[state];
   const about = dotted([
-    state !== 'open' && t(`goal.standing.${state}`, {date: formatDate(goal.closedAt ?? goal.date)}),
+    state !== 'open' &&
+      t(`goal.standing.${state}`, {
+        date: formatDate(goal.closedAt ?? goal.date),
+      }),
     !brief && aimWords(state === 'open' ? goal : {...goal, date: null}),
   ]);
   return (
     <View style={[layout.columns, layout.tight]}>
       <Icon name={icon} tone={tone} size={sizes.iconSmall} />
       <View style={layout.fill}>
-        <Text variant={brief ? 'caption' : 'body'} numberOfLines={brief ? 2 : undefined}>{goal.text}</Text>
-        {about ? <Text variant="caption" tone={state === 'open' ? 'muted' : tone}>{about}</Text> : null}
+        <Text
+          variant={brief ? 'caption' : 'body'}
+          numberOfLines={brief ? 2 : undefined}
+        >
+          {goal.text}
+        </Text>
+        {about ? (
+          <Text variant="caption" tone={state === 'open' ? 'muted' : tone}>
+            {about}
+          </Text>
+        ) : null}
         {goal.unsent && <UnsentMark state={goal.unsent} />}
       </View>
     </View>

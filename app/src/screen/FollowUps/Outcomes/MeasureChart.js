@@ -22,25 +22,44 @@ function SideMark({side}) {
 
 const spoken = (outcome) =>
   `${measureName(outcome)}. ${outcome.points
-    .map(({date, value}) => `${formatDate(date)}: ${amountWords({...outcome, value})}`)
+    .map(
+      ({date, value}) =>
+        `${formatDate(date)}: ${amountWords({...outcome, value})}`,
+    )
     .join(', ')}`;
 
 /** The sides of one measure on one chart, with a dashed line at each target. */
 function MeasureChart({outcomes}) {
   const layOut = useCallback(
     (size) => {
-      const years = new Set(outcomes.flatMap(({points}) => points.map(({date}) => date.slice(0, 4))));
-      return measureChart({...size, outcomes, formatDate: years.size > 1 ? formatDate : formatShortDate});
+      const years = new Set(
+        outcomes.flatMap(({points}) =>
+          points.map(({date}) => date.slice(0, 4)),
+        ),
+      );
+      return measureChart({
+        ...size,
+        outcomes,
+        formatDate: years.size > 1 ? formatDate : formatShortDate,
+      });
     },
     [outcomes],
   );
-  const isWorthDrawing = outcomes.some(({points, target}) => points.length > 1 || target !== null);
+  const isWorthDrawing = outcomes.some(
+    ({points, target}) => points.length > 1 || target !== null,
+  );
   return (
     <View style={layout.tight}>
       {outcomes.map((outcome) => (
-        <OutcomeLine key={outcome.key} outcome={outcome} mark={outcomes.length > 1 && <SideMark side={outcome.side} />} />
+        <OutcomeLine
+          key={outcome.key}
+          outcome={outcome}
+          mark={outcomes.length > 1 && <SideMark side={outcome.side} />}
+        />
       ))}
-      {isWorthDrawing && <ChartCanvas layOut={layOut} label={outcomes.map(spoken).join('. ')} />}
+      {isWorthDrawing && (
+        <ChartCanvas layOut={layOut} label={outcomes.map(spoken).join('. ')} />
+      )}
     </View>
   );
 }

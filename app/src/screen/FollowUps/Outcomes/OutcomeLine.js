@@ -14,17 +14,24 @@ export default function OutcomeLine({outcome, mark}) {
   const amount = (value) => amountWords({value, unit});
   const remark = [
     trend === 'worse' && t('outcome.worse'),
-    target !== null && t(isOnTarget ? 'outcome.reached' : 'measure.target', {amount: amount(target)}),
+    target !== null &&
+      t(isOnTarget ? 'outcome.reached' : 'measure.target', {
+        amount: amount(target),
+      }),
   ].filter(Boolean);
   return (
     <View style={[layout.spread, styles.line]}>
       <View style={[layout.row, layout.tight, styles.name]}>
         {mark}
-        <Text variant="label" style={layout.shrink}>{measureName(outcome)}</Text>
+        <Text variant="label" style={layout.shrink}>
+          {measureName(outcome)}
+        </Text>
       </View>
       <Text variant="caption" tone="muted" style={layout.shrink}>
         {first === latest ? '' : `${amount(first.value)} → `}
-        <Text variant="strong" tone={TONES[trend] ?? 'default'}>{amount(latest.value)}</Text>
+        <Text variant="strong" tone={TONES[trend] ?? 'default'}>
+          {amount(latest.value)}
+        </Text>
         {remark.length > 0 ? `  ${remark.join(', ')}` : ''}
       </Text>
     </View>

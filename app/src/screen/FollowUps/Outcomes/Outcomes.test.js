@@ -20,11 +20,17 @@ let patient;
 beforeEach(async () => {
   await server.clock(NOW);
   therapist = await server.therapist();
-  patient = await patientDue(therapist, 'Ana Reyes', day(7), {measurements: [flexion(70)]});
+  patient = await patientDue(therapist, 'Ana Reyes', day(7), {
+    measurements: [flexion(70)],
+  });
 });
 
 const measure = (value) =>
-  therapist.post(`${patient.path}/follow-ups`, {date: day(-1), channel: 'video', measurements: [flexion(value)]});
+  therapist.post(`${patient.path}/follow-ups`, {
+    date: day(-1),
+    channel: 'video',
+    measurements: [flexion(value)],
+  });
 
 test('offline, a goal is set, shows as the target, and is met', async () => {
   await measure(100);
@@ -48,7 +54,9 @@ test('offline, a goal is set, shows as the target, and is met', async () => {
 
   await setOffline(false);
   await waitFor(async () =>
-    expect(await therapist.list(`${patient.path}/goals`)).toMatchObject([{state: 'met', target: 120, date: day(30)}]),
+    expect(await therapist.list(`${patient.path}/goals`)).toMatchObject([
+      {state: 'met', target: 120, date: day(30)},
+    ]),
   );
   await open('History', {patientId: patient.id, kind: 'goal'});
   await see('Goal met');
@@ -67,7 +75,10 @@ test('Needs attention notes a measure that is worse twice, and a goal past its d
   await measure(65);
   await measure(60);
   const ben = await patientDue(therapist, 'Ben Okoro', day(7));
-  await therapist.post(`${ben.path}/goals`, {text: 'Drive again', date: day(-2)});
+  await therapist.post(`${ben.path}/goals`, {
+    text: 'Drive again',
+    date: day(-2),
+  });
   await renderApp(therapist, 'NeedsAttention');
   await see(/Knee flexion is worse twice in a row: 70° → 65° → 60°/);
   await see(/Goal 2 days past its date: Drive again/);

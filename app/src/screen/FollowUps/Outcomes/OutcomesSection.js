@@ -11,7 +11,10 @@ export default function OutcomesSection({patientId, period, measures, goals}) {
     <Section
       flush
       title={t('outcome.title')}
-      action={{title: t('goal.add'), onPress: () => navigation.navigate('GoalForm', {patientId})}}
+      action={{
+        title: t('goal.add'),
+        onPress: () => navigation.navigate('GoalForm', {patientId}),
+      }}
     >
       <OutcomesSummary {...{patientId, period, measures, goals}} />
     </Section>

@@ -2,7 +2,16 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {byMeasure} from '#domain/measures/series.js';
 import {layout} from '../../../assets/styles';
-import {List, PatientStrip, Row, Screen, Section, Text, useActionSheet, useToast} from '../../../components';
+import {
+  List,
+  PatientStrip,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useActionSheet,
+  useToast,
+} from '../../../components';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {useTranslation} from '../../../hook/useTranslation';
 import withCase from '../../PatientProfile/withCase';
@@ -32,7 +41,8 @@ function Goals({navigation, patient, goals}) {
   const showActions = useActionSheet();
   const toast = useToast();
   const edits = useFollowUpEdits();
-  const openForm = (goalId) => navigation.navigate('GoalForm', {patientId: patient.id, goalId});
+  const openForm = (goalId) =>
+    navigation.navigate('GoalForm', {patientId: patient.id, goalId});
 
   const offerSteps = (goal) =>
     showActions({
@@ -42,14 +52,24 @@ function Goals({navigation, patient, goals}) {
           title: t(`goal.mark.${state}`),
           icon,
           onPress: () =>
-            edits.changeGoal(patient, goal, {state}).catch(({message}) => toast(message, {tone: 'danger'})),
+            edits
+              .changeGoal(patient, goal, {state})
+              .catch(({message}) => toast(message, {tone: 'danger'})),
         })),
-        {title: t('goal.edit'), icon: 'pencil-outline', onPress: () => openForm(goal.id)},
+        {
+          title: t('goal.edit'),
+          icon: 'pencil-outline',
+          onPress: () => openForm(goal.id),
+        },
       ],
     });
 
   return (
-    <Section flush title={t('goal.title')} action={{title: t('goal.add'), onPress: () => openForm()}}>
+    <Section
+      flush
+      title={t('goal.title')}
+      action={{title: t('goal.add'), onPress: () => openForm()}}
+    >
       {goals.length === 0 && <Hint>{t('goal.none')}</Hint>}
       {goals.map((goal) => (
         <Row key={goal.id} onPress={() => offerSteps(goal)}>
@@ -64,9 +84,15 @@ function Outcomes({navigation, patient}) {
   const {t} = useTranslation('followUps');
   const {outcomes, goals, isRead} = useOutcomes(patient.id);
   const measures = useMemo(() => byMeasure(outcomes), [outcomes]);
-  const record = () => navigation.navigate('FollowUpForm', {patientId: patient.id}, {pop: true});
+  const record = () =>
+    navigation.navigate('FollowUpForm', {patientId: patient.id}, {pop: true});
   return (
-    <Screen scroll={false} loading={!isRead} title={t('outcome.title')} pinned={<PatientStrip patient={patient} />}>
+    <Screen
+      scroll={false}
+      loading={!isRead}
+      title={t('outcome.title')}
+      pinned={<PatientStrip patient={patient} />}
+    >
       <List
         data={measures}
         initialNumToRender={3}
@@ -74,7 +100,10 @@ function Outcomes({navigation, patient}) {
         header={
           <>
             <Goals {...{navigation, patient, goals}} />
-            <Section title={t('measure.title')} action={{title: t('measure.record'), onPress: record}} />
+            <Section
+              title={t('measure.title')}
+              action={{title: t('measure.record'), onPress: record}}
+            />
           </>
         }
         renderItem={({item}) => (

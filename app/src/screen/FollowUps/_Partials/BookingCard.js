@@ -39,7 +39,9 @@ export default function BookingCard({patient, state, onAction}) {
     >
       <View>
         <Text variant="strong" tone={due === 'overdue' ? 'warning' : 'default'}>
-          {nextDate ? dotted([dueWords(nextDate, today, t), time]) : t('due.notBooked')}
+          {nextDate
+            ? dotted([dueWords(nextDate, today, t), time])
+            : t('due.notBooked')}
         </Text>
         {about ? <Text variant="caption">{about}</Text> : null}
         <Text variant="caption" tone="muted">

@@ -32,14 +32,19 @@ function Clash({id, time}) {
   if (!other) return null;
   return (
     <View role="alert">
-      <Banner tone="warning" message={t('booking.clash', {name: other.name, time})} />
+      <Banner
+        tone="warning"
+        message={t('booking.clash', {name: other.name, time})}
+      />
     </View>
   );
 }
 
 function Details({control, patient, booking}) {
   const {t} = useTranslation('followUps');
-  const sites = [...new Set([...(useAccount().sites ?? []), booking?.site])].filter(Boolean);
+  const sites = [
+    ...new Set([...(useAccount().sites ?? []), booking?.site]),
+  ].filter(Boolean);
   const [nextDate, time] = useWatch({control, name: ['nextDate', 'time']});
   const clashes = clashesWith(
     {id: patient.id, nextDate, time},
@@ -47,7 +52,12 @@ function Details({control, patient, booking}) {
   );
   return (
     <>
-      <TimeField optional control={control} name="time" label={t('booking.time')} />
+      <TimeField
+        optional
+        control={control}
+        name="time"
+        label={t('booking.time')}
+      />
       {clashes.map((other) => (
         <Clash key={other.id} {...other} />
       ))}
@@ -56,7 +66,10 @@ function Details({control, patient, booking}) {
         control={control}
         name="channel"
         label={t('fields.channel')}
-        options={CHANNELS.map((value) => ({value, label: t(`channels.${value}`)}))}
+        options={CHANNELS.map((value) => ({
+          value,
+          label: t(`channels.${value}`),
+        }))}
       />
       {sites.length > 0 && (
         <SelectField
@@ -67,9 +80,18 @@ function Details({control, patient, booking}) {
           options={sites.map((site) => ({value: site, label: site}))}
         />
       )}
-      <TextField optional control={control} name="purpose" label={t('booking.purpose')} />
+      <TextField
+        optional
+        control={control}
+        name="purpose"
+        label={t('booking.purpose')}
+      />
       {patient.linkedAppUserId && (
-        <SwitchField control={control} name="remindPatient" label={t('booking.remindPatient')} />
+        <SwitchField
+          control={control}
+          name="remindPatient"
+          label={t('booking.remindPatient')}
+        />
       )}
     </>
   );
@@ -111,11 +133,14 @@ export default function BookingDialog({
     (chosen) => chosen >= min,
     t('booking.tooEarly', {date: formatDate(min)}),
   );
-  const form = useSchemaForm(z.object({nextDate, ...(!dayOnly && bookingDetails)}), {
-    nextDate: booking?.nextDate >= min ? booking.nextDate : null,
-    ...NO_DETAILS,
-    ...detailsOf(booking),
-  });
+  const form = useSchemaForm(
+    z.object({nextDate, ...(!dayOnly && bookingDetails)}),
+    {
+      nextDate: booking?.nextDate >= min ? booking.nextDate : null,
+      ...NO_DETAILS,
+      ...detailsOf(booking),
+    },
+  );
 
   async function choose(values) {
     await onChoose(values);
@@ -134,15 +159,30 @@ export default function BookingDialog({
       onClose={onClose}
       footer={
         <>
-          <SubmitButton form={form} title={t('booking.confirm')} onSubmit={choose} />
-          {onClear && <Button variant="outline" title={t('booking.clear')} onPress={clear} />}
+          <SubmitButton
+            form={form}
+            title={t('booking.confirm')}
+            onSubmit={choose}
+          />
+          {onClear && (
+            <Button
+              variant="outline"
+              title={t('booking.clear')}
+              onPress={clear}
+            />
+          )}
           <Button variant="text" title={t('cancel')} onPress={onClose} />
         </>
       }
     >
       <View style={layout.stack}>
         {choices && <QuickDays {...{form, patient, choices}} from={min} />}
-        <DateField control={form.control} name="nextDate" label={t('booking.date')} min={min} />
+        <DateField
+          control={form.control}
+          name="nextDate"
+          label={t('booking.date')}
+          min={min}
+        />
         {!dayOnly && <Details control={form.control} {...{patient, booking}} />}
       </View>
     </Dialog>

@@ -9,16 +9,27 @@ import UnsentMark from './UnsentMark';
 function SnoozeBadge({until}) {
   const {t} = useTranslation('followUps');
   if (until <= useNow()) return null;
-  return <Badge icon="alarm-snooze" label={t('due.snoozed', {time: formatRecent(until)})} />;
+  return (
+    <Badge
+      icon="alarm-snooze"
+      label={t('due.snoozed', {time: formatRecent(until)})}
+    />
+  );
 }
 
 /** What is unusual about a booking. Most have nothing. */
-export default function DueFlags({patient, state: {snoozedUntil, unsent}, clashes}) {
+export default function DueFlags({
+  patient,
+  state: {snoozedUntil, unsent},
+  clashes,
+}) {
   const {t} = useTranslation('followUps');
   if (!(snoozedUntil || unsent || clashes || patient.dischargedAt)) return null;
   return (
     <View style={[layout.wrap, layout.tight]}>
-      {clashes && <Badge tone="warning" icon="calendar-alert" label={t('due.clash')} />}
+      {clashes && (
+        <Badge tone="warning" icon="calendar-alert" label={t('due.clash')} />
+      )}
       {snoozedUntil && <SnoozeBadge until={snoozedUntil} />}
       {patient.dischargedAt && <Badge tone="info" label={t('due.checkIn')} />}
       {unsent && <UnsentMark state={unsent} />}

@@ -4,7 +4,14 @@ import {CATALOGUE, measureKey} from '#domain/measures/catalogue.js';
 import {SIDES} from '#domain/measures/schemas.js';
 import {fold, hasEveryWord, searchWords} from '#domain/search.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
-import {Button, Chip, Chips, Dialog, SearchField, Text} from '../../../components';
+import {
+  Button,
+  Chip,
+  Chips,
+  Dialog,
+  SearchField,
+  Text,
+} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {measureName} from '../../../utils/followUpWords';
 import OwnMeasureDialog from './OwnMeasureDialog';
@@ -35,7 +42,9 @@ function Choice({measure, onPick}) {
     <View style={[layout.wrap, styles.choice]}>
       <View style={styles.words}>
         <Text>{measureName(measure)}</Text>
-        <Text variant="caption" tone="muted">{scaleWords(measure, t)}</Text>
+        <Text variant="caption" tone="muted">
+          {scaleWords(measure, t)}
+        </Text>
       </View>
       <View style={[layout.row, layout.tight]}>
         {measure.isSided
@@ -61,7 +70,9 @@ export default function MeasurePicker({patients = [], onPick, onClose}) {
   const [isAdding, setAdding] = useState(false);
   const words = searchWords(search);
   const shown = measures.filter((measure) =>
-    words.length > 0 ? hasEveryWord(fold(measure.name), words) : measure.group === group,
+    words.length > 0
+      ? hasEveryWord(fold(measure.name), words)
+      : measure.group === group,
   );
 
   function pick(measure) {
@@ -70,7 +81,13 @@ export default function MeasurePicker({patients = [], onPick, onClose}) {
   }
 
   if (isAdding) {
-    return <OwnMeasureDialog name={search.trim()} onAdd={pick} onClose={() => setAdding(false)} />;
+    return (
+      <OwnMeasureDialog
+        name={search.trim()}
+        onAdd={pick}
+        onClose={() => setAdding(false)}
+      />
+    );
   }
   return (
     <Dialog
@@ -78,24 +95,40 @@ export default function MeasurePicker({patients = [], onPick, onClose}) {
       onClose={onClose}
       footer={
         <>
-          <Button variant="outline" icon="plus" title={t('measure.own.open')} onPress={() => setAdding(true)} />
+          <Button
+            variant="outline"
+            icon="plus"
+            title={t('measure.own.open')}
+            onPress={() => setAdding(true)}
+          />
           <Button variant="text" title={t('cancel')} onPress={onClose} />
         </>
       }
     >
       <View style={layout.tight}>
-        <SearchField label={t('measure.search')} value={search} onChangeText={setSearch} />
+        <SearchField
+          label={t('measure.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
         {words.length === 0 && (
           <Chips
             label={t('measure.group')}
-            options={groups.map((value) => ({value, label: t(`measure.groups.${value}`)}))}
+            options={groups.map((value) => ({
+              value,
+              label: t(`measure.groups.${value}`),
+            }))}
             value={group}
             onChange={setGroup}
           />
         )}
         <View>
           {shown.map((measure) => (
-            <Choice key={[measure.group, measureKey(measure), measure.side].join()} measure={measure} onPick={pick} />
+            <Choice
+              key={[measure.group, measureKey(measure), measure.side].join()}
+              measure={measure}
+              onPick={pick}
+            />
           ))}
         </View>
         <Text variant="caption" tone="muted">

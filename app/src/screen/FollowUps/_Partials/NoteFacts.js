@@ -29,7 +29,11 @@ export default function NoteFacts({note}) {
         value={painScore === null ? null : t('detail.pain', {score: painScore})}
       />
       {measurements.map((reading) => (
-        <Fact key={seriesKey(reading)} label={measureName(reading)} value={amountWords(reading)} />
+        <Fact
+          key={seriesKey(reading)}
+          label={measureName(reading)}
+          value={amountWords(reading)}
+        />
       ))}
       <Fact
         label={t('fields.nextDate')}

@@ -27,15 +27,24 @@ export default function OwnMeasureDialog({name, onAdd, onClose}) {
   const {t} = useTranslation('followUps');
   const settings = useSettings();
   const changeSettings = useChangeSettings();
-  const form = useSchemaForm(schema, {name, unit: '', better: NEITHER, side: NEITHER});
+  const form = useSchemaForm(schema, {
+    name,
+    unit: '',
+    better: NEITHER,
+    side: NEITHER,
+  });
   const {control} = form;
   const optionsOf = (values, list) =>
-    [...values, NEITHER].map((value) => ({value, label: t(`measure.${list}.${value || 'neither'}`)}));
+    [...values, NEITHER].map((value) => ({
+      value,
+      label: t(`measure.${list}.${value || 'neither'}`),
+    }));
 
   async function add({side, ...measure}) {
     const kept = {...measure, isSided: Boolean(side)};
     const measures = uniqBy([kept, ...settings.measures], measureKey);
-    if (measures.length <= MOST_OWN_MEASURES) await changeSettings({measures}, settings);
+    if (measures.length <= MOST_OWN_MEASURES)
+      await changeSettings({measures}, settings);
     onAdd({...measure, ...(side && {side})});
   }
 
@@ -45,7 +54,11 @@ export default function OwnMeasureDialog({name, onAdd, onClose}) {
       onClose={onClose}
       footer={
         <>
-          <SubmitButton form={form} title={t('measure.own.add')} onSubmit={add} />
+          <SubmitButton
+            form={form}
+            title={t('measure.own.add')}
+            onSubmit={add}
+          />
           <Button variant="text" title={t('back')} onPress={onClose} />
         </>
       }
@@ -64,14 +77,28 @@ export default function OwnMeasureDialog({name, onAdd, onClose}) {
           {USUAL_UNITS.map((unit) => (
             <Chip
               key={unit}
-              title={{'°': t('measure.degrees'), [GRADE_UNIT]: t('measure.grade')}[unit] ?? unit}
+              title={
+                {'°': t('measure.degrees'), [GRADE_UNIT]: t('measure.grade')}[
+                  unit
+                ] ?? unit
+              }
               onPress={() => form.setValue('unit', unit)}
             />
           ))}
         </View>
       </View>
-      <ChipsField control={control} name="better" label={t('measure.own.better')} options={optionsOf(['higher', 'lower'], 'own')} />
-      <ChipsField control={control} name="side" label={t('measure.own.side')} options={optionsOf(SIDES, 'pick')} />
+      <ChipsField
+        control={control}
+        name="better"
+        label={t('measure.own.better')}
+        options={optionsOf(['higher', 'lower'], 'own')}
+      />
+      <ChipsField
+        control={control}
+        name="side"
+        label={t('measure.own.side')}
+        options={optionsOf(SIDES, 'pick')}
+      />
     </Dialog>
   );
 }

@@ -34,8 +34,14 @@ export const lastContactWords = (lastContact, today, t) =>
     : t('due.noContact');
 
 /** Unanswered attempts, if there are any, or else the last contact. */
-export function contactWords({unanswered, lastContact}, today, t, {brief} = {}) {
-  if (unanswered.length > 0) return t('due.unanswered', {count: unanswered.length});
+export function contactWords(
+  {unanswered, lastContact},
+  today,
+  t,
+  {brief} = {},
+) {
+  if (unanswered.length > 0)
+    return t('due.unanswered', {count: unanswered.length});
   return brief && lastContact
     ? t('due.lastOn', {date: nearDate(lastContact.date, today)})
     : lastContactWords(lastContact, today, t);
@@ -45,12 +51,19 @@ export function contactWords({unanswered, lastContact}, today, t, {brief} = {}) 
 export function scaleWords({unit, min, max, better, group}, t) {
   const isScore = group === 'score' || unit.startsWith('/');
   const scale =
-    isScore && max ? t('measure.range', {min, max: unit === '%' ? `${max}%` : max}) : unit;
-  return dotted([unit === '°' ? t('measure.degrees') : scale, better === 'lower' && t('measure.lowerIsBetter')]);
+    isScore && max
+      ? t('measure.range', {min, max: unit === '%' ? `${max}%` : max})
+      : unit;
+  return dotted([
+    unit === '°' ? t('measure.degrees') : scale,
+    better === 'lower' && t('measure.lowerIsBetter'),
+  ]);
 }
 
 /** A keypad with the characters that a measure's values need. The decimal pad has no plus or minus. */
 export function keypadFor(measure) {
   const isPlain = measure.unit !== GRADE_UNIT && catalogued(measure)?.min >= 0;
-  return isPlain ? {inputMode: 'decimal'} : {keyboardType: 'numbers-and-punctuation'};
+  return isPlain
+    ? {inputMode: 'decimal'}
+    : {keyboardType: 'numbers-and-punctuation'};
 }

@@ -30,10 +30,15 @@ function EntryRow({entry, patientId, dated, ruled}) {
     prints,
   } = describeEntry(entry, formatAs('YYYY-MM-DD', at));
   const openDocument = useOpenDocument();
-  const open = () => prints ? openDocument(prints) : navigation.navigate(opens[0], {patientId, ...opens[1]});
+  const open = () =>
+    prints
+      ? openDocument(prints)
+      : navigation.navigate(opens[0], {patientId, ...opens[1]});
   // A passage that the row shows anyway is not said twice.
   const shown = [title, text?.slice(0, SURELY_SHOWN), detail].join(' ');
-  const unseen = passages.filter((each) => !shown.includes(each.text.replace(/^…|…$/g, '')));
+  const unseen = passages.filter(
+    (each) => !shown.includes(each.text.replace(/^…|…$/g, '')),
+  );
   // A plan's end, and what was entered late, have a day but no true time.
   const time = data.late || data.endDate ? null : formatTime(at);
 
@@ -71,7 +76,11 @@ function EntryRow({entry, patientId, dated, ruled}) {
             </Text>
           ) : null}
           {unseen.map((passage) => (
-            <Text key={passage.text} variant="caption" style={[styles.passage, tints.info]}>
+            <Text
+              key={passage.text}
+              variant="caption"
+              style={[styles.passage, tints.info]}
+            >
               {t(`found.${passage.source ?? 'text'}`, passage)}
             </Text>
           ))}

@@ -11,11 +11,7 @@ import {
   sessionEntry,
 } from '#domain/history/timeline.js';
 import {deviceTimeZone} from '../../../device/timeZone';
-import {
-  usePagedRows,
-  useRecord,
-  useToday,
-} from '../../../hook/data';
+import {usePagedRows, useRecord, useToday} from '../../../hook/data';
 import {useRecentJournal, withItem} from '../../../hook/useJournal';
 import {REDRAW_ON_NEW_DATA_OR_FETCH} from '../../../services/api';
 import {useTimelineInfiniteQuery} from '../../../services/history';
@@ -72,7 +68,9 @@ function withPassages(entries, fetched = [], query) {
   const found = new Map(fetched.map(({id, passages}) => [id, passages]));
   return entries.map((entry) => ({
     ...entry,
-    passages: (!entry.unsent && found.get(entry.id)) || passagesOf(entryTexts(entry), query),
+    passages:
+      (!entry.unsent && found.get(entry.id)) ||
+      passagesOf(entryTexts(entry), query),
   }));
 }
 

@@ -65,7 +65,10 @@ export const ATTENTION_KINDS = {
   worsening: {
     icon: 'trending-down',
     tone: 'warning',
-    factsOf: ({measure}) => ({name: measureName(measure), values: changeWords(measure.values, measure.unit)}),
+    factsOf: ({measure}) => ({
+      name: measureName(measure),
+      values: changeWords(measure.values, measure.unit),
+    }),
     next: () => ['Outcomes'],
   },
   goal: {

@@ -77,7 +77,10 @@ function ReminderCard({reminder, timeZone}) {
     <DateCard
       date={dateIn(timeZone, sentAt ?? dueAt)}
       tone={isScheduled || sentAt ? undefined : 'muted'}
-      actions={isScheduled && reminder.origin !== 'booking' && <CancelButton reminder={reminder} />}
+      actions={
+        isScheduled &&
+        reminder.origin !== 'booking' && <CancelButton reminder={reminder} />
+      }
     >
       <Text>{text}</Text>
       <Text variant="caption" tone="muted">

@@ -43,11 +43,7 @@ export const reminderFormSchema = (timeZone) =>
         repeat,
         dueAt: date && instantAt(timeZone, date, time),
       };
-      const problems = reminderProblems(
-        body,
-        timeZone,
-        nowInstant(),
-      );
+      const problems = reminderProblems(body, timeZone, nowInstant());
       for (const [path, message] of Object.entries(problems)) {
         context.addIssue({
           code: 'custom',
