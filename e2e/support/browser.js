@@ -19,5 +19,5 @@ export function chromiumPath() {
   return executablePath;
 }
 
-export const launchBrowser = () =>
-  chromium.launch({executablePath: chromiumPath(), args: CALL_FLAGS});
+export const launchBrowser = (executablePath = chromiumPath()) =>
+  chromium.launch({executablePath, args: CALL_FLAGS});

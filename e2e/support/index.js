@@ -23,13 +23,13 @@ function collectErrors(page) {
 }
 
 /** A stand-in server and a browser for one test file. `sample` loads the sample caseload. */
-export async function startApp({sample, ...settings} = {}) {
+export async function startApp({sample, start = startServerProcess, ...settings} = {}) {
   assert(
     existsSync(new URL('../../app/dist/index.html', import.meta.url)),
     'Build the browser app first: npm run build -w app',
   );
   const command = sample ? ['stand-in'] : undefined;
-  const server = await startServerProcess({command, ...settings});
+  const server = await start({command, ...settings});
   const browser = await launchBrowser();
   after(() => Promise.all([browser.close(), server.stop()]));
 
@@ -42,7 +42,7 @@ export async function startApp({sample, ...settings} = {}) {
       height = 844,
       textSize,
     } = options;
-    const context = await browser.newContext({
+    const context = await (options.browser ?? browser).newContext({
       viewport: {width, height},
       timezoneId: timeZone,
       locale: 'en-GB',

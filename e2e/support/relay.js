@@ -26,41 +26,47 @@ async function isListening(port) {
   }
 }
 
-/** coturn with the shipped configuration, confined to loopback. */
-export async function startRelay() {
+/** coturn with the shipped configuration, on one address. `run` stands in for `spawn`. */
+export async function launchRelay({host, port, isUp, more = [], run = spawn}) {
   const folder = await mkdtemp(join(tmpdir(), 'relay-'));
-  const port = await freePort();
   const secret = randomUUID();
   const options = [
-    `listening-ip=${HOST}`,
-    `relay-ip=${HOST}`,
+    `listening-ip=${host}`,
+    `relay-ip=${host}`,
     `listening-port=${port}`,
     `static-auth-secret=${secret}`,
-    'allow-loopback-peers',
-    `allowed-peer-ip=${HOST}`,
+    `allowed-peer-ip=${host}`,
     'no-tls',
     'no-dtls',
     'relay-threads=1',
     `pidfile=${join(folder, 'pid')}`,
     `userdb=${join(folder, 'db')}`,
+    ...more,
   ];
-  const child = spawn(
+  const child = run(
     'turnserver',
     ['-c', CONFIG, ...options.map((option) => `--${option}`)],
     {stdio: 'ignore'},
   );
   await once(child, 'spawn');
   const exited = once(child, 'exit');
-  while (!(await isListening(port))) {
+  while (!(await isUp())) {
     if (child.exitCode !== null) throw new Error('coturn did not start.');
     await sleep(50);
   }
   return {
-    env: {TURN_URLS: `turn:${HOST}:${port}`, TURN_SECRET: secret},
+    env: {TURN_URLS: `turn:${host}:${port}`, TURN_SECRET: secret},
     async stop() {
       child.kill('SIGKILL');
       await exited;
-      await rm(folder, {recursive: true});
+      await rm(folder, {recursive: true, force: true});
     },
   };
+}
+
+/** A relay that is confined to loopback. */
+export async function startRelay() {
+  const port = await freePort();
+  const isUp = () => isListening(port);
+  return launchRelay({host: HOST, port, isUp, more: ['allow-loopback-peers']});
 }
