@@ -1,5 +1,8 @@
 // What a closed app tells its therapist about.
+import {phaseOf} from '../activities/timing.js';
 import {readingOf} from '../sessions/alerts.js';
+
+const DAY_MS = 86_400_000;
 
 // Each gives a mark for everything that waits. A mark changes when there is more to tell.
 const NEWS = {
@@ -26,17 +29,30 @@ const NEWS = {
     topic: 'activities',
     marksIn: ({activityNotice}) => activityNotice.map(({id}) => id),
   },
+  newActivities: {
+    topic: 'activities',
+    isDaily: true,
+    marksIn: ({newActivity}, now) =>
+      newActivity
+        .filter((activity) => phaseOf(activity, now) === 'open')
+        .map(({id}) => id),
+  },
 };
 
 /**
- * For each kind of news, the `marks` of what waits, and whether any `isNew` beside those
- * that were `told`. A topic that is switched off has none.
+ * For each kind of news: the `count` of what waits, whether to ring for it now (`isNew`), and what
+ * has then been `told`, to be passed back under its name. A topic that is switched off has none.
  * @param records the synced records by kind, and the `account`
  */
-export function whatWaits(records, told) {
-  const known = new Set(told);
-  return Object.entries(NEWS).map(([name, {topic, marksIn}]) => {
-    const marks = records.account.notifications[topic] ? marksIn(records) : [];
-    return {name, marks, isNew: marks.some((mark) => !known.has(mark))};
+export const whatWaits = (records, toldBefore, now) =>
+  Object.entries(NEWS).map(([name, {topic, isDaily, marksIn}]) => {
+    const isOn = records.account.notifications[topic];
+    const marks = isOn ? marksIn(records, now) : [];
+    const before = toldBefore[name] ?? {marks: []};
+    const known = new Set(before.marks);
+    const isTooSoon =
+      isDaily && Date.parse(now) - Date.parse(before.at) < DAY_MS;
+    const isNew = !isTooSoon && marks.some((mark) => !known.has(mark));
+    const told = isNew ? {marks, at: now} : before;
+    return {name, count: marks.length, isNew, told};
   });
-}

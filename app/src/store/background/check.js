@@ -14,11 +14,13 @@ import {wantedTriggers} from '../../utils/triggers';
 import {selectRecord, selectRecords} from '../records/selectors';
 import {holdClient} from '../sharedClient';
 
+const ACTIVITIES = {name: 'Academy', params: {segment: 'activities'}};
 const SCREEN_OF = {
   alerts: {name: 'Patients'},
   requests: {name: 'Consult'},
   messages: {name: 'Consult'},
-  activities: {name: 'Academy', params: {segment: 'activities'}},
+  activities: ACTIVITIES,
+  newActivities: ACTIVITIES,
 };
 
 function recordsOf({store, account}) {
@@ -37,16 +39,16 @@ function recordsOf({store, account}) {
 // Counts only: a lock screen must not name a patient.
 async function tellWhatWaits(records, toldMarks) {
   const t = translatorFor('background');
-  const news = whatWaits(records, await toldMarks.read());
-  for (const {name, marks, isNew} of news) {
+  const news = whatWaits(records, await toldMarks.read(), nowInstant());
+  for (const {name, count, isNew} of news) {
     const id = `waiting-${name}`;
-    if (marks.length === 0) await withdrawNotice(id);
+    if (count === 0) await withdrawNotice(id);
     if (!isNew) continue;
-    const title = t(`waiting.${name}`, {count: marks.length});
+    const title = t(`waiting.${name}`, {count});
     const notice = {id, title, body: t('open'), route: SCREEN_OF[name]};
     await showNotice(notice, t('channel'));
   }
-  await toldMarks.write(news.flatMap(({marks}) => marks));
+  await toldMarks.write(Object.fromEntries(news.map(({name, told}) => [name, told])));
 }
 
 const renewReminders = (records, now = nowInstant()) =>
