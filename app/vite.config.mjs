@@ -5,6 +5,7 @@ import {gzipSync} from 'node:zlib';
 import {transformAsync} from '@babel/core';
 import moment from 'moment-timezone/moment-timezone-utils.js';
 import {defineConfig} from 'vite';
+import installable from './scripts/installable.mjs';
 import usedIcons from './scripts/usedIcons.mjs';
 
 const beside = (path) => fileURLToPath(new URL(path, import.meta.url));
@@ -69,6 +70,7 @@ export default defineConfig({
     usedIcons(),
     classicScript,
     compressed,
+    installable(),
   ],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {

@@ -35,34 +35,38 @@ const callOf = ({page}) =>
     };
   });
 
-test('a call between two homes behind NAT connects through coturn', {skip}, async (t) => {
-  const networks = await startNetworks();
-  t.after(networks.stop);
-  const {server, openPhone} = await startApp({env: networks.relay.env});
-  const {therapist, companion} = await withConsultation(server);
-  const homes = [
-    await networks.addHome(server.origin),
-    await networks.addHome(server.origin),
-  ];
-  const clinic = await openPhone(t, therapist, {browser: homes[0].browser});
-  const patient = await openPhone(t, null, {browser: homes[1].browser});
-  await patient.page.goto(`${server.origin}/api/stand-in/call`);
-  for (const {page} of [clinic, patient]) await page.evaluate(keepPeer);
-  await patient.signIn(companion.login);
+test(
+  'a call between two homes behind NAT connects through coturn',
+  {skip},
+  async (t) => {
+    const networks = await startNetworks();
+    t.after(networks.stop);
+    const {server, openPhone} = await startApp({env: networks.relay.env});
+    const {therapist, companion} = await withConsultation(server);
+    const homes = [
+      await networks.addHome(server.origin),
+      await networks.addHome(server.origin),
+    ];
+    const clinic = await openPhone(t, therapist, {browser: homes[0].browser});
+    const patient = await openPhone(t, null, {browser: homes[1].browser});
+    await patient.page.goto(`${server.origin}/api/stand-in/call`);
+    for (const {page} of [clinic, patient]) await page.evaluate(keepPeer);
+    await patient.signIn(companion.login);
 
-  await clinic.tap('Consult');
-  await clinic.tap(/^Test Patient/);
-  await clinic.tap('Start a video call');
-  await patient.see('Your therapist is calling.');
-  await patient.tap('Answer');
+    await clinic.tap('Consult');
+    await clinic.tap(/^Test Patient/);
+    await clinic.tap('Start a video call');
+    await patient.see('Your therapist is calling.');
+    await patient.tap('Answer');
 
-  for (const [index, phone] of [clinic, patient].entries()) {
-    await until(async () => (await callOf(phone)).frames >= 30);
-    const {route, soundBytes, seenAs} = await callOf(phone);
-    assert(route.includes('relay'), `The route is ${route}.`);
-    assert(soundBytes > 0);
-    assert(seenAs.includes(homes[index].address), `Seen as ${seenAs}.`);
-  }
-  await clinic.tap('End call');
-  await patient.see(/^The call has ended: completed/);
-});
+    for (const [index, phone] of [clinic, patient].entries()) {
+      await until(async () => (await callOf(phone)).frames >= 30);
+      const {route, soundBytes, seenAs} = await callOf(phone);
+      assert(route.includes('relay'), `The route is ${route}.`);
+      assert(soundBytes > 0);
+      assert(seenAs.includes(homes[index].address), `Seen as ${seenAs}.`);
+    }
+    await clinic.tap('End call');
+    await patient.see(/^The call has ended: completed/);
+  },
+);

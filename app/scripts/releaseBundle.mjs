@@ -54,7 +54,11 @@ export async function writeBundle(platform, folder) {
 export async function compileToBytecode(source) {
   const bytecode = source.replace(/\.js$/, '.hbc');
   await run(
-    path.join(folderOf('hermes-compiler'), 'hermesc', HERMESC[process.platform]),
+    path.join(
+      folderOf('hermes-compiler'),
+      'hermesc',
+      HERMESC[process.platform],
+    ),
     ['-O', '-w', '-emit-binary', '-out', bytecode, source],
   );
   return bytecode;

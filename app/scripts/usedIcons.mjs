@@ -3,7 +3,9 @@ import {createRequire} from 'node:module';
 import pick from 'lodash/pick.js';
 import subsetFont from 'subset-font';
 
-const SOURCE = new URL('../src/', import.meta.url);
+const SOURCES = ['../src/', '../web/'].map(
+  (path) => new URL(path, import.meta.url),
+);
 const FOLDER = new URL('../build/', import.meta.url);
 
 const readFromKit = (path) =>
@@ -13,11 +15,14 @@ const readFromKit = (path) =>
     ),
   );
 
+const codeIn = (folder) =>
+  readdirSync(folder, {recursive: true})
+    .filter((path) => path.endsWith('.js'))
+    .map((path) => readFileSync(new URL(path, folder), 'utf8'));
+
 /** Every quoted word may be an icon's name, and the tab bar adds "-outline" to it. */
 const possibleNames = () =>
-  readdirSync(SOURCE, {recursive: true})
-    .filter((path) => path.endsWith('.js'))
-    .map((path) => readFileSync(new URL(path, SOURCE), 'utf8'))
+  SOURCES.flatMap(codeIn)
     .flatMap((code) => code.match(/(?<=['"])[a-z\d-]+(?=['"])/g) ?? [])
     .flatMap((word) => [word, `${word}-outline`]);
 

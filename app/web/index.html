@@ -9,6 +9,7 @@
     <meta name="theme-color" content="#0077C8" />
     <title>Remote Rehab</title>
     <link rel="icon" href="./icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-square.png" />
     <link rel="stylesheet" href="./page.css" />
     <!-- With its fonts at hand, the first screen is laid out once. -->
     <link

@@ -1,6 +1,48 @@
 import {AppRegistry} from 'react-native';
 import App from '../App';
-import {name} from '../app.json';
+import {keepForOffline, takeWaitingVersion} from '../src/device/appUpdate';
+import {whenClientStopped} from '../src/store/sharedClient';
+import {translatorFor} from '../src/utils/translator';
+import Notice from './Notice';
+import {claimTab, takeOverTab} from './oneTab';
 
-AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, {rootTag: document.getElementById('app')});
+const t = translatorFor('browser');
+const rootTag = document.getElementById('app');
+let shown;
+
+AppRegistry.registerComponent('App', () => App);
+AppRegistry.registerComponent('Notice', () => Notice);
+
+function show(name, initialProps) {
+  shown?.unmount();
+  shown = AppRegistry.runApplication(name, {rootTag, initialProps});
+}
+
+const showOtherTab = () =>
+  show('Notice', {
+    icon: 'tab',
+    title: t('otherTab.title'),
+    message: t('otherTab.message'),
+    action: {title: t('otherTab.useHere'), onPress: takeOverTab},
+  });
+
+function stop() {
+  showOtherTab();
+  return whenClientStopped();
+}
+
+async function start() {
+  if (!window.isSecureContext) {
+    return show('Notice', {
+      icon: 'lock-alert-outline',
+      title: t('insecure.title'),
+      message: t('insecure.message'),
+    });
+  }
+  if (!(await claimTab(stop))) return showOtherTab();
+  if (await takeWaitingVersion()) return window.location.reload();
+  show('App');
+  return keepForOffline();
+}
+
+start();

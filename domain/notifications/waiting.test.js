@@ -5,7 +5,13 @@ import {whatWaits} from './waiting.js';
 const account = {
   notifications: {alerts: true, consultations: true, activities: true},
 };
-const NOTHING = {account, alert: [], conversation: [], activityNotice: [], newActivity: []};
+const NOTHING = {
+  account,
+  alert: [],
+  conversation: [],
+  activityNotice: [],
+  newActivity: [],
+};
 const pain = {id: 'a', kind: 'pain', painAfter: 7, raisedAt: '2027-01-04'};
 const chat = {id: 'p', unread: 1, lastMessage: {id: 'm1'}};
 

@@ -23,7 +23,11 @@ function collectErrors(page) {
 }
 
 /** A stand-in server and a browser for one test file. `sample` loads the sample caseload. */
-export async function startApp({sample, start = startServerProcess, ...settings} = {}) {
+export async function startApp({
+  sample,
+  start = startServerProcess,
+  ...settings
+} = {}) {
   assert(
     existsSync(new URL('../../app/dist/index.html', import.meta.url)),
     'Build the browser app first: npm run build -w app',

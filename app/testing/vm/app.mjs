@@ -47,8 +47,8 @@ export function launchApp({platform, source}, world) {
     lastTurn = lastTurn
       .then(() => isRunning && !failure && task())
       .catch((error) => {
- failure ??= error;
-});
+        failure ??= error;
+      });
     return lastTurn;
   }
 
@@ -93,7 +93,7 @@ export function launchApp({platform, source}, world) {
   const act = (name, ...inputs) => orFail(send({type: 'action', name, inputs}));
 
   async function until(what, condition, patience = PATIENCE_MS) {
-    for (const end = Date.now() + patience; Date.now() < end; ) {
+    for (const end = Date.now() + patience; Date.now() < end;) {
       if (await orFail(condition())) return;
       await pause(30);
     }
@@ -113,8 +113,8 @@ export function launchApp({platform, source}, world) {
     until,
     start() {
       world.emit = (name, payload) => {
- send({type: 'event', name, payload});
-};
+        send({type: 'event', name, payload});
+      };
       return orFail(send({type: 'launch', platform}));
     },
     seeNo: (words) => until(`no ${words}`, async () => !(await shows(words))),
@@ -123,12 +123,18 @@ export function launchApp({platform, source}, world) {
       see(words).then(() => act('fill', patternOf(words), text)),
     /** Waits until the app has asked the disk and the server for nothing for a while. */
     settle: (quietMs = 100, patience = PATIENCE_MS) =>
-      until('quiet', async () => {
-        const from = record.callCounts.length;
-        await pause(quietMs);
-        await lastTurn;
-        return unanswered === 0 && !record.callCounts.slice(from).some(Boolean);
-      }, patience),
+      until(
+        'quiet',
+        async () => {
+          const from = record.callCounts.length;
+          await pause(quietMs);
+          await lastTurn;
+          return (
+            unanswered === 0 && !record.callCounts.slice(from).some(Boolean)
+          );
+        },
+        patience,
+      ),
     /** Does `action`, and gives how many messages there had been when the words showed. */
     async span(action, words) {
       if (record.messages.length && (await shows(words))) {
@@ -144,7 +150,10 @@ export function launchApp({platform, source}, world) {
     setOffline(isOffline) {
       world.isOffline = isOffline;
       if (isOffline) world.dropSockets();
-      const payload = {type: isOffline ? 'none' : 'wifi', isConnected: !isOffline};
+      const payload = {
+        type: isOffline ? 'none' : 'wifi',
+        isConnected: !isOffline,
+      };
       return orFail(
         send({type: 'event', name: 'netInfo.networkStatusDidChange', payload}),
       );

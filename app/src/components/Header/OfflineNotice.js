@@ -2,6 +2,7 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import moment from 'moment-timezone';
 import {StyleSheet, View} from 'react-native';
 import {layout, sizes, space, tints} from '../../assets/styles';
+import {updateApp} from '../../device/appUpdate';
 import {
   useClockOffsetMs,
   useCopyHealth,
@@ -58,7 +59,14 @@ function Offline({waiting, onPress}) {
 function AppTooOld() {
   const {t} = useTranslation('offline');
   if (!useIsAppTooOld()) return null;
-  return <Strip tone="warning" icon="update" message={t('tooOld')} />;
+  return (
+    <Strip
+      tone="warning"
+      icon="update"
+      message={t('tooOld')}
+      onPress={updateApp}
+    />
+  );
 }
 
 function CopyFaults() {

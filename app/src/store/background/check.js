@@ -48,7 +48,9 @@ async function tellWhatWaits(records, toldMarks) {
     const notice = {id, title, body: t('open'), route: SCREEN_OF[name]};
     await showNotice(notice, t('channel'));
   }
-  await toldMarks.write(Object.fromEntries(news.map(({name, told}) => [name, told])));
+  await toldMarks.write(
+    Object.fromEntries(news.map(({name, told}) => [name, told])),
+  );
 }
 
 const renewReminders = (records, now = nowInstant()) =>

@@ -93,7 +93,10 @@ const libraryModules = () => ({
   WorkletsModule: {
     installTurboModule() {
       // No worklet runs, so no shared value ever changes.
-      globalThis.__workletsModuleProxy = doingNothing({synchronizableGetDirty: () => false}, () => ({}));
+      globalThis.__workletsModuleProxy = doingNothing(
+        {synchronizableGetDirty: () => false},
+        () => ({}),
+      );
       return true;
     },
   },

@@ -31,7 +31,9 @@ const Utils = {
     const text = texts.get(buffer);
     if (text !== undefined) return encoding === 'base64' ? hide(text) : text;
     const bytes = new Uint8Array(buffer).subarray(start, end);
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return btoa(
+      Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''),
+    );
   },
 };
 
@@ -49,7 +51,10 @@ const OBJECTS = {
   CipherFactory: {createCipher: () => cipher},
   Random: {
     randomFillSync(buffer, offset, size) {
-      new Uint8Array(buffer).set(Array.from({length: size}, randomByte), offset);
+      new Uint8Array(buffer).set(
+        Array.from({length: size}, randomByte),
+        offset,
+      );
       return buffer;
     },
   },

@@ -1,6 +1,7 @@
 import account from './account.json';
 import activities from './activities.json';
 import background from './background.json';
+import browser from './browser.json';
 import care from './care.json';
 import common from './common.json';
 import consult from './consult.json';
@@ -22,6 +23,7 @@ export default {
   account,
   activities,
   background,
+  browser,
   care,
   common,
   consult,
