@@ -82,6 +82,20 @@ test('check 5: changing one number takes 6 taps, keeps the dates and supersedes 
   );
 });
 
+/** Waits until the app itself has scrolled to it. */
+async function comesIntoView(phone, target) {
+  await phone.page.waitForFunction(
+    (element) => {
+      const {left, top, width, height} = element.getBoundingClientRect();
+      return (
+        document.elementFromPoint(left + width / 2, top + height / 2) ===
+        element
+      );
+    },
+    await target.elementHandle(),
+  );
+}
+
 /** Taps a field and types into it. Gives the number of characters. */
 async function type(phone, label, text) {
   await phone.tap(phone.field(label));
@@ -137,6 +151,7 @@ test('a four-phase protocol from a template takes at most 8 taps, and a phase st
   await phone.shot('plans-new');
   await phone.tap(/^Knee replacement/);
   await phone.tap('Left');
+  await comesIntoView(phone, phone.field('Intensity cap'));
   await phone.shot('plans-template-cap');
   await type(phone, 'Intensity cap', '30');
   await phone.tap('Review');
@@ -175,17 +190,7 @@ test('check 4: 200 Hz saves as a draft, and blocks publishing with an error in v
   await phone.tap(/^Electrotherapy/);
   await phone.tap('Review');
   const error = phone.text('Enter a whole number from 1 to 150.');
-  await error.waitFor();
-  await phone.page.waitForFunction(
-    (element) => {
-      const {left, top, width, height} = element.getBoundingClientRect();
-      return (
-        document.elementFromPoint(left + width / 2, top + height / 2) ===
-        element
-      );
-    },
-    await error.elementHandle(),
-  );
+  await comesIntoView(phone, error);
   assert.equal(
     await phone.field('Frequency').getAttribute('aria-invalid'),
     'true',

@@ -40,8 +40,8 @@ async function walk({tap, fill, text}, keep) {
   await keep('history', 'Yesterday');
   await tap('Back');
 
-  await tap('Progress plan');
-  await keep('editor', 'Week at a glance');
+  await tap('Change plan');
+  await keep('editor', 'Items in phase 2');
   await tap(/^Quadriceps stimulation/);
   await fill('Intensity cap', '45');
   await tap('Review');

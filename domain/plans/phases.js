@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
-import {addDays} from '../calendar.js';
+import {addDays, daysBetween} from '../calendar.js';
 
 export const isInPhase = (item, index) =>
   !item.phases || item.phases.includes(index);
@@ -22,8 +22,9 @@ export const phaseSpanOn = (plan, date) =>
   null;
 
 /** The index of the phase on `date`: the first before the plan, and the last after it. */
-export const phaseIndexNear = (plan, date) =>
-  Math.max(
-    0,
-    phaseSpans(plan).findLastIndex(({from}) => from <= date),
-  );
+export function phaseIndexNear({startDate, phases}, date) {
+  const weeksGone = daysBetween(startDate, date) / 7;
+  const hasBegun = (_phase, index) =>
+    weeksOfPhases(phases.slice(0, index)) <= weeksGone;
+  return Math.max(0, phases.findLastIndex(hasBegun));
+}

@@ -1,4 +1,5 @@
 // The videos and photos that plan items name.
+import {sql} from 'kysely';
 import {uploadedFile} from '#domain/fields.js';
 import {fileIdOf, namedIn} from '../files/store.js';
 
@@ -49,10 +50,23 @@ const asExerciseVideo = (select) =>
     .where('accounts.deletedAt', 'is', null)
     .where('files.kind', '=', 'video');
 
+/** A draft or a template keeps its photo after the exercise that it came from is deleted. */
+const withinJson = (table, column) => (select) =>
+  select
+    .selectFrom(table)
+    .whereRef(`${table}.therapistId`, '=', 'files.ownerId')
+    .where(
+      sql`cast(${sql.ref(column)} as varchar)`,
+      'like',
+      sql`'%' || files.id || '%'`,
+    );
+
 export const planFileUses = [
   asExerciseVideo,
   namedIn('planItems', 'photoUrl'),
   namedIn('planItems', 'videoUrl'),
+  withinJson('plans', 'draftItems'),
+  withinJson('planTemplates', 'items'),
 ];
 
 export async function isPrescribedFile({db, account}, {url}) {

@@ -67,10 +67,11 @@ function ItemHead(props) {
       >
         <ItemLine
           item={item}
-          summary={joined([
-            dose,
-            !isOnlyHere && phasesText(runsIn, phaseCount),
-          ])}
+          summary={
+            isMovable
+              ? ''
+              : joined([dose, !isOnlyHere && phasesText(runsIn, phaseCount)])
+          }
           style={layout.fill}
         />
         {!isMovable && (

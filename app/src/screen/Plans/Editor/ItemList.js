@@ -87,7 +87,7 @@ function AddButtons({actions}) {
   );
 }
 
-/** The items of the chosen phase, and any that is open, such as for an error. */
+/** The items of the chosen phase, any that has no phase, and any that is open for an error. */
 function useShownItems({items, phase, openIds}) {
   const {control} = useEditor().form;
   const placings = useWatch({
@@ -102,7 +102,12 @@ function useShownItems({items, phase, openIds}) {
       index,
       phases: id in placings ? placings[id] : phases,
     }))
-    .filter((item) => isInPhase(item, phase) || openIds.includes(item.id));
+    .filter(
+      (item) =>
+        isInPhase(item, phase) ||
+        item.phases.length === 0 ||
+        openIds.includes(item.id),
+    );
 }
 
 export default function ItemList(content) {
@@ -150,7 +155,7 @@ export default function ItemList(content) {
       : t('editor.items');
   return (
     <Section title={title} action={shown.length > 1 && reorder}>
-      {shown.length === 0 || isFull ? <ListError /> : null}
+      <ListError />
       {rows.length > 0 && <View style={layout.stack}>{rows}</View>}
       {isFull ? (
         <Text tone="muted">{fullText()}</Text>
