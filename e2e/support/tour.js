@@ -45,7 +45,11 @@ async function plans({phone, stop, look}) {
   await stop('All plans', 'PatientPlans', () =>
     stop(/^Knee, building strength/, 'PlanDetail'),
   );
-  await stop('Progress plan', 'PlanEditor', async () => {
+  await phone.tap('Move phase');
+  await stop('Start the next phase', 'PhaseReview');
+  await stop('Change plan', 'PlanEditor', async () => {
+    await phone.tap(/^Steps/);
+    await look('PlanEditor phase');
     await phone.tap('More actions');
     await stop('Add from a template', 'PlanTemplates');
     await phone.tap(/^Quadriceps stimulation/);
@@ -141,6 +145,9 @@ async function me({phone, stop, look}) {
   await stop('Edit credentials', 'Credentials');
   await stop('My exercises', 'OwnExercises', () =>
     stop(/^Pool walking/, 'OwnExercise'),
+  );
+  await stop('Templates', 'PlanTemplates', () =>
+    stop(/^Knee replacement/, 'TemplateEditor'),
   );
   await stop(/^Earnings/, 'Earnings');
   await stop('Notifications', 'NotificationSettings');

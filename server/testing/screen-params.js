@@ -29,8 +29,15 @@ export async function paramsFromTheSample(server) {
     courseId: (await first('/courses')).id,
     expertId: (await first('/experts')).id,
   };
-  return (name) => ({
-    ...params,
-    planId: name === 'PlanDetail' ? plan.id : draft.id,
-  });
+  const phased = await first('/patients?q=Ferreira');
+  const ownParams = {
+    PlanDetail: {planId: plan.id},
+    PhaseReview: {
+      patientId: phased.id,
+      planId: phased.activePlan.id,
+      step: 'next',
+    },
+    TemplateEditor: {templateId: (await first('/plan-templates')).id},
+  };
+  return (name) => ({...params, planId: draft.id, ...ownParams[name]});
 }

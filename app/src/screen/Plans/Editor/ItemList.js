@@ -110,6 +110,7 @@ function useShownItems({items, phase, openIds}) {
     );
 }
 
+/** Give it the phase as its key, so that each phase is drawn from the top. */
 export default function ItemList(content) {
   const {phases, phase, openIds, removed, actions} = content;
   const {t} = useTranslation('plans');
@@ -162,7 +163,7 @@ export default function ItemList(content) {
       ) : (
         <AddButtons actions={actions} />
       )}
-      {shown.length > 0 && <LiveWeek key={phase} phase={phase} />}
+      {shown.length > 0 && <LiveWeek phase={phase} />}
     </Section>
   );
 }

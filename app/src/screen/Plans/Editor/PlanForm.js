@@ -148,7 +148,7 @@ export default function PlanForm({
           </View>
           {isEmpty && !hasPhases && <TemplateStart onChoose={chooseTemplate} />}
           <Phases {...content} />
-          <ItemList {...content} />
+          <ItemList key={content.phase} {...content} />
           <View style={[layout.gutters, styles.foot]}>
             {!hasPhases && (
               <SplitIntoPhases onPress={content.actions.addPhase} />

@@ -64,7 +64,12 @@ export function ChangeCard({change}) {
 }
 
 /** What differs from the plan that the patient follows, with rises in dose first. */
-export default function Changes({earlierTitle, changes: all, children}) {
+export default function Changes({
+  earlierTitle,
+  changes: all,
+  drawnCount,
+  children,
+}) {
   const {t} = useTranslation('plans');
   const changes = all.filter(({kind}) => kind !== 'kept');
   const kept = all.filter(({kind}) => kind === 'kept');
@@ -79,15 +84,17 @@ export default function Changes({earlierTitle, changes: all, children}) {
           {t(changes.length > 0 ? 'review.noRise' : 'review.noChange')}
         </Text>
       )}
-      {sortBy(changes, ({rise}) => !rise).map((change) => (
-        <ChangeCard key={change.item.id} change={change} />
-      ))}
+      {sortBy(changes, ({rise}) => !rise)
+        .slice(0, drawnCount)
+        .map((change) => (
+          <ChangeCard key={change.item.id} change={change} />
+        ))}
       {kept.length > 0 && changes.length > 0 && (
         <Text heading={3} variant="label">
           {t('review.unchanged')}
         </Text>
       )}
-      {kept.map(({item}) => (
+      {kept.slice(0, drawnCount).map(({item}) => (
         <ItemLine key={item.id} item={item} />
       ))}
     </Section>

@@ -10,13 +10,16 @@ import {usePublishedPlan} from '../_Partials/usePlans';
 import Changes from './Changes';
 import LaterPhases from './LaterPhases';
 
+const FIRST_SCREENFUL = 2;
+
 /** What the patient changes over to, beside what they do now, and then the phases to come. */
 export default function Items({patient, draft, today}) {
   const {t} = useTranslation('plans');
   const {care} = patient;
   const earlierId = precedingPlanId(care, draft, today);
   const {plan, isLoading, error} = usePublishedPlan(patient.id, earlierId);
-  const isBelowDrawn = useDeferredValue(true, false);
+  // A tap is answered first, and the rest of a long plan is drawn behind it.
+  const drawnCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const {phase, items, changes, later} = useMemo(() => {
     const dates = publishedPlans(care).find(({id}) => id === plan?.id);
     const earlier = dates ? {...plan, runsUntil: dates.runsUntil} : null;
@@ -28,19 +31,19 @@ export default function Items({patient, draft, today}) {
   return (
     <>
       {changes ? (
-        <Changes earlierTitle={plan.title} changes={changes}>
+        <Changes earlierTitle={plan.title} {...{changes, drawnCount}}>
           {heading}
         </Changes>
       ) : (
         <Section title={t('detail.items')}>
           {error && <Banner tone="warning" message={t('review.notCompared')} />}
           {heading}
-          {items.map((item) => (
+          {items.slice(0, drawnCount).map((item) => (
             <ItemDetails key={item.id} item={item} />
           ))}
         </Section>
       )}
-      {isBelowDrawn && <LaterPhases later={later} />}
+      {drawnCount > FIRST_SCREENFUL && <LaterPhases later={later} />}
     </>
   );
 }

@@ -68,7 +68,7 @@ function TemplateForm({title, navigation, templateId, initial, stored}) {
             </Text>
           </View>
           <Phases {...content} />
-          <ItemList {...content} />
+          <ItemList key={content.phase} {...content} />
           {!hasPhases && (
             <View style={layout.gutters}>
               <SplitIntoPhases onPress={content.actions.addPhase} />
