@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq.js';
 import {addDays, datesFrom, dayNumber} from '../calendar.js';
 import {applyChange, placedItems} from './changes.js';
 import {asOf, itemsOnHold, openHolds} from './holds.js';
-import {COUNTED, markedBouts} from './marks.js';
+import {countedBouts} from './marks.js';
 import {boutsOf} from './rhythm.js';
 import {isScheduled, planById, planIdOn} from './schedule.js';
 import {
@@ -17,7 +17,6 @@ import {
 function askedOn(care, items, date) {
   const planId = planIdOn(care, date);
   const plan = planById(care, planId);
-  const counted = plan ? markedBouts(plan, dayNumber(date), COUNTED) : [];
   return {
     date,
     planId,
@@ -28,7 +27,7 @@ function askedOn(care, items, date) {
       .map((item) => ({
         item,
         bouts: boutsOf(plan.items[item.position]),
-        done: counted.filter(({position}) => position === item.position).length,
+        done: countedBouts(plan, item.position, dayNumber(date)),
       })),
   };
 }

@@ -48,3 +48,7 @@ export function markedBouts(plan, day, bits) {
 
 export const gaveElectrotherapy = (plan, day) =>
   markedBouts(plan, day, GIVEN).some(({type}) => type === 'electro');
+
+export const countedBouts = (plan, position, day) =>
+  markedBouts(plan, day, COUNTED).filter((slot) => slot.position === position)
+    .length;

@@ -25,14 +25,16 @@ export const boutsOf = (rhythm) => rhythm[2];
 // Day 0 was a Thursday.
 const daysSinceMonday = (day) => (((day + 3) % 7) + 7) % 7;
 
-/** Whether the plan, as it was published, has the item on that day. */
-export function isWritten(plan, position, day) {
-  const rhythm = plan.items[position];
-  const week = Math.floor((day - plan.first) / 7);
-  return (
-    plan.first <= day &&
-    day <= plan.last &&
-    (rhythm[1] & (1 << daysSinceMonday(day))) !== 0 &&
-    (rhythm.length === 3 || (rhythm[3] & (1 << week)) !== 0)
-  );
+/** Whether a rhythm has a bout on that day. It is worked out once for a day's items. */
+export function rhythmTestFor(plan, day) {
+  const isWithin = plan.first <= day && day <= plan.last;
+  const weekday = isWithin ? 1 << daysSinceMonday(day) : 0;
+  const week = 1 << Math.floor((day - plan.first) / 7);
+  return (rhythm) =>
+    (rhythm[1] & weekday) !== 0 &&
+    (rhythm.length === 3 || (rhythm[3] & week) !== 0);
 }
+
+/** Whether the plan, as it was published, has the item on that day. */
+export const isWritten = (plan, position, day) =>
+  rhythmTestFor(plan, day)(plan.items[position]);

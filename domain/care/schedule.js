@@ -4,11 +4,18 @@ import {
   COUNTED,
   EXTRA,
   REPORTED,
+  countedBouts,
   gaveElectrotherapy,
   markOf,
   markedBouts,
 } from './marks.js';
-import {ITEM_TYPES, boutsOf, isWritten, typeOf} from './rhythm.js';
+import {
+  ITEM_TYPES,
+  boutsOf,
+  isWritten,
+  rhythmTestFor,
+  typeOf,
+} from './rhythm.js';
 import {covers} from './spans.js';
 import {countAt} from './tally.js';
 
@@ -61,27 +68,34 @@ const doneOn = (plan, type, day) => countAt(plan.done[type], day - plan.first);
 
 /** False before the patient's link, and for a day on paper that nobody has entered. */
 function isFollowed(care, plan, day) {
-  if (countAt(plan.entered ?? '', day - plan.first) > 0) return true;
-  if (ITEM_TYPES.some((type) => doneOn(plan, type, day) > 0)) return true;
-  return !(day < plan.countsFrom || (care.paper && covers(care.paper, day)));
+  const needsEntry =
+    day < plan.countsFrom || (care.paper && covers(care.paper, day));
+  return (
+    !needsEntry ||
+    countAt(plan.entered ?? '', day - plan.first) > 0 ||
+    ITEM_TYPES.some((type) => doneOn(plan, type, day) > 0)
+  );
 }
 
-function undoneOfType(care, plan, type, day) {
-  if (isTypeOff(care, plan, type, day)) return 0;
-  let asked = 0;
-  let isAnyOff = false;
-  plan.items.forEach((rhythm, position) => {
-    if (typeOf(rhythm) !== type || !isWritten(plan, position, day)) return;
-    if (isWithdrawn(care, plan, position, day)) isAnyOff = true;
-    else asked += boutsOf(rhythm);
-  });
-  const doneOfWithdrawn = isAnyOff
-    ? markedBouts(plan, day, COUNTED).filter(
-        (slot) =>
-          slot.type === type && isWithdrawn(care, plan, slot.position, day),
-      ).length
-    : 0;
-  return Math.max(0, asked + doneOfWithdrawn - doneOn(plan, type, day));
+// A list of patients runs this for seven days of each, so the usual day takes one pass.
+function undoneOn(care, plan, day) {
+  const isOnDay = rhythmTestFor(plan, day);
+  const mayBeWithdrawn = Boolean(plan.stops || care.itemHolds);
+  const undone = {
+    exercise: -doneOn(plan, 'exercise', day),
+    electro: -doneOn(plan, 'electro', day),
+  };
+  for (let position = 0; position < plan.items.length; position++) {
+    const rhythm = plan.items[position];
+    if (!isOnDay(rhythm)) continue;
+    undone[typeOf(rhythm)] +=
+      mayBeWithdrawn && isWithdrawn(care, plan, position, day)
+        ? countedBouts(plan, position, day)
+        : boutsOf(rhythm);
+  }
+  const hasElectro =
+    undone.electro > 0 && !isTypeOff(care, plan, 'electro', day);
+  return Math.max(0, undone.exercise) + (hasElectro ? undone.electro : 0);
 }
 
 /** What has counted stays scheduled, whatever has left the schedule since. */
@@ -93,10 +107,7 @@ export function sessionsOnDay(care, day) {
   }
   const plan = runningPlanOnDay(care, day);
   const undone =
-    plan && isFollowed(care, plan, day)
-      ? undoneOfType(care, plan, 'exercise', day) +
-        undoneOfType(care, plan, 'electro', day)
-      : 0;
+    plan && isFollowed(care, plan, day) ? undoneOn(care, plan, day) : 0;
   return {scheduled: completed + undone, completed};
 }
 

@@ -40,7 +40,7 @@ const paperDay = z.object({
 });
 
 export const paperDaysSchema = z.object({
-  days: z
+  paperDays: z
     .array(paperDay, 'Give a list of days.')
     .max(DAYS_AT_ONCE, `Enter at most ${DAYS_AT_ONCE} days at once.`),
 });

@@ -88,6 +88,8 @@ async function profile(walk) {
     stop('Letter to the referrer', 'Letter'),
   );
   await phone.tap('Actions');
+  await stop('Hold electrotherapy', 'HoldTreatment');
+  await phone.tap('Actions');
   await stop('Pause therapy', 'PausePatient');
   await phone.tap('Actions');
   await stop('Discharge', 'DischargePatient');
@@ -103,6 +105,14 @@ async function patients(walk) {
   );
   await stop(/Follow-ups.*overdue/, 'DueFollowUps');
   await stop(/^Reminders/, 'Reminders');
+  await phone.fill('Search name or diagnosis', 'Brandt');
+  await stop(phone.text('Walter Brandt'), 'PatientProfile', () =>
+    stop('Release Electrotherapy', 'ReleaseHold'),
+  );
+  await phone.fill('Search name or diagnosis', 'Moreau');
+  await stop(phone.text('Edith Moreau'), 'PatientProfile', () =>
+    stop('Enter the week', 'PaperWeek'),
+  );
   await phone.fill('Search name or diagnosis', 'ACL');
   await stop(phone.text(KNEE), 'PatientProfile', () => profile(walk));
 }

@@ -29,8 +29,8 @@ async function enterSessions(ctx, reports) {
   return sessions;
 }
 
-const reportsOf = ({days}) =>
-  days.flatMap(({date, bouts}) => bouts.map((bout) => ({...bout, date})));
+const reportsOf = ({paperDays}) =>
+  paperDays.flatMap(({date, bouts}) => bouts.map((bout) => ({...bout, date})));
 
 export const paperRoutes = [
   {

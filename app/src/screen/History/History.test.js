@@ -67,7 +67,7 @@ test('routine sessions fold as they arrive, and a tap leads to one', async () =>
   await openHistory(story);
   await see('Yesterday');
   await story.record(story.electro, -1);
-  await tap(/^2 sessions done/);
+  await tap(/^2 exercises done/);
   await tap(/^Bridge/);
   await see('The patient gave no pain score.');
   expect(currentScreen()).toBe('SessionDetail');

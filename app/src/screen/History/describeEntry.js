@@ -79,7 +79,7 @@ const routine = (data, day) => ({
   isQuiet: true,
   title: t('session.routine', {count: data.itemNames.length}),
   detail: joined([
-    data.itemNames.join(', '),
+    [...new Set(data.itemNames)].join(', '),
     otherDay(data, day),
     painChange({painAfter: data.highestPain}),
   ]),

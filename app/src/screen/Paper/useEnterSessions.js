@@ -39,7 +39,7 @@ export default function useEnterSessions(patient, today) {
       label: t('paper.unsentLabel', {name}),
       method: 'POST',
       path: `/patients/${id}/paper-days`,
-      body: {days: daysOf(sessions)},
+      body: {paperDays: daysOf(sessions)},
       shows: [
         {
           kind: 'patient',

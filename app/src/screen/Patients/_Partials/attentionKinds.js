@@ -55,6 +55,7 @@ export const ATTENTION_KINDS = {
     tone: 'danger',
     factsOf: ({days}) => ({count: days}),
     next: () => ['SendReminder'],
+    needsApp: true,
   },
   'follow-up': {
     icon: 'calendar-clock-outline',
@@ -82,6 +83,7 @@ export const ATTENTION_KINDS = {
     tone: 'warning',
     factsOf: (adherence) => adherence,
     next: () => ['Conversation'],
+    needsApp: true,
   },
   phase: {
     icon: 'stairs-up',

@@ -7,7 +7,7 @@ import {formatDate, formatDateTime} from '../../../utils/format';
 import {nameOf, summaryOf} from '../../../utils/planWords';
 
 const NOT_TYPED =
-  /^(id|url|base|kind|at|decidedAt|reading|continues|copyOf|lineage|.*(Id|Ids|Url))$/;
+  /^(id|url|base|kind|at|decidedAt|reading|occurrence|continues|copyOf|lineage|.*(Id|Ids|Url))$/;
 const FREE_TEXT =
   /^(notes?|findings|feedback|body|diagnosis|contraindications|reflection)$/;
 const DATE = /^\d{4}-\d\d-\d\d$/;
@@ -19,6 +19,13 @@ const itemWords = (item) =>
     .filter(Boolean)
     .join('\n');
 
+const paperDayWords = ({date, bouts}) =>
+  i18next.t('care:paper.unsentDay', {
+    date: formatDate(date),
+    done: bouts.filter(({done}) => done).length,
+    notDone: bouts.filter(({done}) => !done).length,
+  });
+
 /** The fields whose stored value is not what the therapist saw. */
 const WORDINGS = {
   fee: formatMoney,
@@ -27,6 +34,7 @@ const WORDINGS = {
   channel: choiceIn('followUps:channels'),
   outcome: choiceIn('offline:outcomes'),
   ...FOLLOW_UP_FIELD_WORDS,
+  paperDays: (days) => days.map(paperDayWords).join('\n'),
   items: (items) => items.map(itemWords).join('\n\n'),
 };
 
