@@ -1,5 +1,6 @@
 // The patient's reminder of a booking, which moves and goes with it.
 import {bookingReminder} from '#domain/reminders/booking.js';
+import {mayContact} from '../accounts/contact.js';
 import {sendNew} from './sending.js';
 import {insertReminder, stopReminder, updateReminder} from './store.js';
 
@@ -34,7 +35,8 @@ async function follow(ctx, {state, therapistZone, ...patient}) {
   const isTold =
     lastSent?.text === wanted?.text &&
     lastSent?.appUserId === patient.linkedAppUserId;
-  const isToSend = wanted && !isTold;
+  const isToSend =
+    wanted && !isTold && (await mayContact(ctx.db, patient.therapistId));
 
   if (scheduled && isToSend && wanted.dueAt > ctx.now) {
     await updateReminder(ctx, scheduled, wanted);

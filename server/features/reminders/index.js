@@ -1,31 +1,11 @@
 import {followBooking, followTherapistZone} from './bookings.js';
 import {companionRoutes} from './companion-routes.js';
-import {
-  checkNudgeSoon,
-  sendNudges,
-  setNudge,
-  switchOffNudge,
-} from './nudges.js';
+import {checkNudgeSoon, sendNudges, setNudge} from './nudges.js';
 import {moveScheduled, sendDueReminders} from './sending.js';
 import {setStockTexts, syncedStockTexts} from './stock-texts.js';
-import {
-  markChanged,
-  scheduledReminders,
-  stopReminder,
-  syncedReminders,
-} from './store.js';
+import {stopForPatient, stopForTherapist} from './stopping.js';
+import {syncedReminders} from './store.js';
 import {therapistRoutes} from './therapist-routes.js';
-
-async function stopAtDischarge(ctx, {patient}) {
-  const scheduled = await scheduledReminders(ctx.db)
-    .selectAll()
-    .where('patientId', '=', patient.id)
-    .execute();
-  for (const reminder of scheduled)
-    await stopReminder(ctx, reminder, 'cancelled');
-  await switchOffNudge(ctx, patient);
-  markChanged(ctx, {therapistId: patient.therapistId, patientId: patient.id});
-}
 
 async function followPatientZone(ctx, account, before) {
   const record = await ctx.db
@@ -65,7 +45,9 @@ export default {
   listeners: {
     'account-changed': followZone,
     'booking-changed': followBooking,
-    'patient-discharged': stopAtDischarge,
+    'contact-ended': stopForTherapist,
+    'patient-discharged': stopForPatient,
+    'patient-unlinked': stopForPatient,
     'patient-linked': followNewAccount,
     'patient-resumed': checkNudgeSoon,
     'plan-published': checkNudgeSoon,

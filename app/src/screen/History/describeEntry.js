@@ -202,6 +202,8 @@ const photo = ({event, url}) => ({
 
 const STATUS_LOOKS = {
   linked: {icon: 'link-variant'},
+  unlinked: {icon: 'link-variant-off'},
+  'unlinked-by-reset': {icon: 'link-variant-off', tone: 'warning'},
   relinked: {icon: 'link-variant'},
   paused: {icon: 'pause', tone: 'warning'},
   resumed: {icon: 'play-outline'},
