@@ -16,12 +16,9 @@ export default function ItemLine({
   const isCramped = useIsCramped();
   const hasSide = item.side && !needsSide(item);
   return (
-    <View style={[layout.row, style]}>
-      <Figure
-        item={hasSide ? item : {...item, side: null}}
-        size={isCramped ? sizes.target : sizes.row}
-      />
-      <View style={layout.fill}>
+    <View style={[isCramped ? layout.tight : layout.row, style]}>
+      <Figure item={hasSide ? item : {...item, side: null}} size={sizes.row} />
+      <View style={!isCramped && layout.fill}>
         <Text variant="strong">{nameOf(item)}</Text>
         {summary ? (
           <Text variant="caption" tone="muted">
