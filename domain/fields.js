@@ -1,6 +1,7 @@
 // The pieces from which every form and route builds its schema.
 import {z} from 'zod';
 import {isTimeZone} from './calendar.js';
+import {withPlainDigits} from './digits.js';
 
 export const LONGEST_TEXT = 20_000;
 const LONGEST_LINE = 200;
@@ -81,18 +82,35 @@ export const optional = (schema) =>
     )
     .optional();
 
-function readTypedNumber(value, context) {
-  if (typeof value !== 'string') return value;
-  const typed = value.normalize('NFKC').trim();
-  if (/^[1-9]\d{0,2},\d{3}$/.test(typed)) {
-    context.addIssue({
-      code: 'custom',
-      message: `${typed} could be thousands or a decimal. Leave out the comma, or use a point.`,
-    });
+const MAYBE_THOUSANDS = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
+const IN_THOUSANDS = /^[+-]?[1-9]\d{0,2}([.,'’ \u066c]\d{3})+([.,]\d+)?$/;
+
+/** Why a mark in `typed` cannot be read as the decimal one, if it cannot. */
+function thousandsProblem(typed, isPointUnclear) {
+  const mark = typed.match(MAYBE_THOUSANDS)?.[1];
+  if (!mark) {
+    return IN_THOUSANDS.test(typed) && 'Leave out the marks between thousands.';
   }
-  const plain = typed.replace(',', '.');
-  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : typed;
+  const whole = typed.replace(mark, '');
+  if (mark === '.' && !isPointUnclear(Number(whole))) return false;
+  const short = String(Number(typed.replace(',', '.')));
+  const fraction = MAYBE_THOUSANDS.test(short)
+    ? 'add or drop a decimal'
+    : short;
+  return `${typed} could be thousands or a decimal. Write ${whole}, or ${fraction}.`;
 }
+
+const typedNumberReader = (isPointUnclear) => (value, context) => {
+  if (typeof value !== 'string') return value;
+  const typed = withPlainDigits(value)
+    .trim()
+    .replace(/^[−–]/, '-')
+    .replace('\u060c', ',');
+  const message = thousandsProblem(typed, isPointUnclear);
+  if (message) context.addIssue({code: 'custom', message});
+  const plain = typed.replace(/[,\u066b]/, '.');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : typed;
+};
 
 // From here on, a bound guards the storage and tells the user nothing.
 const UNTOLD_BOUND = 1_000_000;
@@ -103,20 +121,24 @@ function rangeWords(min, max, kind) {
   return `Enter a ${kind} of ordinary size${floor}.`;
 }
 
-function typedNumber(min, max, kind, step) {
+function typedNumber(min, max, kind, step, {hasThreeDecimals} = {}) {
   const message = rangeWords(min, max, kind);
+  const isInRange = (value) => value >= min && value <= max;
   return z.preprocess(
-    readTypedNumber,
+    typedNumberReader((thousands) => !hasThreeDecimals && isInRange(thousands)),
     z
       .number(missingOr(message))
-      .refine((value) => value >= min && value <= max && step(value), message)
+      .refine((value) => isInRange(value) && step(value), message)
       .meta({minimum: min, maximum: max}),
   );
 }
 
-/** Numbers also arrive as typed: with a decimal comma or full-width digits. */
-export const decimal = (min, max) =>
-  typedNumber(min, max, 'number', Number.isFinite);
+/**
+ * Numbers also arrive as typed: with a decimal comma, or in any script's digits. "25.000" is
+ * refused where 25000 would do as well, unless the field always `hasThreeDecimals`.
+ */
+export const decimal = (min, max, options) =>
+  typedNumber(min, max, 'number', Number.isFinite, options);
 
 export const wholeNumber = (min, max) =>
   typedNumber(min, max, 'whole number', Number.isInteger);

@@ -19,7 +19,7 @@ test('an amount is read as people type it', () => {
 test('an amount that cannot be paid is refused, not rounded', () => {
   const problem = (currency, typed) =>
     typedMoney(currency).safeParse(typed).error.issues[0].message;
-  assert.equal(problem('EUR', '19.999'), 'Use at most 2 decimals.');
+  assert.equal(problem('EUR', '0.999'), 'Use at most 2 decimals.');
   assert.equal(problem('JPY', '10.5'), 'Use a whole amount.');
   assert.match(problem('EUR', '-1'), /from 0 to/);
   assert.match(problem('EUR', 'ten'), /Enter a number/);

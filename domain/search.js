@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr.js';
+import {withPlainDigits} from './digits.js';
 
 // Accents, the vowel points of Hebrew and Arabic, and characters with no width.
 const MARKS =
@@ -15,14 +16,81 @@ const withoutMarks = (value) =>
     .replace(/ς/g, 'σ')
     .replace(/[‘’]/g, "'");
 
-/** Text as search compares it: without case, accents or repeated spaces. */
+const singleSpaced = (value) => value.replace(ODD_SPACES, ' ').trim();
+
+/** Text without case, accents or repeated spaces: what sorts, and tells two titles apart. */
 export const fold = (value) =>
-  (NOT_ASCII.test(value) ? withoutMarks(value) : value.toLowerCase())
-    .replace(ODD_SPACES, ' ')
-    .trim();
+  singleSpaced(
+    NOT_ASCII.test(value) ? withoutMarks(value) : value.toLowerCase(),
+  );
 
-export const searchWords = (query) => fold(query).split(' ').filter(Boolean);
+// What one keyboard gives for another's letter, and Hebrew's final forms.
+const VARIANTS = new Map(
+  ['یي', 'ىي', 'ےي', 'کك', 'ةه', 'ہه', 'ھه', 'ەه', 'ٱا']
+    .concat(['ךכ', 'םמ', 'ןנ', 'ףפ', 'ץצ'])
+    .map((pair) => [...pair]),
+);
+const VARIANT = new RegExp(`[${[...VARIANTS.keys()].join('')}]`, 'g');
+const KATAKANA = /[\u30a1-\u30f6]/g;
+const TO_HIRAGANA = -0x60;
 
-/** Whether folded text holds every word, in any order. */
-export const hasEveryWord = (folded, words) =>
-  words.every((word) => folded.includes(word));
+// Letters that stand for an apostrophe, Arabic's stretch and small alef, and the nukta.
+const SILENT = /['`\u02b9-\u02bf\u0640]|\u0670|\u093c/g;
+
+function inPlainLetters(value) {
+  const folded = fold(value).replace(SILENT, '');
+  if (!NOT_ASCII.test(folded)) return folded;
+  return withPlainDigits(folded)
+    .replace(VARIANT, (letter) => VARIANTS.get(letter))
+    .replace(KATAKANA, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) + TO_HIRAGANA),
+    );
+}
+
+const PUNCTUATION = /(?![%_])\p{P}/gu;
+
+/** Text as a search reads it, whatever its punctuation, digits or keyboard. */
+export const searchable = (value) =>
+  singleSpaced(inPlainLetters(value).replace(PUNCTUATION, ''));
+
+/** The words of a name, in a form that another spelling of it shares. */
+export const plainWords = (value) =>
+  inPlainLetters(value).replace(PUNCTUATION, ' ').split(' ').filter(Boolean);
+
+const NUMBER = /(^|\s)([+(]*\d[\d ()./-]*)(?=[\s,]|$)/g;
+const SHORTEST_PHONE = 7;
+// Enough to tell a number, and past the country code or trunk prefix that it may lack.
+const TELLING_DIGITS = 8;
+
+function asOneNumber(written, space, number) {
+  const digits = number.replace('(0)', '').replace(/\D/g, '');
+  if (digits.length < SHORTEST_PHONE && !/^[+(]|^0\d\d/.test(number)) {
+    return written;
+  }
+  const telling = digits.replace(/^00?(?=\d\d)/, '').slice(-TELLING_DIGITS);
+  return `${space}${telling} `;
+}
+
+export const searchWords = (query) =>
+  plainWords(
+    inPlainLetters(query)
+      .replace(/\p{Pd}/gu, '-')
+      .replace(NUMBER, asOneNumber)
+      .replace(/(\d)(?!%|_)\p{P}(?=\d)/gu, '$1'),
+  );
+
+// Shorter words would be found by chance, where one word ends and the next begins.
+const SHORTEST_SPANNING = 4;
+const UNSPACED_SCRIPT = /[\u0e00-\u0eff\u2e80-\ud7af]/;
+
+/** Whether a word is also looked for across spaces, as "vanderberg" in "van der berg". */
+export const spansSpaces = (word) =>
+  word.length >= SHORTEST_SPANNING || UNSPACED_SCRIPT.test(word);
+
+/** `text` is `searchable`, and `word` one of `searchWords`. */
+export const hasWord = (text, word) =>
+  text.includes(word) ||
+  (spansSpaces(word) && text.replaceAll(' ', '').includes(word));
+
+export const hasEveryWord = (text, words) =>
+  words.every((word) => hasWord(text, word));

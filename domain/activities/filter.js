@@ -1,6 +1,6 @@
 // The server filters the catalogue in SQL; the phone filters what it holds with this.
 import {addDays, instantAt} from '../calendar.js';
-import {fold, hasEveryWord, searchWords} from '../search.js';
+import {hasWord, searchable, searchWords} from '../search.js';
 import {phaseOf} from './timing.js';
 
 const SEARCHED = [
@@ -13,7 +13,7 @@ const SEARCHED = [
 ];
 
 export const searchTextOf = (activity) =>
-  fold(SEARCHED.map((field) => activity[field]).join(' '));
+  searchable(SEARCHED.map((field) => activity[field]).join(' '));
 
 /** What people type for a value that an activity's own text need not name. */
 const CATEGORIES = [
@@ -42,10 +42,10 @@ export function matcherFor(filter, {timeZone, now}) {
   const words = searchWords(filter.q ?? '');
   const {endsAfter, startsBefore} = spanOfDates(filter, timeZone);
   function hasWords(activity) {
-    const text = `${searchTextOf(activity)} ${fold(activity.host?.name ?? '')}`;
+    const text = `${searchTextOf(activity)} ${searchable(activity.host?.name ?? '')}`;
     const isIn = (category) => activity[category.field] === category.value;
     return words.every(
-      (word) => hasEveryWord(text, [word]) || categoriesNamed(word).some(isIn),
+      (word) => hasWord(text, word) || categoriesNamed(word).some(isIn),
     );
   }
   const hasFreeSeat = (activity) =>

@@ -1,20 +1,20 @@
 // What a therapist picks from: the library, and their own exercises.
 import orderBy from 'lodash/orderBy.js';
-import {fold, hasEveryWord, searchWords} from '../search.js';
+import {hasEveryWord, searchable, searchWords} from '../search.js';
 import {CATALOGUE} from './catalogue/index.js';
 import {exerciseNamed} from './lookup.js';
 
 export const OWN = 'own';
 const BAND = 'resistance band';
 
-const searchable = (exercise, ...more) => ({
+const shelved = (exercise, ...more) => ({
   ...exercise,
-  foldedName: fold(exercise.name),
-  words: fold([exercise.name, exercise.equipment, ...more].join(' ')),
+  foldedName: searchable(exercise.name),
+  words: searchable([exercise.name, exercise.equipment, ...more].join(' ')),
 });
 
 const LIBRARY = CATALOGUE.map((exercise) =>
-  searchable(
+  shelved(
     {...exercise, exerciseId: exercise.id},
     exercise.otherNames,
     exercise.region,
@@ -32,7 +32,7 @@ function measureOf({minutes, holdSec}) {
  * patient. They stay behind until the therapist has saved it as their own.
  */
 const ownEntry = (own) =>
-  searchable({
+  shelved({
     isSided: true,
     ...own,
     ...(!own.isSaved && {instructions: null, videoUrl: null}),
@@ -54,7 +54,7 @@ export function shelfOf(own, specialties = []) {
 
 /** Matches in the name come before matches in other names, equipment or position. */
 export function searchShelf(shelf, {typed = '', region}) {
-  const words = searchWords(typed.replaceAll('-', ' '));
+  const words = searchWords(typed);
   const isInRegion = (exercise) =>
     !region || (region === OWN ? exercise.isOwn : exercise.region === region);
   return orderBy(

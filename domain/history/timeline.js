@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {instantAt} from '../calendar.js';
 import {finishedPlans} from '../care/index.js';
 import {oneOf, optional, text} from '../fields.js';
-import {fold, hasEveryWord, searchWords} from '../search.js';
+import {hasEveryWord, searchable, searchWords} from '../search.js';
 import {versionOf} from '../sessions/alerts.js';
 
 export const HISTORY_KINDS = [
@@ -118,7 +118,7 @@ export const entryTexts = ({texts, data}) =>
 export function entryFilter({kind, q}) {
   const words = searchWords(q ?? '');
   const textOf = (entry) =>
-    fold(
+    searchable(
       entryTexts(entry)
         .map((each) => each.text)
         .join(' '),

@@ -7,23 +7,17 @@ import {
   text,
   uploadedFile,
   uuid,
+  yesOrNo,
 } from '../fields.js';
+import {readPhone} from './phone.js';
 
 export const SEXES = ['female', 'male', 'other'];
 
-const plainDigits = (typed) =>
-  typed
-    .normalize('NFKC')
-    .replace(/[\s.\p{Pd}\p{Cf}/]/gu, '')
-    .replace(/^00/, '+')
-    .replace(/^(\+\d+)\(0\)/, '$1')
-    .replace(/[()]/g, '')
-    .replace(/^00/, '+');
-
-// The number is only ever dialled, so a local one without a country code will do.
-const contactNumber = text(40)
-  .transform(plainDigits)
-  .pipe(z.string().regex(/^\+?\d{4,15}$/, 'Enter a phone number in digits.'));
+const contactNumber = text(60).transform((typed, context) => {
+  const {phone, problem} = readPhone(typed);
+  if (problem) context.addIssue({code: 'custom', message: problem});
+  return phone;
+});
 
 const textOrNothing = z.preprocess((value) => value ?? '', text()).optional();
 
@@ -32,6 +26,10 @@ const profile = z.object({
   sex: optional(oneOf(SEXES)),
   birthDate: optional(calendarDate),
   phone: optional(contactNumber),
+  contactName: optional(text(200)),
+  contactPhone: optional(contactNumber),
+  hospitalNumber: optional(text(60)),
+  referrer: optional(text(200)),
   site: optional(text(200)),
   diagnosis: textOrNothing,
   surgeryDate: optional(calendarDate),
@@ -47,6 +45,10 @@ export const BLANK_PROFILE = Object.freeze({
   sex: null,
   birthDate: null,
   phone: null,
+  contactName: null,
+  contactPhone: null,
+  hospitalNumber: null,
+  referrer: null,
   site: null,
   diagnosis: '',
   surgeryDate: null,
@@ -66,11 +68,28 @@ export const patientEditSchema = profile
   .partial()
   .extend({onPaper, base: profile.partial().optional()});
 
-/** A surgery or a hospital discharge may be planned; a birth may not. */
-export const profileDateErrors = ({birthDate}, today) =>
-  birthDate > today
-    ? {birthDate: 'A date of birth cannot be in the future.'}
-    : null;
+/**
+ * What is wrong with the dates that `changes` touches. A surgery or a hospital
+ * discharge may be planned, but not come before the birth.
+ */
+export function profileDateErrors(changes, today, stored = {}) {
+  const {birthDate, ...dates} = {...stored, ...changes};
+  if (changes.birthDate > today) {
+    return {birthDate: 'A date of birth cannot be in the future.'};
+  }
+  const errors = ['surgeryDate', 'dischargeDate']
+    .filter((field) => birthDate && dates[field] && dates[field] < birthDate)
+    .filter((field) => field in changes || 'birthDate' in changes)
+    .map((field) =>
+      field in changes
+        ? [field, 'This cannot be before the date of birth.']
+        : [
+            'birthDate',
+            'This cannot be after the surgery or the hospital stay.',
+          ],
+    );
+  return errors.length > 0 ? Object.fromEntries(errors) : null;
+}
 
 export const pauseSchema = z
   .object({
@@ -83,10 +102,18 @@ export const pauseSchema = z
     message: 'The last day cannot be before the first.',
   });
 
+const SAYS_DECEASED = /^(deceased|died)\b/i;
+
 export const dischargeSchema = z.object({
   reason: optional(text()),
-  keepFollowUp: z.boolean('Use true or false.').optional(),
+  keepFollowUp: yesOrNo.optional(),
+  deceased: yesOrNo.optional(),
 });
+
+export const isDeath = ({deceased, reason}) =>
+  Boolean(deceased) || SAYS_DECEASED.test(reason?.trim() ?? '');
+
+export const deceasedSchema = z.object({deceased: yesOrNo});
 
 export const reviewSchema = z.object({reviewedContraindications: text()});
 

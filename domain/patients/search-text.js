@@ -1,7 +1,21 @@
-import {fold} from '../search.js';
+import {searchable} from '../search.js';
+import {spelledOut} from './namesakes.js';
 
-export const SEARCHED_FIELDS = ['name', 'diagnosis', 'phone'];
+export const SEARCHED_FIELDS = [
+  'name',
+  'diagnosis',
+  'phone',
+  'hospitalNumber',
+  'contactName',
+  'contactPhone',
+];
 
 /** What a search looks through, the same on the server and on the phone. */
-export const searchTextOf = (patient) =>
-  fold(SEARCHED_FIELDS.map((field) => patient[field] ?? '').join(' '));
+export function searchTextOf(patient) {
+  const otherSpelling = spelledOut(patient.name);
+  return searchable(
+    SEARCHED_FIELDS.map((field) => patient[field] ?? '')
+      .concat(otherSpelling === patient.name ? [] : otherSpelling)
+      .join(' '),
+  );
+}

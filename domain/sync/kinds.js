@@ -12,7 +12,7 @@ export const SYNCED_KINDS = {
   me: {scope: 'account', read: 'start', version: 2},
   stockTexts: {scope: 'account', read: 'start', version: 1},
 
-  patient: {scope: 'patient', read: 'start', version: 2},
+  patient: {scope: 'patient', read: 'start', version: 3},
   patientPhotos: {scope: 'patient', read: 'on-demand', version: 1},
 
   patientPlans: {scope: 'patient', read: 'on-demand', version: 2},

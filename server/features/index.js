@@ -12,6 +12,7 @@ import files from './files/index.js';
 import followUps from './follow-ups/index.js';
 import gateways from './gateways/index.js';
 import history from './history/index.js';
+import importing from './import/index.js';
 import learning from './learning/index.js';
 import letters from './letters/index.js';
 import links from './links/index.js';
@@ -19,6 +20,7 @@ import patients from './patients/index.js';
 import plans from './plans/index.js';
 import reminders from './reminders/index.js';
 import sessions from './sessions/index.js';
+import sites from './sites/index.js';
 import sync from './sync/index.js';
 
 /** Listeners to one announcement run in this order. */
@@ -32,6 +34,8 @@ export const features = [
   audit,
   backup,
   patients,
+  importing,
+  sites,
   plans,
   exercises,
   sessions,

@@ -1,24 +1,16 @@
 import {useTranslation} from '../hook/useTranslation';
 import Button from './Button';
 import IconButton from './IconButton';
-import useDialler from './useDialler';
+import useCallPatient from './useCallPatient';
 
-export default function CallButton({
-  patient: {name, phone},
-  iconOnly,
-  onCall,
-  ...button
-}) {
+export default function CallButton({patient, iconOnly, onCall, ...button}) {
   const {t} = useTranslation();
-  const dial = useDialler();
-  if (!phone) return null;
+  const onPress = useCallPatient(patient, onCall);
+  if (!onPress) return null;
   const call = {
     icon: 'phone-outline',
-    label: t('dial.label', {name}),
-    onPress() {
-      dial(phone);
-      onCall?.();
-    },
+    label: t('dial.label', {name: patient.name}),
+    onPress,
   };
   if (iconOnly) return <IconButton {...call} />;
   return (

@@ -10,6 +10,7 @@ export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';
 export {default as List} from './List';
 export {default as Loading} from './Loading';
+export {default as NamesakeNote} from './NamesakeNote';
 export {useActionSheet, useConfirm, useToast} from './Overlay';
 export {default as Row} from './Row';
 export {default as Screen} from './Screen';

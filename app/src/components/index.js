@@ -10,6 +10,6 @@ export {default as TapShield} from './Overlay/TapShield';
 export {default as PatientStrip} from './PatientStrip';
 export {default as Photo} from './Photo';
 export {default as ProgressRing} from './ProgressRing';
-export {default as useDialler} from './useDialler';
+export {default as useCallPatient} from './useCallPatient';
 export {default as usePhotoPicker} from './usePhotoPicker';
 export {default as VideoPlayer} from './VideoPlayer';

@@ -1,7 +1,7 @@
 import {Linking} from 'react-native';
+import {dialAddress} from '#domain/patients/phone.js';
 
 /** Rejects when no app on the phone takes the address. */
 export const openLink = (address) => Linking.openURL(address);
 
-export const dialNumber = (phone) =>
-  openLink(`tel:${phone.replace(/[^\d+]/g, '')}`);
+export const dialNumber = (phone) => openLink(dialAddress(phone));

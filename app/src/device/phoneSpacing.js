@@ -1,4 +1,5 @@
 import {getCountry} from 'react-native-localize';
+import {formatPhone} from '#domain/patients/phone.js';
 import {loadPhoneLibrary} from './phoneLibrary';
 
 let library;
@@ -11,5 +12,7 @@ export async function loadPhoneSpacing() {
 /** A number without a country code is spaced as the device's country would. */
 export const spacedPhone = (phone) =>
   phone && library
-    ? library.formatIncompletePhoneNumber(phone, getCountry())
+    ? formatPhone(phone, (number) =>
+        library.formatIncompletePhoneNumber(number, getCountry()),
+      )
     : phone;

@@ -23,9 +23,9 @@ export default function usePatientAction(
     const {id: patientId, name} = patient;
     const ask = () =>
       confirm({
-        title: t('question', {name}),
-        message: t('consequence'),
-        confirmTitle: t('title'),
+        title: t('question', {name, context}),
+        message: t('consequence', {name, context}),
+        confirmTitle: t('title', {context}),
         destructive,
       });
     if (asksFirst && !(await ask())) return;

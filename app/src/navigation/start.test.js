@@ -21,7 +21,7 @@ test('the patient list is drawn without the forms and their schemas', async () =
   await see('Ada Lovelace');
   expect(mockLoaded).toEqual([]);
 
-  await tap('Invite');
-  await see('Create invite code');
+  await tap('Add patient');
+  await see('Save and invite');
   expect(mockLoaded.sort()).toEqual(['forms', 'schemas']);
 });

@@ -3,7 +3,7 @@ import {activityFilter} from '#domain/activities/schema.js';
 import {earliestStartUnended} from '#domain/activities/timing.js';
 import {oneOf} from '#domain/fields.js';
 import {searchWords} from '#domain/search.js';
-import {matchesSearch} from '../../base/db/portable.js';
+import {holdsWord} from '../../base/db/portable.js';
 import {page, pageQuery} from '../../base/http/paging.js';
 import {
   reviewerView,
@@ -35,8 +35,8 @@ const withFreeSeat = (now) => (where) =>
 
 const mentioning = (word) => (where) =>
   where.or([
-    matchesSearch('a.searchText', word),
-    matchesSearch('host.foldedName', word),
+    holdsWord('a.searchText', word),
+    holdsWord('host.foldedName', word),
     ...categoriesNamed(word).map(({field, value}) =>
       where(`a.${field}`, '=', value),
     ),

@@ -1,5 +1,5 @@
 import {expertChanges, newExpert} from '#domain/experts/schema.js';
-import {fold} from '#domain/search.js';
+import {searchable} from '#domain/search.js';
 import {newId} from '../../base/core/ids.js';
 import {page, pageQuery} from '../../base/http/paging.js';
 import {commands} from './commands.js';
@@ -9,7 +9,7 @@ async function addExpert({db, body, now}) {
   const expert = {...body, id: newId()};
   await db
     .insertInto('experts')
-    .values({...expert, foldedName: fold(expert.name), createdAt: now})
+    .values({...expert, foldedName: searchable(expert.name), createdAt: now})
     .execute();
   return expertView(expert);
 }
@@ -18,7 +18,11 @@ async function editExpert(ctx) {
   const {db, body, record} = ctx;
   const expert = await db
     .updateTable('experts')
-    .set({...body, id: record.id, foldedName: body.name && fold(body.name)})
+    .set({
+      ...body,
+      id: record.id,
+      foldedName: body.name && searchable(body.name),
+    })
     .where('id', '=', record.id)
     .returningAll()
     .executeTakeFirst();

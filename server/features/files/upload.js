@@ -4,7 +4,8 @@ import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {newId} from '../../base/core/ids.js';
 import {throttle} from '../../base/requests/tries.js';
-import {forbidden, invalid, tooLarge} from '../../base/core/errors.js';
+import {forbidden, tooLarge} from '../../base/core/errors.js';
+import {filePart, refuseBrokenForm, refusingPast} from './multipart.js';
 import {requireRoomFor} from './quota.js';
 import {storageKeys} from './store.js';
 
@@ -37,28 +38,6 @@ export async function removeAbandonedUploads({settings}) {
 // Making it anew would hide from the health check that the earlier files are gone.
 async function requireFilesFolder({s3, filesDir}) {
   if (!s3) await access(filesDir);
-}
-
-async function filePart(request) {
-  const limits = {files: 1, fields: 5, fieldSize: 1000, fileSize: Infinity};
-  const part = await request.file({limits}).catch(() => null);
-  if (part?.fieldname === 'file') return part;
-  throw invalid({file: 'Send the file as the multipart field "file".'});
-}
-
-const refusingPast = (limit) =>
-  async function* (chunks) {
-    let bytes = 0;
-    for await (const chunk of chunks) {
-      bytes += chunk.length;
-      if (bytes > limit.bytes) throw tooLarge(limit.sentence);
-      yield chunk;
-    }
-  };
-
-function refuseBrokenForm(error) {
-  if (error.status || error.syscall === 'write') throw error;
-  throw invalid({file: 'The upload stopped before the end of the file.'});
 }
 
 async function readPhoto(path) {

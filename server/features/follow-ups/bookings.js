@@ -5,6 +5,7 @@ import {bookingSchema, snoozeSchema} from '#domain/follow-ups/schemas.js';
 import {afterBooking, afterSnooze, settled} from '#domain/follow-ups/state.js';
 import {conflict} from '../../base/core/errors.js';
 import {recordHistory} from '../history/record.js';
+import {refuseIfDeceased} from '../patients/action.js';
 import {changeState, clockOf, isSameBooking} from './states.js';
 
 function eventOf(before, {nextDate, time}) {
@@ -43,6 +44,25 @@ export async function settleAtDischarge(ctx, {patient, keepFollowUp}) {
   }
 }
 
+/** The place is the same, so the history and the patient hear nothing of it. */
+export async function followRenamedSite(ctx, {therapistId, from, to}) {
+  const rows = await ctx.db
+    .selectFrom('followUpStates')
+    .select(['patientId', 'state'])
+    .where('therapistId', '=', therapistId)
+    .execute();
+  for (const {patientId, state} of rows.filter(
+    (row) => row.state.site === from,
+  )) {
+    await ctx.db
+      .updateTable('followUpStates')
+      .set({state: JSON.stringify({...state, site: to})})
+      .where('patientId', '=', patientId)
+      .execute();
+    ctx.changed(therapistId, 'followUpState', patientId);
+  }
+}
+
 async function clashingPatients(ctx, booking) {
   if (!booking.time) return [];
   const rows = await ctx
@@ -56,6 +76,7 @@ async function clashingPatients(ctx, booking) {
 
 async function bookUnlessChanged(ctx) {
   const {nextDate, base} = ctx.body;
+  if (nextDate) refuseIfDeceased(ctx.record);
   const current = ctx.record.nextFollowUp;
   if (base !== undefined && current !== base && current !== nextDate) {
     throw conflict(

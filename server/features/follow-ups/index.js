@@ -1,4 +1,8 @@
-import {bookingRoutes, settleAtDischarge} from './bookings.js';
+import {
+  bookingRoutes,
+  followRenamedSite,
+  settleAtDischarge,
+} from './bookings.js';
 import {listDue} from './due-list.js';
 import {goalRoutes} from './goals.js';
 import {noteRoutes} from './notes.js';
@@ -29,5 +33,7 @@ export default {
   listeners: {
     'account-changed': followReminderSettings,
     'patient-discharged': settleAtDischarge,
+    'patient-died': settleAtDischarge,
+    'site-renamed': followRenamedSite,
   },
 };

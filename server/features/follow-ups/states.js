@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import {NO_FOLLOW_UPS} from '#domain/follow-ups/blank-state.js';
 import {detailsOf} from '#domain/follow-ups/booking.js';
 import {agendaPosition, remindAt} from '#domain/follow-ups/due.js';
+import {afterBooking} from '#domain/follow-ups/state.js';
 import {updatePatient} from '../patients/store.js';
 
 const reminderSettingsOf = (ctx, therapistId) =>
@@ -40,7 +41,12 @@ export async function changeState(ctx, patient, change) {
     .where('patientId', '=', patientId)
     .executeTakeFirst();
   const before = row?.state ?? NO_FOLLOW_UPS;
-  const state = await change(before);
+  const changed = await change(before);
+  // A note that was written before the death was known is kept, and books nothing.
+  const state =
+    patient.deceased && changed.nextDate
+      ? afterBooking(changed, {nextDate: null}, {...clockOf(ctx), now: ctx.now})
+      : changed;
   const columns = {
     state: JSON.stringify(state),
     position: agendaPosition(state),

@@ -1,16 +1,16 @@
 // Entries hold excerpts, so a search adds the passages in which it found its words.
 import groupBy from 'lodash/groupBy.js';
 import {followUpTexts} from '#domain/follow-ups/history.js';
-import {passagesOf} from '#domain/history/passages.js';
+import {holds, passagesOf} from '#domain/history/passages.js';
 import {entryTexts} from '#domain/history/timeline.js';
-import {fold, searchWords} from '#domain/search.js';
+import {searchWords} from '#domain/search.js';
 import {withEveryVersion} from '../follow-ups/versions.js';
 
 const plain = (...texts) => texts.map((text) => ({text}));
 
 const holdsAll = (texts, q) =>
   searchWords(q).every((word) =>
-    texts.some(({text}) => text && fold(text).includes(word)),
+    texts.some(({text}) => text && holds(text, word)),
   );
 
 /** For the kinds whose whole text is in a row of the entry's id: the table, its columns, and their texts. */

@@ -1,4 +1,4 @@
-import {fold} from '#domain/search.js';
+import {searchable} from '#domain/search.js';
 import {newId} from '../../base/core/ids.js';
 
 /** Adds an entry to a patient's timeline, or rewrites the entry with this id. */
@@ -7,7 +7,7 @@ export async function recordHistory(ctx, entry) {
   const content = {
     at,
     data: JSON.stringify(entry.data),
-    searchText: fold(entry.searchText ?? ''),
+    searchText: searchable(entry.searchText ?? ''),
   };
   await ctx.db
     .insertInto('history')

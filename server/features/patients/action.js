@@ -2,7 +2,18 @@ import {conflict} from '../../base/core/errors.js';
 import {todayOf} from './store.js';
 import {patientView} from './view.js';
 
+export function refuseIfDeceased(patient) {
+  if (patient.deceased) throw conflict('deceased', 'This patient has died.');
+}
+
+export function refuseUnlessDischarged(patient) {
+  if (!patient.dischargedAt) {
+    throw conflict('not-discharged', 'This patient is not discharged.');
+  }
+}
+
 export function refuseIfDischarged(patient) {
+  refuseIfDeceased(patient);
   if (patient.dischargedAt) {
     throw conflict(
       'discharged',

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import range from 'lodash/range.js';
 import {addDays} from '#domain/calendar.js';
 import {transact} from '../../base/requests/context.js';
 import {startClinic, TODAY} from '../plans/testing/clinic.js';
 import {patientOnPlan} from '../sessions/testing/story.js';
-import {insertPatient, rereadPatient} from './store.js';
+import {insertPatients} from './store.js';
 
 const {server, admit} = await startClinic();
 
@@ -125,16 +126,15 @@ test('the list takes the same queries for 5 rows as for 500', async () => {
   await patient.record(patient.exercise, -1);
   const {therapist} = patient;
   const addCopies = (first, last) =>
-    transact(server.services, {}, async (ctx) => {
-      const row = await rereadPatient(ctx, patient);
-      for (let index = first; index <= last; index++) {
-        await insertPatient(ctx, {
-          ...row,
-          id: `copy ${index}`,
-          linkedAppUserId: null,
-        });
-      }
-    });
+    transact(
+      server.services,
+      {account: {id: therapist.id, timeZone: 'UTC'}},
+      (ctx) =>
+        insertPatients(
+          ctx,
+          range(first, last + 1).map((index) => ({name: `Copy ${index}`})),
+        ),
+    );
   async function queriesFor(rows) {
     const queries = await server.queriesDuring(async () => {
       assert.equal(

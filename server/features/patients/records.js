@@ -1,24 +1,25 @@
 import {dateIn} from '#domain/calendar.js';
-import {NO_CARE} from '#domain/care/index.js';
 import {mergeEdit} from '#domain/patients/edits.js';
 import {
-  BLANK_PROFILE,
   newPatientSchema,
   patientEditSchema,
   profileDateErrors,
 } from '#domain/patients/schemas.js';
 import {hasTrail} from '../../base/audit/trail.js';
-import {newId} from '../../base/core/ids.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
 import {recordStatus} from './events.js';
 import {setOnPaper} from './paper.js';
 import {reasonToKeep, removeRecord} from './removal.js';
-import {insertPatient, updatePatient} from './store.js';
+import {insertPatients, updatePatient} from './store.js';
 import {patientView} from './view.js';
 
 function checkDates(ctx, fields) {
   refuseFields(
-    profileDateErrors(fields, dateIn(ctx.account.timeZone, ctx.now)),
+    profileDateErrors(
+      fields,
+      dateIn(ctx.account.timeZone, ctx.now),
+      ctx.record ?? {},
+    ),
   );
 }
 
@@ -34,16 +35,7 @@ const createPatient = {
       throw conflict('exists', 'A record has had this id already.');
     }
     const {onPaper, ...profile} = ctx.body;
-    const patient = await insertPatient(ctx, {
-      ...BLANK_PROFILE,
-      ...profile,
-      id: ctx.body.id ?? newId(),
-      therapistId: ctx.account.id,
-      timeZone: ctx.account.timeZone,
-      care: NO_CARE,
-      createdAt: ctx.now,
-    });
-    ctx.audit([patient.id]);
+    const [patient] = await insertPatients(ctx, [profile]);
     return patientView(await setOnPaper(ctx, patient, onPaper), ctx.now);
   },
 };

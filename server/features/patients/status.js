@@ -1,13 +1,23 @@
 import {dateIn} from '#domain/calendar.js';
 import {comingPause, pausesOf, withReadmission} from '#domain/care/index.js';
 import {pauseRemovalSchema} from '#domain/care/schemas.js';
-import {dischargeSchema, pauseSchema} from '#domain/patients/schemas.js';
+import {
+  deceasedSchema,
+  dischargeSchema,
+  isDeath,
+  pauseSchema,
+} from '#domain/patients/schemas.js';
 import {conflict} from '../../base/core/errors.js';
-import {patientAction, refuseIfDischarged} from './action.js';
+import {
+  patientAction,
+  refuseIfDeceased,
+  refuseIfDischarged,
+  refuseUnlessDischarged,
+} from './action.js';
 import {changeCare, storeCare} from './care.js';
 import {recordStatus} from './events.js';
 import {voidInvites} from './invites.js';
-import {rereadPatient} from './store.js';
+import {rereadPatient, updatePatient} from './store.js';
 
 const pause = patientAction({
   name: 'pause',
@@ -60,17 +70,23 @@ const resume = patientAction({
 export async function dischargePatient(
   ctx,
   before,
-  {reason = null, keepFollowUp = false},
+  {reason = null, keepFollowUp = false, deceased},
 ) {
   const columns = {
     dischargedAt: ctx.now,
     dischargeReason: reason,
+    deceased: isDeath({deceased, reason}),
     linkedAppUserId: null,
   };
   const patient = await changeCare(ctx, before, {kind: 'discharge'}, {columns});
   await voidInvites(ctx, patient);
-  await recordStatus(ctx, patient, 'discharged', {reason});
-  await ctx.announce('patient-discharged', {patient, keepFollowUp});
+  await recordStatus(ctx, patient, 'discharged', {
+    reason: reason ?? (patient.deceased ? 'Deceased' : null),
+  });
+  await ctx.announce('patient-discharged', {
+    patient,
+    keepFollowUp: keepFollowUp && !patient.deceased,
+  });
   // Listeners may write to the row, so the answer is read after them.
   return rereadPatient(ctx, patient);
 }
@@ -86,12 +102,30 @@ const discharge = patientAction({
   },
 });
 
+const recordDeath = patientAction({
+  name: 'deceased',
+  summary: 'Record that a discharged patient has died, or take that back',
+  body: deceasedSchema,
+  async act(ctx, before) {
+    refuseUnlessDischarged(before);
+    const {deceased} = ctx.body;
+    if (deceased === before.deceased) return before;
+    const patient = await updatePatient(ctx, before, {
+      deceased,
+      ...(isDeath({reason: before.dischargeReason}) && {dischargeReason: null}),
+    });
+    await recordStatus(ctx, patient, deceased ? 'died' : 'death-in-error');
+    if (deceased) await ctx.announce('patient-died', {patient});
+    return rereadPatient(ctx, patient);
+  },
+});
+
 const readmit = patientAction({
   name: 'readmit',
   summary: 'Take a discharged patient back, on the same record',
   async act(ctx, before) {
-    if (!before.dischargedAt)
-      throw conflict('not-discharged', 'This patient is not discharged.');
+    refuseUnlessDischarged(before);
+    refuseIfDeceased(before);
     const {timeZone} = ctx.account;
     const care = withReadmission(before.care, dateIn(timeZone, ctx.now));
     const patient = await storeCare(ctx, before, care, {
@@ -104,4 +138,11 @@ const readmit = patientAction({
   },
 });
 
-export const statusRoutes = [pause, removePause, resume, discharge, readmit];
+export const statusRoutes = [
+  pause,
+  removePause,
+  resume,
+  discharge,
+  recordDeath,
+  readmit,
+];

@@ -1,7 +1,10 @@
+import chunk from 'lodash/chunk.js';
 import {addDays, dateIn, instantAt} from '#domain/calendar.js';
-import {lastCompletedOn, pausesOf} from '#domain/care/index.js';
+import {lastCompletedOn, NO_CARE, pausesOf} from '#domain/care/index.js';
+import {BLANK_PROFILE} from '#domain/patients/schemas.js';
 import {SEARCHED_FIELDS, searchTextOf} from '#domain/patients/search-text.js';
 import {fold} from '#domain/search.js';
+import {newId} from '../../base/core/ids.js';
 import {updateRow} from '../../base/db/rows.js';
 
 export const todayOf = (patient, now) => dateIn(patient.timeZone, now);
@@ -34,14 +37,31 @@ async function rewritePauses(db, {id, therapistId, timeZone, care}) {
 const pauseTimes = ({care, timeZone}) =>
   care.pauses.length > 0 ? JSON.stringify([care.pauses, timeZone]) : '';
 
-export async function insertPatient(ctx, fields) {
-  const patient = await ctx.db
-    .insertInto('patients')
-    .values(columnsFor(fields, fields))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  ctx.changed(patient.therapistId, 'patient', patient.id);
-  return patient;
+const ROWS_AT_ONCE = 500;
+
+/** Makes the caller's records from profiles, which may bring an `id`. Returns them in order. */
+export async function insertPatients(ctx, profiles) {
+  const records = profiles.map((profile) => ({
+    ...BLANK_PROFILE,
+    ...profile,
+    id: profile.id ?? newId(),
+    therapistId: ctx.account.id,
+    timeZone: ctx.account.timeZone,
+    care: NO_CARE,
+    createdAt: ctx.now,
+  }));
+  const stored = new Map();
+  for (const some of chunk(records, ROWS_AT_ONCE)) {
+    const rows = await ctx.db
+      .insertInto('patients')
+      .values(some.map((fields) => columnsFor(fields, fields)))
+      .returningAll()
+      .execute();
+    for (const row of rows) stored.set(row.id, row);
+  }
+  for (const {id} of records) ctx.changed(ctx.account.id, 'patient', id);
+  ctx.audit(stored.keys());
+  return records.map(({id}) => stored.get(id));
 }
 
 /** The one way to change a patient's row. */

@@ -9,21 +9,13 @@ import {
   phaseOn,
 } from '#domain/care/index.js';
 import {needsReview} from '#domain/patients/contraindications.js';
+import {PROFILE_FIELDS} from '#domain/patients/schemas.js';
 import {todayOf} from './store.js';
 
 const FACTS = [
   'id',
   'therapistId',
-  'name',
-  'sex',
-  'birthDate',
-  'phone',
-  'site',
-  'diagnosis',
-  'surgeryDate',
-  'dischargeDate',
-  'contraindications',
-  'notes',
+  ...PROFILE_FIELDS,
   'createdAt',
   'linkedAppUserId',
   'linkedAt',
@@ -31,6 +23,7 @@ const FACTS = [
   'nextFollowUp',
   'dischargedAt',
   'dischargeReason',
+  'deceased',
 ];
 
 const factsOf = (row) =>

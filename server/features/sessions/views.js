@@ -5,7 +5,7 @@ import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import {isExtra} from '#domain/care/index.js';
 import {DOSE} from '#domain/plans/dose.js';
-import {fold} from '#domain/search.js';
+import {searchable} from '#domain/search.js';
 import {ITEM_COLUMNS as PLAN_ITEM_COLUMNS, itemView} from '../plans/items.js';
 
 /** What a session needs of its plan item, to show done against prescribed. */
@@ -32,7 +32,7 @@ export const RUN_COLUMNS = [
 ];
 
 export const searchTextOf = (item, {comment, feedback}) =>
-  fold([item.name, comment, feedback].join(' '));
+  searchable([item.name, comment, feedback].join(' '));
 
 export function sessionView(row, {care, item, deviceRuns}) {
   const {therapistId, searchText, unreadAt, ...session} = row;

@@ -12,7 +12,7 @@ export {Cell} from './Scales';
 export {default as SubmitButton, FormError} from './SubmitButton';
 export {showServerError, submitForm} from './submitForm';
 export {default as useLeaveGuard} from './useLeaveGuard';
-export {asField, Checkbox, Switch, TextBox, TimeBox};
+export {asField, Checkbox, SelectBox, Switch, TextBox, TimeBox};
 
 export const useSchemaForm = (schema, defaultValues, options) =>
   useForm({resolver: zodResolver(schema), defaultValues, ...options});

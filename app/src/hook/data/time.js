@@ -24,6 +24,10 @@ export const useToday = (zone) =>
 
 export const useNow = () => useSelector((state) => state.status.now);
 
+/** Unlike `useNow`, it redraws only when the instant comes. */
+export const useHasPassed = (instant) =>
+  useSelector(({status}) => Boolean(instant) && instant <= status.now);
+
 /** How far the server's clock is ahead of the device's. */
 export const useClockOffsetMs = () =>
   useSelector((state) => state.status.clockOffsetMs);

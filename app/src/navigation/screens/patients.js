@@ -16,6 +16,10 @@ export default [
     getComponent: () => require('../../screen/PatientProfile/Edit').default,
   },
   {
+    name: 'ImportPatients',
+    getComponent: () => require('../../screen/Import').default,
+  },
+  {
     name: 'PausePatient',
     getComponent: () => require('../../screen/PatientProfile/Pause').default,
   },

@@ -2,7 +2,14 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {dueStateOf} from '#domain/follow-ups/due.js';
 import {colors, layout, radius, sizes, space, tints} from '../../assets/styles';
-import {CallButton, Icon, IconButton, Tappable, Text} from '../../components';
+import {
+  CallButton,
+  Icon,
+  IconButton,
+  NamesakeNote,
+  Tappable,
+  Text,
+} from '../../components';
 import {useToday} from '../../hook/data';
 import useIsCramped from '../../hook/useIsCramped';
 import {useTranslation} from '../../hook/useTranslation';
@@ -78,6 +85,7 @@ function DueRow({patient, state, clashes, canSnooze, onAction}) {
           <Text variant="strong" numberOfLines={isCramped ? undefined : 2}>
             {name}
           </Text>
+          <NamesakeNote patient={patient} />
           {about ? (
             <Text
               variant="caption"

@@ -89,15 +89,19 @@ export default function FollowUpSection({patientId}) {
     <Section
       flush
       title={t('title')}
-      action={{
-        title: t('section.add'),
-        label: t('section.addLabel'),
-        onPress: () => onAction('record', patient),
-      }}
+      action={
+        !patient.deceased && {
+          title: t('section.add'),
+          label: t('section.addLabel'),
+          onPress: () => onAction('record', patient),
+        }
+      }
     >
-      <View style={layout.padded}>
-        <BookingCard patient={patient} state={state} onAction={onAction} />
-      </View>
+      {(!patient.deceased || state.nextDate) && (
+        <View style={layout.padded}>
+          <BookingCard patient={patient} state={state} onAction={onAction} />
+        </View>
+      )}
       {latest.map((followUp) => (
         <NoteRow key={followUp.id} followUp={followUp} />
       ))}
@@ -110,7 +114,9 @@ export default function FollowUpSection({patientId}) {
           }
         />
       )}
-      {patient.linkedAt && <RemindersRow patientId={patientId} />}
+      {patient.linkedAt && !patient.deceased && (
+        <RemindersRow patientId={patientId} />
+      )}
       {dialog}
     </Section>
   );

@@ -209,6 +209,8 @@ const STATUS_LOOKS = {
   resumed: {icon: 'play-outline'},
   'pause-cancelled': {icon: 'play-outline'},
   discharged: {icon: 'flag-checkered'},
+  died: {icon: 'candle'},
+  'death-in-error': {icon: 'pencil-outline'},
   readmitted: {icon: 'account-arrow-left-outline'},
   held: {icon: 'flash-off-outline', tone: 'warning'},
   'item-held': {icon: 'hand-back-left-outline', tone: 'warning'},

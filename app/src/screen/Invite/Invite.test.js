@@ -67,7 +67,7 @@ test('a linked patient gets a new code only when asked, and a namesake is pointe
   await see(CODE);
 
   await tap('Back');
-  await tap('Invite');
+  await tap('Add patient');
   await fill('Name', 'zoe');
   await see('You already have a patient with this name.');
 });

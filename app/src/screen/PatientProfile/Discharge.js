@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {formatMoney} from '#domain/money.js';
-import {dischargeSchema} from '#domain/patients/schemas.js';
+import {dischargeSchema, isDeath} from '#domain/patients/schemas.js';
 import {layout} from '../../assets/styles';
 import {
   Banner,
@@ -25,7 +25,13 @@ import ChangeEffect from '../Progress/ChangeEffect';
 import withCase from './withCase';
 
 const resolver = zodResolver(dischargeSchema);
-const USUAL_REASONS = ['goalsMet', 'ownChoice', 'referred', 'lostContact'];
+const USUAL_REASONS = [
+  'goalsMet',
+  'ownChoice',
+  'referred',
+  'lostContact',
+  'deceased',
+];
 const CONSEQUENCES = [
   ['plan', 'flag-checkered'],
   ['link', 'link-off'],
@@ -64,6 +70,7 @@ function DischargePatient({patient, navigation}) {
   useLeaveGuard(form, clearDraft);
   const {control} = form;
   const reason = useWatch({control, name: 'reason'});
+  const hasDied = isDeath({reason});
 
   async function save(body, goOn) {
     await act({patientId: patient.id, action: 'discharge', body}).unwrap();
@@ -105,7 +112,11 @@ function DischargePatient({patient, navigation}) {
         {CONSEQUENCES.map(([key, icon]) => (
           <View key={key} style={layout.columns}>
             <Icon name={icon} tone="muted" />
-            <Text style={layout.fill}>{t(`consequences.${key}`)}</Text>
+            <Text style={layout.fill}>
+              {t(`consequences.${key}`, {
+                context: hasDied ? 'deceased' : undefined,
+              })}
+            </Text>
           </View>
         ))}
         <ConsultationNotice patient={patient} />
@@ -132,7 +143,7 @@ function DischargePatient({patient, navigation}) {
           />
         )}
       </View>
-      {nextFollowUp && (
+      {nextFollowUp && !hasDied && (
         <CheckboxField
           control={control}
           name="keepFollowUp"

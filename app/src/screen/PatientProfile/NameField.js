@@ -1,24 +1,35 @@
 import {useWatch} from 'react-hook-form';
-import {fold} from '#domain/search.js';
 import {TextField} from '../../components';
-import {useCaseload} from '../../hook/useCaseload';
+import {useNamesakes} from '../../hook/useNamesakes';
 import {useTranslation} from '../../hook/useTranslation';
+import {formatDate} from '../../utils/format';
+
+const STANDINGS = ['current', 'discharged', 'deceased'];
+
+function standingOf({deceased, dischargedAt}) {
+  if (deceased) return 'deceased';
+  return dischargedAt ? 'discharged' : 'current';
+}
 
 /** Warns of a namesake, since a second record would split a patient's history. */
 export default function NameField({control, patientId, ...props}) {
   const {t} = useTranslation('patients');
-  const folded = fold(useWatch({control, name: 'name'}));
-  const namesake = useCaseload().find(
-    ({sortName, patient}) => sortName === folded && patient.id !== patientId,
+  const name = useWatch({control, name: 'name'});
+  const namesakes = useNamesakes({id: patientId, name});
+  const [namesake] = STANDINGS.flatMap((standing) =>
+    namesakes.filter((each) => standingOf(each) === standing),
   );
+  const warning = namesake && [
+    t(`editor.namesake.${standingOf(namesake)}`),
+    namesake.birthDate &&
+      `${t('born', {date: formatDate(namesake.birthDate)})}.`,
+  ];
   return (
     <TextField
       control={control}
       name="name"
       label={t('fields.name')}
-      hint={
-        namesake && t('editor.namesake', {context: namesake.summary.status})
-      }
+      hint={warning?.filter(Boolean).join(' ')}
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}

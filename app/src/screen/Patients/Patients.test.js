@@ -25,7 +25,7 @@ test('an empty list offers an invite, to a verified therapist only', async () =>
   await renderApp(await server.pendingTherapist());
   await see('No patients yet');
   expect(await control('Invite a patient')).toBeDisabled();
-  await tap('Add record');
+  await tap('Add patient');
   await fill('Name', 'Ada Lovelace');
   await tap('Save');
   await see('No diagnosis recorded');

@@ -3,7 +3,6 @@ import {sortCases} from '#domain/patients/caseload.js';
 import {List, Screen} from '../../components/basics';
 import {useHasSynced, useIsOnline, useRefresh} from '../../hook/data';
 import {useCaseload} from '../../hook/useCaseload';
-import useServerAccess from '../../hook/useServerAccess';
 import {useTranslation} from '../../hook/useTranslation';
 import Caseload from './_Partials/Caseload';
 import NoPatients from './_Partials/NoPatients';
@@ -30,24 +29,11 @@ function NoList() {
 export default function PatientList({navigation}) {
   const {t} = useTranslation('patients');
   const cases = useCaseload();
-  const {isVerified} = useServerAccess();
   const [view, setView] = useState(FIRST_VIEW);
   const sorted = useMemo(
     () => sortCases(cases, view.order),
     [cases, view.order],
   );
-
-  const action = isVerified
-    ? {
-        title: t('list.invite'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('InvitePatient'),
-      }
-    : {
-        title: t('list.add'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('PatientEdit'),
-      };
 
   return (
     <Screen
@@ -55,7 +41,11 @@ export default function PatientList({navigation}) {
       reviewBanner
       scroll={false}
       title={t('tabs.Patients')}
-      action={action}
+      action={{
+        title: t('list.add'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('PatientEdit'),
+      }}
     >
       {cases.length === 0 ? (
         <NoList />

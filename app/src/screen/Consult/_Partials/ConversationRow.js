@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
-import {Avatar, Badge, Row, Text} from '../../../components';
+import {Avatar, Badge, NamesakeNote, Row, Text} from '../../../components';
 import {useRecord, useToday} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
@@ -24,7 +24,8 @@ function ConversationRow({conversation}) {
   const {t} = useTranslation('consult');
   const navigation = useNavigation();
   const {id: patientId, consultation, unread} = conversation;
-  const name = useRecord('patient', patientId)?.name ?? '';
+  const patient = useRecord('patient', patientId);
+  const name = patient?.name ?? '';
   const at = lastActivity(conversation);
   const isToday = useToday() === formatAs('YYYY-MM-DD', at);
   const when = isToday ? formatTime(at) : formatShortDate(at);
@@ -57,6 +58,7 @@ function ConversationRow({conversation}) {
           {when}
         </Text>
       </View>
+      <NamesakeNote patient={patient} />
       <View style={line}>
         <Text
           variant={unread ? 'label' : 'caption'}

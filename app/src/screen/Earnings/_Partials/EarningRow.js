@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {formatMoney} from '#domain/money.js';
-import {Row, Text} from '../../../components';
+import {NamesakeNote, Row, Text} from '../../../components';
 import {useAccount, useRecord} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';
@@ -20,7 +20,9 @@ function EarningRow({earning: {patientId, source, amount, earnedAt}}) {
       title={patient?.name ?? t('deletedPatient')}
       subtitle={`${t(`source.${source}`)} · ${formatShortDate(earnedAt)}`}
       right={<Text variant="strong">{formatMoney(amount, currency)}</Text>}
-    />
+    >
+      <NamesakeNote patient={patient} />
+    </Row>
   );
 }
 

@@ -24,13 +24,16 @@ export default function Hero({patient, summary, today}) {
   const hasFigure = adherence.percent !== null;
   const inWords = (topic, {unit, count}) => t(`${topic}.${unit}`, {count});
   const identity = [
-    patient.birthDate && inWords('age', ageOn(patient.birthDate, today)),
+    patient.birthDate &&
+      !patient.deceased &&
+      inWords('age', ageOn(patient.birthDate, today)),
     patient.sex && t(`sexes.${patient.sex}`),
   ];
   const phase = phaseOn(patient.care, today);
   const lines = [
     identity.filter(Boolean).join(' · '),
     patient.surgeryDate &&
+      !patient.deceased &&
       inWords('surgery', sinceSurgery(patient.surgeryDate, today)),
     phase && phaseWords(phase),
   ];

@@ -34,9 +34,12 @@ export default function Standing({
           flush
           tone="muted"
           icon="flag-checkered"
-          title={t('profile.discharged', {
-            date: formatDate(patient.dischargedAt),
-          })}
+          title={t(
+            patient.deceased ? 'profile.deceased' : 'profile.discharged',
+            {
+              date: formatDate(patient.dischargedAt),
+            },
+          )}
           message={patient.dischargeReason}
         />
       )}

@@ -4,7 +4,7 @@ import {
   comingPause,
   hasSessions,
 } from '#domain/care/index.js';
-import {useConfirm, useDialler, useToast} from '../../../components';
+import {useCallPatient, useConfirm, useToast} from '../../../components';
 import useOpenDocument from '../../../hook/useOpenDocument';
 import usePatientAction from '../../../hook/usePatientAction';
 import useServerAccess from '../../../hook/useServerAccess';
@@ -31,6 +31,7 @@ const SHEET_ORDER = [
   'pause',
   'discharge',
   'readmit',
+  'deceased',
   'remove',
 ];
 
@@ -63,6 +64,10 @@ function useServerActions(thisCase) {
   });
   const readmit = usePatientAction(patient, 'readmit', {asksFirst: true});
   const review = usePatientAction(patient, 'review-contraindications');
+  const death = usePatientAction(patient, 'deceased', {
+    asksFirst: true,
+    context: patient.deceased ? 'error' : undefined,
+  });
   const deletion = useDeletion(thisCase);
   const online = ({run, ...button}, icon) => ({
     ...button,
@@ -75,7 +80,12 @@ function useServerActions(thisCase) {
       comingPause(patient.care, today) && online(resume, 'play-circle-outline'),
     readmit:
       summary.status === 'discharged' &&
+      !patient.deceased &&
       online(readmit, 'account-reactivate-outline'),
+    deceased: summary.status === 'discharged' && {
+      ...online(death, 'candle'),
+      onPress: () => death.run({deceased: !patient.deceased}),
+    },
     remove: !patient.linkedAt &&
       !hasSessions(patient.care) && {
         ...online(deletion, 'trash-can-outline'),
@@ -95,7 +105,7 @@ function useScreenActions({patient, summary, today, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'actions'});
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const openDocument = useOpenDocument();
-  const dial = useDialler();
+  const callPatient = useCallPatient(patient);
   const setOnPaper = useSetOnPaper(patient, today);
   const isLinked = Boolean(patient.linkedAppUserId);
   const isCurrent = summary.status !== 'discharged';
@@ -121,7 +131,9 @@ function useScreenActions({patient, summary, today, navigation}) {
       'folder-zip-outline',
       '?photos=true',
     ),
-    followUp: opens('followUp', 'clipboard-text-outline', 'FollowUpForm'),
+    followUp:
+      !patient.deceased &&
+      opens('followUp', 'clipboard-text-outline', 'FollowUpForm'),
     hold:
       canHoldElectrotherapy(patient.care, today) &&
       opens('hold', 'flash-off', 'HoldTreatment', {
@@ -143,17 +155,19 @@ function useScreenActions({patient, summary, today, navigation}) {
     newPlan:
       isCurrent && opens('newPlan', 'clipboard-plus-outline', 'PlanEditor'),
     message:
-      patient.linkedAt && opens('message', 'message-outline', 'Conversation'),
+      patient.linkedAt &&
+      !patient.deceased &&
+      opens('message', 'message-outline', 'Conversation'),
     call:
       isLinked &&
       opens('call', 'video-outline', 'Conversation', {
         params: {call: true},
         disabledReason: whyNotVerified,
       }),
-    phone: patient.phone && {
+    phone: callPatient && {
       title: t('phone'),
       icon: 'phone-outline',
-      onPress: () => dial(patient.phone),
+      onPress: callPatient,
     },
     remind: isLinked && opens('remind', 'bell-outline', 'SendReminder'),
     invite:
@@ -179,7 +193,8 @@ function useScreenActions({patient, summary, today, navigation}) {
   };
 }
 
-function nextStep(actions, {summary, awaitsLink}) {
+function nextStep(actions, {patient, summary, awaitsLink}) {
+  if (patient.deceased) return actions.exportRecord;
   if (actions.readmit) return actions.readmit;
   if (awaitsLink && !actions.invite.disabledReason) return actions.invite;
   return summary.activePlan ? actions.followUp : actions.newPlan;

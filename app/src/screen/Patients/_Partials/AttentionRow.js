@@ -2,8 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../../../assets/styles';
-import {Button, Icon, Tappable, Text} from '../../../components/basics';
+import {
+  Button,
+  Icon,
+  NamesakeNote,
+  Tappable,
+  Text,
+} from '../../../components/basics';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useNamesakeNote} from '../../../hook/useNamesakes';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
 import {ATTENTION_KINDS} from './attentionKinds';
@@ -13,6 +20,7 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
   const navigation = useNavigation();
   const isCramped = useIsCramped();
   const {id: patientId, name} = patient;
+  const namesakeNote = useNamesakeNote(patient);
   const {icon, factsOf, next, ...look} = ATTENTION_KINDS[reason.kind];
   const tone = reason.outreach ? 'muted' : look.tone;
   // Without an app, a patient is reached in a follow-up.
@@ -33,7 +41,7 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
   return (
     <View style={[styles.row, !isCramped && layout.row]}>
       <Tappable
-        label={[name, why, also].filter(Boolean).join('. ')}
+        label={[name, namesakeNote, why, also].filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('PatientProfile', {patientId})}
         style={[layout.row, styles.who, !isCramped && layout.fill]}
       >
@@ -42,6 +50,7 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
+          <NamesakeNote patient={patient} />
           <Text variant="caption" tone={tone}>
             {why}
           </Text>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {EmptyState} from '../../../components/basics';
+import {Button, EmptyState} from '../../../components/basics';
 import useServerAccess from '../../../hook/useServerAccess';
 import {useTranslation} from '../../../hook/useTranslation';
 
@@ -17,6 +17,13 @@ export default function NoPatients() {
         disabledReason: isVerified ? undefined : t('needsVerification'),
         onPress: () => navigation.navigate('InvitePatient'),
       }}
-    />
+    >
+      <Button
+        variant="text"
+        icon="table-arrow-down"
+        title={t('list.import')}
+        onPress={() => navigation.navigate('ImportPatients')}
+      />
+    </EmptyState>
   );
 }

@@ -4,14 +4,20 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {comingPause, isReporting} from '#domain/care/index.js';
 import {colors, layout, radius, sizes, space} from '../../../assets/styles';
-import {Avatar, Dot, Row, Text} from '../../../components/basics';
+import {Avatar, Dot, NamesakeNote, Row, Text} from '../../../components/basics';
+import {useHasPassed} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';
 
 const BAND_TONES = {good: 'success', fair: 'default', low: 'warning'};
 
-function standingOf(t, {patient, summary, today, awaitsLink}) {
+function standingOf(
+  t,
+  {patient, summary, today, awaitsLink},
+  hasInviteExpired,
+) {
+  if (patient.deceased) return t('row.deceased');
   if (summary.status === 'discharged') {
     return t('row.discharged', {date: formatShortDate(patient.dischargedAt)});
   }
@@ -21,6 +27,7 @@ function standingOf(t, {patient, summary, today, awaitsLink}) {
       ? t('row.pausedUntil', {date: formatShortDate(until)})
       : t('status.paused');
   }
+  if (awaitsLink && hasInviteExpired) return t('row.inviteExpired');
   if (awaitsLink && !summary.activePlan)
     return t(patient.invite ? 'row.invited' : 'row.notInvited');
   const plan = summary.activePlan?.title ?? t('row.noPlan');
@@ -46,7 +53,11 @@ function PatientRow(thisCase) {
   const {patient, summary, band} = thisCase;
   const {adherence, missed} = summary;
   const {percent, fraction} = figureOf(adherence, t);
-  const standing = standingOf(t, thisCase);
+  const standing = standingOf(
+    t,
+    thisCase,
+    useHasPassed(patient.invite?.expiresAt),
+  );
   const unsent = patient.unsent && t(`unsent.${patient.unsent}`);
   return (
     <Row
@@ -81,6 +92,7 @@ function PatientRow(thisCase) {
       <Text variant="strong" numberOfLines={2}>
         {patient.name}
       </Text>
+      <NamesakeNote patient={patient} />
       {patient.diagnosis ? (
         <Text variant="caption" numberOfLines={1}>
           {patient.diagnosis}

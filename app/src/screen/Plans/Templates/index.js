@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {fold, hasEveryWord, searchWords} from '#domain/search.js';
+import {hasEveryWord, searchable, searchWords} from '#domain/search.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {
   Button,
@@ -16,7 +16,7 @@ import TemplateRow from '../_Partials/TemplateRow';
 import {useTemplateEdits, useTemplates} from '../_Partials/useTemplates';
 
 const wordsIn = ({title, items}) =>
-  fold([title, ...items.map(({name}) => name)].join(' '));
+  searchable([title, ...items.map(({name}) => name)].join(' '));
 
 /** With `isChoosing` it returns to the plan editor with a template. Otherwise a tap edits one. */
 export default function PlanTemplates({navigation, route}) {
