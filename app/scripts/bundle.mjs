@@ -12,17 +12,20 @@ import {
   writeBundle,
 } from './releaseBundle.mjs';
 
+// As react-native.config.js says.
+const IOS_ONLY = ['react-native-device-info'];
+
 async function checkAutolinking() {
   const config = await runReactNativeScript('cli.js', ['config']);
   const linked = Object.values(JSON.parse(config).dependencies);
   const manifest = JSON.parse(readFileSync(path.join(APP, 'package.json')));
   for (const {name, platforms} of linked) {
     assert(manifest.dependencies[name], `${name} is not a dependency.`);
-    for (const platform of PLATFORMS) {
+    for (const platform of IOS_ONLY.includes(name) ? ['ios'] : PLATFORMS) {
       assert(platforms[platform], `${name} does not link on ${platform}.`);
     }
   }
-  console.log(`${linked.length} native libraries link on both platforms`);
+  console.log(`${linked.length} native libraries link`);
 }
 
 async function generateNativeInterfaces(platform, folder) {

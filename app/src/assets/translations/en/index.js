@@ -18,6 +18,7 @@ import patients from './patients.json';
 import plans from './plans.json';
 import progress from './progress.json';
 import reminders from './reminders.json';
+import security from './security.json';
 
 export default {
   account,
@@ -40,4 +41,5 @@ export default {
   plans,
   progress,
   reminders,
+  security,
 };
