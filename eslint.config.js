@@ -123,6 +123,9 @@ export default [
     ['{bench,domain,e2e,scripts,server}/**/*.js'],
     '+([a-z0-9])*(-+([a-z0-9]))',
   ),
-  namedLike(['app/**/*.{js,mjs}'], '+([a-zA-Z0-9])'),
+  {
+    ...namedLike(['app/**/*.{js,mjs}'], '+([a-zA-Z0-9])'),
+    ignores: ['app/react-native.config.js'],
+  },
   NO_DEVICE_DATES,
 ];

@@ -38,6 +38,7 @@ jest.mock('@react-native-documents/picker', () =>
 jest.mock('react-native-background-fetch', () =>
   require('./fakes/backgroundFetch'),
 );
+jest.mock('react-native-device-info', () => ({getModel: () => 'iPhone 16'}));
 jest.mock('react-native-video', () => ({__esModule: true, default: 'Video'}));
 jest.mock('react-native-webrtc', () => require('./webrtc'));
 jest.mock('react-native-incall-manager', () =>

@@ -161,8 +161,14 @@ async function me({phone, stop, look}) {
   );
   await stop(/^Earnings/, 'Earnings');
   await stop('Notifications', 'NotificationSettings');
-  await stop('Change password', 'ChangePassword');
-  await stop(/^Signed-in devices/, 'Devices');
+  await stop(/^Sign-in and security/, 'Security', async () => {
+    await stop(/^E-mail address/, 'ChangeEmail');
+    await stop(/^Phone number/, 'ChangePhone');
+    await stop('Change password', 'ChangePassword');
+    await stop('Signed-in devices', 'Devices');
+    await stop('Delete account', 'DeleteAccount');
+  });
+  await stop('Privacy notice', 'PrivacyNotice');
 }
 
 async function conflict({phone, stop, therapist}) {

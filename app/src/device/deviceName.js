@@ -1,7 +1,8 @@
+import upperFirst from 'lodash/upperFirst';
 import {Platform} from 'react-native';
 
 /** How this device is listed among the account's others. */
 export function deviceName() {
-  if (Platform.OS === 'ios') return Platform.isPad ? 'iPad' : 'iPhone';
-  return Platform.constants.Model;
+  const {Manufacturer, Model} = Platform.constants;
+  return `${upperFirst(Manufacturer)} ${Model}`;
 }

@@ -16,4 +16,8 @@ export default [
     name: 'NewPassword',
     getComponent: () => require('../screen/Auth/NewPassword').default,
   },
+  {
+    name: 'PrivacyNotice',
+    getComponent: () => require('../screen/Auth/PrivacyNotice').default,
+  },
 ];

@@ -1,4 +1,4 @@
-import {failure} from '../services/failure';
+import {failure, isVerdict} from '../services/failure';
 import {createRequester} from '../services/request';
 import {takingTurns} from '../utils/scheduling';
 import {createStore} from './createStore';
@@ -8,7 +8,7 @@ import {openWorkspace} from './workspace';
 
 const SESSION = 'session';
 
-/** Who is signed in on this device. Its state is `{status, expired, workspace}`. */
+/** Who is signed in on this device. Its state is `{status, expired, deleted, workspace}`. */
 export function createClient(device) {
   const {keychain} = device;
   const inTurn = takingTurns();
@@ -16,6 +16,8 @@ export function createClient(device) {
   const signOutWork = new Set();
   let state = {status: 'starting'};
   let session = null;
+  // The session whose account may be gone: its deletion is under way, or had no answer.
+  let beingDeleted = null;
 
   const requestAs = (token, options) =>
     createRequester({...device, origin: device.serverAddress(), token}).request(
@@ -39,7 +41,7 @@ export function createClient(device) {
     await keychain.removeSecret(SESSION);
   }
 
-  /** `expired` keeps the account's unsent work for its return. `signedOut` keeps nothing. */
+  /** `expired` keeps the account's unsent work for its return. `signedOut` and `deleted` keep nothing. */
   async function leave(leaving) {
     const account = session?.account;
     await Promise.allSettled([...signOutWork].map(async (work) => work()));
@@ -52,7 +54,11 @@ export function createClient(device) {
       await keychain.removeSecret(SESSION);
     }
     session = null;
-    publish({status: 'signedOut', expired: leaving === 'expired'});
+    publish({
+      status: 'signedOut',
+      expired: leaving === 'expired',
+      deleted: leaving === 'deleted',
+    });
   }
 
   /** A storage fault changes nothing on disk, and can be tried again. */
@@ -68,7 +74,11 @@ export function createClient(device) {
       // Nobody is signed out in the background. The first request in the foreground does it.
       onRevoked: () =>
         device.isInBackground() ||
-        orFail(async () => session === entered && leave('expired')),
+        orFail(
+          async () =>
+            session === entered &&
+            leave(beingDeleted === entered ? 'deleted' : 'expired'),
+        ),
     });
     publish({status: 'signedIn', workspace});
     // The saved list is drawn first.
@@ -119,6 +129,15 @@ export function createClient(device) {
         session = {token, account};
         await enter();
       });
+    },
+    async deleteAccount(body) {
+      const asking = (beingDeleted = session);
+      const deletion = {method: 'POST', path: '/me/deletion', body};
+      await requestAs(asking.token, deletion).catch((error) => {
+        if (isVerdict(error)) beingDeleted = null;
+        throw error;
+      });
+      await orFail(async () => session === asking && leave('deleted'));
     },
     async signOut() {
       const token = session?.token;

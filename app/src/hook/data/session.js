@@ -8,6 +8,8 @@ export function useSession() {
   return {
     status: state.status,
     expired: Boolean(state.expired),
+    deleted: Boolean(state.deleted),
+    deleteAccount: client.deleteAccount,
     signIn: client.signIn,
     signOut: client.signOut,
     retry: client.start,

@@ -15,4 +15,24 @@ export default [
     name: 'Devices',
     getComponent: () => require('../../screen/Me/Devices').default,
   },
+  {
+    name: 'Security',
+    getComponent: () => require('../../screen/Me/Security').default,
+  },
+  {
+    name: 'ChangeEmail',
+    getComponent: () => require('../../screen/Me/ChangeEmail').default,
+  },
+  {
+    name: 'ChangePhone',
+    getComponent: () => require('../../screen/Me/ChangePhone').default,
+  },
+  {
+    name: 'DeleteAccount',
+    getComponent: () => require('../../screen/Me/DeleteAccount').default,
+  },
+  {
+    name: 'PrivacyNotice',
+    getComponent: () => require('../../screen/Auth/PrivacyNotice').default,
+  },
 ];

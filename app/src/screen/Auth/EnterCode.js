@@ -1,5 +1,7 @@
+import {useState} from 'react';
 import {CODE_LENGTH, codeSignIn} from '#domain/accounts/schemas.js';
 import {
+  PasswordField,
   Screen,
   SubmitButton,
   submitForm,
@@ -9,8 +11,8 @@ import {
 import useSpacedPhone from '../../hook/useSpacedPhone';
 import {useTranslation} from '../../hook/useTranslation';
 import {useRequestCodeMutation} from '../../services/account';
-import CodeField from './_Partials/CodeField';
-import ResendButton from './_Partials/ResendButton';
+import CodeField from './CodeField';
+import ResendButton from './ResendButton';
 import useSignIn from './_Partials/useSignIn';
 
 export default function EnterCode({route}) {
@@ -19,21 +21,23 @@ export default function EnterCode({route}) {
   const {t} = useTranslation('account');
   const signIn = useSignIn('/auth/verify');
   const [requestCode] = useRequestCodeMutation();
+  const [needsPassword, setNeedsPassword] = useState(false);
   const form = useSchemaForm(
     codeSignIn,
-    {phone, code: ''},
+    {phone, code: '', password: ''},
     {reValidateMode: 'onSubmit'},
   );
 
   const verify = (values) =>
     signIn(values).catch((error) => {
       if (error.fields?.code) form.setValue('code', '');
-      throw error;
+      if (error.code !== 'password-needed' || needsPassword) throw error;
+      setNeedsPassword(true);
     });
 
   const submitWhenFull = (code) => {
     form.clearErrors();
-    if (code.length === CODE_LENGTH) submitForm(form, verify);
+    if (code.length === CODE_LENGTH && !needsPassword) submitForm(form, verify);
   };
 
   return (
@@ -52,6 +56,17 @@ export default function EnterCode({route}) {
         label={t('code.label')}
         onChange={submitWhenFull}
       />
+      {needsPassword && (
+        <PasswordField
+          autoFocus
+          control={form.control}
+          name="password"
+          label={t('password')}
+          hint={t('code.passwordToo')}
+          enterKeyHint="go"
+          onSubmitEditing={() => submitForm(form, verify)}
+        />
+      )}
       <ResendButton onResend={() => requestCode({phone}).unwrap()} />
     </Screen>
   );

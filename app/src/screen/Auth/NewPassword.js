@@ -12,9 +12,9 @@ import {
   useRequestResetMutation,
   useResetPasswordMutation,
 } from '../../services/account';
-import CodeField from './_Partials/CodeField';
-import ResendButton from './_Partials/ResendButton';
-import useSignIn from './_Partials/useSignIn';
+import CodeField from './CodeField';
+import ResendButton from './ResendButton';
+import useSignIn, {keyIfAny} from './_Partials/useSignIn';
 
 export default function NewPassword({route}) {
   const {email} = route.params;
@@ -29,7 +29,7 @@ export default function NewPassword({route}) {
     const {password} = values;
     // The code works once, so a retry after a failed sign-in must not send it again.
     if (savedPassword.current !== password)
-      await resetPassword(values).unwrap();
+      await resetPassword({...values, deviceKey: await keyIfAny()}).unwrap();
     savedPassword.current = password;
     await signIn({email, password});
   };

@@ -8,7 +8,7 @@ import {
   useSchemaForm,
 } from '../../components';
 import {useTranslation} from '../../hook/useTranslation';
-import EmailField from './_Partials/EmailField';
+import EmailField from './EmailField';
 import useSignIn from './_Partials/useSignIn';
 
 export default function Register({route}) {

@@ -12,7 +12,7 @@ import {
   useRequestResetMutation,
   useSignInMethodsQuery,
 } from '../../services/account';
-import EmailField from './_Partials/EmailField';
+import EmailField from './EmailField';
 
 export default function ResetPassword({navigation, route}) {
   const {t} = useTranslation('account');

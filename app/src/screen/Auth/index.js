@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../assets/styles';
-import {Banner, Screen, Segments} from '../../components';
+import {Banner, Button, Screen, Segments} from '../../components';
 import {useSession} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {useSignInMethodsQuery} from '../../services/account';
@@ -11,9 +11,9 @@ import Welcome from './_Partials/Welcome';
 
 const FORMS = {email: EmailForm, phone: PhoneForm};
 
-export default function SignIn() {
+export default function SignIn({navigation}) {
   const {t} = useTranslation('account');
-  const {expired} = useSession();
+  const {expired, deleted} = useSession();
   const {data: methods, error, refetch} = useSignInMethodsQuery();
   const [method, setMethod] = useState('email');
   const Form = FORMS[method];
@@ -35,6 +35,7 @@ export default function SignIn() {
         {expired && (
           <Banner title={t('signIn.expired')} message={t('signIn.editsKept')} />
         )}
+        {deleted && <Banner title={t('signIn.deleted')} />}
         {error && (
           <Banner
             tone="warning"
@@ -43,6 +44,11 @@ export default function SignIn() {
           />
         )}
         <Form />
+        <Button
+          variant="text"
+          title={t('privacy')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
       </View>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {passwordChange, SHORTEST_PASSWORD} from '#domain/accounts/schemas.js';
 import {
   PasswordField,
@@ -7,14 +8,17 @@ import {
   useSchemaForm,
   useToast,
 } from '../../components';
-import {useIsOnline} from '../../hook/data';
+import {useAccount} from '../../hook/data';
+import useServerAccess from '../../hook/useServerAccess';
 import {useTranslation} from '../../hook/useTranslation';
 import {useChangePasswordMutation} from '../../services/account';
 
 export default function ChangePassword({navigation}) {
-  const {t} = useTranslation('account');
+  const {t} = useTranslation('security');
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const {whyNotOnline} = useServerAccess();
+  // As it was on opening, so that the form does not change while it is saved.
+  const [hadPassword] = useState(useAccount().hasPassword);
   const [changePassword] = useChangePasswordMutation();
   const form = useSchemaForm(passwordChange, {
     currentPassword: '',
@@ -23,36 +27,40 @@ export default function ChangePassword({navigation}) {
 
   const save = async (values) => {
     await changePassword(values).unwrap();
-    toast(t('changePassword.done'));
+    toast(t(hadPassword ? 'password.changed' : 'password.added'));
     navigation.goBack();
   };
 
   return (
     <Screen
       padded
-      title={t('changePassword.title')}
+      title={t(hadPassword ? 'password.change' : 'password.add')}
       footer={
         <SubmitButton
           form={form}
           title={t('save')}
-          disabledReason={!isOnline && t('needsConnection')}
+          disabledReason={whyNotOnline}
           onSubmit={save}
         />
       }
     >
-      <PasswordField
-        control={form.control}
-        name="currentPassword"
-        label={t('changePassword.current')}
-      />
+      {hadPassword ? (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label={t('password.current')}
+        />
+      ) : (
+        <Text>{t('password.why')}</Text>
+      )}
       <PasswordField
         isNew
         control={form.control}
         name="password"
-        label={t('newPassword')}
-        hint={t('passwordHint', {count: SHORTEST_PASSWORD})}
+        label={t('account:newPassword')}
+        hint={t('account:passwordHint', {count: SHORTEST_PASSWORD})}
       />
-      <Text tone="muted">{t('changePassword.effect')}</Text>
+      <Text tone="muted">{t('password.effect')}</Text>
     </Screen>
   );
 }

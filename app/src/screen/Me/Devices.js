@@ -8,10 +8,12 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
+import useServerAccess from '../../hook/useServerAccess';
 import {useTranslation} from '../../hook/useTranslation';
 import {
   useDevicesQuery,
   useSignOutDeviceMutation,
+  useSignOutEverywhereMutation,
 } from '../../services/account';
 import {formatDateTime} from '../../utils/format';
 
@@ -36,8 +38,9 @@ function DeviceRow({device}) {
   return (
     <Row
       title={name}
-      subtitle={t('devices.lastUsed', {
-        time: formatDateTime(device.lastUsedAt),
+      subtitle={t('devices.times', {
+        first: formatDateTime(device.firstSignInAt ?? device.createdAt),
+        last: formatDateTime(device.lastUsedAt),
       })}
       right={
         device.current ? (
@@ -57,13 +60,49 @@ function DeviceRow({device}) {
   );
 }
 
+function SignOutEverywhere() {
+  const {t} = useTranslation('account');
+  const confirm = useConfirm();
+  const toast = useToast();
+  const {whyNotOnline} = useServerAccess();
+  const [signOutEverywhere, {isLoading}] = useSignOutEverywhereMutation();
+
+  const signOut = async () => {
+    const isSure = await confirm({
+      title: t('devices.everywhereQuestion'),
+      message: t('devices.everywhereEffect'),
+      confirmTitle: t('signOut.action'),
+    });
+    if (!isSure) return;
+    const {error} = await signOutEverywhere();
+    toast(
+      error?.message ?? t('devices.everywhereDone'),
+      error && {tone: 'danger'},
+    );
+  };
+
+  return (
+    <Button
+      variant="outline"
+      title={t('devices.everywhere')}
+      loading={isLoading}
+      disabledReason={whyNotOnline}
+      onPress={signOut}
+    />
+  );
+}
+
 const renderDevice = ({item}) => <DeviceRow device={item} />;
 
 export default function Devices() {
   const {t} = useTranslation('account');
   const {data, isLoading, error, refetch} = useDevicesQuery();
   return (
-    <Screen title={t('devices.title')} scroll={false}>
+    <Screen
+      title={t('devices.title')}
+      scroll={false}
+      footer={<SignOutEverywhere />}
+    >
       <List
         data={orderBy(data?.items, ['current', 'lastUsedAt'], ['desc', 'desc'])}
         renderItem={renderDevice}

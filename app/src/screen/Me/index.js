@@ -9,6 +9,7 @@ import ContactLineRow from './_Partials/ContactLineRow';
 import FeeDialog from './_Partials/FeeDialog';
 import Identity from './_Partials/Identity';
 import SignOutRow from './_Partials/SignOutRow';
+import SignInAdvice from './SignInAdvice';
 
 export default function Me({navigation}) {
   const {t} = useTranslation('account');
@@ -25,6 +26,7 @@ export default function Me({navigation}) {
     <Screen blue title={t('tabs.Me')} onRefresh={onRefresh}>
       <Identity account={account} />
       <ReviewBanner />
+      <SignInAdvice flush />
       {account.status && (
         <Section
           title={t('me.practice')}
@@ -86,18 +88,16 @@ export default function Me({navigation}) {
           value={unsent || t('me.nothingUnsent')}
           onPress={opening('UnsentEdits')}
         />
-        {account.hasPassword && (
-          <Row
-            icon="lock-outline"
-            title={t('changePassword.title')}
-            onPress={opening('ChangePassword')}
-          />
-        )}
         <Row
-          icon="cellphone-link"
-          title={t('devices.title')}
+          icon="shield-account-outline"
+          title={t('security:title')}
           subtitle={account.email ?? phone}
-          onPress={opening('Devices')}
+          onPress={opening('Security')}
+        />
+        <Row
+          icon="file-lock-outline"
+          title={t('privacy')}
+          onPress={opening('PrivacyNotice')}
         />
         <SignOutRow unsent={unsent} />
       </Section>

@@ -10,7 +10,7 @@ import {
   useSchemaForm,
 } from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
-import EmailField from './EmailField';
+import EmailField from '../EmailField';
 import useSignIn from './useSignIn';
 
 export default function EmailForm() {

@@ -1,13 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {codeRequest} from '#domain/accounts/schemas.js';
-import {
-  SubmitButton,
-  submitForm,
-  TextField,
-  useSchemaForm,
-} from '../../../components';
+import {SubmitButton, submitForm, useSchemaForm} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useRequestCodeMutation} from '../../../services/account';
+import PhoneField from '../PhoneField';
 
 export default function PhoneForm() {
   const {t} = useTranslation('account');
@@ -20,13 +16,9 @@ export default function PhoneForm() {
   };
   return (
     <>
-      <TextField
+      <PhoneField
         control={form.control}
-        name="phone"
-        label={t('phone.label')}
         hint={t('phone.hint')}
-        inputMode="tel"
-        autoComplete="tel"
         onSubmitEditing={() => submitForm(form, send)}
       />
       <SubmitButton form={form} title={t('code.send')} onSubmit={send} />

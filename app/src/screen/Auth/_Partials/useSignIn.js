@@ -1,8 +1,17 @@
+import {deviceKey} from '../../../device/deviceKey';
 import {deviceName} from '../../../device/deviceName';
 import {useSession} from '../../../hook/data';
 
+/** A device whose keychain fails still signs in, as an unknown one. */
+export const keyIfAny = () => deviceKey().catch(() => undefined);
+
 export default function useSignIn(path) {
   const {signIn} = useSession();
-  return (values) =>
-    signIn(path, {...values, role: 'therapist', deviceName: deviceName()});
+  return async (values) =>
+    signIn(path, {
+      ...values,
+      role: 'therapist',
+      deviceName: deviceName(),
+      deviceKey: await keyIfAny(),
+    });
 }

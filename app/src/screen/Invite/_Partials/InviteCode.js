@@ -15,7 +15,9 @@ import useServerAccess from '../../../hook/useServerAccess';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../../services/patients';
 import {formatDateTime} from '../../../utils/format';
+import SignInAdvice from '../../Me/SignInAdvice';
 import CodeCard from './CodeCard';
+import WithdrawButton from './WithdrawButton';
 
 function Linked({patient: {id: patientId, name}, navigation}) {
   const {t} = useTranslation('patients');
@@ -87,6 +89,7 @@ export default function InviteCode({patient, navigation}) {
 
   return (
     <Screen padded title={t('invite.title')} footer={footer}>
+      <SignInAdvice />
       {invite && <CodeCard invite={invite} name={name} />}
       {!invite && isLoading && <Loading />}
       {error && !isUnanswered && (
@@ -109,6 +112,7 @@ export default function InviteCode({patient, navigation}) {
           message={t('invite.lostHelp', {name})}
         />
       ) : null}
+      {invite && <WithdrawButton patient={patient} what="invites" />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ const BADGES = {
   missing: {tone: 'warning', icon: 'alert-outline'},
   pending: {tone: 'warning', icon: 'clock-outline'},
   verified: {tone: 'success', icon: 'check-decagram'},
-  rejected: {tone: 'danger', icon: 'alert-circle-outline'},
+  rejected: {tone: 'warning', icon: 'alert-circle-outline'},
 };
 
 export default function Identity({account}) {

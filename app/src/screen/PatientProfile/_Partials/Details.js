@@ -5,6 +5,7 @@ import {Fact, Section, Text} from '../../../components';
 import useSpacedPhone from '../../../hook/useSpacedPhone';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate} from '../../../utils/format';
+import AccessSection from '../../Invite/AccessSection';
 
 const DATES = ['birthDate', 'surgeryDate', 'dischargeDate'];
 
@@ -58,6 +59,7 @@ export default function Details({patient}) {
           )}
         </View>
       </Section>
+      <AccessSection patient={patient} />
     </>
   );
 }

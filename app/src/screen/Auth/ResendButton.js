@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {Button, useToast} from '../../../components';
-import {useTranslation} from '../../../hook/useTranslation';
+import {Button, useToast} from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 
 const WAIT_MS = 30_000;
 

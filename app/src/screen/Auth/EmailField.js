@@ -1,5 +1,5 @@
-import {TextField} from '../../../components';
-import {useTranslation} from '../../../hook/useTranslation';
+import {TextField} from '../../components';
+import {useTranslation} from '../../hook/useTranslation';
 
 export default function EmailField(props) {
   const {t} = useTranslation('account');

@@ -1,8 +1,8 @@
 import times from 'lodash/times';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {CODE_LENGTH} from '#domain/accounts/schemas.js';
-import {colors, inputs, sizes, space} from '../../../assets/styles';
-import {asField, FieldFrame, Text} from '../../../components';
+import {colors, inputs, sizes, space} from '../../assets/styles';
+import {asField, FieldFrame, Text} from '../../components';
 
 const digitsOf = (typed) =>
   typed.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);

@@ -1,0 +1,3 @@
+import {getModel} from 'react-native-device-info';
+
+export const deviceName = () => getModel();
