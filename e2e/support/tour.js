@@ -50,6 +50,11 @@ async function plans({phone, stop, look}) {
   await stop('Change plan', 'PlanEditor', async () => {
     await phone.tap(/^Steps/);
     await look('PlanEditor phase');
+    await stop('Add exercise', 'ExercisePicker', async () => {
+      await phone.fill('Search exercises', 'heel slides');
+      await phone.tap('Heel slides');
+      await stop('Next (1)', 'ExerciseDose');
+    });
     await phone.tap('More actions');
     await stop('Add from a template', 'PlanTemplates');
     await phone.tap(/^Quadriceps stimulation/);
