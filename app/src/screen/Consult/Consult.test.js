@@ -74,6 +74,16 @@ test('declining asks first, and clears the badge', async () => {
   expect(await control('Consult')).toBeOnTheScreen();
 });
 
+test('a request that expired says that it is unanswered, and nothing of money', async () => {
+  const parties = await withRequest(server);
+  const {expiresAt} = await parties.therapist.get(parties.path);
+  await server.clock(expiresAt);
+  await openChat(parties);
+  await see(/Not answered\. You can still write back\.$/);
+  await server.clock(null);
+  expect(screen.queryByText(/earned/)).toBeNull();
+});
+
 test('a message counts as unread until its conversation is in view', async () => {
   const {therapist, patient, companion, id, path} =
     await withConsultation(server);

@@ -1,11 +1,13 @@
 import {launchCamera} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
 import {
+  control,
   currentScreen,
   field,
   fill,
   pickPhoto,
   renderApp,
+  restartApp,
   see,
   seeNo,
   tap,
@@ -24,6 +26,21 @@ async function fillCredentials() {
   await fill('Site 2', 'Home visits');
   await fill('Licence number', 'PT-77');
 }
+
+test('half-filled credentials, with their photo, outlast a restart', async () => {
+  const therapist = await server.register();
+  await renderApp(therapist);
+  await fillCredentials();
+  await tap('Add photo');
+  await pickPhoto();
+  await control(/^(Change|Replace)/);
+
+  await restartApp();
+  expect(await field('Site 2')).toHaveDisplayValue('Home visits');
+  await tap('Submit for review');
+  await see('Your credentials are under review');
+  expect((await therapist.get('/me')).licenceNo).toBe('PT-77');
+});
 
 test('credentials go under review, and the banner leaves on verification', async () => {
   const therapist = await server.register();
