@@ -210,5 +210,8 @@ test('messages that cannot get through show as unsent, with their photo, and the
   await phone.setOffline(false);
   await phone.see('Everything is sent');
   const messages = await companion.list('/companion/messages');
-  assert.deepEqual(messages.map(({kind}) => kind), ['text', 'image']);
+  assert.deepEqual(
+    messages.map(({kind}) => kind),
+    ['text', 'image'],
+  );
 });

@@ -108,6 +108,31 @@ test('a message, and closing the consultation, wait for the photo that was sent 
   ]);
 });
 
+test('a stalled photo can be discarded: the next message goes, and the photo never does', async () => {
+  const therapist = await bench.server.therapist();
+  const patient = await bench.server.linkedPatient(therapist);
+  const phone = await bench.phoneOf(therapist);
+  const release = stallUploads(phone);
+  for (const content of [{photo}, {text: 'Stop for today'}]) {
+    await phone.workspace.queueEdit(chatEdit(patient.id, newId(), content));
+  }
+  const sending = phone.workspace.refresh();
+  await phone.workspace.download();
+  await phone.workspace.discardEdit(phone.unsent()[0].id);
+  await until(() => phone.unsent().length === 0);
+  release();
+  await sending;
+  expect(await chatOf(patient)).toEqual(['Stop for today']);
+});
+
+test('with no socket, news is asked for each minute', async () => {
+  const {therapist, phone, id, path} = await bench.caseload();
+  await phone.workspace.wake();
+  await therapist.patch(path, {notes: 'News'});
+  await phone.workspace.passMinute();
+  expect(phone.record('patient', id).notes).toBe('News');
+});
+
 test('an urgent edit goes first, but not before one that changes the same thing', async () => {
   const {phone, id} = await bench.caseload();
   phone.cutNetwork();

@@ -163,7 +163,12 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     refresh,
     download: synchroniser.download,
     stopWaiting: actions.stopWaiting,
-    tick,
+    async passMinute() {
+      tick();
+      // Where a network lets no socket through, nothing else would bring an alert.
+      const {online, socketReady} = store.getState().status;
+      if (online && !socketReady) await synchroniser.download();
+    },
     loadDetail: replica.loadDetail,
     dismissLosses: replica.dismissLosses,
     readPhoto: outbox.readPhoto,

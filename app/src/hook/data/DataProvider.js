@@ -42,7 +42,7 @@ function followDevice(workspace) {
   const stopWatching = watchNetwork((isConnected) =>
     isConnected ? workspace.wake() : workspace.loseNetwork(),
   );
-  const stopTicking = everyMinute(workspace.tick);
+  const stopTicking = everyMinute(workspace.passMinute);
   return () => {
     appState.remove();
     stopWatching();

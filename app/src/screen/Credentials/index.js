@@ -81,7 +81,7 @@ export default function Credentials({navigation}) {
         />
       </Section>
       <Section title={t('credentials.sites')}>
-        <SiteFields control={control} savedCount={account.sites?.length ?? 0} />
+        <SiteFields control={control} />
       </Section>
       <Section title={t('credentials.licence')}>
         <TextField

@@ -1,7 +1,7 @@
 import {List, Screen} from '../../components';
 import {useRefresh, useUnsentEdits} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
-import {dependentsOf, heldByRefusals} from '../../store/outbox/relations';
+import {heldByRefusals} from '../../store/outbox/relations';
 import ConflictCard from './_Partials/ConflictCard';
 import RefusedCard from './_Partials/RefusedCard';
 import WaitingCard from './_Partials/WaitingCard';
@@ -19,7 +19,7 @@ export default function UnsentEdits() {
       return <WaitingCard edit={edit} isHeld={held.has(edit)} />;
     }
     if (edit.error.current) return <ConflictCard edit={edit} />;
-    return <RefusedCard edit={edit} dependents={dependentsOf(edit, edits)} />;
+    return <RefusedCard edit={edit} />;
   }
 
   return (

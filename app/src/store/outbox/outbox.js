@@ -6,6 +6,7 @@ import {takingTurns} from '../../utils/scheduling';
 import {UNREADABLE} from '../vault';
 import {partedAtClash, withChoices} from './clashes';
 import {amends, dependentsOf, folded, nextToSend} from './relations';
+import {canDiscard} from './remedies';
 import {outboxChanged} from './slice';
 
 export const UNSENT_PHOTO = 'unsent-photo/';
@@ -142,9 +143,11 @@ export function createOutbox({store, vault}) {
         put: [asNew(withChoices(edit, choices))],
       })),
     discard: (id) =>
-      changeRefused(id, (edit) => ({
-        remove: [edit, ...dependentsOf(edit, all())],
-      })),
+      inTurn(() => {
+        const edit = find(id);
+        if (!edit || !canDiscard(edit)) return undefined;
+        return commit({remove: [edit, ...dependentsOf(edit, all())]});
+      }),
     async readPhoto(url) {
       const [photo] = await vault.read([url]);
       return photo === UNREADABLE ? null : photo;

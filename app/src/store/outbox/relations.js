@@ -94,13 +94,18 @@ const changeTheSame = (one, other) =>
     (one.list && one.list === other.list) ||
     Object.keys(one.set ?? {}).some((field) => field in (other.set ?? {})));
 
-// Photos of one patient share a list, yet any of them may arrive first.
-const keepsOrderWith = (later, earlier) =>
-  !earlier.photoUrl &&
-  (later.path === earlier.path ||
+function keepsOrderWith(later, earlier) {
+  const isWithin = earlier.path.startsWith(`${later.path}/`);
+  if (later.method === 'DELETE' && isWithin) return true;
+  // Photos of one patient share a list, yet any of them may arrive first.
+  if (earlier.photoUrl) return false;
+  return (
+    later.path === earlier.path ||
     later.shows.some((one) =>
       earlier.shows.some((other) => changeTheSame(one, other)),
-    ));
+    )
+  );
+}
 
 /** Whether `later` may go only after `earlier`. One that was refused holds back only what cannot do without it. */
 export const waitsFor = (later, earlier) =>

@@ -1,9 +1,13 @@
-// What can be done about a refused edit, besides discarding it.
+// What the therapist can do about an unsent edit.
 
 // States of a record or account that can pass, after which the same request is accepted.
 const PASSING =
   /^(unverified|discharged|not-linked|consultation-requested|too-many.*)$/;
 const FINAL = ['unreadable', 'entered-in-error'];
+
+/** Any other waiting edit may have reached the server already. */
+export const canDiscard = ({state, photoUrl, photoField = 'url', body}) =>
+  state === 'refused' || (Boolean(photoUrl) && !body?.[photoField]);
 
 /** Any other refusal would be given again. */
 export const canRetry = ({error}) =>

@@ -33,6 +33,8 @@ export function createSender({outbox, request}) {
     });
     const withAddress = {...body, [photoField]: url};
     await outbox.update(id, {body: withAddress});
+    const wasDiscarded = !outbox.all().some((edit) => edit.id === id);
+    if (wasDiscarded) throw failure('unreadable');
     return withAddress;
   }
 

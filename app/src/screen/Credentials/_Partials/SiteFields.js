@@ -1,14 +1,24 @@
 import times from 'lodash/times';
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {MOST_SITES} from '#domain/accounts/schemas.js';
 import {layout} from '../../../assets/styles';
 import {Button, TextField} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 
 /** A site is removed by clearing its field. */
-export default function SiteFields({control, savedCount}) {
+export default function SiteFields({control}) {
   const {t} = useTranslation('account');
-  const [count, setCount] = useState(Math.max(savedCount, 1));
+  const filled = useWatch({control, name: 'sites'}).findLastIndex(Boolean) + 1;
+  const [count, setCount] = useState(1);
+  const [added, setAdded] = useState(null);
+  if (filled > count) setCount(filled);
+
+  function add() {
+    setAdded(count);
+    setCount(count + 1);
+  }
+
   return (
     <>
       {times(count, (index) => (
@@ -19,7 +29,7 @@ export default function SiteFields({control, savedCount}) {
           label={t('credentials.site', {number: index + 1})}
           placeholder={t('credentials.siteExample')}
           autoCapitalize="words"
-          autoFocus={index > 0 && index >= savedCount}
+          autoFocus={index === added}
         />
       ))}
       {count < MOST_SITES && (
@@ -28,7 +38,7 @@ export default function SiteFields({control, savedCount}) {
           variant="outline"
           icon="plus"
           title={t('credentials.addSite')}
-          onPress={() => setCount(count + 1)}
+          onPress={add}
           style={layout.start}
         />
       )}

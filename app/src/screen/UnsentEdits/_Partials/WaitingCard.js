@@ -1,5 +1,8 @@
+import {layout} from '../../../assets/styles';
 import {Card, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
+import {canDiscard} from '../../../store/outbox/remedies';
+import DiscardButton from './DiscardButton';
 import EditContents from './EditContents';
 import EditHeading from './EditHeading';
 
@@ -14,6 +17,7 @@ export default function WaitingCard({edit, isHeld}) {
         </Text>
       )}
       <EditContents edit={edit} />
+      {canDiscard(edit) && <DiscardButton edit={edit} style={layout.start} />}
     </Card>
   );
 }
