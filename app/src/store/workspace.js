@@ -163,6 +163,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     refresh,
     download: synchroniser.download,
     stopWaiting: actions.stopWaiting,
+    tick,
     async passMinute() {
       tick();
       // Where a network lets no socket through, nothing else would bring an alert.
