@@ -152,5 +152,7 @@ test('a long reason for a rejection leaves the list in view', async (t) => {
   await phone.shot('rejected');
   await phone.tap('Edit and resubmit');
   await phone.see('About you');
-  await phone.shot('rejected-in-full');
+  await phone.shot('rejected-folded');
+  await phone.tap('Read it all');
+  await phone.seeNo('Read it all');
 });

@@ -2,7 +2,6 @@ import {View} from 'react-native';
 import {FIELDS_OF_PRACTICE} from '#domain/fields.js';
 import {layout} from '../../assets/styles';
 import {
-  Banner,
   ChipsField,
   Screen,
   Section,
@@ -15,6 +14,7 @@ import {
 import {useAccount} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import LicencePhotoField from './_Partials/LicencePhotoField';
+import RejectionNotice from './_Partials/RejectionNotice';
 import SiteFields from './_Partials/SiteFields';
 import useCredentialsForm from './_Partials/useCredentialsForm';
 
@@ -42,12 +42,7 @@ export default function Credentials({navigation}) {
       }
     >
       {account.status === 'rejected' && (
-        <Banner
-          flush
-          tone="danger"
-          title={t('review.rejected.title')}
-          message={account.rejectReason}
-        />
+        <RejectionNotice reason={account.rejectReason} />
       )}
       {!account.status && (
         <View style={layout.padded}>

@@ -18,8 +18,8 @@ export default function AccessSection({patient}) {
     <Section flush title={t('title')}>
       {linkedAccount ? (
         <Row
-          title={spaced || linkedAccount}
-          subtitle={t(linkedAppUserId ? 'linkedSince' : 'former', {
+          subtitle={spaced || linkedAccount}
+          title={t(linkedAppUserId ? 'linkedSince' : 'former', {
             date: formatDate(linkedAt),
           })}
           right={<WithdrawButton short patient={patient} what="link" />}
