@@ -22,6 +22,7 @@ export async function paramsFromTheSample(server) {
     patientId,
     sessionId,
     date,
+    step: 'stay',
     target: 'electrotherapy',
     holdId: 'electrotherapy',
     followUpId: (await therapist.post(`${path}/follow-ups`, note)).id,
