@@ -2,6 +2,8 @@
 import {doingNothing} from './nativeModules';
 
 const TEXT_FIBER = 6;
+// A view of the old architecture, which describes itself at run time.
+const LEGACY_VIEW = {NativeProps: {}, Commands: {}, Constants: {}};
 let anyFiber;
 let root;
 
@@ -37,13 +39,12 @@ export function installViews() {
       unstable_getCurrentEventPriority: () => 0,
     }),
     __nativeComponentRegistry__hasComponent: () => true,
-    RN$LegacyInterop_UIManager_getConstants: () => ({}),
-    RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
-    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({
-      NativeProps: {},
-      Commands: {},
-      Constants: {},
+    RN$LegacyInterop_UIManager_getConstants: () => ({
+      RCTVideo: LEGACY_VIEW,
+      RTCVideoView: LEGACY_VIEW,
     }),
+    RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => LEGACY_VIEW,
   });
 }
 
@@ -99,6 +100,7 @@ const namesIn = (table) =>
 export const ACTIONS = {
   tap: (words) =>
     handlerNear(words, 'onPress')({nativeEvent: {}, preventDefault() {}}),
+  focus: (words) => handlerNear(words, 'onFocus')({nativeEvent: {}}),
   fill: (words, text) => handlerNear(words, 'onChangeText')(text),
   open: (name, params) => navigation().navigate(name, params),
   goHome: () => navigation().reset({routes: [{name: 'Tabs'}]}),
