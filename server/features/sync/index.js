@@ -61,7 +61,7 @@ export default {
         cursor: z.string().max(500).optional(),
         kinds: z
           .string()
-          .regex(/^[a-zA-Z,]{1,200}$/, 'List kinds with commas.')
+          .regex(/^[a-zA-Z,]{1,2000}$/, 'List kinds with commas.')
           .optional(),
         id: z.uuid().optional(),
         differences: oneOf(['now', 'later']).optional(),
