@@ -64,7 +64,7 @@ function valueOf({range, isDecimal, choices}, isChecked) {
 }
 
 /** The fields of one type's dose, as publishing checks them or as a draft holds them. */
-export const doseFields = (type, {isChecked}) =>
+const doseFields = (type, {isChecked}) =>
   mapValues(DOSE[type], (field) =>
     isChecked && field.isRequired
       ? valueOf(field, isChecked)

@@ -4,7 +4,7 @@ import {TEMPLATE_SIDES} from './limits.js';
 const OPPOSITE = {left: 'right', right: 'left'};
 
 /** A template's electrodes are drawn for this treated side, and mirrored for the other. */
-export const DRAWN_SIDE = 'right';
+const DRAWN_SIDE = 'right';
 
 export const isOneSide = (side) => Object.keys(OPPOSITE).includes(side);
 

@@ -7,6 +7,7 @@ import {
   open,
   renderApp,
   see,
+  seeNo,
   tap,
   withServer,
 } from '../../../../testing';
@@ -107,4 +108,19 @@ test('a draft that was published elsewhere meanwhile says so', async () => {
   await control('Publish');
   await therapist.post(`/plans/${id}/publish`);
   await see('This plan has been published');
+});
+
+test('what a later plan drops can be stopped at once', async () => {
+  const {therapist, patient, patientId, publish, draft} = await caseloadOn(server);
+  await publish({items: [anExercise(), anElectro()]});
+  const {id} = await draft({startDate: addDays(today(), 5)});
+  await renderApp(therapist, 'PatientPlans', {patientId});
+  await open('PlanEditor', {patientId, planId: id});
+  await tap('Review');
+  await see('Bridge, Thigh stimulation');
+  await tap(/^Stop Thigh stimulation/);
+  await seeNo('Bridge, Thigh stimulation');
+  await tap('Publish');
+  await see('Plan published');
+  expect(await patient.companion.list('/companion/schedule')).toMatchObject([{name: 'Bridge'}]);
 });
