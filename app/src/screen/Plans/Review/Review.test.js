@@ -111,7 +111,8 @@ test('a draft that was published elsewhere meanwhile says so', async () => {
 });
 
 test('what a later plan drops can be stopped at once', async () => {
-  const {therapist, patient, patientId, publish, draft} = await caseloadOn(server);
+  const {therapist, patient, patientId, publish, draft} =
+    await caseloadOn(server);
   await publish({items: [anExercise(), anElectro()]});
   const {id} = await draft({startDate: addDays(today(), 5)});
   await renderApp(therapist, 'PatientPlans', {patientId});
@@ -122,5 +123,7 @@ test('what a later plan drops can be stopped at once', async () => {
   await seeNo('Bridge, Thigh stimulation');
   await tap('Publish');
   await see('Plan published');
-  expect(await patient.companion.list('/companion/schedule')).toMatchObject([{name: 'Bridge'}]);
+  expect(await patient.companion.list('/companion/schedule')).toMatchObject([
+    {name: 'Bridge'},
+  ]);
 });
