@@ -135,7 +135,7 @@ test('the history is searched, and printed in any script', async (t) => {
   await phone.seeNo(findings[0]);
   await phone.see(findings[1]);
 
-  await phone.tap('Summary for the doctor');
+  await phone.tap('Letter to the referrer');
   await phone.shot('history-summary');
   const [summary] = await Promise.all([
     phone.page.context().waitForEvent('page'),

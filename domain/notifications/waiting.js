@@ -9,7 +9,11 @@ const NEWS = {
   alerts: {
     topic: 'alerts',
     marksIn: ({alert}) =>
-      alert.map((each) => `${each.id}/${each.raisedAt}/${readingOf(each)}`),
+      alert.map((each) => `${each.id}/${each.raisedAt}/${readingOf(each)}/${each.occurrence}`),
+  },
+  comments: {
+    topic: 'alerts',
+    marksIn: ({comment}) => comment.map(({id, unreadAt}) => `${id}/${unreadAt}`),
   },
   requests: {
     topic: 'consultations',

@@ -7,7 +7,7 @@ const account = {
 };
 const NOTHING = {
   account,
-  alert: [],
+  alert: [], comment: [],
   conversation: [],
   activityNotice: [],
   newActivity: [],
@@ -35,6 +35,8 @@ test('what was told is news again only when there is more to it', () => {
     const alert = [{...pain, ...change}];
     assert.deepEqual(newsBetween(told, {alert}), ['alerts']);
   }
+  const comment = [{id: 's', unreadAt: '2027-01-05'}];
+  assert.deepEqual(newsBetween(told, {comment}), ['comments']);
   const conversation = [{...chat, lastMessage: {id: 'm2'}}];
   assert.deepEqual(newsBetween(told, {conversation}), ['messages']);
 });

@@ -51,7 +51,7 @@ function DayHeading({date, cells, ticks, onSet}) {
   const isFull = cells.every((cell) => countIn(cell, ticks) === cell.bouts);
   return (
     <Tappable
-      label={t(isFull ? 'clearDay' : 'tickDay', {day: formatLongDay(date)})}
+      accessibilityHint={t(isFull ? 'clearDay' : 'tickDay')}
       disabled={cells.length === 0}
       onPress={() => onSet(cells, ({bouts}) => (isFull ? 0 : bouts))}
       style={styles.column}

@@ -10,7 +10,7 @@ import {
   waitFor,
   withServer,
 } from '../../../testing';
-import {formatLongDay} from '../../utils/format';
+import {formatAs, formatLongDay} from '../../utils/format';
 
 const server = withServer();
 const day = (offset) => addDays(dateIn('UTC', Date.now()), offset);
@@ -39,7 +39,7 @@ test('a patient goes on paper, and their week is entered and corrected offline',
   await see('11 of 12');
 
   await tap('Enter the week');
-  await tap(`Nothing done on ${formatLongDay(day(-3))}`);
+  await tap(formatAs('ddd D', day(-3)));
   await tap('Save the week');
   await see('7 of 12');
 

@@ -17,6 +17,7 @@ import {holdClient} from '../sharedClient';
 const ACTIVITIES = {name: 'Academy', params: {segment: 'activities'}};
 const SCREEN_OF = {
   alerts: {name: 'Patients'},
+  comments: {name: 'Patients'},
   requests: {name: 'Consult'},
   messages: {name: 'Consult'},
   activities: ACTIVITIES,
