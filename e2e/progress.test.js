@@ -136,10 +136,12 @@ test('the history is searched, and printed in any script', async (t) => {
   await phone.see(findings[1]);
 
   await phone.tap('Letter to the referrer');
+  await phone.fill('Your opinion', 'Improving.');
+  await phone.tap(/^Add the chart/);
   await phone.shot('history-summary');
   const [summary] = await Promise.all([
     phone.page.context().waitForEvent('page'),
-    phone.tap('Open to print'),
+    phone.tap('Issue and print'),
   ]);
   await summary.getByRole('heading', {name}).waitFor();
   const printed = await summary.locator('main').innerText();

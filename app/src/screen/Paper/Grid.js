@@ -51,6 +51,7 @@ function DayHeading({date, cells, ticks, onSet}) {
   const isFull = cells.every((cell) => countIn(cell, ticks) === cell.bouts);
   return (
     <Tappable
+      label={formatAs('ddd D', date)}
       accessibilityHint={t(isFull ? 'clearDay' : 'tickDay')}
       disabled={cells.length === 0}
       onPress={() => onSet(cells, ({bouts}) => (isFull ? 0 : bouts))}

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {effectOf} from '#domain/care/effect.js';
 import {isItemHeld} from '#domain/care/index.js';
 import {itemsToStop} from '#domain/plans/changeover.js';
+import {layout} from '../../assets/styles';
 import {Checkbox} from '../../components';
 import {useCareFacts} from '../../hook/useCareChange';
 import {useTranslation} from '../../hook/useTranslation';
@@ -38,7 +39,7 @@ export default function PublishOptions({patient, draft, value, onChange}) {
     onChange: () => onChange({...value, [list]: xor(value[list], [id])}),
   });
   return (
-    <View>
+    <View style={layout.stack}>
       {stops.map(({item, kind}) => (
         <Checkbox
           key={item.id}

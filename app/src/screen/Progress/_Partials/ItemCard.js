@@ -4,6 +4,7 @@ import {hasOffPlanRun, isFlagged, wasStopped} from '#domain/sessions/alerts.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {Card, Icon, Tappable, Text} from '../../../components';
 import Figure from '../../../components/Figure';
+import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {doseOf, fieldText, joined} from '../../../utils/planWords';
 import {alertTitle, minutes, painChange} from '../../../utils/sessionWords';
@@ -86,6 +87,7 @@ function BoutMark({item, bout, onOpen}) {
 /** One item of a day's agenda. A bout's mark turns blue when done, and red when flagged. */
 export default function ItemCard({item, bouts, onOpen}) {
   const {t} = useTranslation('progress');
+  const isCramped = useIsCramped();
   const opened = bouts.filter(canOpen).map(({session}) => session);
   const commented = opened.findLast(({comment}) => comment);
   const foremost = opened.find(isFlagged) ?? commented ?? opened.at(-1);
@@ -100,7 +102,7 @@ export default function ItemCard({item, bouts, onOpen}) {
   return (
     <Card flush onPress={foremost && (() => onOpen(foremost))} footer={marks}>
       <View style={[layout.row, styles.body]}>
-        <Figure item={item} size={sizes.row} />
+        {!isCramped && <Figure item={item} size={sizes.row} />}
         <View style={layout.fill}>
           <Text variant="strong">{item.name}</Text>
           <Text variant="caption" tone="muted">
@@ -131,7 +133,8 @@ const styles = StyleSheet.create({
   marks: {flexDirection: 'row', flexWrap: 'wrap', gap: sizes.stroke},
   mark: {
     flexGrow: 1,
-    flexBasis: sizes.target,
+    minWidth: sizes.target,
+    paddingHorizontal: space.xs,
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
