@@ -9,11 +9,15 @@ const NEWS = {
   alerts: {
     topic: 'alerts',
     marksIn: ({alert}) =>
-      alert.map((each) => `${each.id}/${each.raisedAt}/${readingOf(each)}/${each.occurrence}`),
+      alert.map(
+        (each) =>
+          `${each.id}/${each.raisedAt}/${readingOf(each)}/${each.occurrence}`,
+      ),
   },
   comments: {
     topic: 'alerts',
-    marksIn: ({comment}) => comment.map(({id, unreadAt}) => `${id}/${unreadAt}`),
+    marksIn: ({comment}) =>
+      comment.map(({id, unreadAt}) => `${id}/${unreadAt}`),
   },
   requests: {
     topic: 'consultations',

@@ -7,7 +7,8 @@ const account = {
 };
 const NOTHING = {
   account,
-  alert: [], comment: [],
+  alert: [],
+  comment: [],
   conversation: [],
   activityNotice: [],
   newActivity: [],

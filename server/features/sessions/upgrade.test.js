@@ -16,7 +16,9 @@ test("on upgrade from 0.2.0, only the last week's comments are unread", async (t
     const sessions = await therapist.list(`/patients/${id}/sessions?limit=500`);
     commented.push(...sessions.filter(({comment}) => comment));
   }
-  const recent = commented.filter(({recordedAt}) => new Date(now) - new Date(recordedAt) <= WEEK_MS);
+  const recent = commented.filter(
+    ({recordedAt}) => new Date(now) - new Date(recordedAt) <= WEEK_MS,
+  );
   assert.ok(recent.length > 0 && recent.length < commented.length);
 
   const idsOf = (records) => records.map(({id}) => id).sort();
