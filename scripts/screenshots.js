@@ -27,7 +27,7 @@ const PICTURES = {
 async function walk({tap, fill, text}, keep) {
   await keep('patients', 'Needs attention');
   await tap(/Follow-ups.*overdue/);
-  await keep('due', 'Overdue');
+  await keep('due', 'Any time today');
   await tap('Back');
 
   await fill('Search name or diagnosis', 'ACL');

@@ -44,6 +44,12 @@ await write('post', `/follow-ups/${followUp.id}/amendments`, {
   findings: 'Private amendment',
 });
 await write('put', `${path}/next-follow-up`, {nextDate: '2027-01-18'});
+await write('post', `${path}/goals`, {text: 'Private goal'});
+await write('post', `${path}/letters`, {
+  from: '2027-01-01',
+  to: '2027-01-10',
+  opinion: 'Private opinion',
+});
 await write('post', `${path}/discharge`, {reason: 'Private reason'});
 const createOther = () =>
   therapist.post('/patients', {name: 'Bea'}, {'idempotency-key': 'other'});

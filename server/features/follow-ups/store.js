@@ -1,5 +1,4 @@
 import {followUpEntry, followUpTexts} from '#domain/follow-ups/history.js';
-import {fold} from '#domain/search.js';
 import {recordHistory} from '../history/record.js';
 import {setVersionAside} from './versions.js';
 
@@ -35,17 +34,18 @@ export async function nextSequence(ctx, patientId) {
   return (last?.sequence ?? 0) + 1;
 }
 
-/** Each word once, and those of `before` too, so that every version stays findable. */
+/** `before` is the entry's earlier search text. Each of its words is kept once, so that every version stays findable. */
 async function publish(ctx, followUp, before = '') {
   const {id: therapistId, timeZone} = ctx.account;
   const {patientId} = followUp;
-  const texts = followUpTexts(followUp).map(({text}) => text);
-  const words = new Set(fold([before, ...texts].join(' ')).split(' '));
+  const texts = followUpTexts(followUp)
+    .filter(({source}) => source !== 'earlier')
+    .map(({text}) => text);
   await recordHistory(ctx, {
     ...followUpEntry(followUp, timeZone),
     therapistId,
     patientId,
-    searchText: [...words].join(' '),
+    searchText: [...texts, ...new Set(before.split(' '))].join(' '),
   });
   ctx.changed(therapistId, 'patientFollowUps', patientId);
 }

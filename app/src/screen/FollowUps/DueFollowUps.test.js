@@ -26,6 +26,8 @@ test('a round goes on from the tapped patient, keeps the channel, and can skip',
   await patientDue(therapist, 'Ana Reyes', day(-2));
   await patientDue(therapist, 'Ben Okoro', day(0));
   await patientDue(therapist, 'Cy Moreau', day(0));
+  // So that the round's notes are later than these.
+  await server.clock(`${day(0)}T13:00:00Z`);
   await renderApp(therapist);
   await tap(/1 overdue · 2 today/);
   await see('2 days overdue');

@@ -5,6 +5,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {newestFirst, stands} from '#domain/follow-ups/order.js';
 import {layout, space} from '../../../assets/styles';
 import {Chip, Text, TextField} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useSettings} from '../_Partials/useSettings';
 import NoAnswerToggle from './NoAnswerToggle';
@@ -66,6 +67,7 @@ function Phrases({form, lastFindings}) {
 
 function Findings({form, patientId, followUps, today, isNew}) {
   const {t} = useTranslation('followUps');
+  const isCramped = useIsCramped();
   const [last] = followUps
     .filter(
       (each) => stands(each) && each.outcome === 'reached' && each.findings,
@@ -82,7 +84,8 @@ function Findings({form, patientId, followUps, today, isNew}) {
       <TextField
         multiline
         short
-        autoFocus={isNew}
+        // With large text, the keyboard would scroll the briefing away unread.
+        autoFocus={isNew && !isCramped}
         control={form.control}
         name="findings"
         aria-label={t('fields.findings')}
