@@ -21,7 +21,7 @@ test('an amount that cannot be paid is refused, not rounded', () => {
     typedMoney(currency).safeParse(typed).error.issues[0].message;
   assert.equal(problem('EUR', '0.999'), 'Use at most 2 decimals.');
   assert.equal(problem('JPY', '10.5'), 'Use a whole amount.');
-  assert.match(problem('EUR', '-1'), /from 0 to/);
+  assert.match(problem('EUR', '-1'), /from 0 up/);
   assert.match(problem('EUR', 'ten'), /Enter a number/);
 });
 
@@ -36,4 +36,19 @@ test('every amount survives a trip through its field', () => {
     ),
     {seed: 7},
   );
+});
+
+test('minor units are those of ISO 4217, whatever the runtime thinks', () => {
+  for (const currency of ['RSD', 'HUF', 'IDR', 'COP']) {
+    assert.equal(moneyText(300000, currency), '3000.00');
+    assert.match(formatMoney(300000, currency), /3,000\.00$/);
+  }
+  assert.equal(moneyText(3000, 'IQD'), '3.000');
+});
+
+test('a point before three digits is unclear, unless the currency has three decimals', () => {
+  for (const currency of ['CLP', 'EUR']) {
+    assert.match(typedMoney(currency).safeParse('25.000').error.issues[0].message, /Write 25000, or 25\.$/);
+  }
+  assert.equal(typedMoney('KWD').parse('25.000'), 25000);
 });

@@ -1,4 +1,5 @@
 // Dates as spreadsheets and people spell them.
+import {addDays} from '../calendar.js';
 import {withPlainDigits} from '../digits.js';
 
 export const DATE_ORDERS = ['day-first', 'month-first'];
@@ -39,7 +40,7 @@ function dateOf([year, month, day], latestYear) {
 }
 
 /** The date that `typed` is in each order, as `[dayFirst, monthFirst]`. Null where it is none. */
-export function readingsOf(typed, latestYear) {
+function readingsOf(typed, latestYear) {
   const parts = partsOf(typed);
   if (parts.length !== 3) return [null, null];
   const only = (...ordered) => Array(2).fill(dateOf(ordered, latestYear));
@@ -54,6 +55,19 @@ export function readingsOf(typed, latestYear) {
   return [dateOf([c, b, a], latestYear), dateOf([c, a, b], latestYear)];
 }
 
+// A date cell that has lost its format shows as days since then.
+const DAY_ZERO = '1899-12-30';
+const SERIAL = /^\d{5}(\.\d+)?$/;
+
+function readerFor(cells, latestYear) {
+  // Beside 140348, the five digits of 40348 are a day, a month and a year.
+  const hasSerials = !cells.some((cell) => /^\d{6}$/.test(cell));
+  return (cell) =>
+    hasSerials && SERIAL.test(cell)
+      ? Array(2).fill(addDays(DAY_ZERO, Math.floor(cell)))
+      : readingsOf(cell, latestYear);
+}
+
 const readsBothWays = ([dayFirst, monthFirst]) =>
   dayFirst && monthFirst && dayFirst !== monthFirst;
 
@@ -62,8 +76,9 @@ const readsBothWays = ([dayFirst, monthFirst]) =>
  * agree. Otherwise `order` does, and `doubt` is a cell that depends on it.
  */
 export function dateColumn(cells, latestYear, order) {
+  const readingsIn = readerFor(cells, latestYear);
   const readings = new Map(
-    cells.map((cell) => [cell, readingsOf(cell, latestYear)]),
+    cells.map((cell) => [cell, readingsIn(cell)]),
   );
   const proven = [0, 1].filter((way) =>
     [...readings.values()].some((both) => both[way] && !both[1 - way]),

@@ -6,7 +6,7 @@ import {
   profileDateErrors,
   profileSchema,
 } from '../patients/schemas.js';
-import {fold} from '../search.js';
+import {fold, plainWords} from '../search.js';
 
 export const DATE_FIELDS = ['birthDate', 'surgeryDate', 'dischargeDate'];
 const NAME_PARTS = ['firstName', 'middleName', 'lastName'];
@@ -58,12 +58,14 @@ export function isEmptyCell(text, field) {
 const oneLine = (text) => text.replace(/\s+/g, ' ');
 const labelled = ({heading, text}) => (heading ? `${heading}: ${text}` : text);
 
+const spaced = ({text}) => ` ${plainWords(text).join(' ')} `;
+
 function nameOf(byField) {
   const parts = NAME_PARTS.flatMap((field) => byField[field] ?? []);
   const [whole] = byField.name ?? [];
   // "Name" beside "Surname" is the first name, and beside "First name" the last.
   const missing = parts.filter(
-    ({text}) => !whole || !fold(whole.text).includes(fold(text)),
+    ({text}) => !whole || !spaced(whole).includes(spaced({text})),
   );
   const isComplete = byField.firstName && byField.lastName;
   const ordered = byField.lastName ? [whole, ...missing] : [...missing, whole];

@@ -66,3 +66,13 @@ test('a pick comes and goes without touching typed contraindications', () => {
   assert.equal(togglePick(picked, 'Epilepsy'), typed);
   assert.equal(togglePick('', 'Pregnancy'), 'Pregnancy');
 });
+
+test('an infant is days, then weeks, then months old', () => {
+  const ages = ['2027-01-12', '2027-01-15', '2027-03-31', '2027-04-02'].map((today) => ageOn('2027-01-01', today));
+  assert.deepEqual(ages, [
+    {unit: 'days', count: 11},
+    {unit: 'weeks', count: 2},
+    {unit: 'weeks', count: 12},
+    {unit: 'months', count: 3},
+  ]);
+});

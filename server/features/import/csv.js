@@ -12,8 +12,11 @@ const OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
+  skip_empty_lines: true,
   ltrim: true,
 };
+
+const rowAt = (place) => place.records + place.empty_lines;
 
 export function textOf(bytes) {
   try {
@@ -46,6 +49,18 @@ function separatorOf(text) {
   });
 }
 
+/** More cells than headings mean a separator that was not quoted, and so shifted cells. */
+function markOverlong(rows, widths) {
+  const headed = widths.get(rows[usualHeadingsIn(rows)?.at]);
+  // Some programs end every row but the headings with a separator.
+  const counts = countBy(rows, (row) => widths.get(row));
+  const usual = Number(maxBy(Object.keys(counts), (width) => counts[width]));
+  return rows.map((row) => ({
+    ...row,
+    isOverlong: row.cells.length > headed || widths.get(row) > Math.max(headed, usual),
+  }));
+}
+
 /** The rows of CSV or pasted text, numbered as a spreadsheet would show them. */
 export function csvRows(text) {
   if (text.includes('\0')) {
@@ -55,24 +70,18 @@ export function csvRows(text) {
   }
   const rows = new Rows();
   const widths = new Map();
-  let row = 0;
   try {
     parse(text, {
       ...OPTIONS,
       delimiter: separatorOf(text),
-      on_record(cells) {
-        widths.set(rows.add((row += 1), cells), cells.length);
+      on_record(cells, place) {
+        widths.set(rows.add(rowAt(place), cells), cells.length);
         return null;
       },
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw unreadable(`Row ${row + 1} has a quotation mark that is not closed.`);
+    throw unreadable(`Row ${rowAt(error) + 1} has a quotation mark that is not closed.`);
   }
-  // More cells than headings mean a separator that was not quoted, and so shifted cells.
-  const width = widths.get(rows.all[usualHeadingsIn(rows.all)?.at]);
-  return rows.all.map((each) => ({
-    ...each,
-    isOverlong: each.cells.length > width,
-  }));
+  return markOverlong(rows.all, widths);
 }
