@@ -48,7 +48,10 @@ test('minor units are those of ISO 4217, whatever the runtime thinks', () => {
 
 test('a point before three digits is unclear, unless the currency has three decimals', () => {
   for (const currency of ['CLP', 'EUR']) {
-    assert.match(typedMoney(currency).safeParse('25.000').error.issues[0].message, /Write 25000, or 25\.$/);
+    assert.match(
+      typedMoney(currency).safeParse('25.000').error.issues[0].message,
+      /Write 25000, or 25\.$/,
+    );
   }
   assert.equal(typedMoney('KWD').parse('25.000'), 25000);
 });

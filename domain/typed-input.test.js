@@ -32,7 +32,8 @@ test('search ignores vowel points and what a paste carries along', () => {
     assert.equal(fold(written), fold(typed));
 });
 
-const problemWith = (schema, typed) => schema.safeParse(typed).error?.issues[0].message;
+const problemWith = (schema, typed) =>
+  schema.safeParse(typed).error?.issues[0].message;
 
 test('a number is read in the digits of any script', () => {
   for (const typed of ['٩٥', '۹۵', '९५', '๙๕', '９５', '𝟡𝟝', '\u200f٩٥٫٠']) {
@@ -43,15 +44,25 @@ test('a number is read in the digits of any script', () => {
 
 test('a mark that could part thousands is refused as unclear', () => {
   const metres = decimal(0, 5000);
-  assert.equal(problemWith(metres, '1.250'), '1.250 could be thousands or a decimal. Write 1250, or 1.25.');
+  assert.equal(
+    problemWith(metres, '1.250'),
+    '1.250 could be thousands or a decimal. Write 1250, or 1.25.',
+  );
   assert.match(problemWith(metres, '1,250'), /could be thousands/);
-  for (const typed of ['1 250', '1’250', '1,250.5', '١٬٢٥٠']) assert.match(problemWith(metres, typed), /between thousands/, typed);
+  for (const typed of ['1 250', '1’250', '1,250.5', '١٬٢٥٠'])
+    assert.match(problemWith(metres, typed), /between thousands/, typed);
   assert.equal(decimal(0, 3).parse('1.250'), 1.25);
 });
 
 test('an error names no bound that only guards the storage', () => {
   const draftNumber = decimal(-1_000_000_000, 1_000_000_000);
-  for (const schema of [draftNumber, money, typedMoney('EUR'), typedMoney('KWD')]) {
-    for (const typed of ['ten', '99999999999']) assert.doesNotMatch(problemWith(schema, typed), /\d{4}/);
+  for (const schema of [
+    draftNumber,
+    money,
+    typedMoney('EUR'),
+    typedMoney('KWD'),
+  ]) {
+    for (const typed of ['ten', '99999999999'])
+      assert.doesNotMatch(problemWith(schema, typed), /\d{4}/);
   }
 });

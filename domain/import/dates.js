@@ -77,9 +77,7 @@ const readsBothWays = ([dayFirst, monthFirst]) =>
  */
 export function dateColumn(cells, latestYear, order) {
   const readingsIn = readerFor(cells, latestYear);
-  const readings = new Map(
-    cells.map((cell) => [cell, readingsIn(cell)]),
-  );
+  const readings = new Map(cells.map((cell) => [cell, readingsIn(cell)]));
   const proven = [0, 1].filter((way) =>
     [...readings.values()].some((both) => both[way] && !both[1 - way]),
   );

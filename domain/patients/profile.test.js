@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {hasPick, togglePick} from './contraindications.js';
 import {mergeEdit} from './edits.js';
+import {ageOn} from './elapsed.js';
 import {plainCode} from './invites.js';
 import {patientEditSchema, profileSchema} from './schemas.js';
 
@@ -68,7 +69,9 @@ test('a pick comes and goes without touching typed contraindications', () => {
 });
 
 test('an infant is days, then weeks, then months old', () => {
-  const ages = ['2027-01-12', '2027-01-15', '2027-03-31', '2027-04-02'].map((today) => ageOn('2027-01-01', today));
+  const ages = ['2027-01-12', '2027-01-15', '2027-03-31', '2027-04-02'].map(
+    (today) => ageOn('2027-01-01', today),
+  );
   assert.deepEqual(ages, [
     {unit: 'days', count: 11},
     {unit: 'weeks', count: 2},

@@ -98,13 +98,17 @@ async function profile(walk) {
   await stop('Pause therapy', 'PausePatient');
   await phone.tap('Actions');
   await stop('Discharge', 'DischargePatient');
+  await phone.tap('Actions');
+  await stop('New invite for a lost account', 'InvitePatient');
 }
 
 async function patients(walk) {
   const {phone, stop, look} = walk;
   await phone.see('Needs attention');
   await look('Patients');
-  await stop('Invite', 'InvitePatient');
+  await stop('Add patient', 'PatientEdit', () =>
+    stop(/^Import a list/, 'ImportPatients'),
+  );
   await stop(/^Show all/, 'NeedsAttention', () =>
     stop(`Review: ${OVER_CURRENT}`, 'SessionDetail'),
   );

@@ -3,7 +3,12 @@ import {api} from './api';
 const READING_MS = 60_000;
 
 function importRequest({source: {file, rows, name, size}, choices}, preview) {
-  const params = {...choices, preview};
+  // With the last comma, a list that matches nothing is still sent.
+  const params = {
+    ...choices,
+    preview,
+    columns: choices.columns && `${choices.columns.join(',')},`,
+  };
   // Beside a file the body is not sent, but it tells a repeated import from another one.
   const body = file ? {name, size, params} : {rows, params};
   const timeout = file ? undefined : READING_MS;

@@ -53,6 +53,10 @@ svg {
   unicode-bidi: plaintext;
   overflow-wrap: anywhere;
 }
+/* One long name would otherwise widen its table, and the printer shrink the page. */
+bdi {
+  overflow-wrap: anywhere;
+}
 .muted {
   color: #575757;
 }

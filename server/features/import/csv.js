@@ -57,7 +57,8 @@ function markOverlong(rows, widths) {
   const usual = Number(maxBy(Object.keys(counts), (width) => counts[width]));
   return rows.map((row) => ({
     ...row,
-    isOverlong: row.cells.length > headed || widths.get(row) > Math.max(headed, usual),
+    isOverlong:
+      row.cells.length > headed || widths.get(row) > Math.max(headed, usual),
   }));
 }
 
@@ -81,7 +82,9 @@ export function csvRows(text) {
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw unreadable(`Row ${rowAt(error) + 1} has a quotation mark that is not closed.`);
+    throw unreadable(
+      `Row ${rowAt(error) + 1} has a quotation mark that is not closed.`,
+    );
   }
   return markOverlong(rows.all, widths);
 }

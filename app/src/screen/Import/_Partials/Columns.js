@@ -6,13 +6,19 @@ import {Icon, Row, SelectBox, Switch} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 
 /** What each column is read as. Closed, it names the columns that are left out. */
-export default function Columns({list: {columns, hasHeadings, code}, choose}) {
+export default function Columns({
+  list: {columns, hasHeadings, code},
+  choices,
+  choose,
+}) {
   const {t} = useTranslation('patients');
   const [isOpen, setIsOpen] = useState(code === 'no-name-column');
+  const fields = choices.columns ?? columns.map(({field}) => field);
   const shown = columns
     .map((column, index) => ({
       ...column,
       index,
+      field: fields[index] ?? null,
       title: column.heading || t('import.column', {number: index + 1}),
     }))
     .filter(({heading, example}) => heading || example);
@@ -25,12 +31,7 @@ export default function Columns({list: {columns, hasHeadings, code}, choose}) {
   }));
 
   const match = (index) => (chosen) =>
-    choose({
-      columns:
-        columns
-          .map(({field}, at) => (at === index ? chosen : field))
-          .join(',') + ',',
-    });
+    choose({columns: Object.assign([...fields], {[index]: chosen})});
 
   return (
     <>
@@ -56,7 +57,7 @@ export default function Columns({list: {columns, hasHeadings, code}, choose}) {
         <View style={[layout.padded, layout.stack]}>
           <Switch
             label={t('import.hasHeadings')}
-            value={hasHeadings}
+            value={choices.headings ?? hasHeadings}
             onChange={(headings) => choose({headings})}
           />
           {shown.map(({index, title, example, field}) => (

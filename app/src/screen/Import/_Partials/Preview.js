@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   Chips,
+  IconButton,
   List,
   Row,
   Screen,
@@ -81,22 +82,16 @@ function Questions({source, choices, list, choose, startAgain}) {
   return (
     <View style={[layout.padded, layout.stack]}>
       <View style={layout.row}>
-        <Text variant="subheading" numberOfLines={2} style={layout.fill}>
+        <Text variant="strong" numberOfLines={1} style={layout.fill}>
           {source.name ?? t('pasted')}
         </Text>
-        <Button
-          compact
-          variant="text"
-          title={t('change')}
-          label={t('changeList')}
-          onPress={startAgain}
-        />
+        <IconButton icon="close" label={t('changeList')} onPress={startAgain} />
       </View>
       {sheets.length > 1 && (
         <Chips
           label={t('sheet')}
           options={sheets.map((value) => ({value, label: value}))}
-          value={sheet}
+          value={choices.sheet ?? sheet}
           onChange={(name) =>
             choose({sheet: name, columns: null, headings: null, dates: null})
           }
@@ -126,7 +121,7 @@ function Questions({source, choices, list, choose, startAgain}) {
 export default function Preview(job) {
   const {t} = useTranslation('patients', {keyPrefix: 'import'});
   const {whyNotOnline} = useServerAccess();
-  const {list, error, isReading, isStoring, choose, store} = job;
+  const {list, error, isReading, isStoring, store} = job;
   const {items = [], skipped = [], code} = list;
   const whyNot = code
     ? t(`waits.${code}`)
@@ -151,7 +146,7 @@ export default function Preview(job) {
         header={
           <>
             <Questions {...job} />
-            <Columns list={list} choose={choose} />
+            <Columns {...job} />
           </>
         }
         sections={[

@@ -18,7 +18,7 @@ export default function useImport() {
   const toast = useToast();
   const [preview, {isLoading: isReading}] = usePreviewImportMutation();
   const [importPatients, {isLoading: isStoring}] = useImportPatientsMutation();
-  const [{source, choices, list, error}, setJob] = useState({});
+  const [{source, choices, asking, list, error}, setJob] = useState({});
   const [pasted, setPasted] = useState('');
   const latest = useRef(null);
   useEffect(
@@ -33,13 +33,21 @@ export default function useImport() {
     const {data, error: refusal} = await preview(asked);
     if (latest.current !== asked) return;
     if (data || refusal.columns) setJob({...asked, list: data ?? refusal});
-    else if (list) setJob((job) => ({...job, error: refusal.message}));
+    else if (list)
+      setJob((job) => ({...job, asking: null, error: refusal.message}));
     else setJob({source: asked.source, error: refusal.message});
   }
 
   function start(chosen) {
     if (chosen.size > MOST_BYTES) setJob({source: chosen, error: TOO_LARGE});
     else read({source: chosen, choices: {}});
+  }
+
+  // A choice shows at once, and is kept when its preview has come.
+  function choose(changes) {
+    const wanted = {...(asking ?? choices), ...changes};
+    setJob((job) => ({...job, asking: wanted}));
+    read({source, choices: wanted});
   }
 
   async function store() {
@@ -53,9 +61,9 @@ export default function useImport() {
   }
 
   return {
-    ...{source, choices, list, error, isReading, isStoring},
-    ...{pasted, setPasted, start, store},
-    choose: (changes) => read({source, choices: {...choices, ...changes}}),
+    ...{source, list, error, isReading, isStoring},
+    ...{pasted, setPasted, start, choose, store},
+    choices: asking ?? choices,
     fail: (message) => setJob({error: message}),
     startAgain() {
       latest.current = null;

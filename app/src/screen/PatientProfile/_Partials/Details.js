@@ -8,11 +8,13 @@ import {formatDate} from '../../../utils/format';
 import AccessSection from '../../Invite/AccessSection';
 
 const DATES = ['birthDate', 'surgeryDate', 'dischargeDate'];
+const TEXTS = ['hospitalNumber', 'referrer', 'site'];
 
 export default function Details({patient}) {
   const navigation = useNavigation();
   const {t} = useTranslation('patients');
   const phone = useSpacedPhone(patient.phone);
+  const contactPhone = useSpacedPhone(patient.contactPhone);
   const label = (field) => t(`fields.${field}`);
   const edit = (what, focus) => ({
     title: t('edit'),
@@ -46,10 +48,20 @@ export default function Details({patient}) {
           ))}
           <Fact label={label('phone')} value={phone} style={styles.half} />
           <Fact
-            label={label('site')}
-            value={patient.site}
+            label={label('contactName')}
+            value={[patient.contactName, contactPhone]
+              .filter(Boolean)
+              .join('\n')}
             style={styles.half}
           />
+          {TEXTS.map((field) => (
+            <Fact
+              key={field}
+              label={label(field)}
+              value={patient[field]}
+              style={styles.half}
+            />
+          ))}
           {patient.contraindications ? null : (
             <Fact
               label={label('contraindications')}
