@@ -61,7 +61,8 @@ test('an error below the fold is scrolled into view', async (t) => {
 test('a wrong current password is said under its field, with no code name', async (t) => {
   const phone = await openPhone(t, await server.therapist());
   await phone.tap(/^Me/);
-  await phone.tap(/^Change password/);
+  await phone.tap(/^Sign-in and security/);
+  await phone.tap('Change password');
   await phone.fill('Current password', 'not the right one');
   await phone.fill('New password', 'a long new password');
   await phone.tap('Save');

@@ -33,6 +33,7 @@ const WORDINGS = {
   sex: choiceIn('patients:sexes'),
   channel: choiceIn('followUps:channels'),
   outcome: choiceIn('offline:outcomes'),
+  type: (type) => i18next.t(`learning:types.${type}`, {defaultValue: type}),
   ...FOLLOW_UP_FIELD_WORDS,
   paperDays: (days) => days.map(paperDayWords).join('\n'),
   items: (items) => items.map(itemWords).join('\n\n'),
