@@ -41,7 +41,7 @@ export async function startApp({
   async function openPhone(t, account, options = {}) {
     const {
       timeZone = 'UTC',
-      now,
+      now = settings.now,
       width = 390,
       height = 844,
       textSize,

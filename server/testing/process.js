@@ -44,11 +44,12 @@ const originOf = (child, readLog) =>
     );
   });
 
-/** A real server process. Pass another's `database` to run two on PostgreSQL. */
+/** A real server process. Pass another's `database` to run two on PostgreSQL, and `now` to hold its clock. */
 export async function startServerProcess({
   command = ['stand-in', '--empty'],
   database: shared,
   env,
+  now,
 } = {}) {
   const database = shared ?? (await createTestDatabase());
   let child;
@@ -74,6 +75,7 @@ export async function startServerProcess({
 
   const origin = await launch('0');
   process.once('exit', killNow);
+  if (now) await peopleOn(origin).clock(now);
   return {
     ...peopleOn(origin),
     database,

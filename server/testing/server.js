@@ -5,7 +5,7 @@ import {peopleOn} from './people.js';
 import {openSocket} from './socket.js';
 
 /** The stand-in in this process, on a database of its own. Call `stop` after. */
-export async function startTestServer({sample, env, browserAppDir} = {}) {
+export async function startTestServer({sample, env, browserAppDir, now} = {}) {
   const database = await createTestDatabase();
   const settings = readSettings(
     {DATABASE_URL: database.databaseUrl, ...env},
@@ -17,6 +17,7 @@ export async function startTestServer({sample, env, browserAppDir} = {}) {
     {...settings, browserAppDir, onQuery},
     {empty: !sample},
   );
+  if (now) await peopleOn(server.origin).clock(now);
   return {
     ...peopleOn(server.origin),
     database,

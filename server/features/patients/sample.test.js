@@ -15,7 +15,7 @@ test('the sample caseload has rows for the usual reasons for attention', async (
   const patients = await server.db.selectFrom('patients').selectAll().execute();
 
   const firstReasons = patients.map((patient) => {
-    const today = dateIn(patient.timeZone, Date.now());
+    const today = dateIn(patient.timeZone, server.services.clock.now());
     const [first] = attentionReasons({
       ...caseOf(patient, today),
       therapistToday: today,

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../../testing/time.js';
 import {anElectro, anExercise, aPlan} from '#domain/plans/testing/items.js';
 import {runCommand} from '../../testing/process.js';
 import {startTestServer} from '../../testing/server.js';
 
-const server = await startTestServer();
+const server = await startTestServer({now: NOON});
 after(() => server.stop());
 
 const state = join(server.database.dataDir, 'patient.json');
@@ -41,7 +41,7 @@ test('a patient links, exercises, reports a run and reads a reminder', async () 
     /Linked to Test Therapist/,
   );
 
-  const startDate = dateIn('UTC', new Date());
+  const startDate = TODAY;
   const plan = aPlan({
     startDate,
     items: [anExercise({timesPerDay: 3}), anElectro()],

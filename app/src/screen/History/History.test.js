@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {Linking, SectionList} from 'react-native';
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../../../../server/testing/time';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {PHOTO} from '../../../../server/testing/people';
 import {
@@ -19,9 +19,8 @@ import {
   withServer,
 } from '../../../testing';
 
-const server = withServer();
-const start = (options) =>
-  patientOnPlan(server, dateIn('UTC', new Date()), options);
+const server = withServer({now: NOON});
+const start = (options) => patientOnPlan(server, TODAY, options);
 const openHistory = ({therapist, id}, params) =>
   renderApp(therapist, 'History', {patientId: id, ...params});
 const followUp = ({therapist, path, day}, offset, findings) =>

@@ -1,4 +1,4 @@
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../../../../server/testing/time';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
   fill,
@@ -11,10 +11,10 @@ import {
   withServer,
 } from '../../../testing';
 
-const server = withServer();
+const server = withServer({now: NOON});
 
 async function openProfile(prepare) {
-  const story = await patientOnPlan(server, dateIn('UTC', Date.now()));
+  const story = await patientOnPlan(server, TODAY);
   await prepare?.(story);
   await renderApp(story.therapist, 'PatientProfile', {patientId: story.id});
   const scheduled = async () =>

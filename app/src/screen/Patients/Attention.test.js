@@ -1,4 +1,4 @@
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../../../../server/testing/time';
 import {anExercise} from '#domain/plans/testing/items.js';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
@@ -12,9 +12,8 @@ import {
   withServer,
 } from '../../../testing';
 
-const server = withServer();
-const start = (options) =>
-  patientOnPlan(server, dateIn('UTC', Date.now()), options);
+const server = withServer({now: NOON});
+const start = (options) => patientOnPlan(server, TODAY, options);
 const CALF = 'My calf is hot and swollen';
 
 test('a comment is quoted until its session is opened', async () => {

@@ -1,5 +1,5 @@
 import {act, fireEvent} from '@testing-library/react-native';
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../../../../server/testing/time';
 import {anExercise} from '#domain/plans/testing/items.js';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
@@ -19,9 +19,8 @@ import {
 } from '../../../testing';
 import {formatDay, formatLongDay} from '../../utils/format';
 
-const server = withServer();
-const start = (options) =>
-  patientOnPlan(server, dateIn('UTC', new Date()), options);
+const server = withServer({now: NOON});
+const start = (options) => patientOnPlan(server, TODAY, options);
 const openOn = (route, {therapist, id}, params) =>
   renderApp(therapist, route, {patientId: id, ...params});
 

@@ -1,4 +1,4 @@
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../../../../server/testing/time';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
   field,
@@ -14,9 +14,8 @@ import {
   withServer,
 } from '../../../testing';
 
-const server = withServer();
-const start = () =>
-  patientOnPlan(server, dateIn('UTC', new Date()), {began: -30});
+const server = withServer({now: NOON});
+const start = () => patientOnPlan(server, TODAY, {began: -30});
 const paramsOf = ({patientId, id}) => ({patientId, sessionId: id});
 const feedbackOn = async ({therapist}, {id}) =>
   (await therapist.get(`/sessions/${id}`)).feedback;
