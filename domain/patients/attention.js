@@ -4,6 +4,7 @@ import {
   adherenceOnEndedDays,
   isReporting,
   missedDays,
+  openHolds,
   phaseOn,
 } from '../care/index.js';
 import {overdueGoal, worseningMeasure} from '../follow-ups/attention.js';
@@ -131,6 +132,15 @@ export function attentionReasons(facts) {
   });
   return reasons.sort((a, b) => hasSteppedBack(a) - hasSteppedBack(b));
 }
+
+// These say what comes next, not what is wrong.
+const PLANNING = ['follow-up', 'phase', 'plan-ending'];
+
+/** Whether a patient in therapy has nothing wrong: no such reason, and no hold. */
+export const isOnCourse = (facts, reasons) =>
+  isInTherapy(facts) &&
+  openHolds(facts.patient.care).length === 0 &&
+  reasons.every(({kind}) => PLANNING.includes(kind));
 
 /** Orders two patients by their reasons. */
 export const byAttention = (a, b) =>

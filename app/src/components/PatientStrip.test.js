@@ -18,7 +18,8 @@ test('a form leads to the profile, whose Add follow-up returns to that same form
   await renderApp(therapist, 'FollowUpForm', {patientId: id});
   await fill('Findings', 'Walks unaided');
   await tap(/^Test Patient/);
-  await tap('Add a follow-up');
+  await tap('Actions');
+  await tap('Add follow-up');
   expect(await field('Findings')).toHaveDisplayValue('Walks unaided');
   expect(screen.queryByHintText('Opens the profile')).toBeNull();
 

@@ -3,11 +3,13 @@ import {useEffect} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, layout, radius, space} from '../../assets/styles';
+import {colors, layout, radius, sizes, space, tints} from '../../assets/styles';
 import {onBackButton} from '../../device/backButton';
 import {useTranslation} from '../../hook/useTranslation';
+import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Row from '../Row';
+import Tappable from '../Tappable';
 import Text from '../Text';
 import {useShieldAroundLayer} from './layerChanges';
 
@@ -16,17 +18,17 @@ const QUICKLY = {duration: 180};
 const Background = ({style}) => <View style={[style, styles.sheet]} />;
 
 function ActionRow({action, onClose}) {
-  const {title, icon, destructive, disabledReason, onPress} = action;
+  const {title, subtitle, icon, destructive, disabledReason, onPress} = action;
   const enabledTone = destructive ? 'danger' : undefined;
   return (
     <Row
       title={title}
       label={[title, disabledReason].filter(Boolean).join(' ')}
-      subtitle={disabledReason}
+      subtitle={disabledReason ?? subtitle}
       icon={icon}
       tone={disabledReason ? 'muted' : enabledTone}
       disabled={Boolean(disabledReason)}
-      chevron={false}
+      chevron={Boolean(subtitle)}
       ruled={false}
       onPress={() => {
         onClose();
@@ -36,7 +38,70 @@ function ActionRow({action, onClose}) {
   );
 }
 
-export default function ActionSheet({title, actions, onClose}) {
+const rowsOf = (actions, onClose) =>
+  actions
+    .filter(Boolean)
+    .map((action) => (
+      <ActionRow key={action.title} action={action} onClose={onClose} />
+    ));
+
+function Tiles({actions, onClose}) {
+  if (actions.length === 0) return null;
+  const reason = actions.find((each) => each.disabledReason)?.disabledReason;
+  return (
+    <View style={[layout.gutters, layout.tight, styles.tiles]}>
+      <View style={styles.tileRow}>
+        {actions.map(({title, icon, disabledReason, onPress}) => {
+          const tone = disabledReason ? 'muted' : 'info';
+          return (
+            <Tappable
+              key={title}
+              label={title}
+              accessibilityHint={disabledReason}
+              disabled={Boolean(disabledReason)}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+              style={[styles.tile, tints[tone]]}
+            >
+              <Icon name={icon} tone={tone} />
+              <Text center variant="tiny" tone={tone}>
+                {title}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+      {reason && (
+        <Text variant="caption" tone="muted">
+          {reason}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Group({title, actions, onClose}) {
+  if (!actions.some(Boolean)) return null;
+  return (
+    <View style={styles.group}>
+      <Text heading={3} variant="label" tone="muted" style={styles.groupTitle}>
+        {title}
+      </Text>
+      {rowsOf(actions, onClose)}
+    </View>
+  );
+}
+
+/** From the top: `tiles` side by side, `groups` as [{title, actions}], then `actions`. */
+export default function ActionSheet({
+  title,
+  tiles = [],
+  groups = [],
+  actions,
+  onClose,
+}) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
 
@@ -86,9 +151,11 @@ export default function ActionSheet({title, actions, onClose}) {
               onPress={onClose}
             />
           </View>
-          {actions.filter(Boolean).map((action) => (
-            <ActionRow key={action.title} action={action} onClose={onClose} />
+          <Tiles actions={tiles.filter(Boolean)} onClose={onClose} />
+          {groups.map((group) => (
+            <Group key={group.title} {...group} onClose={onClose} />
           ))}
+          {rowsOf(actions, onClose)}
         </BottomSheetScrollView>
       </BottomSheet>
     </GestureHandlerRootView>
@@ -102,5 +169,18 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.bubble,
     backgroundColor: colors.white,
   },
+  tiles: {paddingBottom: space.xs},
+  tileRow: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + space.hair},
+  tile: {
+    flexGrow: 1,
+    minWidth: sizes.dateBlock + space.sm,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm + space.hair,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+  },
+  group: {borderBottomWidth: sizes.rule, borderBottomColor: colors.band},
+  groupTitle: {paddingTop: space.sm, paddingHorizontal: space.md},
   head: {padding: space.sm, paddingLeft: space.md},
 });

@@ -156,7 +156,8 @@ test('a round survives a visit to the profile, and patients who are deleted else
   await see('Phone · Today');
   await fill('Findings', 'Fine');
   await tap(/^Ana/);
-  await tap('Add a follow-up');
+  await tap('Actions');
+  await tap('Add follow-up');
   await see('Follow-up 1 of 4');
   await see('Phone · Today');
 

@@ -1,13 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import min from 'lodash/min';
-import {StyleSheet, View} from 'react-native';
-import {colors, layout, sizes, space} from '../../assets/styles';
-import {Badge, Dot, Icon, Row, Tappable} from '../../components/basics';
+import {useMemo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {earliestFirst} from '#domain/follow-ups/due.js';
+import {colors, layout, space} from '../../assets/styles';
+import {Button, Dot, Icon, Tappable, Text} from '../../components/basics';
 import useDueList from '../../hook/useDueList';
-import useIsCramped from '../../hook/useIsCramped';
 import useRingingCount from '../../hook/useRingingCount';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatDay} from '../../utils/format';
+import TodayCard from './_Partials/TodayCard';
+
+const CARDS_SHOWN = 4;
 
 function summaryOf({overdue, today, upcoming, none}, t) {
   const counted = (key, rows) =>
@@ -30,7 +34,7 @@ function Bell() {
     <Tappable
       label={t('summary.reminders', {count})}
       onPress={() => navigation.navigate('Reminders')}
-      style={[layout.centered, styles.bell]}
+      style={layout.centered}
     >
       <View>
         <Icon
@@ -43,56 +47,77 @@ function Bell() {
   );
 }
 
-/** The way into the due list and the reminders, on the Patients tab. */
+/** Today's follow-ups, under the way into the due list and the reminders. */
 export default function DueSummary() {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
-  const isCramped = useIsCramped();
   const list = useDueList();
   const count = list.overdue.length + list.today.length;
   const summary = summaryOf(list, t);
   const quietView = list.upcoming.length > 0 ? 'upcoming' : 'none';
+  const cards = useMemo(
+    () => earliestFirst(list.today).slice(0, CARDS_SHOWN),
+    [list],
+  );
+  const openList = () =>
+    navigation.navigate('DueFollowUps', {view: count > 0 ? 'due' : quietView});
   return (
-    <View style={styles.line}>
-      <View style={layout.fill}>
-        <Row
-          ruled={false}
-          chevron={count === 0}
-          icon="calendar-clock-outline"
-          title={t('list.title')}
-          subtitle={summary}
-          right={
-            count > 0 &&
-            !isCramped && (
-              <Badge
-                solid
-                tone={list.overdue.length > 0 ? 'warning' : 'info'}
-                label={String(count)}
-              />
-            )
-          }
-          onPress={() =>
-            navigation.navigate('DueFollowUps', {
-              view: count > 0 ? 'due' : quietView,
-            })
-          }
-        />
+    <>
+      <View style={styles.band}>
+        <Tappable onPress={openList} style={styles.heading}>
+          <Text variant="strong">{t('list.title')}</Text>
+          <Text variant="label" tone="info" style={layout.shrink}>
+            {summary}
+          </Text>
+        </Tappable>
+        <Bell />
       </View>
-      <Bell />
-    </View>
+      {cards.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.cards}
+        >
+          {cards.map((row) => (
+            <TodayCard key={row.id} {...row} />
+          ))}
+          {list.today.length > cards.length && (
+            <Button
+              compact
+              variant="text"
+              title={t('summary.more', {
+                count: list.today.length - cards.length,
+              })}
+              onPress={openList}
+            />
+          )}
+        </ScrollView>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {
+  band: {
     flexDirection: 'row',
-    borderBottomWidth: sizes.rule,
-    borderBottomColor: colors.band,
+    paddingRight: space.sm,
+    backgroundColor: colors.surface,
   },
-  bell: {
-    width: sizes.row,
-    borderLeftWidth: sizes.rule,
-    borderLeftColor: colors.band,
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
+  cards: {
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
   },
   dot: {position: 'absolute', top: -space.xs, right: -space.xs},
 });

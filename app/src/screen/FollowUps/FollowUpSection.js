@@ -1,19 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
-import {NO_FOLLOW_UPS} from '#domain/follow-ups/blank-state.js';
 import {newestFirst, stands} from '#domain/follow-ups/order.js';
-import {layout} from '../../assets/styles';
 import {Row, Section, Text} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {dotted, readingWords} from '../../utils/followUpWords';
-import BookingCard from './_Partials/BookingCard';
 import UnsentMark from './_Partials/UnsentMark';
-import useDueActions from './useDueActions';
 import {useFollowUpRecord} from './useFollowUps';
 import {CHANNEL_ICONS, nearDate} from './_Partials/words';
-
-const NOTES_SHOWN = 2;
 
 function NoteRow({
   followUp: {
@@ -73,51 +66,24 @@ function RemindersRow({patientId}) {
   );
 }
 
-export default function FollowUpSection({patientId}) {
+/** The latest note, and what is sent to the patient between follow-ups. */
+export default function FollowUpSection({patient}) {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
-  const patient = useRecord('patient', patientId);
-  const state = useRecord('followUpState', patientId) ?? NO_FOLLOW_UPS;
+  const patientId = patient.id;
   const {followUps} = useFollowUpRecord(patientId);
-  const {onAction, dialog} = useDueActions();
-  if (!patient) return null;
-  const latest = followUps
-    .filter(stands)
-    .sort(newestFirst)
-    .slice(0, NOTES_SHOWN);
+  const [latest] = followUps.filter(stands).sort(newestFirst);
+  const isReminded = patient.linkedAt && !patient.deceased;
+  if (followUps.length === 0 && !isReminded) return null;
+  const all = followUps.length > 0 && {
+    title: t('section.all'),
+    onPress: () =>
+      navigation.navigate('History', {patientId, kind: 'follow-up'}),
+  };
   return (
-    <Section
-      flush
-      title={t('title')}
-      action={
-        !patient.deceased && {
-          title: t('section.add'),
-          label: t('section.addLabel'),
-          onPress: () => onAction('record', patient),
-        }
-      }
-    >
-      {(!patient.deceased || state.nextDate) && (
-        <View style={layout.padded}>
-          <BookingCard patient={patient} state={state} onAction={onAction} />
-        </View>
-      )}
-      {latest.map((followUp) => (
-        <NoteRow key={followUp.id} followUp={followUp} />
-      ))}
-      {followUps.length > latest.length && (
-        <Row
-          icon="history"
-          title={t('section.all')}
-          onPress={() =>
-            navigation.navigate('History', {patientId, kind: 'follow-up'})
-          }
-        />
-      )}
-      {patient.linkedAt && !patient.deceased && (
-        <RemindersRow patientId={patientId} />
-      )}
-      {dialog}
+    <Section flush title={t('title')} action={all}>
+      {latest && <NoteRow followUp={latest} />}
+      {isReminded && <RemindersRow patientId={patientId} />}
     </Section>
   );
 }

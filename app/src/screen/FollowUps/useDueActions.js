@@ -81,20 +81,27 @@ export default function useDueActions({roundFrom} = {}) {
     });
   }
 
+  const changesOf = (patient, state) => [
+    {
+      title: t('actions.move'),
+      icon: 'calendar-edit',
+      onPress: () => move(patient, state),
+    },
+    {
+      title: t('actions.cancelLong'),
+      icon: 'calendar-remove-outline',
+      onPress: () => cancel(patient, state),
+    },
+  ];
+
+  const change = (patient, state) =>
+    showActions({title: patient.name, actions: changesOf(patient, state)});
+
   const more = (patient, state) =>
     showActions({
       title: patient.name,
       actions: [
-        {
-          title: t('actions.move'),
-          icon: 'calendar-edit',
-          onPress: () => move(patient, state),
-        },
-        {
-          title: t('actions.cancelLong'),
-          icon: 'calendar-remove-outline',
-          onPress: () => cancel(patient, state),
-        },
+        ...changesOf(patient, state),
         {
           title: t('actions.profile'),
           icon: 'account-outline',
@@ -108,8 +115,7 @@ export default function useDueActions({roundFrom} = {}) {
     record: (patient) => openForm(patient),
     call: (patient) => openForm(patient, 'phone'),
     book: move,
-    move,
-    cancel,
+    change,
     snooze,
     more,
   };

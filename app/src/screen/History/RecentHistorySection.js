@@ -4,7 +4,7 @@ import {useTranslation} from '../../hook/useTranslation';
 import EntryRow from './_Partials/EntryRow';
 import {useRecentEntries} from './_Partials/useTimeline';
 
-const SHOWN = 3;
+const SHOWN = 1;
 
 /** Sessions are left out, since the profile shows them by day. */
 export default function RecentHistorySection({patientId}) {

@@ -28,6 +28,11 @@ async function choose(action) {
   await tap(action);
 }
 
+async function chooseRare(action) {
+  await choose('More actions');
+  await tap(action);
+}
+
 test('adherence and the missed flag follow sessions as they arrive', async () => {
   const {record, exercise} = await openProfile();
   await see('No session on 6 scheduled days');
@@ -133,7 +138,8 @@ test('discharge takes a reason and can keep a check-in, and readmission follows'
   await see('Readmit Test Patient?');
   await tap('Readmit');
   await see('Not linked yet');
-  await tap('Actions');
+  await choose('More actions');
+  await see('Export record');
   await seeNo('Delete record');
 });
 
@@ -143,13 +149,13 @@ test('an unlinked record is deleted, but not while offline', async () => {
   await renderApp(therapist, 'PatientProfile', {patientId: id});
   await setOffline(true);
   await see(/^Offline/);
-  await tap('Actions');
+  await choose('More actions');
   expect(await control('Delete record')).toBeDisabled();
   await tap('Close');
   await setOffline(false);
   await seeNo(/^Offline/);
 
-  await choose('Delete record');
+  await chooseRare('Delete record');
   await see('Delete the record of Ada?');
   await tap('Delete record');
   await see('No patients yet');
@@ -164,12 +170,12 @@ test('the actions dial the patient, and export their record', async () => {
   await choose('Phone');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+447700900123');
 
-  await choose('Export record');
+  await chooseRare('Export record');
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledTimes(2));
   const exported = await fetch(Linking.openURL.mock.lastCall[0]);
   expect(await exported.text()).toContain('Walks unaided');
 
-  await choose('Export record with photos');
+  await chooseRare('Export record with photos');
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledTimes(3));
   const zipped = await fetch(Linking.openURL.mock.lastCall[0]);
   expect(zipped.headers.get('content-type')).toBe('application/zip');

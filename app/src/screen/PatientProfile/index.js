@@ -1,25 +1,31 @@
-import {useRef} from 'react';
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/styles';
 import {Button, Screen, useActionSheet} from '../../components';
 import {useRefresh} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
+import OutcomesSection from '../FollowUps/Outcomes/OutcomesSection';
 import AlertsSection from '../Progress/AlertsSection';
 import CommentsSection from '../Progress/CommentsSection';
+import PainTrend from '../Progress/PainTrend';
+import ProgressSection from '../Progress/ProgressSection';
 import Cautions from './_Partials/Cautions';
-import Chapters from './_Partials/Chapters';
+import Concerns from './_Partials/Concerns';
 import Hero from './_Partials/Hero';
+import Next from './_Partials/Next';
+import Record from './_Partials/Record';
 import Standing from './_Partials/Standing';
 import useProfileActions from './_Partials/useProfileActions';
 import withCase from './withCase';
 
 function PatientProfile(thisCase) {
   const {t} = useTranslation('patients');
-  const {patient} = thisCase;
+  const {patient, today} = thisCase;
   const {onRefresh} = useRefresh();
   const showActions = useActionSheet();
-  const {actions, main, inSheet} = useProfileActions(thisCase);
-  const scrollRef = useRef(null);
+  const {actions, main, sheet} = useProfileActions(thisCase);
+  // The first screen is drawn alone, so that the tap is answered at once.
+  const hasOpened = useDeferredValue(true, false);
 
   const footer = (
     <View style={styles.buttons}>
@@ -28,7 +34,7 @@ function PatientProfile(thisCase) {
         icon="dots-horizontal"
         style={styles.more}
         title={t('profile.actions')}
-        onPress={() => showActions({title: patient.name, actions: inSheet})}
+        onPress={() => showActions(sheet)}
       />
       <Button {...main} icon={undefined} style={styles.main} />
     </View>
@@ -45,17 +51,21 @@ function PatientProfile(thisCase) {
       }}
       onRefresh={onRefresh}
       footer={footer}
-      scrollRef={scrollRef}
     >
-      <Chapters patient={patient} scrollRef={scrollRef}>
-        <Hero {...thisCase} />
-        <View style={styles.notices}>
-          <Cautions {...thisCase} actions={actions} />
-          <AlertsSection patientId={patient.id} />
-          <CommentsSection patient={patient} />
-          <Standing {...thisCase} actions={actions} />
-        </View>
-      </Chapters>
+      <Hero {...thisCase} />
+      <View style={styles.notices}>
+        <Cautions {...thisCase} actions={actions} />
+        <AlertsSection patientId={patient.id} />
+        <CommentsSection patient={patient} />
+        <Standing {...thisCase} actions={actions} />
+        <Concerns patientId={patient.id} />
+      </View>
+      <OutcomesSection patientId={patient.id} measures={2} goals={1}>
+        <PainTrend {...{patient, today}} />
+      </OutcomesSection>
+      <Next {...{patient, today}} />
+      <ProgressSection patientId={patient.id} />
+      {hasOpened && <Record patient={patient} />}
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import partition from 'lodash/partition';
 import {List, Screen} from '../../components';
 import {useRefresh} from '../../hook/data';
+import {useAllClear} from '../../hook/useAllClear';
 import {isWaiting, useCaseload, useReasons} from '../../hook/useCaseload';
 import {useTranslation} from '../../hook/useTranslation';
 import AttentionRow from './_Partials/AttentionRow';
-import {useAllClear} from './_Partials/useAllClear';
 
 const renderRow = ({item}) => <AttentionRow {...item} />;
 

@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {itemsOfPhase, phaseIndexNear} from '#domain/plans/phases.js';
-import {layout} from '../../assets/styles';
+import {layout, sizes} from '../../assets/styles';
 import {Button, Card, Section, Text, useActionSheet} from '../../components';
+import Figure from '../../components/Figure';
 import {useTranslation} from '../../hook/useTranslation';
 import {joined} from '../../utils/planWords';
-import ItemLine from './_Partials/ItemLine';
 import {DraftRow, PublishedRow} from './_Partials/PlanRows';
 import {PlanBadges} from './_Partials/StatusBadge';
 import {planHeadings} from './_Partials/timing';
 import usePhaseSteps from './_Partials/usePhaseSteps';
 import {usePatientPlans, usePublishedPlan} from './_Partials/usePlans';
 
-const ITEMS_SHOWN = 3;
+const PICTURES_SHOWN = 4;
 
 function LatestPlan({patientId, heading, plan, today}) {
   const {t} = useTranslation('plans');
@@ -37,13 +37,19 @@ function LatestPlan({patientId, heading, plan, today}) {
         </View>
         <PlanBadges heading={heading} />
       </View>
-      {items.slice(0, ITEMS_SHOWN).map((item) => (
-        <ItemLine key={item.id} item={item} />
-      ))}
-      {items.length > ITEMS_SHOWN && (
-        <Text variant="label" tone="info">
-          {t('section.more', {count: items.length - ITEMS_SHOWN})}
-        </Text>
+      {items.length > 0 && (
+        <View style={layout.wrap}>
+          {items.slice(0, PICTURES_SHOWN).map((item) => (
+            <Figure
+              key={item.id}
+              item={{...item, side: null}}
+              size={sizes.control}
+            />
+          ))}
+          <Text variant="caption" tone="muted">
+            {t('itemCount', {count: items.length})}
+          </Text>
+        </View>
       )}
     </Card>
   );

@@ -10,7 +10,7 @@ import DayBrowser from './_Partials/DayBrowser';
 import MissingDays from './_Partials/MissingDays';
 import ProgressChart from './_Partials/ProgressChart';
 
-const CARDS_AT_FIRST = 4;
+const CARDS_AT_FIRST = 2;
 
 function LastWeek({patient, period, today}) {
   const {t} = useTranslation('progress');
@@ -36,7 +36,7 @@ function LatestDays({patient}) {
   const {t} = useTranslation('progress');
   const today = useToday(patient.timeZone);
   const period = periodNamed('week', patient.care, today);
-  // The chart is below the fold, so it is drawn a moment later.
+  // The cards and the chart are below the fold, so they are drawn a moment later.
   const hasOpened = useDeferredValue(true, false);
   return (
     <>
@@ -46,6 +46,7 @@ function LatestDays({patient}) {
           today={today}
           startOn={period.to}
           most={CARDS_AT_FIRST}
+          stripOnly={!hasOpened}
         />
       </Section>
       {hasOpened && <LastWeek {...{patient, period, today}} />}

@@ -4,7 +4,7 @@ import {useTranslation} from '../../../hook/useTranslation';
 import OutcomesSummary from './OutcomesSummary';
 
 /** The summary under its own heading. It takes the summary's props. */
-export default function OutcomesSection({patientId, period, measures, goals}) {
+export default function OutcomesSection({patientId, ...summary}) {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
   return (
@@ -16,7 +16,7 @@ export default function OutcomesSection({patientId, period, measures, goals}) {
         onPress: () => navigation.navigate('GoalForm', {patientId}),
       }}
     >
-      <OutcomesSummary {...{patientId, period, measures, goals}} />
+      <OutcomesSummary patientId={patientId} {...summary} />
     </Section>
   );
 }

@@ -9,7 +9,7 @@ import useOutcomes from './useOutcomes';
 
 /**
  * First, latest and target for each measure, then the goals. A tap opens their charts.
- * `measures` and `goals` cap its lines, and a `period` leaves out other readings.
+ * `measures` and `goals` cap its lines, and a `period` leaves out other readings. `children` follow the measures.
  */
 export default function OutcomesSummary({
   patientId,
@@ -17,6 +17,7 @@ export default function OutcomesSummary({
   measures = Infinity,
   goals = Infinity,
   style,
+  children,
 }) {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
@@ -44,6 +45,7 @@ export default function OutcomesSummary({
         {shownMeasures.map((outcome) => (
           <OutcomeLine key={outcome.key} outcome={outcome} />
         ))}
+        {children}
         {shownGoals.map((goal) => (
           <GoalLine key={goal.id} brief goal={goal} />
         ))}

@@ -1,7 +1,9 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {dueStateOf} from '#domain/follow-ups/due.js';
-import {Button, DateCard, Text} from '../../../components';
+import {layout, space} from '../../../assets/styles';
+import {DateCard, IconButton, Text} from '../../../components';
 import {useToday} from '../../../hook/data';
+import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {bookingWords, dotted} from '../../../utils/followUpWords';
 import DueFlags from './DueFlags';
@@ -12,43 +14,55 @@ const TONES = {overdue: 'warning', none: 'muted'};
 /** A patient's next follow-up, in their profile. */
 export default function BookingCard({patient, state, onAction}) {
   const {t} = useTranslation('followUps');
+  const {t: named} = useTranslation('followUps', {keyPrefix: 'section'});
   const today = useToday();
+  const isCramped = useIsCramped();
   const {nextDate, time} = state;
   const due = dueStateOf(nextDate, today);
   const about = bookingWords(state);
-  const button = (name) => (
-    <Button
-      compact
-      variant="text"
-      title={t(`actions.${name}`)}
-      label={t(`actions.${name}Label`, {name: patient.name})}
-      onPress={() => onAction(name, patient, state)}
-    />
-  );
+  const step = nextDate ? 'more' : 'book';
   return (
-    <DateCard
-      date={nextDate}
-      tone={TONES[due]}
-      onPress={() => onAction('record', patient)}
-      actions={
-        <>
-          {button(nextDate ? 'move' : 'book')}
-          {nextDate && button('cancel')}
-        </>
-      }
-    >
-      <View>
-        <Text variant="strong" tone={due === 'overdue' ? 'warning' : 'default'}>
-          {nextDate
-            ? dotted([dueWords(nextDate, today, t), time])
-            : t('due.notBooked')}
-        </Text>
-        {about ? <Text variant="caption">{about}</Text> : null}
-        <Text variant="caption" tone="muted">
-          {contactWords(state, today, t)}
-        </Text>
-      </View>
-      <DueFlags patient={patient} state={state} />
-    </DateCard>
+    <View style={styles.line}>
+      <DateCard
+        date={nextDate}
+        tone={TONES[due]}
+        onPress={() => onAction('record', patient)}
+        style={layout.fill}
+      >
+        <View>
+          <Text
+            variant="strong"
+            tone={due === 'overdue' ? 'warning' : 'default'}
+          >
+            {nextDate
+              ? dotted([dueWords(nextDate, today, named), time])
+              : named('due.none')}
+          </Text>
+          {about ? (
+            <Text variant="caption" numberOfLines={isCramped ? undefined : 1}>
+              {about}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone="muted">
+            {contactWords(state, today, t)}
+          </Text>
+        </View>
+        <DueFlags patient={patient} state={state} />
+      </DateCard>
+      <IconButton
+        icon={nextDate ? 'dots-vertical' : 'calendar-plus'}
+        label={t(`actions.${step}Label`, {name: patient.name})}
+        onPress={() => onAction(nextDate ? 'change' : 'book', patient, state)}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    paddingTop: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.hair,
+  },
+});

@@ -48,7 +48,7 @@ export default function Hero({patient, summary, today}) {
           adherence,
         )}
       />
-      <View style={[styles.words, !isCramped && layout.fill]}>
+      <View style={!isCramped && layout.fill}>
         <Text variant="subheading" tone="inverse" numberOfLines={3}>
           {patient.diagnosis || t('profile.noDiagnosis')}
         </Text>
@@ -66,8 +66,11 @@ export default function Hero({patient, summary, today}) {
 }
 
 const styles = StyleSheet.create({
-  hero: {gap: space.md, padding: space.md, paddingTop: space.xs},
+  hero: {
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingBottom: space.inset,
+  },
   sideBySide: {flexDirection: 'row', alignItems: 'center'},
-  words: {gap: space.hair},
-  week: {marginTop: space.xs},
+  week: {marginTop: space.hair},
 });

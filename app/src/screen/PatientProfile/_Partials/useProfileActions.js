@@ -1,10 +1,12 @@
+import pick from 'lodash/pick';
+import {ALL_ELECTROTHERAPY} from '#domain/care/index.js';
+import {allowedActions, likeliestAction} from '#domain/patients/actions.js';
 import {
-  ALL_ELECTROTHERAPY,
-  canHoldElectrotherapy,
-  comingPause,
-  hasSessions,
-} from '#domain/care/index.js';
-import {useCallPatient, useConfirm, useToast} from '../../../components';
+  useActionSheet,
+  useCallPatient,
+  useConfirm,
+  useToast,
+} from '../../../components';
 import useOpenDocument from '../../../hook/useOpenDocument';
 import usePatientAction from '../../../hook/usePatientAction';
 import useServerAccess from '../../../hook/useServerAccess';
@@ -12,25 +14,17 @@ import {useTranslation} from '../../../hook/useTranslation';
 import {useDeletePatientMutation} from '../../../services/patients';
 import useSetOnPaper from '../../Paper/useSetOnPaper';
 
-const SHEET_ORDER = [
-  'followUp',
-  'message',
-  'call',
-  'phone',
-  'remind',
-  'newPlan',
-  'hold',
-  'holdItem',
-  'paperWeek',
+const CONTACT = ['message', 'phone', 'call', 'remind'];
+const GROUPS = {
+  treatment: ['followUp', 'newPlan', 'paperWeek', 'hold', 'holdItem'],
+  course: ['resume', 'pause', 'discharge', 'readmit'],
+};
+const RARE = [
   'edit',
-  'exportRecord',
-  'exportWithPhotos',
   'invite',
   'paper',
-  'resume',
-  'pause',
-  'discharge',
-  'readmit',
+  'exportRecord',
+  'exportWithPhotos',
   'deceased',
   'remove',
 ];
@@ -57,7 +51,7 @@ function useDeletion({patient, navigation}) {
 
 /** The actions that go straight to the server. */
 function useServerActions(thisCase) {
-  const {patient, summary, today} = thisCase;
+  const {patient, summary} = thisCase;
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const resume = usePatientAction(patient, 'resume', {
     context: summary.status === 'paused' ? undefined : 'planned',
@@ -76,21 +70,13 @@ function useServerActions(thisCase) {
     onPress: () => run(),
   });
   return {
-    resume:
-      comingPause(patient.care, today) && online(resume, 'play-circle-outline'),
-    readmit:
-      summary.status === 'discharged' &&
-      !patient.deceased &&
-      online(readmit, 'account-reactivate-outline'),
-    deceased: summary.status === 'discharged' && {
+    resume: online(resume, 'play-circle-outline'),
+    readmit: online(readmit, 'account-reactivate-outline'),
+    deceased: {
       ...online(death, 'candle'),
       onPress: () => death.run({deceased: !patient.deceased}),
     },
-    remove: !patient.linkedAt &&
-      !hasSessions(patient.care) && {
-        ...online(deletion, 'trash-can-outline'),
-        destructive: true,
-      },
+    remove: {...online(deletion, 'trash-can-outline'), destructive: true},
     review: {
       ...online(review),
       disabledReason: whyNotVerified,
@@ -101,20 +87,18 @@ function useServerActions(thisCase) {
 }
 
 /** The actions that open another screen, or another app. */
-function useScreenActions({patient, summary, today, navigation}) {
+function useScreenActions({patient, today, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'actions'});
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const openDocument = useOpenDocument();
   const callPatient = useCallPatient(patient);
   const setOnPaper = useSetOnPaper(patient, today);
-  const isLinked = Boolean(patient.linkedAppUserId);
-  const isCurrent = summary.status !== 'discharged';
-  const opens = (words, icon, screen, {params, disabledReason} = {}) => ({
+  const opens = (words, icon, screen, {params, disabledReason, pop} = {}) => ({
     title: t(words),
     icon,
     disabledReason,
     onPress: () =>
-      navigation.navigate(screen, {patientId: patient.id, ...params}),
+      navigation.navigate(screen, {patientId: patient.id, ...params}, {pop}),
   });
   const exporting = (words, icon, query = '') => ({
     title: t(words),
@@ -131,84 +115,76 @@ function useScreenActions({patient, summary, today, navigation}) {
       'folder-zip-outline',
       '?photos=true',
     ),
-    followUp:
-      !patient.deceased &&
-      opens('followUp', 'clipboard-text-outline', 'FollowUpForm'),
-    hold:
-      canHoldElectrotherapy(patient.care, today) &&
-      opens('hold', 'flash-off', 'HoldTreatment', {
-        params: {target: ALL_ELECTROTHERAPY},
-      }),
-    holdItem:
-      summary.activePlan &&
-      opens('holdItem', 'hand-back-left-outline', 'HoldTreatment'),
-    paperWeek:
-      isCurrent &&
-      patient.onPaper &&
-      patient.care.plans.length > 0 &&
-      opens('paperWeek', 'checkbox-multiple-marked-outline', 'PaperWeek'),
-    paper: isCurrent && {
+    // Back to a form that is already open under the profile.
+    followUp: opens('followUp', 'clipboard-text-outline', 'FollowUpForm', {
+      pop: true,
+    }),
+    hold: opens('hold', 'flash-off', 'HoldTreatment', {
+      params: {target: ALL_ELECTROTHERAPY},
+    }),
+    holdItem: opens('holdItem', 'hand-back-left-outline', 'HoldTreatment'),
+    paperWeek: opens(
+      'paperWeek',
+      'checkbox-multiple-marked-outline',
+      'PaperWeek',
+    ),
+    paper: {
       title: t(patient.onPaper ? 'offPaper' : 'onPaper'),
       icon: 'file-document-outline',
       onPress: () => setOnPaper(!patient.onPaper),
     },
-    newPlan:
-      isCurrent && opens('newPlan', 'clipboard-plus-outline', 'PlanEditor'),
-    message:
-      patient.linkedAt &&
-      !patient.deceased &&
-      opens('message', 'message-outline', 'Conversation'),
-    call:
-      isLinked &&
-      opens('call', 'video-outline', 'Conversation', {
-        params: {call: true},
-        disabledReason: whyNotVerified,
-      }),
+    newPlan: opens('newPlan', 'clipboard-plus-outline', 'PlanEditor'),
+    message: opens('message', 'message-outline', 'Conversation'),
+    call: opens('call', 'video-outline', 'Conversation', {
+      params: {call: true},
+      disabledReason: whyNotVerified,
+    }),
     phone: callPatient && {
       title: t('phone'),
       icon: 'phone-outline',
       onPress: callPatient,
     },
-    remind: isLinked && opens('remind', 'bell-outline', 'SendReminder'),
-    invite:
-      isCurrent &&
-      opens(
-        isLinked ? 'inviteAgain' : 'invite',
-        'link-variant',
-        'InvitePatient',
-        {
-          disabledReason: patient.invite ? undefined : whyNotVerified,
-        },
-      ),
-    pause:
-      isCurrent &&
-      opens(pauseWords, 'pause-circle-outline', 'PausePatient', {
-        disabledReason: whyNotOnline,
-      }),
-    discharge:
-      isCurrent &&
-      opens('discharge', 'exit-to-app', 'DischargePatient', {
-        disabledReason: whyNotOnline,
-      }),
+    remind: opens('remind', 'bell-outline', 'SendReminder'),
+    invite: opens(
+      patient.linkedAppUserId ? 'inviteAgain' : 'invite',
+      'link-variant',
+      'InvitePatient',
+      {
+        disabledReason: patient.invite ? undefined : whyNotVerified,
+      },
+    ),
+    pause: opens(pauseWords, 'pause-circle-outline', 'PausePatient', {
+      disabledReason: whyNotOnline,
+    }),
+    discharge: opens('discharge', 'exit-to-app', 'DischargePatient', {
+      disabledReason: whyNotOnline,
+    }),
   };
 }
 
-function nextStep(actions, {patient, summary, awaitsLink}) {
-  if (patient.deceased) return actions.exportRecord;
-  if (actions.readmit) return actions.readmit;
-  if (awaitsLink && !actions.invite.disabledReason) return actions.invite;
-  return summary.activePlan ? actions.followUp : actions.newPlan;
-}
-
-/** Each action that the patient's state allows, and the one most likely wanted. */
+/** Each action that the patient's state allows, the one most likely wanted, and the sheet of the others. */
 export default function useProfileActions(thisCase) {
-  const actions = {
-    ...useScreenActions(thisCase),
-    ...useServerActions(thisCase),
+  const {t} = useTranslation('patients', {keyPrefix: 'actions'});
+  const showActions = useActionSheet();
+  const every = {...useScreenActions(thisCase), ...useServerActions(thisCase)};
+  const actions = pick(every, allowedActions(thisCase));
+  const canInvite = !every.invite.disabledReason;
+  const main = actions[likeliestAction(thisCase, {canInvite})];
+  const title = thisCase.patient.name;
+  const named = (names) => names.map((name) => actions[name]);
+  const more = {
+    title: t('more'),
+    subtitle: t('moreHint'),
+    icon: 'dots-horizontal',
+    onPress: () => showActions({title, actions: named(RARE)}),
   };
+  const groups = Object.entries(GROUPS).map(([key, names]) => ({
+    title: t(`groups.${key}`),
+    actions: named(names),
+  }));
   return {
     actions,
-    main: nextStep(actions, thisCase),
-    inSheet: SHEET_ORDER.map((name) => actions[name]),
+    main,
+    sheet: {title, tiles: named(CONTACT), groups, actions: [more]},
   };
 }

@@ -13,9 +13,10 @@ import useIsCramped from '../../../hook/useIsCramped';
 import {useNamesakeNote} from '../../../hook/useNamesakes';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
-import {ATTENTION_KINDS} from './attentionKinds';
+import {ATTENTION_KINDS} from '../attentionKinds';
 
-function AttentionRow({patient, reasons: [reason, ...others]}) {
+/** `brief` counts the other reasons, and cuts a long one that is not clinical to a line. */
+function AttentionRow({patient, reasons: [reason, ...others], brief}) {
   const {t} = useTranslation('patients', {keyPrefix: 'attention'});
   const navigation = useNavigation();
   const isCramped = useIsCramped();
@@ -38,8 +39,9 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
   ]
     .filter(Boolean)
     .join('. ');
+  const isCut = brief && !isCramped && tone !== 'danger';
   return (
-    <View style={[styles.row, !isCramped && layout.row]}>
+    <View style={[!isCramped && layout.row, styles.row]}>
       <Tappable
         label={[name, namesakeNote, why, also].filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('PatientProfile', {patientId})}
@@ -47,14 +49,25 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
       >
         <Icon name={icon} tone={tone} />
         <View style={layout.fill}>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
+          <View style={styles.firstLine}>
+            <Text variant="strong" numberOfLines={2} style={layout.shrink}>
+              {name}
+            </Text>
+            {brief && others.length > 0 && (
+              <Text variant="caption" tone="muted">
+                {t('others', {count: others.length})}
+              </Text>
+            )}
+          </View>
           <NamesakeNote patient={patient} />
-          <Text variant="caption" tone={tone}>
+          <Text
+            variant="caption"
+            tone={tone}
+            numberOfLines={isCut ? 1 : undefined}
+          >
             {why}
           </Text>
-          {also ? (
+          {also && !brief ? (
             <Text variant="caption" tone="muted">
               {also}
             </Text>
@@ -63,7 +76,7 @@ function AttentionRow({patient, reasons: [reason, ...others]}) {
       </Tappable>
       <Button
         compact
-        variant="outline"
+        variant="text"
         title={action}
         label={t('actionFor', {action, name})}
         onPress={() => navigation.navigate(screen, {patientId, ...params})}
@@ -77,11 +90,18 @@ export default memo(AttentionRow);
 
 const styles = StyleSheet.create({
   row: {
-    paddingRight: space.md,
+    gap: 0,
+    paddingRight: space.sm,
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.band,
   },
-  actionBelow: {marginLeft: space.md, marginBottom: space.sm},
-  who: {paddingVertical: space.sm, paddingLeft: space.md},
-  action: {minWidth: sizes.thumbnail - space.sm, maxWidth: '40%'},
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  actionBelow: {alignSelf: 'flex-end'},
+  who: {paddingVertical: space.xs + space.hair, paddingLeft: space.md},
+  action: {maxWidth: '40%'},
 });

@@ -9,7 +9,7 @@ import {renderCase} from './PatientRow';
 import {sectionsOf} from './sections';
 
 // It counts the section's heading.
-const ROWS_UNDER_OVERVIEW = 4;
+const ROWS_UNDER_OVERVIEW = 5;
 
 const keyOfCase = ({patient}) => patient.id;
 
@@ -17,7 +17,7 @@ const keyOfCase = ({patient}) => patient.id;
 export default function Caseload({cases, sorted, view, onChangeView}) {
   const {t} = useTranslation('patients');
   const {onRefresh} = useRefresh();
-  const readAhead = useReadAhead('patientSessions');
+  const readAhead = useReadAhead('patientSessions', 'patientFollowUps');
   const {status, site} = view;
   const atSite = useMemo(
     () => (site ? sorted.filter(({patient}) => patient.site === site) : sorted),

@@ -2,8 +2,13 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PATIENT_STATUSES} from '#domain/care/index.js';
 import {CASE_ORDERS} from '#domain/patients/caseload.js';
-import {colors, layout, space} from '../../../assets/styles';
-import {Chip, Segments, useActionSheet} from '../../../components/basics';
+import {colors, layout, sizes, space} from '../../../assets/styles';
+import {
+  IconButton,
+  Segments,
+  Text,
+  useActionSheet,
+} from '../../../components/basics';
 import {useAccount} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 
@@ -19,11 +24,10 @@ function Choice({title, icon, options, value, onChange}) {
     onPress: () => onChange(option.value),
   }));
   return (
-    <Chip
+    <IconButton
       icon={icon}
-      title={chosen.label}
+      tone={chosen === options[0] ? 'muted' : 'info'}
       label={t('list.choice', {title, chosen: chosen.label})}
-      selected={chosen !== options[0]}
       onPress={() => showActions({title, actions})}
     />
   );
@@ -43,18 +47,23 @@ export default function ListControls({cases, counts, view, onChange}) {
       ].filter(Boolean),
     [ownSites, cases],
   );
+  const narrowing = [
+    view.site,
+    view.order !== CASE_ORDERS[0] && t(`list.orders.${view.order}`),
+  ].filter(Boolean);
   return (
-    <View style={styles.controls}>
-      <Segments
-        label={t('list.status')}
-        value={view.status}
-        onChange={(status) => onChange({...view, status})}
-        options={PATIENT_STATUSES.map((value) => ({
-          value,
-          label: `${t(`status.${value}`)} ${counts[value]}`,
-        }))}
-      />
-      <View style={[layout.wrap, styles.choices]}>
+    <>
+      <View style={styles.controls}>
+        <Segments
+          style={styles.statuses}
+          label={t('list.status')}
+          value={view.status}
+          onChange={(status) => onChange({...view, status})}
+          options={PATIENT_STATUSES.map((value) => ({
+            value,
+            label: `${t(`status.${value}`)} ${counts[value]}`,
+          }))}
+        />
         <Choice
           title={t('list.sortBy')}
           icon="sort"
@@ -78,16 +87,30 @@ export default function ListControls({cases, counts, view, onChange}) {
           />
         )}
       </View>
-    </View>
+      {narrowing.length > 0 && (
+        <Text
+          variant="label"
+          tone="info"
+          style={[layout.gutters, styles.narrowing]}
+        >
+          {narrowing.join(' · ')}
+        </Text>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {borderTopWidth: space.sm, borderTopColor: colors.surface},
-  choices: {
-    rowGap: 0,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.sm,
+    borderTopWidth: sizes.rule,
+    borderBottomWidth: sizes.rule,
+    borderTopColor: colors.band,
+    borderBottomColor: colors.rule,
   },
+  statuses: {flexGrow: 1, flexShrink: 1, borderBottomWidth: 0},
+  narrowing: {paddingTop: space.sm},
 });

@@ -1,32 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import partition from 'lodash/partition';
 import {memo, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {caseloadTotals} from '#domain/patients/caseload.js';
 import {layout, space} from '../../../assets/styles';
-import {BarText, Row, Section, Text} from '../../../components/basics';
+import {Row, Section, Text} from '../../../components/basics';
+import {useAllClear} from '../../../hook/useAllClear';
 import {isWaiting, useReasons} from '../../../hook/useCaseload';
 import {useTranslation} from '../../../hook/useTranslation';
 import DueSummary from '../../FollowUps/DueSummary';
 import AttentionRow from './AttentionRow';
-import {useAllClear} from './useAllClear';
 
 const MOST_SHOWN = 3;
-
-function Figure({value, label}) {
-  return (
-    <View accessible style={styles.figure}>
-      <BarText>
-        <Text variant="title" tone="inverse">
-          {value}
-        </Text>
-        <Text variant="caption" tone="inverse">
-          {label}
-        </Text>
-      </BarText>
-    </View>
-  );
-}
 
 function Overview({cases}) {
   const {t} = useTranslation('patients');
@@ -41,16 +26,16 @@ function Overview({cases}) {
   };
   return (
     <>
-      <View style={[layout.onBlue, styles.figures]}>
-        <Figure value={inTherapy} label={t('list.inTherapy')} />
-        <Figure
-          value={t(percent === null ? 'adherence.none' : 'adherence.percent', {
-            percent,
-          })}
-          label={t('list.adherence')}
-        />
-        <Figure value={count} label={t('list.toSee', {count})} />
-      </View>
+      <Text
+        variant="label"
+        tone="inverse"
+        style={[layout.onBlue, styles.totals]}
+      >
+        {t(percent === null ? 'list.inTherapy' : 'list.totals', {
+          inTherapy,
+          percent,
+        })}
+      </Text>
       {count > 0 ? (
         <Section
           flush
@@ -58,7 +43,7 @@ function Overview({cases}) {
           action={count > MOST_SHOWN && showAll}
         >
           {attention.slice(0, MOST_SHOWN).map((row) => (
-            <AttentionRow key={row.id} {...row} />
+            <AttentionRow key={row.id} brief {...row} />
           ))}
         </Section>
       ) : (
@@ -79,13 +64,5 @@ function Overview({cases}) {
 export default memo(Overview);
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingTop: space.xs,
-    paddingBottom: space.inset,
-  },
-  figure: {flexGrow: 1},
+  totals: {paddingHorizontal: space.md, paddingBottom: space.sm},
 });

@@ -3,8 +3,14 @@ import memoize from 'lodash/memoize';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {comingPause, isReporting} from '#domain/care/index.js';
-import {colors, layout, radius, sizes, space} from '../../../assets/styles';
-import {Avatar, Dot, NamesakeNote, Row, Text} from '../../../components/basics';
+import {colors, layout, sizes, space} from '../../../assets/styles';
+import {
+  Avatar,
+  Dot,
+  NamesakeNote,
+  Tappable,
+  Text,
+} from '../../../components/basics';
 import {useHasPassed} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
@@ -59,78 +65,79 @@ function PatientRow(thisCase) {
     useHasPassed(patient.invite?.expiresAt),
   );
   const unsent = patient.unsent && t(`unsent.${patient.unsent}`);
+  const lines = isCramped ? undefined : 1;
   return (
-    <Row
-      chevron={false}
+    <Tappable
       onPress={() =>
         navigation.navigate('PatientProfile', {patientId: patient.id})
       }
-      left={
-        !isCramped && (
-          <View>
-            <Avatar
-              name={patient.name}
-              tone={isReporting(patient) ? 'info' : 'muted'}
-            />
-            {missed && <Dot tone="danger" style={styles.dot} />}
-          </View>
-        )
-      }
-      right={
-        <View style={isCramped ? layout.row : styles.figure}>
-          <Text variant="subheading" tone={BAND_TONES[band] ?? 'muted'}>
-            {percent}
+      pressedStyle={styles.pressed}
+      style={[styles.row, !isCramped && styles.columns]}
+    >
+      {!isCramped && (
+        <Avatar
+          name={patient.name}
+          tone={isReporting(patient) ? 'info' : 'muted'}
+        />
+      )}
+      <View style={!isCramped && layout.fill}>
+        <Text variant="strong" numberOfLines={2}>
+          {patient.name}
+        </Text>
+        <NamesakeNote patient={patient} />
+        {patient.diagnosis ? (
+          <Text variant="caption" numberOfLines={1}>
+            {patient.diagnosis}
           </Text>
-          {fraction && (
-            <Text variant="caption" tone="muted">
-              {fraction}
+        ) : null}
+        <Text variant="caption" tone="muted" numberOfLines={lines}>
+          {missed && (
+            <Text variant="label" tone="danger">
+              {t('row.missed')}
             </Text>
           )}
-        </View>
-      }
-    >
-      <Text variant="strong" numberOfLines={2}>
-        {patient.name}
-      </Text>
-      <NamesakeNote patient={patient} />
-      {patient.diagnosis ? (
-        <Text variant="caption" numberOfLines={1}>
-          {patient.diagnosis}
+          {missed ? ` · ${standing}` : standing}
         </Text>
-      ) : null}
-      <Text variant="caption" tone="muted" numberOfLines={1}>
-        {standing}
-      </Text>
-      {missed && (
-        <Text variant="label" tone="danger">
-          {t('row.missed')}
+        {unsent && (
+          <Text variant="label" tone="warning">
+            {unsent}
+          </Text>
+        )}
+      </View>
+      <View style={isCramped ? layout.row : styles.figure}>
+        <Text variant="subheading" tone={BAND_TONES[band] ?? 'muted'}>
+          {percent}
         </Text>
-      )}
-      {unsent && (
-        <Text variant="label" tone="warning">
-          {unsent}
-        </Text>
-      )}
-    </Row>
+        {fraction && (
+          <Text variant="caption" tone="muted">
+            {fraction}
+          </Text>
+        )}
+      </View>
+      {missed && !isCramped && <Dot tone="danger" style={styles.dot} />}
+    </Tappable>
   );
 }
 
-const SteadyRow = memo(PatientRow);
+const MemoizedRow = memo(PatientRow);
 
-export const renderCase = ({item}) => <SteadyRow {...item} />;
-
-const DOT = sizes.dot + 3 * sizes.stroke;
+export const renderCase = ({item}) => <MemoizedRow {...item} />;
 
 const styles = StyleSheet.create({
-  figure: {alignItems: 'flex-end'},
-  dot: {
-    position: 'absolute',
-    top: -space.hair,
-    right: -space.hair,
-    width: DOT,
-    height: DOT,
-    borderWidth: sizes.stroke,
-    borderColor: colors.white,
-    borderRadius: radius.pill,
+  row: {
+    minHeight: sizes.row + space.xs,
+    paddingVertical: space.xs + space.hair,
+    paddingHorizontal: space.md,
+    borderBottomWidth: sizes.rule,
+    borderBottomColor: colors.band,
   },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.hair,
+  },
+  pressed: {backgroundColor: colors.band},
+  figure: {alignItems: 'flex-end'},
+  // In the margin, like a mark for unread mail.
+  dot: {position: 'absolute', left: space.xs},
 });

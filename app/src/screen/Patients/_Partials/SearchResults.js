@@ -7,7 +7,7 @@ import {renderCase} from './PatientRow';
 import {sectionsOf} from './sections';
 
 // It counts the section's heading.
-const ROWS_IN_VIEW = 9;
+const ROWS_IN_VIEW = 10;
 
 const keyOfCase = ({patient}) => patient.id;
 
@@ -28,7 +28,7 @@ function SearchResults({cases, query}) {
     () => sectionsOf(t, searchCases(cases, query)),
     [cases, query, t],
   );
-  const readAhead = useReadAhead('patientSessions');
+  const readAhead = useReadAhead('patientSessions', 'patientFollowUps');
 
   return (
     <List

@@ -50,7 +50,13 @@ function Agenda({patient: {id: patientId, care}, journal, date, today, most}) {
 }
 
 /** The week strip over the chosen day's cards, of which `most` show at first. */
-export default function DayBrowser({patient, today, startOn = today, most}) {
+export default function DayBrowser({
+  patient,
+  today,
+  startOn = today,
+  most,
+  stripOnly,
+}) {
   const {t} = useTranslation('progress');
   // With none chosen, it moves on at midnight.
   const [chosen, setChosen] = useState(null);
@@ -81,7 +87,9 @@ export default function DayBrowser({patient, today, startOn = today, most}) {
   return (
     <View>
       <WeekStrip {...{days, date, today}} onChange={choose} />
-      <View style={[layout.padded, layout.stack]}>{content}</View>
+      {!stripOnly && (
+        <View style={[layout.padded, layout.stack]}>{content}</View>
+      )}
     </View>
   );
 }

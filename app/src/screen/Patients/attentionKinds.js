@@ -1,5 +1,5 @@
 import truncate from 'lodash/truncate';
-import {changeWords, measureName} from '../../../utils/followUpWords';
+import {changeWords, measureName} from '../../utils/followUpWords';
 
 const excerpt = (text) => truncate(text, {length: 120, omission: '…'});
 
