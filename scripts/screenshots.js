@@ -32,7 +32,7 @@ async function walk({tap, fill, text}, keep) {
 
   await fill('Search name or diagnosis', 'ACL');
   await tap(text('Daniel Ferreira'));
-  await keep('profile', 'Heel slides');
+  await keep('profile', 'Knee flexion, left');
   await tap('See progress');
   await keep('progress', 'By item, most skipped first');
   await tap('Back');

@@ -23,7 +23,7 @@ function ActionRow({action, onClose}) {
   return (
     <Row
       title={title}
-      label={[title, disabledReason].filter(Boolean).join(' ')}
+      label={[title, disabledReason ?? subtitle].filter(Boolean).join(' ')}
       subtitle={disabledReason ?? subtitle}
       icon={icon}
       tone={disabledReason ? 'muted' : enabledTone}

@@ -4,13 +4,11 @@ import {useTranslation} from '../../hook/useTranslation';
 import EntryRow from './_Partials/EntryRow';
 import {useRecentEntries} from './_Partials/useTimeline';
 
-const SHOWN = 1;
-
-/** Sessions are left out, since the profile shows them by day. */
+/** The latest entry. Sessions are left out, since the profile shows them by day. */
 export default function RecentHistorySection({patientId}) {
   const {t} = useTranslation('history');
   const navigation = useNavigation();
-  const entries = useRecentEntries(patientId)?.slice(0, SHOWN);
+  const entries = useRecentEntries(patientId);
   const isEmpty = entries?.length === 0;
   return (
     <Section
@@ -25,15 +23,14 @@ export default function RecentHistorySection({patientId}) {
       {isEmpty ? (
         <Text tone="muted">{t('emptyHint')}</Text>
       ) : (
-        entries?.map((entry) => (
+        entries && (
           <EntryRow
-            key={entry.id}
             dated
-            entry={entry}
+            entry={entries[0]}
             patientId={patientId}
-            ruled={entry !== entries.at(-1)}
+            ruled={false}
           />
-        ))
+        )
       )}
     </Section>
   );

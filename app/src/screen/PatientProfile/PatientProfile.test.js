@@ -29,7 +29,7 @@ async function choose(action) {
 }
 
 async function chooseRare(action) {
-  await choose('More actions');
+  await choose(/^More actions/);
   await tap(action);
 }
 
@@ -138,7 +138,7 @@ test('discharge takes a reason and can keep a check-in, and readmission follows'
   await see('Readmit Test Patient?');
   await tap('Readmit');
   await see('Not linked yet');
-  await choose('More actions');
+  await choose(/^More actions/);
   await see('Export record');
   await seeNo('Delete record');
 });
@@ -149,7 +149,7 @@ test('an unlinked record is deleted, but not while offline', async () => {
   await renderApp(therapist, 'PatientProfile', {patientId: id});
   await setOffline(true);
   await see(/^Offline/);
-  await choose('More actions');
+  await choose(/^More actions/);
   expect(await control('Delete record')).toBeDisabled();
   await tap('Close');
   await setOffline(false);

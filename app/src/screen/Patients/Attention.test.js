@@ -2,6 +2,7 @@ import {NOON, TODAY} from '../../../../server/testing/time';
 import {anExercise} from '#domain/plans/testing/items.js';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
+  currentScreen,
   open,
   renderApp,
   see,
@@ -80,4 +81,7 @@ test('a phase is announced two days ahead with what rises, and named on the prof
   await see('Phase 3, Stage 3, starts in 2 days. New or higher: Bridge');
   await open('PatientProfile', {patientId: story.id});
   await see('Phase 2 of 4, week 3');
+  await see('No open alerts');
+  await tap(/^Phase 3, Stage 3, starts on/);
+  expect(currentScreen()).toBe('PlanDetail');
 });

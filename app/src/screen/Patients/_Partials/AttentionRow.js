@@ -39,11 +39,13 @@ function AttentionRow({patient, reasons: [reason, ...others], brief}) {
   ]
     .filter(Boolean)
     .join('. ');
+  const more =
+    brief && others.length > 0 && t('others', {count: others.length});
   const isCut = brief && !isCramped && tone !== 'danger';
   return (
     <View style={[!isCramped && layout.row, styles.row]}>
       <Tappable
-        label={[name, namesakeNote, why, also].filter(Boolean).join('. ')}
+        label={[name, more, namesakeNote, why, also].filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('PatientProfile', {patientId})}
         style={[layout.row, styles.who, !isCramped && layout.fill]}
       >
@@ -53,9 +55,9 @@ function AttentionRow({patient, reasons: [reason, ...others], brief}) {
             <Text variant="strong" numberOfLines={2} style={layout.shrink}>
               {name}
             </Text>
-            {brief && others.length > 0 && (
+            {more && (
               <Text variant="caption" tone="muted">
-                {t('others', {count: others.length})}
+                {more}
               </Text>
             )}
           </View>
