@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {decimal, money, requiredText, timeZone} from './fields.js';
+import {readValue} from './measures/schemas.js';
 import {typedMoney} from './money.js';
+import {plainCode} from './patients/invites.js';
 import {fold} from './search.js';
 
 const accepted = (schema, values) =>
@@ -65,4 +67,11 @@ test('an error names no bound that only guards the storage', () => {
     for (const typed of ['ten', '99999999999'])
       assert.doesNotMatch(problemWith(schema, typed), /\d{4}/);
   }
+});
+
+test("measurements, grades and codes take any script's digits too", () => {
+  const measure = {name: 'Own measure', unit: ''};
+  assert.deepEqual(readValue('٩٥', measure), {value: 95});
+  assert.deepEqual(readValue('٤+', measure), {value: '4+'});
+  assert.equal(plainCode('acd ٣٤٦'), 'ACD346');
 });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {withPlainDigits} from '../digits.js';
 import {
   FIELDS_OF_PRACTICE,
   money,
@@ -45,7 +46,7 @@ export const newPassword = typedPassword.refine(
 const phone = requiredText(40);
 
 const code = text(40)
-  .transform((value) => value.normalize('NFKC').replace(/[\s-]/g, ''))
+  .transform((value) => withPlainDigits(value).replace(/[\s-]/g, ''))
   .pipe(z.string().regex(/^\d{6}$/, `Enter the ${CODE_LENGTH} digits.`));
 
 const deviceKey = optional(

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {withPlainDigits} from '../digits.js';
 import {decimal, oneOf, optional, requiredText, text} from '../fields.js';
 import {catalogued, GRADE_UNIT, seriesKey} from './catalogue.js';
 
@@ -31,7 +32,7 @@ export function readValue(typed, measure) {
   const isGrade = measure.unit === GRADE_UNIT;
   const grade =
     typeof typed === 'string' &&
-    typed.normalize('NFKC').replace(/[−–]/, '-').replace(/\s/g, '');
+    withPlainDigits(typed).replace(/[−–]/, '-').replace(/\s/g, '');
   if ((isGrade || !known) && SIGNED_GRADE.test(grade)) return {value: grade};
 
   const {min, max} = known ?? (isGrade ? {min: 0, max: 5} : {});

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {withPlainDigits} from '../digits.js';
 
 export const INVITE_HOURS = 72;
 export const CODE_LENGTH = 6;
@@ -8,8 +9,7 @@ export const CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
 
 /** A code as it is stored, from a code as somebody typed or pasted it. */
 export const plainCode = (typed) =>
-  typed
-    .normalize('NFKC')
+  withPlainDigits(typed)
     .replace(/[\s\p{Pd}\p{C}]/gu, '')
     .toUpperCase();
 

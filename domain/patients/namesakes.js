@@ -1,13 +1,16 @@
 // Which records may be one person, or be taken for one.
 import {plainWords} from '../search.js';
 
+const IS_ASCII = /^[ -~]*$/;
 const DIGRAPHS = {ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa'};
 
 /** A name as it is typed on a keyboard that lacks its letters: Müller as Mueller. */
 export const spelledOut = (name) =>
-  name
-    .normalize('NFC')
-    .replace(/[äöüøå]/gi, (letter) => DIGRAPHS[letter.toLowerCase()]);
+  IS_ASCII.test(name)
+    ? name
+    : name
+        .normalize('NFC')
+        .replace(/[äöüøå]/gi, (letter) => DIGRAPHS[letter.toLowerCase()]);
 
 /** Two names are the same if they share a key: their words in any order, or however spaced. */
 export function nameKeys(name) {

@@ -1,10 +1,10 @@
 import parsePhoneNumber from 'libphonenumber-js';
+import {withPlainDigits} from '#domain/digits.js';
 import {invalid} from '../../base/core/errors.js';
 
 /** A number as people type it, in the international form that is stored. */
 export function internationalNumber(typed, country) {
-  const plain = typed
-    .normalize('NFKC')
+  const plain = withPlainDigits(typed)
     .replace(/[\s()\p{Cf}]/gu, '')
     .replace(/^00/, '+');
   const number = parsePhoneNumber(plain, {

@@ -1,11 +1,12 @@
 import times from 'lodash/times';
+import {withPlainDigits} from '#domain/digits.js';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {CODE_LENGTH} from '#domain/accounts/schemas.js';
 import {colors, inputs, sizes, space} from '../../assets/styles';
 import {asField, FieldFrame, Text} from '../../components';
 
 const digitsOf = (typed) =>
-  typed.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
+  withPlainDigits(typed).replace(/\D/g, '').slice(0, CODE_LENGTH);
 
 /** One unseen input lies over the cells, so that pasting and autofill work. */
 function CodeCells({label, error, value, onChange, inputRef}) {

@@ -99,6 +99,13 @@ test('after a death, nothing invites contact or readmission', async () => {
   await seeNo(/readmit them/);
   await tap('Discharge patient');
   await see(/^Deceased\. Discharged on/);
+
+  await open('PatientEdit');
+  await fill('Name', 'Lovelace, Ada');
+  await see(/^A patient with this name has died/);
+  await fill('Name', '');
+  await tap('Back');
+
   await tap('Actions');
   await see('Death recorded in error');
   expect(
@@ -106,9 +113,4 @@ test('after a death, nothing invites contact or readmission', async () => {
       name: /readmit|phone|call|message|remind|book|invite|add.*follow-up/i,
     }),
   ).toEqual([]);
-
-  await tap('Cancel');
-  await open('PatientEdit');
-  await fill('Name', 'Lovelace, Ada');
-  await see(/^A patient with this name has died/);
 });
