@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {NO_CARE} from '../care/index.js';
+import {NO_CARE, withDischarge} from '../care/index.js';
 import {TODAY, careWith, day} from '../care/testing/examples.js';
 import {allowedActions, likeliestAction} from './actions.js';
 import {caseOf} from './caseload.js';
 import {nextMilestone} from './plan-milestone.js';
 
 const LINKED = {linkedAt: day(-9), linkedAppUserId: 'account'};
-const DISCHARGED = {linkedAt: day(-9), dischargedAt: day(-1)};
+const DISCHARGED = {linkedAt: day(-9), care: withDischarge(NO_CARE, day(-1))};
 const aCase = (fields) =>
   caseOf({name: 'Ada', care: NO_CARE, ...fields}, TODAY);
 
