@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {itemsToStop} from '../plans/changeover.js';
+import {withLineages} from '../plans/lineage.js';
 import {aPlan, anElectro, anExercise} from '../plans/testing/items.js';
 import {applyChange} from './changes.js';
 import {effectOf} from './effect.js';
@@ -81,4 +82,24 @@ test('what a later plan drops or lowers is offered to stop, while the old one st
     ).map(({item, kind}) => `${item.id} ${kind}`);
   assert.deepEqual(offeredFrom(5), ['A0 lowered', 'A1 dropped']);
   assert.deepEqual(offeredFrom(0), []);
+});
+
+const TWO_PHASES = [
+  {title: 'Protect', weeks: 1},
+  {title: 'Move', weeks: 3},
+];
+
+test('a hold reaches a later phase in which the exercise was written anew', () => {
+  const items = withLineages([
+    anExercise({side: 'left', phases: [0]}),
+    anExercise({side: 'both', phases: [0]}),
+    anExercise({phases: [1]}),
+    anExercise({side: 'right', phases: [1]}),
+  ]);
+  const plans = [{...planOf('A', -6, items), phases: TWO_PHASES}];
+  const hold = {kind: 'hold', planItemId: 'A0'};
+  assert.deepEqual(daysOf(effectOf(patientOn(plans), hold, TODAY, plans)), [
+    [TODAY, 'A1 0'],
+    [day(1), 'A3 0'],
+  ]);
 });

@@ -3,6 +3,7 @@
 import mapValues from 'lodash/mapValues.js';
 import union from 'lodash/union.js';
 import {dateOfDayNumber, dayNumber} from '../calendar.js';
+import {runTogether} from '../plans/phases.js';
 import {fold} from '../search.js';
 import {recounted} from './recording.js';
 import {typeOf} from './rhythm.js';
@@ -84,7 +85,7 @@ export const holdIdOf = (care, {planId, position}) =>
 const areOpposite = (a, b) =>
   [a.side, b.side].includes('left') && [a.side, b.side].includes('right');
 
-// By its name where the lineage was lost, since a hold that is missed does harm.
+// By its name in any phase where the lineage was lost, since a hold that is missed does harm.
 function itemsUnder(hold, items) {
   const descended = items.filter(({lineage}) =>
     hold.lineages.includes(lineage),
@@ -92,8 +93,9 @@ function itemsUnder(hold, items) {
   const isNamesake = (item) =>
     item.type === hold.type &&
     fold(item.name) === fold(hold.name) &&
-    !areOpposite(item, hold);
-  return descended.length > 0 ? descended : items.filter(isNamesake);
+    !areOpposite(item, hold) &&
+    !descended.some((other) => runTogether(item, other));
+  return union(descended, items.filter(isNamesake));
 }
 
 function followedInto(hold, {id, items}) {

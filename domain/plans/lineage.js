@@ -1,7 +1,7 @@
 // A lineage names one prescribed thing across phases and plans, so that a hold can follow it.
 import {v5} from 'uuid';
 import {fold} from '../search.js';
-import {isInPhase} from './phases.js';
+import {runTogether} from './phases.js';
 
 // Stored lineages were made from this and from `lineageByName`, so neither may change.
 const NAMESPACE = '0c5f3f0e-6a53-4f0b-9d0c-3b1f6f5a7e21';
@@ -9,9 +9,6 @@ const NAMESPACE = '0c5f3f0e-6a53-4f0b-9d0c-3b1f6f5a7e21';
 // From the words, so that an item written again from nothing is still the same item.
 const lineageByName = ({type, side, name}) =>
   v5([type, side, fold(name)].join(':'), NAMESPACE);
-
-const runTogether = (a, b) =>
-  !a.phases || a.phases.some((index) => isInPhase(b, index));
 
 /** Gives every item a lineage. Two that run in one phase never share theirs. */
 export function withLineages(items) {

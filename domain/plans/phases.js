@@ -4,6 +4,9 @@ import {addDays, daysBetween} from '../calendar.js';
 export const isInPhase = (item, index) =>
   !item.phases || item.phases.includes(index);
 
+export const runTogether = (a, b) =>
+  !a.phases || a.phases.some((index) => isInPhase(b, index));
+
 export const itemsOfPhase = (items, index) =>
   items.filter((item) => isInPhase(item, index));
 
