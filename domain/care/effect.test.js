@@ -103,3 +103,17 @@ test('a hold reaches a later phase in which the exercise was written anew', () =
     [day(1), 'A3 0'],
   ]);
 });
+
+test('an exercise with a dose for each phase is not taken for dropped', () => {
+  const items = [
+    anExercise({reps: 5, phases: [0]}),
+    anExercise({reps: 10, phases: [1]}),
+  ];
+  const plans = [{...planOf('A', -6, items), phases: TWO_PHASES}];
+  const {care} = patientOn(plans);
+  const offeredAt = (reps) =>
+    itemsToStop(care, plans, planOf('B', 5, [anExercise({reps})]), TODAY).map(
+      ({item, kind}) => `${item.id} ${kind}`,
+    );
+  assert.deepEqual([10, 8].map(offeredAt), [[], ['A1 lowered']]);
+});

@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {addDays} from '../calendar.js';
 import {placedItems} from '../care/changes.js';
 import {
@@ -35,11 +37,14 @@ export function itemsToStop(care, plans, draft, today) {
     const running = placedItems([plan]).filter((item) =>
       isItemAhead(after, item, today),
     );
-    return itemChanges(running, coming)
-      .filter(({fall}) => fall)
-      .map(({earlier, kind}) => ({
-        item: earlier,
-        kind: kind === 'removed' ? 'dropped' : 'lowered',
-      }));
+    // Phase by phase, or an exercise's second dose would read as dropped.
+    const indexes = uniq([0, ...running.flatMap(({phases}) => phases ?? [])]);
+    const falls = indexes
+      .flatMap((index) => itemChanges(itemsOfPhase(running, index), coming))
+      .filter(({fall}) => fall);
+    return uniqBy(falls, 'earlier').map(({earlier, kind}) => ({
+      item: earlier,
+      kind: kind === 'removed' ? 'dropped' : 'lowered',
+    }));
   });
 }
