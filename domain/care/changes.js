@@ -22,7 +22,6 @@ import {
   withStop,
 } from './holds.js';
 import {DAYS_IN_REACH} from './recording.js';
-import {electrotherapyAhead, isItemAhead} from './standing.js';
 
 /** Every item of `plans`, with its `planId` and `position`. */
 export const placedItems = (plans) =>
@@ -56,15 +55,18 @@ const asDigested = (plan) => ({
   })),
 });
 
+// An item with no day left can gain some, if the next plan is put off.
+const unendedPlanIds = (care, today) =>
+  care.plans.filter(({until}) => until >= dayNumber(today)).map(({id}) => id);
+
 // The tick on publishing is for the new plan, and not for those that still run.
 function withReviewOf(care, planId, patient, today) {
   if (patient.contraindications === patient.reviewedContraindications) {
     return care;
   }
-  const planIds = electrotherapyAhead(care, today).map((item) => item.planId);
   return withUnreviewed(
     care,
-    planIds.filter((id) => id !== planId),
+    unendedPlanIds(care, today).filter((id) => id !== planId),
   );
 }
 
@@ -78,8 +80,9 @@ function publish(before, change, {patient, today, plans}) {
   let care = withPublishedPlan(before, asDigested(plan), today, {
     awaitsLink: !patient.linkedAppUserId,
   });
+  const unended = unendedPlanIds(care, today);
   for (const item of stopped) {
-    if (isItemAhead(care, item, today)) care = withStop(care, item, today);
+    if (unended.includes(item.planId)) care = withStop(care, item, today);
   }
   for (const holdId of release) care = withRelease(care, holdId, today);
   return withReviewOf(care, plan.id, patient, today);

@@ -77,6 +77,18 @@ function digestOfPlan(plan) {
   };
 }
 
+/** A plan that is changed before its start never runs, so the one before it runs on. */
+function withoutWaiting(plans, planId, today) {
+  const waiting = plans.at(-1);
+  if (!planId || waiting?.id !== planId || waiting.first <= today) return plans;
+  const eve = waiting.first - 1;
+  return plans.map((plan) => {
+    if (plan === waiting) return {...plan, until: eve};
+    const isCutByIt = plan.until === eve && plan.outcome === 'superseded';
+    return isCutByIt && plan.first <= eve ? {...plan, until: plan.last} : plan;
+  });
+}
+
 export function withPublishedPlan(care, plan, todayDate, {awaitsLink} = {}) {
   const today = dayNumber(todayDate);
   const stopDay = dayNumber(changeoverDate(care, plan, todayDate));
@@ -85,7 +97,8 @@ export function withPublishedPlan(care, plan, todayDate, {awaitsLink} = {}) {
     ...(plan.continues && {from: Math.max(today, dayNumber(plan.startDate))}),
     ...(awaitsLink && {awaitsLink}),
   };
-  const closed = closePlans(care.plans, {
+  const earlier = withoutWaiting(care.plans, plan.continues, today);
+  const closed = closePlans(earlier, {
     stopDay,
     today,
     outcome: 'superseded',

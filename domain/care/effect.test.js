@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {isExposed} from '../patients/contraindications.js';
 import {itemsToStop} from '../plans/changeover.js';
 import {withLineages} from '../plans/lineage.js';
 import {aPlan, anElectro, anExercise} from '../plans/testing/items.js';
 import {applyChange} from './changes.js';
 import {effectOf} from './effect.js';
-import {NO_CARE} from './index.js';
+import {NO_CARE, isScheduled, planIdOn} from './index.js';
 import {TODAY, day, withDone} from './testing/examples.js';
 
 const planOf = (id, startsOn, items = [anExercise(), anElectro()]) =>
@@ -116,4 +117,49 @@ test('an exercise with a dose for each phase is not taken for dropped', () => {
       ({item, kind}) => `${item.id} ${kind}`,
     );
   assert.deepEqual([10, 8].map(offeredAt), [[], ['A1 lowered']]);
+});
+
+test('a waiting plan that is put off does not start on its old date', () => {
+  const plans = [planOf('A', -3), planOf('B', 5)];
+  const plan = {...planOf('C', 12), continues: 'B'};
+  const {care, cancelled} = effectOf(
+    patientOn(plans),
+    {kind: 'publish', plan},
+    TODAY,
+    plans,
+  );
+  assert.deepEqual(
+    [4, 5, 11, 12].map((offset) => planIdOn(care, day(offset))),
+    ['A', 'A', 'A', 'C'],
+  );
+  assert.deepEqual(
+    cancelled.map(({id}) => id),
+    ['B'],
+  );
+});
+
+test('putting a plan off brings back no electrotherapy that was held or not reviewed', () => {
+  const plans = [planOf('A', -3, [anElectro({days: [6]})])];
+  const next = planOf('B', 2, [anExercise()]);
+  const putOff = {...planOf('C', 12, [anExercise()]), continues: 'B'};
+  const after = (patient, ...changes) =>
+    [...changes, {kind: 'publish', plan: putOff}].reduce(
+      (sofar, change) => ({
+        ...sofar,
+        care: applyChange(sofar, change, TODAY, plans),
+        reviewedContraindications: sofar.contraindications,
+      }),
+      {...patientOn(plans), ...patient},
+    );
+  const warned = after(
+    {contraindications: 'Thrombosis'},
+    {kind: 'publish', plan: next},
+  );
+  assert.equal(isExposed(warned, TODAY), true);
+  const {care} = after(
+    {},
+    {kind: 'hold'},
+    {kind: 'publish', plan: next, release: ['electrotherapy']},
+  );
+  assert.equal(isScheduled(care, {planId: 'A', position: 0}, day(6)), false);
 });
