@@ -61,10 +61,15 @@ const SIDE_WORDS = {
   ],
 };
 
-/** The one side that a text names. Null if it names neither, or both. */
+// "Left MCA stroke" names the side of the brain, and it is the other side that is weak.
+const SIDE_OF_LESION =
+  /\b(?:left|right|[LR]t?)[).]?[ -](?:sided )?(?=(?:[AMP]CA|CVA|ICH|brain)\b|stroke|hemispher|(?:middle |anterior |posterior |intra)?cereb|infarct|ischa?em|ha?emorrhag|frontal|parietal|thalam|pontine|lacunar|basal)/gi;
+
+/** The one side of the body that a text names. Null if it names neither, or both. */
 export function sideNamedIn(text) {
+  const ofBody = (text ?? '').replace(SIDE_OF_LESION, '');
   const named = Object.keys(SIDE_WORDS).filter((side) =>
-    SIDE_WORDS[side].some((words) => words.test(text ?? '')),
+    SIDE_WORDS[side].some((words) => words.test(ofBody)),
   );
   return named.length === 1 ? named[0] : null;
 }
