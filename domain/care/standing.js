@@ -54,15 +54,26 @@ export function activePlan(care, today) {
     : null;
 }
 
-/** `runsUntil` is before `startDate` for a plan that never got to run. */
-export const publishedPlans = (care) =>
-  care.plans.map(({id, title, first, last, until}) => ({
-    id,
-    title,
-    startDate: dateOfDayNumber(first),
-    endDate: dateOfDayNumber(last),
-    runsUntil: dateOfDayNumber(until),
-  }));
+const headingOf = ({id, title, first, last, until}) => ({
+  id,
+  title,
+  startDate: dateOfDayNumber(first),
+  endDate: dateOfDayNumber(last),
+  runsUntil: dateOfDayNumber(until),
+});
+
+export const publishedPlans = (care) => care.plans.map(headingOf);
+
+/**
+ * Those that have any day, and `runsFrom` the first. A changed plan keeps its course's
+ * `startDate`, which a move to the next phase can even put before the course began.
+ */
+export const plansThatRun = (care) =>
+  care.plans.flatMap((plan) => {
+    const day = firstDayOf(care, plan, plan.first);
+    if (day === null) return [];
+    return {...headingOf(plan), runsFrom: dateOfDayNumber(day)};
+  });
 
 /** The plans that were completed by their last day, and not by a discharge. */
 export const finishedPlans = (care, today) =>

@@ -1,5 +1,5 @@
 import {daysBetween} from '../calendar.js';
-import {patientStatus, publishedPlans} from '../care/index.js';
+import {patientStatus, plansThatRun} from '../care/index.js';
 import {stands} from '../follow-ups/order.js';
 import {
   daysEndingOn,
@@ -14,9 +14,7 @@ export const LETTER_PERIODS = ['course', 'plan', 'month'];
 function wholeCourse({care, followUps, today}) {
   const {to: lastDayOfCare} = periodNamed('week', care, today);
   const noted = followUps.filter(stands).map(({date}) => date);
-  const starts = publishedPlans(care)
-    .filter(({startDate, runsUntil}) => startDate <= runsUntil)
-    .map(({startDate}) => startDate);
+  const starts = plansThatRun(care).map(({runsFrom}) => runsFrom);
   const isOver = patientStatus(care, today) === 'discharged';
   const to = [isOver ? lastDayOfCare : today, ...noted].sort().at(-1);
   const [from] = [to, ...noted, ...starts].sort();

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {addDays, daysBetween, weekdayOf} from '../calendar.js';
-import {patientStatus, publishedPlans} from '../care/index.js';
+import {patientStatus, plansThatRun} from '../care/index.js';
 import {calendarDate} from '../fields.js';
 
 export const LONGEST_PERIOD_DAYS = 1100;
@@ -34,9 +34,7 @@ export const weekAround = (date) =>
   daysEndingOn(addDays(date, 7 - weekdayOf(date)), 7);
 
 const plansThatRan = (care, today) =>
-  publishedPlans(care).filter(
-    ({startDate, runsUntil}) => startDate <= runsUntil && startDate <= today,
-  );
+  plansThatRun(care).filter(({runsFrom}) => runsFrom <= today);
 
 const lastDayOf = (plans) =>
   plans
@@ -59,9 +57,9 @@ export function wholePlan(care, today) {
   const latestFirst = plans.sort((a, b) =>
     daysBetween(a.runsUntil, b.runsUntil),
   );
-  for (const {startDate, runsUntil} of latestFirst) {
+  for (const {runsFrom, runsUntil} of latestFirst) {
     if (daysBetween(runsUntil, from) > LONGEST_BREAK_DAYS + 1) break;
-    if (startDate < from) from = startDate;
+    if (runsFrom < from) from = runsFrom;
   }
   return daysEndingOn(
     to,

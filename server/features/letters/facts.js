@@ -1,12 +1,13 @@
 // What a letter says of a period. The figures are those of the Progress screen.
-import {dateIn} from '#domain/calendar.js';
+import {addDays, dateIn, datesFrom} from '#domain/calendar.js';
 import {
   holdsOf,
   isItemHeld,
   itemHoldsOf,
   pausesOf,
   phaseOn,
-  publishedPlans,
+  planIdOn,
+  plansThatRun,
 } from '#domain/care/index.js';
 import {inReadingOrder} from '#domain/goals/goals.js';
 import {outcomesOf} from '#domain/measures/series.js';
@@ -24,11 +25,23 @@ const earlier = (a, b) => (a < b ? a : b);
 const overlapping = (spans, {from, to}) =>
   spans.filter((span) => span.from <= to && (span.until ?? to) >= from);
 
+/** Whether an item is in a phase that the plan went through between two of its dates. */
+function phaseTestFor(care, plan, dates) {
+  const [first, last] = dates
+    .map((date) => phaseOn(care, date))
+    .map((phase) => (phase?.planId === plan.id ? phase.index : undefined));
+  return ({phases}) =>
+    !phases || phases.some((index) => !(index < first || index > last));
+}
+
+/** The plans of a period, each with the items that it reached. */
 async function plansIn(db, care, period) {
   const plans = overlapping(
-    publishedPlans(care)
-      .filter(({startDate, runsUntil}) => startDate <= runsUntil)
-      .map((plan) => ({...plan, from: plan.startDate, until: plan.runsUntil})),
+    plansThatRun(care).map((plan) => ({
+      ...plan,
+      from: plan.runsFrom,
+      until: plan.runsUntil,
+    })),
     period,
   );
   if (plans.length === 0) return [];
@@ -50,20 +63,34 @@ async function plansIn(db, care, period) {
         ...itemView(row),
         planId: plan.id,
         position: row.position,
-      })),
+      }))
+      .filter(
+        phaseTestFor(care, plan, [plan.from, earlier(plan.until, period.to)]),
+      ),
   }));
 }
 
-/** The last plan that ran in the period, with the items of the phase that it had reached. */
-function lastPlanOf(plans, care, {to}, today) {
-  const plan = plans.at(-1);
-  if (!plan) return null;
-  const day = earlier(plan.until, to);
-  const phase = phaseOn(care, day);
+/** A plan that was published after today's exercises takes over tomorrow, and is the current one. */
+function lastPlannedDate(care, period, today) {
+  const tomorrow = addDays(today, 1);
+  const next = period.to >= today && planIdOn(care, tomorrow);
+  if (next && next !== planIdOn(care, today)) return tomorrow;
+  return datesFrom(period.from, period.to).findLast((date) =>
+    planIdOn(care, date),
+  );
+}
+
+/** The last plan of the period, with the items of the phase that it had reached. */
+async function lastPlanOf(db, care, period, today) {
+  const date = lastPlannedDate(care, period, today);
+  if (!date) return null;
+  const plans = await plansIn(db, care, {from: date, to: date});
+  const plan = plans.find(({id}) => id === planIdOn(care, date));
+  const phase = phaseOn(care, date);
   const items = plan.items
-    .filter((item) => phase?.planId !== plan.id || isInPhase(item, phase.index))
-    .map((item) => ({...item, isHeld: isItemHeld(care, item, day)}));
-  return {...plan, phase, items, isCurrent: plan.until >= today && to >= today};
+    .filter((item) => !phase || isInPhase(item, phase.index))
+    .map((item) => ({...item, isHeld: isItemHeld(care, item, date)}));
+  return {...plan, phase, items, isCurrent: date >= today};
 }
 
 const followUpsIn = (db, patientId, {from, to}) =>
@@ -117,7 +144,6 @@ export async function letterFacts(ctx, {withNotes, ...asked}) {
     [therapistToday, patientToday].sort().at(-1),
   );
   const goals = await goalsOf(ctx, id);
-  const plans = await plansIn(db, care, period);
   return {
     period,
     writtenOn: therapistToday,
@@ -130,8 +156,8 @@ export async function letterFacts(ctx, {withNotes, ...asked}) {
     }),
     goals: inReadingOrder(goals).filter(({state}) => state !== 'dropped'),
     outcomes: outcomesOf(await factsOf(ctx, id), goals, period),
-    plans,
-    lastPlan: lastPlanOf(plans, care, period, patientToday),
+    plans: withNotes ? await plansIn(db, care, period) : [],
+    lastPlan: await lastPlanOf(db, care, period, patientToday),
     pauses: overlapping(pausesOf(care), period),
     holds: overlapping([...holdsOf(care), ...itemHoldsOf(care)], period),
     alerts: (await alertsIn(db, id, period)).map(alertView),

@@ -2,7 +2,12 @@ import {readFileSync} from 'node:fs';
 import moment from 'moment';
 import {z} from 'zod';
 import {addDays} from '#domain/calendar.js';
-import {isItemHeld, isPausedOn, publishedPlans} from '#domain/care/index.js';
+import {
+  isItemHeld,
+  isPausedOn,
+  planIdOn,
+  publishedPlans,
+} from '#domain/care/index.js';
 import {oneOf, wholeNumber} from '#domain/fields.js';
 import {EVERY_DAY, MOST_PHASES} from '#domain/plans/limits.js';
 import {isInPhase, phaseSpans} from '#domain/plans/phases.js';
@@ -35,7 +40,7 @@ function phaseToPrint(plan, number, today) {
 }
 
 /** Monday to Sunday, from this week to the phase's last. */
-function weeksOf(care, {from, until}, today) {
+function weeksOf(care, {planId, from, until}, today) {
   const first = today > from && today <= until ? today : from;
   const weeks = [];
   let monday = addDays(first, 1 - moment.utc(first).isoWeekday());
@@ -43,7 +48,11 @@ function weeksOf(care, {from, until}, today) {
     const days = EVERY_DAY.map((day) => {
       const date = addDays(monday, day - 1);
       const label = written('ddd D')(date);
-      const isDue = from <= date && date <= until && !isPausedOn(care, date);
+      const isDue =
+        from <= date &&
+        date <= until &&
+        planIdOn(care, date) === planId &&
+        !isPausedOn(care, date);
       return {day, label, isDue};
     });
     weeks.push({title: `Week of ${longDate(monday)}`, days});
@@ -97,7 +106,7 @@ async function printHandout(ctx) {
     })),
     weeks:
       sheet === 'ticks' &&
-      weeksOf(patient.care, {from: phase.from, until}, today),
+      weeksOf(patient.care, {planId: plan.id, from: phase.from, until}, today),
   });
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {itemOf} from '#domain/exercises/lookup.js';
+import {revisionOf} from '#domain/plans/copies.js';
 import {anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {PHOTO} from '../../testing/people.js';
 import {refusalOf, startClinic} from './testing/clinic.js';
@@ -154,4 +155,12 @@ test('one held exercise, and paused days, have no boxes', async () => {
   assert.match(page, /Kept 2 sets.*Sore On hold\. Do not do this/);
   const ticks = await therapist.get(`/plans/${id}/handout?sheet=ticks`);
   assert.equal(countOf(ticks, '<i></i>'), 5);
+});
+
+test("a changed plan's tick sheet has no box on the days before it took over", async () => {
+  const patient = await admit();
+  const plan = await patient.publish({startDate: '2027-01-04', weeks: 1});
+  const {id} = await patient.publish(revisionOf(plan));
+  const page = await therapist.get(`/plans/${id}/handout?sheet=ticks`);
+  assert.equal(countOf(page, '<i></i>'), 1);
 });

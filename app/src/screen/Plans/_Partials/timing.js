@@ -4,6 +4,7 @@ import {
   phaseOn,
   planStanding,
   planStatus,
+  plansThatRun,
   publishedPlans,
 } from '#domain/care/index.js';
 import {formatDate, formatDay} from '../../../utils/format';
@@ -19,9 +20,8 @@ function timingText(care, plan, today) {
   const {id, startDate, endDate, runsUntil, status, standing} = plan;
   const weekOf = (date) => Math.floor(daysBetween(startDate, date) / 7) + 1;
   if (standing === 'ended') {
-    return runsUntil < startDate
-      ? t('timing.neverRan')
-      : datesText(startDate, runsUntil);
+    const ran = plansThatRun(care).find((each) => each.id === id);
+    return ran ? datesText(ran.runsFrom, runsUntil) : t('timing.neverRan');
   }
   const end =
     status === 'active'
