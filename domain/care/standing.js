@@ -8,6 +8,9 @@ export const PATIENT_STATUSES = ['active', 'paused', 'discharged'];
 
 export const isPausedOn = (care, date) => covers(care.pauses, dayNumber(date));
 
+export const isDischargedOn = (care, date) =>
+  covers(care.discharges, dayNumber(date));
+
 export const isOnPaper = (care) => isOpen(care.paper ?? []);
 
 export function patientStatus(care, today) {

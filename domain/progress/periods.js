@@ -1,6 +1,12 @@
+import max from 'lodash/max.js';
 import {z} from 'zod';
 import {addDays, daysBetween, weekdayOf} from '../calendar.js';
-import {patientStatus, plansThatRun} from '../care/index.js';
+import {
+  isDischargedOn,
+  patientStatus,
+  plansThatRun,
+  sessionsOn,
+} from '../care/index.js';
 import {calendarDate} from '../fields.js';
 
 export const LONGEST_PERIOD_DAYS = 1100;
@@ -36,23 +42,24 @@ export const weekAround = (date) =>
 const plansThatRan = (care, today) =>
   plansThatRun(care).filter(({runsFrom}) => runsFrom <= today);
 
-const lastDayOf = (plans) =>
-  plans
-    .map(({runsUntil}) => runsUntil)
-    .sort()
-    .at(-1);
+// A discharge ends a plan the day before, but its own day has the last sessions and the review.
+function lastDayOf(care, plans) {
+  const last = max(plans.map(({runsUntil}) => runsUntil));
+  const next = last && addDays(last, 1);
+  return last && isDischargedOn(care, next) ? next : last;
+}
 
-/** Today, or for a discharged patient the last day that a plan ran. */
+/** Today, or for a discharged patient the last day of their last plan. */
 function latestDayOfCare(care, today) {
   if (patientStatus(care, today) !== 'discharged') return today;
-  return lastDayOf(plansThatRan(care, today)) ?? today;
+  return lastDayOf(care, plansThatRan(care, today)) ?? today;
 }
 
 /** The latest plan with those that it progressed from, or null before any. */
 export function wholePlan(care, today) {
   const plans = plansThatRan(care, today);
   if (plans.length === 0) return null;
-  const to = [lastDayOf(plans), today].sort()[0];
+  const to = [lastDayOf(care, plans), today].sort()[0];
   let from = to;
   const latestFirst = plans.sort((a, b) =>
     daysBetween(a.runsUntil, b.runsUntil),
@@ -73,3 +80,9 @@ export function periodNamed(name, care, today) {
   if (name === 'week') return ending(7);
   return (name === 'plan' && wholePlan(care, today)) || ending(28);
 }
+
+/** A period's last day, unless that is a day of discharge on which nothing was done. */
+export const lastDayOfTherapy = (care, {to}) =>
+  isDischargedOn(care, to) && sessionsOn(care, to).completed === 0
+    ? addDays(to, -1)
+    : to;

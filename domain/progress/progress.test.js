@@ -200,7 +200,7 @@ test('the whole plan reaches back through progressions, not past a break', () =>
   assert.deepEqual(period('week', 90), {from: day(84), to: day(90)});
 
   story.care = withDischarge(story.care, day(57));
-  assert.deepEqual(period('week', 90), {from: day(50), to: day(56)});
+  assert.deepEqual(period('week', 90), {from: day(51), to: day(57)});
 });
 
 test('a week runs from Monday to Sunday', () => {

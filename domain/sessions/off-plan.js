@@ -1,15 +1,14 @@
 // Device runs that the prescription did not ask for.
-import {dayNumber} from '../calendar.js';
 import {
   asOf,
   holdIdOf,
+  isDischargedOn,
   isExtra,
   isHeldOn,
   isItemHeld,
   isPausedOn,
   isScheduled,
 } from '../care/index.js';
-import {covers} from '../care/spans.js';
 
 const SPARE_SHARE = 5;
 const SPARE_MINUTES = 2;
@@ -37,7 +36,7 @@ export function offPlanReason({
   minutes,
 }) {
   const then = asOf(careThen, startedOn);
-  if (covers(then.discharges, dayNumber(startedOn))) return 'discharged';
+  if (isDischargedOn(then, startedOn)) return 'discharged';
   if (isPausedOn(then, startedOn)) return 'paused';
   if (
     isHeldOn(then, startedOn) ||

@@ -59,3 +59,15 @@ test('a letter gives the dates and the doses that the patient really had', async
   const whole = await summaryOf(patient, day(10), {withNotes: true});
   assert.deepEqual(squatsIn(whole.split(' Plans ')[1]), [5, 10]);
 });
+
+test('a discharge letter counts the day of the discharge', async () => {
+  const patient = await admit();
+  const plan = await patient.publish({startDate: day(-1)});
+  await doFirstItem(patient, plan, day(-1), {painAfter: 2});
+  await doFirstItem(patient, plan, TODAY, {painAfter: 9});
+  await therapist.post(`${patient.path}/discharge`);
+  assert.match(
+    await summaryOf(patient, day(3)),
+    /100% \(2 of 2\).* Highest pain 9 Alerts: 1 for pain/,
+  );
+});

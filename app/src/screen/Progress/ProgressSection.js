@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue} from 'react';
 import {hasSessions} from '#domain/care/index.js';
-import {periodNamed} from '#domain/progress/periods.js';
+import {lastDayOfTherapy, periodNamed} from '#domain/progress/periods.js';
 import {Section, Text} from '../../components';
 import {useRecord, useToday} from '../../hook/data';
 import {useProgress} from '../../hook/useJournal';
@@ -12,7 +12,7 @@ import ProgressChart from './_Partials/ProgressChart';
 
 const CARDS_AT_FIRST = 2;
 
-function LastWeek({patient, period, today}) {
+function LastWeek({patient, period}) {
   const {t} = useTranslation('progress');
   const navigation = useNavigation();
   const {progress, ...reading} = useProgress(patient, period);
@@ -20,7 +20,7 @@ function LastWeek({patient, period, today}) {
     navigation.navigate(screen, {patientId: patient.id, ...params});
   return (
     <Section
-      title={t(period.to === today ? 'lastWeek' : 'finalWeek')}
+      title={t(patient.dischargedAt ? 'finalWeek' : 'lastWeek')}
       action={{title: t('seeProgress'), onPress: () => open('Progress')}}
     >
       <ProgressChart
@@ -44,12 +44,12 @@ function LatestDays({patient}) {
         <DayBrowser
           patient={patient}
           today={today}
-          startOn={period.to}
+          startOn={lastDayOfTherapy(patient.care, period)}
           most={CARDS_AT_FIRST}
           stripOnly={!hasOpened}
         />
       </Section>
-      {hasOpened && <LastWeek {...{patient, period, today}} />}
+      {hasOpened && <LastWeek {...{patient, period}} />}
     </>
   );
 }
