@@ -85,9 +85,9 @@ function planEnding(facts) {
   return isNear && {planId: latest.id, daysLeft, urgency: -daysLeft};
 }
 
-function comingPhase(facts) {
-  const {patient, today} = facts;
-  if (!patient.care.plans.at(-1)?.phases || !isInTherapy(facts)) return null;
+// Phases go on during a pause, so a paused patient would come back to higher doses unseen.
+function comingPhase({patient, today}) {
+  if (!patient.care.plans.at(-1)?.phases || !isReporting(patient)) return null;
   for (let days = 1; days <= PHASE_STARTS_WITHIN_DAYS; days++) {
     const date = addDays(today, days);
     const phase = phaseOn(patient.care, date);

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {careSummary, withDischarge, withPause} from '../care/index.js';
+import {
+  NO_CARE,
+  careSummary,
+  withDischarge,
+  withPause,
+  withPublishedPlan,
+} from '../care/index.js';
 import {TODAY, careWith, dailyItem, day} from '../care/testing/examples.js';
+import {aPhasedPlan} from '../plans/testing/items.js';
 import {attentionReasons, byAttention} from './attention.js';
 
 function reasonsOf({alerts = [], nextFollowUp, ...fields}) {
@@ -94,4 +101,13 @@ test('a paused, discharged or unlinked patient is listed for alerts, not for sil
       'over-current',
     ]);
   }
+});
+
+test('a new phase is announced during a pause too', () => {
+  const plan = aPhasedPlan({id: 'A', startDate: day(-12)});
+  const care = withPause(withPublishedPlan(NO_CARE, plan, TODAY), {
+    from: day(-12),
+    until: day(3),
+  });
+  assert.deepEqual(kindsOf({care}), ['phase']);
 });
