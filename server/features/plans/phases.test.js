@@ -110,3 +110,10 @@ test('long drafts are listed a few at a time, and reach the phone by name', asyn
   assert.deepEqual(titlesOf(record.drafts), ['c']);
   assert.deepEqual(titlesOf(record.otherDrafts), ['b', 'a']);
 });
+
+test('a phase of rest has no item, and its advice reaches the patient', async () => {
+  const patient = await admit();
+  await patient.publish(aPhasedPlan({items: [anExercise({phases: [1, 2]})]}));
+  const {items, phase} = await patient.companion.get('/companion/schedule');
+  assert.deepEqual([items, phase.advice], [[], 'Ice after exercise.']);
+});

@@ -26,19 +26,20 @@ async function phaseView({db}, phase) {
   };
 }
 
-async function scheduledItems(ctx) {
+async function scheduledDay(ctx) {
   const {patient} = ctx;
   // A former account must not see what is prescribed after a readmission.
-  if (!patient?.linkedAppUserId && !patient?.dischargedAt) return [];
+  if (!patient?.linkedAppUserId && !patient?.dischargedAt)
+    return {items: [], phase: null};
   const today = todayOf(patient, ctx.now);
   const date = ctx.query.date ?? today;
   const care = asOf(patient.care, today);
   const planId = planIdOn(care, date);
-  const items = await itemsOfPlans(ctx, planId ? [planId] : []);
+  const rows = await itemsOfPlans(ctx, planId ? [planId] : []);
   await noteScheduleRead(ctx, patient, date);
   const planTitle = care.plans.find(({id}) => id === planId)?.title;
   const phase = await phaseView(ctx, phaseOn(care, date));
-  return items
+  const items = rows
     .map((row) => ({...itemView(row), planId, position: row.position}))
     .filter((item) => isScheduled(care, item, date))
     .map((item) => ({
@@ -49,18 +50,20 @@ async function scheduledItems(ctx) {
       phase,
       date,
     }));
+  return {items, phase};
 }
 
 async function listSchedule(ctx) {
   const {cursor, limit} = ctx.query;
   const [last] = cursor ? decodeCursor(cursor, z.tuple([z.int32()])) : [-1];
-  const rest = (await scheduledItems(ctx)).filter(
-    ({position}) => position > last,
-  );
+  const day = await scheduledDay(ctx);
+  const rest = day.items.filter(({position}) => position > last);
   const items = rest.slice(0, limit);
   return {
     items,
     next: rest.length > limit ? encodeCursor([items.at(-1).position]) : null,
+    // For a day with nothing to do, which has its advice all the same.
+    phase: day.phase,
   };
 }
 
