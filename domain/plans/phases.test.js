@@ -149,9 +149,21 @@ test('the review of a revision shows an edit to a later phase', () => {
   ]);
 });
 
+const cautionsOn = (today, changes, patient = {linkedAppUserId: 'app'}) =>
+  cautionsOf(
+    aPhasedPlan(changes),
+    {care: {plans: [{id: 'older'}, {id: 'old'}]}, ...patient},
+    today,
+  );
+
+test('the review warns of a change to a replaced plan, and of a patient on paper', () => {
+  assert.deepEqual(cautionsOn('2027-01-11', {continues: 'older'}), [
+    'outdated',
+  ]);
+  assert.deepEqual(cautionsOn('2027-01-10', {}, {onPaper: true}), ['paper']);
+});
+
 test('the review warns of a backdated or finished plan, but a revision is not backdated', () => {
-  const cautionsOn = (today, changes) =>
-    cautionsOf(aPhasedPlan(changes), {linkedAppUserId: 'app'}, today);
   assert.deepEqual(cautionsOn('2027-01-10'), []);
   assert.deepEqual(cautionsOn('2027-01-11'), ['backdated']);
   assert.deepEqual(cautionsOn('2027-01-11', {continues: 'old'}), []);

@@ -58,12 +58,16 @@ export function reviewOf(draft, earlier, today) {
   };
 }
 
-/** What is unusual about publishing this draft today: 'over', 'backdated' and 'unlinked'. */
+/** What is unusual about publishing this draft today: 'over', 'backdated', 'outdated', 'unlinked' and 'paper'. */
 export function cautionsOf(draft, patient, today) {
   const isOver = lastDayOf(draft) < today;
   return [
     isOver && 'over',
     !isOver && !draft.continues && draft.startDate < today && 'backdated',
+    draft.continues &&
+      draft.continues !== patient.care.plans.at(-1)?.id &&
+      'outdated',
     !patient.linkedAppUserId && !patient.onPaper && 'unlinked',
+    patient.onPaper && 'paper',
   ].filter(Boolean);
 }

@@ -27,6 +27,7 @@ import Items from './Items';
 import SideClashes from './SideClashes';
 
 const NO_OPTIONS = {stop: [], release: []};
+const NEWS = ['unlinked', 'paper'];
 
 function Heading({plan, today}) {
   const {t} = useTranslation('plans');
@@ -117,7 +118,7 @@ export default function ReviewScreen({
         {cautionsOf(plan, patient, today).map((caution) => (
           <Banner
             key={caution}
-            tone={caution === 'unlinked' ? 'info' : 'warning'}
+            tone={NEWS.includes(caution) ? 'info' : 'warning'}
             message={t(`review.cautions.${caution}`, {
               day: formatDay(plan.startDate),
             })}
