@@ -1,6 +1,6 @@
 // What a note does to the booking. A decision is `undefined` when it leaves it alone.
 import pick from 'lodash/pick.js';
-import {instantAt} from '../calendar.js';
+import {dateIn, instantAt} from '../calendar.js';
 import {NO_BOOKING, NO_DETAILS} from './blank-state.js';
 import {stands} from './order.js';
 
@@ -19,10 +19,17 @@ export function bookingFor(nextDate, details) {
   return {...NO_BOOKING, nextDate, ...Object.fromEntries(given)};
 }
 
-const isFulfilledBy = ({nextDate, time}, note, {now, timeZone}) =>
+const isBeforeItsTime = ({nextDate, time}, {now, timeZone}) =>
+  Boolean(time) && instantAt(timeZone, nextDate, time) > now;
+
+export const isStillToCome = (booking, clock) =>
+  booking.nextDate > dateIn(clock.timeZone, clock.now) ||
+  isBeforeItsTime(booking, clock);
+
+const isFulfilledBy = (booking, note, clock) =>
   note.outcome === 'reached' &&
-  note.date >= nextDate &&
-  !(time && instantAt(timeZone, nextDate, time) > now);
+  note.date >= booking.nextDate &&
+  !isBeforeItsTime(booking, clock);
 
 // The same day keeps its time and place. A retry is still about the same thing.
 function carriedOver(booking, note) {

@@ -65,7 +65,7 @@ function Phrases({form, lastFindings}) {
   );
 }
 
-function Findings({form, patientId, followUps, today, isNew}) {
+function Findings({form, patientId, followUps, isNew}) {
   const {t} = useTranslation('followUps');
   const isCramped = useIsCramped();
   const [last] = followUps
@@ -79,7 +79,7 @@ function Findings({form, patientId, followUps, today, isNew}) {
         <Text variant="label" style={layout.shrink}>
           {t('fields.findings')}
         </Text>
-        <NoAnswerToggle {...{form, patientId, today}} offersRetry={isNew} />
+        <NoAnswerToggle {...{form, patientId}} offersRetry={isNew} />
       </View>
       <TextField
         multiline

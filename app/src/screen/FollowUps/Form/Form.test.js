@@ -141,6 +141,17 @@ test('no answer offers a retry, and without one leaves the booking alone', async
   await untilBooked({nextDate: day(0)});
 });
 
+test('no answer leaves an appointment of later today in place', async () => {
+  await therapist.put(`${patient.path}/next-follow-up`, {
+    nextDate: day(0),
+    time: '23:00',
+  });
+  await openForm();
+  await tap('No answer');
+  await tap('Save');
+  await untilSaved({outcome: 'no-answer', nextDate: null});
+});
+
 test('quick dates skip days off, and follow the note’s date and the settings', async () => {
   await openForm();
   await tap('3 days');

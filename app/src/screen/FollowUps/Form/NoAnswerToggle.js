@@ -1,22 +1,26 @@
 import isEqual from 'lodash/isEqual';
 import {useController} from 'react-hook-form';
+import {isStillToCome} from '#domain/follow-ups/booking.js';
 import {Chip} from '../../../components';
-import {useRecord} from '../../../hook/data';
+import {useAccount, useRecord} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
+import {nowInstant} from '../../../utils/clock';
 
 const NEXT_WORKING_DAY = {choice: 1};
 
-export default function NoAnswerToggle({form, patientId, today, offersRetry}) {
+export default function NoAnswerToggle({form, patientId, offersRetry}) {
   const {t} = useTranslation('followUps');
   const {field} = useController({control: form.control, name: 'outcome'});
-  const isBookedAhead = useRecord('followUpState', patientId)?.nextDate > today;
+  const booking = useRecord('followUpState', patientId);
+  const {timeZone} = useAccount();
   const isOn = field.value === 'no-answer';
 
   function toggle() {
     field.onChange(isOn ? 'reached' : 'no-answer');
     form.clearErrors('findings');
     // A retry must not take the place of a booking that is still to come.
-    if (!offersRetry || isBookedAhead) return;
+    const clock = {now: nowInstant(), timeZone};
+    if (!offersRetry || (booking && isStillToCome(booking, clock))) return;
     // It is taken back if the tap was a slip.
     const {next} = form.getValues();
     if (!isOn && !next) form.setValue('next', NEXT_WORKING_DAY);

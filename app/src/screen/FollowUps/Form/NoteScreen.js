@@ -62,7 +62,7 @@ export default function NoteScreen({
       <View style={styles.page}>
         {above}
         <Findings
-          {...{form, followUps, today}}
+          {...{form, followUps}}
           patientId={patient.id}
           isNew={!amending}
         />
