@@ -1,4 +1,5 @@
 // Runs one call to a route or socket event: its checks, lock, scope and trail.
+import {text} from 'node:stream/consumers';
 import {recordAudit} from '../audit/trail.js';
 import {ApiError, forbidden, unverified} from '../core/errors.js';
 import {inGroups} from '../db/batching/groups.js';
@@ -39,6 +40,20 @@ async function readAside(ctx, route) {
   return inTurn(turns.heavyReads, ctx, () =>
     ctx.reply.raw.destroyed ? undefined : sideThread.handle(ctx, route),
   );
+}
+
+const NO_REPLY = {type() {}, headers() {}};
+
+/** The text that the read `action` gives for `query`, for a write that keeps it. Call it in `prepare`. */
+export async function textOfRead(ctx, action, query) {
+  const {registry, turns, sideThread} = ctx.services;
+  const route = registry.routes.find((each) => each.action === action);
+  const read = Object.assign(Object.create(ctx), {query, reply: NO_REPLY});
+  if (!isHeavy(route, read)) return route.handle(read);
+  const bytes = await inTurn(turns.heavyReads, ctx, () =>
+    sideThread.handle(read, route),
+  );
+  return text([bytes]);
 }
 
 /** Returns the function that answers a call to a route that only reads. */

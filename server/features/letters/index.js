@@ -1,14 +1,13 @@
 // The letter to the referrer. An issued one is kept as it was, and prints again.
-import {buffer} from 'node:stream/consumers';
 import {letterEntry} from '#domain/letters/history.js';
 import {letterSchema, summaryQuerySchema} from '#domain/letters/schemas.js';
 import {isLongPeriod} from '#domain/progress/periods.js';
 import {newId} from '../../base/core/ids.js';
 import {page, pageQuery} from '../../base/http/paging.js';
+import {textOfRead} from '../../base/requests/call.js';
 import {recordHistory} from '../history/record.js';
 import {printLetter} from './page.js';
 
-const SUMMARY = 'GET /patients/:id/summary';
 const VIEWED = [
   'id',
   'patientId',
@@ -21,18 +20,6 @@ const VIEWED = [
 ];
 
 const viewOf = ({period, ...letter}) => ({...letter, ...period});
-
-/** Drawn as the summary is, before the lock, and for a long period on the side thread. */
-async function drawPage(ctx) {
-  const reply = {type() {}, headers() {}};
-  const asSummary = Object.assign(Object.create(ctx), {query: ctx.body, reply});
-  if (!isLongPeriod(ctx.body)) return printLetter(asSummary);
-  const {turns, sideThread} = ctx.services;
-  const drawn = await turns.heavyReads.take(ctx.account.id, () =>
-    sideThread.handle(asSummary, {action: SUMMARY}),
-  );
-  return Buffer.from(drawn.pipe ? await buffer(drawn) : drawn).toString();
-}
 
 async function issue(ctx) {
   const {id: patientId, therapistId} = ctx.record;
@@ -87,7 +74,7 @@ export default {
       role: 'therapist',
       owns: 'patients',
       body: letterSchema,
-      prepare: drawPage,
+      prepare: (ctx) => textOfRead(ctx, 'GET /patients/:id/summary', ctx.body),
       handle: issue,
     },
     {
