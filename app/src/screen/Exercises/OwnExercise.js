@@ -21,7 +21,7 @@ import {
   useSaveExerciseMutation,
 } from '../../services/exercises';
 import DoseFields from './_Partials/DoseFields';
-import {PhotoField, VideoField} from './_Partials/MediaFields';
+import {PhotoField, VideoField} from './MediaFields';
 
 const DOSE = ['sets', 'reps', 'holdSec', 'minutes'];
 const TYPED = [

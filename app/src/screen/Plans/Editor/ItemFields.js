@@ -19,8 +19,8 @@ import {useTranslation} from '../../../hook/useTranslation';
 import ElectrodeField from '../../Exercises/ElectrodeField';
 import DoseFields from './DoseFields';
 import {useEditor} from './EditorContext';
+import ItemVideoField from './ItemVideoField';
 import {PlanField} from './PlanField';
-import VideoField from './VideoField';
 
 const FOLDED = {
   exercise: ['instructions', 'videoUrl'],
@@ -130,7 +130,7 @@ function MoreFields({id, path, type}) {
       />
       {type === 'exercise' && (
         <>
-          <PlanField as={VideoField} name={`${path}.videoUrl`} itemId={id} />
+          <ItemVideoField path={path} itemId={id} />
           <OwnPhoto path={path} />
         </>
       )}

@@ -124,7 +124,7 @@ export default function PlanForm({
         footer={
           <>
             <FormError form={form} />
-            {isUploading && <Text tone="muted">{t('video.uploading')}</Text>}
+            {isUploading && <Text tone="muted">{t('editor.uploading')}</Text>}
             <View style={layout.columns}>
               <Button
                 {...button}

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useReducer} from 'react';
 import {Keyboard} from 'react-native';
 import {submitForm} from '../../../components';
 import useAnchors from './useAnchors';
@@ -8,18 +8,10 @@ import useContent from './useContent';
 export default function useEditing(form, {isTemplate = false, firstPhase = 0}) {
   const {scrollRef, pageRef, anchor, reveal} = useAnchors();
   const content = useContent(form, {reveal, firstPhase});
-  const [uploads, setUploads] = useState(0);
+  const [uploads, countUploads] = useReducer((sum, change) => sum + change, 0);
 
   const context = useMemo(
-    () => ({
-      form,
-      isTemplate,
-      anchor,
-      whileUploading(upload) {
-        setUploads((count) => count + 1);
-        return upload.finally(() => setUploads((count) => count - 1));
-      },
-    }),
+    () => ({form, isTemplate, anchor, countUploads}),
     [form, isTemplate, anchor],
   );
 

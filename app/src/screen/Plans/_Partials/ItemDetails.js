@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {Badge, Card, Fact, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {settingsOf} from '../../../utils/planWords';
-import ExerciseVideo from './ExerciseVideo';
+import ExerciseVideo from '../../Exercises/ExerciseVideo';
 import ItemLine from './ItemLine';
 
 /** All that a plan says about one item. `children` go at its foot. */

@@ -1,33 +1,32 @@
 import {View} from 'react-native';
-import {uploadedFile} from '#domain/fields.js';
-import {layout, sizes} from '../../../assets/styles';
+import {layout, sizes} from '../../assets/styles';
 import {
   Button,
   FieldFrame,
   Photo,
   TextBox,
-  VideoPlayer,
   asField,
   usePhotoPicker,
   useToast,
-} from '../../../components';
-import {chooseVideo} from '../../../device/mediaPicker';
-import {useIsOnline} from '../../../hook/data';
-import {useTranslation} from '../../../hook/useTranslation';
+} from '../../components';
+import {chooseVideo} from '../../device/mediaPicker';
+import {useIsOnline} from '../../hook/data';
+import {useTranslation} from '../../hook/useTranslation';
 import {
   useUploadPhotoMutation,
   useUploadVideoMutation,
-} from '../../../services/files';
+} from '../../services/files';
+import ExerciseVideo, {isUpload} from './ExerciseVideo';
 
-/** `upload(file)` puts the file's address in the field. `onBusy` hears 1, and then -1. */
-function useUpload(useMutation, {onChange, onBusy}) {
+/** `upload(file)` gives the file's address to `onUploaded`, or else to the field. `onBusy` hears 1, and then -1. */
+function useUpload(useMutation, {onChange, onUploaded = onChange, onBusy}) {
   const toast = useToast();
   const [send, {isLoading}] = useMutation();
   async function upload(file) {
     onBusy(1);
     const {data, error} = await send(file);
     onBusy(-1);
-    if (data) onChange(data.url);
+    if (data) onUploaded(data.url);
     else toast(error.fields?.file ?? error.message, {tone: 'danger'});
   }
   return [upload, isLoading];
@@ -90,15 +89,18 @@ function VideoInput({value, error, inputRef, ...field}) {
     );
     if (file) await upload(file);
   }
-  if (uploadedFile.safeParse(value).success) {
+  const name = t('video.title');
+  if (isUpload(value)) {
     return (
-      <FieldFrame label={t('own.video')} error={error}>
-        <VideoPlayer url={value} label={t('own.video')} />
-        <SmallButton
-          variant="text"
-          title={t('own.removeVideo')}
-          onPress={() => field.onChange('')}
-        />
+      <FieldFrame label={name} error={error}>
+        {' '}
+        <ExerciseVideo url={value} name={name}>
+          <SmallButton
+            variant="text"
+            title={t('video.remove')}
+            onPress={() => field.onChange('')}
+          />
+        </ExerciseVideo>
       </FieldFrame>
     );
   }
@@ -106,19 +108,21 @@ function VideoInput({value, error, inputRef, ...field}) {
     <View style={layout.stack}>
       <TextBox
         optional
-        label={t('own.videoLink')}
-        hint={t('own.videoLinkHint')}
+        label={t('video.link')}
+        hint={t('video.linkHint')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
         onChange={field.onChange}
         {...{value, error, inputRef}}
       />
-      {!value && (
+      {value ? (
+        <ExerciseVideo url={value} name={name} />
+      ) : (
         <SmallButton
           needsConnection
           icon="tray-arrow-up"
-          title={t('own.uploadVideo')}
+          title={t('video.upload')}
           loading={isUploading}
           onPress={choose}
         />
