@@ -47,15 +47,22 @@ function inPlainLetters(value) {
     );
 }
 
-const PUNCTUATION = /(?![%_])\p{P}/gu;
+// Hermes is slow to try a Unicode class at every place, so plain characters are passed over first.
+const NOT_PLAIN = /[^a-z0-9 %_]/gu;
+const PUNCTUATION = /\p{P}/u;
+
+const withPunctuationAs = (replacement, value) =>
+  value.replace(NOT_PLAIN, (character) =>
+    PUNCTUATION.test(character) ? replacement : character,
+  );
 
 /** Text as a search reads it, whatever its punctuation, digits or keyboard. */
 export const searchable = (value) =>
-  singleSpaced(inPlainLetters(value).replace(PUNCTUATION, ''));
+  singleSpaced(withPunctuationAs('', inPlainLetters(value)));
 
 /** The words of a name, in a form that another spelling of it shares. */
 export const plainWords = (value) =>
-  inPlainLetters(value).replace(PUNCTUATION, ' ').split(' ').filter(Boolean);
+  withPunctuationAs(' ', inPlainLetters(value)).split(' ').filter(Boolean);
 
 const NUMBER = /(^|\s)([+(]*\d[\d ()./-]*)(?=[\s,]|$)/g;
 const SHORTEST_PHONE = 7;

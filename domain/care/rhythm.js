@@ -25,16 +25,30 @@ export const boutsOf = (rhythm) => rhythm[2];
 // Day 0 was a Thursday.
 const daysSinceMonday = (day) => (((day + 3) % 7) + 7) % 7;
 
-/** Whether a rhythm has a bout on that day. It is worked out once for a day's items. */
-export function rhythmTestFor(plan, day) {
-  const isWithin = plan.first <= day && day <= plan.last;
-  const weekday = isWithin ? 1 << daysSinceMonday(day) : 0;
-  const week = 1 << Math.floor((day - plan.first) / 7);
-  return (rhythm) =>
-    (rhythm[1] & weekday) !== 0 &&
-    (rhythm.length === 3 || (rhythm[3] & week) !== 0);
-}
+const weekdayBit = (plan, day) =>
+  plan.first <= day && day <= plan.last ? 1 << daysSinceMonday(day) : 0;
+
+const weekBit = (plan, day) => 1 << Math.floor((day - plan.first) / 7);
+
+const isOn = (rhythm, weekday, week) =>
+  (rhythm[1] & weekday) !== 0 &&
+  (rhythm.length === 3 || (rhythm[3] & week) !== 0);
 
 /** Whether the plan, as it was published, has the item on that day. */
 export const isWritten = (plan, position, day) =>
-  rhythmTestFor(plan, day)(plan.items[position]);
+  isOn(plan.items[position], weekdayBit(plan, day), weekBit(plan, day));
+
+/** The bouts of each type on that day, as published. A list runs this for seven days of every patient. */
+export function writtenBouts(plan, day) {
+  const {items} = plan;
+  const weekday = weekdayBit(plan, day);
+  const week = weekBit(plan, day);
+  const bouts = {exercise: 0, electro: 0};
+  for (let position = 0; position < items.length; position++) {
+    const rhythm = items[position];
+    if (!isOn(rhythm, weekday, week)) continue;
+    if (rhythm[0]) bouts.electro += rhythm[2];
+    else bouts.exercise += rhythm[2];
+  }
+  return bouts;
+}

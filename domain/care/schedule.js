@@ -13,8 +13,8 @@ import {
   ITEM_TYPES,
   boutsOf,
   isWritten,
-  rhythmTestFor,
   typeOf,
+  writtenBouts,
 } from './rhythm.js';
 import {covers} from './spans.js';
 import {countAt} from './tally.js';
@@ -77,21 +77,18 @@ function isFollowed(care, plan, day) {
   );
 }
 
-// A list of patients runs this for seven days of each, so the usual day takes one pass.
 function undoneOn(care, plan, day) {
-  const isOnDay = rhythmTestFor(plan, day);
-  const mayBeWithdrawn = Boolean(plan.stops || care.itemHolds);
-  const undone = {
-    exercise: -doneOn(plan, 'exercise', day),
-    electro: -doneOn(plan, 'electro', day),
-  };
-  for (let position = 0; position < plan.items.length; position++) {
-    const rhythm = plan.items[position];
-    if (!isOnDay(rhythm)) continue;
-    undone[typeOf(rhythm)] +=
-      mayBeWithdrawn && isWithdrawn(care, plan, position, day)
-        ? countedBouts(plan, position, day)
-        : boutsOf(rhythm);
+  const undone = writtenBouts(plan, day);
+  undone.exercise -= doneOn(plan, 'exercise', day);
+  undone.electro -= doneOn(plan, 'electro', day);
+  if (plan.stops || care.itemHolds) {
+    // Of a withdrawn item, only the bouts that have counted stay.
+    plan.items.forEach((rhythm, position) => {
+      if (!isWritten(plan, position, day)) return;
+      if (!isWithdrawn(care, plan, position, day)) return;
+      undone[typeOf(rhythm)] -=
+        boutsOf(rhythm) - countedBouts(plan, position, day);
+    });
   }
   const hasElectro =
     undone.electro > 0 && !isTypeOff(care, plan, 'electro', day);

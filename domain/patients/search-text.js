@@ -14,8 +14,9 @@ export const SEARCHED_FIELDS = [
 export function searchTextOf(patient) {
   const otherSpelling = spelledOut(patient.name);
   return searchable(
-    SEARCHED_FIELDS.map((field) => patient[field] ?? '')
+    SEARCHED_FIELDS.map((field) => patient[field])
       .concat(otherSpelling === patient.name ? [] : otherSpelling)
+      .filter(Boolean)
       .join(' '),
   );
 }
