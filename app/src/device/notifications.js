@@ -6,6 +6,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
+import inRange from 'lodash/inRange';
 import {onDeviceClock} from '../utils/clock';
 import {isInBackground} from './backgroundFetch';
 
@@ -59,7 +60,7 @@ async function addTrigger(trigger) {
 // An alarm may be late. Cancelled as past while nobody is looking, it would never be heard.
 async function ringIfLate({notification, trigger}) {
   const lateness = Date.now() - Number(trigger.timestamp);
-  if (lateness < 0 || lateness > STILL_WORTH_RINGING_MS) return;
+  if (!inRange(lateness, STILL_WORTH_RINGING_MS)) return;
   await notifee.displayNotification(
     notificationOf(JSON.parse(notification.data.trigger), REMINDERS),
   );
