@@ -69,7 +69,9 @@ const doneOn = (plan, type, day) => countAt(plan.done[type], day - plan.first);
 /** False before the patient's link, and for a day on paper that nobody has entered. */
 function isFollowed(care, plan, day) {
   const needsEntry =
-    day < plan.countsFrom || (care.paper && covers(care.paper, day));
+    plan.awaitsLink ||
+    day < plan.countsFrom ||
+    (care.paper && covers(care.paper, day));
   return (
     !needsEntry ||
     countAt(plan.entered ?? '', day - plan.first) > 0 ||

@@ -268,7 +268,11 @@ export class PlainCare {
     return (
       this.entered.has(`${plan?.id} ${date}`) ||
       this.countedOn(date).some(({item}) => item.planId === plan?.id) ||
-      !(this.paperDates.has(date) || date < plan?.countsFrom)
+      !(
+        this.paperDates.has(date) ||
+        plan?.awaitsLink ||
+        date < plan?.countsFrom
+      )
     );
   }
 

@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {addDays} from '#domain/calendar.js';
 import {letterPeriod} from '#domain/letters/periods.js';
 import {PHASE_STEPS} from '#domain/plans/copies.js';
-import {aPhasedPlan} from '#domain/plans/testing/items.js';
+import {aPhasedPlan, aPlan} from '#domain/plans/testing/items.js';
 import {startClinic, TODAY} from '../plans/testing/clinic.js';
 
 const {server, therapist, admit} = await startClinic();
@@ -70,4 +70,15 @@ test('a discharge letter counts the day of the discharge', async () => {
     await summaryOf(patient, day(3)),
     /100% \(2 of 2\).* Highest pain 9 Alerts: 1 for pain/,
   );
+});
+
+test('a patient who never had the app is not reported as having done nothing', async () => {
+  const {id} = await therapist.post('/patients', {name: 'No App'});
+  const path = `/patients/${id}`;
+  const draft = await therapist.post(`${path}/plans`, aPlan());
+  await therapist.post(`/plans/${draft.id}/publish`);
+  await goTo(8);
+  const words = await summaryOf({id, path}, day(8));
+  assert.doesNotMatch(words, /0%/);
+  assert.match(words, /has not used the companion app/);
 });
