@@ -78,14 +78,18 @@ function digestOfPlan(plan) {
 }
 
 /** A plan that is changed before its start never runs, so the one before it runs on. */
-function withoutWaiting(plans, planId, today) {
+function withoutWaiting({plans, holds}, planId, today) {
   const waiting = plans.at(-1);
   if (!planId || waiting?.id !== planId || waiting.first <= today) return plans;
   const eve = waiting.first - 1;
+  // A hold that 0.2.0 set to end with the old plan must not end while that runs.
+  const mayRunOn = holds.at(-1)?.[1] !== eve;
   return plans.map((plan) => {
     if (plan === waiting) return {...plan, until: eve};
     const isCutByIt = plan.until === eve && plan.outcome === 'superseded';
-    return isCutByIt && plan.first <= eve ? {...plan, until: plan.last} : plan;
+    return mayRunOn && isCutByIt && plan.first <= eve
+      ? {...plan, until: plan.last}
+      : plan;
   });
 }
 
@@ -97,7 +101,7 @@ export function withPublishedPlan(care, plan, todayDate, {awaitsLink} = {}) {
     ...(plan.continues && {from: Math.max(today, dayNumber(plan.startDate))}),
     ...(awaitsLink && {awaitsLink}),
   };
-  const earlier = withoutWaiting(care.plans, plan.continues, today);
+  const earlier = withoutWaiting(care, plan.continues, today);
   const closed = closePlans(earlier, {
     stopDay,
     today,

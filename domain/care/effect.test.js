@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {dayNumber} from '../calendar.js';
 import {isExposed} from '../patients/contraindications.js';
 import {itemsToStop} from '../plans/changeover.js';
 import {withLineages} from '../plans/lineage.js';
@@ -162,4 +163,15 @@ test('putting a plan off brings back no electrotherapy that was held or not revi
     {kind: 'publish', plan: next, release: ['electrotherapy']},
   );
   assert.equal(isScheduled(care, {planId: 'A', position: 0}, day(6)), false);
+});
+
+test('a plan does not run on past a hold that was to end with it', () => {
+  const patient = patientOn([planOf('A', -3), planOf('B', 5)]);
+  const holds = [[TODAY, day(4)].map(dayNumber)];
+  const care = applyChange(
+    {...patient, care: {...patient.care, holds}},
+    {kind: 'publish', plan: {...planOf('C', 12), continues: 'B'}},
+    TODAY,
+  );
+  assert.equal(planIdOn(care, day(5)), null);
 });
