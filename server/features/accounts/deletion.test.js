@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import {dateIn} from '#domain/calendar.js';
 import {engineOf} from '../../base/db/index.js';
 import {tablesOf} from '../../base/db/tables.js';
 import {SAMPLE_LOGIN} from '../../stand-in/sample/login.js';
@@ -8,6 +9,7 @@ import {PHOTO} from '../../testing/people.js';
 import {runCommand} from '../../testing/process.js';
 import {sampleAccounts} from '../../testing/sample.js';
 import {startTestServer} from '../../testing/server.js';
+import {patientOnPlan} from '../sessions/testing/story.js';
 
 const server = await startTestServer({sample: true});
 after(() => server.stop());
@@ -128,6 +130,28 @@ test("a patient's deletion discharges the record, and erasing takes their photos
   await operator('erase', companion.id, '--yes');
   assert.equal(await statusOf(therapist, 'GET', path), 404);
   assert.deepEqual(await liveFilesOf(companion), []);
+});
+
+const onPlan = () =>
+  patientOnPlan(server, dateIn('UTC', server.services.clock.now()));
+
+test("an erased record's open alerts and unread comments leave the therapist's phone", async () => {
+  const {therapist, companion, exercise, record} = await onPlan();
+  await record(exercise, 0, {painAfter: 9, comment: 'It hurts'});
+  const held = {};
+  let cursor = '';
+  async function pull() {
+    const page = await therapist.get(`/sync?kinds=alert,comment${cursor}`);
+    for (const change of page.changes) held[change.kind] = change.record;
+    cursor = `&cursor=${page.cursor}`;
+  }
+  await pull();
+  assert.deepEqual([held.alert.kind, held.comment.comment], ['pain', 'It hurts']);
+
+  await companion.post('/me/deletion', companion.login);
+  await operator('erase', companion.id, '--yes');
+  await pull();
+  assert.deepEqual(held, {alert: null, comment: null});
 });
 
 test('a record that was readmitted is not erased with its former account', async () => {

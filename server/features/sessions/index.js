@@ -54,6 +54,21 @@ async function readSession({db, record}) {
   return {...(await viewOfSession(db, record)), alerts: alerts.map(alertView)};
 }
 
+/** Phones hold these under their own ids, so they do not go with the patient's. */
+async function markAlertsAndComments(ctx, {patient}) {
+  const idsIn = (table) =>
+    ctx.db.selectFrom(table).select('id').where('patientId', '=', patient.id);
+  const onPhones = {
+    alert: idsIn('alerts').where('acknowledgedAt', 'is', null),
+    comment: idsIn('sessions').where('unreadAt', 'is not', null),
+  };
+  for (const [kind, rows] of Object.entries(onPhones)) {
+    for (const {id} of await rows.execute()) {
+      ctx.changed(patient.therapistId, kind, id);
+    }
+  }
+}
+
 const companionRoutes = [
   {
     method: 'POST',
@@ -155,6 +170,7 @@ export default {
     patientSessions: syncedJournals,
   },
   listeners: {
+    'patient-deleting': markAlertsAndComments,
     'plan-published': (ctx, {patient}) =>
       ctx.changed(patient.therapistId, 'patientSessions', patient.id),
   },
