@@ -76,12 +76,20 @@ export async function keepAnswer(ctx, answer) {
   }
 }
 
-/** Empties the caller's answers that name a record. Their keys stay used. */
-export const eraseAnswersNaming = ({db, account}, id) =>
+/** Empties the answers that name a patient, for every account that ever reached the record. Their keys stay used. */
+export const eraseAnswersNaming = (db, {id, therapistId}) =>
   db
     .updateTable('idempotencyKeys')
     .set({answer: null})
-    .where('accountId', '=', account.id)
+    .where(
+      'accountId',
+      'in',
+      db
+        .selectFrom('audit')
+        .select('accountId')
+        .where('patientId', '=', id)
+        .union(db.selectFrom('accounts').select('id as accountId').where('id', '=', therapistId)),
+    )
     .where(sql`cast(answer as text)`, 'like', `%"${id}"%`)
     .execute();
 

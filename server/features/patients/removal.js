@@ -22,7 +22,7 @@ export async function removeRecord(ctx, patient) {
   const {id, therapistId} = patient;
   await ctx.announce('patient-deleting', {patient});
   await discardPhotosOf(ctx, patient);
-  await eraseAnswersNaming({db: ctx.db, account: {id: therapistId}}, id);
+  await eraseAnswersNaming(ctx.db, patient);
   await ctx.db.deleteFrom('patients').where('id', '=', id).execute();
   ctx.changed(therapistId, 'patient', id);
 }

@@ -98,5 +98,5 @@ export async function recordDeviceRun(ctx) {
     if (isStray(care, item, session.date)) signalSchedule(ctx, patient);
   }
   ctx.changed(patient.therapistId, 'patientSessions', patient.id);
-  return {...run, overCurrent: isOverCurrent(run, item)};
+  return {...run, patientId: patient.id, overCurrent: isOverCurrent(run, item)};
 }
