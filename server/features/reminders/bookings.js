@@ -55,13 +55,28 @@ export async function followBooking(ctx, {patient}) {
   if (row) await follow(ctx, {...row, timeZone: patient.timeZone});
 }
 
-/** A booking's time is on the therapist's wall, so their travel changes what the patient is told. */
-export async function followTherapistZone(ctx, account) {
+async function followEach(ctx, therapistId, isAffected) {
   const rows = await bookedPatients(ctx.db)
-    .where('followUpStates.therapistId', '=', account.id)
-    .where('position', 'not like', '% untimed')
+    .where('followUpStates.therapistId', '=', therapistId)
+    .where('linkedAppUserId', 'is not', null)
     .execute();
-  for (const row of rows.filter(({state}) => state.remindPatient)) {
-    await follow(ctx, {...row, therapistZone: account.timeZone});
+  for (const row of rows) {
+    if (row.state.remindPatient && isAffected(row.state)) await follow(ctx, row);
   }
+}
+
+/** A booking's time is on the therapist's wall, so their travel changes what the patient is told. */
+export const followTherapistZone = (ctx, {id}) =>
+  followEach(ctx, id, ({time}) => time);
+
+export const followRenamedSite = (ctx, {therapistId, to}) =>
+  followEach(ctx, therapistId, ({site}) => site === to);
+
+const isCutOff = ({contactEndedAt, suspendedAt}) =>
+  contactEndedAt || suspendedAt;
+
+/** The bookings outlast a rejection or a suspension, and still say that the patient will be reminded. */
+export async function followContact(ctx, {account, before}) {
+  if (!isCutOff(before) || isCutOff(account)) return;
+  await followEach(ctx, account.id, () => true);
 }

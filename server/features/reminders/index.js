@@ -1,4 +1,4 @@
-import {followBooking, followTherapistZone} from './bookings.js';
+import {followBooking, followContact, followRenamedSite, followTherapistZone} from './bookings.js';
 import {companionRoutes} from './companion-routes.js';
 import {checkNudgeSoon, sendNudges, setNudge} from './nudges.js';
 import {moveScheduled, sendDueReminders} from './sending.js';
@@ -43,7 +43,10 @@ export default {
   synced: {patientReminders: syncedReminders, stockTexts: syncedStockTexts},
   jobs: [sendDueReminders, sendNudges],
   listeners: {
-    'account-changed': followZone,
+    async 'account-changed'(ctx, change) {
+      await followZone(ctx, change);
+      await followContact(ctx, change);
+    },
     'booking-changed': followBooking,
     'contact-ended': stopForTherapist,
     'patient-discharged': stopForPatient,
@@ -51,5 +54,6 @@ export default {
     'patient-linked': followNewAccount,
     'patient-resumed': checkNudgeSoon,
     'plan-published': checkNudgeSoon,
+    'site-renamed': followRenamedSite,
   },
 };
