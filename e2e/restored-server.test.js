@@ -21,7 +21,12 @@ test('after a copy of the database is put back, the phone says what is gone', as
   await therapist.post(`${path}/follow-ups`, {
     date: TODAY,
     channel: 'phone',
-    findings: 'The wound is dry',
+    findings: `The wound is dry. ${'It is healing. '.repeat(30)}Stitches out.`,
+  });
+  await therapist.post('/learning/entries', {
+    title: 'Taping course',
+    date: TODAY,
+    hours: 2,
   });
   await phone.tap(/^Test Patient/);
   await phone.see(/The wound is dry/);
@@ -29,7 +34,8 @@ test('after a copy of the database is put back, the phone says what is gone', as
   await putBack();
   await phone.tap(/^The server was restored/);
   await phone.see('Pacemaker fitted in 2024');
-  await phone.see(/The wound is dry/);
+  await phone.see(/The wound is dry.*Stitches out/);
+  await phone.see(/Taping course/);
   await phone.shot('server-losses');
   await phone.tap('I have dealt with these');
   await phone.tap('Clear the list');

@@ -1,36 +1,19 @@
 import groupBy from 'lodash/groupBy';
-import {sessionEntry} from '#domain/history/timeline.js';
 import {Banner, Button, List, Row, Screen, useConfirm} from '../../components';
-import {useLosses} from '../../hook/data';
+import {useAccount, useLosses} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
-import {formatAs, formatDateTime} from '../../utils/format';
-import {describeEntry} from '../History/describeEntry';
-
-function entryWords(entry) {
-  const day = formatAs('YYYY-MM-DD', entry.at);
-  const {title, text, detail} = describeEntry(entry, day);
-  const lines = [formatDateTime(entry.at), text, detail];
-  return {title, subtitle: lines.filter(Boolean).join('\n')};
-}
-
-const WORDS = {
-  patient: (_loss, t) => ({title: t('patient')}),
-  text: ({field, text}, t) => ({title: t(`text.${field}`), subtitle: text}),
-  entry: ({entry}) => entryWords(entry),
-  session: ({session}) => entryWords(sessionEntry(session)),
-  draft: ({title}, t) => ({title: t('draft'), subtitle: title}),
-  photo: (_loss, t) => ({title: t('photo')}),
-};
+import {lossWords} from './_Partials/lossWords';
 
 export default function ServerLosses({navigation}) {
   const {t} = useTranslation('losses');
   const confirm = useConfirm();
   const {losses, dismissLosses} = useLosses();
-  const sections = Object.values(groupBy(losses, 'patientId')).map((data) => ({
-    key: data[0].patientId,
-    title: data[0].patientName ?? t('unnamed'),
-    data,
-  }));
+  const {timeZone} = useAccount();
+  const whose = ({patientId, patientName}) =>
+    patientId ? (patientName ?? t('unnamed')) : t('own');
+  const sections = Object.entries(groupBy(losses, 'patientId')).map(
+    ([key, data]) => ({key, title: whose(data[0]), data}),
+  );
 
   async function dismiss() {
     const isSure = await confirm({
@@ -58,7 +41,7 @@ export default function ServerLosses({navigation}) {
         header={
           hasLosses && <Banner flush tone="warning" message={t('intro')} />
         }
-        renderItem={({item}) => <Row {...WORDS[item.what](item, t)} />}
+        renderItem={({item}) => <Row {...lossWords(item, timeZone)} />}
         empty={{icon: 'check-circle-outline', title: t('empty')}}
       />
     </Screen>

@@ -153,7 +153,7 @@ test('a copy of the folder is put back: the phone notices, hears of new alerts, 
   for (const loss of [
     {what: 'patient', patientName: 'Not in the backup'},
     {what: 'text', text: 'Pacemaker'},
-    {what: 'entry', entry: expect.objectContaining({kind: 'follow-up'})},
+    {what: 'note', note: expect.objectContaining({findings: 'Wound dry'})},
   ]) {
     expect(losses).toContainEqual(expect.objectContaining(loss));
   }
