@@ -2,7 +2,7 @@
 
 // States of a record or account that can pass, after which the same request is accepted.
 const PASSING =
-  /^(unverified|discharged|not-linked|consultation-requested|too-many.*)$/;
+  /^(unverified|discharged|not-linked|not-on-paper|quota|consultation-requested|too-many.*)$/;
 const FINAL = ['unreadable', 'entered-in-error'];
 
 /** Any other waiting edit may have reached the server already. */
