@@ -33,7 +33,14 @@ export function withoutDuplicates(read, stored) {
     const twin = namesake ?? (number && numbers.get(number));
     if (twin) {
       const message = wordsFor(twin, namesake ? 'name' : 'hospital number');
-      duplicates.push({row, name: profile.name, reason: 'duplicate', message});
+      // Naming the stored patient also has this answer erased with their record.
+      duplicates.push({
+        row,
+        name: profile.name,
+        reason: 'duplicate',
+        message,
+        patientId: twin.id,
+      });
       continue;
     }
     names.add(patient);

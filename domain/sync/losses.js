@@ -96,7 +96,10 @@ const FINDERS = {
   patientPhotos: listed('photo', 'items'),
   conversation: ofConversation,
   myActivity: single('signUp', ({signUp}, after) => !signUp || after?.signUp),
-  learningEntry: single('learning', (before, after) => after && hasSameReflection(before, after)),
+  learningEntry: single(
+    'learning',
+    (before, after) => after && hasSameReflection(before, after),
+  ),
   activityReflection: single('reflection', hasSameReflection),
   planTemplate: single('template'),
   exercise: single('exercise', ({isSaved}, after) => !isSaved || after),

@@ -13,7 +13,9 @@ test('a lost note is kept whole, and so is a lost amendment or strike', () => {
   assert.deepEqual([lost.patientId, lost.note], ['ada', note]);
   for (const stamp of ['amendedAt', 'enteredInErrorAt']) {
     const later = notes({...note, [stamp]: '2027-03-02T10:00:00.000Z'});
-    assert.deepEqual(whatIsLost('patientFollowUps', later, notes(note)), ['note']);
+    assert.deepEqual(whatIsLost('patientFollowUps', later, notes(note)), [
+      'note',
+    ]);
     assert.deepEqual(whatIsLost('patientFollowUps', notes(note), later), []);
   }
 });
@@ -23,11 +25,18 @@ test('a note that later ones pushed off the phone is not lost', () => {
     id,
     date: addDays('2027-05-01', -id),
   }));
-  assert.deepEqual(whatIsLost('patientFollowUps', notes(note), notes(...later)), []);
+  assert.deepEqual(
+    whatIsLost('patientFollowUps', notes(note), notes(...later)),
+    [],
+  );
 });
 
 test('feedback and messages are lost although their session and conversation are there', () => {
-  const journal = (session) => ({id: 'ada', items: [], sessions: [{id: 's', ...session}]});
+  const journal = (session) => ({
+    id: 'ada',
+    items: [],
+    sessions: [{id: 's', ...session}],
+  });
   assert.deepEqual(
     whatIsLost('patientSessions', journal({feedback: 'Use 10 mA'}), journal()),
     ['feedback'],

@@ -88,7 +88,12 @@ export const eraseAnswersNaming = (db, {id, therapistId}) =>
         .selectFrom('audit')
         .select('accountId')
         .where('patientId', '=', id)
-        .union(db.selectFrom('accounts').select('id as accountId').where('id', '=', therapistId)),
+        .union(
+          db
+            .selectFrom('accounts')
+            .select('id as accountId')
+            .where('id', '=', therapistId),
+        ),
     )
     .where(sql`cast(answer as text)`, 'like', `%"${id}"%`)
     .execute();

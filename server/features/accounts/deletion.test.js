@@ -148,7 +148,10 @@ test("an erased record's open alerts and unread comments leave the therapist's p
     cursor = `&cursor=${page.cursor}`;
   }
   await pull();
-  assert.deepEqual([held.alert.kind, held.comment.comment], ['pain', 'It hurts']);
+  assert.deepEqual(
+    [held.alert.kind, held.comment.comment],
+    ['pain', 'It hurts'],
+  );
 
   await companion.post('/me/deletion', companion.login);
   await operator('erase', companion.id, '--yes');
@@ -157,7 +160,8 @@ test("an erased record's open alerts and unread comments leave the therapist's p
 });
 
 test("erasing also empties the answers that were kept for the patient's retries", async () => {
-  const {therapist, companion, path, electro, day, sessionBody} = await onPlan();
+  const {therapist, companion, path, electro, day, sessionBody} =
+    await onPlan();
   const write = (to, body) =>
     companion.post(to, body, {'idempotency-key': randomUUID()});
   const {id} = await write(

@@ -38,7 +38,10 @@ async function setStatus(ctx) {
   const account = await updateAccount(ctx, record, {
     status: body.status,
     rejectReason: body.status === 'rejected' ? (body.reason ?? null) : null,
-    ...(body.status === 'verified' && {contactEndedAt: null, wasVerified: true}),
+    ...(body.status === 'verified' && {
+      contactEndedAt: null,
+      wasVerified: true,
+    }),
   });
   if (body.status === 'rejected') await endContact(ctx, account.id);
   return {

@@ -47,7 +47,7 @@ const importPatients = {
     const {layout, read, skipped} = ctx.prepared;
     const stored = await ctx
       .own('patients')
-      .select(['name', 'birthDate', 'hospitalNumber', 'dischargedAt'])
+      .select(['id', 'name', 'birthDate', 'hospitalNumber', 'dischargedAt'])
       .execute();
     const {fresh, duplicates} = withoutDuplicates(read, stored);
     const items = ctx.query.preview

@@ -61,7 +61,8 @@ async function followEach(ctx, therapistId, isAffected) {
     .where('linkedAppUserId', 'is not', null)
     .execute();
   for (const row of rows) {
-    if (row.state.remindPatient && isAffected(row.state)) await follow(ctx, row);
+    if (row.state.remindPatient && isAffected(row.state))
+      await follow(ctx, row);
   }
 }
 

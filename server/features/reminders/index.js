@@ -1,4 +1,9 @@
-import {followBooking, followContact, followRenamedSite, followTherapistZone} from './bookings.js';
+import {
+  followBooking,
+  followContact,
+  followRenamedSite,
+  followTherapistZone,
+} from './bookings.js';
 import {companionRoutes} from './companion-routes.js';
 import {checkNudgeSoon, sendNudges, setNudge} from './nudges.js';
 import {moveScheduled, sendDueReminders} from './sending.js';

@@ -38,7 +38,13 @@ const WORDS = {
   photo: () => row(t('photo')),
   signUp: ({record}) => row(t('signUp'), record.title, formatDate(record.date)),
   learning: ({record: {title, provider, date, hours, reflection}}) =>
-    row(t('learning', {count: hours}), title, provider, formatDate(date), reflection),
+    row(
+      t('learning', {count: hours}),
+      title,
+      provider,
+      formatDate(date),
+      reflection,
+    ),
   reflection: ({record}) => row(t('reflection'), record.reflection),
   template: ({record}) => row(t('template'), record.title),
   exercise: ({record}) => row(t('exercise'), record.name, record.instructions),
