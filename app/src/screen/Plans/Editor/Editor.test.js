@@ -1,5 +1,7 @@
+import {readFileSync} from 'node:fs';
 import {act} from '@testing-library/react-native';
 import {AppState} from 'react-native';
+import {launchImageLibrary} from 'react-native-image-picker';
 import {anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {
   currentScreen,
@@ -16,6 +18,7 @@ import {
   waitFor,
   withServer,
 } from '../../../../testing';
+import {willPick} from '../../../../testing/fakes/imagePicker';
 import {caseloadOn} from '../testing/caseload';
 
 const server = withServer();
@@ -267,4 +270,18 @@ test('a draft that is on the phone by name only opens and is edited', async () =
   await fill('Title', 'Edited');
   await tap('Save draft');
   await eventually(plans, [{title: 'Newer'}, {title: 'Edited'}]);
+});
+
+test('an uploaded video is saved with its item', async () => {
+  const {plans} = await editing({items: [anExercise()]});
+  await tap(/^Load, effort/);
+  const video =
+    require.resolve('../../../../../server/stand-in/sample/lesson.mp4');
+  willPick(launchImageLibrary, readFileSync(video), 'video/mp4');
+  await tap('Upload a video');
+  await see('Remove video');
+  await tap('Save draft');
+  await eventually(plans, [
+    {items: [{videoUrl: expect.stringMatching(/^\/api\/files\//)}]},
+  ]);
 });
