@@ -74,9 +74,9 @@ export function OverlayProvider({children}) {
       >
         {children}
       </View>
+      {notice && <Toast key={notice.id} floor={floor} {...notice} />}
       {sheet && <ActionSheet {...sheet} />}
       {question && <Confirmation {...question} />}
-      {notice && <Toast key={notice.id} floor={floor} {...notice} />}
       <LayerShield />
     </Overlays.Provider>
   );
