@@ -61,6 +61,17 @@ test('a review with four known measures and a next date takes at most 5 taps', a
   });
 });
 
+test('a measure that is added takes what is typed next', async (t) => {
+  const phone = await signedIn(t);
+  await phone.tap(/Follow-ups.*overdue/);
+  await phone.tap(phone.text('Margaret Whitlock'));
+  await phone.tap('Add a measure');
+  await phone.tap('Mobility');
+  await phone.tap(/^6-minute walk, Metres/);
+  await phone.page.keyboard.type('240');
+  assert.equal(await phone.field('6-minute walk').inputValue(), '240');
+});
+
 test('a discharge letter takes at most 5 taps, and fits one page', async (t) => {
   const phone = await signedIn(t);
   await phone.fill(/^Search/, 'ACL');

@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
-import {memo, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {catalogued, seriesKey} from '#domain/measures/catalogue.js';
@@ -30,7 +30,6 @@ function Row({
   value,
   error,
   isLast,
-  isFresh,
   inputs,
   onType,
   onNext,
@@ -66,7 +65,6 @@ function Row({
           aria-label={title}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? before}
-          autoFocus={isFresh}
           autoCorrect={false}
           returnKeyType={isLast ? 'done' : 'next'}
           submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
@@ -94,7 +92,11 @@ function Measures({control, measured, goals}) {
   const typed = field.value;
   const inputs = useRef({});
   const [isPicking, setPicking] = useState(false);
-  const [freshKey, setFreshKey] = useState(null);
+  const [picked, setPicked] = useState(null);
+  // Not `autoFocus`: the closing picker hands the focus back to its button.
+  useEffect(() => {
+    if (picked) inputs.current[seriesKey(picked)]?.focus();
+  }, [picked]);
   const known = useMemo(
     () => [
       ...outcomesOf(measured, goals).slice(0, MOST_MEASUREMENTS),
@@ -125,7 +127,7 @@ function Measures({control, measured, goals}) {
     const key = seriesKey(measure);
     if (!keys.includes(key))
       field.onChange([...typed, {...measureOf(measure), value: ''}]);
-    setFreshKey(key);
+    setPicked(measure);
   }
 
   return (
@@ -142,7 +144,6 @@ function Measures({control, measured, goals}) {
             value={typed[index]?.value}
             error={error?.[index]?.value?.message}
             isLast={place === rows.length - 1}
-            isFresh={key === freshKey}
           />
         );
       })}

@@ -78,7 +78,7 @@ export default function OwnMeasureDialog({name, onAdd, onClose}) {
             <Chip
               key={unit}
               title={
-                {'°': t('measure.degrees'), [GRADE_UNIT]: t('measure.grade')}[
+                {'°': t('measure.units.degrees'), [GRADE_UNIT]: t('measure.grade')}[
                   unit
                 ] ?? unit
               }

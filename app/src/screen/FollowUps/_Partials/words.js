@@ -47,6 +47,15 @@ export function contactWords(
     : lastContactWords(lastContact, today, t);
 }
 
+const UNIT_NAMES = new Map([
+  ['°', 'degrees'],
+  ['s', 'seconds'],
+  ['m', 'metres'],
+  ['m/s', 'speed'],
+  ['kg', 'kilograms'],
+  ['reps', 'repetitions'],
+]);
+
 /** A measure's scale, and which way is better. */
 export function scaleWords({unit, min, max, better, group}, t) {
   const isScore = group === 'score' || unit.startsWith('/');
@@ -55,7 +64,7 @@ export function scaleWords({unit, min, max, better, group}, t) {
       ? t('measure.range', {min, max: unit === '%' ? `${max}%` : max})
       : unit;
   return dotted([
-    unit === '°' ? t('measure.degrees') : scale,
+    UNIT_NAMES.has(unit) ? t(`measure.units.${UNIT_NAMES.get(unit)}`) : scale,
     better === 'lower' && t('measure.lowerIsBetter'),
   ]);
 }
