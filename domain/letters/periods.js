@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy.js';
 import {daysBetween} from '../calendar.js';
 import {patientStatus, plansThatRun} from '../care/index.js';
 import {stands} from '../follow-ups/order.js';
@@ -28,3 +29,16 @@ export const letterPeriod = (name, facts) =>
   name === 'course'
     ? wholeCourse(facts)
     : periodNamed(name, facts.care, facts.today);
+
+/** The periods to offer: of those with the same dates only one, which is the `chosen` if it is among them. */
+export function distinctPeriods(chosen, facts) {
+  const names = [
+    ...LETTER_PERIODS.filter((name) => name === chosen),
+    ...LETTER_PERIODS,
+  ];
+  const kept = uniqBy(names, (name) => {
+    const {from, to} = letterPeriod(name, facts);
+    return `${from} ${to}`;
+  });
+  return LETTER_PERIODS.filter((name) => kept.includes(name));
+}

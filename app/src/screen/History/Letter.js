@@ -3,7 +3,11 @@ import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 import {letterEntry} from '#domain/letters/history.js';
-import {LETTER_PERIODS, letterPeriod} from '#domain/letters/periods.js';
+import {
+  distinctPeriods,
+  LETTER_PERIODS,
+  letterPeriod,
+} from '#domain/letters/periods.js';
 import {letterSchema} from '#domain/letters/schemas.js';
 import {layout, space} from '../../assets/styles';
 import {
@@ -67,10 +71,12 @@ function Figures({control, patientId, facts}) {
           from: formatDate(from),
           until: formatDate(to),
         })}
-        options={[...LETTER_PERIODS, OWN_DATES].map((value) => ({
-          value,
-          label: t(`letter.periods.${value}`),
-        }))}
+        options={[...distinctPeriods(period, facts), OWN_DATES].map(
+          (value) => ({
+            value,
+            label: t(`letter.periods.${value}`),
+          }),
+        )}
       />
       {period === OWN_DATES &&
         ['from', 'to'].map((name) => (
