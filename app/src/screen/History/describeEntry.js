@@ -79,9 +79,9 @@ const routine = (data, day) => ({
   isQuiet: true,
   title: t('session.routine', {count: data.itemNames.length}),
   detail: joined([
+    painChange({painAfter: data.highestPain}),
     [...new Set(data.itemNames)].join(', '),
     otherDay(data, day),
-    painChange({painAfter: data.highestPain}),
   ]),
   opens: ['ProgressDay', {date: data.date}],
 });
