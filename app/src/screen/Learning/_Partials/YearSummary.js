@@ -27,9 +27,11 @@ export default function YearSummary({year, items, target, onSetTarget}) {
             {t('target.left', {count: progress.hoursLeft})}
           </Text>
         )}
-        <Text variant="caption" tone="inverse">
-          {t('split', {attendedHours, ownHours})}
-        </Text>
+        {hours > 0 && (
+          <Text variant="caption" tone="inverse">
+            {t('split', {attendedHours, ownHours})}
+          </Text>
+        )}
         <Button
           compact
           variant="outline"
