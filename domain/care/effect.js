@@ -55,6 +55,7 @@ function turningDate(care, change, today) {
  * `days` are today, the next day with anything to do, and the first such day of a
  * new plan or after a pause. `ended` are the plans that stop today, `cancelled` those
  * that were waiting to start, and `holds` those that go on keeping something off.
+ * A plan that goes on in a new version is in neither.
  */
 export function effectOf(patient, change, today, plans) {
   const before = asOf(patient.care, today);
@@ -70,6 +71,7 @@ export function effectOf(patient, change, today, plans) {
   const endedWhile = (standing) =>
     publishedPlans(before).filter(
       ({id}) =>
+        id !== change.plan?.continues &&
         planStanding(before, id, today) === standing &&
         planStanding(care, id, today) === 'ended',
     );

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
@@ -26,6 +27,9 @@ function dayWords(t, {asked, paused}) {
   return asked.map((each) => askedWords(t, each)).join(', ');
 }
 
+const isAskedAgain = (day, before) =>
+  before?.asked.length > 0 && isEqual(day.asked, before.asked);
+
 function Notes({change, effect: {days, keepsToday, ended, cancelled, holds}}) {
   const {t} = useTranslation('care', {keyPrefix: 'effect'});
   const isPublishing = change.kind === 'publish';
@@ -37,7 +41,10 @@ function Notes({change, effect: {days, keepsToday, ended, cancelled, holds}}) {
     ...lasting.map((hold) => t('staysHeld', {name: heldName(hold)})),
   ];
   const notes = [
-    keepsToday && t('keepsToday', {title: days[0].planTitle}),
+    keepsToday &&
+      t(change.plan.continues ? 'keepsDose' : 'keepsToday', {
+        title: days[0].planTitle,
+      }),
     ...ended.map(({title}) => t('ends', {title})),
   ].filter(Boolean);
   return (
@@ -60,18 +67,20 @@ export default function ChangeEffect({patient, change}) {
   );
   if (!effect) return <Loading size="small" />;
   const {days} = effect;
-  const hasTwoPlans = new Set(days.map(({planId}) => planId)).size > 1;
+  const hasTwoPlans = new Set(days.map(({planTitle}) => planTitle)).size > 1;
   return (
     <View aria-live="polite" style={layout.stack}>
       <Card>
-        {days.map((day) => (
+        {days.map((day, index) => (
           <Fact
             key={day.date}
             label={joined([
               dayTitle(t, day.date, today),
               hasTwoPlans && day.planTitle,
             ])}
-            value={dayWords(t, day)}
+            value={
+              isAskedAgain(day, days[index - 1]) ? t('same') : dayWords(t, day)
+            }
           />
         ))}
         {days.length === 1 && <Fact label={t('later')} value={t('nothing')} />}

@@ -64,18 +64,13 @@ export function ChangeCard({change}) {
 }
 
 /** What differs from the plan that the patient follows, with rises in dose first. */
-export default function Changes({
-  earlierTitle,
-  changes: all,
-  drawnCount,
-  children,
-}) {
+export default function Changes({title, changes: all, drawnCount, children}) {
   const {t} = useTranslation('plans');
   const changes = all.filter(({kind}) => kind !== 'kept');
   const kept = all.filter(({kind}) => kind === 'kept');
   const count = changes.filter(({rise}) => rise).length;
   return (
-    <Section title={t('review.changes', {title: earlierTitle})}>
+    <Section title={title}>
       {children}
       {count > 0 ? (
         <Banner {...RISE} title={t('review.rises', {count})} />

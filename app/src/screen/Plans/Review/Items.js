@@ -31,7 +31,14 @@ export default function Items({patient, draft, today}) {
   return (
     <>
       {changes ? (
-        <Changes earlierTitle={plan.title} {...{changes, drawnCount}}>
+        <Changes
+          title={
+            draft.continues
+              ? t('review.whatChanges')
+              : t('review.changes', {title: plan.title})
+          }
+          {...{changes, drawnCount}}
+        >
           {heading}
         </Changes>
       ) : (
