@@ -96,6 +96,16 @@ async function comesIntoView(phone, target) {
   );
 }
 
+test('an item that is opened at the foot of the screen shows its dose', async (t) => {
+  const {phone} = await onProfile(t, {
+    plan: KNEE,
+    contraindications: 'Epilepsy',
+  });
+  await phone.tap('Change plan');
+  await phone.tap(/Thigh stimulation/);
+  await comesIntoView(phone, phone.field('Frequency'));
+});
+
 /** Taps a field and types into it. Gives the number of characters. */
 async function type(phone, label, text) {
   await phone.tap(phone.field(label));

@@ -219,9 +219,12 @@ const BOTH_OR_NEITHER = 'Give both the on and the off seconds, or neither.';
 /** What publishing asks of fields together. */
 export const DOSE_RULES = {
   exercise: [
-    ...['sets', 'reps'].map((field) => ({
+    ...[
+      ['sets', 'Give the sets.'],
+      ['reps', 'Give reps, or a duration.'],
+    ].map(([field, message]) => ({
       field,
-      message: 'Give sets and reps, or a duration.',
+      message,
       isBroken: (item) => isCounted(item) && !isGiven(item[field]),
     })),
     {

@@ -10,11 +10,13 @@ import {joined, nameOf, phasesText, summaryOf} from '../../../utils/planWords';
 import ItemLine from '../_Partials/ItemLine';
 import {useEditor} from './EditorContext';
 import ItemFields from './ItemFields';
+import {lacksDose} from './values';
 
 const PICTURED = ['type', 'exerciseId', 'photoUrl', 'side', 'electrodes'];
 
 /** Read by id, since the index is a render behind while items move. */
 function useItemHead(id, index) {
+  const {t} = useTranslation('plans');
   const {form} = useEditor();
   return useWatch({
     control: form.control,
@@ -25,7 +27,7 @@ function useItemHead(id, index) {
       if (!item) return null;
       return {
         item: {...pick(item, PICTURED), name: nameOf(item)},
-        dose: summaryOf(item),
+        dose: joined([lacksDose(item) && t('editor.noDose'), summaryOf(item)]),
         runsIn: phasesOf(item, phases),
       };
     },
@@ -62,7 +64,7 @@ function ItemHead(props) {
     <View style={[styles.line, isOpen && styles.openLine]}>
       <Tappable
         aria-expanded={isOpen}
-        onPress={() => actions.toggle(id)}
+        onPress={() => (isOpen ? actions.close(id) : actions.open(id))}
         style={[layout.row, layout.fill, styles.head]}
       >
         <ItemLine

@@ -1,7 +1,7 @@
 import {useMemo, useRef} from 'react';
 import {space} from '../../../assets/styles';
 
-/** `reveal(id)` scrolls to a new item, once the view with `anchor(id, ref)` as props is laid out. */
+/** `reveal(id)` scrolls to an item that is added or opened, once its view (with `anchor(id, ref)` as props) is laid out. */
 export default function useAnchors() {
   const scrollRef = useRef(null);
   const pageRef = useRef(null);

@@ -1,4 +1,3 @@
-import xor from 'lodash/xor';
 import {useMemo, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {
@@ -15,7 +14,7 @@ import {useToast} from '../../../components';
 import {newId} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {fullText} from '../../../utils/planWords';
-import {contentValues, itemValues} from './values';
+import {contentValues, itemValues, lacksDose} from './values';
 
 const QUIETLY = {shouldFocus: false};
 const DIRTY = {shouldDirty: true};
@@ -68,6 +67,9 @@ export default function useContent(form, {reveal, firstPhase}) {
       setRemoved(null);
     }
 
+    const close = (id) =>
+      setOpenIds((open) => open.filter((each) => each !== id));
+
     function putIn(index, added) {
       const isRoom = fits({...getValues(), items: [...all(), ...added]});
       if (isRoom) insert(index, added, QUIETLY);
@@ -91,7 +93,11 @@ export default function useContent(form, {reveal, firstPhase}) {
     return {
       showPhase: (index) => show(index),
       openPhase: () => setPhaseOpen(true),
-      toggle: (id) => setOpenIds((open) => xor(open, [id])),
+      open(id) {
+        setOpenIds((open) => [...open, id]);
+        reveal(id);
+      },
+      close,
       showFaults(paths) {
         const under = (list) =>
           paths.filter(([first]) => first === list).map(([, index]) => index);
@@ -108,7 +114,7 @@ export default function useContent(form, {reveal, firstPhase}) {
       add(added) {
         const values = added.map((item) => inThisPhase(itemValues(item)));
         const [first] = values;
-        if (values.length === 1 && !first.reps && !first.minutes) {
+        if (values.length === 1 && lacksDose(first)) {
           putInOpen(all().length, first);
         } else if (putIn(all().length, values)) {
           show(phase);
@@ -128,8 +134,9 @@ export default function useContent(form, {reveal, firstPhase}) {
         const later = {...after, id: newId()};
         const split = [...all()];
         split.splice(index, 1, before, later);
-        if (restructure({...getValues(), items: split}))
-          show(phase, [later.id]);
+        if (!restructure({...getValues(), items: split})) return;
+        show(phase, [later.id]);
+        reveal(later.id);
       },
       move(id, step) {
         const shown = all().filter((item) => isInPhase(item, phase));
@@ -146,7 +153,7 @@ export default function useContent(form, {reveal, firstPhase}) {
           outOfPhase(item, getValues('phases'), phase);
         if (rest) setValue(`items.${index}.phases`, rest.phases, DIRTY);
         else remove(index);
-        setOpenIds((open) => open.filter((each) => each !== id));
+        close(id);
         setRemoved({item, index});
       },
       bringBack({item, index}) {

@@ -72,3 +72,5 @@ export const formSchemas = memoize((currency) => {
     withLengthOfPhases(schema.safeExtend({fee})),
   );
 });
+
+export const lacksDose = ({reps, minutes}) => !reps && !minutes;
