@@ -1,4 +1,3 @@
-import {useActionSheet} from '../components';
 import {useIsOnline} from './data';
 import useOpenDocument from './useOpenDocument';
 import {useTranslation} from './useTranslation';
@@ -13,44 +12,22 @@ const FORMS = [
   },
 ];
 
-/** `actionsFor(plan)` gives an action sheet's ways to print it. A plan with phases asks which. */
+/** `actionsFor(plan, index)` gives an action sheet's ways to print that phase of it. */
 export default function useHandoutActions() {
   const {t} = useTranslation('exercises');
   const isOnline = useIsOnline();
   const openDocument = useOpenDocument();
-  const showActions = useActionSheet();
 
   function open({id}, query) {
     const search = Object.entries(query).map((pair) => pair.join('='));
-    openDocument(
-      `/plans/${id}/handout${search.length ? '?' : ''}${search.join('&')}`,
-    );
+    openDocument(`/plans/${id}/handout?${search.join('&')}`);
   }
 
-  function print(plan, query) {
-    if (!(plan.phases?.length > 1)) return open(plan, query);
-    showActions({
-      title: t('handout.whichPhase'),
-      actions: [
-        {
-          title: t('handout.currentPhase'),
-          icon: 'calendar-today',
-          onPress: () => open(plan, query),
-        },
-        ...plan.phases.map(({title}, index) => ({
-          title: `${index + 1}. ${title}`,
-          icon: 'file-outline',
-          onPress: () => open(plan, {...query, phase: index + 1}),
-        })),
-      ],
-    });
-  }
-
-  return (plan) =>
+  return (plan, index) =>
     FORMS.map(({key, icon, query}) => ({
       title: t(key),
       icon,
       disabledReason: !isOnline && t('needsConnection'),
-      onPress: () => print(plan, query),
+      onPress: () => open(plan, {...query, phase: index + 1}),
     }));
 }

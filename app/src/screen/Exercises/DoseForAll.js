@@ -6,7 +6,6 @@ import {
   prescribe,
   typedExercise,
 } from '#domain/exercises/shelf.js';
-import {doseInBrief} from '#domain/plans/dose.js';
 import {EVERY_DAY, SIDES} from '#domain/plans/limits.js';
 import {layout} from '../../assets/styles';
 import {
@@ -21,6 +20,7 @@ import {
 } from '../../components';
 import Figure from '../../components/Figure';
 import {useTranslation} from '../../hook/useTranslation';
+import {doseOf, joined, valueOf} from '../../utils/planWords';
 import DoseFields from './_Partials/DoseFields';
 import useShelf from './_Partials/useShelf';
 import {handBack} from './useExercisePicker';
@@ -33,13 +33,12 @@ function Outcome({control, exercises}) {
   const dose = doseForAll.safeParse(values).data ?? {side: values.side};
   return exercises.map((exercise) => {
     const item = prescribe(exercise, dose);
-    const words = [item.side && t(`sides.${item.side}`), doseInBrief(item)];
     return (
       <Row
         key={exercise.id}
         left={<Figure item={item} />}
         title={item.name || t('forAll.unnamed')}
-        subtitle={words.filter(Boolean).join(' · ')}
+        subtitle={joined([doseOf(item), valueOf(item, 'side')])}
       />
     );
   });
@@ -61,7 +60,7 @@ export default function DoseForAll({navigation, route}) {
 
   return (
     <Screen
-      title={t('forAll.title')}
+      title={t('forAll.title', {count: exercises.length})}
       footer={
         <SubmitButton
           form={form}
@@ -78,7 +77,7 @@ export default function DoseForAll({navigation, route}) {
             label={t('forAll.side')}
             options={SIDES.map((value) => ({
               value,
-              label: t(`sideChoices.${value}`),
+              label: t(`plans:sides.${value}`),
             }))}
           />
         )}
@@ -87,9 +86,11 @@ export default function DoseForAll({navigation, route}) {
           fields={[...doseFieldsOf(exercises), 'timesPerDay']}
         />
         <WeekdaysField control={control} name="days" label={t('forAll.days')} />
-        <Text variant="caption" tone="muted">
-          {t('forAll.hint')}
-        </Text>
+        {exercises.length > 1 && (
+          <Text variant="caption" tone="muted">
+            {t('forAll.hint')}
+          </Text>
+        )}
       </View>
       <Section flush title={t('forAll.outcome')}>
         <Outcome control={control} exercises={exercises} />

@@ -113,6 +113,9 @@ export default function PlanDetail({navigation, route}) {
   const isActive = heading.status === 'active';
   const renew = {title: t('renewPlan'), onPress: write({copyOf: planId})};
   const change = {title: t('changePlan'), onPress: write({changeOf: planId})};
+  const nextDate = nextDateOf(patient.care, planId, today);
+  const phase =
+    chosenPhase ?? phaseIndexNear(plan, nextDate ?? heading.runsUntil);
   const actions = [
     ...steps,
     heading.standing !== 'ended' && {
@@ -121,16 +124,13 @@ export default function PlanDetail({navigation, route}) {
       onPress: () => navigation.navigate('HoldTreatment', {patientId}),
     },
     isActive && {...renew, icon: 'autorenew'},
-    ...handoutActions(plan),
+    ...handoutActions(plan, phase),
     {
       title: t('templates.saveAs'),
       icon: 'bookmark-plus-outline',
       onPress: () => setNaming(true),
     },
   ];
-  const nextDate = nextDateOf(patient.care, planId, today);
-  const phase =
-    chosenPhase ?? phaseIndexNear(plan, nextDate ?? heading.runsUntil);
   const items = itemsOfPhase(plan.items, phase);
   const isHeld = (item) =>
     nextDate !== null &&

@@ -1,3 +1,4 @@
+import {Linking} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {
   aPhasedPlan,
@@ -111,6 +112,9 @@ test('staying another week stores nothing until it is published', async () => {
     await see(/^7 weeks/);
   };
   await stay();
+  await see('What changes');
+  await see('The same');
+  await seeNo(/ends now/);
   await tap('Back');
   expect(await plans()).toHaveLength(1);
   await stay();
@@ -135,4 +139,11 @@ test('the next phase starts today, and the plan shows each phase', async () => {
   await tap('Phase 1');
   await see('Ice after exercise.');
   await see('Thigh stimulation');
+
+  Linking.openURL.mockResolvedValueOnce();
+  await tap('More actions');
+  await tap('Print handout');
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
+  const handout = await fetch(Linking.openURL.mock.lastCall[0]);
+  expect(await handout.text()).toContain('Phase 1 of 3');
 });
