@@ -72,7 +72,7 @@ test('the letter leads with the opinion and the outcome, and keeps the notes out
   const {adherence, pain} = await therapist.get(
     `${path}/progress?from=${story.day(-6)}&to=${TODAY}`,
   );
-  const {name, licenceNo} = await therapist.get('/me');
+  const {name, licenceNo, sites} = await therapist.get('/me');
   assert.equal(pain.highest, 8);
   assertInOrder(text, [
     'Dr &lt;i&gt;Example',
@@ -87,6 +87,7 @@ test('the letter leads with the opinion and the outcome, and keeps the notes out
     doseSentence(story.exercise),
     name,
     `Licence number ${licenceNo}`,
+    sites[0],
   ]);
   assert.doesNotMatch(text, /Private finding/);
 });

@@ -56,7 +56,7 @@ export async function printLetter(ctx) {
   const {record: patient, query: letter} = ctx;
   const therapist = await ctx.db
     .selectFrom('accounts')
-    .select(['name', 'title', 'licenceNo', 'timeZone'])
+    .select(['name', 'title', 'licenceNo', 'sites', 'contactLine', 'timeZone'])
     .where('id', '=', ctx.account.id)
     .executeTakeFirstOrThrow();
   const facts = await letterFacts(ctx, letter);
