@@ -78,9 +78,10 @@ export default function OwnMeasureDialog({name, onAdd, onClose}) {
             <Chip
               key={unit}
               title={
-                {'°': t('measure.units.degrees'), [GRADE_UNIT]: t('measure.grade')}[
-                  unit
-                ] ?? unit
+                {
+                  '°': t('measure.units.degrees'),
+                  [GRADE_UNIT]: t('measure.grade'),
+                }[unit] ?? unit
               }
               onPress={() => form.setValue('unit', unit)}
             />
