@@ -1,3 +1,4 @@
+import {dropOutdatedLists} from './dropOutdatedLists';
 import {itemiseCare} from './itemiseCare';
 import {markUnsentEdits} from './markUnsentEdits';
 import {listMeasurements} from './listMeasurements';
@@ -10,10 +11,5 @@ import {setConversationsApart} from './setConversationsApart';
  */
 export const MIGRATIONS = {
   1: [setConversationsApart],
-  2: [
-    listMeasurements,
-    // One step a line
-    itemiseCare,
-    markUnsentEdits,
-  ],
+  2: [listMeasurements, itemiseCare, markUnsentEdits, dropOutdatedLists],
 };

@@ -7,7 +7,6 @@ import {UNREADABLE} from '../vault';
 import {rewriteFolder} from './rewriteFolder';
 
 const TYPES = ['exercise', 'electro'];
-const OUTDATED_LISTS = ['journal', 'session'];
 
 const countsOf = (tally) => [...tally].map((each) => each.charCodeAt(0) - 48);
 const bitsOf = (days) => days.reduce((bits, day) => bits + 2 ** (day - 1), 0);
@@ -69,7 +68,7 @@ async function itemsOnPhone(details) {
   return itemsByPlan;
 }
 
-export async function itemiseCare({records, details, lists}) {
+export async function itemiseCare({records, details}) {
   const itemsByPlan = await itemsOnPhone(details);
   const changes = {};
   (await records.read(FIRST_SHARDS)).forEach((shard, index) => {
@@ -84,7 +83,4 @@ export async function itemiseCare({records, details, lists}) {
     changes[FIRST_SHARDS[index]] = {...shard, patient};
   });
   await records.write(changes);
-  await rewriteFolder(lists, 'list', (list) =>
-    OUTDATED_LISTS.includes(list.query?.endpointName) ? null : list,
-  );
 }
