@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout, sizes, space} from '../../assets/styles';
+import useIsCramped from '../../hook/useIsCramped';
 import {useTranslation} from '../../hook/useTranslation';
 import Button from '../Button';
 import IconButton from '../IconButton';
@@ -12,8 +13,13 @@ function StatusBarInk({blue}) {
   return <StatusBar barStyle={blue ? 'light-content' : 'dark-content'} />;
 }
 
-/** With a `title` it is an outlined button, and with only an icon and a label, an icon. */
+/** With a `title` it is an outlined button, and with only an icon and a label, an icon. Large text leaves room for the icon alone. */
 function Action({action, tone}) {
+  const isIcon = useIsCramped() && action.icon && !action.disabledReason;
+  if (action.title && isIcon) {
+    const {icon, title, label = title, disabled, onPress} = action;
+    return <IconButton {...{icon, label, tone, disabled, onPress}} />;
+  }
   return action.title ? (
     <Button
       compact

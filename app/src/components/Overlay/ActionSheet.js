@@ -140,7 +140,7 @@ export default function ActionSheet({
               heading={2}
               variant="subheading"
               numberOfLines={2}
-              style={layout.fill}
+              style={styles.title}
             >
               {title}
             </Text>
@@ -182,5 +182,6 @@ const styles = StyleSheet.create({
   },
   group: {borderBottomWidth: sizes.rule, borderBottomColor: colors.band},
   groupTitle: {paddingTop: space.sm, paddingHorizontal: space.md},
+  title: {flex: 1, minWidth: 0},
   head: {padding: space.sm, paddingLeft: space.md},
 });

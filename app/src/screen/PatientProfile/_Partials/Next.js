@@ -50,6 +50,10 @@ export default function Next({patient, today}) {
 }
 
 const styles = StyleSheet.create({
-  milestone: {paddingLeft: space.md, paddingRight: space.sm},
+  milestone: {
+    paddingVertical: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
   alone: {paddingBottom: space.sm},
 });
