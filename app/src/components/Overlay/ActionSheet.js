@@ -99,7 +99,7 @@ export default function ActionSheet({
   title,
   tiles = [],
   groups = [],
-  actions,
+  actions = [],
   onClose,
 }) {
   const {t} = useTranslation();

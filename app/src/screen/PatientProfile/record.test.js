@@ -107,10 +107,13 @@ test('after a death, nothing invites contact or readmission', async () => {
   await tap('Back');
 
   await tap('Actions');
-  await see('Death recorded in error');
-  expect(
+  const offers = () =>
     screen.queryAllByRole('button', {
       name: /readmit|phone|call|message|remind|book|invite|add.*follow-up/i,
-    }),
-  ).toEqual([]);
+    });
+  await see('More actions');
+  expect(offers()).toEqual([]);
+  await tap(/^More actions/);
+  await see('Death recorded in error');
+  expect(offers()).toEqual([]);
 });

@@ -52,12 +52,12 @@ test('filters by status and site, sorts, and searches past the filters', async (
   await see('1 of 2');
   expect(rowsOf(/^M[rs] /)).toEqual(['Ms Ada', 'Ms Zoë']);
 
-  await tap('Sort by: Name');
+  await tap('Sort and filter');
   await tap('Lowest adherence');
   expect(rowsOf(/^M[rs] /)).toEqual(['Ms Zoë', 'Ms Ada']);
   await tap('Paused 1');
   expect(rowsOf(/^M[rs] /)).toEqual(['Mr Łukasz']);
-  await tap('Site: All sites');
+  await tap('Sort and filter');
   await tap('South');
   await see('Nobody is paused');
 

@@ -12,29 +12,16 @@ import {
 import {useAccount} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 
-function Choice({title, icon, options, value, onChange}) {
-  const {t} = useTranslation('patients');
-  const showActions = useActionSheet();
-  const chosen = options.find((option) => option.value === value) ?? {
-    label: value,
-  };
-  const actions = options.map((option) => ({
-    title: option.label,
-    icon: option === chosen ? 'radiobox-marked' : 'radiobox-blank',
-    onPress: () => onChange(option.value),
+const choicesOf = (options, chosen, choose) =>
+  options.map(({value, label}) => ({
+    title: label,
+    icon: value === chosen ? 'radiobox-marked' : 'radiobox-blank',
+    onPress: () => choose(value),
   }));
-  return (
-    <IconButton
-      icon={icon}
-      tone={chosen === options[0] ? 'muted' : 'info'}
-      label={t('list.choice', {title, chosen: chosen.label})}
-      onPress={() => showActions({title, actions})}
-    />
-  );
-}
 
 export default function ListControls({cases, counts, view, onChange}) {
   const {t} = useTranslation('patients');
+  const showActions = useActionSheet();
   const ownSites = useAccount()?.sites;
   // A site that the therapist has left stays on offer while a record names it.
   const sites = useMemo(
@@ -47,6 +34,38 @@ export default function ListControls({cases, counts, view, onChange}) {
       ].filter(Boolean),
     [ownSites, cases],
   );
+
+  function offerChoices() {
+    const orders = CASE_ORDERS.map((value) => ({
+      value,
+      label: t(`list.orders.${value}`),
+    }));
+    const places = [
+      {value: null, label: t('list.allSites')},
+      ...sites.map((site) => ({value: site, label: site})),
+    ];
+    showActions({
+      title: t('list.arrange'),
+      groups: [
+        {
+          title: t('list.sortBy'),
+          actions: choicesOf(orders, view.order, (order) =>
+            onChange({...view, order}),
+          ),
+        },
+        {
+          title: t('fields.site'),
+          actions:
+            sites.length > 0
+              ? choicesOf(places, view.site, (site) =>
+                  onChange({...view, site}),
+                )
+              : [],
+        },
+      ],
+    });
+  }
+
   const narrowing = [
     view.site,
     view.order !== CASE_ORDERS[0] && t(`list.orders.${view.order}`),
@@ -64,28 +83,11 @@ export default function ListControls({cases, counts, view, onChange}) {
             label: `${t(`status.${value}`)} ${counts[value]}`,
           }))}
         />
-        <Choice
-          title={t('list.sortBy')}
-          icon="sort"
-          value={view.order}
-          onChange={(order) => onChange({...view, order})}
-          options={CASE_ORDERS.map((value) => ({
-            value,
-            label: t(`list.orders.${value}`),
-          }))}
+        <IconButton
+          icon="tune-variant"
+          label={t('list.arrange')}
+          onPress={offerChoices}
         />
-        {sites.length > 0 && (
-          <Choice
-            title={t('fields.site')}
-            icon="map-marker-outline"
-            value={view.site}
-            onChange={(site) => onChange({...view, site})}
-            options={[
-              {value: null, label: t('list.allSites')},
-              ...sites.map((site) => ({value: site, label: site})),
-            ]}
-          />
-        )}
       </View>
       {narrowing.length > 0 && (
         <Text
@@ -103,14 +105,12 @@ export default function ListControls({cases, counts, view, onChange}) {
 const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     paddingHorizontal: space.sm,
     borderTopWidth: sizes.rule,
     borderBottomWidth: sizes.rule,
     borderTopColor: colors.band,
     borderBottomColor: colors.rule,
   },
-  statuses: {flexGrow: 1, flexShrink: 1, borderBottomWidth: 0},
+  statuses: {flex: 1, borderBottomWidth: 0},
   narrowing: {paddingTop: space.sm},
 });
