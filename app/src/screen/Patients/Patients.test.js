@@ -92,7 +92,7 @@ test('ranks who needs attention, offline too, and leads to the next action', asy
   await renderApp(therapist);
   await see('Missed sessions');
   await setOffline(true);
-  await restartApp({now: NOON});
+  await restartApp();
 
   await tap('Show all 4');
   expect(rowsOf(/^(Over-current|Pain|No session|Low adherence)/)).toEqual([
