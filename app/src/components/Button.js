@@ -52,7 +52,10 @@ function Bare({compact, style, ...props}) {
   );
 }
 
-/** A `disabledReason` disables the button and is shown under it. */
+/**
+ * A `disabledReason` disables the button and is shown under it, but not while it is
+ * `loading`: "needs a connection" would deny a request that may have got through.
+ */
 function Button({
   title,
   label = title,
@@ -62,10 +65,11 @@ function Button({
   compact,
   loading,
   disabled,
-  disabledReason,
+  disabledReason: reason,
   onPress,
   style,
 }) {
+  const disabledReason = !loading && reason;
   const isOff = Boolean(disabled || disabledReason);
   const palette = paletteOf(variant, tone, isOff);
   const {ink} = palette;
