@@ -34,7 +34,9 @@ test('shows the device log, pain, comment and an acknowledged note', async () =>
   await story.reportRun(session, {peakMa: 90, minutes: 4.5, aborted: true});
   const [{id}] = await story.therapist.list('/alerts');
   await story.therapist.post(`/alerts/${id}/acknowledge`, {note: 'New pads'});
-  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session), {
+    timeZone: 'Europe/Berlin',
+  });
 
   await see('Peak 90 mA, above the cap of 40 mA');
   await see(/4\.5.min$/);

@@ -58,6 +58,10 @@ export default function DeviceLog({session, timeZone}) {
   const deviceSerial = uniq(deviceRuns.map((run) => run.deviceSerial)).join(
     ', ',
   );
+  const isElsewhere = deviceRuns.some(
+    ({startedAt}) =>
+      formatDateTime(startedAt, timeZone) !== formatDateTime(startedAt),
+  );
   return (
     <Section flush title={t('device.title')}>
       {deviceRuns.map((run) => (
@@ -66,7 +70,8 @@ export default function DeviceLog({session, timeZone}) {
       <Text selectable variant="caption" tone="muted" style={styles.source}>
         {joined([
           t('device.serial', {deviceSerial}),
-          t('device.zone', {zone: timeZone.replaceAll('_', ' ')}),
+          isElsewhere &&
+            t('device.zone', {zone: timeZone.replaceAll('_', ' ')}),
         ])}
       </Text>
     </Section>
