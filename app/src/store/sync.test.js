@@ -98,6 +98,13 @@ test('the list and an opened patient do not wait for the end of a first download
   ]);
 });
 
+test('a device that only wakes in the background leaves the zone alone', async () => {
+  const {therapist, phone} = await bench.caseload({isInBackground: () => true});
+  await therapist.patch('/me', {timeZone: 'Asia/Tokyo'});
+  await phone.workspace.wake();
+  expect((await therapist.get('/me')).timeZone).toBe('Asia/Tokyo');
+});
+
 test("the device's zone reaches the server", async () => {
   let zone = 'UTC';
   const {therapist, phone} = await bench.caseload({deviceTimeZone: () => zone});

@@ -107,7 +107,10 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
 
   async function refresh() {
     const hasWorked = await synchroniser.refresh();
-    if (hasWorked) await reportZone().catch(() => {});
+    // A tablet that was left at home does not say where its therapist is.
+    if (hasWorked && !device.isInBackground()) {
+      await reportZone().catch(() => {});
+    }
     return hasWorked;
   }
 
