@@ -28,7 +28,7 @@ function useRefetchOn({refetch, isUninitialized}, recent, care) {
   }, [recent, care, isUninitialized, refetch]);
 }
 
-function useBeyondThePhone(useQuery, {id: patientId, care}, {from, to}) {
+function useRecentOrFetched(useQuery, {id: patientId, care}, {from, to}) {
   const recent = useRecentJournal(patientId);
   const isOnPhone = Boolean(recent) && recent.from <= from;
   const query = useQuery(
@@ -48,7 +48,7 @@ function useBeyondThePhone(useQuery, {id: patientId, care}, {from, to}) {
 
 /** Until `isWhole`, `journal` lacks the days that the phone does not hold. */
 export function useJournal(patient, period) {
-  const {recent, fetched, ...state} = useBeyondThePhone(
+  const {recent, fetched, ...state} = useRecentOrFetched(
     useJournalQuery,
     patient,
     period,
@@ -58,7 +58,7 @@ export function useJournal(patient, period) {
 
 /** Until `isWhole`, the counts are right but older pain, minutes and items are missing. */
 export function useProgress(patient, period) {
-  const {recent, fetched, ...state} = useBeyondThePhone(
+  const {recent, fetched, ...state} = useRecentOrFetched(
     useProgressQuery,
     patient,
     period,
