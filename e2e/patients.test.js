@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../server/testing/time.js';
 import {anExercise} from '#domain/plans/testing/items.js';
 import {patientOnPlan} from '../server/features/sessions/testing/story.js';
 import {startApp} from './support/index.js';
 
-const {server, openPhone} = await startApp();
-const today = () => dateIn('UTC', Date.now());
+const {server, openPhone} = await startApp({now: NOON});
 
 test('checks 2 and 3: an empty list, an invite, and a code that works once', async (t) => {
   const phone = await openPhone(t, await server.therapist());
@@ -31,7 +30,7 @@ test('checks 2 and 3: an empty list, an invite, and a code that works once', asy
 });
 
 test('check 7: 5 of 7 sessions show as 71%', async (t) => {
-  const patient = await patientOnPlan(server, today(), {items: [anExercise()]});
+  const patient = await patientOnPlan(server, TODAY, {items: [anExercise()]});
   for (const offset of [-6, -5, -3, -2, -1])
     await patient.record(patient.exercise, offset);
   const phone = await openPhone(t, patient.therapist);
@@ -43,7 +42,7 @@ test('check 7: 5 of 7 sessions show as 71%', async (t) => {
 });
 
 test('check 11: discharge refuses new sessions and keeps the history', async (t) => {
-  const patient = await patientOnPlan(server, today(), {
+  const patient = await patientOnPlan(server, TODAY, {
     items: [anExercise()],
     began: -1,
   });
@@ -69,7 +68,7 @@ test('check 11: discharge refuses new sessions and keeps the history', async (t)
 });
 
 test('an over-current run reaches the open list, and a hold answers it', async (t) => {
-  const patient = await patientOnPlan(server, today(), {began: 0});
+  const patient = await patientOnPlan(server, TODAY, {began: 0});
   const session = await patient.record(patient.electro, 0);
   const phone = await openPhone(t, patient.therapist);
   await phone.see('Nobody needs attention');
@@ -98,7 +97,7 @@ test('long and non-Latin names fit a small phone and large text', async (t) => {
     sex: 'female',
     surgeryDate: '2026-01-05',
   };
-  const {therapist, path} = await patientOnPlan(server, today(), {profile});
+  const {therapist, path} = await patientOnPlan(server, TODAY, {profile});
   await therapist.patch(path, {
     contraindications: 'Implanted electronic device',
   });

@@ -1,5 +1,5 @@
 import {Linking} from 'react-native';
-import {dateIn} from '#domain/calendar.js';
+import {NOON, TODAY} from '../../../../server/testing/time';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
   control,
@@ -14,10 +14,10 @@ import {
 } from '../../../testing';
 import {formatDay} from '../../utils/format';
 
-const server = withServer();
+const server = withServer({now: NOON});
 
 async function openProfile(prepare) {
-  const patient = await patientOnPlan(server, dateIn('UTC', Date.now()));
+  const patient = await patientOnPlan(server, TODAY);
   await prepare?.(patient);
   await renderApp(patient.therapist, 'PatientProfile', {patientId: patient.id});
   return {...patient, read: () => patient.therapist.get(patient.path)};
