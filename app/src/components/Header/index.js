@@ -68,8 +68,10 @@ export default function Header({title, action, blue}) {
           {title}
         </Text>
         <View style={[styles.side, styles.end]}>
-          {action && (
+          {action ? (
             <Action action={action} tone={blue ? 'inverse' : 'info'} />
+          ) : (
+            <View style={styles.counterweight} />
           )}
         </View>
       </View>
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
   // Equal shares centre the title; the minimum keeps a long one off the buttons.
   side: {flexGrow: 1, flexDirection: 'row', minWidth: sizes.target},
   end: {justifyContent: 'flex-end'},
+  counterweight: {width: sizes.target},
   action: {marginRight: space.inset},
   innerTitle: {flexShrink: 1, minWidth: 0},
   rootTitle: {flexShrink: 1, marginLeft: space.inset},
