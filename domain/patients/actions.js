@@ -25,6 +25,7 @@ export function allowedActions({patient, summary, today}) {
     holdItem: summary.activePlan,
     paper: isCurrent,
     paperWeek: isCurrent && onPaper && care.plans.length > 0,
+    handout: onPaper && summary.activePlan,
     invite: isCurrent,
     pause: isCurrent,
     resume: comingPause(care, today),

@@ -1,3 +1,4 @@
+import {Linking} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {NOON, TODAY} from '../../../../server/testing/time';
 import {aPlan, anExercise} from '#domain/plans/testing/items.js';
@@ -30,6 +31,7 @@ test('a patient goes on paper, and their week is entered and corrected offline',
   await setOffline(true);
   await tap('Put on paper');
   await seeNo('Not linked yet');
+  await see('No ticks entered for the last 7 days');
 
   await tap('Enter the week');
   await tap('Tick all up to yesterday');
@@ -52,4 +54,11 @@ test('a patient goes on paper, and their week is entered and corrected offline',
     }),
   );
   await see('7 of 12');
+
+  Linking.openURL.mockResolvedValueOnce();
+  await tap('Actions');
+  await tap('Print handout');
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
+  const handout = await fetch(Linking.openURL.mock.lastCall[0]);
+  expect(await handout.text()).toContain('Bridge');
 });

@@ -7,10 +7,13 @@ import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {phaseWords} from '../../../utils/careWords';
 
-function periodOf(patient, {status, dueToday}, hasFigure) {
+function periodOf(patient, {status, dueToday, activePlan}, hasFigure) {
   if (status === 'discharged') return hasFigure ? 'overall' : 'neverScheduled';
   if (!isReporting(patient)) return 'notTracked';
-  if (!hasFigure) return 'nothingScheduled';
+  if (!hasFigure) {
+    const awaitsTicks = patient.onPaper && activePlan && status === 'active';
+    return awaitsTicks ? 'noTicks' : 'nothingScheduled';
+  }
   return dueToday > 0 ? 'weekWithDue' : 'week';
 }
 

@@ -16,7 +16,14 @@ import useSetOnPaper from '../../Paper/useSetOnPaper';
 
 const CONTACT = ['message', 'phone', 'call', 'remind'];
 const GROUPS = {
-  treatment: ['followUp', 'newPlan', 'paperWeek', 'hold', 'holdItem'],
+  treatment: [
+    'followUp',
+    'newPlan',
+    'handout',
+    'paperWeek',
+    'hold',
+    'holdItem',
+  ],
   course: ['resume', 'pause', 'discharge', 'readmit'],
 };
 const RARE = [
@@ -87,7 +94,7 @@ function useServerActions(thisCase) {
 }
 
 /** The actions that open another screen, or another app. */
-function useScreenActions({patient, today, navigation}) {
+function useScreenActions({patient, summary, today, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'actions'});
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const openDocument = useOpenDocument();
@@ -128,6 +135,12 @@ function useScreenActions({patient, today, navigation}) {
       'checkbox-multiple-marked-outline',
       'PaperWeek',
     ),
+    handout: {
+      title: t('handout'),
+      icon: 'printer-outline',
+      disabledReason: whyNotOnline,
+      onPress: () => openDocument(`/plans/${summary.activePlan.id}/handout`),
+    },
     paper: {
       title: t(patient.onPaper ? 'offPaper' : 'onPaper'),
       icon: 'file-document-outline',
