@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {layout, space} from '../../assets/styles';
-import {Button, Card, Icon, Tappable, Text} from '../../components';
+import {View} from 'react-native';
+import {layout} from '../../assets/styles';
+import {Banner, Button, Tappable, Text} from '../../components';
 import useComments from '../../hook/useComments';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatDay} from '../../utils/format';
@@ -23,16 +23,13 @@ export default function CommentsSection({patient}) {
   const open = (sessionId) =>
     navigation.navigate('SessionDetail', {patientId: patient.id, sessionId});
   return (
-    <Card tone="info" style={styles.card}>
+    <Banner flush icon="comment-text-outline">
       {shown.map(({id, comment, itemName, date}) => (
-        <Tappable key={id} onPress={() => open(id)} style={layout.columns}>
-          <Icon name="comment-text-outline" tone="info" />
-          <View style={layout.fill}>
-            <Text>{t('quoted', {comment})}</Text>
-            <Text variant="caption" tone="muted">
-              {joined([itemName, formatDay(date)])}
-            </Text>
-          </View>
+        <Tappable key={id} onPress={() => open(id)}>
+          <Text>{t('quoted', {comment})}</Text>
+          <Text variant="caption" tone="muted">
+            {joined([itemName, formatDay(date)])}
+          </Text>
         </Tappable>
       ))}
       <View style={layout.wrap}>
@@ -51,10 +48,6 @@ export default function CommentsSection({patient}) {
           />
         )}
       </View>
-    </Card>
+    </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {marginVertical: space.sm, marginHorizontal: space.md},
-});

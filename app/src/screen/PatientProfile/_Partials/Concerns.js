@@ -6,8 +6,8 @@ import {useTranslation} from '../../../hook/useTranslation';
 import {ATTENTION_KINDS} from '../../Patients/attentionKinds';
 import NoticeLine from './NoticeLine';
 
-// Every other reason has a notice or a card of its own on the profile.
-const SAID_ONLY_HERE = ['worsening', 'low-adherence', 'goal'];
+// Every other reason has a notice, a line or a card of its own on the profile.
+const SAID_ONLY_HERE = ['worsening', 'low-adherence'];
 
 const AllClear = () => <NoticeLine {...useAllClear('profile.allClear')} />;
 
