@@ -9,6 +9,7 @@ import {
   CheckboxField,
   Chips,
   Icon,
+  PatientStrip,
   Screen,
   SubmitButton,
   Text,
@@ -84,6 +85,7 @@ function DischargePatient({patient, navigation}) {
     <Screen
       padded
       title={t('title')}
+      pinned={<PatientStrip patient={patient} />}
       footer={
         <>
           <SubmitButton
@@ -109,7 +111,9 @@ function DischargePatient({patient, navigation}) {
     >
       <Text variant="heading">{t('question', {name: patient.name})}</Text>
       <View style={layout.stack}>
-        {CONSEQUENCES.map(([key, icon]) => (
+        {CONSEQUENCES.filter(
+          ([key]) => key !== 'link' || patient.linkedAppUserId,
+        ).map(([key, icon]) => (
           <View key={key} style={layout.columns}>
             <Icon name={icon} tone="muted" />
             <Text style={layout.fill}>
@@ -128,6 +132,7 @@ function DischargePatient({patient, navigation}) {
         <TextField
           optional
           multiline
+          short
           control={control}
           name="reason"
           label={t('reason')}

@@ -113,6 +113,10 @@ test('discharge says which plan ends, and that a paid consultation is booked', a
     /^The open consultation closes, and its fee of .*30\.00.* is booked/,
   );
   await see(`“${plan.title}” ends now.`);
+  await tap('Discharge patient');
+  await see(/^Discharged on/);
+  await see('No follow-up booked');
+  await seeNo('Check-in after discharge');
 });
 
 test('discharge takes a reason and can keep a check-in, and readmission follows', async () => {

@@ -67,23 +67,33 @@ export default function ChangeEffect({patient, change}) {
   );
   if (!effect) return <Loading size="small" />;
   const {days} = effect;
+  const isAllOver =
+    days.length === 1 && days[0].asked.length === 0 && !days[0].paused;
   const hasTwoPlans = new Set(days.map(({planTitle}) => planTitle)).size > 1;
   return (
     <View aria-live="polite" style={layout.stack}>
       <Card>
-        {days.map((day, index) => (
-          <Fact
-            key={day.date}
-            label={joined([
-              dayTitle(t, day.date, today),
-              hasTwoPlans && day.planTitle,
-            ])}
-            value={
-              isAskedAgain(day, days[index - 1]) ? t('same') : dayWords(t, day)
-            }
-          />
-        ))}
-        {days.length === 1 && <Fact label={t('later')} value={t('nothing')} />}
+        {isAllOver ? (
+          <Fact label={t('fromToday')} value={t('nothing')} />
+        ) : (
+          days.map((day, index) => (
+            <Fact
+              key={day.date}
+              label={joined([
+                dayTitle(t, day.date, today),
+                hasTwoPlans && day.planTitle,
+              ])}
+              value={
+                isAskedAgain(day, days[index - 1])
+                  ? t('same')
+                  : dayWords(t, day)
+              }
+            />
+          ))
+        )}
+        {days.length === 1 && !isAllOver && (
+          <Fact label={t('later')} value={t('nothing')} />
+        )}
       </Card>
       <Notes change={change} effect={effect} />
     </View>

@@ -20,18 +20,19 @@ function SnoozeBadge({until}) {
 /** What is unusual about a booking. Most have nothing. */
 export default function DueFlags({
   patient,
-  state: {snoozedUntil, unsent},
+  state: {nextDate, snoozedUntil, unsent},
   clashes,
 }) {
   const {t} = useTranslation('followUps');
-  if (!(snoozedUntil || unsent || clashes || patient.dischargedAt)) return null;
+  const isCheckIn = Boolean(nextDate && patient.dischargedAt);
+  if (!(snoozedUntil || unsent || clashes || isCheckIn)) return null;
   return (
     <View style={[layout.wrap, layout.tight]}>
       {clashes && (
         <Badge tone="warning" icon="calendar-alert" label={t('due.clash')} />
       )}
       {snoozedUntil && <SnoozeBadge until={snoozedUntil} />}
-      {patient.dischargedAt && <Badge tone="info" label={t('due.checkIn')} />}
+      {isCheckIn && <Badge tone="info" label={t('due.checkIn')} />}
       {unsent && <UnsentMark state={unsent} />}
     </View>
   );
