@@ -9,8 +9,14 @@ const OWN_COLUMNS = ['id', 'type', 'name', 'lineage', 'videoUrl', 'photoUrl'];
 /** What `itemView` reads. */
 export const ITEM_COLUMNS = [...OWN_COLUMNS, 'details'];
 
-export const itemView = (row) =>
-  pick(wholeItem({...row.details, ...row}), ITEM_FIELDS[row.type]);
+export function itemView(row) {
+  const stored = {...row.details, ...row};
+  const item = wholeItem({type: row.type});
+  for (const field of ITEM_FIELDS[row.type]) {
+    if (field in stored) item[field] = stored[field];
+  }
+  return item;
+}
 
 export const itemRow = (item) => ({
   ...pick(item, OWN_COLUMNS),

@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
-import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import {isExtra} from '#domain/care/index.js';
 import {DOSE} from '#domain/plans/dose.js';
@@ -13,12 +12,10 @@ export const ITEM_COLUMNS = [...PLAN_ITEM_COLUMNS, 'planId', 'position'];
 
 const NO_DOSE = mapValues({...DOSE.exercise, ...DOSE.electro}, () => null);
 
-export const sessionItem = (row) => ({
-  ...NO_DOSE,
-  ...omit(itemView(row), ['instructions', 'placement', 'videoUrl']),
-  planId: row.planId,
-  position: row.position,
-});
+export function sessionItem(row) {
+  const {instructions, placement, videoUrl, ...item} = itemView(row);
+  return {...NO_DOSE, ...item, planId: row.planId, position: row.position};
+}
 
 export const RUN_COLUMNS = [
   'id',

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {oneOf, wholeNumber} from '#domain/fields.js';
-import {kindsWith} from '#domain/sync/kinds.js';
+import {isReadOnDemand, kindsWith} from '#domain/sync/kinds.js';
+import {pack} from '#domain/sync/packing.js';
 import {after} from '../../base/http/paging.js';
 import {cursorAt, startOf} from './cursor.js';
 import {outlined, whole} from './outlines.js';
@@ -25,16 +26,23 @@ function marksAfter(ctx, place) {
     .execute();
 }
 
+// A phone stores these long before it reads them.
+const withPackedRecord = (change) =>
+  change.record && isReadOnDemand(change.kind)
+    ? {...change, record: pack(change.record)}
+    : change;
+
 async function pull(ctx) {
-  const {limit, differences} = ctx.query;
+  const {limit, differences, packed} = ctx.query;
   const {download, place, reset, restored} = await startOf(ctx);
   const marks = await marksAfter(ctx, place);
   const page = await pageOf(ctx, marks.slice(0, limit));
   const end = page.length ? ORDER.map((key) => page.at(-1)[key]) : place;
+  const changes = differences
+    ? await outlined(ctx, page, {isHeld: differences === 'now' && !reset})
+    : page.map(whole);
   return {
-    changes: differences
-      ? await outlined(ctx, page, {isHeld: differences === 'now' && !reset})
-      : page.map(whole),
+    changes: packed ? changes.map(withPackedRecord) : changes,
     cursor: await cursorAt(ctx, download, end),
     more: marks.length > page.length,
     reset,
@@ -65,6 +73,7 @@ export default {
           .optional(),
         id: z.uuid().optional(),
         differences: oneOf(['now', 'later']).optional(),
+        packed: oneOf(['true']).optional(),
         limit: wholeNumber(1, 500).default(200),
       }),
       handle: pull,

@@ -59,12 +59,15 @@ export async function pageOf(ctx, marks) {
   const page = [];
   let bytes = 0;
   for (const some of batchesOf(marks)) {
+    const before = bytes;
     for (const change of await withRecords(ctx, some)) {
       bytes += Buffer.byteLength(change.text);
       if (bytes > PAGE_BYTES && page.length) return page;
       page.push(change);
       if (change.record && isOfPatient(change)) ctx.audit([change.id]);
     }
+    // Another batch like this one would be loaded only to be left out.
+    if (bytes + (bytes - before) > PAGE_BYTES) break;
   }
   return page;
 }

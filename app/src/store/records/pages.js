@@ -5,7 +5,7 @@ import {UNREADABLE} from '../vault';
 const PAGE_TIMEOUT_MS = 60_000;
 const LARGEST_PAGE = 500;
 
-/** Fetches pages of the server's feed, and gives them with whole records. */
+/** Fetches pages of the server's feed, and gives them with whole records, which may be packed. */
 export function createPages({request, clock, copy}) {
   const fetchPage = (params) =>
     clock.setBy(() =>
@@ -13,7 +13,12 @@ export function createPages({request, clock, copy}) {
     );
 
   const whole = (cursor) =>
-    fetchPage({cursor, differences: 'later', limit: LARGEST_PAGE});
+    fetchPage({
+      cursor,
+      differences: 'later',
+      packed: true,
+      limit: LARGEST_PAGE,
+    });
 
   async function applied(changes) {
     const partial = changes.filter(({difference}) => difference);

@@ -1,7 +1,9 @@
 import chunk from 'lodash/chunk';
+import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
 import {isReadOnDemand} from '#domain/sync/kinds.js';
 import {lossesOf} from '#domain/sync/losses.js';
+import {unpacked} from '#domain/sync/packing.js';
 import {failure} from '../../services/failure';
 import {coalesced} from '../../utils/scheduling';
 import {statusChanged} from '../status';
@@ -15,7 +17,7 @@ import {recordsReceived} from './slice';
 const SHARDS_AT_A_TIME = 8;
 const RECORDS_AT_A_TIME = 500;
 // Every page of a long download touches most shards, so they are not written for each.
-const PAGES_PER_CHECKPOINT = 10;
+const PAGES_PER_CHECKPOINT = 20;
 
 const readable = (stored) => (stored === UNREADABLE ? null : stored);
 
@@ -77,7 +79,7 @@ export function createReplica({store, vaults, request, clock}) {
     const held = await copy.read(changes);
     const nameOf = (id) => store.getState().records.byKind.patient?.[id]?.name;
     const found = changes.flatMap(({kind, id, record}, index) =>
-      lossesOf(kind, readable(held[index]), record).map((loss) => ({
+      lossesOf(kind, readable(held[index]), unpacked(record)).map((loss) => ({
         ...loss,
         patientName: nameOf(id),
       })),
@@ -89,18 +91,27 @@ export function createReplica({store, vaults, request, clock}) {
     await stored(vaults.records.write({losses}));
   }
 
-  async function accept(changes) {
-    if (renewal?.isRestored) await noteLosses(changes);
+  const shownOf = ({kind, id}) => store.getState().records.byKind[kind]?.[id];
+
+  /** A long download brings the listed records again, which must not redraw the list for each page. */
+  function asShown(change) {
+    const shown = shownOf(change);
+    return isEqual(shown, change.record) ? {...change, record: shown} : change;
+  }
+
+  async function accept(received) {
+    if (renewal?.isRestored) await noteLosses(received);
+    const changes = received.map(asShown);
     copy.put(changes);
     for (const change of changes) {
       renewal?.seen.add(keyOf(change));
       unread.delete(keyOf(change));
     }
-    receive({
-      changes: changes.filter(
-        (each) => !isReadOnDemand(each.kind) || askedFor.has(keyOf(each)),
-      ),
-    });
+    const news = changes
+      .filter((each) => !isReadOnDemand(each.kind) || askedFor.has(keyOf(each)))
+      .map((each) => ({...each, record: unpacked(each.record)}))
+      .filter((each) => each.record !== shownOf(each));
+    receive({changes: news});
   }
 
   /** Only now that the new copy is whole does the old one lose what the server no longer has. */
@@ -177,8 +188,7 @@ export function createReplica({store, vaults, request, clock}) {
   /** Until the first download ends, a record that is not on disk may only be late. */
   async function readDetail(name) {
     const key = keyOf(name);
-    const shown = () => store.getState().records.byKind[name.kind]?.[name.id];
-    const before = shown();
+    const before = shownOf(name);
     const isComplete = Boolean(position.updatedAt);
     let [record] = await copy.read([name]);
     const isBroken = record === UNREADABLE;
@@ -186,7 +196,7 @@ export function createReplica({store, vaults, request, clock}) {
       record = await pages.one(name).catch(() => record);
     }
     // A pull that landed meanwhile is newer.
-    if (shown() !== before) return;
+    if (shownOf(name) !== before) return;
     if (record === UNREADABLE) unread.set(key, name);
     else unread.delete(key);
     if (isBroken && record !== UNREADABLE) copy.put([{...name, record}]);

@@ -3,6 +3,7 @@ import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import {isReadOnDemand, kindsWith} from '#domain/sync/kinds.js';
+import {unpacked} from '#domain/sync/packing.js';
 import {UNREADABLE} from '../vault';
 import {changesIn, shardOf} from './shards';
 import {withChanges} from './slice';
@@ -40,7 +41,7 @@ export function createSavedCopy(vaults) {
     };
     return names.map((name) =>
       isReadOnDemand(name.kind)
-        ? details[keyOf(name)]
+        ? unpacked(details[keyOf(name)])
         : (shards[shardOf(name)]?.[name.kind]?.[name.id] ?? null),
     );
   }
