@@ -128,11 +128,13 @@ test('a rejected therapist reads and holds, but neither releases nor writes to t
       await outcome(therapist, 'GET', `${path}/sessions`),
       await outcome(therapist, 'POST', `${path}/hold`, {}),
       await outcome(therapist, 'POST', `${path}/lift-hold`, {}),
+      await outcome(therapist, 'POST', `${path}/pause`, {from: '2027-01-20'}),
+      await outcome(therapist, 'POST', `${path}/resume`),
       await outcome(therapist, 'PUT', `/sessions/${session.id}/feedback`, {
         feedback: 'Call me',
       }),
     ],
-    [200, 200, 'unverified', 'unverified'],
+    [200, 200, 'unverified', 200, 'unverified', 'unverified'],
   );
 });
 

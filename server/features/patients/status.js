@@ -14,6 +14,7 @@ import {
   refuseIfDischarged,
   refuseUnlessDischarged,
 } from './action.js';
+import {requireContact} from '../accounts/contact.js';
 import {changeCare, storeCare} from './care.js';
 import {recordStatus} from './events.js';
 import {voidInvites} from './invites.js';
@@ -25,6 +26,8 @@ const pause = patientAction({
   body: pauseSchema,
   async act(ctx, before) {
     refuseIfDischarged(before);
+    // A change can shorten a pause, and so restart treatment.
+    if (ctx.body.replaces) await requireContact(ctx, before.therapistId);
     const {from, until = null} = ctx.body;
     const patient = await changeCare(ctx, before, {kind: 'pause', ...ctx.body});
     await recordStatus(ctx, patient, 'paused', {from, until});
@@ -39,6 +42,7 @@ const removePause = patientAction({
   body: pauseRemovalSchema,
   async act(ctx, before) {
     refuseIfDischarged(before);
+    await requireContact(ctx, before.therapistId);
     const {from} = ctx.body;
     const removed = pausesOf(before.care).find((each) => each.from === from);
     if (!removed) throw conflict('not-paused', 'No pause starts on that day.');
@@ -54,6 +58,7 @@ const resume = patientAction({
   summary: "End today's pause, or call off the next one",
   async act(ctx, before, today) {
     refuseIfDischarged(before);
+    await requireContact(ctx, before.therapistId);
     const ended = comingPause(before.care, today);
     if (!ended) throw conflict('not-paused', 'This patient is not paused.');
     const patient = await changeCare(ctx, before, {kind: 'resume'});
