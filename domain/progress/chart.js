@@ -1,5 +1,6 @@
 // The progress chart as paths and labels. The app and the printed summary only
 // choose a colour for each role.
+import keyBy from 'lodash/keyBy.js';
 import {HIGH_PAIN} from '../sessions/alerts.js';
 import {
   box,
@@ -30,7 +31,10 @@ function stackPanels(days, fontSize) {
   const hasElectro = days.some(
     (day) => day.electroMinutes || day.electroScheduled || day.overCurrent,
   );
-  const names = ['sessions', 'pain', ...(hasElectro ? ['electro'] : [])];
+  const hasPain = days.some((day) => day.pain !== null);
+  const names = ['sessions', hasPain && 'pain', hasElectro && 'electro'].filter(
+    Boolean,
+  );
 
   let cursor = 0;
   return names.map((name) => {
@@ -61,8 +65,8 @@ function runsOf(days, test) {
   return runs;
 }
 
-function painMarks(days, {yOf}, dayWidth) {
-  const at = (day) => [day.x, yOf(day.pain)];
+function painMarks(days, panel, dayWidth) {
+  const at = (day) => [day.x, panel.yOf(day.pain)];
   const radius = Math.max(1.8, Math.min(4, dayWidth / 3));
   const runs = runsOf(days, (day) => day.pain !== null);
   return {
@@ -93,7 +97,7 @@ function dateLabels(days, {y, width, dayWidth, fontSize, formatDate}) {
 /** `days` come from `progressOf`, and `titles` name the three panels. */
 export function progressChart({days, width, fontSize, titles, formatDate}) {
   const panels = stackPanels(days, fontSize);
-  const [sessions, pain, electro] = panels;
+  const {sessions, pain, electro} = keyBy(panels, 'name');
   const axisLabels = panels.flatMap(({ticks}) => ticks.map(String));
   const left = Math.max(...axisLabels.map((s) => labelWidth(s, fontSize))) + 6;
   const dayWidth = (width - left) / days.length;

@@ -44,19 +44,20 @@ test('high pain and over-current are flagged, also with no minutes', () => {
 
 test('a pause is one band and a plan change one rule, in each panel', () => {
   const chart = chartOf(
-    daysOf([{}, {paused: true}, {paused: true}, {planStarts: true}]),
+    daysOf([{pain: 2}, {paused: true}, {paused: true}, {planStarts: true}]),
   );
   assert.equal(markCount(chart, 'pause'), 2);
   assert.equal(markCount(chart, 'planChange'), 2);
 });
 
-test('the electrotherapy panel shows only when there is any', () => {
+test('the pain and electrotherapy panels show only when there is any', () => {
   const titles = (changes) =>
     chartOf(daysOf(changes))
       .labels.filter(({role}) => role === 'title')
       .map(({text}) => text);
-  assert.deepEqual(titles([{}]), ['Sessions', 'Pain']);
-  assert.deepEqual(titles([{electroScheduled: true}]), Object.values(TITLES));
+  assert.deepEqual(titles([{}]), ['Sessions']);
+  assert.deepEqual(titles([{pain: 0}]), ['Sessions', 'Pain']);
+  assert.deepEqual(titles([{electroScheduled: true}]), ['Sessions', 'Minutes']);
 });
 
 test('dates never overlap or leave the chart, and a touch finds its day', () => {
