@@ -119,7 +119,7 @@ test('what a later plan drops can be stopped at once', async () => {
   await open('PlanEditor', {patientId, planId: id});
   await tap('Review');
   await see('Bridge, Thigh stimulation');
-  await tap(/^Stop Thigh stimulation/);
+  await tap(/^Stop at once: Thigh stimulation/);
   await seeNo('Bridge, Thigh stimulation');
   await tap('Publish');
   await see('Plan published');
