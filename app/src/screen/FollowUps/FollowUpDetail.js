@@ -84,7 +84,7 @@ function FollowUpDetail({navigation, patient}) {
             <Button
               compact
               variant="text"
-              tone="danger"
+              tone="muted"
               title={t('inError.open')}
               onPress={() => setMarking(true)}
             />
