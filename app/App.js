@@ -1,7 +1,7 @@
 import {ThemeProvider} from '@rneui/themed';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {kitTheme} from './src/assets/styles/kitTheme';
-import './src/assets/translations';
+import {TranslationProvider} from './src/hook/useTranslation';
 import {KeyboardProvider} from './src/device/keyboard';
 import './src/services/endpoints';
 import {DataProvider} from './src/hook/data';
@@ -12,9 +12,9 @@ export default function App() {
     <SafeAreaProvider>
       <KeyboardProvider>
         <ThemeProvider theme={kitTheme}>
-          <DataProvider>
-            <Navigation />
-          </DataProvider>
+          <TranslationProvider><DataProvider>
+<Navigation />
+</DataProvider></TranslationProvider>
         </ThemeProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import {useNavigation, useNavigationState} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space} from '../assets/styles';
 import useIsCramped from '../hook/useIsCramped';
@@ -13,7 +14,7 @@ const isProfileOf = (id) => (route) =>
   route.name === 'PatientProfile' && route.params.patientId === id;
 
 /** Whose record a screen shows. It leads to the profile, unless Back already does. */
-export default function PatientStrip({patient, callable, onCall}) {
+function PatientStrip({patient, callable, onCall}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isCramped = useIsCramped();
@@ -59,6 +60,8 @@ export default function PatientStrip({patient, callable, onCall}) {
     </View>
   );
 }
+
+export default memo(PatientStrip);
 
 const styles = StyleSheet.create({
   strip: {

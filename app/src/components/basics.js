@@ -3,6 +3,7 @@ export {default as Avatar} from './Avatar';
 export {default as Badge, Dot} from './Badge';
 export {default as Banner} from './Banner';
 export {default as BarText} from './BarText';
+export {default as BelowTheFold} from './BelowTheFold';
 export {default as Button} from './Button';
 export {default as Chips, Chip} from './Chips';
 export {default as EmptyState, ErrorState} from './EmptyState';

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import moment from 'moment-timezone';
 import {nowMs} from './clock';
 
@@ -10,13 +11,20 @@ const isCalendarValue = (value) =>
 function wallClock(value, timeZone) {
   // Date reads ISO 8601 several times faster than moment does.
   const time = new Date(value);
-  if (isCalendarValue(value)) return moment.utc(time);
   return timeZone ? moment.tz(time, timeZone) : moment(time);
 }
 
+// Rows and grids name the same few days again and again.
+const wordsOfDate = memoize(
+  (pattern, date) => moment.utc(new Date(date)).format(pattern),
+  (pattern, date) => `${date} ${pattern}`,
+);
+
 /** Formats a date, which no zone shifts, or an instant, with a moment pattern. */
 export const formatAs = (pattern, value, timeZone) =>
-  wallClock(value, timeZone).format(pattern);
+  isCalendarValue(value)
+    ? wordsOfDate(pattern, value)
+    : wallClock(value, timeZone).format(pattern);
 
 const formatter = (pattern) => (value, timeZone) =>
   formatAs(pattern, value, timeZone);

@@ -1,5 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import moment from 'moment-timezone';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout, sizes, space, tints} from '../../assets/styles';
 import {updateApp} from '../../device/appUpdate';
@@ -95,7 +96,7 @@ function WrongClock() {
 }
 
 /** Says that the screen shows a saved copy, and leads to edits that have not been sent. */
-export default function OfflineNotice() {
+function OfflineNotice() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -131,6 +132,8 @@ export default function OfflineNotice() {
     </>
   );
 }
+
+export default memo(OfflineNotice);
 
 const styles = StyleSheet.create({
   strip: {paddingVertical: space.xs, paddingHorizontal: space.md},

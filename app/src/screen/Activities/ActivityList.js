@@ -16,6 +16,8 @@ import useTakeOffer from './_Partials/useTakeOffer';
 
 const NO_FILTER = {};
 const NONE = [];
+// It counts the month's heading.
+const ROWS_IN_VIEW = 5;
 
 function byMonth(activities, zone) {
   const months = groupBy(activities, ({startsAt}) =>
@@ -117,7 +119,7 @@ export default function ActivityList() {
       cards
       {...listState}
       {...markingAsSeen}
-      initialNumToRender={6}
+      initialNumToRender={ROWS_IN_VIEW}
       keyboardDismissMode="on-drag"
       sections={sections}
       renderItem={renderItem}

@@ -10,6 +10,7 @@ import {
 import {weekAtAGlance} from '#domain/plans/week.js';
 import {layout, space} from '../../assets/styles';
 import {
+  BelowTheFold,
   Button,
   Fact,
   List,
@@ -33,6 +34,8 @@ import WeekAtAGlance from './_Partials/WeekAtAGlance';
 import {datesText, planHeadings} from './_Partials/timing';
 import usePhaseSteps from './_Partials/usePhaseSteps';
 import {usePatientPlans, usePublishedPlan} from './_Partials/usePlans';
+
+const CARDS_IN_VIEW = 5;
 
 function Overview({heading, plan, phase, onPhase}) {
   const {t} = useTranslation('plans');
@@ -156,9 +159,10 @@ export default function PlanDetail({navigation, route}) {
     >
       <List
         cards
+        initialNumToRender={CARDS_IN_VIEW}
         data={items}
         header={<Overview {...{heading, plan, phase}} onPhase={setPhase} />}
-        footer={<Provenance {...{heading, plan, items}} />}
+        footer={<BelowTheFold><Provenance {...{heading, plan, items}} /></BelowTheFold>}
         renderItem={({item}) => (
           <ItemDetails item={item} badge={isHeld(item) && held} />
         )}

@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {effectOf} from '#domain/care/effect.js';
-import {isItemHeld} from '#domain/care/index.js';
+import {isItemHeld, openHolds} from '#domain/care/index.js';
 import {itemsToStop} from '#domain/plans/changeover.js';
 import {layout} from '../../assets/styles';
 import {Checkbox} from '../../components';
@@ -10,18 +10,19 @@ import {useCareFacts} from '../../hook/useCareChange';
 import {useTranslation} from '../../hook/useTranslation';
 import {heldName, sidedName} from '../../utils/careWords';
 
+function holdsOn(patient, plan, today, plans) {
+  if (openHolds(patient.care).length === 0) return [];
+  const {holds} = effectOf(patient, {kind: 'publish', plan}, today, plans);
+  return holds.filter(({planIds}) => planIds.includes(plan.id));
+}
+
 function choicesFor(patient, plan, today, plans) {
   const {care} = patient;
   return {
     stops: itemsToStop(care, plans, plan, today).filter(
       ({item}) => !isItemHeld(care, item, today),
     ),
-    holds: effectOf(
-      patient,
-      {kind: 'publish', plan},
-      today,
-      plans,
-    ).holds.filter(({planIds}) => planIds.includes(plan.id)),
+    holds: holdsOn(patient, plan, today, plans),
   };
 }
 

@@ -9,6 +9,9 @@ import {
 } from '../../../services/activities';
 import {spanOf} from '../../../utils/activityWords';
 
+// The button shows its own progress, so the whole list need not draw again for it.
+const WITHOUT_STATE = {selectFromResult: () => ({})};
+
 export const clashLines = (clashes, zone) =>
   clashes.map((other) => `${other.title}\n${spanOf(other, zone)}`).join('\n\n');
 
@@ -18,8 +21,8 @@ export default function useTakeOffer() {
   const confirm = useConfirm();
   const toast = useToast();
   const mine = useRecords('myActivity');
-  const [signUp] = useSignUpForActivityMutation();
-  const [withdraw] = useWithdrawFromActivityMutation();
+  const [signUp] = useSignUpForActivityMutation(WITHOUT_STATE);
+  const [withdraw] = useWithdrawFromActivityMutation(WITHOUT_STATE);
 
   return useStableCallback(
     async ({activity, action, situation: {now, timeZone}, note, onSending}) => {

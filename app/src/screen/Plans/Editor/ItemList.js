@@ -7,7 +7,7 @@ import {isInPhase, itemsOfPhase} from '#domain/plans/phases.js';
 import {treatedSideOf} from '#domain/plans/sides.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
 import {layout, radius, space, tints} from '../../../assets/styles';
-import {Button, FieldError, Section, Text} from '../../../components';
+import {BelowTheFold, Button, FieldError, Section, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {fullText, nameOf} from '../../../utils/planWords';
 import useExercisePicker from '../../Exercises/useExercisePicker';
@@ -15,7 +15,7 @@ import WeekAtAGlance from '../_Partials/WeekAtAGlance';
 import {useEditor} from './EditorContext';
 import ItemCard from './ItemCard';
 
-const FIRST_SCREENFUL = 5;
+const FIRST_SCREENFUL = 4;
 
 function LiveWeek({phase}) {
   const {control} = useEditor().form;
@@ -161,9 +161,9 @@ export default function ItemList(content) {
       {isFull ? (
         <Text tone="muted">{fullText()}</Text>
       ) : (
-        <AddButtons actions={actions} />
+        drawnCount >= shown.length && <AddButtons actions={actions} />
       )}
-      {shown.length > 0 && <LiveWeek phase={phase} />}
+      {shown.length > 0 && <BelowTheFold><LiveWeek phase={phase} /></BelowTheFold>}
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
 import {
+  BelowTheFold,
   Button,
   FormError,
   NumberField,
@@ -149,12 +150,12 @@ export default function PlanForm({
           {isEmpty && !hasPhases && <TemplateStart onChoose={chooseTemplate} />}
           <Phases {...content} />
           <ItemList key={content.phase} {...content} />
-          <View style={[layout.gutters, styles.foot]}>
+          <BelowTheFold><View style={[layout.gutters, styles.foot]}>
             {!hasPhases && (
               <SplitIntoPhases onPress={content.actions.addPhase} />
             )}
             <FeeField />
-          </View>
+          </View></BelowTheFold>
         </View>
         {templateDraft && (
           <TemplateDialog
