@@ -6,7 +6,7 @@ import {afterBooking, afterSnooze, settled} from '#domain/follow-ups/state.js';
 import {conflict} from '../../base/core/errors.js';
 import {recordHistory} from '../history/record.js';
 import {refuseIfDeceased} from '../patients/action.js';
-import {changeState, clockOf, isSameBooking} from './states.js';
+import {changeState, isSameBooking} from './states.js';
 
 function eventOf(before, {nextDate, time}) {
   if (!nextDate) return 'follow-up-cancelled';
@@ -16,8 +16,8 @@ function eventOf(before, {nextDate, time}) {
 }
 
 const book = (ctx, patient, booking) =>
-  changeState(ctx, patient, async (before) => {
-    const state = afterBooking(before, booking, clockOf(ctx));
+  changeState(ctx, patient, async (before, clock) => {
+    const state = afterBooking(before, booking, clock);
     if (isSameBooking(before, state)) return state;
     await recordHistory(ctx, {
       therapistId: patient.therapistId,

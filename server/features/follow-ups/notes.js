@@ -20,7 +20,7 @@ import {afterCorrection, recorded} from '#domain/follow-ups/state.js';
 import {conflict, refuseFields} from '../../base/core/errors.js';
 import {newId} from '../../base/core/ids.js';
 import {page, pageQuery} from '../../base/http/paging.js';
-import {changeState, clockOf, patientOf} from './states.js';
+import {changeState, patientOf} from './states.js';
 import {
   factsOf,
   followUpsOf,
@@ -49,8 +49,8 @@ async function record(ctx) {
     now,
   };
   let saved;
-  await changeState(ctx, patient, async (before) => {
-    const {followUp, state} = recorded(before, body, stamps, clockOf(ctx));
+  await changeState(ctx, patient, async (before, clock) => {
+    const {followUp, state} = recorded(before, body, stamps, clock);
     saved = followUp;
     await insertFollowUp(ctx, followUp);
     return followUp.measurements.length > 0
@@ -95,9 +95,9 @@ async function correct(ctx, change) {
   if (after === before) return before;
   await updateFollowUp(ctx, before, after);
   const followUps = await factsOf(ctx, after.patientId);
-  await changeState(ctx, await patientOf(ctx, after.patientId), (state) =>
+  await changeState(ctx, await patientOf(ctx, after.patientId), (state, clock) =>
     withMeasures(
-      afterCorrection(state, {before, after, followUps}, clockOf(ctx)),
+      afterCorrection(state, {before, after, followUps}, clock),
       followUps,
     ),
   );

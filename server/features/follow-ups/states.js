@@ -20,9 +20,9 @@ export const isSameBooking = (a, b) =>
   a.nextDate === b.nextDate && isEqual(detailsOf(a), detailsOf(b));
 
 /** When the therapist decided, which for an edit made offline is before it arrived. */
-export const clockOf = ({body, now, account}) => ({
+const clockOf = ({body, now}, {timeZone}) => ({
   now: body?.decidedAt < now ? body.decidedAt : now,
-  timeZone: account.timeZone,
+  timeZone,
 });
 
 export const patientOf = (ctx, patientId) =>
@@ -32,7 +32,7 @@ export const patientOf = (ctx, patientId) =>
     .where('id', '=', patientId)
     .executeTakeFirstOrThrow();
 
-/** Stores `change(state)`, and answers with the synced record. */
+/** Stores `change(state, clock)`, and answers with the synced record. */
 export async function changeState(ctx, patient, change) {
   const {id: patientId, therapistId} = patient;
   const row = await ctx.db
@@ -41,16 +41,19 @@ export async function changeState(ctx, patient, change) {
     .where('patientId', '=', patientId)
     .executeTakeFirst();
   const before = row?.state ?? NO_FOLLOW_UPS;
-  const changed = await change(before);
+  // Not from the caller's account: an operator's command has none.
+  const settings = await reminderSettingsOf(ctx, therapistId);
+  const clock = clockOf(ctx, settings);
+  const changed = await change(before, clock);
   // A note that was written before the death was known is kept, and books nothing.
   const state =
     patient.deceased && changed.nextDate
-      ? afterBooking(changed, {nextDate: null}, {...clockOf(ctx), now: ctx.now})
+      ? afterBooking(changed, {nextDate: null}, {...clock, now: ctx.now})
       : changed;
   const columns = {
     state: JSON.stringify(state),
     position: agendaPosition(state),
-    dueAt: remindAt(state, await reminderSettingsOf(ctx, therapistId)),
+    dueAt: remindAt(state, settings),
     sentAt: row && isSameReminder(before, state) ? row.sentAt : null,
   };
   await ctx.db
