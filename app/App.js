@@ -12,9 +12,11 @@ export default function App() {
     <SafeAreaProvider>
       <KeyboardProvider>
         <ThemeProvider theme={kitTheme}>
-          <TranslationProvider><DataProvider>
-<Navigation />
-</DataProvider></TranslationProvider>
+          <TranslationProvider>
+            <DataProvider>
+              <Navigation />
+            </DataProvider>
+          </TranslationProvider>
         </ThemeProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

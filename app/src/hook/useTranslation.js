@@ -8,7 +8,9 @@ const Language = createContext(i18next.language);
 /** The library's hook copies its whole instance at each mount, so the app calls it once and not in every row. */
 export function TranslationProvider({children}) {
   const {i18n} = useI18next();
-  return <Language.Provider value={i18n.language}>{children}</Language.Provider>;
+  return (
+    <Language.Provider value={i18n.language}>{children}</Language.Provider>
+  );
 }
 
 const translationFor = memoize(
@@ -16,7 +18,8 @@ const translationFor = memoize(
     const translate = i18next.getFixedT(language, namespace, keyPrefix);
     const plainWords = memoize((key) => translate(key));
     return {
-      t: (key, ...values) => values.length ? translate(key, ...values) : plainWords(key),
+      t: (key, ...values) =>
+        values.length ? translate(key, ...values) : plainWords(key),
     };
   },
   (...scope) => scope.join(),

@@ -95,11 +95,14 @@ async function correct(ctx, change) {
   if (after === before) return before;
   await updateFollowUp(ctx, before, after);
   const followUps = await factsOf(ctx, after.patientId);
-  await changeState(ctx, await patientOf(ctx, after.patientId), (state, clock) =>
-    withMeasures(
-      afterCorrection(state, {before, after, followUps}, clock),
-      followUps,
-    ),
+  await changeState(
+    ctx,
+    await patientOf(ctx, after.patientId),
+    (state, clock) =>
+      withMeasures(
+        afterCorrection(state, {before, after, followUps}, clock),
+        followUps,
+      ),
   );
   return after;
 }

@@ -162,7 +162,11 @@ export default function PlanDetail({navigation, route}) {
         initialNumToRender={CARDS_IN_VIEW}
         data={items}
         header={<Overview {...{heading, plan, phase}} onPhase={setPhase} />}
-        footer={<BelowTheFold><Provenance {...{heading, plan, items}} /></BelowTheFold>}
+        footer={
+          <BelowTheFold>
+            <Provenance {...{heading, plan, items}} />
+          </BelowTheFold>
+        }
         renderItem={({item}) => (
           <ItemDetails item={item} badge={isHeld(item) && held} />
         )}

@@ -7,7 +7,13 @@ import {isInPhase, itemsOfPhase} from '#domain/plans/phases.js';
 import {treatedSideOf} from '#domain/plans/sides.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
 import {layout, radius, space, tints} from '../../../assets/styles';
-import {BelowTheFold, Button, FieldError, Section, Text} from '../../../components';
+import {
+  BelowTheFold,
+  Button,
+  FieldError,
+  Section,
+  Text,
+} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {fullText, nameOf} from '../../../utils/planWords';
 import useExercisePicker from '../../Exercises/useExercisePicker';
@@ -163,7 +169,11 @@ export default function ItemList(content) {
       ) : (
         drawnCount >= shown.length && <AddButtons actions={actions} />
       )}
-      {shown.length > 0 && <BelowTheFold><LiveWeek phase={phase} /></BelowTheFold>}
+      {shown.length > 0 && (
+        <BelowTheFold>
+          <LiveWeek phase={phase} />
+        </BelowTheFold>
+      )}
     </Section>
   );
 }

@@ -150,12 +150,14 @@ export default function PlanForm({
           {isEmpty && !hasPhases && <TemplateStart onChoose={chooseTemplate} />}
           <Phases {...content} />
           <ItemList key={content.phase} {...content} />
-          <BelowTheFold><View style={[layout.gutters, styles.foot]}>
-            {!hasPhases && (
-              <SplitIntoPhases onPress={content.actions.addPhase} />
-            )}
-            <FeeField />
-          </View></BelowTheFold>
+          <BelowTheFold>
+            <View style={[layout.gutters, styles.foot]}>
+              {!hasPhases && (
+                <SplitIntoPhases onPress={content.actions.addPhase} />
+              )}
+              <FeeField />
+            </View>
+          </BelowTheFold>
         </View>
         {templateDraft && (
           <TemplateDialog
