@@ -19,7 +19,7 @@ const BASE_LAYERS = [
   ['db'],
   ['core'],
 ];
-const TESTS = ['**/*.test.js', '**/testing/**'];
+const TESTS = ['**/*.{test,stress}.js', '**/testing/**'];
 
 const upTo = (folders, message) => ({
   regex: `^(\\.\\./)+(${folders.join('|')})(/|$)`,

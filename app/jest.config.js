@@ -38,9 +38,8 @@ const runningAs = (platform) => ({
 
 // Every test runs as iOS. Only one that meets something which differs runs again as Android.
 const SOURCE = join(__dirname, 'src');
-const PLATFORM_FOLDERS = /^(device|navigation)/;
-const PLATFORM_PARTS =
-  /Platform|BackHandler|notifee|fakes\/|pick(Date|Time|Option|Photo)/;
+const PLATFORM_FOLDERS = /^(components|device|navigation)/;
+const PLATFORM_PARTS = /Platform|BackHandler|notifee|fakes\//;
 
 const platformTests = readdirSync(SOURCE, {recursive: true})
   .filter((path) => path.endsWith('.test.js'))
@@ -57,6 +56,8 @@ const projectFiles = {
 };
 
 module.exports = {
+  // A test spends part of its time waiting for its server, so no core is held back.
+  maxWorkers: '100%',
   projects: [
     runningAs('ios'),
     {...runningAs('android'), testMatch: platformTests},

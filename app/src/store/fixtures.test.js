@@ -95,8 +95,11 @@ describe.each(fixtureVersions())('the phone of %s', (version) => {
       ([, {headers}]) => headers['Idempotency-Key'],
     );
     const sentKeys = phone.edits.map(({key}) => key);
-    // A photo lets the others pass.
-    const inTurn = sortBy(waiting, ({label}) => /^(new )?photo/i.test(label));
+    // A hold goes first, and a photo lets the others pass.
+    const inTurn = sortBy(waiting, [
+      ({label}) => !/^hold/i.test(label),
+      ({label}) => /^(new )?photo/i.test(label),
+    ]);
     expect([...new Set(keys.filter((key) => sentKeys.includes(key)))]).toEqual(
       inTurn.map(({key}) => key),
     );
