@@ -1,4 +1,4 @@
-import {nowMs} from '../../utils/clock';
+import {nowMs} from '../../utils/clock.js';
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
