@@ -87,16 +87,14 @@ test('seven exercises, with the longest instructions, print on two pages with a 
   const wordiest = CATALOGUE.toSorted(
     (a, b) => b.instructions.length - a.instructions.length,
   );
-  const items = wordiest
-    .slice(0, 6)
-    .map(({id}, index) =>
-      anExercise({
-        ...itemOf(id),
-        side: 'left',
-        timesPerDay: 3,
-        videoUrl: index % 3 ? null : 'https://example.org/video',
-      }),
-    );
+  const items = wordiest.slice(0, 6).map(({id}, index) =>
+    anExercise({
+      ...itemOf(id),
+      side: 'left',
+      timesPerDay: 3,
+      videoUrl: index % 3 ? null : 'https://example.org/video',
+    }),
+  );
   const electrodes = [0.55, 0.65].map((y) => ({view: 'front', x: 0.6, y}));
   const advice =
     'Ice for 15 minutes after each bout. Put as much weight on the leg as is comfortable. Call us if the calf is hot or swollen, or the wound leaks.';
