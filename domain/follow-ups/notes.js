@@ -3,7 +3,6 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import {NOTE_FIELDS} from './schemas.js';
 
-export const KEPT_ON_THE_PHONE = 30;
 export const MOST_AMENDMENTS = 200;
 
 // A note travels with its original and its last replaced versions. Carrying them

@@ -1,7 +1,7 @@
 // What a phone held, and a server that was restored from a backup no longer has.
 import differenceBy from 'lodash/differenceBy.js';
 import keyBy from 'lodash/keyBy.js';
-import {KEPT_ON_THE_PHONE} from '../follow-ups/notes.js';
+import {KEPT_ON_THE_PHONE} from '../follow-ups/limits.js';
 import {SYNCED_KINDS} from './kinds.js';
 
 const PROFILE_FIELDS = [

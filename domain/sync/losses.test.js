@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {addDays} from '../calendar.js';
-import {KEPT_ON_THE_PHONE} from '../follow-ups/notes.js';
+import {KEPT_ON_THE_PHONE} from '../follow-ups/limits.js';
 import {lossesOf} from './losses.js';
 
 const whatIsLost = (...records) => lossesOf(...records).map(({what}) => what);

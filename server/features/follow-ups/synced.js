@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
-import {KEPT_ON_THE_PHONE} from '#domain/follow-ups/notes.js';
+import {KEPT_ON_THE_PHONE} from '#domain/follow-ups/limits.js';
 import {earlierToKeep} from '#domain/measures/series.js';
 import {latestPerPatient} from '../../base/sync/latest.js';
 import {goalsOfPatients} from './goals.js';
