@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {layout, radius, space, tints} from '../assets/styles';
+import useIsCramped from '../hook/useIsCramped';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -23,10 +24,19 @@ export default function Banner({
   style,
   children,
 }) {
+  const isCramped = useIsCramped();
   return (
-    <View style={[styles.banner, flush && styles.flush, tints[tone], style]}>
+    <View
+      style={[
+        styles.banner,
+        isCramped ? layout.tight : styles.beside,
+        flush && styles.flush,
+        tints[tone],
+        style,
+      ]}
+    >
       <Icon name={icon} tone={tone} />
-      <View style={styles.words}>
+      <View style={[styles.words, !isCramped && layout.fill]}>
         {title ? (
           <Text variant="strong" tone={tone}>
             {title}
@@ -50,13 +60,12 @@ export default function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    gap: space.sm,
     paddingVertical: space.sm,
     paddingHorizontal: space.inset,
     borderRadius: radius.card,
   },
+  beside: {flexDirection: 'row', gap: space.sm},
   flush: {paddingHorizontal: space.md, borderRadius: 0},
-  words: {flex: 1, justifyContent: 'center', gap: space.hair},
+  words: {justifyContent: 'center', gap: space.hair},
   action: {marginTop: space.xs},
 });

@@ -115,7 +115,12 @@ function Button({
 export default memoExceptOnPress(Button);
 
 const styles = StyleSheet.create({
-  bare: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+  bare: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '100%',
+  },
   outlined: {borderWidth: sizes.rule},
   compact: {minHeight: sizes.target, paddingHorizontal: space.sm + space.hair},
 });

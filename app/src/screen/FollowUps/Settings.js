@@ -50,7 +50,7 @@ function Phrases({control}) {
         <TextField
           key={field.id}
           multiline
-          short
+          short={!field.words.includes('\n')}
           control={control}
           name={`phrases.${index}.words`}
           aria-label={t('settings.phrase', {number: index + 1})}
