@@ -4,17 +4,22 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import {KeyboardAvoidingView} from '../../device/keyboard';
 import ErrorScroll from '../Form/ErrorScroll';
+import IconButton from '../IconButton';
 import Text from '../Text';
 import {LayerShield, useShieldAroundLayer} from './layerChanges';
 
 // As large as the message gets. Any larger, and "electrotherapy" breaks on a small phone.
 const TITLE_SCALE = 1.6;
 
-/** Shown while it is mounted. `footer` holds its buttons, main one first. */
+/**
+ * Shown while it is mounted. `footer` holds its buttons, main one first.
+ * A long one gives a `closeLabel`, for a way out beside its title.
+ */
 export default function Dialog({
   title,
   message,
   onClose,
+  closeLabel,
   footer,
   children,
   Layer = Modal,
@@ -50,13 +55,23 @@ export default function Dialog({
             contentContainerStyle={styles.body}
           >
             <View style={layout.stack}>
-              <Text
-                heading={2}
-                variant="heading"
-                maxFontSizeMultiplier={TITLE_SCALE}
-              >
-                {title}
-              </Text>
+              <View style={layout.spread}>
+                <Text
+                  style={layout.fill}
+                  heading={2}
+                  variant="heading"
+                  maxFontSizeMultiplier={TITLE_SCALE}
+                >
+                  {title}
+                </Text>
+                {closeLabel ? (
+                  <IconButton
+                    icon="close"
+                    label={closeLabel}
+                    onPress={onClose}
+                  />
+                ) : null}
+              </View>
               {message ? <Text>{message}</Text> : null}
             </View>
             <ErrorScroll scrollRef={scrollRef}>{children}</ErrorScroll>

@@ -93,16 +93,14 @@ export default function MeasurePicker({patients = [], onPick, onClose}) {
     <Dialog
       title={t('measure.pickTitle')}
       onClose={onClose}
+      closeLabel={t('cancel')}
       footer={
-        <>
-          <Button
-            variant="outline"
-            icon="plus"
-            title={t('measure.own.open')}
-            onPress={() => setAdding(true)}
-          />
-          <Button variant="text" title={t('cancel')} onPress={onClose} />
-        </>
+        <Button
+          variant="outline"
+          icon="plus"
+          title={t('measure.own.open')}
+          onPress={() => setAdding(true)}
+        />
       }
     >
       <View style={layout.tight}>
