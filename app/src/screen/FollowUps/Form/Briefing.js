@@ -35,6 +35,7 @@ function Line({icon, tone, lead, text, isOpen}) {
 
 function useFigures(patient, followUps) {
   const {t} = useTranslation('followUps', {keyPrefix: 'briefing'});
+  const {t: ofPatient} = useTranslation('patients');
   const today = useToday();
   const sessions = useRecord('patientSessions', patient.id)?.sessions ?? [];
   // The form can outlast its deleted patient by one render.
@@ -44,7 +45,7 @@ function useFigures(patient, followUps) {
   const pain = painTrend(sessions, followUps);
   const scores = pain && [...new Set([pain.first, pain.last])];
   return dotted([
-    surgery && t(`surgery.${surgery.unit}`, {count: surgery.count}),
+    surgery && ofPatient(`surgery.${surgery.unit}`, {count: surgery.count}),
     percent !== null && t('adherence', {percent}),
     pain &&
       t('pain', {scores: scores.map(({score}) => score).join('\u00a0→\u00a0')}),

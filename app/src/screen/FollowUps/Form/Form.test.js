@@ -248,7 +248,7 @@ test('the briefing has unread comments, open alerts, contraindications and the t
     comment: 'My calf is hot and swollen',
   });
   await renderApp(story.therapist, 'FollowUpForm', {patientId: story.id});
-  await see(/^4 weeks post-op/);
+  await see(/^4 weeks since surgery/);
   await see(/^Unread, 6 Jan: .My calf is hot and swollen/);
   await see(/^Pain.*8/);
   await see('Contraindications: Pacemaker');
