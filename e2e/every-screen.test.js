@@ -3,6 +3,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {describe, test} from 'node:test';
 import {spillingText} from './support/accessibility.js';
 import {startApp} from './support/index.js';
+import {SAMPLE_TIME} from './support/sample-time.js';
 import {prepareSample, tour} from './support/tour.js';
 
 const NAVIGATION = new URL('../app/src/navigation/', import.meta.url);
@@ -22,7 +23,7 @@ function screensInTables() {
     .flatMap((source) => source.match(/(?<=\bname: ')\w+/g) ?? []);
 }
 
-const {server, openPhone} = await startApp({sample: true});
+const {server, openPhone} = await startApp({sample: true, ...SAMPLE_TIME});
 const therapist = await prepareSample(server);
 
 describe('every screen opens, passes axe and keeps its text inside', () => {
@@ -40,7 +41,7 @@ describe('every screen opens, passes axe and keeps its text inside', () => {
           faults.push(`${view} cuts off “${text}”`);
       });
       assert.deepEqual(faults, []);
-      assert.deepEqual([...visited].sort(), screensInTables().sort());
+      assert.deepEqual(visited, new Set(screensInTables()));
     });
   }
 });

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {SAMPLE_LOGIN} from '../server/stand-in/sample/login.js';
 import {startApp} from './support/index.js';
+import {SAMPLE_TIME} from './support/sample-time.js';
 
 const HEIGHT = 844;
 const BLUE = 'rgb(0, 101, 191)';
 const RED = 'rgb(196, 22, 15)';
 
-const {openPhone} = await startApp({sample: true});
+const {openPhone} = await startApp({sample: true, ...SAMPLE_TIME});
 const signedIn = (t) => openPhone(t, {login: SAMPLE_LOGIN}, {height: HEIGHT});
 const topOf = async (locator) => (await locator.boundingBox()).y;
 

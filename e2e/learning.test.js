@@ -3,8 +3,9 @@ import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {SAMPLE_LOGIN} from '../server/stand-in/sample/login.js';
 import {startApp} from './support/index.js';
+import {SAMPLE_TIME} from './support/sample-time.js';
 
-const {server, openPhone} = await startApp({sample: true});
+const {server, openPhone} = await startApp({sample: true, ...SAMPLE_TIME});
 const {token} = await server.guest.post('/auth/sign-in', SAMPLE_LOGIN);
 const therapist = {...server.as(token), login: SAMPLE_LOGIN};
 
@@ -27,10 +28,12 @@ async function pageOpenedBy(phone, control) {
 test('with notices waiting, the first activity starts in the top third, and shows its cover', async (t) => {
   const phone = await openAcademy(t);
   await phone.see(/^\d notices$/);
+  // Covers arrive in any order, so the card is found by its cover's frame.
   const card = phone.page
     .getByRole('button')
-    .filter({has: phone.page.getByTestId('cover')})
+    .filter({has: phone.page.getByTestId('cover-frame')})
     .first();
+  await card.getByTestId('cover').waitFor();
   const {y} = await card.boundingBox();
   await phone.shot('activities-sample');
   assert.ok(y < 844 / 3, `The first card starts at ${y}.`);

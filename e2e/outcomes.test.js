@@ -3,8 +3,9 @@ import {test} from 'node:test';
 import {SAMPLE_LOGIN} from '../server/stand-in/sample/login.js';
 import {until} from '../server/testing/until.js';
 import {startApp} from './support/index.js';
+import {SAMPLE_TIME} from './support/sample-time.js';
 
-const {server, openPhone} = await startApp({sample: true});
+const {server, openPhone} = await startApp({sample: true, ...SAMPLE_TIME});
 const therapist = server.as(
   (await server.guest.post('/auth/sign-in', SAMPLE_LOGIN)).token,
 );

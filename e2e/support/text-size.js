@@ -13,6 +13,8 @@ function scaleDeclaredSizes(factor) {
   const scales = new CSSStyleSheet();
   scales.replaceSync(`
     :root { --scale: ${factor} }
+    /* The kit's text fields get the body's size inline, not by a rule. */
+    :is(input, textarea)[style*=font-size] { font-size: calc(1rem * var(--scale)) !important; line-height: normal !important }
     [data-largest-scale] { --scale: min(${factor}, attr(data-largest-scale type(<number>))) }`);
   document.adoptedStyleSheets = [scales];
 }

@@ -93,12 +93,15 @@ async function profile(walk) {
     stop('Letter to the referrer', 'Letter'),
   );
   await phone.tap('Actions');
+  await phone.control('Hold electrotherapy').click({trial: true});
+  await look('PatientProfile actions');
   await stop('Hold electrotherapy', 'HoldTreatment');
   await phone.tap('Actions');
   await stop('Pause therapy', 'PausePatient');
   await phone.tap('Actions');
   await stop('Discharge', 'DischargePatient');
   await phone.tap('Actions');
+  await phone.tap(/^More actions/);
   await stop('New invite for a lost account', 'InvitePatient');
 }
 

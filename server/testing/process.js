@@ -8,6 +8,7 @@ import {peopleOn} from './people.js';
 import {openSocket} from './socket.js';
 
 const COMMAND = 'server/cli/main.js';
+const EMPTY_STAND_IN = ['stand-in', '--empty'];
 
 export const projectRoot = (folder = process.cwd()) =>
   existsSync(join(folder, COMMAND)) ? folder : projectRoot(dirname(folder));
@@ -46,7 +47,7 @@ const originOf = (child, readLog) =>
 
 /** A real server process. Pass another's `database` to run two on PostgreSQL, and `now` to hold its clock. */
 export async function startServerProcess({
-  command = ['stand-in', '--empty'],
+  command = EMPTY_STAND_IN,
   database: shared,
   env,
   now,
@@ -56,9 +57,9 @@ export async function startServerProcess({
   let log = '';
   const killNow = () => child.kill('SIGKILL');
 
-  function launch(port) {
+  function launch(port, words = command) {
     const place = ['--port', port, '--data', database.dataDir];
-    child = spawn(process.execPath, [commandPath(), ...command, ...place], {
+    child = spawn(process.execPath, [commandPath(), ...words, ...place], {
       env: environment(database, env),
     });
     child.stderr.on('data', (text) => (log += text));
@@ -73,9 +74,14 @@ export async function startServerProcess({
     return child.exitCode;
   }
 
-  const origin = await launch('0');
+  let origin = await launch('0', now ? EMPTY_STAND_IN : command);
   process.once('exit', killNow);
   if (now) await peopleOn(origin).clock(now);
+  // The sample is laid out at the start, so its clock must be held before then.
+  if (now && command !== EMPTY_STAND_IN) {
+    await kill('SIGTERM');
+    origin = await launch('0');
+  }
   return {
     ...peopleOn(origin),
     database,

@@ -11,6 +11,7 @@ export default function Cover({url, thumbnail = false}) {
   return (
     <View
       aria-hidden
+      testID="cover-frame"
       style={[styles.frame, thumbnail ? styles.square : styles.wide]}
     >
       {source && <Image testID="cover" source={source} style={layout.fill} />}
