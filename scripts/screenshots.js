@@ -4,6 +4,7 @@ import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
 import {launchBrowser} from '../e2e/support/browser.js';
 import {phoneOf} from '../e2e/support/phone.js';
+import {SAMPLE_TIME} from '../e2e/support/sample-time.js';
 import {SAMPLE_LOGIN} from '../server/stand-in/sample/login.js';
 import {startServerProcess} from '../server/testing/process.js';
 
@@ -18,8 +19,8 @@ const CORNERS = Buffer.from(
 
 const PICTURES = {
   overview: ['patients', 'profile', 'followUp', 'activities'],
-  plans: ['editor', 'review', 'progress'],
-  'follow-ups': ['due', 'followUp', 'history'],
+  plans: ['editor', 'picker', 'review', 'progress'],
+  'follow-ups': ['due', 'followUp', 'outcomes', 'history'],
   activities: ['notices', 'activities', 'activity'],
 };
 
@@ -36,12 +37,19 @@ async function walk({tap, fill, text}, keep) {
   await tap('See progress');
   await keep('progress', 'By item, most skipped first');
   await tap('Back');
+  await tap(/Knee flexion, left.*75° →/);
+  await keep('outcomes', 'Goals and measures');
+  await tap('Back');
   await tap('See all history');
   await keep('history', 'Yesterday');
   await tap('Back');
 
   await tap('Change plan');
   await keep('editor', 'Items in phase 2');
+  await tap('Add exercise');
+  await tap('Knee');
+  await keep('picker', 'Heel slides');
+  await tap('Back');
   await tap(/^Quadriceps stimulation/);
   await fill('Intensity cap', '45');
   await tap('Review');
@@ -72,7 +80,10 @@ async function photographViews(origin, browser) {
   const page = await browser.newPage({
     viewport: VIEWPORT,
     deviceScaleFactor: SCALE,
+    timezoneId: SAMPLE_TIME.env.TZ,
+    locale: 'en-GB',
   });
+  await page.clock.setSystemTime(SAMPLE_TIME.now);
   await page.goto(origin);
   const phone = phoneOf(page);
   await phone.signIn(SAMPLE_LOGIN);
@@ -110,7 +121,10 @@ async function sideBySide(views, path) {
     .toFile(path);
 }
 
-const server = await startServerProcess({command: ['stand-in']});
+const server = await startServerProcess({
+  command: ['stand-in'],
+  ...SAMPLE_TIME,
+});
 const browser = await launchBrowser();
 try {
   const views = await photographViews(server.origin, browser);
