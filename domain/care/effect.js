@@ -55,7 +55,7 @@ function turningDate(care, change, today) {
  * `days` are today, the next day with anything to do, and the first such day of a
  * new plan or after a pause. `ended` are the plans that stop today, `cancelled` those
  * that were waiting to start, and `holds` those that go on keeping something off.
- * A plan that goes on in a new version is in neither.
+ * A plan that goes on in a new version is in neither, unless its start is moved.
  */
 export function effectOf(patient, change, today, plans) {
   const before = asOf(patient.care, today);
@@ -68,10 +68,10 @@ export function effectOf(patient, change, today, plans) {
     firstAskedFrom(care, items, tomorrow),
     turn > tomorrow && firstAskedFrom(care, items, turn),
   ];
+  const goesOn = ({id}) => id === change.plan?.continues;
   const endedWhile = (standing) =>
     publishedPlans(before).filter(
       ({id}) =>
-        id !== change.plan?.continues &&
         planStanding(before, id, today) === standing &&
         planStanding(care, id, today) === 'ended',
     );
@@ -81,8 +81,10 @@ export function effectOf(patient, change, today, plans) {
     keepsToday:
       change.plan?.startDate <= today &&
       ![null, change.plan.id].includes(planIdOn(care, today)),
-    ended: endedWhile('running'),
-    cancelled: endedWhile('next'),
+    ended: endedWhile('running').filter((plan) => !goesOn(plan)),
+    cancelled: endedWhile('next').filter(
+      (plan) => !goesOn(plan) || plan.startDate !== change.plan.startDate,
+    ),
     holds: openHolds(care)
       .map((hold) => ({...hold, planIds: plansUnder(care, hold, today)}))
       .filter(({planIds}) => planIds.length > 0),
