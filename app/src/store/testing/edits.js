@@ -1,15 +1,24 @@
 // Edits in the shape that the screens queue them.
 import pick from 'lodash/pick';
+import {NO_CARE} from '#domain/care/index.js';
+import {BLANK_PROFILE} from '#domain/patients/schemas.js';
 import {newId} from '../../utils/newId';
 
 export function newPatient(name, id = newId()) {
   const body = {id, name, notes: '', diagnosis: ''};
+  const create = {
+    ...BLANK_PROFILE,
+    ...body,
+    care: NO_CARE,
+    timeZone: 'UTC',
+    reviewedContraindications: '',
+  };
   return {
     label: `New patient ${name}`,
     method: 'POST',
     path: '/patients',
     body,
-    shows: [{kind: 'patient', id, create: body}],
+    shows: [{kind: 'patient', id, create}],
   };
 }
 
