@@ -169,8 +169,9 @@ test('a first message that cannot get through shows in the inbox, outlasts a res
   await see('Sending');
 
   await open('Conversation', {patientId: patient.id});
-  await write('Sorry, I meant 10 mA');
+  // First, since each lost write switches the composer off for a moment.
   restoreNetwork();
+  await write('Sorry, I meant 10 mA');
   await setOffline(false);
   await waitFor(async () =>
     expect(await bodiesFor(patient.companion)).toEqual([
