@@ -81,6 +81,8 @@ test("today moves on at a zone's midnight while the app is open", async () => {
   });
   await launch(<Today />);
   await screen.findByText('2027-01-06 2027-01-06');
+  // Or the next download would set the app's clock back.
+  await server.clock('2027-01-06T18:15:00Z');
   await jest.advanceTimersByTimeAsync(60_000);
   await screen.findByText('2027-01-06 2027-01-07');
 });
