@@ -1,5 +1,6 @@
 // Turns a scene into drawings, {box, paths}, which the app and the server both paint as SVG.
 import get from 'lodash/get.js';
+import memoize from 'lodash/memoize.js';
 import {withHead} from './arrows.js';
 import {INK} from './palette.js';
 import {outline, rounded} from './shapes.js';
@@ -16,11 +17,12 @@ const TAG = 0.05;
 
 function boundsOf(circles) {
   const bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [x, y, radius = 0] of circles) {
-    bounds[0] = Math.min(bounds[0], x - radius);
-    bounds[1] = Math.min(bounds[1], y - radius);
-    bounds[2] = Math.max(bounds[2], x + radius);
-    bounds[3] = Math.max(bounds[3], y + radius);
+  for (const circle of circles) {
+    const radius = circle[2] ?? 0;
+    bounds[0] = Math.min(bounds[0], circle[0] - radius);
+    bounds[1] = Math.min(bounds[1], circle[1] - radius);
+    bounds[2] = Math.max(bounds[2], circle[0] + radius);
+    bounds[3] = Math.max(bounds[3], circle[1] + radius);
   }
   return bounds;
 }
@@ -43,7 +45,7 @@ function painted(coats, flatten) {
 function subjectOf({focus}, moments) {
   if (!focus) {
     const parts = moments.flatMap(({inOrder}) => inOrder);
-    return blobsOf(parts.filter(({mayBeCut}) => !mayBeCut)).flat();
+    return [].concat(...blobsOf(parts.filter(({mayBeCut}) => !mayBeCut)));
   }
   return moments.flatMap(({joints}) =>
     focus.map((joint) => [...get(joints, joint), 14]),
@@ -59,12 +61,13 @@ function tagSpot({isHand, tag, works}, joints) {
 }
 
 function floorOf(moments, flatten, [x, y, width, height]) {
-  const underfoot = moments.flatMap(({inOrder}) =>
-    blobsOf(inOrder).flatMap((blob) =>
-      blob.map(([ahead, , right]) => flatten([ahead, 0, right])),
-    ),
-  );
-  const horizon = rounded(boundsOf(underfoot)[1] - 5);
+  let farthest = Infinity;
+  for (const blob of blobsOf(moments.flatMap(({inOrder}) => inOrder))) {
+    for (const ball of blob) {
+      farthest = Math.min(farthest, flatten([ball[0], 0, ball[2]])[1]);
+    }
+  }
+  const horizon = rounded(farthest - 5);
   // It runs on past the box, to fill a frame of any shape.
   const [left, right] = [x - 3 * width, x + 4 * width].map(Math.round);
   const bottom = Math.round(y + 4 * height);
@@ -79,13 +82,16 @@ export function drawingsOf(scene, side) {
   const stage = stageOf(scene);
   const sign = side === (scene.isOtherSide ? 'right' : 'left') ? -1 : 1;
   const flip = (point) => [sign * point[0], point[1], point[2]];
-  const flatten = (point) => flip(stage.flatten(point));
+  const flatten =
+    sign === 1 ? stage.flatten : (point) => flip(stage.flatten(point));
   const moments = [stage.partsAt(0), stage.partsAt(1)];
   const subject = subjectOf(scene, moments).map(flatten);
   const size = longerSide(boundsOf(subject));
+  // Several arrows ask for the same moments.
+  const jointsAt = memoize(stage.jointsAt);
   const ruler = {
     shortest: size * SHORTEST_ARROW,
-    spotAt: (joint, share) => stage.flatten(get(stage.jointsAt(share), joint)),
+    spotAt: (joint, share) => stage.flatten(get(jointsAt(share), joint)),
   };
   const lines = (scene.arrows ?? [])
     .flatMap((arrow) => withHead(arrow(ruler), size * ARROW_HEAD))

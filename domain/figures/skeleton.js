@@ -160,9 +160,11 @@ function placeArm(settings, share, {neck, frames}, sign, build, shrug) {
   };
 }
 
+const withoutLimbs = ({leg, otherLeg, arm, otherArm, ...trunk}) => trunk;
+
 /** The joints, `share` of the way from one pose to the next. The left limbs' are under `other`. */
 export function placeBody(from, to, share, build = ADULT) {
-  const pose = blend(from, to, share);
+  const pose = blend(withoutLimbs(from), withoutLimbs(to), share);
   // Between two poses the pelvis may travel in an arc, as it does over a knee.
   pose.at[1] += (to.arc ?? 0) * 4 * share * (1 - share);
   const trunk = placeTrunk(pose, build);

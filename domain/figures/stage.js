@@ -62,5 +62,8 @@ export function stageOf(scene) {
   return {flatten, jointsAt, partsAt};
 }
 
-export const blobsOf = (parts) =>
-  parts.flatMap(({coats}) => coats.flatMap(([, blobs]) => blobs));
+export function blobsOf(parts) {
+  const blobs = [];
+  for (const {coats} of parts) for (const coat of coats) blobs.push(...coat[1]);
+  return blobs;
+}

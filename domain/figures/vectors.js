@@ -34,8 +34,11 @@ export function swing(a, b, degrees) {
 }
 
 /** A point given in a frame's own terms. */
-export const within = (origin, {ahead, up, right}, [x, y, z = 0]) =>
-  step(step(step(origin, ahead, x), up, y), right, z);
+export const within = (origin, {ahead, up, right}, [x, y, z = 0]) => [
+  origin[0] + ahead[0] * x + up[0] * y + right[0] * z,
+  origin[1] + ahead[1] * x + up[1] * y + right[1] * z,
+  origin[2] + ahead[2] * x + up[2] * y + right[2] * z,
+];
 
 /** A frame that is bent forward, then leant to its right, then twisted to its right. */
 export function turned(frame, [bend = 0, lean = 0, twist = 0]) {
@@ -65,9 +68,11 @@ export function blend(a, b, share) {
     return (a ?? 0) + ((b ?? 0) - (a ?? 0)) * share;
   }
   if (typeof model !== 'object') return model;
-  const blended = Array.isArray(model) ? [] : {};
-  for (const key of Object.keys({...a, ...b})) {
-    blended[key] = blend(a?.[key], b?.[key], share);
+  if (Array.isArray(model)) {
+    const longer = b?.length > model.length ? b : model;
+    return longer.map((_, index) => blend(a?.[index], b?.[index], share));
   }
+  const blended = {...a, ...b};
+  for (const key in blended) blended[key] = blend(a?.[key], b?.[key], share);
   return blended;
 }
