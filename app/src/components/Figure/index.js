@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {pictureOf} from '#domain/exercises/lookup.js';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
@@ -36,7 +37,9 @@ function Content({item}) {
     return <Icon name={icon} tone="muted" />;
   }
   if (picture.photoUrl) return <Thumbnail url={picture.photoUrl} />;
-  return panelsOf(picture).map((drawing, index) => (
+  const panels = panelsOf(picture);
+  if (panels.length === 1) return <Drawing drawing={panels[0]} />;
+  return panels.map((drawing, index) => (
     <View key={index} style={styles.panel}>
       <Drawing drawing={drawing} />
     </View>
@@ -47,7 +50,7 @@ function Content({item}) {
  * A plan item's picture: its photo, its electrodes or the library's drawing. As a tile it only
  * decorates the words beside it, so screen readers skip it.
  */
-export default function Figure({item, size = sizes.dateBlock, wide, style}) {
+function Figure({item, size = sizes.dateBlock, wide, style}) {
   if (wide) return <WideFigure item={item} />;
   return (
     <View
@@ -59,6 +62,8 @@ export default function Figure({item, size = sizes.dateBlock, wide, style}) {
     </View>
   );
 }
+
+export default memo(Figure);
 
 const styles = StyleSheet.create({
   tile: {

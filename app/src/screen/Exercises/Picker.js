@@ -1,25 +1,16 @@
 import xor from 'lodash/xor';
 import {useDeferredValue, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {REGIONS} from '#domain/exercises/catalogue/index.js';
-import {OWN, searchShelf} from '#domain/exercises/shelf.js';
-import {layout, space} from '../../assets/styles';
-import {
-  Button,
-  Chips,
-  Screen,
-  SearchField,
-  Text,
-  useToast,
-} from '../../components';
+import {View} from 'react-native';
+import {searchShelf} from '#domain/exercises/shelf.js';
+import {layout} from '../../assets/styles';
+import {Button, Screen, useToast} from '../../components';
 import {useStableCallback} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import ExerciseGrid from './_Partials/ExerciseGrid';
+import Filters, {ALL} from './_Partials/Filters';
 import Preview from './_Partials/Preview';
 import useShelf from './_Partials/useShelf';
 import {handBack} from './useExercisePicker';
-
-const ALL = 'all';
 
 export default function ExercisePicker({navigation, route}) {
   const {t} = useTranslation('exercises');
@@ -38,7 +29,6 @@ export default function ExercisePicker({navigation, route}) {
     ),
   );
   const exercises = useMemo(() => searchShelf(shelf, search), [shelf, search]);
-  const regions = [ALL, ...(shelf[0].isOwn ? [OWN] : []), ...REGIONS];
 
   const toggle = useStableCallback((id) => {
     if (tickedIds.length >= room && !tickedIds.includes(id)) {
@@ -72,25 +62,12 @@ export default function ExercisePicker({navigation, route}) {
       scroll={false}
       title={t('picker.title')}
       pinned={
-        <View style={styles.controls}>
-          <View style={layout.gutters}>
-            <SearchField
-              label={t('picker.search')}
-              value={typed}
-              onChangeText={setTyped}
-            />
-          </View>
-          <Chips
-            scroll
-            label={t('region')}
-            options={regions.map((value) => ({
-              value,
-              label: t(`regions.${value}`),
-            }))}
-            value={region}
-            onChange={setRegion}
-          />
-        </View>
+        <Filters
+          {...{typed, region}}
+          hasOwn={Boolean(shelf[0].isOwn)}
+          onType={setTyped}
+          onRegion={setRegion}
+        />
       }
       footer={
         <View style={layout.row}>
@@ -113,16 +90,6 @@ export default function ExercisePicker({navigation, route}) {
         {...{exercises, tickedIds}}
         onToggle={toggle}
         onPreview={setPreviewed}
-        header={
-          <Text variant="caption" tone="muted" style={styles.notice}>
-            {t('notReviewed')}
-          </Text>
-        }
-        empty={{
-          icon: 'magnify',
-          title: t('picker.noneTitle'),
-          message: t('picker.noneMessage'),
-        }}
       />
       {previewed && (
         <Preview
@@ -135,8 +102,3 @@ export default function ExercisePicker({navigation, route}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: {gap: space.xs, paddingBottom: space.xs},
-  notice: {paddingHorizontal: space.md, paddingBottom: space.sm},
-});

@@ -40,14 +40,14 @@ function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
           </Text>
         </View>
       </Tappable>
-      <View style={styles.corner}>
         <IconButton
           icon="information-outline"
-          tone="muted"
+          tone={isTicked ? 'inverse' : 'muted'}
+          size={sizes.iconSmall}
           label={t('picker.about', {name})}
           onPress={() => onPreview(exercise)}
+          style={styles.about}
         />
-      </View>
     </View>
   );
 }
@@ -73,11 +73,20 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs + space.hair,
+    gap: space.xs,
     minHeight: sizes.row,
     paddingVertical: space.xs,
-    paddingHorizontal: space.sm,
+    paddingLeft: space.sm - space.hair,
+    paddingRight: space.lg,
   },
   tickedFooter: {backgroundColor: colors.selected},
-  corner: {position: 'absolute', top: 0, right: 0},
+  // Beside the name, since some drawings reach every corner of their frame.
+  about: {
+    position: 'absolute',
+    top: sizes.ring,
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    paddingRight: space.sm - space.hair,
+  },
 });

@@ -1,46 +1,69 @@
 import chunk from 'lodash/chunk';
-import {memo, useMemo} from 'react';
+import {createContext, memo, useContext, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout, space} from '../../../assets/styles';
-import {List} from '../../../components';
+import {List, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
+import {useTranslation} from '../../../hook/useTranslation';
 import ExerciseCard from './ExerciseCard';
 
 const FIRST_ROWS = 3;
 const keyOfRow = ([first]) => first.id;
 
-function ExerciseGrid({exercises, tickedIds, onToggle, onPreview, ...list}) {
+// It goes past the list, so that a tick redraws its card and no other part.
+const TickedIds = createContext([]);
+
+function TickableCard(props) {
+  const isTicked = useContext(TickedIds).includes(props.exercise.id);
+  return <ExerciseCard {...props} isTicked={isTicked} />;
+}
+
+const CardRow = memo(({row, columns, ...handlers}) => (
+  <View style={styles.row}>
+    {row.map((exercise) => (
+      <TickableCard key={exercise.id} exercise={exercise} {...handlers} />
+    ))}
+    {row.length < columns && <View style={layout.fill} />}
+  </View>
+));
+
+const CardList = memo(({exercises, ...handlers}) => {
+  const {t} = useTranslation('exercises');
   const columns = useIsCramped() ? 1 : 2;
   const rows = useMemo(() => chunk(exercises, columns), [exercises, columns]);
-  const renderRow = ({item: row}) => (
-    <View style={styles.row}>
-      {row.map((exercise) => (
-        <ExerciseCard
-          key={exercise.id}
-          isTicked={tickedIds.includes(exercise.id)}
-          {...{exercise, onToggle, onPreview}}
-        />
-      ))}
-      {row.length < columns && <View style={layout.fill} />}
-    </View>
-  );
   return (
     <List
       data={rows}
       keyExtractor={keyOfRow}
-      renderItem={renderRow}
+      renderItem={({item: row}) => <CardRow {...{row, columns}} {...handlers} />}
       initialNumToRender={FIRST_ROWS}
       // A row of pictures a frame keeps scrolling smooth on a slow phone.
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
-      {...list}
+      header={
+        <Text variant="caption" tone="muted" style={styles.notice}>
+          {t('notReviewed')}
+        </Text>
+      }
+      empty={{
+        icon: 'magnify',
+        title: t('picker.noneTitle'),
+        message: t('picker.noneMessage'),
+      }}
     />
+  );
+});
+
+export default function ExerciseGrid({tickedIds, ...list}) {
+  return (
+    <TickedIds.Provider value={tickedIds}>
+      <CardList {...list} />
+    </TickedIds.Provider>
   );
 }
 
-export default memo(ExerciseGrid);
-
 const styles = StyleSheet.create({
+  notice: {paddingHorizontal: space.md, paddingBottom: space.sm},
   row: {
     flexDirection: 'row',
     gap: space.sm,
