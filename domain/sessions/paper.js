@@ -1,9 +1,23 @@
 // A week of ticks from the handout. A tick count is the number of an item's bouts done on a date.
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
-import {isScheduled, withSession} from '../care/index.js';
+import {addDays, datesFrom} from '../calendar.js';
+import {isDayFollowed, isScheduled, withSession} from '../care/index.js';
+import {weekAround} from '../progress/periods.js';
 
 export const cellKey = (item, date) => `${date} ${item.id}`;
+
+/**
+ * The sheet that is due, Monday to Sunday: last week's while days of it, among the last seven,
+ * come after all that has been entered.
+ */
+export function weekToEnter(care, {items}, today) {
+  const recent = datesFrom(addDays(today, -7), today);
+  const next = recent
+    .slice(recent.findLastIndex((date) => isDayFollowed(care, date)) + 1)
+    .find((date) => items.some((item) => isScheduled(care, item, date)));
+  return weekAround(next ?? today);
+}
 
 /** A row for each item that any of `dates` asks for. A cell is null where that date does not. */
 export function paperRows(care, {items, sessions}, dates, today) {
@@ -35,8 +49,9 @@ export const cellsOf = (rows) =>
 
 /** One tick on a date enters the whole date, so its other items count as not done. */
 export function countIn(cell, ticks) {
-  const isEntered = Object.keys(ticks).some((key) => key.startsWith(cell.date));
-  return ticks[cell.key] ?? cell.saved ?? (isEntered ? 0 : null);
+  const count = ticks[cell.key] ?? cell.saved;
+  if (count !== null) return count;
+  return Object.keys(ticks).some((key) => key.startsWith(cell.date)) ? 0 : null;
 }
 
 /** The sessions that differ from what is saved. Bouts that were done stay the done ones. */

@@ -1,14 +1,20 @@
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {cellsOf, countIn} from '#domain/sessions/paper.js';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import {BarText, Icon, Tappable, Text} from '../../components';
+import {useStableCallback} from '../../hook/data';
+import useDrawnCount from '../../hook/useDrawnCount';
 import {useTranslation} from '../../hook/useTranslation';
 import {sidedName} from '../../utils/careWords';
 import {formatAs, formatLongDay} from '../../utils/format';
 
+const ROWS_IN_VIEW = 6;
+const ROWS_A_FRAME = 4;
+
 function Mark({count, bouts}) {
-  if (count === null) return null;
   if (count === 0) return <Icon name="close" tone="muted" />;
   if (bouts === 1) return <Icon name="check" tone="inverse" />;
   return (
@@ -18,19 +24,14 @@ function Mark({count, bouts}) {
   );
 }
 
-const Cell = memo(({cell, count, onSet}) => {
+// These take plain values, so that a tick or a save redraws only the boxes that it changes.
+const Cell = memo(({cellKey, name, date, bouts, count, onPress}) => {
   const {t} = useTranslation('care', {keyPrefix: 'paper'});
-  const {item, date, bouts} = cell;
-  const words = {
-    name: sidedName(item),
-    day: formatLongDay(date),
-    done: count,
-    bouts,
-  };
+  const words = {name, day: formatLongDay(date), done: count, bouts};
   return (
     <Tappable
       label={t(count === null ? 'cellEmpty' : 'cell', words)}
-      onPress={() => onSet([cell], () => (count ? count - 1 : bouts))}
+      onPress={() => onPress(cellKey, count ? count - 1 : bouts)}
       style={styles.column}
     >
       <View
@@ -40,21 +41,20 @@ const Cell = memo(({cell, count, onSet}) => {
           count === bouts && styles.ticked,
         ]}
       >
-        <Mark count={count} bouts={bouts} />
+        {count !== null && <Mark count={count} bouts={bouts} />}
       </View>
     </Tappable>
   );
 });
 
-function DayHeading({date, cells, ticks, onSet}) {
+const DayHeading = memo(({date, isEmpty, isFull, onPress}) => {
   const {t} = useTranslation('care', {keyPrefix: 'paper'});
-  const isFull = cells.every((cell) => countIn(cell, ticks) === cell.bouts);
   return (
     <Tappable
       label={formatAs('ddd D', date)}
       accessibilityHint={t(isFull ? 'clearDay' : 'tickDay')}
-      disabled={cells.length === 0}
-      onPress={() => onSet(cells, ({bouts}) => (isFull ? 0 : bouts))}
+      disabled={isEmpty}
+      onPress={() => onPress(date, isFull)}
       style={styles.column}
     >
       <Text variant="tiny" tone="muted">
@@ -63,12 +63,41 @@ function DayHeading({date, cells, ticks, onSet}) {
       <Text variant="subheading">{formatAs('D', date)}</Text>
     </Tappable>
   );
-}
+});
+
+const ItemRow = memo(({name, bouts, cells, onPress}) => {
+  const {t} = useTranslation('care', {keyPrefix: 'effect'});
+  return (
+    <View>
+      <Text variant="label" style={styles.name}>
+        {bouts > 1 ? t('times', {name, bouts}) : name}
+      </Text>
+      <View style={styles.week}>
+        <BarText>
+          {cells.map((cell, index) =>
+            cell ? (
+              <Cell key={index} {...cell} {...{name, bouts, onPress}} />
+            ) : (
+              <View key={index} style={styles.column} />
+            ),
+          )}
+        </BarText>
+      </View>
+    </View>
+  );
+}, isEqual);
 
 /** Items down and days across. `onSet(cells, countOf)` gives those cells new counts. */
 export default function Grid({rows, dates, ticks, onSet}) {
-  const {t} = useTranslation('care', {keyPrefix: 'effect'});
-  const all = cellsOf(rows);
+  const drawnCount = useDrawnCount(rows.length, ROWS_IN_VIEW, ROWS_A_FRAME);
+  const byDate = groupBy(cellsOf(rows), 'date');
+  const isDone = (cell) => countIn(cell, ticks) === cell.bouts;
+  const setCell = useStableCallback((key, count) => onSet([{key}], () => count));
+  const setDay = useStableCallback((date, isFull) =>
+    onSet(byDate[date], ({bouts}) => (isFull ? 0 : bouts)),
+  );
+  const shownOf = (cell) =>
+    cell && {cellKey: cell.key, date: cell.date, count: countIn(cell, ticks)};
   return (
     <View style={[layout.tight, styles.grid]}>
       <View style={styles.week}>
@@ -76,36 +105,22 @@ export default function Grid({rows, dates, ticks, onSet}) {
           {dates.map((date) => (
             <DayHeading
               key={date}
-              cells={all.filter((cell) => cell.date === date)}
-              {...{date, ticks, onSet}}
+              date={date}
+              isEmpty={!byDate[date]}
+              isFull={Boolean(byDate[date]?.every(isDone))}
+              onPress={setDay}
             />
           ))}
         </BarText>
       </View>
-      {rows.map(({item, cells}) => (
-        <View key={item.id}>
-          <Text variant="label" style={styles.name}>
-            {item.timesPerDay > 1
-              ? t('times', {name: sidedName(item), bouts: item.timesPerDay})
-              : sidedName(item)}
-          </Text>
-          <View style={styles.week}>
-            <BarText>
-              {cells.map((cell, index) =>
-                cell ? (
-                  <Cell
-                    key={cell.date}
-                    cell={cell}
-                    count={countIn(cell, ticks)}
-                    onSet={onSet}
-                  />
-                ) : (
-                  <View key={dates[index]} style={styles.column} />
-                ),
-              )}
-            </BarText>
-          </View>
-        </View>
+      {rows.slice(0, drawnCount).map(({item, cells}) => (
+        <ItemRow
+          key={item.id}
+          name={sidedName(item)}
+          bouts={item.timesPerDay ?? 1}
+          cells={cells.map(shownOf)}
+          onPress={setCell}
+        />
       ))}
     </View>
   );

@@ -33,7 +33,15 @@ test('a patient goes on paper, and their week is entered and corrected offline',
   await seeNo('Not linked yet');
   await see('No ticks entered for the last 7 days');
 
+  // Today is a Wednesday, so the plan's first day is on last week's sheet.
   await tap('Enter the week');
+  await see(/^1 Mar.+7 Mar$/);
+  await tap('Tick all');
+  await tap('Save the week');
+  await see('4 of 4');
+
+  await tap('Enter the week');
+  await see(/^8 Mar.+14 Mar$/);
   await tap('Tick all up to yesterday');
   await tap(`Bridge, ${formatLongDay(day(-1))}: 3 of 3 done`);
   await restartApp('PaperWeek', {patientId: id});
@@ -42,6 +50,7 @@ test('a patient goes on paper, and their week is entered and corrected offline',
   await see('11 of 12');
 
   await tap('Enter the week');
+  await tap('Previous week');
   await tap(formatAs('ddd D', day(-3)));
   await tap('Save the week');
   await see('7 of 12');

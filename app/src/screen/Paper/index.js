@@ -2,8 +2,8 @@ import {useCallback, useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {addDays, datesFrom} from '#domain/calendar.js';
-import {daysEndingOn} from '#domain/progress/periods.js';
-import {cellsOf, paperRows, paperSessions} from '#domain/sessions/paper.js';
+import {weekAround} from '#domain/progress/periods.js';
+import {cellsOf, paperRows, paperSessions, weekToEnter} from '#domain/sessions/paper.js';
 import {layout} from '../../assets/styles';
 import {
   Button,
@@ -19,7 +19,7 @@ import {
   useToast,
 } from '../../components';
 import {useDraftForm} from '../../hook/data';
-import {useJournal} from '../../hook/useJournal';
+import {useJournal, useRecentJournal} from '../../hook/useJournal';
 import {useTranslation} from '../../hook/useTranslation';
 import {formatShortDate} from '../../utils/format';
 import withCase from '../PatientProfile/withCase';
@@ -52,7 +52,7 @@ function WeekBar({period: {from, to}, today, isLocked, onMove}) {
   );
 }
 
-/** Seven days of a patient on paper. They are saved before another week is opened. */
+/** Monday to Sunday, as on a printed sheet. It is saved before another week is opened. */
 function Week({patient, today, lastDay, onMove, navigation}) {
   const {t} = useTranslation('care', {keyPrefix: 'paper'});
   const toast = useToast();
@@ -62,7 +62,7 @@ function Week({patient, today, lastDay, onMove, navigation}) {
   });
   useLeaveGuard(form, clearDraft);
   const ticks = useWatch({control: form.control, name: 'ticks'});
-  const period = useMemo(() => daysEndingOn(lastDay, DAYS), [lastDay]);
+  const period = useMemo(() => weekAround(lastDay), [lastDay]);
   const dates = useMemo(() => datesFrom(period.from, period.to), [period]);
   const {journal, isWhole, error, retry} = useJournal(patient, period);
   const rows = useMemo(
@@ -88,7 +88,7 @@ function Week({patient, today, lastDay, onMove, navigation}) {
 
   async function save() {
     await enterSessions(sessions);
-    await clearDraft();
+    clearDraft();
     toast(t('saved'));
     navigation.goBack();
   }
@@ -123,7 +123,7 @@ function Week({patient, today, lastDay, onMove, navigation}) {
           <Button
             variant="outline"
             icon="check-all"
-            title={t(lastDay === today ? 'tickToYesterday' : 'tickAll')}
+            title={t(lastDay >= today ? 'tickToYesterday' : 'tickAll')}
             onPress={() => setCounts(blank, ({bouts}) => bouts)}
           />
         )}
@@ -137,7 +137,15 @@ function Week({patient, today, lastDay, onMove, navigation}) {
 }
 
 function PaperWeek(props) {
-  const [lastDay, setLastDay] = useState(props.today);
+  const {t} = useTranslation('care', {keyPrefix: 'paper'});
+  const {patient, today} = props;
+  const recent = useRecentJournal(patient.id);
+  // Chosen once, so that the days do not move under a finger.
+  const [lastDay, setLastDay] = useState(null);
+  if (!lastDay) {
+    if (recent) setLastDay(weekToEnter(patient.care, recent, today).to);
+    return <Screen loading title={t('title')} />;
+  }
   return (
     <Week key={lastDay} {...props} lastDay={lastDay} onMove={setLastDay} />
   );
