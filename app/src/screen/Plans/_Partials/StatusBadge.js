@@ -10,18 +10,21 @@ const TONES = {
   refused: 'warning',
 };
 
-export default function StatusBadge({status}) {
+export default function StatusBadge({status, tone = TONES[status]}) {
   const {t} = useTranslation('plans');
-  return <Badge label={t(`status.${status}`)} tone={TONES[status]} />;
+  return <Badge label={t(`status.${status}`)} tone={tone} />;
 }
 
-/** What the patient is doing, and then the record's status, which flips on publishing. */
-export const PlanBadges = ({heading}) => (
-  <View style={[layout.wrap, styles.badges]}>
-    <StatusBadge status={heading.standing} />
-    <StatusBadge status={heading.status} />
-  </View>
-);
+/** The record's status flips on publishing, so what the patient is doing goes before it, unless that says the same. */
+export function PlanBadges({heading: {standing, status}}) {
+  const isPlain = standing === 'running' && status === 'active';
+  return (
+    <View style={[layout.wrap, styles.badges]}>
+      {!isPlain && <StatusBadge status={standing} />}
+      <StatusBadge status={status} tone={isPlain ? TONES.running : undefined} />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   badges: {columnGap: space.xs, rowGap: space.xs},
