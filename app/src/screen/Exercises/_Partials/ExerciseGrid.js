@@ -37,6 +37,7 @@ const CardList = memo(({exercises, ...handlers}) => {
       keyExtractor={keyOfRow}
       renderItem={({item: row}) => <CardRow {...{row, columns}} {...handlers} />}
       initialNumToRender={FIRST_ROWS}
+      windowSize={3}
       // A row of pictures a frame keeps scrolling smooth on a slow phone.
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
