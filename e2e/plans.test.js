@@ -65,9 +65,7 @@ test('check 5: changing one number takes 6 taps, keeps the dates and supersedes 
 
   await phone.tap('All plans');
   await phone.control(/Ended.*Superseded/).waitFor();
-  await phone
-    .control(/Week 2 of 4.*ends Thu 28 Jan.*Active/)
-    .waitFor();
+  await phone.control(/Week 2 of 4.*ends Thu 28 Jan.*Active/).waitFor();
   await phone.shot('plans-list');
   assert.deepEqual(
     (await plans()).map(({status}) => status),

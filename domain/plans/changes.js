@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
+import memoize from 'lodash/memoize.js';
 import {fold} from '../search.js';
 import {DOSE} from './dose.js';
 import {ITEM_FIELDS, wholeItem} from './item-schemas.js';
@@ -15,7 +16,11 @@ const RISES = mapValues(DOSE, (fields) => ({
   side: (from, to) => to === 'both' || (isOneSide(from) && isOneSide(to)),
 }));
 
-const sameName = (a, b) => fold(a.name) === fold(b.name);
+// Every item is compared with every other.
+const foldedName = memoize((item) => fold(item.name));
+foldedName.cache = new WeakMap();
+
+const sameName = (a, b) => foldedName(a) === foldedName(b);
 
 /** An exercise that was typed over with another is a new one, whatever its lineage. */
 const isSameThing = (a, b) =>

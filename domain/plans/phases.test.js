@@ -10,7 +10,7 @@ import {
   withoutPhase,
 } from './phase-edits.js';
 import {itemsOfPhase} from './phases.js';
-import {cautionsOf, reviewOf} from './review.js';
+import {cautionsOf, laterPhaseOf, reviewOf} from './review.js';
 import {planDraft, publishablePlan} from './schemas.js';
 import {aPhasedPlan, aPlan, anExercise} from './testing/items.js';
 
@@ -111,10 +111,14 @@ const risesIn = (changes) =>
   changes.filter(({rise}) => rise).map(({item}) => item.name);
 
 test('the review shows the rises between phases', () => {
-  const {phase, changes, later} = reviewOf(aPhasedPlan(), null, '2027-01-10');
+  const draft = aPhasedPlan();
+  const {phase, changes, later} = reviewOf(draft, null, '2027-01-10');
   assert.deepEqual([phase.title, changes], ['Protect', null]);
   assert.deepEqual(
-    later.map((each) => [each.phase.from, risesIn(each.changes)]),
+    later.map((each) => [
+      each.from,
+      risesIn(laterPhaseOf(draft, null, each).changes),
+    ]),
     [
       ['2027-01-24', ['Squat']],
       ['2027-02-14', []],
@@ -144,7 +148,7 @@ test('the review of a revision shows an edit to a later phase', () => {
   const draft = aPhasedPlan({continues: 'old', items});
   const {changes, later} = reviewOf(draft, earlier, '2027-01-12');
   assert.ok(changes.every(({kind}) => kind === 'kept'));
-  assert.deepEqual(later[0].edits[0].fields, [
+  assert.deepEqual(laterPhaseOf(draft, earlier, later[0]).edits[0].fields, [
     {field: 'reps', from: 10, to: 9, rise: false, fall: true},
   ]);
 });

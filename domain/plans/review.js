@@ -33,7 +33,7 @@ function editsTo(index, draft, earlier) {
 /**
  * `earlier` is the plan that the patient follows until then, with its `runsUntil`, or null.
  * `phase` and `items` are what they change over to, and `changes` how that differs.
- * Each of the `later` phases has its `changes` from the phase before it, and its `edits`.
+ * `later` are the phases after that.
  */
 export function reviewOf(draft, earlier, today) {
   const first = phaseIndexNear(draft, latest(draft.startDate, today));
@@ -50,13 +50,15 @@ export function reviewOf(draft, earlier, today) {
     phase: spans[first] ?? null,
     items,
     changes: followed ? itemChanges(followed, items) : null,
-    later: spans.slice(first + 1).map((phase) => ({
-      phase,
-      changes: phaseChanges(draft, phase.index),
-      edits: editsTo(phase.index, draft, earlier),
-    })),
+    later: spans.slice(first + 1),
   };
 }
+
+/** A later phase's `changes` from the phase before it, and its `edits` since `earlier`. */
+export const laterPhaseOf = (draft, earlier, {index}) => ({
+  changes: phaseChanges(draft, index),
+  edits: editsTo(index, draft, earlier),
+});
 
 /** What is unusual about publishing this draft today: 'over', 'backdated', 'outdated', 'unlinked' and 'paper'. */
 export function cautionsOf(draft, patient, today) {

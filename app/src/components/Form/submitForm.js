@@ -28,7 +28,11 @@ export function showServerError(form, error) {
 }
 
 /** Validates, then runs `save(values)` once. What it throws is shown on the form. */
-export function submitForm(form, save) {
+export function submitForm(form, save, onInvalid) {
+  function refuse(errors) {
+    onInvalid?.(errors);
+    revealErrors();
+  }
   return form.handleSubmit(async (values) => {
     if (isSaving(form)) return;
     saving.add(form.control);
@@ -39,5 +43,5 @@ export function submitForm(form, save) {
     } finally {
       saving.delete(form.control);
     }
-  }, revealErrors)();
+  }, refuse)();
 }

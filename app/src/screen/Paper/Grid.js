@@ -92,7 +92,9 @@ export default function Grid({rows, dates, ticks, onSet}) {
   const drawnCount = useDrawnCount(rows.length, ROWS_IN_VIEW, ROWS_A_FRAME);
   const byDate = groupBy(cellsOf(rows), 'date');
   const isDone = (cell) => countIn(cell, ticks) === cell.bouts;
-  const setCell = useStableCallback((key, count) => onSet([{key}], () => count));
+  const setCell = useStableCallback((key, count) =>
+    onSet([{key}], () => count),
+  );
   const setDay = useStableCallback((date, isFull) =>
     onSet(byDate[date], ({bouts}) => (isFull ? 0 : bouts)),
   );

@@ -3,7 +3,12 @@ import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {addDays, datesFrom} from '#domain/calendar.js';
 import {weekAround} from '#domain/progress/periods.js';
-import {cellsOf, paperRows, paperSessions, weekToEnter} from '#domain/sessions/paper.js';
+import {
+  cellsOf,
+  paperRows,
+  paperSessions,
+  weekToEnter,
+} from '#domain/sessions/paper.js';
 import {layout} from '../../assets/styles';
 import {
   Button,

@@ -40,14 +40,14 @@ function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
           </Text>
         </View>
       </Tappable>
-        <IconButton
-          icon="information-outline"
-          tone={isTicked ? 'inverse' : 'muted'}
-          size={sizes.iconSmall}
-          label={t('picker.about', {name})}
-          onPress={() => onPreview(exercise)}
-          style={styles.about}
-        />
+      <IconButton
+        icon="information-outline"
+        tone={isTicked ? 'inverse' : 'muted'}
+        size={sizes.iconSmall}
+        label={t('picker.about', {name})}
+        onPress={() => onPreview(exercise)}
+        style={styles.about}
+      />
     </View>
   );
 }

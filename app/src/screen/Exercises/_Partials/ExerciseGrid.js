@@ -35,7 +35,9 @@ const CardList = memo(({exercises, ...handlers}) => {
     <List
       data={rows}
       keyExtractor={keyOfRow}
-      renderItem={({item: row}) => <CardRow {...{row, columns}} {...handlers} />}
+      renderItem={({item: row}) => (
+        <CardRow {...{row, columns}} {...handlers} />
+      )}
       initialNumToRender={FIRST_ROWS}
       windowSize={3}
       // A row of pictures a frame keeps scrolling smooth on a slow phone.

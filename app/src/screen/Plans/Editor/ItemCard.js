@@ -1,5 +1,5 @@
 import pick from 'lodash/pick';
-import {memo, useRef} from 'react';
+import {memo, useDeferredValue, useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {phasesOf} from '#domain/plans/phase-edits.js';
@@ -54,10 +54,8 @@ function Arrows({id, name, isFirst, isLast, actions}) {
   );
 }
 
-function ItemHead(props) {
-  const {id, index, isOpen, isMovable, phase, phaseCount, actions} = props;
-  const head = useItemHead(id, index);
-  if (!head) return null;
+const HeadLine = memo((props) => {
+  const {head, id, isOpen, isMovable, phase, phaseCount, actions} = props;
   const {item, dose, runsIn} = head;
   const isOnlyHere = runsIn.length === 1 && runsIn[0] === phase;
   return (
@@ -83,6 +81,12 @@ function ItemHead(props) {
       {isMovable && <Arrows {...props} name={item.name} />}
     </View>
   );
+});
+
+/** A keystroke shows in its field first, and then in the item's summary. */
+function ItemHead(props) {
+  const head = useDeferredValue(useItemHead(props.id, props.index));
+  return head && <HeadLine {...props} head={head} />;
 }
 
 function ItemActions({id, index, phase, isFull, actions}) {

@@ -1,8 +1,7 @@
-import {useDeferredValue, useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {exerciseById} from '#domain/exercises/lookup.js';
-import {MOST_ITEMS} from '#domain/plans/limits.js';
 import {isInPhase, itemsOfPhase} from '#domain/plans/phases.js';
 import {treatedSideOf} from '#domain/plans/sides.js';
 import {weekAtAGlance} from '#domain/plans/week.js';
@@ -14,6 +13,7 @@ import {
   Section,
   Text,
 } from '../../../components';
+import useDrawnCount from '../../../hook/useDrawnCount';
 import {useTranslation} from '../../../hook/useTranslation';
 import {fullText, nameOf} from '../../../utils/planWords';
 import useExercisePicker from '../../Exercises/useExercisePicker';
@@ -23,7 +23,7 @@ import ItemCard from './ItemCard';
 
 const FIRST_SCREENFUL = 4;
 
-function LiveWeek({phase}) {
+const LiveWeek = memo(({phase}) => {
   const {control} = useEditor().form;
   const week = useWatch({
     control,
@@ -31,7 +31,7 @@ function LiveWeek({phase}) {
     compute: (items) => weekAtAGlance(itemsOfPhase(items, phase)),
   });
   return <WeekAtAGlance week={week} />;
-}
+});
 
 function ListError() {
   const {control} = useEditor().form;
@@ -60,7 +60,7 @@ function Removed({removed, onUndo}) {
 const forTreatedSide = (item) =>
   exerciseById(item.exerciseId)?.isSided ? {...item, side: 'treated'} : item;
 
-function AddButtons({actions}) {
+const AddButtons = memo(({actions}) => {
   const {t} = useTranslation('plans');
   const {form, isTemplate} = useEditor();
   const pickExercises = useExercisePicker();
@@ -91,7 +91,7 @@ function AddButtons({actions}) {
       ))}
     </View>
   );
-}
+});
 
 /** The items of the chosen phase, any that has no phase, and any that is open for an error. */
 function useShownItems({items, phase, openIds}) {
@@ -117,14 +117,17 @@ function useShownItems({items, phase, openIds}) {
 }
 
 /** Give it the phase as its key, so that each phase is drawn from the top. */
-export default function ItemList(content) {
+function ItemList(content) {
   const {phases, phase, openIds, removed, actions} = content;
   const {t} = useTranslation('plans');
   const shown = useShownItems(content);
   const [wantsReorder, setReorder] = useState(false);
   const isMovable = wantsReorder && openIds.length === 0 && shown.length > 1;
-  // A tap is answered first, and the rest of a long plan is drawn behind it.
-  const drawnCount = useDeferredValue(MOST_ITEMS, FIRST_SCREENFUL);
+  const drawnCount = Math.max(
+    useDrawnCount(shown.length, FIRST_SCREENFUL),
+    shown.findLastIndex(({id}) => openIds.includes(id)) + 1,
+  );
+  const isWhole = drawnCount >= shown.length;
   const hasArrows = useDeferredValue(isMovable);
   const isFull = actions.room() <= 0;
   const reorder = {
@@ -164,12 +167,9 @@ export default function ItemList(content) {
     <Section title={title} action={shown.length > 1 && reorder}>
       <ListError />
       {rows.length > 0 && <View style={layout.stack}>{rows}</View>}
-      {isFull ? (
-        <Text tone="muted">{fullText()}</Text>
-      ) : (
-        drawnCount >= shown.length && <AddButtons actions={actions} />
-      )}
-      {shown.length > 0 && (
+      {isWhole && isFull && <Text tone="muted">{fullText()}</Text>}
+      {isWhole && !isFull && <AddButtons actions={actions} />}
+      {isWhole && shown.length > 0 && (
         <BelowTheFold>
           <LiveWeek phase={phase} />
         </BelowTheFold>
@@ -177,6 +177,8 @@ export default function ItemList(content) {
     </Section>
   );
 }
+
+export default memo(ItemList);
 
 const styles = StyleSheet.create({
   removed: {paddingLeft: space.inset, borderRadius: radius.card},

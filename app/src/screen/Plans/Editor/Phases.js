@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {MOST_PHASES, WEEKS} from '#domain/plans/limits.js';
@@ -115,7 +116,7 @@ function PhaseSummary({phase, onPress}) {
 }
 
 /** The chosen phase's name, length and advice, in a line until it is opened. A simple plan draws nothing. */
-export default function Phases({phases, phase, isPhaseOpen, actions}) {
+function Phases({phases, phase, isPhaseOpen, actions}) {
   const {t} = useTranslation('plans');
   if (phases.length === 0) return null;
   const key = phases[phase].fieldKey;
@@ -139,3 +140,5 @@ export default function Phases({phases, phase, isPhaseOpen, actions}) {
     </Section>
   );
 }
+
+export default memo(Phases);

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import {useAccount} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
+import {afterPaint} from '../../../utils/scheduling';
 import Contraindications from '../_Partials/Contraindications';
 import TemplateDialog from '../_Partials/TemplateDialog';
 import {EditorContext} from './EditorContext';
@@ -44,6 +45,12 @@ function FeeField() {
   );
 }
 
+/** On its own, so that the first keystroke does not redraw the whole editor. */
+function LeaveGuard({form, onDiscard}) {
+  useLeaveGuard(form, onDiscard);
+  return null;
+}
+
 export default function PlanForm({
   title,
   params,
@@ -51,13 +58,14 @@ export default function PlanForm({
   today,
   opened,
   stored,
+  isOnPhone,
 }) {
   const {t} = useTranslation('plans');
   const navigation = useNavigation();
   const toast = useToast();
   const {patientId, templateId} = params;
   const {initial, formKey, firstPhase} = opened;
-  const {form, restored, clearDraft, readBase, checkAs, markSaved} =
+  const {form, restored, clearDraft, readBase, isAsStored, checkAs, markSaved} =
     usePlanForm(formKey, {initial, stored});
   const {refusal, saveDraft, deleteDraft} = useDraftEdits(patient, stored);
   const {context, content, scrollRef, pageRef, submit, isUploading} =
@@ -69,30 +77,37 @@ export default function PlanForm({
   const [isRestored, setRestored] = useState(restored);
   const [templateDraft, setTemplateDraft] = useState(null);
   const [isDeleted, setDeleted] = useState(false);
-  useLeaveGuard(form, clearDraft);
   // In an effect, so that the guard has let go by then.
   useEffect(() => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
 
-  const checkedAs = (kind, then) => () => submit(checkAs(kind), then);
-
-  async function save(draft) {
-    const id = await saveDraft(draft, readBase());
-    await markSaved(draft);
-    setRestored(false);
-    navigation.setParams({planId: id});
-    return id;
-  }
+  const checkedAs = (kind, then) => () => {
+    checkAs(kind);
+    return submit((draft) => {
+      checkAs('draft');
+      return then(draft);
+    });
+  };
 
   const saveAndClose = checkedAs('draft', async (draft) => {
-    await save(draft);
+    await saveDraft(draft, readBase);
+    await markSaved(draft);
     toast(t('editor.saved'));
     navigation.goBack();
   });
 
   const review = checkedAs('publishable', async (draft) => {
-    navigation.navigate('PlanReview', {patientId, planId: await save(draft)});
+    const openReview = (planId) =>
+      navigation.navigate('PlanReview', {patientId, planId});
+    if (isOnPhone && !refusal && isAsStored()) return openReview(stored.id);
+    const planId = await saveDraft(draft, readBase);
+    openReview(planId);
+    // The editor catches up behind the review.
+    await new Promise(afterPaint);
+    setRestored(false);
+    navigation.setParams({planId});
+    await markSaved(draft);
   });
 
   async function deleteAndClose() {
@@ -117,6 +132,7 @@ export default function PlanForm({
   const button = {disabled: isUploading, style: styles.button};
   return (
     <EditorContext.Provider value={context}>
+      <LeaveGuard form={form} onDiscard={clearDraft} />
       <Screen
         title={title}
         action={menu}

@@ -71,6 +71,7 @@ export default function PlanEditor({route: {params}}) {
       <PlanForm
         {...{title, params, patient, today}}
         stored={draft.plan}
+        isOnPhone={draft.isOnPhone}
         opened={{...opened, formKey}}
       />
     );

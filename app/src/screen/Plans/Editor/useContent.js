@@ -98,16 +98,18 @@ export default function useContent(form, {reveal, firstPhase}) {
         reveal(id);
       },
       close,
-      showFaults(paths) {
-        const under = (list) =>
-          paths.filter(([first]) => first === list).map(([, index]) => index);
-        const ids = under('items').flatMap((index) => all()[index]?.id ?? []);
+      showFaults(errors) {
+        const ids = all()
+          .filter((_item, index) => errors.items?.[index])
+          .map(({id}) => id);
         setOpenIds((open) => [...new Set([...open, ...ids])]);
-        setPhase(under('phases').find(Number.isInteger) ?? phase);
-        if (under('phases').length + under('weeks').length > 0)
-          setPhaseOpen(true);
-        setRemoved(null);
+        const faulty = getValues('phases').findIndex(
+          (_phase, index) => errors.phases?.[index],
+        );
+        if (faulty >= 0) setPhase(faulty);
+        if (errors.phases || errors.weeks) setPhaseOpen(true);
       },
+      forgetRemoved: () => setRemoved(null),
 
       room: () => roomIn(getValues(), phase),
       /** One item that still needs its dose opens. */

@@ -15,14 +15,14 @@ export default function useDraftEdits(patient, stored) {
    * Resolves with the draft's id. Work that cannot go into the stored draft,
    * as that has changed, gone or been published, becomes a draft of its own.
    */
-  async function saveDraft(draft, base) {
+  async function saveDraft(draft, readBase) {
     const isEdit = stored && !refused;
     const id = isEdit ? stored.id : newId();
     await queueEdit({
       label: t('editor.unsentLabel', wordsFor(draft)),
       method: isEdit ? 'PUT' : 'POST',
       path: isEdit ? `/plans/${id}` : `/patients/${patient.id}/plans`,
-      body: isEdit ? {...draft, base} : {...draft, id},
+      body: isEdit ? {...draft, base: readBase()} : {...draft, id},
       shows: [{...inDrafts, put: {...draft, id}}],
       fix: {name: 'PlanEditor', params: {patientId: patient.id, planId: id}},
     });

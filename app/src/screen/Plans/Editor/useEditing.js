@@ -15,12 +15,11 @@ export default function useEditing(form, {isTemplate = false, firstPhase = 0}) {
     [form, isTemplate, anchor],
   );
 
-  /** Runs `save(values)`, or opens every part in which `schema` finds fault. */
-  function submit(schema, save) {
+  /** Runs `save(values)`, or opens every part in which the form's check finds fault. */
+  function submit(save) {
     Keyboard.dismiss();
-    const {error} = schema.safeParse(form.getValues());
-    content.actions.showFaults(error?.issues.map(({path}) => path) ?? []);
-    return submitForm(form, save);
+    content.actions.forgetRemoved();
+    return submitForm(form, save, content.actions.showFaults);
   }
 
   return {

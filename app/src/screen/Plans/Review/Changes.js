@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {layout, sizes} from '../../../assets/styles';
 import {Badge, Banner, Card, Icon, Section, Text} from '../../../components';
@@ -43,7 +44,7 @@ export const FieldChanges = ({change}) =>
       <FieldChange key={field} {...{change, field, rise}} />
     ));
 
-export function ChangeCard({change}) {
+const ChangeCard = memo(({change}) => {
   const {t} = useTranslation('plans');
   const {kind, item, rise} = change;
   if (kind === 'added') {
@@ -61,13 +62,14 @@ export function ChangeCard({change}) {
       </View>
     </Card>
   );
-}
+});
 
 /** What differs from the plan that the patient follows, with rises in dose first. */
 export default function Changes({title, changes: all, drawnCount, children}) {
   const {t} = useTranslation('plans');
   const changes = all.filter(({kind}) => kind !== 'kept');
   const kept = all.filter(({kind}) => kind === 'kept');
+  const keptCount = Math.max(0, drawnCount - changes.length);
   const count = changes.filter(({rise}) => rise).length;
   return (
     <Section title={title}>
@@ -84,12 +86,12 @@ export default function Changes({title, changes: all, drawnCount, children}) {
         .map((change) => (
           <ChangeCard key={change.item.id} change={change} />
         ))}
-      {kept.length > 0 && changes.length > 0 && (
+      {kept.length > 0 && keptCount > 0 && changes.length > 0 && (
         <Text heading={3} variant="label">
           {t('review.unchanged')}
         </Text>
       )}
-      {kept.slice(0, drawnCount).map(({item}) => (
+      {kept.slice(0, keptCount).map(({item}) => (
         <ItemLine key={item.id} item={item} />
       ))}
     </Section>

@@ -1,8 +1,9 @@
-import {useDeferredValue, useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {publishedPlans} from '#domain/care/index.js';
 import {precedingPlanId} from '#domain/plans/changeover.js';
 import {reviewOf} from '#domain/plans/review.js';
 import {Banner, Loading, Section} from '../../../components';
+import useDrawnCount from '../../../hook/useDrawnCount';
 import {useTranslation} from '../../../hook/useTranslation';
 import ItemDetails from '../_Partials/ItemDetails';
 import PhaseHeading from '../_Partials/PhaseHeading';
@@ -12,21 +13,13 @@ import LaterPhases from './LaterPhases';
 
 const FIRST_SCREENFUL = 2;
 
-/** What the patient changes over to, beside what they do now, and then the phases to come. */
-export default function Items({patient, draft, today}) {
+function Comparison({draft, earlier, today, isUncompared}) {
   const {t} = useTranslation('plans');
-  const {care} = patient;
-  const earlierId = precedingPlanId(care, draft, today);
-  const {plan, isLoading, error} = usePublishedPlan(patient.id, earlierId);
-  // A tap is answered first, and the rest of a long plan is drawn behind it.
-  const drawnCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
-  const {phase, items, changes, later} = useMemo(() => {
-    const dates = publishedPlans(care).find(({id}) => id === plan?.id);
-    const earlier = dates ? {...plan, runsUntil: dates.runsUntil} : null;
-    return reviewOf(draft, earlier, today);
-  }, [care, plan, draft, today]);
-  if (isLoading) return <Loading />;
-
+  const {phase, items, changes, later} = useMemo(
+    () => reviewOf(draft, earlier, today),
+    [draft, earlier, today],
+  );
+  const drawnCount = useDrawnCount((changes ?? items).length, FIRST_SCREENFUL);
   const heading = phase && <PhaseHeading phase={phase} />;
   return (
     <>
@@ -35,7 +28,7 @@ export default function Items({patient, draft, today}) {
           title={
             draft.continues
               ? t('review.whatChanges')
-              : t('review.changes', {title: plan.title})
+              : t('review.changes', {title: earlier.title})
           }
           {...{changes, drawnCount}}
         >
@@ -43,14 +36,33 @@ export default function Items({patient, draft, today}) {
         </Changes>
       ) : (
         <Section title={t('detail.items')}>
-          {error && <Banner tone="warning" message={t('review.notCompared')} />}
+          {isUncompared && (
+            <Banner tone="warning" message={t('review.notCompared')} />
+          )}
           {heading}
           {items.slice(0, drawnCount).map((item) => (
             <ItemDetails key={item.id} item={item} />
           ))}
         </Section>
       )}
-      {drawnCount > FIRST_SCREENFUL && <LaterPhases later={later} />}
+      {drawnCount === Infinity && <LaterPhases {...{later, draft, earlier}} />}
     </>
   );
 }
+
+/** What the patient changes over to, beside what they do now, and then the phases to come. */
+function Items({patient, draft, today}) {
+  const {care} = patient;
+  const earlierId = precedingPlanId(care, draft, today);
+  const {plan, isLoading, error} = usePublishedPlan(patient.id, earlierId);
+  const earlier = useMemo(() => {
+    const dates = publishedPlans(care).find(({id}) => id === plan?.id);
+    return dates ? {...plan, runsUntil: dates.runsUntil} : null;
+  }, [care, plan]);
+  if (isLoading) return <Loading />;
+  return (
+    <Comparison {...{draft, earlier, today}} isUncompared={Boolean(error)} />
+  );
+}
+
+export default memo(Items);

@@ -1,6 +1,9 @@
+import {memo} from 'react';
 import {View} from 'react-native';
+import {laterPhaseOf} from '#domain/plans/review.js';
 import {layout} from '../../../assets/styles';
 import {Card, Section, Text} from '../../../components';
+import useDrawnCount from '../../../hook/useDrawnCount';
 import {useTranslation} from '../../../hook/useTranslation';
 import {nameOf} from '../../../utils/planWords';
 import ItemLine from '../_Partials/ItemLine';
@@ -47,29 +50,36 @@ function Names({kind, changes}) {
   );
 }
 
-/** Each phase to come, with how it differs from the one before it. */
-export default function LaterPhases({later}) {
+const LaterPhase = memo(({phase, draft, earlier}) => {
   const {t} = useTranslation('plans');
-  if (later.length === 0) return null;
+  const {changes, edits} = laterPhaseOf(draft, earlier, phase);
+  return (
+    <Card>
+      <PhaseHeading phase={phase} />
+      <Lines title={t('review.edits')} changes={edits} />
+      <Lines
+        title={t('review.risesFrom', {number: phase.index})}
+        changes={changes.filter(({rise}) => rise)}
+      />
+      <Lines
+        title={t('review.otherChanges')}
+        changes={changes.filter(({kind, rise}) => kind === 'changed' && !rise)}
+      />
+      <Names kind="kept" changes={changes} />
+      <Names kind="removed" changes={changes} />
+    </Card>
+  );
+});
+
+/** Each phase to come, with how it differs from the one before it. */
+export default function LaterPhases({later, ...plans}) {
+  const {t} = useTranslation('plans');
+  const shown = later.slice(0, useDrawnCount(later.length, 0, 1));
+  if (shown.length === 0) return null;
   return (
     <Section title={t('review.laterPhases')}>
-      {later.map(({phase, changes, edits}) => (
-        <Card key={phase.index}>
-          <PhaseHeading phase={phase} />
-          <Lines title={t('review.edits')} changes={edits} />
-          <Lines
-            title={t('review.risesFrom', {number: phase.index})}
-            changes={changes.filter(({rise}) => rise)}
-          />
-          <Lines
-            title={t('review.otherChanges')}
-            changes={changes.filter(
-              ({kind, rise}) => kind === 'changed' && !rise,
-            )}
-          />
-          <Names kind="kept" changes={changes} />
-          <Names kind="removed" changes={changes} />
-        </Card>
+      {shown.map((phase) => (
+        <LaterPhase key={phase.index} phase={phase} {...plans} />
       ))}
     </Section>
   );

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import {addDays} from '#domain/calendar.js';
 import {aPlan, anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {
@@ -6,8 +7,10 @@ import {
   fill,
   open,
   renderApp,
+  restartApp,
   see,
   seeNo,
+  setOffline,
   tap,
   withServer,
 } from '../../../../testing';
@@ -126,4 +129,30 @@ test('what a later plan drops can be stopped at once', async () => {
   expect(await patient.companion.list('/companion/schedule')).toMatchObject([
     {name: 'Bridge'},
   ]);
+});
+
+test('a look at the review of an unchanged draft sends nothing, and shows all of it', async () => {
+  const {therapist, patientId, draft} = await caseloadOn(server);
+  const items = times(12, (index) =>
+    anExercise({name: `Drill ${index}`, instructions: `Cue ${index}`}),
+  );
+  const {id} = await draft({items});
+  await renderApp(therapist, 'PlanEditor', {patientId, planId: id});
+  await see('Drill 0');
+  await setOffline(true);
+  await tap('Review');
+  await see('Cue 11');
+  await restartApp('PatientPlans', {patientId});
+  await see('Draft');
+  await seeNo('Not sent yet');
+});
+
+test('a draft that another device leaves incomplete cannot be published', async () => {
+  const {therapist, patientId, draft} = await caseloadOn(server);
+  const plan = await draft();
+  await renderApp(therapist, 'PlanEditor', {patientId, planId: plan.id});
+  await tap('Review');
+  await control('Publish');
+  await therapist.put(`/plans/${plan.id}`, {...plan, startDate: null});
+  await seeNo('Publish');
 });

@@ -114,7 +114,7 @@ export default function ReviewScreen({
             />
           </View>
         )}
-        <SideClashes draft={plan} patient={patient} />
+        <SideClashes draft={plan} diagnosis={patient.diagnosis} />
         {cautionsOf(plan, patient, today).map((caution) => (
           <Banner
             key={caution}

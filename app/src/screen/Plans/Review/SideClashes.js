@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {sideClashes} from '#domain/plans/sides.js';
 import {Banner, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 
-export default function SideClashes({draft, patient}) {
+function SideClashes({draft, diagnosis}) {
   const {t} = useTranslation('plans');
-  const sentences = sideClashes(draft, patient.diagnosis).map(
+  const sentences = sideClashes(draft, diagnosis).map(
     ({field, says, side, item, phase}) =>
       t(`clashes.${field}`, {
         name: item?.name ?? phase?.title,
@@ -23,3 +24,5 @@ export default function SideClashes({draft, patient}) {
     </Banner>
   );
 }
+
+export default memo(SideClashes);

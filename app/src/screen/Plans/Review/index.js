@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {planStatus} from '#domain/care/index.js';
 import {publishablePlan} from '#domain/plans/schemas.js';
 import {useTranslation} from '../../../hook/useTranslation';
@@ -9,7 +9,7 @@ import usePublishing from './usePublishing';
 
 const EDITOR_AND_REVIEW = 2;
 
-/** Opens over the editor, which has saved the draft. */
+/** Opens over the editor, which has checked and saved the draft. */
 export default function PlanReview({route}) {
   const {t} = useTranslation('plans');
   const {patientId, planId} = route.params;
@@ -18,9 +18,14 @@ export default function PlanReview({route}) {
     {patient, draft: drafts.find(({id}) => id === planId)},
     {screens: EDITOR_AND_REVIEW},
   );
+  // Another device may change it after that.
+  const [checked] = useState(shown.draft);
   const isComplete = useMemo(
-    () => publishablePlan.safeParse(shown.draft).success,
-    [shown.draft],
+    () =>
+      Boolean(shown.draft) &&
+      (shown.draft === checked ||
+        publishablePlan.safeParse(shown.draft).success),
+    [shown.draft, checked],
   );
 
   const title = t('review.title');

@@ -37,7 +37,7 @@ function TemplateForm({title, navigation, templateId, initial, stored}) {
   useLeaveGuard(form, clearDraft);
 
   const save = () =>
-    submit(templateSchema, async (template) => {
+    submit(async (template) => {
       await saveTemplate(template, () => templateSchema.parse(defaultValues));
       await clearDraft();
       toast(t('templates.saved'));

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {needsSide} from '#domain/plans/sides.js';
 import {layout, sizes} from '../../../assets/styles';
@@ -7,17 +8,14 @@ import useIsCramped from '../../../hook/useIsCramped';
 import {nameOf, summaryOf} from '../../../utils/planWords';
 
 /** An item's picture, name and one line about it. `children` go under them. */
-export default function ItemLine({
-  item,
-  summary = summaryOf(item),
-  style,
-  children,
-}) {
+function ItemLine({item, summary = summaryOf(item), style, children}) {
   const isCramped = useIsCramped();
-  const hasSide = item.side && !needsSide(item);
   return (
     <View style={[isCramped ? layout.tight : layout.row, style]}>
-      <Figure item={hasSide ? item : {...item, side: null}} size={sizes.row} />
+      <Figure
+        item={needsSide(item) ? {...item, side: null} : item}
+        size={sizes.row}
+      />
       <View style={!isCramped && layout.fill}>
         <Text variant="strong">{nameOf(item)}</Text>
         {summary ? (
@@ -30,3 +28,5 @@ export default function ItemLine({
     </View>
   );
 }
+
+export default memo(ItemLine);

@@ -1,8 +1,13 @@
 import differenceBy from 'lodash/differenceBy';
+import memoize from 'lodash/memoize';
 import {useMemo} from 'react';
 import {wholePlan} from '#domain/plans/schemas.js';
 import {useRecord, useToday} from '../../../hook/data';
 import {usePlanQuery} from '../../../services/plans';
+
+// Several screens read the same stored plan, and get the same object.
+const whole = memoize(wholePlan);
+whole.cache = new WeakMap();
 
 /** A patient, their today and their drafts, from the copy on the phone. */
 export function usePatientPlans(patientId) {
@@ -10,7 +15,7 @@ export function usePatientPlans(patientId) {
   const plans = useRecord('patientPlans', patientId);
   const today = useToday(patient?.timeZone);
   const stored = plans?.drafts;
-  const drafts = useMemo(() => stored?.map(wholePlan) ?? [], [stored]);
+  const drafts = useMemo(() => stored?.map(whole) ?? [], [stored]);
   /** Known by name only, when a patient's drafts are too long to keep them all. */
   const otherDrafts = differenceBy(plans?.otherDrafts, drafts, 'id');
   return {patient, today, drafts, otherDrafts, isLoading: plans === undefined};
@@ -21,7 +26,7 @@ function useKeptOrFetched(planId, kept, mayFetch) {
     skip: !mayFetch || Boolean(kept),
   });
   const stored = kept ?? (mayFetch ? currentData : undefined);
-  const plan = useMemo(() => stored && wholePlan(stored), [stored]);
+  const plan = stored && whole(stored);
   return {plan, error: plan ? undefined : error, retry: refetch};
 }
 
@@ -33,6 +38,7 @@ export function useDraft(patientId, planId) {
   );
   return {
     ...useKeptOrFetched(planId, kept, Boolean(named)),
+    isOnPhone: Boolean(kept),
     isGone: plans !== undefined && !kept && !named,
   };
 }
