@@ -5,7 +5,9 @@ import {
   publishedPlans,
   withSession,
 } from '#domain/care/index.js';
+import {LONGEST_TEXT} from '#domain/fields.js';
 import {painConcern} from '#domain/sessions/alerts.js';
+import {commentAfter} from '#domain/sessions/comments.js';
 import {newId} from '../../base/core/ids.js';
 import {insertRow, lookup} from '../../base/db/rows.js';
 import {conflict, invalid, notFound} from '../../base/core/errors.js';
@@ -96,12 +98,18 @@ async function updateSession(ctx, _patient, {item, sessionId}, report) {
     .selectAll()
     .where('id', '=', sessionId)
     .executeTakeFirstOrThrow();
-  const merged = {...earlier, ...report};
+  const comment = commentAfter(earlier, report.comment);
+  if (comment?.length > LONGEST_TEXT) {
+    throw invalid({
+      comment: 'With the earlier comment, which is not read yet, this is too long.',
+    });
+  }
   const changes = {
     ...report,
-    searchText: searchTextOf(item, merged),
-    ...(merged.comment !== earlier.comment && {
-      unreadAt: unreadSince(ctx, merged.comment),
+    comment,
+    searchText: searchTextOf(item, {...earlier, comment}),
+    ...(comment !== earlier.comment && {
+      unreadAt: unreadSince(ctx, comment) ?? earlier.unreadAt,
     }),
   };
   await db

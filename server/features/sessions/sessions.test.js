@@ -32,6 +32,7 @@ test('posting again updates the one session and keeps what is left out', async (
   const {therapist, exercise, path} = story;
   const first = await story.record(exercise, 0, {painBefore: 3, comment: 'Ok'});
   await therapist.put(`/sessions/${first.id}/feedback`, {feedback: 'Good'});
+  await therapist.post(`${path}/comments/seen`);
   const second = await story.record(exercise, 0, {painAfter: 2, comment: null});
 
   assert.deepEqual(await therapist.list(`${path}/sessions`), [second]);
