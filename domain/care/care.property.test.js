@@ -35,6 +35,10 @@ function digestSubject() {
       keep(rules.withLink(patient.care, today));
       patient.linkedAppUserId = 'account';
     },
+    unlink(today) {
+      keep(rules.withoutLink(patient.care, today));
+      patient.linkedAppUserId = null;
+    },
     setOnPaper: (onPaper, today) =>
       keep(
         (onPaper ? rules.withPaper : rules.withoutPaper)(patient.care, today, {

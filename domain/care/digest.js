@@ -16,9 +16,10 @@
  *     stops           by an item's position, the day that it was stopped
  *     awaitsLink      until the patient's app can see it
  *     countsFrom      the day of that link, or an earlier one that was filled in
- *     entered         a tally of the days that were entered from paper
+ *     entered         a tally of the days that were entered from paper, or for a time without a link
  *     unreviewed      it has not been checked against the reviewed contraindications
  *   pauses, holds, discharges, paper   spans; `holds` are of all electrotherapy
+ *   unlinked        spans between the loss of a link and the next one
  *   itemHolds       {id, type, name, side, span, receivedAt, lineages, items}
  *   lastCompleted   the day of the latest completed session, extra or not
  */
@@ -166,8 +167,14 @@ export function withPaper(care, today, {isLinked}) {
 export const withoutPaper = (care, today) =>
   care.paper ? {...care, paper: before(care.paper, dayNumber(today))} : care;
 
+export const withoutLink = (care, today) => ({
+  ...care,
+  unlinked: withSpan(care.unlinked ?? [], [dayNumber(today), null]),
+});
+
 export const withLink = (care, today) => ({
   ...withoutPaper(care, today),
+  ...(care.unlinked && {unlinked: before(care.unlinked, dayNumber(today))}),
   plans: care.plans.map(({awaitsLink, ...plan}) =>
     awaitsLink ? {...plan, countsFrom: dayNumber(today)} : plan,
   ),

@@ -16,11 +16,11 @@ import {
   hasCounted,
   isAsked,
   isWithdrawn,
+  isWithoutApp,
   planById,
   planOnDay,
   slotOf,
 } from './schedule.js';
-import {covers} from './spans.js';
 import {addAt, withCountAt} from './tally.js';
 
 // A hold can still reach these days, should "today" go back.
@@ -73,10 +73,10 @@ const withOldMarksDropped = (care, today) => ({
   })),
 });
 
-/** A day that is filled in is followed: alone on paper, and with the later ones before a link. */
+/** A day that is filled in is followed: alone on paper or between links, and with the later ones before the first. */
 function withDayFilledIn(care, plan, day) {
   if (day < plan.first || day > plan.last) return plan;
-  if (care.paper && covers(care.paper, day)) {
+  if (isWithoutApp(care, day)) {
     const entered = withCountAt(plan.entered ?? '', day - plan.first, 1);
     return {...plan, entered};
   }

@@ -66,12 +66,13 @@ export const isAsked = (care, plan, {day, position, bout}) =>
 
 const doneOn = (plan, type, day) => countAt(plan.done[type], day - plan.first);
 
-/** False before the patient's link, and for a day on paper that nobody has entered. */
+export const isWithoutApp = ({paper, unlinked}, day) =>
+  (paper && covers(paper, day)) || (unlinked && covers(unlinked, day));
+
+/** False for a day that the patient's app could not report, and that nobody has entered. */
 function isFollowed(care, plan, day) {
   const needsEntry =
-    plan.awaitsLink ||
-    day < plan.countsFrom ||
-    (care.paper && covers(care.paper, day));
+    plan.awaitsLink || day < plan.countsFrom || isWithoutApp(care, day);
   return (
     !needsEntry ||
     countAt(plan.entered ?? '', day - plan.first) > 0 ||

@@ -68,7 +68,8 @@ const anyStep = fc.oneof(
   step(3, 'release', {which: fc.nat()}),
   step(1, 'discharge'),
   step(5, 'readmit'),
-  step(4, 'link'),
+  step(5, 'link'),
+  step(1, 'unlink'),
   step(2, 'paper'),
   step(2, 'travel', {zone: fc.constantFrom(...ZONES)}),
 );
@@ -230,6 +231,11 @@ export async function playCourse(steps, subject, check) {
       if (plain.isLinked) return;
       await subject.link(today());
       plain.link(today());
+    },
+    async unlink() {
+      if (!plain.isLinked) return;
+      await subject.unlink(today());
+      plain.unlink(today());
     },
     async paper() {
       await subject.setOnPaper(!plain.isOnPaper, today());

@@ -20,6 +20,7 @@ export class PlainCare {
   stoppedFrom = new Map();
   away = new Set();
   paperDates = new Set();
+  unlinkedDates = new Set();
   entered = new Set();
   sessions = new Map();
   runs = [];
@@ -102,7 +103,7 @@ export class PlainCare {
     });
     const plan = this.plans.find(({id}) => id === item.planId);
     if (date > plan.lastDate) return;
-    if (this.paperDates.has(date)) this.entered.add(`${plan.id} ${date}`);
+    if (this.#isWithoutApp(date)) this.entered.add(`${plan.id} ${date}`);
     else if (date < plan.countsFrom) plan.countsFrom = date;
   }
 
@@ -208,8 +209,17 @@ export class PlainCare {
     for (const date of this.#onwards(today)) this.away.delete(date);
   }
 
+  #isWithoutApp = (date) =>
+    this.paperDates.has(date) || this.unlinkedDates.has(date);
+
+  unlink(today) {
+    this.isLinked = false;
+    for (const date of this.#onwards(today)) this.unlinkedDates.add(date);
+  }
+
   link(today) {
     this.isLinked = true;
+    for (const date of this.#onwards(today)) this.unlinkedDates.delete(date);
     this.leavePaper(today);
     for (const plan of this.plans.filter(({awaitsLink}) => awaitsLink)) {
       Object.assign(plan, {awaitsLink: false, countsFrom: today});
@@ -269,7 +279,7 @@ export class PlainCare {
       this.entered.has(`${plan?.id} ${date}`) ||
       this.countedOn(date).some(({item}) => item.planId === plan?.id) ||
       !(
-        this.paperDates.has(date) ||
+        this.#isWithoutApp(date) ||
         plan?.awaitsLink ||
         date < plan?.countsFrom
       )

@@ -75,6 +75,7 @@ function subjectOf(therapist, patient) {
         '/companion/link',
         await therapist.post(`${path}/invites`),
       ),
+    unlink: () => therapist.delete(`${path}/link`),
     setOnPaper: (onPaper) => therapist.patch(path, {onPaper}),
     travel: (timeZone) =>
       Promise.all(

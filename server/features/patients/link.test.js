@@ -201,3 +201,21 @@ test('an unlinked account reads and hears nothing more, and the record stays for
   await found.post('/companion/link', await therapist.post(`${path}/invites`));
   assert.equal((await found.list('/companion/sessions')).length, 1);
 });
+
+test('the days between an unlink and the next link are not missed', async () => {
+  await server.clock('2027-02-01T12:00:00Z');
+  const story = await patientOnPlan(server, '2027-02-01', {
+    items: [anExercise()],
+    began: -1,
+  });
+  const {therapist: owner, path, companion, exercise, record} = story;
+  await record(exercise, -1);
+  await owner.delete(`${path}/link`);
+  await server.clock('2027-02-05T12:00:00Z');
+  await companion.post('/companion/link', await owner.post(`${path}/invites`));
+  const {adherence, missed} = await owner.get(path);
+  assert.deepEqual(
+    [adherence, missed],
+    [{percent: 50, completed: 1, scheduled: 2}, false],
+  );
+});

@@ -1,6 +1,7 @@
+import {withoutLink} from '#domain/care/index.js';
 import {conflict} from '../../base/core/errors.js';
 import {recordStatus, signalSchedule} from './events.js';
-import {rereadPatient, updatePatient} from './store.js';
+import {rereadPatient, todayOf, updatePatient} from './store.js';
 import {patientView} from './view.js';
 import {moveToZone} from './zones.js';
 
@@ -16,8 +17,10 @@ async function backToTherapistZone({db, now}, patient) {
 
 /** The account loses all access. `linkedAt` stays, since the record was once linked. */
 export async function unlink(ctx, before, event) {
+  const care = withoutLink(before.care, todayOf(before, ctx.now));
   const patient = await updatePatient(ctx, before, {
-    ...(await backToTherapistZone(ctx, before)),
+    care,
+    ...(await backToTherapistZone(ctx, {...before, care})),
     linkedAppUserId: null,
     appUserId: null,
     holdReceivedAt: null,
