@@ -73,3 +73,28 @@ export const catalogued = (measure) => BY_KEY.get(measureKey(measure));
 /** 'higher', 'lower', or undefined when nobody has said. */
 export const betterOf = (measure) =>
   catalogued(measure)?.better ?? measure.better ?? undefined;
+
+// For a therapist's own measure, by its unit. Wide enough for any use of that unit.
+const RANGE_OF_UNIT = {
+  '°': [-180, 360],
+  '%': [-100, 200],
+  cm: [-100, 1000],
+  kg: [-100, 500],
+  lb: [-200, 1100],
+  'm/s': [0, 15],
+  bpm: [0, 300],
+  mmhg: [0, 400],
+};
+const DEGREES = /^(º|deg|degs|degrees?)$/;
+const OUT_OF = /^(?:\/|out of) ?(\d+)$/;
+
+/** `{min, max}`, which is empty where neither the catalogue nor the unit gives one. */
+export function rangeOf(measure) {
+  const known = catalogued(measure);
+  if (known) return {min: known.min, max: known.max};
+  const unit = measure.unit.trim().toLowerCase().replace(DEGREES, '°');
+  const [, outOf] = unit.match(OUT_OF) ?? [];
+  if (outOf) return {min: 0, max: Number(outOf)};
+  const [min, max] = Object.hasOwn(RANGE_OF_UNIT, unit) ? RANGE_OF_UNIT[unit] : [];
+  return {min, max};
+}

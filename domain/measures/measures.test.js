@@ -187,3 +187,20 @@ test('of very many older notes, the first reading is kept', () => {
   );
   assert.deepEqual([kept.length, kept.at(-1).id], [101, 'note-0']);
 });
+
+test("a therapist's own measure takes its range from its unit", () => {
+  const isTaken = (typed, unit) =>
+    !readValue(typed, {name: 'Own', unit}).problem;
+  const cases = [
+    ['°', 117, 1170],
+    ['Degrees', -10, 1170],
+    ['cm', 41.5, 4150],
+    ['/66', 66, 67],
+    ['out of 10', 0, -1],
+    ['%', 110, 950],
+    ['steps', 11_700, 117_000],
+  ];
+  for (const [unit, right, slip] of cases) {
+    assert.deepEqual([isTaken(right, unit), isTaken(slip, unit)], [true, false]);
+  }
+});

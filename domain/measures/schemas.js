@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {withPlainDigits} from '../digits.js';
 import {decimal, oneOf, optional, requiredText, text} from '../fields.js';
-import {catalogued, GRADE_UNIT, seriesKey} from './catalogue.js';
+import {catalogued, GRADE_UNIT, rangeOf, seriesKey} from './catalogue.js';
 
 export const MOST_MEASUREMENTS = 20;
 export const SIDES = ['left', 'right'];
@@ -35,7 +35,7 @@ export function readValue(typed, measure) {
     withPlainDigits(typed).replace(/[−–]/, '-').replace(/\s/g, '');
   if ((isGrade || !known) && SIGNED_GRADE.test(grade)) return {value: grade};
 
-  const {min, max} = known ?? (isGrade ? {min: 0, max: 5} : {});
+  const {min, max} = rangeOf(measure);
   const {data, error} = decimal(min ?? -LARGEST, max ?? LARGEST).safeParse(
     typeof typed === 'string' ? typed.replace(/^\s*[−–]/, '-') : typed,
   );
