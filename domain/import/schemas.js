@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {oneOf, optional, text} from '../fields.js';
 import {DATE_ORDERS} from './dates.js';
+import {CODE_PAGES} from './encodings.js';
 import {COLUMN_FIELDS} from './headings.js';
 
 const flag = optional(
@@ -18,6 +19,7 @@ const columns = text(4000)
 export const importQuery = z.object({
   preview: flag,
   dates: optional(oneOf(DATE_ORDERS)),
+  encoding: optional(oneOf(CODE_PAGES)),
   columns: optional(columns),
   headings: flag,
   sheet: optional(z.string().max(100)),

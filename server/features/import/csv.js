@@ -18,16 +18,6 @@ const OPTIONS = {
 
 const rowAt = (place) => place.records + place.empty_lines;
 
-export function textOf(bytes) {
-  try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
-  } catch {
-    throw unreadable(
-      'This file is neither xlsx nor UTF-8 text. In your spreadsheet, save it as “Excel workbook (.xlsx)” or “CSV UTF-8”.',
-    );
-  }
-}
-
 /** The separator that shows the most headings, and failing that the most rows of one width. */
 function separatorOf(text) {
   return maxBy(SEPARATORS, (delimiter) => {

@@ -1,22 +1,34 @@
 // From a file's bytes to profiles. It runs on a thread of its own: see read-apart.js.
+import {isUtf8} from 'node:buffer';
+import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {isNameField} from '#domain/import/headings.js';
 import {MOST_ROWS, TOO_MANY_ROWS} from '#domain/import/limits.js';
 import {readTable, tableOf} from '#domain/import/table.js';
 import {ApiError, tooLarge} from '../../base/core/errors.js';
-import {csvRows, textOf} from './csv.js';
+import {csvRows} from './csv.js';
 import {unreadable} from './rows.js';
+import {spellingsOf, UNREAD_LETTER} from './spellings.js';
 import {xlsxRows} from './xlsx.js';
 
 const ZIP_START = 'PK\x03\x04';
 
-const rowsOf = (bytes, sheet) =>
+function textRows(bytes, encoding) {
+  const text = legacyHookDecode(bytes, encoding ?? 'utf-8');
+  const isInDoubt = encoding || (text.includes(UNREAD_LETTER) && !isUtf8(bytes));
+  return {
+    rows: csvRows(text),
+    spellings: isInDoubt ? spellingsOf(bytes) : undefined,
+  };
+}
+
+const rowsOf = (bytes, {sheet, encoding}) =>
   String.fromCharCode(...bytes.subarray(0, ZIP_START.length)) === ZIP_START
     ? xlsxRows(bytes, sheet)
-    : {rows: csvRows(textOf(bytes))};
+    : textRows(bytes, encoding);
 
-/** `{layout, read, skipped}`. The two refusals that the user can answer carry the layout too. */
+/** `{layout, read, skipped}`. The refusals that the user can answer carry the layout too. */
 export async function readList({bytes, query, today, sites}) {
-  const {rows, sheet = null, sheets = []} = await rowsOf(bytes, query.sheet);
+  const {rows, sheet = null, sheets = [], spellings} = await rowsOf(bytes, query);
   if (rows.length === 0) throw unreadable('The list is empty.');
   const table = tableOf(rows, {
     hasHeadings: query.headings,
@@ -25,7 +37,15 @@ export async function readList({bytes, query, today, sites}) {
   if (table.body.length > MOST_ROWS) throw tooLarge(TOO_MANY_ROWS);
 
   const {columns, hasHeadings} = table;
-  const layout = {columns, hasHeadings, sheet, sheets};
+  const layout = {columns, hasHeadings, sheet, sheets, spellings};
+  if (spellings && !query.encoding) {
+    throw new ApiError(
+      422,
+      'ambiguous-letters',
+      'This file does not say how its letters are stored. Say which of the spellings is right.',
+      layout,
+    );
+  }
   if (!columns.some(({field}) => isNameField(field))) {
     throw new ApiError(
       422,

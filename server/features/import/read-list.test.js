@@ -199,11 +199,32 @@ test('a bad row is skipped, with its number and its cause', async () => {
   });
 });
 
+test("a spreadsheet's Unicode text reads as it is", async () => {
+  const text = `\ufeff${TABLE.map((row) => row.join('\t')).join('\r\n')}`;
+  assert.deepEqual(await profilesIn(Buffer.from(text, 'utf16le')), CLEAN);
+});
+
+test('plain CSV in a code page asks once which spelling is right', async () => {
+  const cases = [
+    ['windows-1252', 'Zo\xeb O\x92Rourke', 'Zoë O’Rourke'],
+    ['windows-1250', '\xa3ukasz \xafak', 'Łukasz Żak'],
+  ];
+  for (const [encoding, stored, name] of cases) {
+    const file = Buffer.from(`Name\r\nAda\r\n${stored}`, 'latin1');
+    const {code, details} = await read(file).catch((error) => error);
+    assert.equal(code, 'ambiguous-letters');
+    assert.deepEqual(
+      details.spellings.find((each) => each.encoding === encoding),
+      {encoding, sample: name.replace(' ', ', ')},
+    );
+    assert.deepEqual(await profilesIn(file, {encoding}), [{name: 'Ada'}, {name}]);
+  }
+});
+
 test('a file that cannot be read is refused with the cause', async () => {
   const cases = [
     ['', /empty/],
     ['Name,DOB\n', /no patients/],
-    [Buffer.from('Name\nJosé', 'latin1'), /CSV UTF-8/],
     [Buffer.from('Name\nAda', 'utf16le'), /CSV UTF-8/],
     ['Name,Notes\nAda,"Knee\nBo,Hip', /Row 2 has a quotation mark/],
     [workbookOf({List: TABLE}).subarray(0, 300), /not a whole xlsx/],

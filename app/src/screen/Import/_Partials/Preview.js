@@ -76,9 +76,31 @@ const renderRow = ({item}) =>
   item.reason ? <Skipped skipped={item} /> : <Patient patient={item} />;
 const keyOfRow = ({row}) => String(row);
 
+/** Once it is answered, only the answer stays, and a tap on it asks again. */
+function Spellings({spellings, chosen, choose}) {
+  const {t} = useTranslation('patients', {keyPrefix: 'import'});
+  const options = spellings
+    .filter(({encoding}) => !chosen || encoding === chosen)
+    .map(({encoding, sample}) => ({
+      value: encoding,
+      label: t('spelling', {sample, script: t(`codePages.${encoding}`)}),
+    }));
+  return (
+    <>
+      <Text>{t('whichSpelling')}</Text>
+      <Chips
+        label={t('whichSpelling')}
+        options={options}
+        value={chosen}
+        onChange={(encoding) => choose({encoding: chosen ? null : encoding})}
+      />
+    </>
+  );
+}
+
 function Questions({source, choices, list, choose, startAgain}) {
   const {t} = useTranslation('patients', {keyPrefix: 'import'});
-  const {doubt, sheet, sheets, code} = list;
+  const {doubt, sheet, sheets, spellings, code} = list;
   return (
     <View style={[layout.padded, layout.stack]}>
       <View style={layout.row}>
@@ -96,6 +118,9 @@ function Questions({source, choices, list, choose, startAgain}) {
             choose({sheet: name, columns: null, headings: null, dates: null})
           }
         />
+      )}
+      {spellings && (
+        <Spellings chosen={choices.encoding} {...{spellings, choose}} />
       )}
       {code === 'no-name-column' && <Banner message={t('needsNames')} />}
       {doubt && (
