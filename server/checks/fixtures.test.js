@@ -1,9 +1,12 @@
 // Today's server on the databases that releases wrote. Each holds its own clock.
 import assert from 'node:assert/strict';
+import {createHash} from 'node:crypto';
+import {readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
+import {cleanVideo} from '../features/files/video/index.js';
 import {createTestDatabase} from '../testing/database.js';
 import {
   fixtureDatabase,
@@ -13,6 +16,8 @@ import {
 } from '../testing/fixtures.js';
 import {runCommand, startServerProcess} from '../testing/process.js';
 import {carryTokensOver} from '../testing/tokens.js';
+import {until} from '../testing/until.js';
+import {VIDEO} from '../testing/video.js';
 
 const FIRST_PAGE = 50;
 
@@ -43,12 +48,28 @@ async function answerAsOf(version, client, path) {
   return answer;
 }
 
+const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
+const VIDEO_AS_SENT = hashOf(VIDEO);
+
+/** The sample's video, which releases up to 0.2.0 stored as it was sent, becomes what an upload makes of it. */
+async function assertVideoIsCleaned({dataDir}, client, path) {
+  const copy = join(dataDir, 'cleaned.mp4');
+  writeFileSync(copy, VIDEO);
+  await cleanVideo(copy);
+  const cleaned = hashOf(readFileSync(copy));
+  await until(async () => (await lastingAnswer(client, path)).sha256 === cleaned);
+}
+
 async function assertAnswersHold(t, version, database) {
   const server = await startServerProcess({database});
   t.after(() => server.stop().then(database.drop));
   for (const {token, answers} of readRecording(version, 'answers').readers) {
     assert.ok(Object.keys(answers).length > 0);
     for (const [path, recorded] of Object.entries(answers)) {
+      if (recorded.sha256 === VIDEO_AS_SENT) {
+        await assertVideoIsCleaned(database, server.as(token), path);
+        continue;
+      }
       const answer = await answerAsOf(version, server.as(token), path);
       assert.deepEqual(
         {[path]: withoutNewFields(answer, recorded)},

@@ -47,8 +47,11 @@ export function s3Storage({url, ...credentials}) {
     }
   }
 
+  const put = (key, body) => send(key, {method: 'PUT', body});
+
   return {
-    put: (key, body) => send(key, {method: 'PUT', body}),
+    put,
+    replace: put,
     remove: (key) => send(key, {method: 'DELETE'}),
     async get(key, range) {
       const response = await (range ? fetchRange(key, range) : send(key));

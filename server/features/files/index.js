@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {oneOf} from '#domain/fields.js';
 import {ApiError, notFound} from '../../base/core/errors.js';
 import {mayRead} from './access.js';
+import {cleanEarlierVideos} from './earlier-videos.js';
 import {discardUnused, removeDiscarded} from './removal.js';
 import {fileUrl, thumbnailKey} from './store.js';
 import {receiveUpload, removeAbandonedUploads} from './upload.js';
@@ -77,6 +78,7 @@ export default {
   chores: [
     {name: 'unused files', seconds: 60, run: discardUnused},
     {name: 'discarded files', seconds: 600, run: removeDiscarded},
+    {name: 'earlier videos', seconds: 10, run: cleanEarlierVideos},
     {name: 'abandoned uploads', seconds: 3600, run: removeAbandonedUploads},
   ],
 };

@@ -22,7 +22,7 @@ const UPLOAD_LIMIT = {name: 'uploads', most: 300, minutes: 60};
 
 const ABANDONED_AFTER_MS = 2 * 3_600_000;
 
-const uploadsFolder = ({dataDir}) => join(dataDir, 'uploads');
+export const uploadsFolder = ({dataDir}) => join(dataDir, 'uploads');
 
 /** Clears what a server that was killed had half received. */
 export async function removeAbandonedUploads({settings}) {

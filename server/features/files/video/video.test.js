@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {startTestServer} from '../../../testing/server.js';
 import {VIDEO} from '../../../testing/video.js';
+import {cleanEarlierVideos} from '../earlier-videos.js';
+import {fileIdOf} from '../store.js';
 
 const server = await startTestServer();
 const therapist = await server.register();
@@ -112,4 +114,29 @@ test('a WebM loses its tags, and is refused when cut short', async () => {
     assert.ok(cleaned.subarray(start + tags.length).equals(frames));
     await assertDamaged(webm.subarray(0, -1));
   }
+});
+
+test('a video from an earlier release loses its place, and a damaged one stays as it is', async (t) => {
+  const {services} = server;
+  async function storedAsSent(bytes) {
+    const url = await therapist.upload(VIDEO, 'video/mp4');
+    await services.storage.put(fileIdOf(url), new Blob([bytes]));
+    await services.db
+      .updateTable('files')
+      .set({bytes: bytes.length, awaitsCleaning: true})
+      .where('id', '=', fileIdOf(url))
+      .execute();
+    return async () => Buffer.from(await therapist.get(url));
+  }
+  const logged = t.mock.method(services, 'logError', () => {});
+  const cut = VIDEO.subarray(0, 50_000);
+  const readFilmed = await storedAsSent(join(VIDEO, `A trailer ${PLACE}`));
+  const readCut = await storedAsSent(cut);
+  await cleanEarlierVideos(services);
+  assert.ok((await readFilmed()).equals(await stored(VIDEO)));
+  assert.ok((await readCut()).equals(cut));
+
+  logged.mock.resetCalls();
+  await cleanEarlierVideos(services);
+  assert.equal(logged.mock.callCount(), 0);
 });
