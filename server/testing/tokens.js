@@ -6,9 +6,10 @@ async function using(database, work) {
   return work(db).finally(() => db.destroy());
 }
 
-/** A restore ends every token and feed. This gives the original's back, so that their answers can be compared. */
+/** A restore ends every token, feed and invite. This gives the original's back, so that their answers can be compared. */
 export async function carryTokensOver(original, restored) {
-  for (const table of ['devices', 'calendarFeeds']) {
+  await using(restored, (db) => db.deleteFrom('invites').execute());
+  for (const table of ['devices', 'calendarFeeds', 'invites']) {
     const rows = await using(original, (db) =>
       db.selectFrom(table).selectAll().execute(),
     );

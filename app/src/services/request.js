@@ -122,7 +122,7 @@ export function createRequester({
     onReachable(true);
     onAppTooOld(response.status === 426);
     if (response.ok) return answer;
-    if (response.status === 401 && token) onRevoked();
+    if (response.status === 401 && token) onRevoked(answer.error);
     throw inPlainWords({...answer.error, status: response.status});
   }
 

@@ -37,11 +37,15 @@ export function createClient(device) {
 
   async function finishLeaving({account, leaving}) {
     const disk = diskOf(device, account.id);
-    await (leaving === 'expired' ? disk.wipeCaches() : disk.wipe());
+    if (leaving === 'expired') await disk.wipeCaches();
+    else if (leaving !== 'restored') await disk.wipe();
     await keychain.removeSecret(SESSION);
   }
 
-  /** `expired` keeps the account's unsent work for its return. `signedOut` and `deleted` keep nothing. */
+  /**
+   * `expired` keeps the account's unsent work for its return, and `restored` its copy
+   * too, which shows what the server lost. `signedOut` and `deleted` keep nothing.
+   */
   async function leave(leaving) {
     const account = session?.account;
     await Promise.allSettled([...signOutWork].map(async (work) => work()));
@@ -56,7 +60,7 @@ export function createClient(device) {
     session = null;
     publish({
       status: 'signedOut',
-      expired: leaving === 'expired',
+      expired: leaving === 'expired' || leaving === 'restored',
       deleted: leaving === 'deleted',
     });
   }
@@ -72,13 +76,13 @@ export function createClient(device) {
       session,
       vaults: await diskOf(device, session.account.id).openVaults(),
       // Nobody is signed out in the background. The first request in the foreground does it.
-      onRevoked: () =>
+      onRevoked: ({isRestored}) =>
         device.isInBackground() ||
-        orFail(
-          async () =>
-            session === entered &&
-            leave(beingDeleted === entered ? 'deleted' : 'expired'),
-        ),
+        orFail(async () => {
+          if (session !== entered) return;
+          if (beingDeleted === entered) return leave('deleted');
+          return leave(isRestored ? 'restored' : 'expired');
+        }),
     });
     publish({status: 'signedIn', workspace});
     // The saved list is drawn first.

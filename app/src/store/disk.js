@@ -20,6 +20,12 @@ export function diskOf({openStorage, ciphers}, accountId) {
   const wipeCaches = () =>
     Promise.all(CACHES.map((name) => openStorage(name).clear()));
 
+  // A restore of the server signs an account out and leaves its cache.
+  async function wipeOthersCaches() {
+    const rows = await openStorage('records').getAllKeys();
+    if (rows.some((row) => !row.startsWith(`${accountId}/`))) await wipeCaches();
+  }
+
   async function wipe() {
     await wipeCaches();
     const rows = await ownWork.getAllKeys();
@@ -41,6 +47,7 @@ export function diskOf({openStorage, ciphers}, accountId) {
     wipe,
     wipeCaches,
     async create() {
+      await wipeOthersCaches();
       if (await exists()) {
         if (await ciphers.loadCipher(accountId)) return;
         // A new iPhone gets the old one's files from its backup, but never their key.

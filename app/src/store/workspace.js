@@ -28,7 +28,7 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   const requester = createRequester({
     ...server,
     onReachable,
-    onRevoked,
+    onRevoked: onUnknownToken,
     onAppTooOld,
   });
   const socket = createSocket(server);
@@ -76,6 +76,11 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
     if (!online) return store.dispatch(statusChanged({isFresh: false}));
     socket.wake();
     refetchLists();
+  }
+
+  // A token that worked after the restore was not ended by it.
+  function onUnknownToken({restoredAt}) {
+    onRevoked({isRestored: restoredAt >= store.getState().records.updatedAt});
   }
 
   function onAppTooOld(isAppTooOld) {
@@ -136,7 +141,13 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   });
   socket.on('changed', synchroniser.download);
   socket.on('stale', ({tags}) => store.dispatch(api.util.invalidateTags(tags)));
-  socket.on('revoked', onRevoked);
+  socket.on('revoked', async () => {
+    // Only a request is told whether a restore ended the token.
+    if (!store.getState().status.socketReady) {
+      await request({path: '/me'}).catch(() => {});
+    }
+    onRevoked({isRestored: false});
+  });
 
   const thenSend =
     (change) =>

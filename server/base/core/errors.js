@@ -12,8 +12,8 @@ export class ApiError extends Error {
   }
 }
 
-export const unauthorised = (message = 'Sign in to continue.') =>
-  new ApiError(401, 'unauthorised', message);
+export const unauthorised = (message = 'Sign in to continue.', details) =>
+  new ApiError(401, 'unauthorised', message, details);
 
 export const forbidden = (message = 'This account may not do that.') =>
   new ApiError(403, 'forbidden', message);

@@ -1,5 +1,6 @@
 import {addMinutes} from '#domain/calendar.js';
 import {hashSecret, newId, newSecret} from '../core/ids.js';
+import {readInstallation} from '../db/installation.js';
 import {lookup} from '../db/rows.js';
 import {unauthorised} from '../core/errors.js';
 
@@ -39,12 +40,19 @@ const accountsOfToken = lookup(
   {wait: setImmediate},
 );
 
+// A phone whose token ended with a restore keeps its copy, to list what was lost.
+async function unknownToken(db) {
+  const {restoredAt} = await readInstallation(db);
+  return unauthorised(undefined, restoredAt && {restoredAt});
+}
+
 export async function authenticate({db, clock, deviceUses}, token) {
   if (!token) throw unauthorised();
   const now = clock.now();
   const [account] = await accountsOfToken(db, {tokenHash: hashSecret(token)});
   const idleMs = account && Date.parse(now) - Date.parse(account.lastUsedAt);
-  if (!account || idleMs >= TOKEN_MINUTES * 60_000) throw unauthorised();
+  if (!account) throw await unknownToken(db);
+  if (idleMs >= TOKEN_MINUTES * 60_000) throw unauthorised();
   await deviceUses.note(account.deviceId, now, Math.abs(idleMs));
   return account;
 }

@@ -59,7 +59,7 @@ async function resetPassword(ctx, account) {
   return `${account.email ?? account.phone} is signed out everywhere. Password: ${password}`;
 }
 
-async function suspend(ctx, account) {
+export async function suspend(ctx, account) {
   const {id, role} = account;
   await updateAccount(ctx, account, {suspendedAt: ctx.now});
   await signOutEverywhere(ctx, id);

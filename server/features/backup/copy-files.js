@@ -1,6 +1,6 @@
 import {storageKeys} from '../files/store.js';
 
-const isMissing = ({code}) => code === 'ENOENT' || code === 'S3_404';
+export const isMissing = ({code}) => code === 'ENOENT' || code === 'S3_404';
 
 /**
  * Copies the bytes of these rows of `files` with `copy(key)`, which gives their

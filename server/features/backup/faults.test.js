@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {rmSync, truncateSync} from 'node:fs';
+import {cpSync, rmSync, truncateSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {createTestDatabase} from '../../testing/database.js';
@@ -12,7 +12,7 @@ async function backUpAndRestore(t, original, meanwhile) {
   const folder = join(original.database.dataDir, 'backup');
   const database = await createTestDatabase();
   const backup = await runCommand(original.database, ['backup', folder]);
-  await meanwhile?.();
+  await meanwhile?.(database);
   const restore = await runCommand(database, ['restore', folder]);
   const server = await startServerProcess({database});
   t.after(() => server.stop().then(database.drop).then(original.stop));
@@ -68,4 +68,52 @@ test('a restore ends every token, signed address and feed, and patients stay lin
   );
   const patient = await (await signIn(therapist)).get(path);
   assert.equal(patient.linkedAppUserId, companion.id);
+});
+
+test('a restore gives back no access that was taken away after the backup', async (t) => {
+  const original = await startTestServer();
+  const [suspended, rejected, deleted, changed, reinstated, therapist] =
+    await Promise.all(Array.from({length: 6}, () => original.therapist()));
+  const stranger = await original.linkedPatient(therapist);
+  const waiting = await therapist.post('/patients', {name: 'Ada'});
+  const invite = await therapist.post(`/patients/${waiting.id}/invites`);
+  const operate = (...words) => runCommand(original.database, words);
+
+  const {server, signIn, restore} = await backUpAndRestore(
+    t,
+    original,
+    async ({dataDir}) => {
+      await operate('account', 'suspend', suspended.id);
+      await operate('account', 'suspend', reinstated.id);
+      await operate('account', 'reinstate', reinstated.id);
+      const reviewer = await original.reviewer();
+      await reviewer.post(`/review/therapists/${rejected.id}/status`, {
+        status: 'rejected',
+        reason: 'Struck off',
+      });
+      await deleted.post('/me/deletion', deleted.login);
+      await changed.put('/me/password', {
+        currentPassword: changed.login.password,
+        password: 'another long password',
+      });
+      await therapist.delete(`${stranger.path}/link`);
+      cpSync(original.services.settings.filesDir, join(dataDir, 'files'), {
+        recursive: true,
+      });
+    },
+  );
+  assert.equal(restore.stdout.trim().split('\n').length, 1 + 5, restore.stderr);
+  for (const closed of [suspended, deleted, changed]) {
+    await assert.rejects(signIn(closed));
+  }
+  await signIn(reinstated);
+  assert.equal((await (await signIn(rejected)).get('/me')).contactEnded, true);
+  const record = await (await signIn(therapist)).get(stranger.path);
+  assert.equal(record.linkedAppUserId, null);
+  const newcomer = await server.register('patient');
+  await assert.rejects(newcomer.post('/companion/link', invite), /invalid/);
+
+  const list = join(original.services.settings.filesDir, 'closings.json');
+  const again = await runCommand(server.database, ['close-again', list]);
+  assert.match(again.stdout, /^Nothing was closed/);
 });

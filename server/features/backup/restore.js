@@ -3,6 +3,8 @@ import {pipeline} from 'node:stream';
 import {createGunzip} from 'node:zlib';
 import {OperatorError} from '../../base/core/operator-error.js';
 import {engineOf} from '../../base/db/index.js';
+import {readInstallation, setInstallation} from '../../base/db/installation.js';
+import {createClock} from '../../base/core/clock.js';
 import {migrate, migrationNames} from '../../base/db/migrate.js';
 import {insertAll} from '../../base/db/lists.js';
 import {tablesOf} from '../../base/db/tables.js';
@@ -90,6 +92,11 @@ const copierFrom = (copies, storage) => async (key) => {
   return blob.size;
 };
 
+async function noteRestore(db) {
+  const {heldAt} = await readInstallation(db);
+  await setInstallation(db, 'restoredAt', createClock(heldAt).now());
+}
+
 /** Fills an empty database of either engine from a backup, all or nothing. */
 export async function restore(db, settings, folder) {
   const manifest = readManifest(folder);
@@ -112,6 +119,8 @@ export async function restore(db, settings, folder) {
     for (const {name} of tables) {
       if (ENDED.includes(name)) await transaction.deleteFrom(name).execute();
     }
+    await transaction.deleteFrom('invites').where('usedAt', 'is', null).execute();
+    await noteRestore(transaction);
   });
   await migrate(db, engine);
   return {...manifest, faults};

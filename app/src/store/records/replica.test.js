@@ -1,7 +1,8 @@
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
-import {copyFolderOf} from '../../../../server/testing/snapshot';
+import {backUpOf, copyFolderOf} from '../../../../server/testing/snapshot';
 import {storeBench} from '../testing/bench';
 import {profileEdit} from '../testing/edits';
+import {until} from '../testing/phone';
 
 const TODAY = '2027-03-10';
 const NOW = `${TODAY}T12:00:00.000Z`;
@@ -157,4 +158,27 @@ test('a copy of the folder is put back: the phone notices, hears of new alerts, 
   ]) {
     expect(losses).toContainEqual(expect.objectContaining(loss));
   }
+});
+
+test('after `restore`, the phone lists what is gone once it has signed in again', async () => {
+  const {phone, path, therapist} = await onPlan({socket: true});
+  const restore = await backUpOf(bench.server);
+  await therapist.patch(path, {contraindications: 'Pacemaker'});
+  await phone.workspace.refresh();
+  await restore();
+  await until(() => phone.status === 'signedOut');
+  await phone.restart();
+  await phone.signIn(therapist.login);
+  expect(phone.state.records.losses).toContainEqual(expect.objectContaining({text: 'Pacemaker'}));
+});
+
+test('the copy that a restore leaves goes when another account signs in', async () => {
+  const {phone, therapist} = await onPlan();
+  const restore = await backUpOf(bench.server);
+  await restore();
+  await phone.workspace.refresh();
+  await phone.idle();
+  await phone.signIn((await bench.server.therapist()).login);
+  const rows = await phone.storage('records').getAllKeys();
+  expect(rows.filter((row) => row.startsWith(therapist.id))).toEqual([]);
 });

@@ -1,0 +1,66 @@
+// A backup cannot know what was closed after it. So each closing is also listed
+// beside the files, where it outlives the database.
+import {json} from 'node:stream/consumers';
+import {newId} from '../../base/core/ids.js';
+import {isMissing} from './copy-files.js';
+
+const KEY = 'closings.json';
+
+/** The list that the servers on this storage kept, or null. */
+export async function readClosings(storage) {
+  try {
+    return await json(await storage.get(KEY));
+  } catch (error) {
+    if (isMissing(error)) return null;
+    throw error;
+  }
+}
+
+async function writeClosings({db, storage}) {
+  const closings = await db.selectFrom('closings').selectAll().execute();
+  await storage.replace(KEY, new Blob([JSON.stringify(closings)]));
+}
+
+async function withdraw(ctx, kind, subjectId) {
+  await ctx.db
+    .deleteFrom('closings')
+    .where((where) => where.and({kind, subjectId}))
+    .execute();
+  ctx.afterCommit(() => writeClosings(ctx.services));
+}
+
+async function note(ctx, kind, subjectId) {
+  await withdraw(ctx, kind, subjectId);
+  await ctx.db
+    .insertInto('closings')
+    .values({id: newId(), kind, subjectId, at: ctx.now})
+    .execute();
+}
+
+const STATES = {
+  suspension: 'suspendedAt',
+  rejection: 'contactEndedAt',
+  deletion: 'deletedAt',
+};
+
+async function noteAccountChange(ctx, {account, before}) {
+  const hasChanged = (column) => account[column] !== before[column];
+  for (const [kind, column] of Object.entries(STATES)) {
+    if (!hasChanged(column)) continue;
+    await (account[column] ? note : withdraw)(ctx, kind, account.id);
+  }
+  if (account.deletedAt) return;
+  if (hasChanged('passwordHash')) await note(ctx, 'password', account.id);
+  if (['email', 'phone'].some((way) => before[way] && hasChanged(way))) {
+    await note(ctx, 'address', account.id);
+  }
+}
+
+export const closingListeners = {
+  'account-changed': noteAccountChange,
+  'patient-unlinked': (ctx, {patient}) => note(ctx, 'link', patient.id),
+  async 'patient-linked'(ctx, {patient, before}) {
+    const isTakenOver = ![null, patient.appUserId].includes(before.appUserId);
+    if (isTakenOver) await note(ctx, 'link', patient.id);
+  },
+};
