@@ -5,6 +5,7 @@ import {useAccount, useSession} from '../hook/data';
 import ActivityAgent from '../screen/Activities/ActivityAgent';
 import StorageFailed from '../screen/Auth/StorageFailed';
 import AwaitedAnswer from '../screen/UnsentEdits/AwaitedAnswer';
+import TakeBackSaved from '../screen/UnsentEdits/TakeBackSaved';
 import CallAgent from '../screen/Call/CallAgent';
 import ReminderAgent from '../screen/Reminders/ReminderAgent';
 import guestScreens from './guestScreens';
@@ -31,6 +32,7 @@ function SignedIn() {
       {isDrawn && <ReminderAgent />}
       {isDrawn && <ActivityAgent />}
       <AwaitedAnswer />
+      <TakeBackSaved />
       <CallAgent />
     </Stack>
   );

@@ -21,6 +21,9 @@ export const useConfirm = () => useContext(Overlays).confirm;
 /** `toast(message, {tone: 'danger', action: {title, onPress}})` */
 export const useToast = () => useContext(Overlays).toast;
 
+/** Closes the toast, unless it tells of a failure. */
+export const useWithdrawGoodNews = () => useContext(Overlays).withdrawGoodNews;
+
 /** `showActions({title, actions: [{title, icon, onPress, destructive, disabledReason}]})` */
 export const useActionSheet = () => useContext(Overlays).showActions;
 
@@ -55,6 +58,8 @@ export function OverlayProvider({children}) {
           message,
           onClose: () => setNotice(null),
         }),
+      withdrawGoodNews: () =>
+        setNotice((shown) => (shown?.tone === 'danger' ? shown : null)),
       showActions(props) {
         Keyboard.dismiss();
         setSheet({...props, onClose: () => setSheet(null)});

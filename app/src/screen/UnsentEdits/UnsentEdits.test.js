@@ -5,6 +5,7 @@ import {
   pickDate,
   renderApp,
   restartApp,
+  screen,
   see,
   seeNo,
   setOffline,
@@ -69,6 +70,7 @@ test.each([
   await setOffline(false);
   await open('UnsentEdits');
   await tap('Compare and choose');
+  expect(screen.queryByText(/^Saved/)).toBeNull();
   await see('Week 1. Swelling is down.');
   await see('Week 1. Flexion 90°.');
   await tap('Save my choice');
