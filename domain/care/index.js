@@ -2,6 +2,7 @@ export * from './adherence.js';
 export * from './digest.js';
 export * from './holds.js';
 export {withDeviceRun, withSession} from './recording.js';
+export * from './return.js';
 export {
   isDayFollowed,
   isExtra,

@@ -95,6 +95,8 @@ export function rangeOf(measure) {
   const unit = measure.unit.trim().toLowerCase().replace(DEGREES, '°');
   const [, outOf] = unit.match(OUT_OF) ?? [];
   if (outOf) return {min: 0, max: Number(outOf)};
-  const [min, max] = Object.hasOwn(RANGE_OF_UNIT, unit) ? RANGE_OF_UNIT[unit] : [];
+  const [min, max] = Object.hasOwn(RANGE_OF_UNIT, unit)
+    ? RANGE_OF_UNIT[unit]
+    : [];
   return {min, max};
 }

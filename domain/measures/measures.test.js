@@ -201,6 +201,9 @@ test("a therapist's own measure takes its range from its unit", () => {
     ['steps', 11_700, 117_000],
   ];
   for (const [unit, right, slip] of cases) {
-    assert.deepEqual([isTaken(right, unit), isTaken(slip, unit)], [true, false]);
+    assert.deepEqual(
+      [isTaken(right, unit), isTaken(slip, unit)],
+      [true, false],
+    );
   }
 });

@@ -2,10 +2,13 @@ import {addDays, dayNumber, daysBetween} from '../calendar.js';
 import {
   adherenceBand,
   adherenceOnEndedDays,
+  firstDayBack,
+  isPausedOn,
   isReporting,
   missedDays,
   openHolds,
   phaseOn,
+  returnOn,
 } from '../care/index.js';
 import {overdueGoal, worseningMeasure} from '../follow-ups/attention.js';
 import {isExposed} from './contraindications.js';
@@ -73,7 +76,7 @@ function lowAdherence(facts) {
   );
 }
 
-// It stays for a week after the end, so that a patient does not run out unseen.
+// It stays for a week after the end, or after a pause that outlasts it, so that a patient does not run out unseen.
 function planEnding(facts) {
   const {patient, summary, today} = facts;
   const latest = patient.care.plans.at(-1);
@@ -81,15 +84,21 @@ function planEnding(facts) {
   const daysLeft = latest.last - dayNumber(today);
   const isNear = summary.activePlan
     ? daysLeft <= PLAN_ENDS_WITHIN_DAYS
-    : -daysLeft <= PLAN_ENDED_WITHIN_DAYS;
+    : dayNumber(today) <
+      firstDayBack(patient.care, latest.last + 1) + PLAN_ENDED_WITHIN_DAYS;
   return isNear && {planId: latest.id, daysLeft, urgency: -daysLeft};
 }
 
-// Phases go on during a pause, so a paused patient would come back to higher doses unseen.
+// A phase that begins during a pause begins, for the patient, on the day that they are back.
 function comingPhase({patient, today}) {
   if (!patient.care.plans.at(-1)?.phases || !isReporting(patient)) return null;
   for (let days = 1; days <= PHASE_STARTS_WITHIN_DAYS; days++) {
     const date = addDays(today, days);
+    if (isPausedOn(patient.care, date)) continue;
+    const back = returnOn(patient.care, date);
+    if (back) {
+      return {phase: back.phase, left: back.left, days, urgency: -days};
+    }
     const phase = phaseOn(patient.care, date);
     if (phase?.firstDay === date && phase.index > 0) {
       return {phase, days, urgency: -days};

@@ -103,11 +103,23 @@ test('a paused, discharged or unlinked patient is listed for alerts, not for sil
   }
 });
 
-test('a new phase is announced during a pause too', () => {
-  const plan = aPhasedPlan({id: 'A', startDate: day(-12)});
-  const care = withPause(withPublishedPlan(NO_CARE, plan, TODAY), {
-    from: day(-12),
-    until: day(3),
-  });
-  assert.deepEqual(kindsOf({care}), ['phase']);
+const pausedCare = (startsOn, until) =>
+  withPause(
+    withPublishedPlan(
+      NO_CARE,
+      aPhasedPlan({id: 'A', startDate: day(startsOn)}),
+      TODAY,
+    ),
+    {from: day(startsOn), until: day(until)},
+  );
+
+test('a phase that begins during a pause is announced before the return', () => {
+  assert.deepEqual(kindsOf({care: pausedCare(-12, 3)}), []);
+  const [{kind, left, phase, days}] = reasonsOf({care: pausedCare(-36, 1)});
+  assert.deepEqual([kind, left.number, phase.number, days], ['phase', 1, 3, 2]);
+});
+
+test('a plan that ran out during a pause is named on the return', () => {
+  assert.deepEqual(kindsOf({care: pausedCare(-70, -7)}), ['plan-ending']);
+  assert.deepEqual(kindsOf({care: pausedCare(-70, -8)}), []);
 });

@@ -1,7 +1,8 @@
 // The drafts that start from a published plan.
 import {addDays, daysBetween} from '../calendar.js';
+import {returnToLaterPhase} from '../care/return.js';
 import {WEEKS} from './limits.js';
-import {phaseSpanOn, weeksOfPhases} from './phases.js';
+import {phaseSpanOn, phaseSpans, weeksOfPhases} from './phases.js';
 
 const copyOf = (plan, changes) => ({
   title: plan.title,
@@ -54,5 +55,34 @@ function withNextPhase(plan, today) {
   return {...draft, startDate: addDays(today, -7 * weeksGone)};
 }
 
-/** Each gives a draft from `(plan, today)`, or null where the plan does not allow the step. */
-export const PHASE_STEPS = {next: withNextPhase, stay: withAnotherWeek};
+/** A plan that is too long loses weeks from its end, but no phase. */
+function withinLongest(draft) {
+  let excess = Math.max(0, draft.weeks - WEEKS[1]);
+  const phases = [...draft.phases].reverse().map((phase) => {
+    const cut = Math.min(excess, phase.weeks - 1);
+    excess -= cut;
+    return {...phase, weeks: phase.weeks - cut};
+  });
+  return {...draft, phases: phases.reverse(), weeks: weeksOfPhases(phases)};
+}
+
+/** The phase that the patient left for a pause gains the weeks that were lost. */
+function withPauseMadeUp(plan, today, care) {
+  const found = care && returnToLaterPhase(care, today);
+  if (found?.phase.planId !== plan.id) return null;
+  const {index, weeks, until} = phaseSpans(plan)[found.left.index];
+  const daysShort = Math.max(
+    found.pausedDays,
+    daysBetween(until, found.date),
+    daysBetween(until, today),
+  );
+  const lost = Math.ceil(daysShort / 7);
+  return withinLongest(withPhaseLength(plan, index, weeks + lost));
+}
+
+/** Each gives a draft from `(plan, today, care)`, or null where the step cannot be taken. */
+export const PHASE_STEPS = {
+  return: withPauseMadeUp,
+  next: withNextPhase,
+  stay: withAnotherWeek,
+};

@@ -57,7 +57,9 @@ async function assertVideoIsCleaned({dataDir}, client, path) {
   writeFileSync(copy, VIDEO);
   await cleanVideo(copy);
   const cleaned = hashOf(readFileSync(copy));
-  await until(async () => (await lastingAnswer(client, path)).sha256 === cleaned);
+  await until(
+    async () => (await lastingAnswer(client, path)).sha256 === cleaned,
+  );
 }
 
 async function assertAnswersHold(t, version, database) {

@@ -11,7 +11,7 @@ import {useTranslation} from './useTranslation';
 export default function usePatientAction(
   patient,
   action,
-  {asksFirst, destructive, context} = {},
+  {asksFirst, destructive, context, onDone} = {},
 ) {
   const {t} = useTranslation('patients', {keyPrefix: `actions.${action}`});
   const confirm = useConfirm();
@@ -32,11 +32,12 @@ export default function usePatientAction(
     setLoading(true);
     const {error} = await dispatch(actOnPatient({patientId, action, body}));
     setLoading(false);
-    if (error)
-      toast(Object.values(error.fields ?? {})[0] ?? error.message, {
-        tone: 'danger',
-      });
-    else toast(t('done', {context}));
+    if (error) {
+      const message = Object.values(error.fields ?? {})[0] ?? error.message;
+      return toast(message, {tone: 'danger'});
+    }
+    toast(t('done', {context}));
+    onDone?.();
   }
 
   return {title: t('title', {context}), run, loading};

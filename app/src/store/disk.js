@@ -23,7 +23,8 @@ export function diskOf({openStorage, ciphers}, accountId) {
   // A restore of the server signs an account out and leaves its cache.
   async function wipeOthersCaches() {
     const rows = await openStorage('records').getAllKeys();
-    if (rows.some((row) => !row.startsWith(`${accountId}/`))) await wipeCaches();
+    if (rows.some((row) => !row.startsWith(`${accountId}/`)))
+      await wipeCaches();
   }
 
   async function wipe() {

@@ -278,11 +278,7 @@ export class PlainCare {
     return (
       this.entered.has(`${plan?.id} ${date}`) ||
       this.countedOn(date).some(({item}) => item.planId === plan?.id) ||
-      !(
-        this.#isWithoutApp(date) ||
-        plan?.awaitsLink ||
-        date < plan?.countsFrom
-      )
+      !(this.#isWithoutApp(date) || plan?.awaitsLink || date < plan?.countsFrom)
     );
   }
 

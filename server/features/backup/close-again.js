@@ -48,7 +48,10 @@ const REPEATS = {
   suspension: onAccount('is suspended.', suspend),
   rejection: onAccount('is rejected.', reject),
   deletion: onAccount('is deleted.', deleteAccount),
-  password: onAccount('had changed its password, and needs a reset.', voidPassword),
+  password: onAccount(
+    'had changed its password, and needs a reset.',
+    voidPassword,
+  ),
   address: onAccount(
     'had changed its address or number, and needs "account change-sign-in" and "reset-password".',
     voidSignIn,
@@ -60,7 +63,9 @@ const REPEATS = {
 export const closeAgain = (services, closings) =>
   transact(services, {}, async (ctx) => {
     const held = await ctx.db.selectFrom('closings').selectAll().execute();
-    const latest = new Map(held.map((each) => [each.kind + each.subjectId, each]));
+    const latest = new Map(
+      held.map((each) => [each.kind + each.subjectId, each]),
+    );
     const sentences = [];
     for (const {kind, subjectId, at} of sortBy(closings, 'at')) {
       if (latest.get(kind + subjectId)?.at >= at) continue;

@@ -119,7 +119,10 @@ export async function restore(db, settings, folder) {
     for (const {name} of tables) {
       if (ENDED.includes(name)) await transaction.deleteFrom(name).execute();
     }
-    await transaction.deleteFrom('invites').where('usedAt', 'is', null).execute();
+    await transaction
+      .deleteFrom('invites')
+      .where('usedAt', 'is', null)
+      .execute();
     await noteRestore(transaction);
   });
   await migrate(db, engine);

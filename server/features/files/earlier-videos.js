@@ -17,7 +17,10 @@ async function cleanStored({settings, storage}, id) {
   const path = join(uploadsFolder(settings), newId());
   await mkdir(uploadsFolder(settings), {recursive: true});
   try {
-    await pipeline(await storage.get(id), createWriteStream(path, {mode: 0o600}));
+    await pipeline(
+      await storage.get(id),
+      createWriteStream(path, {mode: 0o600}),
+    );
     await cleanVideo(path);
     const blob = await openAsBlob(path);
     await storage.replace(id, blob);

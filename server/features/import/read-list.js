@@ -14,7 +14,8 @@ const ZIP_START = 'PK\x03\x04';
 
 function textRows(bytes, encoding) {
   const text = legacyHookDecode(bytes, encoding ?? 'utf-8');
-  const isInDoubt = encoding || (text.includes(UNREAD_LETTER) && !isUtf8(bytes));
+  const isInDoubt =
+    encoding || (text.includes(UNREAD_LETTER) && !isUtf8(bytes));
   return {
     rows: csvRows(text),
     spellings: isInDoubt ? spellingsOf(bytes) : undefined,
@@ -28,7 +29,12 @@ const rowsOf = (bytes, {sheet, encoding}) =>
 
 /** `{layout, read, skipped}`. The refusals that the user can answer carry the layout too. */
 export async function readList({bytes, query, today, sites}) {
-  const {rows, sheet = null, sheets = [], spellings} = await rowsOf(bytes, query);
+  const {
+    rows,
+    sheet = null,
+    sheets = [],
+    spellings,
+  } = await rowsOf(bytes, query);
   if (rows.length === 0) throw unreadable('The list is empty.');
   const table = tableOf(rows, {
     hasHeadings: query.headings,

@@ -217,7 +217,10 @@ test('plain CSV in a code page asks once which spelling is right', async () => {
       details.spellings.find((each) => each.encoding === encoding),
       {encoding, sample: name.replace(' ', ', ')},
     );
-    assert.deepEqual(await profilesIn(file, {encoding}), [{name: 'Ada'}, {name}]);
+    assert.deepEqual(await profilesIn(file, {encoding}), [
+      {name: 'Ada'},
+      {name},
+    ]);
   }
 });
 

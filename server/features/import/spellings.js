@@ -11,7 +11,10 @@ const LONGEST_WORD = 20;
 /** `{encoding, sample}`: the file's first words with other letters than A to Z, as each code page has them. */
 export function spellingsOf(bytes) {
   const at = bytes.findIndex((byte) => byte > 0x7f);
-  const part = bytes.subarray(Math.max(0, at - LONGEST_WORD), at + ENOUGH_BYTES);
+  const part = bytes.subarray(
+    Math.max(0, at - LONGEST_WORD),
+    at + ENOUGH_BYTES,
+  );
   return CODE_PAGES.map((encoding) => {
     const words = legacyHookDecode(part, encoding)
       .split(/[\s,;|"]/)

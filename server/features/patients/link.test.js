@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {anExercise} from '#domain/plans/testing/items.js';
 import {refusalOf, startClinic} from '../plans/testing/clinic.js';
+import {patientOnPlan} from '../sessions/testing/story.js';
 
 const {server, therapist, admit} = await startClinic();
 

@@ -102,7 +102,9 @@ test('a comment that is not read yet outlives whatever is posted over it', async
   await therapist.patch(path, {onPaper: true});
   const fromPaper = (...report) =>
     therapist.post(`${path}/sessions`, story.sessionBody(...report));
-  assert.deepEqual(await unreadAfter('Ticked', fromPaper), ['Swollen\n\nTicked']);
+  assert.deepEqual(await unreadAfter('Ticked', fromPaper), [
+    'Swollen\n\nTicked',
+  ]);
 });
 
 test('on paper, only entered days count, and the record can no longer be deleted', async () => {

@@ -101,7 +101,8 @@ async function updateSession(ctx, _patient, {item, sessionId}, report) {
   const comment = commentAfter(earlier, report.comment);
   if (comment?.length > LONGEST_TEXT) {
     throw invalid({
-      comment: 'With the earlier comment, which is not read yet, this is too long.',
+      comment:
+        'With the earlier comment, which is not read yet, this is too long.',
     });
   }
   const changes = {

@@ -77,5 +77,7 @@ test("Excel's plain CSV is imported in the spelling that the therapist chooses",
   await tap('José, Marín (Western European)');
   await tap('Import 1 patient');
   await see('1 patient is imported');
-  expect(await therapist.list('/patients')).toMatchObject([{name: 'José Marín'}]);
+  expect(await therapist.list('/patients')).toMatchObject([
+    {name: 'José Marín'},
+  ]);
 });

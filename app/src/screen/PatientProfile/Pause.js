@@ -25,6 +25,7 @@ import {useTranslation} from '../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../services/patients';
 import {formatDay} from '../../utils/format';
 import ChangeEffect from '../Progress/ChangeEffect';
+import useAskAboutPhase from './_Partials/useAskAboutPhase';
 import withCase from './withCase';
 
 const USUAL_WEEKS = [1, 2, 4];
@@ -82,6 +83,7 @@ function PausePatient({patient, today, navigation, route}) {
   const toast = useToast();
   const {whyNotOnline} = useServerAccess();
   const [act] = useActOnPatientMutation();
+  const askAboutPhase = useAskAboutPhase(patient, today);
   const pauses = pausesOf(patient.care);
   const changed = pauses.find((pause) => pause.from === route.params.from);
   const form = useSchemaForm(
@@ -105,6 +107,7 @@ function PausePatient({patient, today, navigation, route}) {
     await act({patientId: patient.id, action, body}).unwrap();
     toast(t(done));
     navigation.goBack();
+    if (action === 'pause') askAboutPhase({kind: action, ...body});
   }
 
   function remove() {

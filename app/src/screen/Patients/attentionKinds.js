@@ -88,12 +88,13 @@ export const ATTENTION_KINDS = {
   phase: {
     icon: 'stairs-up',
     tone: 'info',
-    factsOf: ({phase: {number, title, rises}, days}) => ({
+    factsOf: ({phase: {number, title, rises}, left, days}) => ({
       count: days,
       number,
       title,
       rises: excerpt(rises.join(', ')),
-      context: rises.length > 0 ? 'rises' : undefined,
+      left: left?.number,
+      context: (left && 'back') || (rises.length > 0 ? 'rises' : undefined),
     }),
     next: ({phase}) => ['PlanDetail', {planId: phase.planId}],
   },

@@ -98,7 +98,7 @@ export default function PlanDetail({navigation, route}) {
   const [chosenPhase, setPhase] = useState(null);
   const heading =
     patient && planHeadings(patient.care, today).find(({id}) => id === planId);
-  const steps = usePhaseSteps(plan, heading, today);
+  const steps = usePhaseSteps(plan, heading, today, patient?.care);
   if (!patient) return <Missing title={t('detail.title')} what="patient" />;
   if (!plan || !heading) {
     return (

@@ -55,11 +55,11 @@ function LatestPlan({patientId, heading, plan, today}) {
   );
 }
 
-function PlanButtons({patientId, heading, plan, today}) {
+function PlanButtons({patientId, heading, plan, today, care}) {
   const {t} = useTranslation('plans');
   const navigation = useNavigation();
   const showActions = useActionSheet();
-  const steps = usePhaseSteps(plan, heading, today);
+  const steps = usePhaseSteps(plan, heading, today, care);
   const write = (params) => () =>
     navigation.navigate('PlanEditor', {patientId, ...params});
   const buttons = [
@@ -97,7 +97,7 @@ export default function PlanSection({patientId}) {
   const {plan} = usePublishedPlan(patientId, heading?.id);
   if (!patient) return null;
 
-  const latest = {patientId, heading, plan, today};
+  const latest = {patientId, heading, plan, today, care: patient.care};
   const outgoing = earlier.filter(({standing}) => standing !== 'ended');
   const allPlans = (heading || otherDrafts.length > 0) && {
     title: t('section.all'),

@@ -169,7 +169,9 @@ test('after `restore`, the phone lists what is gone once it has signed in again'
   await until(() => phone.status === 'signedOut');
   await phone.restart();
   await phone.signIn(therapist.login);
-  expect(phone.state.records.losses).toContainEqual(expect.objectContaining({text: 'Pacemaker'}));
+  expect(phone.state.records.losses).toContainEqual(
+    expect.objectContaining({text: 'Pacemaker'}),
+  );
 });
 
 test('the copy that a restore leaves goes when another account signs in', async () => {

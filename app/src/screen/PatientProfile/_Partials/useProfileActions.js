@@ -13,6 +13,7 @@ import useServerAccess from '../../../hook/useServerAccess';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useDeletePatientMutation} from '../../../services/patients';
 import useSetOnPaper from '../../Paper/useSetOnPaper';
+import useAskAboutPhase from './useAskAboutPhase';
 
 const CONTACT = ['message', 'phone', 'call', 'remind'];
 const GROUPS = {
@@ -58,10 +59,12 @@ function useDeletion({patient, navigation}) {
 
 /** The actions that go straight to the server. */
 function useServerActions(thisCase) {
-  const {patient, summary} = thisCase;
+  const {patient, summary, today} = thisCase;
+  const askAboutPhase = useAskAboutPhase(patient, today);
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const resume = usePatientAction(patient, 'resume', {
     context: summary.status === 'paused' ? undefined : 'planned',
+    onDone: () => askAboutPhase({kind: 'resume'}),
   });
   const readmit = usePatientAction(patient, 'readmit', {asksFirst: true});
   const review = usePatientAction(patient, 'review-contraindications');

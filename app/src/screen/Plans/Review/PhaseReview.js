@@ -19,7 +19,9 @@ const withIds = (draft) =>
 
 /** The draft is stored only on Publish, so that a look leaves nothing behind. */
 function StepReview({title, patient, today, plan, step}) {
-  const [draft] = useState(() => withIds(PHASE_STEPS[step](plan, today)));
+  const [draft] = useState(() =>
+    withIds(PHASE_STEPS[step](plan, today, patient.care)),
+  );
   const [createPlan] = useCreatePlanMutation();
   const isStored = useRef(false);
   async function store() {
@@ -41,7 +43,7 @@ function StepReview({title, patient, today, plan, step}) {
   return <ReviewScreen {...{title, today, publishing}} {...shown} />;
 }
 
-/** Reviews starting a plan's next phase (`step` is `next`), or staying another week (`stay`). */
+/** Reviews a `step` of `PHASE_STEPS`. */
 export default function PhaseReview({route}) {
   const {t} = useTranslation('plans');
   const {patientId, planId, step} = route.params;
