@@ -11,21 +11,26 @@ const toSqlite = (value) => (typeof value === 'boolean' ? +value : value);
 /** A statement that takes booleans, and reads columns by their declared type. */
 function typedStatement(database, text) {
   const statement = database.prepare(text);
-  const typed = statement.reader
-    ? statement.columns().filter(({type}) => type in READERS)
-    : [];
+  const {reader} = statement;
+  const columns = reader ? statement.raw().columns() : [];
+  const names = columns.map(({name}) => name);
+  const readers = columns.map(({type}) => READERS[type]);
+
+  // The driver's own rows take twice as long to make.
+  function rowOf(values) {
+    const row = {};
+    for (let index = 0; index < values.length; index++) {
+      const value = values[index];
+      const read = readers[index];
+      row[names[index]] = read && value !== null ? read(value) : value;
+    }
+    return row;
+  }
+
   return {
-    reader: statement.reader,
+    reader,
     run: (parameters) => statement.run(parameters.map(toSqlite)),
-    all(parameters) {
-      const rows = statement.all(parameters.map(toSqlite));
-      for (const {name, type} of typed) {
-        for (const row of rows) {
-          if (row[name] !== null) row[name] = READERS[type](row[name]);
-        }
-      }
-      return rows;
-    },
+    all: (parameters) => statement.all(parameters.map(toSqlite)).map(rowOf),
   };
 }
 

@@ -1,4 +1,5 @@
 // A published item's row. Only what a query needs has a column, so a new field needs no migration.
+import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
@@ -9,10 +10,12 @@ const OWN_COLUMNS = ['id', 'type', 'name', 'lineage', 'videoUrl', 'photoUrl'];
 /** What `itemView` reads. */
 export const ITEM_COLUMNS = [...OWN_COLUMNS, 'details'];
 
+const BLANK = mapValues(ITEM_FIELDS, (_fields, type) => wholeItem({type}));
+
 export function itemView(row) {
-  const stored = {...row.details, ...row};
-  const item = wholeItem({type: row.type});
+  const item = {...BLANK[row.type]};
   for (const field of ITEM_FIELDS[row.type]) {
+    const stored = field in row ? row : row.details;
     if (field in stored) item[field] = stored[field];
   }
   return item;

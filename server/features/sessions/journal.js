@@ -4,8 +4,9 @@ import {publishedPlans} from '#domain/care/index.js';
 import {progressOf} from '#domain/progress/index.js';
 import {tooLarge} from '../../base/core/errors.js';
 import {listQuery, parameter} from '../../base/db/lists.js';
+import {itemView} from '../plans/items.js';
 import {laterStarts} from './journal-size.js';
-import {ITEM_COLUMNS, RUN_COLUMNS, sessionItem} from './views.js';
+import {ITEM_COLUMNS, ITEM_GUIDANCE, RUN_COLUMNS} from './views.js';
 
 // Two weeks in any patient's zone, which can be a day behind UTC.
 const SYNCED_DAYS = 14;
@@ -14,26 +15,27 @@ const MOST_SYNCED_CHARACTERS = 300_000;
 const MOST_CHARACTERS = 15_000_000;
 const NO_END = '9999-12-31';
 
-const UNSENT = new Set([
-  'therapistId',
-  'patientId',
-  'planId',
-  'searchText',
-  'unreadAt',
-]);
+const UNSENT = new Set(['patientId', 'planId']);
 
 function withoutNulls(record, leftOut) {
   const kept = {};
   for (const field in record) {
-    if (record[field] !== null && !leftOut?.has(field))
+    if (record[field] !== null && !leftOut.has(field))
       kept[field] = record[field];
   }
   return kept;
 }
 
-const compactSession = (row, runs = []) =>
-  Object.assign(withoutNulls(row, UNSENT), {
-    deviceRuns: runs.map(({sessionId, ...run}) => run),
+function compactSession(row, runs = []) {
+  const session = withoutNulls(row, UNSENT);
+  session.deviceRuns = runs.map(({sessionId, ...run}) => run);
+  return session;
+}
+
+const compactItem = (row) =>
+  Object.assign(withoutNulls(itemView(row), ITEM_GUIDANCE), {
+    planId: row.planId,
+    position: row.position,
   });
 
 const inPeriod = (db, patientIds) =>
@@ -51,10 +53,6 @@ const withPlanIn = (db, patientIds) =>
     .orderBy('date', 'desc')
     .orderBy('sessions.id', 'desc');
 
-const sessionsIn = listQuery((db, patientIds) =>
-  withPlanIn(db, patientIds).selectAll('sessions'),
-);
-
 const FIGURES = [
   'id',
   'patientId',
@@ -67,12 +65,28 @@ const FIGURES = [
   'overCurrent',
 ];
 
+const PARTICULARS = [
+  'at',
+  'recordedAt',
+  'enteredBy',
+  'setsDone',
+  'repsDone',
+  'comment',
+  'feedback',
+  'feedbackAt',
+];
+
+const readerOf = (columns) =>
+  listQuery((db, patientIds) =>
+    withPlanIn(db, patientIds).select(
+      columns.map((column) => `sessions.${column}`),
+    ),
+  );
+
+const sessionsIn = readerOf([...FIGURES, ...PARTICULARS]);
+
 // Years of comments would not fit in memory, and progress shows none.
-const figuresIn = listQuery((db, patientIds) =>
-  withPlanIn(db, patientIds).select(
-    FIGURES.map((column) => `sessions.${column}`),
-  ),
-);
+const figuresIn = readerOf(FIGURES);
 
 const runsIn = listQuery((db, patientIds) =>
   inPeriod(db, patientIds)
@@ -122,9 +136,7 @@ export async function journalsOf(
   return wanted.map((each) => ({
     id: each.id,
     from,
-    items: each.planIds.flatMap((id) =>
-      itemsByPlan[id].map((item) => withoutNulls(sessionItem(item))),
-    ),
+    items: each.planIds.flatMap((id) => itemsByPlan[id].map(compactItem)),
     sessions: each.rows.map((row) =>
       compactSession(row, runsBySession[row.id]),
     ),

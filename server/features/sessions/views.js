@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
+import omitBy from 'lodash/omitBy.js';
 import uniq from 'lodash/uniq.js';
 import {isExtra} from '#domain/care/index.js';
 import {DOSE} from '#domain/plans/dose.js';
@@ -12,8 +13,11 @@ export const ITEM_COLUMNS = [...PLAN_ITEM_COLUMNS, 'planId', 'position'];
 
 const NO_DOSE = mapValues({...DOSE.exercise, ...DOSE.electro}, () => null);
 
+/** What a session does not need of it. */
+export const ITEM_GUIDANCE = new Set(['instructions', 'placement', 'videoUrl']);
+
 export function sessionItem(row) {
-  const {instructions, placement, videoUrl, ...item} = itemView(row);
+  const item = omitBy(itemView(row), (_value, field) => ITEM_GUIDANCE.has(field));
   return {...NO_DOSE, ...item, planId: row.planId, position: row.position};
 }
 
