@@ -2,12 +2,21 @@
 // That is worked out on its JSON text, so it needs to know nothing of any kind.
 import CRC32 from 'crc-32';
 
-const START_OF_OBJECT = /(?=\{")/;
-const AT_MOST_A_PIECE = /.{1,300}/gsu;
+const START_OF_OBJECT = '{"';
+const LONGEST_PIECE = 300;
 
 // Cut where objects begin, so that an added one leaves its neighbours' pieces as they were.
-const piecesOf = (text) =>
-  text.split(START_OF_OBJECT).flatMap((part) => part.match(AT_MOST_A_PIECE));
+function piecesOf(text) {
+  const pieces = [];
+  for (let start = 0, end; start < text.length; start = end) {
+    end = text.indexOf(START_OF_OBJECT, start + 1);
+    if (end < 0) end = text.length;
+    for (let from = start; from < end; from += LONGEST_PIECE) {
+      pieces.push(text.slice(from, Math.min(from + LONGEST_PIECE, end)));
+    }
+  }
+  return pieces;
+}
 
 const markOf = (piece) => [CRC32.str(piece), piece.length];
 

@@ -52,3 +52,12 @@ export const kindsWith = (wanted) =>
 
 export const isReadOnDemand = (kind) =>
   SYNCED_KINDS[kind]?.read === 'on-demand';
+
+/** A snapshot brings all of a patient's on-demand records as one change of this kind. */
+export const BUNDLE = 'bundle';
+
+export const BUNDLED_KINDS = kindsWith({read: 'on-demand'});
+
+/** The `{kind, id}` of each record that a change brings. */
+export const namesIn = ({kind, id}) =>
+  (kind === BUNDLE ? BUNDLED_KINDS : [kind]).map((kind) => ({kind, id}));

@@ -31,12 +31,14 @@ async function exportOf(path) {
 }
 
 /** The kind of each change in a whole download. */
-async function synced() {
+async function synced(mode = '') {
   const kinds = [];
   let page = {};
   do {
     const cursor = page.cursor ? `&cursor=${page.cursor}` : '';
-    page = await therapist.get(`/sync?limit=500&differences=later${cursor}`);
+    page = await therapist.get(
+      `/sync?limit=1000&differences=later${mode}${cursor}`,
+    );
     kinds.push(...page.changes.map(({kind}) => kind));
   } while (page.more);
   return kinds;
@@ -54,6 +56,7 @@ test('100 drafts of 1 MB are synced, exported and listed', async () => {
     await therapist.post(`${path}/plans`, aPlan({items}));
   }
   assert.equal(countOf('patientPlans', await synced()), 1);
+  assert.equal(countOf('bundle', await synced('&snapshot=true')), 1);
   assert.equal((await exportOf(path)).plans.length, 100);
   assert.equal((await therapist.list(`${path}/plans?limit=500`)).length, 100);
   await therapist.get(`${path}/progress?from=${FIRST_DAY}&to=${FIRST_DAY}`);
@@ -85,6 +88,7 @@ test('3,000 long comments are synced, exported, and counted in progress', async 
     );
   }
   assert.equal(countOf('comment', await synced()), 3000);
+  assert.equal(countOf('bundle', await synced('&snapshot=true')), 2);
   assert.equal((await exportOf(path)).sessions.length, 3000);
   for (const from of [FIRST_DAY, addDays(TODAY, -1000)]) {
     const period = `from=${from}&to=${TODAY}`;

@@ -80,14 +80,14 @@ test('the list and an opened patient do not wait for the end of a first download
     findings: 'Walks well',
   });
   await phone.client.signOut();
-  // The download gets no further than its first record.
+  // The download gets no further than the account, the two patients and one more record.
   let pages = 0;
   phone.network = async (url, options) => {
     if (!url.includes('/sync') || url.includes('kinds=')) {
       return fetch(url, options);
     }
     if (pages++ > 0) throw new TypeError('No network.');
-    return fetch(url.replace(/limit=\d+/, 'limit=1'), options);
+    return fetch(url.replace(/limit=\d+/, 'limit=4'), options);
   };
   await phone.signIn(therapist.login);
 

@@ -14,6 +14,19 @@ export function coalesced(task) {
     }));
 }
 
+/** Gives `add(item)`. The items that are added in one go reach `task` as one list. */
+export function gathered(task) {
+  const items = [];
+  let run = null;
+  return (item) => {
+    items.push(item);
+    return (run ??= Promise.resolve().then(() => {
+      run = null;
+      return task(items.splice(0));
+    }));
+  };
+}
+
 /** Runs `task` once the next frame is on the screen. Returns a function that cancels it. */
 export function afterPaint(task) {
   let timer;

@@ -17,7 +17,9 @@ const NO_DOSE = mapValues({...DOSE.exercise, ...DOSE.electro}, () => null);
 export const ITEM_GUIDANCE = new Set(['instructions', 'placement', 'videoUrl']);
 
 export function sessionItem(row) {
-  const item = omitBy(itemView(row), (_value, field) => ITEM_GUIDANCE.has(field));
+  const item = omitBy(itemView(row), (_value, field) =>
+    ITEM_GUIDANCE.has(field),
+  );
   return {...NO_DOSE, ...item, planId: row.planId, position: row.position};
 }
 

@@ -4,9 +4,15 @@ import {z} from 'zod';
 import {SYNCED_KINDS} from '#domain/sync/kinds.js';
 import {newId} from '../../base/core/ids.js';
 import {decodeCursor, encodeCursor} from '../../base/http/paging.js';
+import {firstPlace} from './marks.js';
 
-const START = [0, '', ''];
-const PARTS = z.tuple([z.string(), z.int32(), z.string(), z.string()]);
+const PARTS = z.tuple([
+  z.string(),
+  z.int32(),
+  z.string(),
+  z.string(),
+  z.literal(true).optional(),
+]);
 
 const SHAPES = crc32(
   Object.entries(SYNCED_KINDS)
@@ -50,7 +56,14 @@ export async function startOf(ctx) {
   const {cursor} = ctx.query;
   const given = cursor && decodeCursor(cursor, PARTS);
   const download = await downloadOf(ctx);
-  if (!given) return {download, place: START, reset: false, restored: false};
+  if (!given) {
+    return {
+      download,
+      place: await firstPlace(ctx),
+      reset: false,
+      restored: false,
+    };
+  }
 
   const [lineage, ...place] = given;
   const [id, shapes] = lineage.split(':');
@@ -60,7 +73,7 @@ export async function startOf(ctx) {
   const reset = !isKnown || shapes !== SHAPES;
   return {
     download: isOverrun ? await begunAnew(ctx) : download,
-    place: reset ? START : place,
+    place: reset ? await firstPlace(ctx) : place,
     reset,
     restored: !isKnown && shapes === SHAPES,
   };

@@ -1,13 +1,22 @@
 // What each device was last sent of the long records, so that it can be sent only what changed.
-import partition from 'lodash/partition.js';
+import {sql} from 'kysely';
+import keyBy from 'lodash/keyBy.js';
 import {differenceFrom, outlineOf} from '#domain/sync/difference.js';
+import {insertOf, listQuery} from '../../base/db/lists.js';
 
 const SHORT_RECORD = 1000;
 
+const isLong = ({text}) => text?.length > SHORT_RECORD;
 const keyOf = ({kind, id}) => kind + id;
 const idsOf = (changes) => changes.map(({id}) => id);
 
 export const whole = ({kind, id, record}) => ({kind, id, record});
+
+/** What is to be kept of these `{kind, id, text}`. */
+export const outlinesOf = (texts) =>
+  texts.filter(isLong).map(({kind, id, text}) => {
+    return {kind, id, pieces: JSON.stringify(outlineOf(text))};
+  });
 
 async function heldOutlines({db, account}, changes) {
   if (!changes.length) return new Map();
@@ -21,20 +30,19 @@ async function heldOutlines({db, account}, changes) {
   return new Map(rows.map((row) => [keyOf(row), row.pieces]));
 }
 
-const storeOutlines = ({db, account: {deviceId}}, changes) =>
-  db
-    .insertInto('outlines')
-    .values(
-      changes.map(({kind, id, text}) => {
-        return {deviceId, kind, id, pieces: JSON.stringify(outlineOf(text))};
-      }),
-    )
-    .onConflict((clash) =>
-      clash
-        .columns(['deviceId', 'kind', 'id'])
-        .doUpdateSet((set) => ({pieces: set.ref('excluded.pieces')})),
-    )
-    .execute();
+const KEY = ['deviceId', 'kind', 'id'];
+
+const upsertOutlines = listQuery((db, rows) =>
+  insertOf(db, rows, 'outlines', [...KEY, 'pieces']).onConflict((clash) =>
+    clash.columns(KEY).doUpdateSet({pieces: sql`excluded.pieces`}),
+  ),
+);
+
+const storeOutlines = ({db, account: {deviceId}}, outlines) =>
+  upsertOutlines(
+    db,
+    outlines.map((outline) => ({deviceId, ...outline})),
+  );
 
 const forgetOutlines = ({db, account}, changes) =>
   db
@@ -51,17 +59,22 @@ const forgetOutlines = ({db, account}, changes) =>
 
 /** Notes the changes as sent. With `isHeld`, each long one goes as a difference from the last. */
 export async function outlined(ctx, changes, {isHeld}) {
-  const [long, short] = partition(
-    changes,
-    ({text}) => text.length > SHORT_RECORD,
-  );
   const held = await heldOutlines(ctx, isHeld ? changes : []);
-  const outgrown = short.filter((change) => held.has(keyOf(change)));
-  if (long.length) await storeOutlines(ctx, long);
+  // The page on which a snapshot joins the feed can hold a record twice.
+  const outlines = Object.values(
+    keyBy(
+      changes.flatMap((change) => change.outlines),
+      keyOf,
+    ),
+  );
+  const outgrown = changes.filter(
+    (change) => !isLong(change) && held.has(keyOf(change)),
+  );
+  if (outlines.length) await storeOutlines(ctx, outlines);
   if (outgrown.length) await forgetOutlines(ctx, outgrown);
   return changes.map((change) => {
     const {kind, id, text} = change;
-    const pieces = text.length > SHORT_RECORD && held.get(keyOf(change));
+    const pieces = isLong(change) && held.get(keyOf(change));
     if (!pieces) return whole(change);
     return {kind, id, difference: differenceFrom(JSON.parse(pieces), text)};
   });

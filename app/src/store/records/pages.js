@@ -1,11 +1,10 @@
 import {withDifference} from '#domain/sync/difference.js';
-import {kindsWith} from '#domain/sync/kinds.js';
 import {UNREADABLE} from '../vault';
 
 const PAGE_TIMEOUT_MS = 60_000;
-const LARGEST_PAGE = 500;
+const LARGEST_PAGE = 1000;
 
-/** Fetches pages of the server's feed, and gives them with whole records, which may be packed. */
+/** Fetches pages of the server's feed, and gives them with whole records, or bundles of them. */
 export function createPages({request, clock, copy}) {
   const fetchPage = (params) =>
     clock.setBy(() =>
@@ -16,7 +15,7 @@ export function createPages({request, clock, copy}) {
     fetchPage({
       cursor,
       differences: 'later',
-      packed: true,
+      snapshot: true,
       limit: LARGEST_PAGE,
     });
 
@@ -35,22 +34,10 @@ export function createPages({request, clock, copy}) {
 
   /** Asks only for what differs from the copy. After a lost answer that does not fit, and the page comes whole. */
   async function brief(cursor) {
-    const page = await fetchPage({cursor, differences: 'now'});
+    const page = await fetchPage({cursor, differences: 'now', snapshot: true});
     const changes = await applied(page.changes);
     const fits = changes.every(({record}) => record !== undefined);
     return fits ? {...page, changes} : whole(cursor);
-  }
-
-  /** All that the start reads, which is what the patient list shows. */
-  async function listed() {
-    const kinds = kindsWith({read: 'start'}).join();
-    const changes = [];
-    let page = {};
-    do {
-      page = await fetchPage({kinds, limit: LARGEST_PAGE, cursor: page.cursor});
-      changes.push(...page.changes);
-    } while (page.more);
-    return changes;
   }
 
   async function one({kind, id}) {
@@ -58,5 +45,5 @@ export function createPages({request, clock, copy}) {
     return page.changes[0]?.record ?? null;
   }
 
-  return {whole, brief, listed, one};
+  return {whole, brief, one};
 }

@@ -1,24 +1,27 @@
 import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 import unionBy from 'lodash/unionBy';
-import {isReadOnDemand} from '#domain/sync/kinds.js';
+import {isReadOnDemand, namesIn, SYNCED_KINDS} from '#domain/sync/kinds.js';
 import {lossesOf} from '#domain/sync/losses.js';
-import {unpacked} from '#domain/sync/packing.js';
 import {failure} from '../../services/failure';
-import {coalesced} from '../../utils/scheduling';
+import {coalesced, gathered} from '../../utils/scheduling';
 import {statusChanged} from '../status';
 import {UNREADABLE} from '../vault';
+import {recordsIn} from './bundles';
 import {createPages} from './pages';
-import {createSavedCopy, keyOf} from './savedCopy';
+import {createSavedCopy} from './savedCopy';
+import {keyOf} from './savedDetails';
 import {CONVERSATION_SHARDS, FIRST_SHARDS} from './shards';
 import {recordsReceived} from './slice';
 
 // Few enough that a tap is answered in between.
 const SHARDS_AT_A_TIME = 8;
 const RECORDS_AT_A_TIME = 500;
-// Every page of a long download touches most shards, so they are not written for each.
+// After a long time away every page touches most shards, so they are not written for each.
 const PAGES_PER_CHECKPOINT = 20;
 
+const isListed = ({kind}) => SYNCED_KINDS[kind]?.read === 'start';
 const readable = (stored) => (stored === UNREADABLE ? null : stored);
 
 /** The device's copy of the synced records, kept equal on disk and in the store. */
@@ -27,6 +30,7 @@ export function createReplica({store, vaults, request, clock}) {
   const pages = createPages({request, clock, copy});
   const askedFor = new Set();
   const unread = new Map();
+  const undrawn = [];
   let position = {cursor: null, updatedAt: null};
   let isDamaged = false;
   let pullsAskedFor = 0;
@@ -79,7 +83,7 @@ export function createReplica({store, vaults, request, clock}) {
     const held = await copy.read(changes);
     const nameOf = (id) => store.getState().records.byKind.patient?.[id]?.name;
     const found = changes.flatMap(({kind, id, record}, index) =>
-      lossesOf(kind, readable(held[index]), unpacked(record)).map((loss) => ({
+      lossesOf(kind, readable(held[index]), record).map((loss) => ({
         ...loss,
         patientName: nameOf(id),
       })),
@@ -93,25 +97,31 @@ export function createReplica({store, vaults, request, clock}) {
 
   const shownOf = ({kind, id}) => store.getState().records.byKind[kind]?.[id];
 
-  /** A long download brings the listed records again, which must not redraw the list for each page. */
+  /** A record that comes again unchanged must not redraw its row. */
   function asShown(change) {
     const shown = shownOf(change);
     return isEqual(shown, change.record) ? {...change, record: shown} : change;
   }
 
+  const isWanted = (name) =>
+    !isReadOnDemand(name.kind) || askedFor.has(keyOf(name));
+
+  function draw() {
+    const changes = undrawn.splice(0);
+    if (changes.length) receive({changes});
+  }
+
+  /** Takes the changes into the copy. They show at the next `draw`. */
   async function accept(received) {
-    if (renewal?.isRestored) await noteLosses(received);
+    if (renewal?.isRestored) await noteLosses(received.flatMap(recordsIn));
     const changes = received.map(asShown);
     copy.put(changes);
-    for (const change of changes) {
-      renewal?.seen.add(keyOf(change));
-      unread.delete(keyOf(change));
+    for (const key of changes.flatMap(namesIn).map(keyOf)) {
+      renewal?.seen.add(key);
+      unread.delete(key);
     }
-    const news = changes
-      .filter((each) => !isReadOnDemand(each.kind) || askedFor.has(keyOf(each)))
-      .map((each) => ({...each, record: unpacked(each.record)}))
-      .filter((each) => each.record !== shownOf(each));
-    receive({changes: news});
+    const wanted = changes.filter((each) => namesIn(each).some(isWanted));
+    undrawn.push(...wanted.flatMap(recordsIn).filter(isWanted));
   }
 
   /** Only now that the new copy is whole does the old one lose what the server no longer has. */
@@ -122,6 +132,7 @@ export function createReplica({store, vaults, request, clock}) {
     // Details first, while their patients still have names.
     for (const some of chunk(gone.reverse(), RECORDS_AT_A_TIME)) {
       await accept(some.map((name) => ({...name, record: null})));
+      draw();
     }
     copy.rewrite([...FIRST_SHARDS, ...CONVERSATION_SHARDS]);
     renewal = null;
@@ -146,20 +157,20 @@ export function createReplica({store, vaults, request, clock}) {
       const fetchPage = isFirst || renewal ? pages.whole : pages.brief;
       page = await (coming ?? fetchPage(position.cursor));
       if (page.reset) renewal = {seen: new Set(), isRestored: page.restored};
-      // The next page travels while this one is stored, but never ahead of the list, which would be newer.
-      const isAhead = page.more && (renewal || (isFirst && count > 0));
-      coming = isAhead ? pages.whole(page.cursor) : null;
+      // The next page travels while this one is stored.
+      coming =
+        page.more && (isFirst || renewal) ? pages.whole(page.cursor) : null;
       coming?.catch(() => {});
       await accept(page.changes);
       position = {...position, cursor: page.cursor};
+      // A snapshot begins with the list, which is drawn once it is whole.
+      const isMidList = coming && page.changes.every(isListed);
+      if (!isMidList) draw();
       if (!page.more) break;
 
-      // A long first download brings these again, for the disk.
-      if (isFirst && !count && !renewal)
-        receive({changes: await pages.listed()});
       // A renewal that is cut short by a kill begins again, so its cursor is not saved.
-      const isDue = ++count % PAGES_PER_CHECKPOINT === 0 && !renewal;
-      await (isDue ? checkpoint() : stored(copy.writeDetails()));
+      const isDue = isFirst ? !isMidList : ++count % PAGES_PER_CHECKPOINT === 0;
+      await (isDue && !renewal ? checkpoint() : stored(copy.writeDetails()));
     } while (page.more);
     if (renewal) await finishRenewal();
     position = {...position, updatedAt: page.now};
@@ -170,9 +181,10 @@ export function createReplica({store, vaults, request, clock}) {
     try {
       // A shard is written whole, so none may change before it has been read.
       await restoreConversations();
-      await Promise.all([...unread.values()].map(readDetail));
+      await readDetails([...unread.values()]);
       await download();
     } catch (error) {
+      draw();
       report({isFresh: false});
       throw error;
     }
@@ -185,30 +197,55 @@ export function createReplica({store, vaults, request, clock}) {
     if (!isCopyStored) throw failure('storage');
   }
 
-  /** Until the first download ends, a record that is not on disk may only be late. */
-  async function readDetail(name) {
-    const key = keyOf(name);
-    const before = shownOf(name);
-    const isComplete = Boolean(position.updatedAt);
-    let [record] = await copy.read([name]);
-    const isBroken = record === UNREADABLE;
-    if (isBroken || !(record || isComplete)) {
-      record = await pages.one(name).catch(() => record);
-    }
+  function showDetails(reads) {
     // A pull that landed meanwhile is newer.
-    if (shownOf(name) !== before) return;
-    if (record === UNREADABLE) unread.set(key, name);
-    else unread.delete(key);
-    if (isBroken && record !== UNREADABLE) copy.put([{...name, record}]);
-    receive({changes: [{...name, record: readable(record)}]});
+    const current = reads.filter(({name, before}) => shownOf(name) === before);
+    if (!current.length) return;
+    for (const {name, record} of current) {
+      if (record === UNREADABLE) unread.set(keyOf(name), name);
+      else unread.delete(keyOf(name));
+    }
+    receive({
+      changes: current.map(({name, record}) => ({
+        ...name,
+        record: readable(record),
+      })),
+    });
     reportDamage();
   }
+
+  async function fetchDetail({name, before, record: held}) {
+    const record = await pages.one(name).catch(() => held);
+    const isMended = held === UNREADABLE && record !== UNREADABLE;
+    if (isMended && shownOf(name) === before) copy.put([{...name, record}]);
+    showDetails([{name, before, record}]);
+  }
+
+  /** Until the first download ends, a record that is not on disk may only be late. */
+  async function readDetails(names) {
+    const shown = names.map(shownOf);
+    const isComplete = Boolean(position.updatedAt);
+    const reads = (await copy.read(names)).map((record, index) => ({
+      name: names[index],
+      before: shown[index],
+      record,
+    }));
+    const [missing, found] = partition(
+      reads,
+      ({record}) => record === UNREADABLE || !(record || isComplete),
+    );
+    showDetails(found);
+    await Promise.all(missing.map(fetchDetail));
+  }
+
+  // What one screen asks for is one read of the disk, and one redraw.
+  const readTogether = gathered(readDetails);
 
   async function loadDetail(kind, id) {
     const name = {kind, id};
     if (askedFor.has(keyOf(name))) return;
     askedFor.add(keyOf(name));
-    await readDetail(name);
+    await readTogether(name);
   }
 
   async function dismissLosses() {

@@ -1,20 +1,19 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
-import {isReadOnDemand, kindsWith} from '#domain/sync/kinds.js';
-import {unpacked} from '#domain/sync/packing.js';
+import {BUNDLE, BUNDLED_KINDS, isReadOnDemand} from '#domain/sync/kinds.js';
 import {UNREADABLE} from '../vault';
+import {createSavedDetails} from './savedDetails';
 import {changesIn, shardOf} from './shards';
 import {withChanges} from './slice';
 
-export const keyOf = ({kind, id}) => `${kind}/${id}`;
+const isDetail = ({kind}) => isReadOnDemand(kind);
 
 /** The synced records on disk. What the disk has not taken yet is kept in memory, and reads find it. */
 export function createSavedCopy(vaults) {
   const shards = {};
   const unwrittenShards = new Set();
-  let unwrittenDetails = {};
+  const details = createSavedDetails(vaults.details);
 
   /** Gives the records in these shards, and whether every one could be read. */
   async function readShards(keys) {
@@ -28,47 +27,40 @@ export function createSavedCopy(vaults) {
     };
   }
 
+  const inShard = ({kind, id}) =>
+    shards[shardOf({kind, id})]?.[kind]?.[id] ?? null;
+
   /** For each `{kind, id}`: its record, null, or UNREADABLE. */
   async function read(names) {
-    const keys = names.filter(({kind}) => isReadOnDemand(kind)).map(keyOf);
-    const pending = pick(unwrittenDetails, keys);
-    const stored = await vaults.details
-      .read(keys)
-      .catch(() => keys.map(() => UNREADABLE));
-    const details = {
-      ...Object.fromEntries(keys.map((key, index) => [key, stored[index]])),
-      ...pending,
-    };
+    const found = await details.read(names.filter(isDetail));
     return names.map((name) =>
-      isReadOnDemand(name.kind)
-        ? unpacked(details[keyOf(name)])
-        : (shards[shardOf(name)]?.[name.kind]?.[name.id] ?? null),
+      isDetail(name) ? found.shift() : inShard(name),
     );
   }
 
   function put(changes) {
-    const [details, others] = partition(changes, ({kind}) =>
-      isReadOnDemand(kind),
+    const [ofDetails, others] = partition(
+      changes,
+      (each) => isDetail(each) || each.kind === BUNDLE,
     );
-    for (const each of details) unwrittenDetails[keyOf(each)] = each.record;
     for (const [key, group] of Object.entries(groupBy(others, shardOf))) {
       shards[key] = withChanges(shards[key] ?? {}, group);
       unwrittenShards.add(key);
     }
-  }
-
-  async function writeDetails() {
-    const written = {...unwrittenDetails};
-    await vaults.details.write(written);
-    unwrittenDetails = pickBy(
-      unwrittenDetails,
-      (record, key) => record !== written[key],
-    );
+    for (const change of ofDetails) {
+      const isOfNobody =
+        !change.record && !inShard({kind: 'patient', id: change.id});
+      if (isOfNobody) details.forget(change.id);
+      else details.put(change);
+    }
+    for (const {kind, id, record} of others) {
+      if (kind === 'patient' && !record) details.forget(id);
+    }
   }
 
   /** `facts` are written with the shards and after the details, so that a kill only repeats pages. */
   async function writeAll(facts) {
-    await writeDetails();
+    await details.write();
     await vaults.records.write({
       ...pick(shards, [...unwrittenShards]),
       ...facts,
@@ -80,10 +72,10 @@ export function createSavedCopy(vaults) {
   function allNames() {
     const loaded = changesIn(Object.values(shards));
     const patients = loaded.filter(({kind}) => kind === 'patient');
-    const details = kindsWith({read: 'on-demand'}).flatMap((kind) =>
+    const ofPatients = BUNDLED_KINDS.flatMap((kind) =>
       patients.map(({id}) => ({kind, id})),
     );
-    return [...loaded.map(({kind, id}) => ({kind, id})), ...details];
+    return [...loaded.map(({kind, id}) => ({kind, id})), ...ofPatients];
   }
 
   /** Has these shards written again even if no record of theirs changes, as a damaged one needs. */
@@ -94,5 +86,13 @@ export function createSavedCopy(vaults) {
     }
   }
 
-  return {readShards, read, put, allNames, rewrite, writeDetails, writeAll};
+  return {
+    readShards,
+    read,
+    put,
+    allNames,
+    rewrite,
+    writeDetails: details.write,
+    writeAll,
+  };
 }

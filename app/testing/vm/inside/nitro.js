@@ -1,6 +1,7 @@
 // The native side of react-native-quick-crypto. It encrypts nothing, and hands long texts
 // through untouched, so that no time is counted for work that a phone does in C++.
-const LONGEST_KEY = 44;
+import {BUNDLE_DICTIONARY} from '../../../../domain/sync/bundle.js';
+
 const texts = new WeakMap();
 
 const randomByte = () => Math.floor(Math.random() * 256);
@@ -20,20 +21,41 @@ const MARK = '!';
 const hide = (text) => MARK + text.replaceAll('.', '\u0001');
 const reveal = (sealed) => sealed.slice(1).replaceAll('\u0001', '.');
 
+function bytesOf(binary) {
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) {
+    bytes[index] = binary.charCodeAt(index);
+  }
+  return bytes.buffer;
+}
+
+function binaryOf(bytes) {
+  let binary = '';
+  for (let start = 0; start < bytes.length; start += 8192) {
+    binary += String.fromCharCode.apply(
+      null,
+      bytes.subarray(start, start + 8192),
+    );
+  }
+  return binary;
+}
+
+// A bundle is inflated in JavaScript, so it and its dictionary are real bytes.
 const Utils = {
   stringToBuffer(text, encoding) {
-    if (encoding !== 'base64') return standingFor(text);
-    if (text[0] === MARK) return standingFor(reveal(text));
-    if (text.length > LONGEST_KEY) return standingFor(text);
-    return Uint8Array.from(atob(text), (each) => each.charCodeAt(0)).buffer;
+    if (encoding === 'base64') {
+      return text[0] === MARK ? standingFor(reveal(text)) : bytesOf(atob(text));
+    }
+    if (text !== BUNDLE_DICTIONARY) return standingFor(text);
+    return bytesOf(unescape(encodeURIComponent(text)));
   },
   bufferToString(buffer, encoding, start, end) {
     const text = texts.get(buffer);
     if (text !== undefined) return encoding === 'base64' ? hide(text) : text;
-    const bytes = new Uint8Array(buffer).subarray(start, end);
-    return btoa(
-      Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''),
-    );
+    const binary = binaryOf(new Uint8Array(buffer).subarray(start, end));
+    return encoding === 'base64'
+      ? btoa(binary)
+      : decodeURIComponent(escape(binary));
   },
 };
 
