@@ -147,7 +147,7 @@ test('pages of bundles are bounded in bytes', async () => {
   const therapist = await server.register();
   for (const n of range(12)) {
     const {id} = await therapist.post('/patients', {name: `Patient ${n}`});
-    for (const _note of range(8)) {
+    for (let count = 0; count < 8; count++) {
       // Random, so that it does not deflate.
       const findings = randomBytes(14_000).toString('base64');
       await therapist.post(`/patients/${id}/follow-ups`, {
