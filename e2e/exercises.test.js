@@ -9,6 +9,7 @@ import {aPlan, anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {startApp} from './support/index.js';
 
 const NOW = '2027-01-10T12:00:00Z';
+const A4_INSIDE_MARGINS = {width: 680, height: 1024};
 const PDF = new URL('screenshots/handout.pdf', import.meta.url);
 
 const {server, browser, openPhone} = await startApp();
@@ -134,4 +135,13 @@ test('seven exercises, with the longest instructions, print on two pages with a 
     .first()
     .evaluate((words) => getComputedStyle(words).fontSize);
   assert.equal(size, '24px');
+
+  // An exercise that does not fit goes to the next page whole, and leaves that much empty.
+  await page.setViewportSize(A4_INSIDE_MARGINS);
+  await page.emulateMedia({media: 'print'});
+  const heights = await page
+    .locator('.item')
+    .evaluateAll((all) => all.map(({offsetHeight}) => offsetHeight));
+  const tallest = Math.max(...heights) / A4_INSIDE_MARGINS.height;
+  assert.ok(tallest < 0.4, `${tallest} of a page`);
 });

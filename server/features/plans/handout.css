@@ -31,6 +31,8 @@
 .handout footer {
   margin-top: 0.6em;
   font-size: 0.9em;
+  break-before: avoid;
+  break-inside: avoid;
 }
 .item {
   display: flex;
@@ -118,21 +120,38 @@
 }
 .large {
   font-size: 18pt;
+  line-height: 1.25;
 }
 .large,
 .large .muted {
   color: #000000;
 }
+/* An exercise is never split, so the words flow around its picture to keep it near a third of a page. */
+.large .item {
+  display: flow-root;
+  padding: 2mm 0;
+}
+.large .words {
+  display: block;
+}
 .large .picture {
-  width: 100%;
-  height: 54mm;
+  float: left;
+  width: 72mm;
+  max-width: 100%;
+  height: 50mm;
+  margin-right: 4mm;
 }
 .large i {
   width: 6.5mm;
   height: 6.5mm;
 }
 .large .code {
-  width: 36mm;
+  width: 32mm;
+}
+@media (max-width: 150mm) {
+  .large .picture {
+    float: none;
+  }
 }
 @media print {
   .on-screen {
