@@ -1,6 +1,6 @@
+import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
-import memoize from 'lodash/memoize.js';
 import {fold} from '../search.js';
 import {DOSE} from './dose.js';
 import {ITEM_FIELDS, wholeItem} from './item-schemas.js';
@@ -16,28 +16,29 @@ const RISES = mapValues(DOSE, (fields) => ({
   side: (from, to) => to === 'both' || (isOneSide(from) && isOneSide(to)),
 }));
 
-// Every item is compared with every other.
-const foldedName = memoize((item) => fold(item.name));
-foldedName.cache = new WeakMap();
-
-const sameName = (a, b) => foldedName(a) === foldedName(b);
+const foldedName = ({name}) => fold(name);
 
 /** An exercise that was typed over with another is a new one, whatever its lineage. */
 const isSameThing = (a, b) =>
   a.type === 'electro' ||
-  sameName(a, b) ||
+  foldedName(a) === foldedName(b) ||
   (a.exerciseId && a.exerciseId === b.exerciseId);
 
-// Tried in turn. The last keeps a renamed electrotherapy item's cap in view.
+const always = () => true;
+
+// Tried in turn, each as what two items must share, and what else must hold of them.
+// The last keeps a renamed electrotherapy item's cap in view.
 const LIKENESSES = [
-  (a, b) => a.lineage && a.lineage === b.lineage && isSameThing(a, b),
-  (a, b) => a.name === b.name && fieldChanges(a, b).length === 0,
-  (a, b) => sameName(a, b) && a.side === b.side,
-  sameName,
-  (a, b) => a.type === 'electro' && a.mode === b.mode,
+  [({lineage}) => lineage, (a, b) => a.lineage && isSameThing(a, b)],
+  [({name}) => name, (a, b) => fieldChanges(a, b).length === 0],
+  [foldedName, (a, b) => a.side === b.side],
+  [foldedName, always],
+  [({mode}) => mode, (a, b) => a.type === 'electro' && a.mode === b.mode],
 ];
 
 function fieldChanges(earlier, later) {
+  // An item that runs in both of two phases
+  if (earlier === later) return [];
   const [before, after] = [earlier, later].map(wholeItem);
   return ITEM_FIELDS[after.type]
     .filter((field) => !NOT_COMPARED.includes(field))
@@ -58,10 +59,12 @@ function fieldChanges(earlier, later) {
 function pairItems(earlier, later) {
   const unpaired = new Set(earlier);
   const partners = new Map();
-  for (const isLike of LIKENESSES) {
+  for (const [sharedBy, isLike] of LIKENESSES) {
+    const keyOf = (item) => `${item.type} ${sharedBy(item) ?? ''}`;
+    const candidates = groupBy([...unpaired], keyOf);
     for (const item of later.filter((each) => !partners.has(each))) {
-      const partner = [...unpaired].find(
-        (each) => each.type === item.type && isLike(each, item),
+      const partner = candidates[keyOf(item)]?.find(
+        (each) => unpaired.has(each) && isLike(each, item),
       );
       if (partner) {
         partners.set(item, partner);
