@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {aPlan, anElectro, anExercise} from '#domain/plans/testing/items.js';
 import {PHASED_TEMPLATES} from '../server/stand-in/sample/templates.js';
+import {until} from '../server/testing/until.js';
 import {startApp} from './support/index.js';
 
 const NOW = '2027-01-10T12:00:00Z';
@@ -125,7 +126,15 @@ test('six library exercises with a side and a dose take at most 20 taps and 20 c
   let characters = await type(phone, 'Title', 'Left knee');
   await phone.tap('Add exercise');
   await phone.tap('Knee');
-  for (const name of names) await phone.tap(new RegExp(`^${name}`));
+  for (const name of names) {
+    const card = phone.control(new RegExp(`^${name}`));
+    // The list draws only the rows that are near the screen.
+    await until(async () => {
+      if (await card.count()) return true;
+      await phone.page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+    });
+    await phone.tap(card);
+  }
   await phone.tap(/^Next/);
   await phone.tap('Left');
   characters += await type(phone, 'Sets', '3');

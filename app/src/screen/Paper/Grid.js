@@ -11,7 +11,7 @@ import {useTranslation} from '../../hook/useTranslation';
 import {sidedName} from '../../utils/careWords';
 import {formatAs, formatLongDay} from '../../utils/format';
 
-const ROWS_IN_VIEW = 6;
+const ROWS_IN_VIEW = 7;
 const ROWS_A_FRAME = 4;
 
 function Mark({count, bouts}) {

@@ -35,13 +35,13 @@ test('a patient goes on paper, and their week is entered and corrected offline',
 
   // Today is a Wednesday, so the plan's first day is on last week's sheet.
   await tap('Enter the week');
-  await see(/^1 Mar.+7 Mar$/);
+  await see(/^1\sMar.+7\sMar$/);
   await tap('Tick all');
   await tap('Save the week');
   await see('4 of 4');
 
   await tap('Enter the week');
-  await see(/^8 Mar.+14 Mar$/);
+  await see(/^8\sMar.+14\sMar$/);
   await tap('Tick all up to yesterday');
   await tap(`Bridge, ${formatLongDay(day(-1))}: 3 of 3 done`);
   await restartApp('PaperWeek', {patientId: id});

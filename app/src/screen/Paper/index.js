@@ -34,6 +34,8 @@ import useEnterSessions from './useEnterSessions';
 const DAYS = 7;
 const NO_TICKS = {ticks: {}};
 
+const unbroken = (date) => formatShortDate(date).replace(' ', '\u00a0');
+
 function WeekBar({period: {from, to}, today, isLocked, onMove}) {
   const {t} = useTranslation('progress');
   return (
@@ -45,7 +47,7 @@ function WeekBar({period: {from, to}, today, isLocked, onMove}) {
         onPress={() => onMove(addDays(to, -DAYS))}
       />
       <Text center variant="strong" style={layout.fill}>
-        {t('range', {from: formatShortDate(from), to: formatShortDate(to)})}
+        {t('range', {from: unbroken(from), to: unbroken(to)})}
       </Text>
       <IconButton
         icon="chevron-right"

@@ -25,17 +25,9 @@ function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
         style={layout.fill}
       >
         <Picture exercise={exercise} />
+        {isTicked && <Icon name="check" tone="inverse" style={styles.tick} />}
         <View style={[styles.footer, isTicked && styles.tickedFooter]}>
-          <Icon
-            name={isTicked ? 'check-circle' : 'checkbox-blank-circle-outline'}
-            tone={isTicked ? 'inverse' : 'muted'}
-            size={sizes.iconSmall}
-          />
-          <Text
-            variant="label"
-            tone={isTicked ? 'inverse' : 'default'}
-            style={layout.fill}
-          >
+          <Text variant="label" tone={isTicked ? 'inverse' : 'default'}>
             {name}
           </Text>
         </View>
@@ -71,15 +63,21 @@ const styles = StyleSheet.create({
   },
   footer: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
+    justifyContent: 'center',
     minHeight: sizes.row,
     paddingVertical: space.xs,
-    paddingLeft: space.sm - space.hair,
+    paddingLeft: space.sm,
     paddingRight: space.lg,
   },
   tickedFooter: {backgroundColor: colors.selected},
+  tick: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    padding: space.hair,
+    borderBottomRightRadius: radius.card,
+    backgroundColor: colors.selected,
+  },
   // Beside the name, since some drawings reach every corner of their frame.
   about: {
     position: 'absolute',
