@@ -21,8 +21,8 @@ export const PAGE_BYTES = 1_000_000;
 const OF_A_KIND_AT_A_TIME = 10;
 // The kinds that fill a phone's lists hold a few texts at most.
 const ROWS_AT_A_TIME = 50;
-// Repeated texts deflate to next to nothing, and take as long to load.
-const BEST_RATIO = 8;
+// A bundle counts as at least half its JSON, so that a usual page, of 250 KB on the wire, passes a weak signal.
+const BEST_RATIO = 2;
 
 const deflate = promisify(deflateRaw);
 const dictionary = Buffer.from(BUNDLE_DICTIONARY);
