@@ -7,8 +7,9 @@ import {
   lastCompletedOn,
   percentOf,
 } from '../care/index.js';
-import {fold, hasEveryWord, searchWords} from '../search.js';
-import {searchTextOf} from './search-text.js';
+import {resorting} from '../resorting.js';
+import {fold, hasEveryWord, searchable, searchWords} from '../search.js';
+import {searchedTextOf} from './search-text.js';
 
 // Sessions that are still due today do not make a patient "low".
 function bandOf({care}, {adherence}, today) {
@@ -34,7 +35,7 @@ export function caseOf(patient, today) {
 const ascending = (a, b) => (a < b ? -1 : Number(a > b));
 const NO_PERCENT = 101;
 
-const byName = (a, b) =>
+export const byName = (a, b) =>
   ascending(a.sortName, b.sortName) || ascending(a.patient.id, b.patient.id);
 
 const ORDERS = {
@@ -48,25 +49,34 @@ const ORDERS = {
 
 export const CASE_ORDERS = Object.keys(ORDERS);
 
-/** By name, by lowest adherence, or by latest session. */
-export const sortCases = (cases, order) => [...cases].sort(ORDERS[order]);
+/** Gives `sort(cases)`: by name, by lowest adherence, or by latest session. */
+export const caseSorter = (order) => resorting(ORDERS[order]);
 
 const searchTexts = new WeakMap();
 
-function searchTextFor({patient}) {
-  if (!searchTexts.has(patient))
-    searchTexts.set(patient, searchTextOf(patient));
-  return searchTexts.get(patient);
-}
-
 /** Does ahead of the first letter what a search would otherwise do on it. */
-export const prepareSearch = (cases) => cases.forEach(searchTextFor);
+export function prepareSearch(cases) {
+  // A caseload repeats most of its words, and Hermes is slow at reading each.
+  const words = new Map();
+  function searchableWord(word) {
+    if (!words.has(word)) words.set(word, searchable(word));
+    return words.get(word);
+  }
+  const wordByWord = (text) =>
+    text.split(' ').map(searchableWord).filter(Boolean).join(' ');
+  for (const {patient} of cases) {
+    if (searchTexts.has(patient)) continue;
+    searchTexts.set(patient, wordByWord(searchedTextOf(patient)));
+  }
+}
 
 export function searchCases(cases, query) {
   const words = searchWords(query);
-  return words.length === 0
-    ? cases
-    : cases.filter((each) => hasEveryWord(searchTextFor(each), words));
+  if (words.length === 0) return cases;
+  prepareSearch(cases);
+  return cases.filter(({patient}) =>
+    hasEveryWord(searchTexts.get(patient), words),
+  );
 }
 
 export function countByStatus(cases) {

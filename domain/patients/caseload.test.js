@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import fc from 'fast-check';
 import {NO_CARE} from '../care/index.js';
 import {TODAY, careWith, day} from '../care/testing/examples.js';
-import {caseOf, searchCases, sortCases} from './caseload.js';
+import {hasEveryWord, searchWords} from '../search.js';
+import {caseOf, caseSorter, searchCases} from './caseload.js';
 import {ageOn, sinceSurgery} from './elapsed.js';
+import {searchTextOf} from './search-text.js';
 
 const aCase = (name, care, fields) =>
   caseOf({id: name, name, care, linkedAppUserId: 'account', ...fields}, TODAY);
@@ -18,13 +21,17 @@ const cases = [
 ];
 
 test('sorting ignores case and accents, and puts "no figure" last', () => {
-  assert.deepEqual(namesOf(sortCases(cases, 'name')), ['ada', 'Łukasz', 'Zoë']);
-  assert.deepEqual(namesOf(sortCases(cases, 'adherence')), [
+  assert.deepEqual(namesOf(caseSorter('name')(cases)), [
+    'ada',
+    'Łukasz',
+    'Zoë',
+  ]);
+  assert.deepEqual(namesOf(caseSorter('adherence')(cases)), [
     'Łukasz',
     'Zoë',
     'ada',
   ]);
-  assert.deepEqual(namesOf(sortCases(cases, 'activity')), [
+  assert.deepEqual(namesOf(caseSorter('activity')(cases)), [
     'Zoë',
     'Łukasz',
     'ada',
@@ -65,4 +72,19 @@ test('time since surgery is in days, then in weeks', () => {
       {unit: 'weeks', count: 2},
     ],
   );
+});
+
+test('the phone, which reads word by word, finds whom the server finds', () => {
+  const unit = fc.constantFrom(..."aAbßΣςéŁ7٧ -.'\t\u00a0\u0301\u200bカ李¨");
+  const text = fc.string({unit, minLength: 1});
+  const agrees = fc.property(text, text, text, (name, diagnosis, other) => {
+    const one = aCase(name, NO_CARE, {diagnosis});
+    for (const query of [name, diagnosis.slice(1), name + diagnosis, other]) {
+      assert.equal(
+        searchCases([one], query).length === 1,
+        hasEveryWord(searchTextOf(one.patient), searchWords(query)),
+      );
+    }
+  });
+  fc.assert(agrees, {seed: 1, numRuns: 500});
 });

@@ -11,12 +11,12 @@ export const SEARCHED_FIELDS = [
 ];
 
 /** What a search looks through, the same on the server and on the phone. */
-export function searchTextOf(patient) {
+export function searchedTextOf(patient) {
   const otherSpelling = spelledOut(patient.name);
-  return searchable(
-    SEARCHED_FIELDS.map((field) => patient[field])
-      .concat(otherSpelling === patient.name ? [] : otherSpelling)
-      .filter(Boolean)
-      .join(' '),
-  );
+  return SEARCHED_FIELDS.map((field) => patient[field])
+    .concat(otherSpelling === patient.name ? [] : otherSpelling)
+    .filter(Boolean)
+    .join(' ');
 }
+
+export const searchTextOf = (patient) => searchable(searchedTextOf(patient));

@@ -1,53 +1,68 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
-import {useDeferredValue, useMemo} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {
   attentionReasons,
   byAttention,
   hasSteppedBack,
 } from '#domain/patients/attention.js';
-import {caseOf} from '#domain/patients/caseload.js';
+import {byName, caseOf, caseSorter} from '#domain/patients/caseload.js';
+import {resorting} from '#domain/resorting.js';
+import {isSameList} from '../utils/isSameList';
 import {
   useAccount,
   useRecord,
+  useRecordLookup,
   useRecords,
   useToday,
   useTodayLookup,
 } from './data';
 
-const isSame = (a, b) =>
-  a.length === b.length && a.every((each, index) => each === b[index]);
+const NO_NEWS = [];
 
-/** Remembers one answer for each first argument. The general memoizers cost more than the work here. */
-function onceForEach(compute) {
-  const answers = new WeakMap();
-  return (...inputs) => {
-    const last = answers.get(inputs[0]);
-    if (last && isSame(last.inputs, inputs)) return last.answer;
-    const answer = compute(...inputs);
-    answers.set(inputs[0], {inputs, answer});
-    return answer;
-  };
+// One patient's change recomputes, and redraws, one row. The general memoizers cost more than the work here.
+const lastCases = new WeakMap();
+const lastRows = new WeakMap();
+
+function caseFor(patient, today) {
+  const last = lastCases.get(patient);
+  if (last?.today === today) return last;
+  const next = caseOf(patient, today);
+  lastCases.set(patient, next);
+  return next;
 }
 
-// One patient's change recomputes, and redraws, one row.
-const caseFor = onceForEach(caseOf);
-
-const attentionFor = onceForEach(
-  ({patient, summary, today}, therapistToday, followUp, ...news) => ({
-    id: patient.id,
+function attentionFor(thisCase, therapistToday, followUp, news) {
+  const last = lastRows.get(thisCase);
+  if (
+    last?.therapistToday === therapistToday &&
+    last.followUp === followUp &&
+    isSameList(last.news, news)
+  ) {
+    return last.row;
+  }
+  const {patient, summary, today, sortName} = thisCase;
+  const reasons = attentionReasons({
     patient,
-    reasons: attentionReasons({
-      patient,
-      summary,
-      today,
-      therapistToday,
-      followUp,
-      nextFollowUp: followUp?.nextDate,
-      alerts: news.filter(({raisedAt}) => raisedAt),
-      comments: news.filter(({unreadAt}) => unreadAt),
-    }),
-  }),
+    summary,
+    today,
+    therapistToday,
+    followUp,
+    nextFollowUp: followUp?.nextDate,
+    alerts: news.filter(({raisedAt}) => raisedAt),
+    comments: news.filter(({unreadAt}) => unreadAt),
+  });
+  const row = {id: patient.id, patient, sortName, reasons};
+  lastRows.set(thisCase, {therapistToday, followUp, news, row});
+  return row;
+}
+
+const newsByPatient = weakMapMemoize((alerts, comments) =>
+  groupBy([...alerts, ...comments], 'patientId'),
 );
+
+const mostUrgentFirst = (a, b) =>
+  byAttention(a.reasons, b.reasons) || byName(a, b);
 
 /** Every patient, each with what follows from their record on their own "today". */
 export function useCaseload() {
@@ -60,6 +75,11 @@ export function useCaseload() {
   );
 }
 
+export function useSortedCases(cases, order) {
+  const sort = useMemo(() => caseSorter(order), [order]);
+  return useMemo(() => sort(cases), [sort, cases]);
+}
+
 export function useCase(patientId) {
   const patient = useRecord('patient', patientId);
   const today = useToday(patient?.timeZone);
@@ -68,35 +88,22 @@ export function useCase(patientId) {
 
 /** `[{id, patient, reasons}]` of everyone who has a reason, the most urgent first. */
 export function useReasons(cases) {
-  const alerts = useRecords('alert');
-  const comments = useRecords('comment');
+  const newsOf = newsByPatient(useRecords('alert'), useRecords('comment'));
   // Deferred, so that saving a follow-up does not wait for this ranking.
-  const followUps = useDeferredValue(useRecords('followUpState'));
+  const followUpOf = useDeferredValue(useRecordLookup('followUpState'));
   const therapistToday = useToday(useAccount()?.timeZone);
+  const [sort] = useState(() => resorting(mostUrgentFirst));
   return useMemo(() => {
-    const newsOf = groupBy([...alerts, ...comments], 'patientId');
-    const followUpOf = new Map();
-    followUps.forEach((state) => followUpOf.set(state.id, state));
-    return cases
-      .map((each) => {
-        const {id} = each.patient;
-        return attentionFor(
-          each,
-          therapistToday,
-          followUpOf.get(id),
-          ...(newsOf[id] ?? []),
-        );
-      })
-      .filter(({reasons}) => reasons.length > 0)
-      .sort((a, b) => byAttention(a.reasons, b.reasons));
-  }, [cases, alerts, comments, followUps, therapistToday]);
+    const rows = [];
+    for (const each of cases) {
+      const {id} = each.patient;
+      const news = newsOf[id] ?? NO_NEWS;
+      const row = attentionFor(each, therapistToday, followUpOf(id), news);
+      if (row.reasons.length > 0) rows.push(row);
+    }
+    return sort(rows);
+  }, [cases, newsOf, followUpOf, therapistToday, sort]);
 }
 
 /** Whether all of a row's reasons wait for the patient's answer. */
 export const isWaiting = ({reasons}) => hasSteppedBack(reasons[0]);
-
-/** The rows that need the therapist now. */
-export function useAttention(cases) {
-  const rows = useReasons(cases);
-  return useMemo(() => rows.filter((row) => !isWaiting(row)), [rows]);
-}

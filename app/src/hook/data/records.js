@@ -1,10 +1,18 @@
 import {useCallback, useLayoutEffect, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
-import {selectRecord, selectRecords} from '../../store/records/selectors';
+import {
+  selectRecord,
+  selectRecordLookup,
+  selectRecords,
+} from '../../store/records/selectors';
+import {isSameList} from '../../utils/isSameList';
 import {useWorkspace} from './DataProvider';
 
 export const useRecords = (kind) =>
-  useSelector((state) => selectRecords(state, kind), shallowEqual);
+  useSelector((state) => selectRecords(state, kind), isSameList);
+
+export const useRecordLookup = (kind) =>
+  useSelector((state) => selectRecordLookup(state, kind));
 
 export function useRecord(kind, id) {
   const workspace = useWorkspace();

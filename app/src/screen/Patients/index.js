@@ -1,8 +1,7 @@
-import {useMemo, useState} from 'react';
-import {sortCases} from '#domain/patients/caseload.js';
+import {useState} from 'react';
 import {List, Screen} from '../../components/basics';
 import {useHasSynced, useIsOnline, useRefresh} from '../../hook/data';
-import {useCaseload} from '../../hook/useCaseload';
+import {useCaseload, useSortedCases} from '../../hook/useCaseload';
 import {useTranslation} from '../../hook/useTranslation';
 import Caseload from './_Partials/Caseload';
 import NoPatients from './_Partials/NoPatients';
@@ -30,10 +29,7 @@ export default function PatientList({navigation}) {
   const {t} = useTranslation('patients');
   const cases = useCaseload();
   const [view, setView] = useState(FIRST_VIEW);
-  const sorted = useMemo(
-    () => sortCases(cases, view.order),
-    [cases, view.order],
-  );
+  const sorted = useSortedCases(cases, view.order);
 
   return (
     <Screen

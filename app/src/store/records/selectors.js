@@ -33,6 +33,16 @@ export function selectRecord(state, kind, id) {
   return shown(stored ?? null, kind, id, edits);
 }
 
+/** `(id) => record` for an always-loaded kind. It is a new function when any of its records changes. */
+export const selectRecordLookup = createSelector(
+  (state, kind) => state.records.byKind[kind],
+  (state, kind) => selectEditsByRecord(state)[kind],
+  (_state, kind) => kind,
+  (stored = {}, edited = {}, kind) =>
+    (id) =>
+      shown(stored[id] ?? null, kind, id, edited[id]),
+);
+
 export const selectRecords = createSelector(
   (state, kind) => state.records.byKind[kind],
   (state, kind) => selectEditsByRecord(state)[kind],
