@@ -2,10 +2,14 @@ import {Chip as KitChip} from '@rneui/base';
 import xor from 'lodash/xor';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../assets/styles';
+import useDrawnCount from '../hook/useDrawnCount';
 import Icon from './Icon';
 import memoExceptOnPress from './memoExceptOnPress';
 import Tappable from './Tappable';
 import Text from './Text';
+
+// As many as a phone's width can show on one line
+const CHIPS_IN_VIEW = 5;
 
 function Pill({title, icon, selected, ...props}) {
   const tone = selected ? 'inverse' : 'default';
@@ -39,13 +43,17 @@ export default function Chips({
   scroll,
   style,
 }) {
+  const drawn = useDrawnCount(
+    options.length,
+    scroll ? CHIPS_IN_VIEW : Infinity,
+  );
   const chips = (
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.group, scroll ? layout.gutters : styles.wrapping, style]}
     >
-      {options.map((option) => {
+      {options.slice(0, drawn).map((option) => {
         const selected = multiple
           ? Boolean(value?.includes(option.value))
           : value === option.value;

@@ -52,7 +52,7 @@ export default function List({
     tabIndex: 0,
     keyExtractor: idOf,
     initialNumToRender: 10,
-    windowSize: 5,
+    windowSize: 3,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, cards && styles.cards],
     refreshControl,

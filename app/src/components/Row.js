@@ -6,6 +6,20 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
 
+function FirstLine({title, value, tone}) {
+  if (value == null) return <Text tone={tone}>{title}</Text>;
+  return (
+    <View style={styles.firstLine}>
+      <Text tone={tone} style={layout.shrink}>
+        {title}
+      </Text>
+      <Text tone="muted" style={layout.shrink}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 /** A line of a list. With `onPress` it is one button, so `right` must not hold another. */
 export default function Row({
   title,
@@ -26,18 +40,7 @@ export default function Row({
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'info'} /> : left}
       <View style={styles.words}>
-        {title ? (
-          <View style={styles.firstLine}>
-            <Text tone={tone} style={layout.shrink}>
-              {title}
-            </Text>
-            {value != null && (
-              <Text tone="muted" style={layout.shrink}>
-                {value}
-              </Text>
-            )}
-          </View>
-        ) : null}
+        {title ? <FirstLine {...{title, value, tone}} /> : null}
         {subtitle ? (
           <Text variant="caption" tone="muted">
             {subtitle}

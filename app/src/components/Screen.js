@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {startTransition, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, sizes, space} from '../assets/styles';
 import {KeyboardAwareScrollView, KeyboardStickyView} from '../device/keyboard';
@@ -11,17 +11,27 @@ import Header from './Header';
 import OfflineNotice from './Header/OfflineNotice';
 import ReviewBanner from './Header/ReviewBanner';
 import Loading from './Loading';
-import {useToastFloor} from './Overlay';
 import TapShield from './Overlay/TapShield';
+import {useToastFloor} from './Overlay/toastFloor';
 import usePullToRefresh from './usePullToRefresh';
 
-/** The frame of every screen. Pass `scroll={false}` when the content is a List. */
+const FOLLOWING_KEYBOARD = {
+  Page: KeyboardAwareScrollView,
+  Foot: KeyboardStickyView,
+};
+const STILL = {Page: ScrollView, Foot: View};
+
+/**
+ * The frame of every screen. Pass `scroll={false}` when the content is a List, and `noTyping`
+ * when it has no text field, since following the keyboard takes a phone time to set up.
+ */
 export default function Screen({
   title,
   action,
   blue,
   reviewBanner,
   scroll = true,
+  noTyping,
   padded,
   loading,
   error,
@@ -39,6 +49,7 @@ export default function Screen({
   const bottom = isTab ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = usePullToRefresh(onRefresh);
+  const {Page, Foot} = noTyping ? STILL : FOLLOWING_KEYBOARD;
 
   const hasFooter = Boolean(footer) && !loading && !error;
   useToastFloor(hasFooter ? footerHeight : 0);
@@ -65,7 +76,7 @@ export default function Screen({
         {pinned}
       </BarText>
       {scroll ? (
-        <KeyboardAwareScrollView
+        <Page
           ref={scroller}
           tabIndex={0}
           bottomOffset={footerHeight + space.lg}
@@ -74,12 +85,12 @@ export default function Screen({
           contentContainerStyle={[styles.content, padded && styles.padded]}
         >
           <ErrorScroll scrollRef={scroller}>{content}</ErrorScroll>
-        </KeyboardAwareScrollView>
+        </Page>
       ) : (
         <View style={[layout.fill, padded && styles.padded]}>{content}</View>
       )}
       {hasFooter ? (
-        <KeyboardStickyView offset={{opened: bottom}}>
+        <Foot offset={{opened: bottom}}>
           <View
             style={styles.footer}
             onLayout={({nativeEvent}) =>
@@ -89,7 +100,7 @@ export default function Screen({
             <BarText>{footer}</BarText>
             <TapShield />
           </View>
-        </KeyboardStickyView>
+        </Foot>
       ) : null}
     </View>
   );

@@ -1,17 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radius, space} from '../assets/styles';
 import {useTranslation} from '../hook/useTranslation';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import InputLine from './InputLine';
 
-export default function SearchField({
-  label,
-  value,
-  onChangeText,
-  style,
-  ...props
-}) {
+export default function SearchField({label, value, onChangeText, ...props}) {
   const {t} = useTranslation();
   const clear = value ? (
     <IconButton
@@ -22,23 +16,21 @@ export default function SearchField({
     />
   ) : null;
   return (
-    <View style={style}>
-      <InputLine
-        left={<Icon name="magnify" tone="muted" />}
-        right={clear}
-        boxStyle={styles.box}
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.muted}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        value={value}
-        onChangeText={onChangeText}
-        {...props}
-      />
-    </View>
+    <InputLine
+      left={<Icon name="magnify" tone="muted" />}
+      right={clear}
+      boxStyle={styles.box}
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.muted}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      value={value}
+      onChangeText={onChangeText}
+      {...props}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize';
 import {createContext, useContext} from 'react';
 import {useTranslation as useI18next} from 'react-i18next';
 import i18next from '../assets/translations';
+import {translatorFor} from '../utils/translator';
 
 const Language = createContext(i18next.language);
 
@@ -14,14 +15,9 @@ export function TranslationProvider({children}) {
 }
 
 const translationFor = memoize(
-  (language, namespace, keyPrefix) => {
-    const translate = i18next.getFixedT(language, namespace, keyPrefix);
-    const plainWords = memoize((key) => translate(key));
-    return {
-      t: (key, ...values) =>
-        values.length ? translate(key, ...values) : plainWords(key),
-    };
-  },
+  (_language, namespace, keyPrefix) => ({
+    t: translatorFor(namespace, keyPrefix),
+  }),
   (...scope) => scope.join(),
 );
 

@@ -52,10 +52,16 @@ export const {
   useFoundActivitiesInfiniteQuery,
   useActivityQuery,
   useSignUpForActivityMutation,
-  useWithdrawFromActivityMutation,
   useCalendarFeedQuery,
   useChangeCalendarFeedMutation,
 } = activitiesApi;
+
+// A mutation's hook draws its owner again at each call, and here that is the whole list.
+const untracked = (name) => (input) =>
+  activitiesApi.endpoints[name].initiate(input, {track: false});
+
+export const signUpFor = untracked('signUpForActivity');
+export const withdrawFrom = untracked('withdrawFromActivity');
 
 export const fetchCatalogue = () =>
   activitiesApi.endpoints.catalogue.initiate(

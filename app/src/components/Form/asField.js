@@ -9,7 +9,7 @@ const firstMessage = (error) =>
 export default function asField(Input) {
   // Each validation wakes every field. Only those that changed draw again.
   const SteadyInput = memo(Input);
-  return function Field({control, name, onChange, ...props}) {
+  return memo(function Field({control, name, onChange, ...props}) {
     const {field, fieldState} = useController({control, name});
     const change = useStableCallback((value) => {
       field.onChange(value);
@@ -24,5 +24,5 @@ export default function asField(Input) {
         {...props}
       />
     );
-  };
+  });
 }

@@ -7,12 +7,14 @@ import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
 import TapShield from './TapShield';
+import {useFloorHeight} from './toastFloor';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
 const ABOVE_TABS = sizes.row + space.sm;
 
-export default function Toast({message, tone, action, floor, onClose}) {
+export default function Toast({message, tone, action, onClose}) {
+  const floor = useFloorHeight();
   const {bottom} = useSafeAreaInsets();
   const isFailure = tone === 'danger';
   const lifetime = isFailure || action ? LONG_MS : BRIEF_MS;

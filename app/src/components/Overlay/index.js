@@ -1,6 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
 import uniqueId from 'lodash/uniqueId';
-import {createContext, useCallback, useContext, useMemo, useState} from 'react';
+import {createContext, useContext, useMemo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {layout} from '../../assets/styles';
 import Confirmation from './Confirmation';
@@ -27,21 +26,13 @@ export const useWithdrawGoodNews = () => useContext(Overlays).withdrawGoodNews;
 /** `showActions({title, actions: [{title, icon, onPress, destructive, disabledReason}]})` */
 export const useActionSheet = () => useContext(Overlays).showActions;
 
-/** Keeps toasts above the bottom `height` points of the screen in view. */
-export function useToastFloor(height) {
-  const {setFloor} = useContext(Overlays);
-  useFocusEffect(useCallback(() => setFloor(height), [setFloor, height]));
-}
-
 export function OverlayProvider({children}) {
   const [question, setQuestion] = useState(null);
   const [notice, setNotice] = useState(null);
   const [sheet, setSheet] = useState(null);
-  const [floor, setFloor] = useState(0);
 
   const overlays = useMemo(
     () => ({
-      setFloor,
       confirm: (props) =>
         new Promise((resolve) => {
           const onAnswer = (answer) => {
@@ -79,7 +70,7 @@ export function OverlayProvider({children}) {
       >
         {children}
       </View>
-      {notice && <Toast key={notice.id} floor={floor} {...notice} />}
+      {notice && <Toast key={notice.id} {...notice} />}
       {sheet && <ActionSheet {...sheet} />}
       {question && <Confirmation {...question} />}
       <LayerShield />

@@ -1,18 +1,9 @@
 import {useLayoutEffect, useSyncExternalStore} from 'react';
+import sharedValue from './sharedValue';
 import TapShield from './TapShield';
 
-const listeners = new Set();
-let changes = 0;
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-function noteChange() {
-  changes += 1;
-  listeners.forEach((listener) => listener());
-}
+const changes = sharedValue(0);
+const noteChange = () => changes.set(changes.get() + 1);
 
 /** For a dialog or sheet: a tap meant for it must not reach what replaces it, nor the other way round. */
 export function useShieldAroundLayer() {
@@ -24,6 +15,6 @@ export function useShieldAroundLayer() {
 
 /** Goes last in each window: the app's own, and a dialog's. */
 export function LayerShield() {
-  const count = useSyncExternalStore(subscribe, () => changes);
+  const count = useSyncExternalStore(changes.subscribe, changes.get);
   return count > 0 && <TapShield key={count} />;
 }

@@ -1,3 +1,4 @@
+import {memo, useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
@@ -30,12 +31,11 @@ import useSeenOnOpening from './_Partials/useSeenOnOpening';
 import useSituation from './_Partials/useSituation';
 import useTakeOffer, {clashLines} from './_Partials/useTakeOffer';
 
-function ActivityPage({activity, onRefresh}) {
+function Page({activity, noteForm, onRefresh}) {
   const {t} = useTranslation('activities');
   const situation = useSituation();
   const {now, timeZone, isOnline} = situation;
   const takeOffer = useTakeOffer();
-  const noteForm = useNoteForm(activity);
   useSeenOnOpening(activity.id, now);
   const clashes = clashesWith(activity, useRecords('myActivity'), now);
 
@@ -99,6 +99,13 @@ function ActivityPage({activity, onRefresh}) {
   );
 }
 
+// A form draws its owner again as soon as it is ready, so the page is kept apart.
+const SteadyPage = memo(Page);
+
+function ActivityPage(props) {
+  return <SteadyPage {...props} noteForm={useNoteForm(props.activity)} />;
+}
+
 export default function ActivityDetail({route}) {
   const {t} = useTranslation('activities');
   const {activityId} = route.params;
@@ -107,18 +114,20 @@ export default function ActivityDetail({route}) {
   const listed = useSelector((state) =>
     selectListedActivity(state, activityId),
   );
-  const {currentData, error, refetch} = useActivityQuery(
-    activityId,
-    REDRAW_ON_NEW_DATA,
-  );
+  // What the phone holds is drawn before the server is asked.
+  const hasOpened = useDeferredValue(true, false);
+  const {currentData, error, refetch} = useActivityQuery(activityId, {
+    ...REDRAW_ON_NEW_DATA,
+    skip: !hasOpened && Boolean(listed ?? own),
+  });
   const known = currentData ?? listed ?? own;
+  const activity = useMemo(
+    () => known && withSeating(known),
+    [known, withSeating],
+  );
 
-  return known ? (
-    <ActivityPage
-      key={activityId}
-      activity={withSeating(known)}
-      onRefresh={refetch}
-    />
+  return activity ? (
+    <ActivityPage key={activityId} activity={activity} onRefresh={refetch} />
   ) : (
     <Screen
       title={t('title')}

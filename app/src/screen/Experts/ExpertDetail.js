@@ -36,6 +36,7 @@ export default function ExpertDetail({route}) {
   const {currentData: expert, error, refetch} = useExpertQuery(expertId);
   return (
     <Screen
+      noTyping
       title={t('title')}
       scroll={false}
       loading={!expert && !error}

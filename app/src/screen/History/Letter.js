@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {memo, useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
@@ -116,6 +117,8 @@ function Figures({control, patientId, facts}) {
   );
 }
 
+const SteadyFigures = memo(Figures);
+
 function Form({navigation, patient, facts, recipient, refused}) {
   const {t} = useTranslation('history');
   const toast = useToast();
@@ -199,7 +202,7 @@ function Form({navigation, patient, facts, recipient, refused}) {
         name="recommendation"
         label={t('letter.recommendation')}
       />
-      <Figures {...{control, facts}} patientId={patient.id} />
+      <SteadyFigures {...{control, facts}} patientId={patient.id} />
     </Screen>
   );
 }
@@ -209,13 +212,17 @@ function Letter({navigation, route, patient}) {
   const {measured: followUps, isRead} = useFollowUpRecord(patient.id);
   const history = useRecord('patientHistory', patient.id);
   const today = useToday(patient.timeZone);
+  const {care} = patient;
+  const facts = useMemo(
+    () => ({care, followUps, today}),
+    [care, followUps, today],
+  );
   if (!isRead || history === undefined)
     return <Screen loading title={t('letter.title')} />;
   const last = history?.items.find(({kind}) => kind === 'letter');
   return (
     <Form
-      {...{navigation, patient}}
-      facts={{care: patient.care, followUps, today}}
+      {...{navigation, patient, facts}}
       recipient={patient.referrer || last?.data.recipient || ''}
       refused={route.params.refused}
     />

@@ -78,6 +78,7 @@ function Hold({patient: live, navigation, route}) {
   );
   return (
     <Screen
+      noTyping
       padded
       title={t('title')}
       pinned={<PatientStrip callable patient={patient} />}

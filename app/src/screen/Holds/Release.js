@@ -56,6 +56,7 @@ function Release({patient: live, today, navigation, route}) {
   );
   return (
     <Screen
+      noTyping
       padded
       title={t('heading')}
       pinned={<PatientStrip patient={patient} />}

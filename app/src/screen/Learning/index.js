@@ -71,6 +71,7 @@ export default function LearningRecord({navigation, route}) {
 
   return (
     <Screen
+      noTyping
       blue
       scroll={false}
       title={t('title')}

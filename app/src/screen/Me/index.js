@@ -23,7 +23,7 @@ export default function Me({navigation}) {
   const opening = (name) => () => navigation.navigate(name);
 
   return (
-    <Screen blue title={t('tabs.Me')} onRefresh={onRefresh}>
+    <Screen noTyping blue title={t('tabs.Me')} onRefresh={onRefresh}>
       <Identity account={account} />
       <ReviewBanner />
       <SignInAdvice flush />

@@ -42,6 +42,7 @@ function PatientProfile(thisCase) {
 
   return (
     <Screen
+      noTyping
       blue
       title={patient.name}
       action={{

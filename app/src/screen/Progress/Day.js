@@ -11,6 +11,7 @@ export default function ProgressDay({route}) {
   const today = useToday(patient?.timeZone);
   return (
     <Screen
+      noTyping
       title={t('sessions')}
       pinned={<PatientStrip patient={patient} />}
       error={!patient && {message: t('patientGone')}}

@@ -1,16 +1,11 @@
+import {useDispatch} from 'react-redux';
 import {clashesWith} from '#domain/activities/standing.js';
 import {phaseOf} from '#domain/activities/timing.js';
 import {useConfirm, useToast} from '../../../components';
 import {useStableCallback, useRecords} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
-import {
-  useSignUpForActivityMutation,
-  useWithdrawFromActivityMutation,
-} from '../../../services/activities';
+import {signUpFor, withdrawFrom} from '../../../services/activities';
 import {spanOf} from '../../../utils/activityWords';
-
-// The button shows its own progress, so the whole list need not draw again for it.
-const WITHOUT_STATE = {selectFromResult: () => ({})};
 
 export const clashLines = (clashes, zone) =>
   clashes.map((other) => `${other.title}\n${spanOf(other, zone)}`).join('\n\n');
@@ -21,8 +16,7 @@ export default function useTakeOffer() {
   const confirm = useConfirm();
   const toast = useToast();
   const mine = useRecords('myActivity');
-  const [signUp] = useSignUpForActivityMutation(WITHOUT_STATE);
-  const [withdraw] = useWithdrawFromActivityMutation(WITHOUT_STATE);
+  const dispatch = useDispatch();
 
   return useStableCallback(
     async ({activity, action, situation: {now, timeZone}, note, onSending}) => {
@@ -58,10 +52,8 @@ export default function useTakeOffer() {
       const isLeaving = Boolean(activity.signUp);
       if (!(await (isLeaving ? meansToLeave() : acceptsClashes()))) return;
       onSending();
-      const {data, error} = await (isLeaving ? withdraw : signUp)({
-        id: activity.id,
-        note,
-      });
+      const send = isLeaving ? withdrawFrom : signUpFor;
+      const {data, error} = await dispatch(send({id: activity.id, note}));
       if (error) toast(error.message, {tone: 'danger'});
       else if (isLeaving) toast(t(`done.${action}`));
       else

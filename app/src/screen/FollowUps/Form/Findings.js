@@ -5,12 +5,14 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {newestFirst, stands} from '#domain/follow-ups/order.js';
 import {layout, space} from '../../../assets/styles';
 import {Chip, Text, TextField} from '../../../components';
+import useDrawnCount from '../../../hook/useDrawnCount';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useSettings} from '../_Partials/useSettings';
 import NoAnswerToggle from './NoAnswerToggle';
 
 const CHIP_LETTERS = 28;
+const PHRASES_IN_VIEW = 2;
 
 const titleOf = (phrase) =>
   truncate(phrase.replace(/\s+/g, ' '), {length: CHIP_LETTERS, omission: '…'});
@@ -25,6 +27,7 @@ function Phrases({form, lastFindings}) {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
   const {phrases} = useSettings();
+  const drawn = useDrawnCount(phrases.length, PHRASES_IN_VIEW);
 
   function insert(phrase) {
     form.setValue('findings', joined(form.getValues('findings'), phrase), {
@@ -49,7 +52,7 @@ function Phrases({form, lastFindings}) {
           onPress={() => insert(lastFindings)}
         />
       )}
-      {phrases.map((phrase) => (
+      {phrases.slice(0, drawn).map((phrase) => (
         <Chip
           key={phrase}
           title={titleOf(phrase)}

@@ -9,10 +9,13 @@ import {amountWords} from '#domain/measures/values.js';
 import {layout, sizes} from '../../../assets/styles';
 import {Button, FieldError, Text, TextBox} from '../../../components';
 import {useStableCallback, useToday} from '../../../hook/data';
+import useDrawnCount from '../../../hook/useDrawnCount';
 import {useTranslation} from '../../../hook/useTranslation';
 import {dotted, measureName} from '../../../utils/followUpWords';
 import MeasurePicker from '../_Partials/MeasurePicker';
 import {keypadFor, nearDate} from '../_Partials/words';
+
+const ROWS_IN_VIEW = 4;
 
 /** What a measurement says besides its value. */
 function measureOf({name, unit, side, better}) {
@@ -108,6 +111,7 @@ function Measures({control, measured, goals}) {
   );
   const rows = uniqBy([...known, ...typed], seriesKey);
   const keys = rows.map(seriesKey);
+  const drawn = useDrawnCount(rows.length, ROWS_IN_VIEW);
   const indexOf = (key) => typed.findIndex((each) => seriesKey(each) === key);
 
   const onType = useStableCallback((key, value) => {
@@ -132,7 +136,7 @@ function Measures({control, measured, goals}) {
 
   return (
     <View style={layout.tight}>
-      {rows.map(({name, unit, side, latest, target}, place) => {
+      {rows.slice(0, drawn).map(({name, unit, side, latest, target}, place) => {
         const key = keys[place];
         const index = indexOf(key);
         return (

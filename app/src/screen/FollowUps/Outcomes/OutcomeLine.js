@@ -19,14 +19,21 @@ export default function OutcomeLine({outcome, mark}) {
         amount: amount(target),
       }),
   ].filter(Boolean);
+  const name = (
+    <Text variant="label" style={mark ? layout.shrink : styles.name}>
+      {measureName(outcome)}
+    </Text>
+  );
   return (
     <View style={[layout.spread, styles.line]}>
-      <View style={[layout.row, layout.tight, styles.name]}>
-        {mark}
-        <Text variant="label" style={layout.shrink}>
-          {measureName(outcome)}
-        </Text>
-      </View>
+      {mark ? (
+        <View style={[layout.row, layout.tight, styles.name]}>
+          {mark}
+          {name}
+        </View>
+      ) : (
+        name
+      )}
       <Text variant="caption" tone="muted" style={layout.shrink}>
         {first === latest ? '' : `${amount(first.value)} → `}
         <Text variant="strong" tone={TONES[trend] ?? 'default'}>

@@ -1,13 +1,15 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {StyleSheet, View} from 'react-native';
 import {quickDate} from '#domain/follow-ups/quick-dates.js';
 import {colors, layout, radius, space} from '../../../assets/styles';
 import {Tappable, Text} from '../../../components';
+import memoExceptOnPress from '../../../components/memoExceptOnPress';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatShortDate} from '../../../utils/format';
 
 const WEEK = 7;
 
-export function DateChoice({title, label = title, date, selected, onPress}) {
+function Choice({title, label = title, date, selected, onPress}) {
   return (
     <Tappable
       role="radio"
@@ -27,7 +29,9 @@ export function DateChoice({title, label = title, date, selected, onPress}) {
   );
 }
 
-function wordsOf(choice, t) {
+export const DateChoice = memoExceptOnPress(Choice);
+
+const wordsOf = weakMapMemoize((choice, t) => {
   if (choice === 'phase') {
     return {title: t('gap.phaseShort'), label: t('gap.phase')};
   }
@@ -37,7 +41,7 @@ function wordsOf(choice, t) {
     title: t(`gap.${unit}Short`, {count}),
     label: t(`gap.${unit}`, {count}),
   };
-}
+});
 
 /** One tap for each of `choices`, counted from `from`. `children` come first. */
 export default function DateChoices({

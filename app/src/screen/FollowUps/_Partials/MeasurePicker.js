@@ -6,12 +6,13 @@ import {fold, hasEveryWord, searchWords} from '#domain/search.js';
 import {colors, layout, sizes, space} from '../../../assets/styles';
 import {
   Button,
-  Chip,
+  Cell,
   Chips,
   Dialog,
   SearchField,
   Text,
 } from '../../../components';
+import useDrawnCount from '../../../hook/useDrawnCount';
 import {useTranslation} from '../../../hook/useTranslation';
 import {measureName} from '../../../utils/followUpWords';
 import OwnMeasureDialog from './OwnMeasureDialog';
@@ -19,6 +20,7 @@ import {useSettings} from './useSettings';
 import {scaleWords} from './words';
 
 const GROUPS = ['range', 'strength', 'mobility', 'score'];
+const CHOICES_IN_VIEW = 10;
 
 /** A name and its unit always travel together. Only a therapist's own measure carries its direction. */
 const chosen = ({name, unit, better, side, group}, pickedSide = side) => ({
@@ -30,12 +32,14 @@ const chosen = ({name, unit, better, side, group}, pickedSide = side) => ({
 
 function Choice({measure, onPick}) {
   const {t} = useTranslation('followUps');
-  const chip = (title, side) => (
-    <Chip
+  const scale = scaleWords(measure, t);
+  const cell = (title, side) => (
+    <Cell
       key={title}
       title={title}
-      label={`${measureName(chosen(measure, side))}, ${scaleWords(measure, t)}`}
+      label={`${measureName(chosen(measure, side))}, ${scale}`}
       onPress={() => onPick(chosen(measure, side))}
+      style={styles.cell}
     />
   );
   return (
@@ -43,13 +47,13 @@ function Choice({measure, onPick}) {
       <View style={styles.words}>
         <Text>{measureName(measure)}</Text>
         <Text variant="caption" tone="muted">
-          {scaleWords(measure, t)}
+          {scale}
         </Text>
       </View>
       <View style={[layout.row, layout.tight]}>
         {measure.isSided
-          ? SIDES.map((side) => chip(t(`measure.pick.${side}`), side))
-          : chip(t('choose'))}
+          ? SIDES.map((side) => cell(t(`measure.pick.${side}`), side))
+          : cell(t('choose'))}
       </View>
     </View>
   );
@@ -74,6 +78,8 @@ export default function MeasurePicker({patients = [], onPick, onClose}) {
       ? hasEveryWord(fold(measure.name), words)
       : measure.group === group,
   );
+
+  const drawn = useDrawnCount(shown.length, CHOICES_IN_VIEW);
 
   function pick(measure) {
     onPick(measure);
@@ -121,7 +127,7 @@ export default function MeasurePicker({patients = [], onPick, onClose}) {
           />
         )}
         <View>
-          {shown.map((measure) => (
+          {shown.slice(0, drawn).map((measure) => (
             <Choice
               key={[measure.group, measureKey(measure), measure.side].join()}
               measure={measure}
@@ -144,5 +150,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.band,
   },
+  cell: {paddingHorizontal: space.inset},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: sizes.ring},
 });

@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
-import {useEffect, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {followUpEntry, followUpTexts} from '#domain/follow-ups/history.js';
 import {passagesOf} from '#domain/history/passages.js';
 import {
@@ -79,9 +79,11 @@ export function useTimeline(patientId, {kind, search}) {
   const onPhone = useEntriesOnPhone(patientId);
   const typed = search.trim();
   const q = useSettled(typed);
+  // The server is asked once the phone's own entries are drawn.
+  const skip = useDeferredValue(kind, null) !== kind;
   const query = useTimelineInfiniteQuery(
     {patientId, kind, q},
-    REDRAW_ON_NEW_DATA_OR_FETCH,
+    {...REDRAW_ON_NEW_DATA_OR_FETCH, skip},
   );
   const {data, error, ...paging} = usePagedRows(query);
   const fetched = q === typed ? data : undefined;

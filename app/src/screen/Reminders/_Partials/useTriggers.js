@@ -5,7 +5,7 @@ import {wantedTriggers} from '../../../utils/triggers';
 export default function useTriggers() {
   const account = useAccount();
   const followUpState = useDeferredValue(useRecords('followUpState'));
-  const myActivity = useRecords('myActivity');
+  const myActivity = useDeferredValue(useRecords('myActivity'));
   const now = useNow();
   return useMemo(
     () => wantedTriggers({account, followUpState, myActivity}, now),
