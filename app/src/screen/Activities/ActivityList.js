@@ -17,7 +17,7 @@ import useTakeOffer from './_Partials/useTakeOffer';
 const NO_FILTER = {};
 const NONE = [];
 // It counts the month's heading.
-const ROWS_IN_VIEW = 4;
+const ROWS_IN_VIEW = 5;
 
 function byMonth(activities, zone) {
   const months = groupBy(activities, ({startsAt}) =>

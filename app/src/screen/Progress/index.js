@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {PERIOD_NAMES, periodNamed} from '#domain/progress/periods.js';
 import {layout} from '../../assets/styles';
@@ -62,16 +62,26 @@ function Breakdown({progress: {items, weeks}, isWhole, error}) {
   );
 }
 
+const SteadyOutcomes = memo(OutcomesSection);
+const SteadyBreakdown = memo(Breakdown);
+
 function PeriodReport({patient, periodName, onOpenDay}) {
   const {t} = useTranslation('progress');
   const today = useToday(patient.timeZone);
-  const period = periodNamed(periodName, patient.care, today);
+  const period = useMemo(
+    () => periodNamed(periodName, patient.care, today),
+    [periodName, patient.care, today],
+  );
   const {progress, ...reading} = useProgress(patient, period);
   const [asText, setAsText] = useState(false);
   const days = useMemo(() => [...progress.days].reverse(), [progress]);
 
-  // It starts below the fold, so it is drawn a moment later.
-  const hasOpened = useDeferredValue(true, false);
+  // It is below the fold, so it is drawn a moment later, also when the server's days arrive.
+  const {isWhole, error} = reading;
+  const breakdown = useDeferredValue(
+    useMemo(() => ({progress, isWhole, error}), [progress, isWhole, error]),
+    null,
+  );
 
   const header = (
     <View style={[layout.padded, layout.loose]}>
@@ -81,7 +91,7 @@ function PeriodReport({patient, periodName, onOpenDay}) {
           to: formatDate(period.to),
         })}
       </Text>
-      <Figures progress={progress} isWhole={reading.isWhole} />
+      <Figures progress={progress} isWhole={isWhole} />
       <MissingDays {...reading} />
       {!asText && <ProgressChart progress={progress} onOpenDay={onOpenDay} />}
       <Button
@@ -99,10 +109,10 @@ function PeriodReport({patient, periodName, onOpenDay}) {
       keyExtractor={dateOf}
       header={header}
       footer={
-        hasOpened && (
+        breakdown && (
           <>
-            <OutcomesSection patientId={patient.id} period={period} />
-            <Breakdown progress={progress} {...reading} />
+            <SteadyOutcomes patientId={patient.id} period={period} />
+            <SteadyBreakdown {...breakdown} />
           </>
         )
       }

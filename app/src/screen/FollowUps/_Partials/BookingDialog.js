@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {z} from 'zod';
@@ -129,18 +129,18 @@ export default function BookingDialog({
   onClose,
 }) {
   const {t} = useTranslation('followUps');
-  const nextDate = calendarDate.refine(
-    (chosen) => chosen >= min,
-    t('booking.tooEarly', {date: formatDate(min)}),
-  );
-  const form = useSchemaForm(
-    z.object({nextDate, ...(!dayOnly && bookingDetails)}),
-    {
-      nextDate: booking?.nextDate >= min ? booking.nextDate : null,
-      ...NO_DETAILS,
-      ...detailsOf(booking),
-    },
-  );
+  const schema = useMemo(() => {
+    const nextDate = calendarDate.refine(
+      (chosen) => chosen >= min,
+      t('booking.tooEarly', {date: formatDate(min)}),
+    );
+    return z.object({nextDate, ...(!dayOnly && bookingDetails)});
+  }, [min, dayOnly, t]);
+  const form = useSchemaForm(schema, {
+    nextDate: booking?.nextDate >= min ? booking.nextDate : null,
+    ...NO_DETAILS,
+    ...detailsOf(booking),
+  });
 
   async function choose(values) {
     await onChoose(values);
