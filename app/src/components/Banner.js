@@ -38,7 +38,7 @@ export default function Banner({
       <Icon name={icon} tone={tone} />
       <View style={[styles.words, !isCramped && layout.fill]}>
         {title ? (
-          <Text variant="strong" tone={tone}>
+          <Text variant={isCramped ? 'label' : 'strong'} tone={tone}>
             {title}
           </Text>
         ) : null}

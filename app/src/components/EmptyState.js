@@ -29,6 +29,15 @@ export default function EmptyState({icon, title, message, action, children}) {
 
 export function ErrorState({error, onRetry}) {
   const {t} = useTranslation();
+  if (error?.status === 404) {
+    return (
+      <EmptyState
+        icon="file-hidden"
+        title={t('gone.title')}
+        message={t('gone.message')}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="cloud-alert-outline"

@@ -16,6 +16,7 @@ export default function useComments(patient) {
       body: {comments: comments.map(({id, comment}) => ({id, comment}))},
       shows: comments.map(({id}) => ({kind: 'comment', id, remove: true})),
       isDisposable: true,
+      isUncounted: true,
     });
   return {unread, markSeen};
 }

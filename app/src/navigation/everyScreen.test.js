@@ -62,7 +62,8 @@ async function expectFitForAPhone(name) {
     name: currentScreen(),
     faults: [screen.toJSON()].flat().flatMap(faultsIn),
     nestedLists: nestedLists.length,
-    hasFailed: screen.queryAllByText('Try again').length > 0,
+    hasFailed:
+      screen.queryAllByText(/^(Try again|This is no longer there)$/).length > 0,
   }).toEqual({name, faults: [], nestedLists: 0, hasFailed: false});
 }
 

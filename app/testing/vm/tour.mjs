@@ -21,7 +21,9 @@ async function visit(app, name, open) {
   await app.settle();
   await app.seeNo('Loading');
   assert.equal(await app.ask('screen'), name);
-  assert(!(await app.shows('Try again')), `${name} shows a failure.`);
+  for (const failure of ['Try again', 'This is no longer there']) {
+    assert(!(await app.shows(failure)), `${name} shows a failure.`);
+  }
 }
 
 async function visitEveryScreen(app, paramsOf) {

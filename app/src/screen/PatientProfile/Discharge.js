@@ -58,7 +58,7 @@ function ConsultationNotice({patient}) {
   );
 }
 
-function DischargePatient({patient, navigation}) {
+function DischargePatient({patient, summary, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'discharge'});
   const toast = useToast();
   const {whyNotOnline} = useServerAccess();
@@ -72,6 +72,10 @@ function DischargePatient({patient, navigation}) {
   const {control} = form;
   const reason = useWatch({control, name: 'reason'});
   const hasDied = isDeath({reason});
+  const contexts = {
+    plan: summary.activePlan ? undefined : 'none',
+    history: hasDied ? 'deceased' : undefined,
+  };
 
   async function save(body, goOn) {
     await act({patientId: patient.id, action: 'discharge', body}).unwrap();
@@ -117,9 +121,7 @@ function DischargePatient({patient, navigation}) {
           <View key={key} style={layout.columns}>
             <Icon name={icon} tone="muted" />
             <Text style={layout.fill}>
-              {t(`consequences.${key}`, {
-                context: hasDied ? 'deceased' : undefined,
-              })}
+              {t(`consequences.${key}`, {context: contexts[key]})}
             </Text>
           </View>
         ))}

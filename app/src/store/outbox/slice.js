@@ -14,5 +14,8 @@ export const selectUnsentEdits = createSelector(
 
 export const selectUnsentCounts = createSelector(selectUnsentEdits, (edits) => {
   const refused = edits.filter(({state}) => state === 'refused').length;
-  return {waiting: edits.length - refused, refused};
+  const waiting = edits.filter(
+    ({state, isUncounted}) => state === 'waiting' && !isUncounted,
+  ).length;
+  return {waiting, refused};
 });

@@ -1,5 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes} from '../../../assets/styles';
+import {Icon} from '../../../components';
 import {useImageSource} from '../../../hook/data';
 
 const WIDE = 1200 / 520;
@@ -12,9 +13,17 @@ export default function Cover({url, thumbnail = false}) {
     <View
       aria-hidden
       testID="cover-frame"
-      style={[styles.frame, thumbnail ? styles.square : styles.wide]}
+      style={[
+        layout.centered,
+        styles.frame,
+        thumbnail ? styles.square : styles.wide,
+      ]}
     >
-      {source && <Image testID="cover" source={source} style={layout.fill} />}
+      {source ? (
+        <Image testID="cover" source={source} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name="image-outline" tone="info" />
+      )}
     </View>
   );
 }

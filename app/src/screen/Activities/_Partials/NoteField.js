@@ -24,7 +24,7 @@ export default function NoteField({form, activity, isOnline}) {
         control={form.control}
         name="note"
         label={t('note.label')}
-        placeholder={t('note.example')}
+        hint={t('note.example')}
       />
       {activity.signUp && isDirty && (
         <SubmitButton

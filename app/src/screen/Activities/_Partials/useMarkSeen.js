@@ -12,9 +12,12 @@ export default function useMarkSeen() {
 
   return useMemo(() => {
     const post = (edit) =>
-      queueEdit({method: 'POST', isDisposable: true, ...edit}).catch((error) =>
-        toast(error.message, {tone: 'danger'}),
-      );
+      queueEdit({
+        method: 'POST',
+        isDisposable: true,
+        isUncounted: true,
+        ...edit,
+      }).catch((error) => toast(error.message, {tone: 'danger'}));
     return {
       notice: ({id, activity}) =>
         post({

@@ -3,14 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {MessagesContainer} from 'react-native-gifted-chat';
 import {colors, layout, space} from '../../../assets/styles';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ErrorState,
-  Loading,
-  Text,
-} from '../../../components';
+import {Banner, Button, EmptyState, Loading, Text} from '../../../components';
 import {KeyboardAvoidingView} from '../../../device/keyboard';
 import {useToday} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
@@ -19,6 +12,7 @@ import ChatLine from './ChatLine';
 import Composer from './Composer';
 import useChatHistory from './useChatHistory';
 import useChatSender from './useChatSender';
+import {previewText} from './wording';
 
 const ME = {_id: 'therapist'};
 const LIST = {tabIndex: 0, initialNumToRender: 15, windowSize: 7};
@@ -47,7 +41,7 @@ const renderLine = ({currentMessage}) => (
 );
 
 /** What stands in for messages that are not there, or not here yet. */
-function Missing({history: {isIncomplete, error, refetch}, isBlank}) {
+function Missing({history: {isIncomplete, error, refetch}, isBlank, last}) {
   const {t} = useTranslation('consult');
   if (!isBlank) {
     if (!isIncomplete || !error) return null;
@@ -62,7 +56,14 @@ function Missing({history: {isIncomplete, error, refetch}, isBlank}) {
       <EmptyState icon="message-text-outline" title={t('chat.nothingYet')} />
     );
   } else if (error) {
-    content = <ErrorState error={error} onRetry={refetch} />;
+    content = (
+      <EmptyState
+        icon="cloud-alert-outline"
+        title={t('chat.notLoaded')}
+        message={t('chat.lastMessage', {words: previewText(t, last)})}
+        action={{title: t('retry'), variant: 'outline', onPress: refetch}}
+      />
+    );
   }
   return <View style={StyleSheet.absoluteFill}>{content}</View>;
 }
@@ -118,7 +119,11 @@ export default function Thread({patient, conversation, note, disabled}) {
               />
             )}
           />
-          <Missing history={history} isBlank={lines.length === 0} />
+          <Missing
+            history={history}
+            isBlank={lines.length === 0}
+            last={conversation?.lastMessage}
+          />
         </View>
         <Composer
           patientId={patient.id}

@@ -93,7 +93,12 @@ export default function ReviewScreen({
           <Button
             title={t('review.publish')}
             loading={publishing.isBusy}
-            disabledReason={obstacle && t(`review.${obstacle}`)}
+            disabledReason={
+              obstacle &&
+              t(`review.${obstacle}`, {
+                context: publishing.isSaved ? undefined : 'unsaved',
+              })
+            }
             onPress={publish}
           />
         </>

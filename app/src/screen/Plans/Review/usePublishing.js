@@ -36,6 +36,6 @@ export default function usePublishing(live, {screens, prepare}) {
 
   return {
     shown: frozen ?? live,
-    publishing: {start, error, isBusy: frozen !== null},
+    publishing: {start, error, isBusy: frozen !== null, isSaved: !prepare},
   };
 }

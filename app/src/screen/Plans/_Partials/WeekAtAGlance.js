@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, layout, radius, sizes, space} from '../../../assets/styles';
+import {colors, layout, radius, space} from '../../../assets/styles';
 import {BarText, Icon, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {shortWeekdayName, weekdayName} from '../../../utils/format';
@@ -61,17 +61,22 @@ function WeekAtAGlance({week}) {
 export default memo(WeekAtAGlance, isEqual);
 
 const styles = StyleSheet.create({
-  week: {flexDirection: 'row', flexWrap: 'wrap', gap: space.hair},
+  week: {flexDirection: 'row', gap: space.hair},
   day: {
     flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: space.hair,
-    minWidth: sizes.target - space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.input,
     backgroundColor: colors.surface,
   },
   busy: {backgroundColor: colors.blueTint},
-  count: {flexDirection: 'row', alignItems: 'center'},
+  count: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   rest: {paddingVertical: space.hair},
 });
