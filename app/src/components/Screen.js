@@ -71,7 +71,7 @@ export default function Screen({
     >
       <BarText>
         <Header title={title} action={action} blue={blue} />
-        <OfflineNotice />
+        <OfflineNotice blue={blue} />
         {reviewBanner && <ReviewBanner />}
         {pinned}
       </BarText>

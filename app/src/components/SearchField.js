@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors, radius, space} from '../assets/styles';
+import useIsCramped from '../hook/useIsCramped';
 import {useTranslation} from '../hook/useTranslation';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -7,6 +8,7 @@ import InputLine from './InputLine';
 
 export default function SearchField({label, value, onChangeText, ...props}) {
   const {t} = useTranslation();
+  const isCramped = useIsCramped();
   const clear = value ? (
     <IconButton
       icon="close-circle"
@@ -22,7 +24,7 @@ export default function SearchField({label, value, onChangeText, ...props}) {
       boxStyle={styles.box}
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isCramped ? t('search') : label}
       placeholderTextColor={colors.muted}
       autoCapitalize="none"
       autoCorrect={false}

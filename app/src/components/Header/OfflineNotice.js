@@ -2,7 +2,7 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import moment from 'moment-timezone';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {layout, sizes, space, tints} from '../../assets/styles';
+import {colors, layout, sizes, space, tints} from '../../assets/styles';
 import {updateApp} from '../../device/appUpdate';
 import {
   useClockOffsetMs,
@@ -96,7 +96,7 @@ function WrongClock() {
 }
 
 /** Says that the screen shows a saved copy, and leads to edits that have not been sent. */
-function OfflineNotice() {
+function OfflineNotice({blue}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -129,6 +129,9 @@ function OfflineNotice() {
           onPress={openUnsent}
         />
       )}
+      {blue && (!isOnline || refused > 0 || losses.length > 0) && (
+        <View style={styles.blueMargin} />
+      )}
     </>
   );
 }
@@ -136,5 +139,7 @@ function OfflineNotice() {
 export default memo(OfflineNotice);
 
 const styles = StyleSheet.create({
+  // What continues a blue header has no margin of its own at the top.
+  blueMargin: {height: space.sm, backgroundColor: colors.primary},
   strip: {paddingVertical: space.xs, paddingHorizontal: space.md},
 });

@@ -94,7 +94,11 @@ export default function LearningRecord({navigation, route}) {
         renderItem={({item}) => <LearningCard item={item} onOpen={open} />}
         header={header}
         onRefresh={onRefresh}
-        empty={{title: t('empty.title', {year}), message: t('empty.message')}}
+        empty={{
+          icon: 'school-outline',
+          title: t('empty.title', {year}),
+          message: t('empty.message'),
+        }}
       />
       {isSettingTarget && (
         <TargetDialog
