@@ -1,5 +1,6 @@
 // Turns a scene into drawings, {box, paths}, which the app and the server both paint as SVG.
 import get from 'lodash/get.js';
+import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import {withHead} from './arrows.js';
 import {INK} from './palette.js';
@@ -51,6 +52,14 @@ function subjectOf({focus}, moments) {
     focus.map((joint) => [...get(joints, joint), 14]),
   );
 }
+
+/** The figure at the start, without the parts that the finish covers exactly. */
+const movedBlobs = (start, finish) =>
+  blobsOf(
+    start.figure.filter(
+      ({coats}, index) => !isEqual(coats, finish.figure[index].coats),
+    ),
+  );
 
 /** The point on the working limb that carries the side's letter. */
 function tagSpot({isHand, tag, works}, joints) {
@@ -142,10 +151,9 @@ export function drawingsOf(scene, side) {
     /** The finish over a shadow of the start, for a small tile. */
     summary() {
       const {inOrder} = moments[1];
-      const shadow = scene.to ? [[INK.ghost, blobsOf(moments[0].figure)]] : [];
       const coats = [
         ...coatsOf(inOrder.filter(({isScenery}) => isScenery)),
-        ...shadow,
+        [INK.ghost, movedBlobs(...moments)],
         ...coatsOf(inOrder.filter(({isScenery}) => !isScenery)),
       ];
       return {box, paths: [...floor, ...painted(coats, flatten), ...arrows]};
