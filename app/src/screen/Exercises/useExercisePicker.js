@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import useFirstPictures from './_Partials/useFirstPictures';
 
 // A function cannot travel in a route's params, and one picker is open at a time.
 let receive = null;
@@ -12,6 +13,7 @@ export function handBack(items) {
 /** `pick({room, side, withSide}, onPicked)` opens the picker. `room` is how many items still fit. */
 export default function useExercisePicker() {
   const navigation = useNavigation();
+  useFirstPictures();
   return (options, onPicked) => {
     receive = onPicked;
     navigation.navigate('ExercisePicker', options);

@@ -5,14 +5,14 @@ import {Icon, IconButton, Tappable, Text} from '../../../components';
 import Figure from '../../../components/Figure';
 import {useTranslation} from '../../../hook/useTranslation';
 
-// Drawn after its card, in slices that a scroll can interrupt.
-const Picture = memo(({exercise}) => {
-  const isDrawn = useDeferredValue(true, false);
+// Below the first screenful it is drawn after its card, in slices that a scroll can interrupt.
+const Picture = memo(({exercise, isFirst}) => {
+  const isDrawn = useDeferredValue(true, isFirst);
   if (!isDrawn) return <View style={styles.picture} />;
   return <Figure item={exercise} style={styles.picture} />;
 });
 
-function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
+function ExerciseCard({exercise, isFirst, isTicked, onToggle, onPreview}) {
   const {t} = useTranslation('exercises');
   const {name} = exercise;
   return (
@@ -24,7 +24,7 @@ function ExerciseCard({exercise, isTicked, onToggle, onPreview}) {
         onPress={() => onToggle(exercise.id)}
         style={layout.fill}
       >
-        <Picture exercise={exercise} />
+        <Picture {...{exercise, isFirst}} />
         {isTicked && <Icon name="check" tone="inverse" style={styles.tick} />}
         <View style={[styles.footer, isTicked && styles.tickedFooter]}>
           <Text variant="label" tone={isTicked ? 'inverse' : 'default'}>

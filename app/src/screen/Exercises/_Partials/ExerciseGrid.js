@@ -6,8 +6,9 @@ import {List, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import ExerciseCard from './ExerciseCard';
+import {FIRST_CARDS} from './useFirstPictures';
 
-const FIRST_ROWS = 3;
+const FIRST_ROWS = FIRST_CARDS / 2;
 const keyOfRow = ([first]) => first.id;
 
 // It goes past the list, so that a tick redraws its card and no other part.
@@ -18,10 +19,10 @@ function TickableCard(props) {
   return <ExerciseCard {...props} isTicked={isTicked} />;
 }
 
-const CardRow = memo(({row, columns, ...handlers}) => (
+const CardRow = memo(({row, columns, ...card}) => (
   <View style={styles.row}>
     {row.map((exercise) => (
-      <TickableCard key={exercise.id} exercise={exercise} {...handlers} />
+      <TickableCard key={exercise.id} exercise={exercise} {...card} />
     ))}
     {row.length < columns && <View style={layout.fill} />}
   </View>
@@ -35,8 +36,12 @@ const CardList = memo(({exercises, ...handlers}) => {
     <List
       data={rows}
       keyExtractor={keyOfRow}
-      renderItem={({item: row}) => (
-        <CardRow {...{row, columns}} {...handlers} />
+      renderItem={({item: row, index}) => (
+        <CardRow
+          isFirst={index < FIRST_ROWS}
+          {...{row, columns}}
+          {...handlers}
+        />
       )}
       initialNumToRender={FIRST_ROWS}
       windowSize={3}

@@ -1,9 +1,10 @@
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {REGIONS} from '#domain/exercises/catalogue/index.js';
 import {OWN} from '#domain/exercises/shelf.js';
 import {layout, space} from '../../../assets/styles';
 import {Chips, SearchField} from '../../../components';
+import useDrawnCount from '../../../hook/useDrawnCount';
 import {useTranslation} from '../../../hook/useTranslation';
 
 export const ALL = 'all';
@@ -12,8 +13,8 @@ const CHIPS_IN_VIEW = 6;
 
 const RegionChips = memo(({hasOwn, ...chips}) => {
   const {t} = useTranslation('exercises');
-  const drawnCount = useDeferredValue(Infinity, CHIPS_IN_VIEW);
   const regions = [ALL, ...(hasOwn ? [OWN] : []), ...REGIONS];
+  const drawnCount = useDrawnCount(regions.length, CHIPS_IN_VIEW);
   return (
     <Chips
       scroll
