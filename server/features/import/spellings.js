@@ -15,11 +15,15 @@ export function spellingsOf(bytes) {
     Math.max(0, at - LONGEST_WORD),
     at + ENOUGH_BYTES,
   );
-  return CODE_PAGES.map((encoding) => {
+  const spellings = CODE_PAGES.map((encoding) => {
     const words = legacyHookDecode(part, encoding)
       .split(/[\s,;|"]/)
       .filter((word) => /\P{ASCII}/u.test(word))
       .map((word) => word.slice(0, LONGEST_WORD));
     return {encoding, sample: uniq(words).slice(0, SAMPLE_WORDS).join(', ')};
   });
+  // The first always stays, so that there is something to choose.
+  return spellings.filter(
+    ({sample}, index) => index === 0 || !sample.includes(UNREAD_LETTER),
+  );
 }

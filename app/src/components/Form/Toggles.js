@@ -1,15 +1,19 @@
 import {CheckBox} from '@rneui/base';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
+import useIsCramped from '../../hook/useIsCramped';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
 
 function Words({label, hint, disabled}) {
+  const variant = useIsCramped() ? 'label' : 'body';
   return (
     <View style={layout.fill}>
-      <Text tone={disabled ? 'muted' : 'default'}>{label}</Text>
+      <Text variant={variant} tone={disabled ? 'muted' : 'default'}>
+        {label}
+      </Text>
       {hint ? (
         <Text variant="caption" tone="muted">
           {hint}

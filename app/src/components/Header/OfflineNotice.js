@@ -103,6 +103,7 @@ function OfflineNotice({blue}) {
   const {waiting, refused} = useUnsentCounts();
   const {losses} = useLosses();
   const screen = useRoute().name;
+  const isOverBlue = blue && screen !== 'Conversation';
   const isReviewing = REVIEW_SCREENS.includes(screen);
   const openUnsent = isReviewing
     ? undefined
@@ -129,7 +130,7 @@ function OfflineNotice({blue}) {
           onPress={openUnsent}
         />
       )}
-      {blue && (!isOnline || refused > 0 || losses.length > 0) && (
+      {isOverBlue && (!isOnline || refused > 0 || losses.length > 0) && (
         <View style={styles.blueMargin} />
       )}
     </>

@@ -8,6 +8,7 @@ import {layout, radius, sizes, space, tints} from '../../../assets/styles';
 import {Button, Icon, Tappable, Text} from '../../../components';
 import {useRecord, useRecords, useToday} from '../../../hook/data';
 import {useCase} from '../../../hook/useCaseload';
+import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {dotted} from '../../../utils/followUpWords';
 import {alertFacts, alertTitle} from '../../../utils/sessionWords';
@@ -16,9 +17,10 @@ import {lastContactWords, nearDate} from '../_Partials/words';
 const FOLDED_LINES = 2;
 
 function Line({icon, tone, lead, text, isOpen}) {
+  const hasIcon = !useIsCramped() && icon;
   return (
     <View style={[layout.columns, layout.tight]}>
-      {icon && <Icon name={icon} tone={tone} size={sizes.iconSmall} />}
+      {hasIcon && <Icon name={icon} tone={tone} size={sizes.iconSmall} />}
       <Text
         variant="caption"
         numberOfLines={isOpen ? undefined : FOLDED_LINES}

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout, radius, sizes, space, tints} from '../../../assets/styles';
 import {Badge, Icon, Photo, Row, Text} from '../../../components';
+import useIsCramped from '../../../hook/useIsCramped';
 import useOpenDocument from '../../../hook/useOpenDocument';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatAs, formatShortDate, formatTime} from '../../../utils/format';
@@ -15,6 +16,7 @@ const DISC = sizes.icon + space.sm;
 function EntryRow({entry, patientId, dated, ruled}) {
   const {t} = useTranslation('history');
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const {at, data, unsent, passages = []} = entry;
   const {
     icon,
@@ -45,9 +47,11 @@ function EntryRow({entry, patientId, dated, ruled}) {
   return (
     <Row ruled={ruled} onPress={(opens || prints) && open} chevron={false}>
       <View style={styles.entry}>
-        <View style={[styles.disc, tints[tone]]}>
-          <Icon name={icon} tone={tone} size={sizes.iconSmall} />
-        </View>
+        {!isCramped && (
+          <View style={[styles.disc, tints[tone]]}>
+            <Icon name={icon} tone={tone} size={sizes.iconSmall} />
+          </View>
+        )}
         <View style={styles.words}>
           <View style={[layout.spread, styles.heading]}>
             <Text
