@@ -13,6 +13,7 @@ import {renderRefusal} from '../print/index.js';
 import {toApiError} from './error-answer.js';
 import {ApiError, notFound, tooLarge} from '../core/errors.js';
 import {BODY_LIMITS} from '../core/input.js';
+import {dropIdleConnectionsOnClose} from './closing.js';
 import {boundUnreadAnswers} from './memory-bounds.js';
 import {refuseOldApps} from './old-apps.js';
 import {mountRoutes} from './routes.js';
@@ -141,6 +142,7 @@ export async function buildApp(services) {
   acceptEmptyBodies(app);
   app.addHook('onRequest', refuseOldApps);
   boundUnreadAnswers(app);
+  dropIdleConnectionsOnClose(app);
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(multipart);
   await app.register(compress, {global: false});
