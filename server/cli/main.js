@@ -1,10 +1,8 @@
 #!/usr/bin/env node
+import {createRequire} from 'node:module';
 import {Command} from 'commander';
 import {OperatorError} from '../base/core/operator-error.js';
-import {features} from '../features/index.js';
 import {ApiError} from '../base/core/errors.js';
-import {onDatabase} from './on-database.js';
-import {serverCommands} from './serve.js';
 
 // Whatever the commands write holds patient data, and is for this user alone.
 process.umask(0o077);
@@ -26,8 +24,16 @@ const program = new Command('remote-rehab')
   .option('--data <folder>', 'the data folder (default: data/server)')
   .configureHelp({showGlobalOptions: true});
 
-serverCommands(program);
-for (const feature of features) feature.commands?.(program, onDatabase);
+// The stand-in patient only calls a server, and needs none of its code.
+const [command] = program.parseOptions(process.argv.slice(2)).operands;
+if (command !== 'patient') {
+  // `require` loads these thousand modules a quarter sooner than `import` does.
+  const require = createRequire(import.meta.url);
+  const {features} = require('../features/index.js');
+  const {onDatabase} = require('./on-database.js');
+  require('./serve.js').serverCommands(program);
+  for (const feature of features) feature.commands?.(program, onDatabase);
+}
 
 if (process.argv.includes('patient')) {
   const {patientCommands} = await import('../stand-in/patient/index.js');

@@ -1,5 +1,4 @@
 import {buffer} from 'node:stream/consumers';
-import QRCode from 'qrcode';
 import {pictureOf} from '#domain/exercises/lookup.js';
 import {httpsAddress} from '#domain/fields.js';
 import {doseSentence} from '#domain/plans/dose.js';
@@ -22,6 +21,7 @@ async function videoOf(url) {
   if (!httpsAddress.safeParse(url).success || url.length > LONGEST_IN_A_CODE) {
     return {code: null};
   }
+  const {default: QRCode} = await import('qrcode');
   return {code: await QRCode.toString(url, {type: 'svg', margin: 2})};
 }
 
