@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {readSettings} from '../base/core/settings.js';
 import {startStandIn} from '../stand-in/index.js';
 import {createTestDatabase} from './database.js';
@@ -17,6 +18,10 @@ export async function startTestServer({sample, env, browserAppDir, now} = {}) {
     {...settings, browserAppDir, onQuery},
     {empty: !sample},
   );
+  // Only a power cut could tell, and waiting for the disk is most of a write's time.
+  if (!database.databaseUrl) {
+    await sql`pragma synchronous = off`.execute(server.services.db);
+  }
   if (now) await peopleOn(server.origin).clock(now);
   return {
     ...peopleOn(server.origin),
