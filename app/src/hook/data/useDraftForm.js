@@ -1,3 +1,4 @@
+import {NavigationContext} from '@react-navigation/native';
 import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
@@ -5,6 +6,7 @@ import pick from 'lodash/pick';
 import union from 'lodash/union';
 import {
   useCallback,
+  useContext,
   useEffect,
   useLayoutEffect,
   useMemo,
@@ -56,6 +58,7 @@ function useFollowDefaults(form, defaults) {
 export function useDraftForm(key, options) {
   const {client} = useClient();
   const {drafts} = useWorkspace();
+  const navigation = useContext(NavigationContext);
   const [draft] = useState(() => drafts.get(key) && typedIn(drafts.get(key)));
   // A typed field keeps the value that it started from, so that saving it can tell a clash.
   const [defaultValues] = useState({
@@ -89,13 +92,16 @@ export function useDraftForm(key, options) {
     const typing = watch(() => keep());
     const appState = AppState.addEventListener('change', keep.flush);
     const stopListening = client.onSignOut(keep.flush);
+    // The form can be opened again while this one is still sliding away.
+    const stopWatching = navigation?.addListener('beforeRemove', keep.flush);
     return () => {
       typing.unsubscribe();
       appState.remove();
       stopListening();
+      stopWatching?.();
       keep.flush();
     };
-  }, [client, watch, keep]);
+  }, [client, navigation, watch, keep]);
 
   const clearDraft = useCallback(() => {
     keep.cancel();

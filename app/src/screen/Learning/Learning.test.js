@@ -98,11 +98,11 @@ test('an entry waits as a draft, moves to its year, loses a photo and is deleted
   const {therapist} = await attendee();
   await renderApp(therapist, 'LearningRecord');
   await tap('Add learning');
-  await fill('Title', 'Reading');
   await fill('Hours', '2');
   await tap('Add a photo as evidence');
   await pickPhoto();
   await control('Open photo 1');
+  await fill('Title', 'Reading');
   await tap('Back');
   await tap('Add learning');
   expect((await field('Title')).props.value).toBe('Reading');
