@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {startApp} from './support/index.js';
+import {SAMPLE_TIME} from './support/sample-time.js';
 
-const {server, openPhone} = await startApp({sample: true});
+const {server, openPhone} = await startApp({sample: true, ...SAMPLE_TIME});
 
 async function openAcademy(t, therapist, segment) {
   const phone = await openPhone(t, therapist);
