@@ -27,11 +27,18 @@ const runningAs = (platform) => ({
   roots: ['<rootDir>/src'],
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: {'^#domain/(.*)$': '<rootDir>/../domain/$1'},
+  testEnvironment: '<rootDir>/testing/environment.js',
+  transform: {
+    // The chat's animations need Babel's plugin for worklets.
+    '/node_modules/(?!react-native-gifted-chat).+\\.(js|ts|tsx)$':
+      '<rootDir>/testing/transformPackage.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/testing/nativeModules.js',
     '<rootDir>/testing/hermes.js',
+    '<rootDir>/testing/thrift.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/testing/patience.js'],
 });

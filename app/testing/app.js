@@ -1,20 +1,21 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {format} from 'node:util';
 import {AppState} from 'react-native';
 import {getTimeZone} from 'react-native-localize';
-import {startServerProcess} from '../../server/testing/process';
 import App from '../App';
 import {createClient} from '../src/store/client';
 import {whenClientStopped} from '../src/store/sharedClient';
 import {thisDevice} from '../src/store/thisDevice';
 import {navigationRef, openScreen} from '../src/utils/navigationRef';
 import {restoreNetwork} from './network';
+import {startServer} from './server';
 
 /** A stand-in server for this test file. Its fields are there once the tests run. */
 export function withServer(options) {
   const server = {};
   beforeAll(async () => {
-    Object.assign(server, await startServerProcess(options));
+    Object.assign(server, await startServer(options));
     process.env.REMOTE_REHAB_SERVER = server.origin;
   });
   beforeEach(() => {
@@ -24,7 +25,7 @@ export function withServer(options) {
     jest.spyOn(console, 'error');
   });
   afterEach(() => {
-    const errors = console.error.mock.calls.map(([first]) => String(first));
+    const errors = console.error.mock.calls.map((words) => format(...words));
     console.error.mockRestore();
     expect(errors).toEqual([]);
   });

@@ -15,26 +15,41 @@ export const control = async (name) =>
 export const see = async (text) => (await screen.findAllByText(text)).at(-1);
 
 export const seeNo = (text) =>
-  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
-
-export async function tap(name) {
-  await waitFor(async () => expect(await control(name)).toBeEnabled());
-  const target = await control(name);
-  // Not fireEvent's own promise: a handler may be waiting for the next tap.
-  await act(async () => {
-    fireEvent.press(target);
-  });
-}
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 export const field = async (label) =>
   (await screen.findAllByLabelText(label)).at(-1);
 
-export async function fill(label, text) {
-  const input = await field(label);
+function passes(check) {
+  try {
+    check();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** An event on what was redrawn or disabled since it was found would be lost without a word. */
+async function fireOn(find, ...event) {
+  const isReady = (target) =>
+    passes(() => {
+      expect(target).toBeOnTheScreen();
+      expect(target).toBeEnabled();
+    });
+  let target = await find();
+  while (!isReady(target)) {
+    await waitFor(async () => expect((target = await find())).toBeEnabled());
+  }
+  // Not fireEvent's own promise: a handler may be waiting for the next tap.
   await act(async () => {
-    fireEvent.changeText(input, text);
+    fireEvent(target, ...event);
   });
 }
+
+export const tap = (name) => fireOn(() => control(name), 'press');
+
+export const fill = (label, text) =>
+  fireOn(() => field(label), 'changeText', text);
 
 async function pickOnNativePicker(label, picked) {
   if (Platform.OS === 'android') {

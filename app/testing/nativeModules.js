@@ -55,6 +55,13 @@ jest.mock('../src/store/thisDevice', () => ({
   }),
 }));
 
+// On a held clock rows tie, and their ids decide. A random one would sort before
+// the server's, which begin with the time, once in 150 runs.
+jest.mock('../src/utils/newId', () => {
+  const {newId} = jest.requireActual('../src/utils/newId');
+  return {newId: () => `f${newId().slice(1)}`};
+});
+
 // React Native warns that the stack navigator uses a module that is on its way out.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 

@@ -7,6 +7,3 @@ configure({asyncUtilTimeout: 20_000});
 // A cache entry that expires minutes from now must not keep Jest from exiting.
 const startTimer = setTimeout;
 global.setTimeout = (...parameters) => startTimer(...parameters).unref();
-
-// A few tests race the app on a busy machine. A first failure is printed, and a second fails the run.
-jest.retryTimes(1, {logErrorsBeforeRetry: true});

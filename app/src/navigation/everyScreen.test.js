@@ -19,7 +19,9 @@ import {
 import {navigationRef} from '../utils/navigationRef';
 import innerScreens from './screens';
 
-const server = withServer({command: ['stand-in']});
+jest.unmock('./usePreloading');
+
+const server = withServer({sample: true});
 
 // The navigator sets this one on covered screens, for browsers.
 const STYLES = {...STYLE_NAMES, visibility: true};

@@ -2,7 +2,6 @@ import {renderApp, see, tap, withServer} from '../../testing';
 
 const mockLoaded = [];
 
-jest.mock('./usePreloading', () => () => {});
 jest.mock('../components/Form', () => {
   mockLoaded.push('forms');
   return jest.requireActual('../components/Form');

@@ -1,11 +1,12 @@
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
+import {startServerProcess} from '../../../server/testing/process';
 import {api} from '../services/api';
 import {storeBench} from './testing/bench';
 import {profileEdit} from './testing/edits';
 import {until} from './testing/phone';
 
-const bench = storeBench();
+const bench = storeBench(startServerProcess);
 
 test('a cold start offline opens a patient who was never opened, with the time of the copy', async () => {
   const {therapist, phone, id, path} = await bench.caseload();

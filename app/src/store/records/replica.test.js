@@ -1,4 +1,5 @@
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
+import {startServerProcess} from '../../../../server/testing/process';
 import {backUpOf, copyFolderOf} from '../../../../server/testing/snapshot';
 import {storeBench} from '../testing/bench';
 import {profileEdit} from '../testing/edits';
@@ -8,7 +9,7 @@ const TODAY = '2027-03-10';
 const NOW = `${TODAY}T12:00:00.000Z`;
 const DAY_MS = 86_400_000;
 
-const bench = storeBench();
+const bench = storeBench(startServerProcess);
 beforeAll(() => bench.server.clock(NOW));
 
 async function onPlan(options) {
