@@ -135,6 +135,7 @@ test('the next phase starts today, and the plan shows each phase', async () => {
   await see(/^Phase 3 of 3/);
   expect(await patient.companion.list('/companion/schedule')).toHaveLength(2);
 
+  await seeNo('Running now');
   await tap('Active');
   await tap('Phase 1');
   await see('Ice after exercise.');
