@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import {startServerProcess} from '../../../server/testing/process';
+import {aPlan} from '#domain/plans/testing/items.js';
 import {api} from '../services/api';
 import {storeBench} from './testing/bench';
 import {profileEdit} from './testing/edits';
@@ -97,6 +98,40 @@ test('the list and an opened patient do not wait for the end of a first download
   expect((await phone.detail('patientFollowUps', id)).items).toMatchObject([
     {findings: 'Walks well'},
   ]);
+});
+
+test('a first download draws the list once, and after a kill goes on from the last stored page', async () => {
+  const {therapist, phone} = await bench.caseload();
+  const patients = [];
+  for (const name of ['Ana', 'Bo', 'Cy']) {
+    patients.push(await therapist.post('/patients', {name}));
+    await therapist.post(`/patients/${patients.at(-1).id}/plans`, aPlan());
+  }
+  await phone.client.signOut();
+  const counts = [];
+  const brought = [];
+  let mostBundles = 3;
+  const bundles = () => brought.filter(({kind}) => kind === 'bundle');
+  phone.network = async (url, options) => {
+    if (!url.includes('/sync')) return fetch(url, options);
+    if (bundles().length >= mostBundles) throw new TypeError('No network.');
+    counts.push(phone.records('patient').length);
+    const response = await fetch(url.replace(/limit=\d+/, 'limit=1'), options);
+    brought.push(...(await response.clone().json()).changes);
+    return response;
+  };
+  await phone.signIn(therapist.login);
+  expect(new Set(counts)).toEqual(new Set([0, 4]));
+
+  await phone.kill();
+  mostBundles = Infinity;
+  await phone.start();
+  await phone.workspace.refresh();
+  expect(bundles()).toHaveLength(4);
+  phone.cutNetwork();
+  for (const {id} of patients) {
+    expect((await phone.detail('patientPlans', id)).drafts).toHaveLength(1);
+  }
 });
 
 test('a device that only wakes in the background leaves the zone alone', async () => {

@@ -2,6 +2,7 @@
 import {sql} from 'kysely';
 import keyBy from 'lodash/keyBy.js';
 import {differenceFrom, outlineOf} from '#domain/sync/difference.js';
+import {BUNDLE} from '#domain/sync/kinds.js';
 import {insertOf, listQuery} from '../../base/db/lists.js';
 
 const SHORT_RECORD = 1000;
@@ -12,11 +13,17 @@ const idsOf = (changes) => changes.map(({id}) => id);
 
 export const whole = ({kind, id, record}) => ({kind, id, record});
 
-/** What is to be kept of these `{kind, id, text}`. */
-export const outlinesOf = (texts) =>
-  texts.filter(isLong).map(({kind, id, text}) => {
-    return {kind, id, pieces: JSON.stringify(outlineOf(text))};
-  });
+// The rest of a bundle may never change, so it is outlined only once it has been sent again.
+const CHANGES_DAILY = 'patientSessions';
+
+/** What is to be kept of a change's `{kind, id, text}`. */
+export const outlinesOf = (change, texts) =>
+  texts
+    .filter(({kind}) => change.kind !== BUNDLE || kind === CHANGES_DAILY)
+    .filter(isLong)
+    .map(({kind, id, text}) => {
+      return {kind, id, pieces: JSON.stringify(outlineOf(text))};
+    });
 
 async function heldOutlines({db, account}, changes) {
   if (!changes.length) return new Map();

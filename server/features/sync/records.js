@@ -21,8 +21,8 @@ export const PAGE_BYTES = 1_000_000;
 const OF_A_KIND_AT_A_TIME = 10;
 // The kinds that fill a phone's lists hold a few texts at most.
 const ROWS_AT_A_TIME = 50;
-// A bundle counts as at least half its JSON, so that a usual page, of 250 KB on the wire, passes a weak signal.
-const BEST_RATIO = 2;
+// A bundle counts as at least a quarter of its JSON, so that a usual page, of 450 KB on the wire, passes a weak signal.
+const BEST_RATIO = 4;
 
 const deflate = promisify(deflateRaw);
 const dictionary = Buffer.from(BUNDLE_DICTIONARY);
@@ -60,7 +60,8 @@ async function load(ctx, names) {
 }
 
 async function bundleOf(texts) {
-  const json = `{${texts.map(({kind, text}) => `"${kind}":${text}`)}}`;
+  const fields = texts.map(({kind, text}) => `"${kind}":${text}`);
+  const json = Buffer.from(`{${fields}}`);
   const deflated = await deflate(json, {dictionary});
   const record = deflated.toString('base64');
   return {record, bytes: Math.max(record.length, json.length / BEST_RATIO)};
@@ -86,7 +87,7 @@ async function withRecords(ctx, marks) {
       mark.kind === BUNDLE && exists(mark)
         ? bundleOf(texts)
         : {record: recordOf(mark), text, bytes: Buffer.byteLength(text)};
-    const outlines = ctx.query.differences ? outlinesOf(texts) : [];
+    const outlines = ctx.query.differences ? outlinesOf(mark, texts) : [];
     return {...mark, outlines, ...(await content)};
   }
 

@@ -64,7 +64,11 @@ export function createReplica({store, vaults, request, clock}) {
   const restoreConversations = coalesced(async () => {
     if (store.getState().status.hasConversations) return;
     const changes = [];
-    for (const keys of chunk(CONVERSATION_SHARDS, SHARDS_AT_A_TIME)) {
+    // Before the first download they are empty, and it waits for them.
+    const atATime = position.cursor
+      ? SHARDS_AT_A_TIME
+      : CONVERSATION_SHARDS.length;
+    for (const keys of chunk(CONVERSATION_SHARDS, atATime)) {
       changes.push(...(await restoreShards(keys)));
     }
     receive({changes});

@@ -3,8 +3,6 @@
  * unopened as it came. A record that changes later gets a row of its own, which wins.
  */
 import memoize from 'lodash/memoize';
-import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import uniq from 'lodash/uniq';
 import {BUNDLE, BUNDLED_KINDS} from '#domain/sync/kinds.js';
 import {UNREADABLE} from '../vault';
@@ -18,17 +16,21 @@ export const keyOf = ({kind, id}) => `${kind}/${id}`;
 const bundleKeyOf = ({id}) => keyOf({kind: BUNDLE, id});
 
 export function createSavedDetails(vault) {
-  let unwritten = {};
+  const unwritten = new Map();
+  // Every row that may be on disk, once a removal has needed to know.
+  let there = null;
 
   async function readRows(keys) {
-    const pending = pick(unwritten, keys);
+    const pending = keys.map((key) => unwritten.get(key));
     const stored = await vault
       .read(keys)
       .catch(() => keys.map(() => UNREADABLE));
-    return {
-      ...Object.fromEntries(keys.map((key, index) => [key, stored[index]])),
-      ...pending,
-    };
+    return Object.fromEntries(
+      keys.map((key, index) => [
+        key,
+        pending[index] === undefined ? stored[index] : pending[index],
+      ]),
+    );
   }
 
   /** For each `{kind, id}`: its record, null, or UNREADABLE. */
@@ -48,24 +50,31 @@ export function createSavedDetails(vault) {
 
   function forget(id) {
     for (const kind of [BUNDLE, ...BUNDLED_KINDS]) {
-      unwritten[keyOf({kind, id})] = null;
+      unwritten.set(keyOf({kind, id}), null);
     }
   }
 
   function put({kind, id, record}) {
     if (kind === BUNDLE) forget(id);
-    unwritten[keyOf({kind, id})] = kind === BUNDLE ? record : (record ?? NONE);
+    unwritten.set(
+      keyOf({kind, id}),
+      kind === BUNDLE ? record : (record ?? NONE),
+    );
   }
 
   async function write() {
-    const written = {...unwritten};
+    const written = [...unwritten];
     // Removing a row costs as much as writing one, and most of these were never there.
-    const isRemoving = Object.values(written).includes(null);
-    const there = new Set(isRemoving ? await vault.keys() : []);
-    await vault.write(
-      pickBy(written, (row, key) => row !== null || there.has(key)),
+    if (written.some(([, row]) => row === null))
+      there ??= new Set(await vault.keys());
+    const needed = written.filter(
+      ([key, row]) => row !== null || there.has(key),
     );
-    unwritten = pickBy(unwritten, (row, key) => row !== written[key]);
+    for (const [key] of needed) there?.add(key);
+    await vault.write(Object.fromEntries(needed));
+    for (const [key, row] of written) {
+      if (unwritten.get(key) === row) unwritten.delete(key);
+    }
   }
 
   return {read, put, forget, write};
