@@ -99,6 +99,7 @@ test("a therapist's deletion keeps only treated patients' records, which the ope
     'accounts',
     'audit',
     'changes',
+    'closings',
     'feeds',
     'files',
     'idempotencyKeys',
