@@ -113,6 +113,18 @@ test('wrong passwords are limited, across a restart too', async () => {
   assert.ok(refused.headers.get('retry-after') > 0);
 });
 
+test('a password is hashed at full cost', async () => {
+  const {id} = await server.register();
+  const db = await openDatabase(database);
+  const {passwordHash} = await db
+    .selectFrom('accounts')
+    .select('passwordHash')
+    .where('id', '=', id)
+    .executeTakeFirst()
+    .finally(() => db.destroy());
+  assert.match(passwordHash, /^\$argon2id\$v=19\$m=19456,t=2,/);
+});
+
 test('a flood of frames closes the socket', async () => {
   const socket = await server.socket(await server.register());
   socket.raw.on('message', () => socket.send('ping'));

@@ -1,17 +1,13 @@
 // Runs the test files under the given folders in a few lanes. `node --test` gives each file
 // a process of its own, and loading the server into it takes longer than most files' tests.
-import {
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import {availableParallelism, tmpdir} from 'node:os';
+import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {run} from 'node:test';
 import {spec} from 'node:test/reporters';
 import {fileURLToPath} from 'node:url';
+import partition from 'lodash/partition.js';
+import {beginSharedRun, inSharedRun} from './shared-run.js';
 
 const LANE = fileURLToPath(new URL('lane.js', import.meta.url));
 // Tests also wait, for jobs and for other processes.
@@ -29,14 +25,9 @@ const files = process.argv.slice(2).flatMap(testFilesUnder);
 if (!files.length) throw new Error('Name folders that hold test files.');
 
 // The slow ones go first, so that the lanes end together.
-const inOrder = [
-  ...files.filter(isSlow),
-  ...files.filter((file) => !isSlow(file)),
-];
-const queue = mkdtempSync(join(tmpdir(), 'remote-rehab-lanes-'));
-writeFileSync(join(queue, 'files.json'), JSON.stringify(inOrder));
-process.env.TEST_QUEUE = queue;
-process.once('exit', () => rmSync(queue, {recursive: true}));
+const inOrder = partition(files, isSlow).flat();
+beginSharedRun();
+writeFileSync(inSharedRun('files.json'), JSON.stringify(inOrder));
 
 run({files: Array(LANES).fill(LANE), concurrency: LANES})
   .on('test:fail', () => (process.exitCode = 1))

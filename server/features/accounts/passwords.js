@@ -17,7 +17,9 @@ const LIMITS = {
 // Keyboards differ in how they compose accented letters.
 const normalised = (password) => password.normalize('NFKC');
 
-export const hashPassword = (password) => hash(normalised(password));
+/** Only tests give a `cost`: no option or variable sets one. */
+export const hashPassword = (password, cost) =>
+  hash(normalised(password), cost);
 
 const decoyHash = once(() => hashPassword(newSecret()));
 

@@ -124,7 +124,7 @@ async function signInByCode(ctx) {
 
 export async function hashNewPassword(ctx) {
   await throttleClient(ctx);
-  return hashPassword(ctx.body.password);
+  return hashPassword(ctx.body.password, ctx.settings.hashingCost);
 }
 
 export const guestPost = (path, summary, route) => ({
