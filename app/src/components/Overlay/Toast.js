@@ -8,16 +8,15 @@ import Icon from '../Icon';
 import Text from '../Text';
 import TapShield from './TapShield';
 import {useFloorHeight} from './toastFloor';
+import {toastLifetime} from './toastLifetime';
 
-const BRIEF_MS = 3500;
-const LONG_MS = 8000;
 const ABOVE_TABS = sizes.row + space.sm;
 
 export default function Toast({message, tone, action, onClose}) {
   const floor = useFloorHeight();
   const {bottom} = useSafeAreaInsets();
   const isFailure = tone === 'danger';
-  const lifetime = isFailure || action ? LONG_MS : BRIEF_MS;
+  const lifetime = toastLifetime({tone, action});
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

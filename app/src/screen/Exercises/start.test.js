@@ -2,7 +2,6 @@ import {open, renderApp, see, withServer} from '../../../testing';
 
 const mockLoaded = [];
 
-jest.mock('../../navigation/usePreloading', () => () => {});
 jest.mock('../../../../domain/exercises/catalogue/index.js', () => {
   mockLoaded.push('catalogue');
   return jest.requireActual('../../../../domain/exercises/catalogue/index.js');
