@@ -65,6 +65,7 @@ const projectFiles = {
 module.exports = {
   // A test spends part of its time waiting for its server, so no core is held back.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/testing/slowFirst.js',
   projects: [
     runningAs('ios'),
     {...runningAs('android'), testMatch: platformTests},
