@@ -113,6 +113,7 @@ function Week({patient, today, lastDay, onMove, navigation}) {
     content = <EmptyState icon="calendar-blank-outline" title={t('nothing')} />;
   return (
     <Screen
+      noTyping
       title={t('title')}
       pinned={<PatientStrip patient={patient} />}
       footer={

@@ -146,6 +146,7 @@ export default function PlanDetail({navigation, route}) {
   return (
     <Screen
       title={t('detail.title')}
+      noTyping
       pinned={<PatientStrip patient={patient} />}
       scroll={false}
       action={{

@@ -84,6 +84,7 @@ export default function ReviewScreen({
 
   return (
     <Screen
+      noTyping
       title={title}
       pinned={<PatientStrip patient={patient} />}
       scrollRef={scrollRef}
