@@ -53,7 +53,10 @@ export const kindsWith = (wanted) =>
 export const isReadOnDemand = (kind) =>
   SYNCED_KINDS[kind]?.read === 'on-demand';
 
-/** A snapshot brings all of a patient's on-demand records as one change of this kind. */
+/**
+ * A snapshot brings all of a patient's on-demand records as one change of this kind.
+ * Its record is the JSON of `{kind: record}` as raw DEFLATE in base64, which phones store as it is.
+ */
 export const BUNDLE = 'bundle';
 
 export const BUNDLED_KINDS = kindsWith({read: 'on-demand'});

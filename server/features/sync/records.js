@@ -5,7 +5,6 @@ import {deflateRaw} from 'node:zlib';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
-import {BUNDLE_DICTIONARY} from '#domain/sync/bundle.js';
 import {
   BUNDLE,
   isReadOnDemand,
@@ -21,11 +20,10 @@ export const PAGE_BYTES = 1_000_000;
 const OF_A_KIND_AT_A_TIME = 10;
 // The kinds that fill a phone's lists hold a few texts at most.
 const ROWS_AT_A_TIME = 50;
-// A bundle counts as at least a quarter of its JSON, so that a usual page, of 450 KB on the wire, passes a weak signal.
+// A bundle counts as at least a quarter of its JSON, so that a usual page, of 550 KB on the wire, passes a weak signal.
 const BEST_RATIO = 4;
 
 const deflate = promisify(deflateRaw);
-const dictionary = Buffer.from(BUNDLE_DICTIONARY);
 
 const isOfPatient = ({kind}) =>
   kind === BUNDLE || SYNCED_KINDS[kind]?.scope === 'patient';
@@ -62,7 +60,7 @@ async function load(ctx, names) {
 async function bundleOf(texts) {
   const fields = texts.map(({kind, text}) => `"${kind}":${text}`);
   const json = Buffer.from(`{${fields}}`);
-  const deflated = await deflate(json, {dictionary});
+  const deflated = await deflate(json);
   const record = deflated.toString('base64');
   return {record, bytes: Math.max(record.length, json.length / BEST_RATIO)};
 }

@@ -5,7 +5,6 @@ import {inflateRawSync} from 'node:zlib';
 import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
 import {anExercise} from '#domain/plans/testing/items.js';
-import {BUNDLE_DICTIONARY} from '#domain/sync/bundle.js';
 import {withDifference} from '#domain/sync/difference.js';
 import {BUNDLE} from '#domain/sync/kinds.js';
 import {encodeCursor} from '../../base/http/paging.js';
@@ -21,11 +20,7 @@ await server.clock(`${TODAY}T12:00:00.000Z`);
 const bytesOf = (page) => Buffer.byteLength(JSON.stringify(page));
 
 const opened = (bundle) =>
-  JSON.parse(
-    inflateRawSync(Buffer.from(bundle, 'base64'), {
-      dictionary: Buffer.from(BUNDLE_DICTIONARY),
-    }),
-  );
+  JSON.parse(inflateRawSync(Buffer.from(bundle, 'base64')));
 
 /** Follows the feed as the phone does. `pull` gives the pages that it took, and calls `between` after each. */
 function copyOf(therapist, options) {

@@ -1,18 +1,10 @@
 import {inflateSync} from 'fflate';
-import once from 'lodash/once';
-import {BUNDLE_DICTIONARY} from '#domain/sync/bundle.js';
 import {BUNDLE, namesIn} from '#domain/sync/kinds.js';
-import {bytesOfBase64, bytesOfText, textOfBytes} from '../../device/bytes';
-
-const dictionaryBytes = once(() => bytesOfText(BUNDLE_DICTIONARY));
+import {bytesOfBase64, textOfBytes} from '../../device/bytes';
 
 /** `{kind: record}` */
-export function openBundle(bundle) {
-  const dictionary = dictionaryBytes();
-  return JSON.parse(
-    textOfBytes(inflateSync(bytesOfBase64(bundle), {dictionary})),
-  );
-}
+export const openBundle = (bundle) =>
+  JSON.parse(textOfBytes(inflateSync(bytesOfBase64(bundle))));
 
 /** A change for each record that a change brings. */
 export function recordsIn(change) {

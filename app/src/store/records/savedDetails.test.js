@@ -1,6 +1,4 @@
-import {createHash} from 'node:crypto';
 import {aPlan} from '#domain/plans/testing/items.js';
-import {BUNDLE_DICTIONARY} from '#domain/sync/bundle.js';
 import {PHOTO} from '../../../../server/testing/people';
 import {storeBench} from '../testing/bench';
 
@@ -31,12 +29,6 @@ async function withBundle() {
   }
   return {therapist, id, path, photo, phone, rows, restartOffline};
 }
-
-test('the dictionary of stored bundles has not changed', () => {
-  expect(createHash('sha256').update(BUNDLE_DICTIONARY).digest('base64')).toBe(
-    'JuoaKvFfrs79CX/4Fy+p7kXKsSOt6/U+YOr51Zoj/SU=',
-  );
-});
 
 test("a first download stores one row for a patient, which a screen's records share one read of", async () => {
   const {id, photo, phone, rows, restartOffline} = await withBundle();

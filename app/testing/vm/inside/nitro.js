@@ -1,7 +1,5 @@
 // The native side of react-native-quick-crypto. It encrypts nothing, and hands long texts
 // through untouched, so that no time is counted for work that a phone does in C++.
-import {BUNDLE_DICTIONARY} from '../../../../domain/sync/bundle.js';
-
 const texts = new WeakMap();
 
 const randomByte = () => Math.floor(Math.random() * 256);
@@ -40,14 +38,11 @@ function binaryOf(bytes) {
   return binary;
 }
 
-// A bundle is inflated in JavaScript, so it and its dictionary are real bytes.
+// A bundle is inflated in JavaScript, so it has to be real bytes.
 const Utils = {
   stringToBuffer(text, encoding) {
-    if (encoding === 'base64') {
-      return text[0] === MARK ? standingFor(reveal(text)) : bytesOf(atob(text));
-    }
-    if (text !== BUNDLE_DICTIONARY) return standingFor(text);
-    return bytesOf(unescape(encodeURIComponent(text)));
+    if (encoding !== 'base64') return standingFor(text);
+    return text[0] === MARK ? standingFor(reveal(text)) : bytesOf(atob(text));
   },
   bufferToString(buffer, encoding, start, end) {
     const text = texts.get(buffer);
