@@ -16,9 +16,14 @@ export async function readClosings(storage) {
   }
 }
 
-async function writeClosings({db, storage}) {
-  const closings = await db.selectFrom('closings').selectAll().execute();
-  await storage.replace(KEY, new Blob([JSON.stringify(closings)]));
+/** Another writer may finish first with a newer list, so each writes until the table has stood still. */
+async function writeClosings({db, storage}, written) {
+  const list = JSON.stringify(
+    await db.selectFrom('closings').selectAll().orderBy('id').execute(),
+  );
+  if (list === written) return;
+  await storage.replace(KEY, new Blob([list]));
+  await writeClosings({db, storage}, list);
 }
 
 async function withdraw(ctx, kind, subjectId) {
