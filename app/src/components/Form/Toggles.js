@@ -8,7 +8,7 @@ import Text from '../Text';
 import FieldFrame from './FieldFrame';
 
 function Words({label, hint, disabled}) {
-  const variant = useIsCramped() ? 'label' : 'body';
+  const variant = useIsCramped() ? 'caption' : 'body';
   return (
     <View style={layout.fill}>
       <Text variant={variant} tone={disabled ? 'muted' : 'default'}>
@@ -46,7 +46,7 @@ export function Checkbox(props) {
         uncheckedIcon={<Icon name="checkbox-blank-outline" tone={blankTone} />}
         title={<Words {...props} />}
         containerStyle={styles.check}
-        wrapperStyle={layout.row}
+        wrapperStyle={[layout.row, layout.tight]}
       />
     </FieldFrame>
   );
