@@ -1,4 +1,9 @@
 export {screen, waitFor, within} from '@testing-library/react-native';
 export * from './app';
 export * from './gestures';
-export {loseWrites, restoreNetwork, setOffline} from './network';
+export {
+  holdNextAnswer,
+  loseWrites,
+  restoreNetwork,
+  setOffline,
+} from './network';

@@ -1,7 +1,10 @@
 // Stand-ins for native code: each library's own where it ships one.
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
-);
+jest.mock('@notifee/react-native', () => {
+  const mock = require('@notifee/react-native/jest-mock');
+  // It comes with a pending trigger that this app never set.
+  mock.default.getTriggerNotifications.mockResolvedValue([]);
+  return mock;
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );

@@ -4,11 +4,14 @@ import {act} from '@testing-library/react-native';
 const sockets = new Set();
 let isOffline = false;
 let losing = null;
+let holding = null;
 
 const noNetwork = () => Promise.reject(new TypeError('Network request failed'));
 
 function fetchOrLose(url, options) {
   if (isOffline) return noNetwork();
+  if (holding && url.endsWith(holding.path))
+    return holding.keep(fetch(url, options));
   if (!losing || options.method === 'GET') return fetch(url, options);
   return losing.arrives ? fetch(url, options).then(noNetwork) : noNetwork();
 }
@@ -29,7 +32,20 @@ export const appNetwork = {
 export function restoreNetwork() {
   isOffline = false;
   losing = null;
+  holding = null;
 }
+
+/** Resolves once the server has answered the app's next call of `path`, with a function that lets the answer arrive. */
+export const holdNextAnswer = (path) =>
+  new Promise((onHeld) => {
+    async function keep(answering) {
+      holding = null;
+      const answer = await answering;
+      await new Promise(onHeld);
+      return answer;
+    }
+    holding = {path, keep};
+  });
 
 /** Until `restoreNetwork`, the app's writes get no answer. With `arrives`, the server still acts on them. */
 export function loseWrites({arrives = false} = {}) {

@@ -1,11 +1,12 @@
 // A patient's recent sessions are on the phone. Older ones are asked for, and cached.
 import {useEffect, useMemo, useRef} from 'react';
+import {useDispatch} from 'react-redux';
 import {progressOf} from '#domain/progress/index.js';
-import {REDRAW_ON_NEW_DATA} from '../services/api';
+import {askAgain, REDRAW_ON_NEW_DATA} from '../services/api';
 import {
-  useJournalQuery,
-  useProgressQuery,
-  useSessionQuery,
+  journalEndpoint,
+  progressEndpoint,
+  sessionEndpoint,
 } from '../services/sessions';
 import {useRecord} from './data';
 
@@ -17,25 +18,29 @@ export function useRecentJournal(patientId) {
   return journal === null ? NO_DAYS : journal;
 }
 
-/** Asks again when the synced facts that the answer rests on have changed. */
-function useRefetchOn({refetch, isUninitialized}, recent, care) {
+/** A query that asks again when the synced facts that its answer rests on have changed. */
+function useFollowingQuery(endpoint, argument, {recent, care, skip}) {
+  const dispatch = useDispatch();
   const seen = useRef({recent, care});
   useEffect(() => {
     const before = seen.current;
     seen.current = {recent, care};
     const hasChanged = before.recent !== recent || before.care !== care;
-    if (before.recent && hasChanged && !isUninitialized) refetch();
-  }, [recent, care, isUninitialized, refetch]);
+    if (before.recent && hasChanged && !skip) {
+      dispatch(askAgain(endpoint, argument));
+    }
+  });
+  return endpoint.useQuery(argument, {...REDRAW_ON_NEW_DATA, skip});
 }
 
-function useRecentOrFetched(useQuery, {id: patientId, care}, {from, to}) {
+function useRecentOrFetched(endpoint, {id: patientId, care}, {from, to}) {
   const recent = useRecentJournal(patientId);
   const isOnPhone = Boolean(recent) && recent.from <= from;
-  const query = useQuery(
+  const query = useFollowingQuery(
+    endpoint,
     {patientId, from, to},
-    {...REDRAW_ON_NEW_DATA, skip: !recent || isOnPhone},
+    {recent, care, skip: !recent || isOnPhone},
   );
-  useRefetchOn(query, recent, care);
   const fetched = isOnPhone ? undefined : query.currentData;
   return {
     recent,
@@ -49,7 +54,7 @@ function useRecentOrFetched(useQuery, {id: patientId, care}, {from, to}) {
 /** Until `isWhole`, `journal` lacks the days that the phone does not hold. */
 export function useJournal(patient, period) {
   const {recent, fetched, ...state} = useRecentOrFetched(
-    useJournalQuery,
+    journalEndpoint,
     patient,
     period,
   );
@@ -59,7 +64,7 @@ export function useJournal(patient, period) {
 /** Until `isWhole`, the counts are right but older pain, minutes and items are missing. */
 export function useProgress(patient, period) {
   const {recent, fetched, ...state} = useRecentOrFetched(
-    useProgressQuery,
+    progressEndpoint,
     patient,
     period,
   );
@@ -83,8 +88,7 @@ export const withItem = (session, {items}) => ({
 /** A session with its `item`. Its acknowledged `alerts` come from the server only. */
 export function useSessionRecord(patientId, sessionId) {
   const recent = useRecentJournal(patientId);
-  const query = useSessionQuery(sessionId, REDRAW_ON_NEW_DATA);
-  useRefetchOn(query, recent);
+  const query = useFollowingQuery(sessionEndpoint, sessionId, {recent});
   const onPhone = recent?.sessions.find(({id}) => id === sessionId);
   const fetched = query.currentData;
   return {

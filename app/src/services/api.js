@@ -25,13 +25,21 @@ export const api = createApi({
       : undefined,
 });
 
+/** `refetch` does nothing while a request runs, though that one's answer may be from before the change. */
+export const askAgain =
+  ({name}, argument) =>
+  async (dispatch) => {
+    await dispatch(api.util.getRunningQueryThunk(name, argument));
+    dispatch(api.util.prefetch(name, argument, {force: true}));
+  };
+
 const watching = (...fields) => ({
   selectFromResult: (result) =>
     pick(result, ['currentData', 'error', ...fields]),
 });
 
 /** Options for a query's hook. Its screen is then not drawn again each time that a request starts or ends with nothing new. */
-export const REDRAW_ON_NEW_DATA = watching('isUninitialized');
+export const REDRAW_ON_NEW_DATA = watching();
 
 /** The same for `usePagedRows`, which must also know when a request runs. */
 export const REDRAW_ON_NEW_DATA_OR_FETCH = watching(

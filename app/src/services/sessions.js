@@ -7,11 +7,16 @@ const ofPeriod =
     params: period,
   });
 
-export const {useJournalQuery, useProgressQuery, useSessionQuery} =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      journal: build.query({query: ofPeriod('journal')}),
-      progress: build.query({query: ofPeriod('progress')}),
-      session: build.query({query: (id) => ({path: `/sessions/${id}`})}),
-    }),
-  });
+api.injectEndpoints({
+  endpoints: (build) => ({
+    journal: build.query({query: ofPeriod('journal')}),
+    progress: build.query({query: ofPeriod('progress')}),
+    session: build.query({query: (id) => ({path: `/sessions/${id}`})}),
+  }),
+});
+
+export const {
+  journal: journalEndpoint,
+  progress: progressEndpoint,
+  session: sessionEndpoint,
+} = api.endpoints;

@@ -3,6 +3,7 @@ import {patientOnPlan} from '../../../../server/features/sessions/testing/story'
 import {
   field,
   fill,
+  holdNextAnswer,
   open,
   renderApp,
   restartApp,
@@ -23,6 +24,17 @@ const expectMessage = (text) =>
   waitFor(async () =>
     expect(await field('Your message')).toHaveDisplayValue(text),
   );
+
+let secondsPassed = 0;
+
+// A journal tells of a change to an older day by the time at which it was read.
+async function writeElsewhere({therapist}, {id}, feedback) {
+  secondsPassed += 1;
+  await server.clock(
+    new Date(Date.parse(NOON) + secondsPassed * 1000).toISOString(),
+  );
+  await therapist.put(`/sessions/${id}/feedback`, {feedback});
+}
 
 test('shows the device log, pain, comment and an acknowledged note', async () => {
   const story = await start();
@@ -99,10 +111,24 @@ test("an older session is fetched, and follows another phone's feedback", async 
   await see(/^Sent \d/);
   await expectMessage('Good start');
 
-  await story.therapist.put(`/sessions/${session.id}/feedback`, {
-    feedback: 'Very good start',
-  });
+  await writeElsewhere(story, session, 'Very good start');
   await expectMessage('Very good start');
+});
+
+test('a change is not missed while an earlier answer is on its way', async () => {
+  const story = await start();
+  const session = await story.record(story.exercise, -25);
+  await renderApp(story.therapist, 'SessionDetail', paramsOf(session));
+  await expectMessage('');
+  const held = holdNextAnswer(`/sessions/${session.id}`);
+  await writeElsewhere(story, session, 'First');
+  const letArrive = await held;
+  await writeElsewhere(story, session, 'Second');
+  // The new name shows that the phone has heard of all before it.
+  await story.therapist.patch(`/patients/${story.id}`, {name: 'New Name'});
+  await see(/New Name/);
+  letArrive();
+  await expectMessage('Second');
 });
 
 test('feedback written on two phones keeps both texts', async () => {
