@@ -47,12 +47,7 @@ export function createSavedCopy(vaults) {
       shards[key] = withChanges(shards[key] ?? {}, group);
       unwrittenShards.add(key);
     }
-    for (const change of ofDetails) {
-      const isOfNobody =
-        !change.record && !inShard({kind: 'patient', id: change.id});
-      if (isOfNobody) details.forget(change.id);
-      else details.put(change);
-    }
+    ofDetails.forEach(details.put);
     for (const {kind, id, record} of others) {
       if (kind === 'patient' && !record) details.forget(id);
     }

@@ -96,3 +96,18 @@ test("a deleted patient's bundle leaves the disk", async () => {
   await restartOffline();
   expect(await rows()).toEqual([]);
 });
+
+test('records that come a page before their patient stay, though one of them is empty', async () => {
+  const {therapist, phone, restartOffline} = await withBundle();
+  const {id} = await therapist.post('/patients', {name: 'Ada'});
+  const path = `/patients/${id}`;
+  await therapist.post(`${path}/follow-ups`, noteOf('Fell'));
+  const url = await therapist.upload(PHOTO);
+  const photo = await therapist.post(`${path}/attachments`, {url});
+  await therapist.delete(`/attachments/${photo.id}`);
+  await therapist.patch(path, {name: 'Ada B'});
+  phone.network = (address, options) =>
+    fetch(address.replace('/sync?', '/sync?limit=1&'), options);
+  await restartOffline();
+  expect(await findingsOn(phone, id)).toEqual(['Fell']);
+});
