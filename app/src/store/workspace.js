@@ -141,12 +141,10 @@ export async function openWorkspace({device, session, vaults, onRevoked}) {
   });
   socket.on('changed', synchroniser.download);
   socket.on('stale', ({tags}) => store.dispatch(api.util.invalidateTags(tags)));
-  socket.on('revoked', async () => {
+  socket.on('revoked', () => {
+    if (store.getState().status.socketReady) onRevoked({isRestored: false});
     // Only a request is told whether a restore ended the token.
-    if (!store.getState().status.socketReady) {
-      await request({path: '/me'}).catch(() => {});
-    }
-    onRevoked({isRestored: false});
+    else refresh();
   });
 
   const thenSend =

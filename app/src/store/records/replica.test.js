@@ -166,7 +166,14 @@ test('after `restore`, the phone lists what is gone once it has signed in again'
   const restore = await backUpOf(bench.server);
   await therapist.patch(path, {contraindications: 'Pacemaker'});
   await phone.workspace.refresh();
+  // A weak signal lets the socket through, and no request.
+  phone.cutNetwork();
+  const refused = new Promise((resolve) =>
+    phone.workspace.socket.on('revoked', resolve),
+  );
   await restore();
+  await refused;
+  phone.restoreNetwork();
   await until(() => phone.status === 'signedOut');
   await phone.restart();
   await phone.signIn(therapist.login);
