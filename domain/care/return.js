@@ -1,6 +1,7 @@
 // A plan keeps its dates through a pause, so a patient can come back to a later phase than they left.
 import uniq from 'lodash/uniq.js';
 import {dateOfDayNumber, dayNumber} from '../calendar.js';
+import {WEEKS} from '../plans/limits.js';
 import {planById} from './schedule.js';
 import {covers, spanOn} from './spans.js';
 import {phaseOn} from './standing.js';
@@ -38,16 +39,29 @@ export function returnOn(care, date) {
   };
 }
 
-/** The next such return to the latest plan, or one of the last week. */
+/** Such a return from the pause that includes `date`, unless it was over a week ago. */
+export function returnFromPause(care, date, today) {
+  const day = firstDayBack(care, dayNumber(date));
+  const isInReach =
+    day < Infinity && day > dayNumber(today) - CAN_GO_BACK_FOR_DAYS;
+  return isInReach ? returnOn(care, dateOfDayNumber(day)) : null;
+}
+
+/** The next such return to the latest plan, or else the latest of the last week. */
 export function returnToLaterPhase(care, today) {
-  const since = dayNumber(today) - CAN_GO_BACK_FOR_DAYS;
-  const latestId = care.plans.at(-1)?.id;
-  return (
-    care.pauses
-      .filter(([, last]) => last !== null && last >= since)
-      .map(([, last]) => returnOn(care, dateOfDayNumber(last + 1)))
-      .find((found) => found && found.phase.planId === latestId) ?? null
-  );
+  const returns = care.pauses
+    .map(([first]) => returnFromPause(care, dateOfDayNumber(first), today))
+    .filter((found) => found && found.phase.planId === care.plans.at(-1).id);
+  return returns.find(({date}) => date >= today) ?? returns.at(-1) ?? null;
+}
+
+/** Why the phase that was left cannot be made to last until this return, or null. */
+export function whyNotMadeUp(care, {date, left, phase}, today) {
+  const plan = care.plans.at(-1);
+  if (plan.id !== phase.planId) return 'laterPlan';
+  const mostWeeks = WEEKS[1] - (phase.count - left.number);
+  const backOn = Math.max(dayNumber(date), dayNumber(today));
+  return backOn < plan.first + 7 * mostWeeks ? null : 'tooLong';
 }
 
 /** The first day from `day` on that is not paused. */

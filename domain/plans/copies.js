@@ -1,6 +1,6 @@
 // The drafts that start from a published plan.
 import {addDays, daysBetween} from '../calendar.js';
-import {returnToLaterPhase} from '../care/return.js';
+import {returnOn, returnToLaterPhase, whyNotMadeUp} from '../care/return.js';
 import {WEEKS} from './limits.js';
 import {phaseSpanOn, phaseSpans, weeksOfPhases} from './phases.js';
 
@@ -67,9 +67,12 @@ function withinLongest(draft) {
 }
 
 /** The phase that the patient left for a pause gains the weeks that were lost. */
-function withPauseMadeUp(plan, today, care) {
-  const found = care && returnToLaterPhase(care, today);
+function withPauseMadeUp(plan, today, care, backOn) {
+  const found = backOn
+    ? returnOn(care, backOn)
+    : care && returnToLaterPhase(care, today);
   if (found?.phase.planId !== plan.id) return null;
+  if (whyNotMadeUp(care, found, today)) return null;
   const {index, weeks, until} = phaseSpans(plan)[found.left.index];
   const daysShort = Math.max(
     found.pausedDays,
@@ -80,7 +83,7 @@ function withPauseMadeUp(plan, today, care) {
   return withinLongest(withPhaseLength(plan, index, weeks + lost));
 }
 
-/** Each gives a draft from `(plan, today, care)`, or null where the step cannot be taken. */
+/** Each gives a draft from `(plan, today, care, backOn?)`, or null where the step cannot be taken. */
 export const PHASE_STEPS = {
   return: withPauseMadeUp,
   next: withNextPhase,

@@ -40,3 +40,18 @@ test('on resuming, the therapist keeps the patient in the phase that they left',
     lastDay: '2027-01-17',
   });
 });
+
+test('with a later plan waiting, the rise is still named', async () => {
+  const {therapist, path, params} = await patientSince('2027-01-04');
+  const {id} = await therapist.post(
+    `${path}/plans`,
+    aPhasedPlan({startDate: '2027-03-01'}),
+  );
+  await therapist.post(`/plans/${id}/publish`, {});
+  await renderApp(therapist, 'PausePatient', params);
+  await tap('2 weeks');
+  await tap('Save pause');
+  await see(/New or higher: Squat\s.* as another plan follows/);
+  await tap('See the plan');
+  await see('Running now');
+});

@@ -1,5 +1,5 @@
 import {applyChange} from '#domain/care/changes.js';
-import {returnToLaterPhase} from '#domain/care/index.js';
+import {returnFromPause, whyNotMadeUp} from '#domain/care/index.js';
 import {useConfirm} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
@@ -11,23 +11,28 @@ export default function useAskAboutPhase(patient, today) {
   const confirm = useConfirm();
   return async (change) => {
     const care = applyChange(patient, change, today);
-    const found = returnToLaterPhase(care, today);
+    const found = returnFromPause(care, change.from ?? today, today);
     if (!found) return;
     const {date, left, phase} = found;
-    const isKept = await confirm({
+    const obstacle = whyNotMadeUp(care, found, today);
+    const consequence = t('consequence', {
+      day: formatDay(date),
+      left,
+      phase,
+      rises: phase.rises.join(', '),
+      context: phase.rises.length > 0 ? 'rises' : undefined,
+    });
+    const isToBeChanged = await confirm({
       title: t('question'),
-      message: t('consequence', {
-        day: formatDay(date),
-        left,
-        phase,
-        rises: phase.rises.join(', '),
-        context: phase.rises.length > 0 ? 'rises' : undefined,
-      }),
-      confirmTitle: t('keep', left),
+      message: obstacle
+        ? `${consequence}\n\n${t(`obstacles.${obstacle}`)}`
+        : consequence,
+      confirmTitle: obstacle ? t('seePlan') : t('keep', left),
       cancelTitle: t('goOn', {number: phase.number}),
     });
-    if (!isKept) return;
-    const {planId} = phase;
-    openScreen('PhaseReview', {patientId: patient.id, planId, step: 'return'});
+    if (!isToBeChanged) return;
+    const plan = {patientId: patient.id, planId: phase.planId};
+    if (obstacle) openScreen('PlanDetail', plan);
+    else openScreen('PhaseReview', {...plan, step: 'return', backOn: date});
   };
 }

@@ -18,9 +18,9 @@ const withIds = (draft) =>
   };
 
 /** The draft is stored only on Publish, so that a look leaves nothing behind. */
-function StepReview({title, patient, today, plan, step}) {
+function StepReview({title, patient, today, plan, step, backOn}) {
   const [draft] = useState(() =>
-    withIds(PHASE_STEPS[step](plan, today, patient.care)),
+    withIds(PHASE_STEPS[step](plan, today, patient.care, backOn)),
   );
   const [createPlan] = useCreatePlanMutation();
   const isStored = useRef(false);
@@ -46,13 +46,18 @@ function StepReview({title, patient, today, plan, step}) {
 /** Reviews a `step` of `PHASE_STEPS`. */
 export default function PhaseReview({route}) {
   const {t} = useTranslation('plans');
-  const {patientId, planId, step} = route.params;
+  const {patientId, planId, step, backOn} = route.params;
   const {patient, today} = usePatientPlans(patientId);
   const {plan, error, retry} = usePublishedPlan(patientId, planId);
   const title = t(`phases.steps.${step}`);
   if (!patient) return <Missing title={title} what="patient" />;
   if (plan)
-    return <StepReview key={today} {...{title, patient, today, plan, step}} />;
+    return (
+      <StepReview
+        key={today}
+        {...{title, patient, today, plan, step, backOn}}
+      />
+    );
   return (
     <Screen title={title} loading={!error} error={error} onRetry={retry} />
   );
