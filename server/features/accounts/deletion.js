@@ -80,7 +80,7 @@ export async function deleteAccount(ctx, account) {
 export async function eraseKept(ctx, account) {
   await updateAccount(ctx, account, NO_AUTHOR);
   const records = await selectKept(ctx.db, account).selectAll().execute();
-  await ctx.announce('account-erasing', {records});
+  await ctx.announce('account-erasing', {account, records});
   await discardUploadsOf(ctx, account.id);
 }
 

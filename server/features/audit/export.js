@@ -2,6 +2,7 @@ import {makeZip} from 'client-zip';
 import omit from 'lodash/omit.js';
 import {engineOf} from '../../base/db/index.js';
 import {batchesOf, readInSnapshot, tablesOf} from '../../base/db/tables.js';
+import {isMissing} from '../../base/storage/storage.js';
 import {mayRead} from '../files/access.js';
 
 // Invite codes are secrets, and these columns only serve searching and sorting.
@@ -42,8 +43,6 @@ async function isOpenPhoto(ctx, id) {
     .executeTakeFirst();
   return file?.kind === 'photo' && mayRead(ctx, file);
 }
-
-const isMissing = ({code}) => code === 'ENOENT' || code === 'S3_404';
 
 async function* recordWithPhotos(ctx) {
   const fileIds = new Set();

@@ -2,11 +2,12 @@
 import sortBy from 'lodash/sortBy.js';
 import {transact} from '../../base/requests/context.js';
 import {endContact} from '../accounts/contact.js';
-import {deleteAccount} from '../accounts/deletion.js';
+import {deleteAccount, eraseKept} from '../accounts/deletion.js';
 import {madeUpPassword, suspend} from '../accounts/operator-commands.js';
 import {replacePassword} from '../accounts/passwords.js';
 import {findAccount, updateAccount} from '../accounts/store.js';
 import {unlink} from '../patients/unlink.js';
+import {noteClosing} from './closings.js';
 
 const onAccount = (outcome, act) => async (ctx, id) => {
   await ctx.lock(id);
@@ -32,6 +33,14 @@ async function voidSignIn(ctx, account) {
   await voidPassword(ctx, account);
 }
 
+async function eraseAgain(ctx, id) {
+  await ctx.lock(id);
+  const account = await findAccount(ctx.db, 'id', id);
+  if (!account?.deletedAt) return null;
+  await eraseKept(ctx, account);
+  return `The records of account ${id} are erased.`;
+}
+
 async function unlinkAgain(ctx, id) {
   const patient = await ctx.db
     .selectFrom('patients')
@@ -48,6 +57,7 @@ const REPEATS = {
   suspension: onAccount('is suspended.', suspend),
   rejection: onAccount('is rejected.', reject),
   deletion: onAccount('is deleted.', deleteAccount),
+  erasure: eraseAgain,
   password: onAccount(
     'had changed its password, and needs a reset.',
     voidPassword,
@@ -70,6 +80,8 @@ export const closeAgain = (services, closings) =>
     for (const {kind, subjectId, at} of sortBy(closings, 'at')) {
       if (latest.get(kind + subjectId)?.at >= at) continue;
       sentences.push(await REPEATS[kind](ctx, subjectId));
+      // Even if it applies to nobody here, it may to another backup.
+      await noteClosing(ctx, kind, subjectId, at);
     }
     return sentences.filter(Boolean);
   });

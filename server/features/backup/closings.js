@@ -2,7 +2,7 @@
 // beside the files, where it outlives the database.
 import {json} from 'node:stream/consumers';
 import {newId} from '../../base/core/ids.js';
-import {isMissing} from './copy-files.js';
+import {isMissing} from '../../base/storage/storage.js';
 
 const KEY = 'closings.json';
 
@@ -34,11 +34,11 @@ async function withdraw(ctx, kind, subjectId) {
   ctx.afterCommit(() => writeClosings(ctx.services));
 }
 
-async function note(ctx, kind, subjectId) {
+export async function noteClosing(ctx, kind, subjectId, at = ctx.now) {
   await withdraw(ctx, kind, subjectId);
   await ctx.db
     .insertInto('closings')
-    .values({id: newId(), kind, subjectId, at: ctx.now})
+    .values({id: newId(), kind, subjectId, at})
     .execute();
 }
 
@@ -52,20 +52,23 @@ async function noteAccountChange(ctx, {account, before}) {
   const hasChanged = (column) => account[column] !== before[column];
   for (const [kind, column] of Object.entries(STATES)) {
     if (!hasChanged(column)) continue;
-    await (account[column] ? note : withdraw)(ctx, kind, account.id);
+    await (account[column] ? noteClosing : withdraw)(ctx, kind, account.id);
   }
   if (account.deletedAt) return;
-  if (hasChanged('passwordHash')) await note(ctx, 'password', account.id);
+  if (hasChanged('passwordHash'))
+    await noteClosing(ctx, 'password', account.id);
   if (['email', 'phone'].some((way) => before[way] && hasChanged(way))) {
-    await note(ctx, 'address', account.id);
+    await noteClosing(ctx, 'address', account.id);
   }
 }
 
 export const closingListeners = {
   'account-changed': noteAccountChange,
-  'patient-unlinked': (ctx, {patient}) => note(ctx, 'link', patient.id),
+  'account-erasing': (ctx, {account}) =>
+    noteClosing(ctx, 'erasure', account.id),
+  'patient-unlinked': (ctx, {patient}) => noteClosing(ctx, 'link', patient.id),
   async 'patient-linked'(ctx, {patient, before}) {
     const isTakenOver = ![null, patient.appUserId].includes(before.appUserId);
-    if (isTakenOver) await note(ctx, 'link', patient.id);
+    if (isTakenOver) await noteClosing(ctx, 'link', patient.id);
   },
 };

@@ -1,6 +1,5 @@
 import {storageKeys} from '../files/store.js';
-
-export const isMissing = ({code}) => code === 'ENOENT' || code === 'S3_404';
+import {isMissing} from '../../base/storage/storage.js';
 
 /**
  * Copies the bytes of these rows of `files` with `copy(key)`, which gives their

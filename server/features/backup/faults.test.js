@@ -117,3 +117,32 @@ test('a restore gives back no access that was taken away after the backup', asyn
   const again = await runCommand(server.database, ['close-again', list]);
   assert.match(again.stdout, /^Nothing was closed/);
 });
+
+test('erased records stay erased, even after a backup from before their account was restored first', async (t) => {
+  const original = await startTestServer();
+  const earlier = await startTestServer();
+  t.after(() => earlier.stop());
+  const therapist = await original.therapist();
+  await original.linkedPatient(therapist);
+  const listOf = ({services}) =>
+    join(services.settings.filesDir, 'closings.json');
+
+  const {server, restore} = await backUpAndRestore(
+    t,
+    original,
+    async ({dataDir}) => {
+      await therapist.post('/me/deletion', therapist.login);
+      await runCommand(original.database, [
+        'account',
+        'erase',
+        therapist.id,
+        '--yes',
+      ]);
+      await runCommand(earlier.database, ['close-again', listOf(original)]);
+      cpSync(listOf(earlier), join(dataDir, 'files', 'closings.json'));
+    },
+  );
+  assert.match(restore.stdout, /is deleted\.\n.* are erased\./);
+  const kept = await runCommand(server.database, ['account', 'kept']);
+  assert.doesNotMatch(kept.stdout, new RegExp(therapist.id));
+});

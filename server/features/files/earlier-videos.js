@@ -6,6 +6,7 @@ import {pipeline} from 'node:stream/promises';
 import {sql} from 'kysely';
 import {ApiError} from '../../base/core/errors.js';
 import {newId} from '../../base/core/ids.js';
+import {isMissing} from '../../base/storage/storage.js';
 import {uploadsFolder} from './upload.js';
 
 // Few, since a server that is stopping waits for them.
@@ -51,8 +52,8 @@ export async function cleanEarlierVideos(services) {
       await finish({bytes: await cleanStored(services, id)});
     } catch (error) {
       logError(error, `cleaning the video ${id}`);
-      // One that an upload would refuse stays as it is. Any other failure is tried again.
-      if (error instanceof ApiError) await finish();
+      // One that an upload would refuse stays as it is. A fault of the storage is tried again.
+      if (error instanceof ApiError || isMissing(error)) await finish();
     }
   }
 }

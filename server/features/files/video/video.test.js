@@ -116,11 +116,12 @@ test('a WebM loses its tags, and is refused when cut short', async () => {
   }
 });
 
-test('a video from an earlier release loses its place, and a damaged one stays as it is', async (t) => {
+test('a video from an earlier release loses its place, and a damaged or lost one is tried once', async (t) => {
   const {services} = server;
-  async function storedAsSent(bytes) {
+  async function storedAsSent(bytes, {isLost} = {}) {
     const url = await therapist.upload(VIDEO, 'video/mp4');
-    await services.storage.put(fileIdOf(url), new Blob([bytes]));
+    if (isLost) await services.storage.remove(fileIdOf(url));
+    else await services.storage.put(fileIdOf(url), new Blob([bytes]));
     await services.db
       .updateTable('files')
       .set({bytes: bytes.length, awaitsCleaning: true})
@@ -132,6 +133,7 @@ test('a video from an earlier release loses its place, and a damaged one stays a
   const cut = VIDEO.subarray(0, 50_000);
   const readFilmed = await storedAsSent(join(VIDEO, `A trailer ${PLACE}`));
   const readCut = await storedAsSent(cut);
+  await storedAsSent(VIDEO, {isLost: true});
   await cleanEarlierVideos(services);
   assert.ok((await readFilmed()).equals(await stored(VIDEO)));
   assert.ok((await readCut()).equals(cut));
