@@ -56,7 +56,8 @@ function isInScrollView({parent}) {
 }
 
 async function expectFitForAPhone(name) {
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  const spinners = () => screen.queryAllByLabelText('Loading').map(() => name);
+  await waitFor(() => expect(spinners()).toEqual([]));
   const nestedLists = screen
     .UNSAFE_queryAllByType(VirtualizedList)
     .filter((list) => !list.props.horizontal && isInScrollView(list));
@@ -71,6 +72,8 @@ async function expectFitForAPhone(name) {
 
 test('every tab and inner screen', async () => {
   const paramsOf = await paramsFromTheSample(server);
+  // Compiling them takes Jest longer than a wait lasts, so it must not fall inside one.
+  for (const {getComponent} of innerScreens) getComponent();
   await renderApp({login: SAMPLE_LOGIN});
   for (const name of ['Consult', 'Academy', 'Me', 'Patients']) {
     await open(name);

@@ -70,7 +70,8 @@ describe.each(fixtureVersions())('the phone of %s', (version) => {
     await installOnThisPhone(phone);
     await setOffline(true);
     await launch();
-    await see(new RegExp(`${waiting.length} edits waiting`));
+    const counted = waiting.filter(({isUncounted}) => !isUncounted);
+    await see(new RegExp(`${counted.length} edits waiting`));
     await open('Consult');
     await see('Open');
     await open('PlanTemplates');
