@@ -52,7 +52,7 @@ export async function cleanEarlierVideos(services) {
       await finish({bytes: await cleanStored(services, id)});
     } catch (error) {
       logError(error, `cleaning the video ${id}`);
-      // One that an upload would refuse stays as it is. A fault of the storage is tried again.
+      // Trying again cannot mend a damaged or lost video.
       if (error instanceof ApiError || isMissing(error)) await finish();
     }
   }
