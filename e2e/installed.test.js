@@ -4,6 +4,7 @@ import {
   cpSync,
   mkdtempSync,
   readFileSync,
+  renameSync,
   rmSync,
   writeFileSync,
 } from 'node:fs';
@@ -36,7 +37,7 @@ async function install(t) {
   await phone.see(NAME);
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
   const notes = async () => (await therapist.get(`/patients/${id}`)).notes;
-  return {phone, notes};
+  return {phone, therapist, notes};
 }
 
 async function typeNotes(phone, text) {
@@ -55,16 +56,58 @@ const cachedPaths = ({page}) =>
     return paths;
   });
 
-/** A new build whose page has another title. */
-function publishNextVersion(t, title) {
-  const rewrite = (name, ...change) => {
-    const path = join(served, name);
-    writeFileSync(path, readFileSync(path, 'utf8').replace(...change));
-  };
-  rewrite('index.html', /(?<=<title>).*(?=<)/, title);
-  rewrite('sw.js', /(?<="index\.html",\s*revision:\s*")\w+/, 'next');
+const SCRIPT = /assets\/index-[\w-]+\.js/;
+const NEXT_SCRIPT = 'assets/index-next.js';
+const read = (name) => readFileSync(join(served, name), 'utf8');
+const [FIRST_SCRIPT] = read('index.html').match(SCRIPT);
+
+/** A new build in place of the first, with the title "Next" and a script of another name. */
+function publishNextVersion(t) {
+  const rewrite = (name, ...change) =>
+    writeFileSync(join(served, name), read(name).replace(...change));
+  publishBuild();
+  rewrite('index.html', /(?<=<title>).*(?=<)/, 'Next');
+  rewrite('index.html', SCRIPT, NEXT_SCRIPT);
+  rewrite('sw.js', SCRIPT, NEXT_SCRIPT);
+  renameSync(join(served, FIRST_SCRIPT), join(served, NEXT_SCRIPT));
+  rmSync(join(served, `${FIRST_SCRIPT}.gz`));
   t.after(publishBuild);
 }
+
+async function downloadNextVersion(t, {page}) {
+  publishNextVersion(t);
+  await page.evaluate(async () =>
+    (await navigator.serviceWorker.ready).update().then(() => {}),
+  );
+  await until(() =>
+    page.evaluate(async () =>
+      Boolean((await navigator.serviceWorker.ready).waiting),
+    ),
+  );
+}
+
+/** Chromium then holds the next worker back, as it also does after an ill-timed request. */
+async function keepWorkerBusy({page}) {
+  const [worker] = page.context().serviceWorkers();
+  await worker.evaluate(() =>
+    self.addEventListener('message', (event) =>
+      event.waitUntil(new Promise(() => {})),
+    ),
+  );
+  await page.evaluate(() => navigator.serviceWorker.controller.postMessage(''));
+}
+
+async function refuseAsTooOld({phone, therapist}) {
+  const error = {code: 'app-too-old', message: 'Too old.'};
+  await phone.page.route('**/api/**', (route) =>
+    route.fulfill({status: 426, json: {error}}),
+  );
+  await therapist.post('/patients', {name: 'A change to download'});
+  await phone.see(/^Update the app/);
+}
+
+const seeNextVersion = ({page}) =>
+  page.waitForFunction(() => document.title === 'Next');
 
 test('it opens with no network, from a cache that holds only the build', async (t) => {
   const {phone} = await install(t);
@@ -92,36 +135,61 @@ test('it opens with no network, from a cache that holds only the build', async (
 test('a new version waits for the next start, and takes over whole', async (t) => {
   const {phone} = await install(t);
   const {page} = phone;
-  publishNextVersion(t, 'Next');
-  await page.evaluate(async () =>
-    (await navigator.serviceWorker.ready).update().then(() => {}),
-  );
-  await until(() =>
-    page.evaluate(async () =>
-      Boolean((await navigator.serviceWorker.ready).waiting),
-    ),
-  );
-  const pageFromTheCache = () =>
-    page.evaluate(async () => (await fetch('/')).text());
-  assert.match(await pageFromTheCache(), /<title>Remote Rehab/);
+  await keepWorkerBusy(phone);
+  await downloadNextVersion(t, phone);
+  assert.equal(await page.title(), 'Remote Rehab');
+  const statusOf = async (path) =>
+    (await fetch(path, {cache: 'no-store'})).status;
+  assert.equal(await page.evaluate(statusOf, FIRST_SCRIPT), 200);
 
+  rmSync(join(served, NEXT_SCRIPT));
+  await phone.setOffline(true);
   await page.reload();
-  await page.waitForFunction(() => document.title === 'Next');
+  await seeNextVersion(phone);
   await phone.see(NAME);
-  assert.match(await pageFromTheCache(), /<title>Next/);
+});
+
+test('the version before is removed once its last page has closed', async (t) => {
+  const {phone} = await install(t);
+  await downloadNextVersion(t, phone);
+  const context = phone.page.context();
+  await until(() => context.serviceWorkers().length === 2);
+  const [, next] = context.serviceWorkers();
+  await phone.page.close();
+  await until(() => next.evaluate(() => !self.registration.waiting));
+
+  const reopened = phoneOf(await context.newPage());
+  await reopened.page.goto(server.origin);
+  await reopened.see(NAME);
+  assert.deepEqual(
+    (await cachedPaths(reopened)).filter((path) => SCRIPT.test(path)),
+    [`/${NEXT_SCRIPT}`],
+  );
 });
 
 test('a version that is too old for its server updates with a tap', async (t) => {
-  const {phone} = await install(t);
-  const error = {code: 'app-too-old', message: 'Too old.'};
-  await phone.page.route('**/api/sync*', (route) =>
-    route.fulfill({status: 426, json: {error}}),
-  );
-  await phone.page.reload();
-  await phone.see(/^Update the app/);
-  publishNextVersion(t, 'Next');
+  const {phone, therapist} = await install(t);
+  await keepWorkerBusy(phone);
+  publishNextVersion(t);
+  await refuseAsTooOld({phone, therapist});
   await phone.tap(/^Update the app/);
-  await phone.page.waitForFunction(() => document.title === 'Next');
+  await seeNextVersion(phone);
+});
+
+test('an update that is cut short says so, and leaves the app as it was', async (t) => {
+  const {phone, therapist} = await install(t);
+  publishNextVersion(t);
+  rmSync(join(served, NEXT_SCRIPT));
+  await refuseAsTooOld({phone, therapist});
+  await phone.tap(/^Update the app/);
+  await phone.see(/^The update could not be downloaded/);
+  await phone.shot('update-cut-short');
+  assert.equal((await phone.page.evaluate(() => caches.keys())).length, 1);
+
+  await phone.setOffline(true);
+  await phone.page.reload();
+  await phone.see(NAME);
+  assert.equal(await phone.page.title(), 'Remote Rehab');
 });
 
 test("a second tab waits, and takes over with the first one's edits and form", async (t) => {

@@ -8,7 +8,9 @@ const {displayName} = JSON.parse(
 /** A Vite plugin that lets the browser build open with no network, and install to a home screen. */
 export default () =>
   VitePWA({
-    // device/appUpdate.web.js registers it, and decides when a new version takes over.
+    strategies: 'injectManifest',
+    srcDir: '.',
+    // device/appUpdate.web.js registers it.
     injectRegister: false,
     manifest: {
       name: displayName,
@@ -29,13 +31,11 @@ export default () =>
       ],
     },
     // Only the build's own files are kept. No answer of the server's ever is.
-    workbox: {
+    injectManifest: {
       globPatterns: ['index.html', 'assets/*.{js,css,ttf,svg,png}'],
       // The page uses the cut-down font.
       globIgnores: ['assets/MaterialDesignIcons-*'],
       maximumFileSizeToCacheInBytes: 10_000_000,
-      navigateFallback: null,
-      clientsClaim: true,
-      inlineWorkboxRuntime: true,
+      rollupFormat: 'iife',
     },
   });

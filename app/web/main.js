@@ -1,6 +1,6 @@
 import {AppRegistry} from 'react-native';
 import App from '../App';
-import {keepForOffline, takeWaitingVersion} from '../src/device/appUpdate';
+import {keepForOffline} from '../src/device/appUpdate';
 import {whenClientStopped} from '../src/store/sharedClient';
 import {translatorFor} from '../src/utils/translator';
 import Notice from './Notice';
@@ -40,7 +40,6 @@ async function start() {
     });
   }
   if (!(await claimTab(stop))) return showOtherTab();
-  if (await takeWaitingVersion()) return window.location.reload();
   show('App');
   return keepForOffline();
 }

@@ -1,6 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import moment from 'moment-timezone';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space, tints} from '../../assets/styles';
 import {updateApp} from '../../device/appUpdate';
@@ -59,13 +59,18 @@ function Offline({waiting, onPress}) {
 
 function AppTooOld() {
   const {t} = useTranslation('offline');
+  const [stage, setStage] = useState('needed');
   if (!useIsAppTooOld()) return null;
+  function update() {
+    setStage('downloading');
+    updateApp().catch(() => setStage('failed'));
+  }
   return (
     <Strip
       tone="warning"
       icon="update"
-      message={t('tooOld')}
-      onPress={updateApp}
+      message={t(`update.${stage}`)}
+      onPress={updateApp && update}
     />
   );
 }
