@@ -1,30 +1,17 @@
 // The browser build as an installed app: with no network, across an update, and in two tabs.
 import assert from 'node:assert/strict';
-import {
-  cpSync,
-  mkdtempSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
-import {after, test} from 'node:test';
+import {test} from 'node:test';
 import {startTestServer} from '../server/testing/server.js';
 import {until} from '../server/testing/until.js';
+import {NEXT_SCRIPT, replaceableBuild, SCRIPT} from './support/builds.js';
 import {startApp} from './support/index.js';
 import {phoneOf} from './support/phone.js';
 
 const NAME = 'Zofia Łącka';
-const served = mkdtempSync(join(tmpdir(), 'browser-app-'));
-const publishBuild = () =>
-  cpSync(new URL('../app/dist', import.meta.url), served, {recursive: true});
-publishBuild();
-after(() => rmSync(served, {recursive: true}));
+const build = replaceableBuild();
 const {server, openPhone} = await startApp({
   start: startTestServer,
-  browserAppDir: served,
+  browserAppDir: build.folder,
 });
 
 async function install(t) {
@@ -56,26 +43,8 @@ const cachedPaths = ({page}) =>
     return paths;
   });
 
-const SCRIPT = /assets\/index-[\w-]+\.js/;
-const NEXT_SCRIPT = 'assets/index-next.js';
-const read = (name) => readFileSync(join(served, name), 'utf8');
-const [FIRST_SCRIPT] = read('index.html').match(SCRIPT);
-
-/** A new build in place of the first, with the title "Next" and a script of another name. */
-function publishNextVersion(t) {
-  const rewrite = (name, ...change) =>
-    writeFileSync(join(served, name), read(name).replace(...change));
-  publishBuild();
-  rewrite('index.html', /(?<=<title>).*(?=<)/, 'Next');
-  rewrite('index.html', SCRIPT, NEXT_SCRIPT);
-  rewrite('sw.js', SCRIPT, NEXT_SCRIPT);
-  renameSync(join(served, FIRST_SCRIPT), join(served, NEXT_SCRIPT));
-  rmSync(join(served, `${FIRST_SCRIPT}.gz`));
-  t.after(publishBuild);
-}
-
 async function downloadNextVersion(t, {page}) {
-  publishNextVersion(t);
+  build.publishNext(t);
   await page.evaluate(async () =>
     (await navigator.serviceWorker.ready).update().then(() => {}),
   );
@@ -140,9 +109,9 @@ test('a new version waits for the next start, and takes over whole', async (t) =
   assert.equal(await page.title(), 'Remote Rehab');
   const statusOf = async (path) =>
     (await fetch(path, {cache: 'no-store'})).status;
-  assert.equal(await page.evaluate(statusOf, FIRST_SCRIPT), 200);
+  assert.equal(await page.evaluate(statusOf, build.firstScript), 200);
 
-  rmSync(join(served, NEXT_SCRIPT));
+  build.remove(NEXT_SCRIPT);
   await phone.setOffline(true);
   await page.reload();
   await seeNextVersion(phone);
@@ -170,26 +139,69 @@ test('the version before is removed once its last page has closed', async (t) =>
 test('a version that is too old for its server updates with a tap', async (t) => {
   const {phone, therapist} = await install(t);
   await keepWorkerBusy(phone);
-  publishNextVersion(t);
+  build.publishNext(t);
   await refuseAsTooOld({phone, therapist});
   await phone.tap(/^Update the app/);
   await seeNextVersion(phone);
 });
 
-test('an update that is cut short says so, and leaves the app as it was', async (t) => {
+test('what is typed during the download is there after the update', async (t) => {
   const {phone, therapist} = await install(t);
-  publishNextVersion(t);
-  rmSync(join(served, NEXT_SCRIPT));
+  build.publishNext(t);
+  await refuseAsTooOld({phone, therapist});
+  let download;
+  await phone.page.context().route(`**/${NEXT_SCRIPT}`, (route) => {
+    download = route;
+  });
+  await phone.tap(/^Update the app/);
+  await until(() => download);
+  await typeNotes(phone, 'Half');
+  await phone.see(/^Downloading the update/);
+  await phone.fill(/^Notes/, 'Half a sen');
+  await download.continue();
+
+  await seeNextVersion(phone);
+  await phone.tap(phone.text(NAME).last());
+  await phone.tap('Edit notes');
+  assert.equal(await phone.field(/^Notes/).inputValue(), 'Half a sen');
+});
+
+const BAD_DOWNLOADS = {
+  'a missing file': () => build.remove(NEXT_SCRIPT),
+  'another page': () => build.write('index.html', 'Back soon'),
+  'another script': () => build.write(NEXT_SCRIPT, 'Back soon'),
+};
+
+for (const [fault, spoil] of Object.entries(BAD_DOWNLOADS)) {
+  test(`an update that meets ${fault} says so, changes nothing, and can be tried again`, async (t) => {
+    const {phone, therapist} = await install(t);
+    const storedVersions = () => phone.page.evaluate(() => caches.keys());
+    const before = await storedVersions();
+    build.publishNext(t);
+    spoil();
+    await refuseAsTooOld({phone, therapist});
+    await phone.tap(/^Update the app/);
+    await phone.see(/^The update could not be downloaded/);
+    await phone.shot('update-failed');
+    assert.deepEqual(await storedVersions(), before);
+
+    build.publishNext(t);
+    await phone.tap(/^The update could not be downloaded/);
+    await seeNextVersion(phone);
+  });
+}
+
+test('it opens behind a proxy that redirects /index.html to /', async (t) => {
+  const {phone, therapist} = await install(t);
+  build.publishNext(t);
+  await phone.page
+    .context()
+    .route('**/index.html', (route) =>
+      route.fulfill({status: 301, headers: {location: '/'}}),
+    );
   await refuseAsTooOld({phone, therapist});
   await phone.tap(/^Update the app/);
-  await phone.see(/^The update could not be downloaded/);
-  await phone.shot('update-cut-short');
-  assert.equal((await phone.page.evaluate(() => caches.keys())).length, 1);
-
-  await phone.setOffline(true);
-  await phone.page.reload();
-  await phone.see(NAME);
-  assert.equal(await phone.page.title(), 'Remote Rehab');
+  await seeNextVersion(phone);
 });
 
 test("a second tab waits, and takes over with the first one's edits and form", async (t) => {

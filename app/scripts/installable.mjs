@@ -1,9 +1,15 @@
+import {hash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {VitePWA} from 'vite-plugin-pwa';
 
 const {displayName} = JSON.parse(
   readFileSync(new URL('../app.json', import.meta.url)),
 );
+
+function withHash(entry) {
+  const file = readFileSync(new URL(`../dist/${entry.url}`, import.meta.url));
+  return {...entry, integrity: `sha256-${hash('sha256', file, 'base64')}`};
+}
 
 /** A Vite plugin that lets the browser build open with no network, and install to a home screen. */
 export default () =>
@@ -36,6 +42,7 @@ export default () =>
       // The page uses the cut-down font.
       globIgnores: ['assets/MaterialDesignIcons-*'],
       maximumFileSizeToCacheInBytes: 10_000_000,
+      manifestTransforms: [(entries) => ({manifest: entries.map(withHash)})],
       rollupFormat: 'iife',
     },
   });

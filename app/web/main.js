@@ -1,6 +1,6 @@
 import {AppRegistry} from 'react-native';
 import App from '../App';
-import {keepForOffline} from '../src/device/appUpdate';
+import {beforeUpdate, keepForOffline} from '../src/device/appUpdate';
 import {whenClientStopped} from '../src/store/sharedClient';
 import {translatorFor} from '../src/utils/translator';
 import Notice from './Notice';
@@ -30,6 +30,11 @@ function stop() {
   showOtherTab();
   return whenClientStopped();
 }
+
+beforeUpdate(() => {
+  show('Notice', {icon: 'update', title: t('updating')});
+  return whenClientStopped();
+});
 
 async function start() {
   if (!window.isSecureContext) {

@@ -1,15 +1,23 @@
 // Keeps each version of the build in a cache of its own, and starts pages from the newest whole one.
 // An old worker does so too, since Chromium can hold a new one back for minutes, even after skipWaiting().
 const PAGE = '/index.html';
-const FILES = new Set(self.__WB_MANIFEST.map(({url}) => `/${url}`));
+const HASHES = new Map(
+  self.__WB_MANIFEST.map(({url, integrity}) => [`/${url}`, integrity]),
+);
+
+// The hash refuses another version's file, or a proxy's page in its place.
+const requestFor = (path) =>
+  new Request(path, {integrity: HASHES.get(path), cache: 'no-cache'});
 
 async function storeVersion() {
   const name = crypto.randomUUID();
   const cache = await caches.open(name);
+  const others = [...HASHES.keys()].filter((path) => path !== PAGE);
   try {
-    await cache.addAll([...FILES].filter((path) => path !== PAGE));
-    // Last, so that a version with a page is whole.
-    await cache.add(PAGE);
+    const page = await fetch(requestFor(PAGE));
+    await cache.addAll(others.map(requestFor));
+    // Last, so that a version with a page is whole. A copy, since a redirected answer cannot open.
+    await cache.put(PAGE, new Response(page.body, page));
   } catch (error) {
     await caches.delete(name);
     throw error;
@@ -41,7 +49,7 @@ self.addEventListener('activate', (event) =>
 self.addEventListener('fetch', (event) => {
   const {origin, pathname} = new URL(event.request.url);
   const path = pathname === '/' ? PAGE : pathname;
-  const isOfABuild = FILES.has(path) || path.startsWith('/assets/');
+  const isOfABuild = HASHES.has(path) || path.startsWith('/assets/');
   if (origin !== self.origin || !isOfABuild) return;
   event.respondWith(
     findNewest(path).then(({response}) => response ?? fetch(event.request)),

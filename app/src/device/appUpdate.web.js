@@ -5,6 +5,13 @@
 export const keepForOffline = () =>
   navigator.serviceWorker?.register('/sw.js').catch(() => {});
 
+let closeApp;
+
+/** `close()` is awaited before an update starts, so that it can write everything down. */
+export function beforeUpdate(close) {
+  closeApp = close;
+}
+
 const whenInstalled = (worker) =>
   new Promise((resolve, reject) => {
     worker.addEventListener('statechange', () =>
@@ -19,5 +26,6 @@ export async function updateApp() {
   const registration = await navigator.serviceWorker?.getRegistration();
   await registration?.update();
   if (registration?.installing) await whenInstalled(registration.installing);
+  await closeApp();
   window.location.reload();
 }

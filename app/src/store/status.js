@@ -8,6 +8,7 @@ export const statusSlice = createSlice({
     hasConversations: false,
     isAwaitingAnswer: false,
     isAppTooOld: false,
+    updateStage: 'needed',
     isFresh: false,
     isCopyWhole: true,
     isCopyStored: true,

@@ -111,13 +111,13 @@ async function serveBrowserApp(app, root = BROWSER_APP) {
     root,
     preCompressed: true,
     cacheControl: false,
-    // The name of an asset holds a hash of its content.
+    // The name of an asset holds a hash of its content. The app stores no file that a proxy has changed.
     setHeaders: (response, path) =>
       response.setHeader(
         'cache-control',
         path.startsWith(join(root, 'assets'))
-          ? 'public, max-age=31536000, immutable'
-          : 'no-cache',
+          ? 'public, max-age=31536000, immutable, no-transform'
+          : 'no-cache, no-transform',
       ),
   });
 }

@@ -16,7 +16,7 @@ after(server.stop);
 test('a browser keeps the assets, and asks again for the page', async () => {
   const cachingOf = async (path) =>
     (await fetch(server.origin + path)).headers.get('cache-control');
-  assert.equal(await cachingOf('/'), 'no-cache');
+  assert.equal(await cachingOf('/'), 'no-cache, no-transform');
   assert.match(await cachingOf('/assets/index-abc.js'), /immutable/);
 });
 

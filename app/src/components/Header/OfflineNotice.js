@@ -1,13 +1,12 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import moment from 'moment-timezone';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout, sizes, space, tints} from '../../assets/styles';
-import {updateApp} from '../../device/appUpdate';
 import {
+  useAppUpdate,
   useClockOffsetMs,
   useCopyHealth,
-  useIsAppTooOld,
   useIsOnline,
   useLastUpdated,
   useLosses,
@@ -59,18 +58,14 @@ function Offline({waiting, onPress}) {
 
 function AppTooOld() {
   const {t} = useTranslation('offline');
-  const [stage, setStage] = useState('needed');
-  if (!useIsAppTooOld()) return null;
-  function update() {
-    setStage('downloading');
-    updateApp().catch(() => setStage('failed'));
-  }
+  const {stage, update} = useAppUpdate();
+  if (!stage) return null;
   return (
     <Strip
       tone="warning"
       icon="update"
       message={t(`update.${stage}`)}
-      onPress={updateApp && update}
+      onPress={update}
     />
   );
 }
