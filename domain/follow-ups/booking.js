@@ -26,10 +26,12 @@ export const isStillToCome = (booking, clock) =>
   booking.nextDate > dateIn(clock.timeZone, clock.now) ||
   isBeforeItsTime(booking, clock);
 
+/** Whether the patient was reached on or after the booked day. */
+export const couldFulfil = (booking, note) =>
+  note.outcome === 'reached' && note.date >= booking.nextDate;
+
 const isFulfilledBy = (booking, note, clock) =>
-  note.outcome === 'reached' &&
-  note.date >= booking.nextDate &&
-  !isBeforeItsTime(booking, clock);
+  couldFulfil(booking, note) && !isBeforeItsTime(booking, clock);
 
 // The same day keeps its time and place. A retry is still about the same thing.
 function carriedOver(booking, note) {

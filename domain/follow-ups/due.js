@@ -37,6 +37,12 @@ export function ringing(states, account, now) {
   });
 }
 
+/** The time that a timed booking is taken to fill. */
+export function slotOf({nextDate, time}, {timeZone}) {
+  const startsAt = instantAt(timeZone, nextDate, time);
+  return {startsAt, endsAt: addMinutes(startsAt, CLASHES_WITHIN_MINUTES)};
+}
+
 const minutesOf = (time) => time.slice(0, 2) * 60 + Number(time.slice(3));
 
 /** The other patients' bookings that start within half an hour of this one. */

@@ -19,3 +19,21 @@ export function quickDate(choice, {from, workDays, phaseEnd}) {
   const day = phaseEnd && workDayFrom(phaseEnd, workDays, -1);
   return day > from ? day : null;
 }
+
+/**
+ * `{choice, date}` for each of `choices` that has a date. Days off can put several gaps
+ * on one day: only the first of those is offered, unless `isChosen` says another.
+ */
+export function quickChoices(choices, calendar, isChosen) {
+  const dated = choices.map((choice) => ({
+    choice,
+    date: quickDate(choice, calendar),
+  }));
+  return dated.filter(
+    ({choice, date}, index) =>
+      date &&
+      (choice === 'phase' ||
+        date !== dated[index - 1]?.date ||
+        isChosen(choice, date)),
+  );
+}

@@ -5,7 +5,7 @@ import {dueStateOf, earliestFirst, remindAt, ringing} from './due.js';
 import {amended, savedFollowUp} from './notes.js';
 import {painTrend} from './pain.js';
 import {previewOf} from './preview.js';
-import {quickDate} from './quick-dates.js';
+import {quickChoices, quickDate, RETRY_GAPS} from './quick-dates.js';
 import {afterBooking, afterCorrection, afterSnooze, recorded} from './state.js';
 
 const NOW = '2027-01-10T12:00:00.000Z';
@@ -37,6 +37,7 @@ test('the preview names what becomes of the booking', () => {
   assert.equal(effect('2027-01-10'), 'fulfilled');
   assert.equal(effect('2027-01-10', {outcome: 'no-answer'}), 'kept');
   assert.equal(effect('2027-01-15', {nextDate: null}), 'ended');
+  assert.equal(effect('2027-01-10', {nextDate: null}), 'fulfilled');
   assert.equal(effect('2027-01-15', {nextDate: '2027-01-20'}), 'booked');
   assert.equal(
     effect('2027-01-15', {date: '2027-01-09', nextDate: '2027-01-20'}),
@@ -92,6 +93,16 @@ test('quick dates skip days off, and a phase is reviewed before it ends', () => 
     null,
   );
   assert.equal(quickDate('phase', wednesday), null);
+});
+
+test('on a Friday, Monday is offered once', () => {
+  const friday = {from: '2027-01-08', workDays: [1, 2, 3, 4, 5]};
+  const offered = (chosen) =>
+    quickChoices(RETRY_GAPS, friday, (choice) => choice === chosen).map(
+      ({choice}) => choice,
+    );
+  assert.deepEqual(offered(), [1, 7]);
+  assert.deepEqual(offered(3), [1, 3, 7]);
 });
 
 test('a day lists timed bookings in order, then Émile before Maria', () => {

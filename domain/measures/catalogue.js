@@ -16,6 +16,8 @@ const entry = (group, isSided) => (name, unit, min, max, better) => ({
 // Wide enough for any joint, so that only a slip of the finger is refused. A deficit is negative.
 const joint = (name, isSided = true) =>
   entry('range', isSided)(name, '°', -180, 200, 'higher');
+// Some write a lack of extension as a positive number, which would read as a gain.
+const straightening = (name) => ({...joint(name), isFromStraight: true});
 const muscle = (name) =>
   entry('strength', true)(name, GRADE_UNIT, 0, 5, 'higher');
 const mobility = entry('mobility', false);
@@ -24,7 +26,7 @@ const sidedScore = entry('score', true);
 
 export const CATALOGUE = [
   joint('Knee flexion'),
-  joint('Knee extension'),
+  straightening('Knee extension'),
   joint('Hip flexion'),
   joint('Hip abduction'),
   joint('Ankle dorsiflexion'),
@@ -32,7 +34,7 @@ export const CATALOGUE = [
   joint('Shoulder abduction'),
   joint('Shoulder external rotation'),
   joint('Elbow flexion'),
-  joint('Elbow extension'),
+  straightening('Elbow extension'),
   joint('Wrist extension'),
   joint('Neck rotation'),
   muscle('Quadriceps strength'),

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {addDays, addMinutes} from '#domain/calendar.js';
 import {detailsOf} from '#domain/follow-ups/booking.js';
 import {remindAt} from '#domain/follow-ups/due.js';
+import {mayBeReminded} from '#domain/reminders/booking.js';
 import {useActionSheet, useToast} from '../../components';
 import {useAccount, useNow, useStableCallback, useToday} from '../../hook/data';
 import useFollowUpEdits from '../../hook/useFollowUpEdits';
@@ -37,7 +38,15 @@ export default function useDueActions({roundFrom} = {}) {
       {pop: true},
     );
 
-  const move = (patient, booking) => setMoving({patient, booking});
+  const isExpected = (patient, booking) =>
+    mayBeReminded(booking, {
+      therapistZone: account.timeZone,
+      patientZone: patient.timeZone,
+      now,
+    });
+
+  const move = (patient, booking) =>
+    setMoving({patient, booking, isExpected: isExpected(patient, booking)});
 
   async function moveTo(booking) {
     await edits.book(moving.patient, booking);
@@ -50,9 +59,12 @@ export default function useDueActions({roundFrom} = {}) {
       title: t('actions.undo'),
       onPress: () => edits.book(patient, booking).catch(showFailure),
     };
+    const done = t('actions.cancelled', {
+      context: isExpected(patient, state) ? 'expected' : undefined,
+    });
     edits
       .book(patient, {nextDate: null})
-      .then(() => toast(t('actions.cancelled'), {action: undo}), showFailure);
+      .then(() => toast(done, {action: undo}), showFailure);
   }
 
   function snooze(patient) {

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {comingPause, openHolds} from '#domain/care/index.js';
 import {newestFirst, stands} from '#domain/follow-ups/order.js';
 import {painTrend} from '#domain/follow-ups/pain.js';
 import {sinceSurgery} from '#domain/patients/elapsed.js';
@@ -10,6 +11,7 @@ import {useRecord, useRecords, useToday} from '../../../hook/data';
 import {useCase} from '../../../hook/useCaseload';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
+import {heldName} from '../../../utils/careWords';
 import {dotted} from '../../../utils/followUpWords';
 import {alertFacts, alertTitle} from '../../../utils/sessionWords';
 import {lastContactWords, nearDate} from '../_Partials/words';
@@ -71,6 +73,39 @@ function Lines({lines, isOpen, countKey}) {
   );
 }
 
+/** Never folded, since the part out of sight could be the one that matters. */
+function Restrictions({patient}) {
+  const {t} = useTranslation('followUps', {keyPrefix: 'briefing'});
+  const {care, contraindications, dischargedAt, timeZone} = patient;
+  const today = useToday(timeZone);
+  const pause = comingPause(care, today);
+  const holds = dischargedAt ? [] : openHolds(care);
+  const lines = [
+    contraindications && {
+      icon: 'alert-octagon',
+      tone: 'danger',
+      lead: t('contraindications'),
+      text: dotted(contraindications.split('\n')),
+    },
+    holds.length > 0 && {
+      icon: 'hand-back-left-outline',
+      tone: 'warning',
+      lead: t('holds'),
+      text: holds.map(heldName).join(', '),
+    },
+    pause?.from <= today && {
+      icon: 'pause-circle-outline',
+      tone: 'info',
+      lead: pause.until
+        ? t('pausedUntil', {date: nearDate(pause.until, today)})
+        : t('paused'),
+    },
+  ];
+  return lines
+    .filter(Boolean)
+    .map((line) => <Line key={line.icon} isOpen {...line} />);
+}
+
 /** What the therapist would otherwise leave the form to look up. A tap unfolds it. */
 function Briefing({patient, followUps}) {
   const {t} = useTranslation('followUps');
@@ -109,15 +144,7 @@ function Briefing({patient, followUps}) {
         {figures ? <Text variant="label">{figures}</Text> : null}
         <Lines lines={alerts} isOpen={isOpen} countKey="briefing.alerts" />
         <Lines lines={comments} isOpen={isOpen} countKey="briefing.comments" />
-        {patient.contraindications ? (
-          <Line
-            icon="alert-octagon"
-            tone="danger"
-            lead={t('briefing.contraindications')}
-            text={patient.contraindications}
-            isOpen={isOpen}
-          />
-        ) : null}
+        <Restrictions patient={patient} />
         <View style={styles.last}>
           <View style={layout.fill}>
             <Line

@@ -14,8 +14,16 @@ import NoAnswerToggle from './NoAnswerToggle';
 const CHIP_LETTERS = 28;
 const PHRASES_IN_VIEW = 2;
 
-const titleOf = (phrase) =>
-  truncate(phrase.replace(/\s+/g, ' '), {length: CHIP_LETTERS, omission: '…'});
+/** Several headings go by their initials, as SOAP does. */
+function titleOf(phrase, t) {
+  const lines = phrase.trim().split(/\s*\n\s*/);
+  const isOutline =
+    lines.length > 2 && lines.every((line) => line.endsWith(':'));
+  const title = isOutline
+    ? t('form.outline', {initials: lines.map(([first]) => first).join('')})
+    : lines.join(' ');
+  return truncate(title, {length: CHIP_LETTERS, omission: '…'});
+}
 
 /** A sentence joins the line. An outline starts its own. */
 function joined(typed, phrase) {
@@ -55,7 +63,7 @@ function Phrases({form, lastFindings}) {
       {phrases.slice(0, drawn).map((phrase) => (
         <Chip
           key={phrase}
-          title={titleOf(phrase)}
+          title={titleOf(phrase, t)}
           onPress={() => insert(phrase)}
         />
       ))}

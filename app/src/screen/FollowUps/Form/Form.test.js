@@ -1,6 +1,7 @@
 import {Dimensions, Linking} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {patientOnPlan} from '../../../../../server/features/sessions/testing/story';
+import {publishActivity} from '../../../../../server/testing/activities';
 import {
   control,
   field,
@@ -85,6 +86,7 @@ test('a measure comes from the catalogue or is the therapist’s own, with its u
   await tap('Add a measure');
   await fill('Search the measures', 'knee ext');
   await tap(/^Knee extension, right/);
+  await see('Short of straight is negative');
   await fill('Knee extension, right', '-5');
   await tap('Add a measure');
   await fill('Search the measures', 'Knee girth');
@@ -152,6 +154,24 @@ test('no answer leaves an appointment of later today in place', async () => {
   await untilSaved({outcome: 'no-answer', nextDate: null});
 });
 
+test('a patient who comes before their time completes the booking with one tap', async () => {
+  await therapist.put(`${patient.path}/next-follow-up`, {
+    nextDate: day(0),
+    time: '23:00',
+  });
+  await openForm();
+  await see('The booking stays on Wed 6 Jan, 23:00');
+  await tap('No answer');
+  await seeNo('Done early');
+  await tap('No answer');
+  await tap('SOAP headings');
+  await tap('Done early');
+  await see('This completes the booking. No next one yet.');
+  await tap('Save');
+  await untilSaved({findings: 'Subjective:\nObjective:\nAssessment:\nPlan:'});
+  expect((await therapist.get(patient.path)).nextFollowUp).toBeNull();
+});
+
 test('quick dates skip days off, and follow the note’s date and the settings', async () => {
   await openForm();
   await tap('3 days');
@@ -176,12 +196,19 @@ test('a booking takes a time and a purpose, and a clash is pointed out', async (
     nextDate: day(1),
     time: '14:15',
   });
+  const activity = await publishActivity(await server.reviewer(), {
+    title: 'Gait lab',
+    startsAt: `${day(0)}T13:00:00Z`,
+    endsAt: `${day(2)}T13:00:00Z`,
+  });
+  await activity.signUp(therapist);
   await openForm();
   await fill('Findings', 'Wound is red');
   await tap('Choose a date and time');
   await pickDate('Day', day(1));
   await pickTime('Time', '14:30');
   await see('Ben Okoro is booked at 14:15 that day.');
+  await see('You signed up for “Gait lab” at that time.');
   await fill('Purpose', 'Check the wound');
   await tap('Set the date');
   await see('Next follow-up: Thu 7 Jan, 14:30');
@@ -252,4 +279,19 @@ test('the briefing has unread comments, open alerts, contraindications and the t
   await see(/^Unread, 6 Jan: .My calf is hot and swollen/);
   await see(/^Pain.*8/);
   await see('Contraindications: Pacemaker');
+});
+
+test('the folded briefing has every contraindication, hold and pause whole', async () => {
+  const story = await patientOnPlan(server, day(0));
+  const {therapist: own, path} = story;
+  await own.patch(path, {contraindications: 'Numb scar\nEpilepsy\nThrombosis'});
+  await own.post(`${path}/hold`, {});
+  await own.post(`${path}/pause`, {from: day(0), until: day(6)});
+  await renderApp(own, 'FollowUpForm', {patientId: story.id});
+  const line = await screen.findByText(
+    'Contraindications: Numb scar · Epilepsy · Thrombosis',
+  );
+  expect(line.props.numberOfLines).toBeUndefined();
+  await see('On hold: Electrotherapy');
+  await see('Paused until 12 Jan');
 });

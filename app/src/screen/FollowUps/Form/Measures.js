@@ -13,7 +13,7 @@ import useDrawnCount from '../../../hook/useDrawnCount';
 import {useTranslation} from '../../../hook/useTranslation';
 import {dotted, measureName} from '../../../utils/followUpWords';
 import MeasurePicker from '../_Partials/MeasurePicker';
-import {keypadFor, nearDate} from '../_Partials/words';
+import {keypadFor, nearDate, signWords} from '../_Partials/words';
 
 const ROWS_IN_VIEW = 4;
 
@@ -48,6 +48,7 @@ function Row({
       }),
     target != null &&
       t('measure.target', {amount: amountWords({value: target, unit})}),
+    signWords({name, unit}, t),
   ]);
   return (
     <View>

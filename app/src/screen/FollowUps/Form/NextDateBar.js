@@ -6,7 +6,13 @@ import {NO_FOLLOW_UPS} from '#domain/follow-ups/blank-state.js';
 import {NEXT_GAPS, RETRY_GAPS} from '#domain/follow-ups/quick-dates.js';
 import {previewOf} from '#domain/follow-ups/preview.js';
 import {layout, space} from '../../../assets/styles';
-import {asField, FieldError, IconButton, Text} from '../../../components';
+import {
+  asField,
+  Button,
+  FieldError,
+  IconButton,
+  Text,
+} from '../../../components';
 import {useAccount, useNow, useRecord} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {whenWords} from '../../../utils/followUpWords';
@@ -15,6 +21,7 @@ import BookingDialog from '../_Partials/BookingDialog';
 import DateChoices, {DateChoice} from '../_Partials/DateChoices';
 import {nextOf} from './noteForm';
 
+const NO_NEXT = {nextDate: null};
 const CHOICES = {reached: [...NEXT_GAPS, 'phase'], 'no-answer': RETRY_GAPS};
 
 /** What saving will do to the booking, so that none is dropped unawares. */
@@ -44,6 +51,9 @@ function NextDate({
     previewOf(state, {date, outcome, ...fields}, {amending, followUps}, clock);
   const preview = previewWith(chosen);
   const kept = !amending && previewWith({}).booking.nextDate;
+  // Before its time, only the therapist knows whether this is the booked contact.
+  const mayBeEarly =
+    kept && !next && previewWith(NO_NEXT).effect === 'fulfilled';
 
   return (
     <View>
@@ -60,6 +70,14 @@ function NextDate({
         >
           {consequenceOf(preview, outcome, t)}
         </Text>
+        {mayBeEarly && (
+          <Button
+            compact
+            variant="text"
+            title={t('next.early')}
+            onPress={() => onChange(NO_NEXT)}
+          />
+        )}
         <IconButton
           icon="calendar-clock-outline"
           label={t(amending ? 'next.pickDay' : 'next.pick')}
@@ -99,9 +117,7 @@ function NextDate({
           min={addDays(date, 1)}
           dayOnly={Boolean(amending)}
           onChoose={onChange}
-          onClear={
-            (chosen.nextDate || kept) && (() => onChange({nextDate: null}))
-          }
+          onClear={(chosen.nextDate || kept) && (() => onChange(NO_NEXT))}
           onClose={() => setPicking(false)}
         />
       )}

@@ -26,10 +26,10 @@ import {
 import {useDraftForm, useToday} from '../../../hook/data';
 import useFollowUpEdits from '../../../hook/useFollowUpEdits';
 import {useTranslation} from '../../../hook/useTranslation';
-import {measureName} from '../../../utils/followUpWords';
+import {dotted, measureName} from '../../../utils/followUpWords';
 import withCase from '../../PatientProfile/withCase';
 import MeasurePicker from '../_Partials/MeasurePicker';
-import {keypadFor, nearDate} from '../_Partials/words';
+import {keypadFor, nearDate, signWords} from '../_Partials/words';
 import useOutcomes from './useOutcomes';
 
 const BLANK = {text: '', measure: null, target: null, date: null};
@@ -80,13 +80,14 @@ function Aim({form, outcomes}) {
             name="target"
             label={t('goal.target')}
             unit={measure.unit}
-            hint={
+            hint={dotted([
               last &&
-              t('measure.last', {
-                amount: amountWords({...measure, ...last}),
-                date: nearDate(last.date, today),
-              })
-            }
+                t('measure.last', {
+                  amount: amountWords({...measure, ...last}),
+                  date: nearDate(last.date, today),
+                }),
+              signWords(measure, t),
+            ])}
           />
         </>
       ) : (

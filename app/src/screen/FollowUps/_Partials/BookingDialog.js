@@ -5,7 +5,6 @@ import {z} from 'zod';
 import {calendarDate} from '#domain/fields.js';
 import {NO_DETAILS} from '#domain/follow-ups/blank-state.js';
 import {detailsOf} from '#domain/follow-ups/booking.js';
-import {clashesWith} from '#domain/follow-ups/due.js';
 import {bookingDetails, CHANNELS} from '#domain/follow-ups/schemas.js';
 import {layout} from '../../../assets/styles';
 import {
@@ -20,36 +19,19 @@ import {
   TimeField,
   useSchemaForm,
 } from '../../../components';
-import {useAccount, useRecord, useRecords} from '../../../hook/data';
+import {useAccount} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
+import {whenWords} from '../../../utils/followUpWords';
 import {formatDate} from '../../../utils/format';
+import Clashes from './Clashes';
 import DateChoices from './DateChoices';
 import useQuickDates from './useQuickDates';
-
-function Clash({id, time}) {
-  const {t} = useTranslation('followUps');
-  const other = useRecord('patient', id);
-  if (!other) return null;
-  return (
-    <View role="alert">
-      <Banner
-        tone="warning"
-        message={t('booking.clash', {name: other.name, time})}
-      />
-    </View>
-  );
-}
 
 function Details({control, patient, booking}) {
   const {t} = useTranslation('followUps');
   const sites = [
     ...new Set([...(useAccount().sites ?? []), booking?.site]),
   ].filter(Boolean);
-  const [nextDate, time] = useWatch({control, name: ['nextDate', 'time']});
-  const clashes = clashesWith(
-    {id: patient.id, nextDate, time},
-    useRecords('followUpState'),
-  );
   return (
     <>
       <TimeField
@@ -58,9 +40,7 @@ function Details({control, patient, booking}) {
         name="time"
         label={t('booking.time')}
       />
-      {clashes.map((other) => (
-        <Clash key={other.id} {...other} />
-      ))}
+      <Clashes control={control} patientId={patient.id} />
       <SelectField
         optional
         control={control}
@@ -124,6 +104,7 @@ export default function BookingDialog({
   min,
   choices,
   dayOnly,
+  isExpected,
   onChoose,
   onClear,
   onClose,
@@ -176,6 +157,12 @@ export default function BookingDialog({
       }
     >
       <View style={layout.stack}>
+        {isExpected && (
+          <Banner
+            tone="warning"
+            message={t('booking.expected', {date: whenWords(booking)})}
+          />
+        )}
         {choices && <QuickDays {...{form, patient, choices}} from={min} />}
         <DateField
           control={form.control}

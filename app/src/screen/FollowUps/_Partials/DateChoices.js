@@ -1,6 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {StyleSheet, View} from 'react-native';
-import {quickDate} from '#domain/follow-ups/quick-dates.js';
+import {quickChoices} from '#domain/follow-ups/quick-dates.js';
 import {colors, layout, radius, space} from '../../../assets/styles';
 import {Tappable, Text} from '../../../components';
 import memoExceptOnPress from '../../../components/memoExceptOnPress';
@@ -57,20 +57,17 @@ export default function DateChoices({
   return (
     <View role="radiogroup" aria-label={label} style={styles.choices}>
       {children}
-      {choices.map((choice) => {
-        const date = quickDate(choice, {from, ...quickDates});
-        return (
-          date && (
-            <DateChoice
-              key={choice}
-              {...wordsOf(choice, t)}
-              date={date}
-              selected={isChosen(choice, date)}
-              onPress={() => onChoose(choice, date)}
-            />
-          )
-        );
-      })}
+      {quickChoices(choices, {from, ...quickDates}, isChosen).map(
+        ({choice, date}) => (
+          <DateChoice
+            key={choice}
+            {...wordsOf(choice, t)}
+            date={date}
+            selected={isChosen(choice, date)}
+            onPress={() => onChoose(choice, date)}
+          />
+        ),
+      )}
     </View>
   );
 }

@@ -69,6 +69,9 @@ export function scaleWords({unit, min, max, better, group}, t) {
   ]);
 }
 
+export const signWords = (measure, t) =>
+  catalogued(measure)?.isFromStraight && t('measure.sign');
+
 /** A keypad with the characters that a measure's values need. The decimal pad has no plus or minus. */
 export function keypadFor(measure) {
   const isPlain = measure.unit !== GRADE_UNIT && catalogued(measure)?.min >= 0;
