@@ -10,7 +10,7 @@ const noNetwork = () => Promise.reject(new TypeError('Network request failed'));
 
 function fetchOrLose(url, options) {
   if (isOffline) return noNetwork();
-  if (holding && url.endsWith(holding.path))
+  if (holding && url.split('?')[0].endsWith(holding.path))
     return holding.keep(fetch(url, options));
   if (!losing || options.method === 'GET') return fetch(url, options);
   return losing.arrives ? fetch(url, options).then(noNetwork) : noNetwork();

@@ -46,7 +46,7 @@ test('only a record with no link and no sessions can be deleted', () => {
   ]);
 });
 
-test('a plan’s next turn is its start, then its end, and then there is none', () => {
+test('a plan’s next turn is its start, then its end, which is still named afterwards', () => {
   const turnOf = (startsOn) => {
     const turn = nextMilestone(careWith({startsOn, weeks: 1}), TODAY);
     return turn && [turn.kind, turn.date];
@@ -55,6 +55,6 @@ test('a plan’s next turn is its start, then its end, and then there is none', 
     ['start', day(2)],
     ['end', day(6)],
     ['end', TODAY],
-    null,
+    ['ended', day(-1)],
   ]);
 });

@@ -1,9 +1,24 @@
 import {addDays} from '../calendar.js';
-import {activePlan, phaseOn, publishedPlans} from '../care/index.js';
+import {
+  activePlan,
+  finishedPlans,
+  phaseOn,
+  publishedPlans,
+} from '../care/index.js';
 
-/** The active plan's next turn: `{kind: 'start' | 'phase' | 'end', date, planId, phase}`, or null. */
+function lastEnd(care, today) {
+  const last = finishedPlans(care, today).at(-1);
+  return last && last.id === publishedPlans(care).at(-1).id
+    ? {kind: 'ended', date: last.endDate, planId: last.id}
+    : null;
+}
+
+/**
+ * The active plan's next turn, or the end of one that nothing follows:
+ * `{kind: 'start' | 'phase' | 'end' | 'ended', date, planId, phase}`, or null.
+ */
 export function nextMilestone(care, today) {
-  if (!activePlan(care, today)) return null;
+  if (!activePlan(care, today)) return lastEnd(care, today);
   const {id: planId, startDate, endDate} = publishedPlans(care).at(-1);
   if (startDate > today) return {kind: 'start', date: startDate, planId};
   const current = phaseOn(care, today);

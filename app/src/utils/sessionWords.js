@@ -48,3 +48,9 @@ export function alertFacts(kind, facts) {
 
 export const fractionOf = ({completed, scheduled}) =>
   t('fraction', {completed, scheduled});
+
+/** Which of a day's bouts a session is, if there are several. */
+export function boutWords({bout, item}) {
+  const bouts = Math.max(bout, item.timesPerDay ?? 1);
+  return bouts > 1 && t('session.bout', {bout, bouts});
+}

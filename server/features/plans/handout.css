@@ -88,6 +88,8 @@
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
+  /* Or one day's boxes run into the next day's. */
+  padding: 0 1.25mm;
 }
 .handout i {
   display: inline-block;

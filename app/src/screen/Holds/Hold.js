@@ -25,7 +25,9 @@ function useChoices(patient, wantedId) {
     [patient.care, plans, today],
   );
   const [chosenId, choose] = useState(wantedId);
-  const chosen = choices?.find(({itemIds}) => itemIds.includes(chosenId));
+  const chosen = choices?.find(({itemIds}) =>
+    chosenId ? itemIds.includes(chosenId) : choices.length === 1,
+  );
   return {choices, chosen, choose};
 }
 

@@ -1,3 +1,4 @@
+import {anExercise} from '#domain/plans/testing/items.js';
 import {NOON, TODAY} from '../../../../server/testing/time';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
@@ -64,4 +65,12 @@ test('one item is held from its pain alert, keeps its session, and is released',
   await see('Bridge, Thigh stimulation');
   await tap('Release the hold');
   await see('1 of 14');
+});
+
+test('a plan’s only item needs no choosing', async () => {
+  const {therapist, id} = await patientOnPlan(server, TODAY, {
+    items: [anExercise()],
+  });
+  await renderApp(therapist, 'HoldTreatment', {patientId: id});
+  await see(/^Bridge leaves the schedule now/);
 });

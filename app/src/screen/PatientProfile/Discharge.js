@@ -6,6 +6,7 @@ import {dischargeSchema, isDeath} from '#domain/patients/schemas.js';
 import {layout} from '../../assets/styles';
 import {
   Banner,
+  Checkbox,
   CheckboxField,
   Chips,
   Icon,
@@ -23,6 +24,7 @@ import {useTranslation} from '../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../services/patients';
 import {formatDay} from '../../utils/format';
 import ChangeEffect from '../Progress/ChangeEffect';
+import useOpenGoals from './_Partials/useOpenGoals';
 import withCase from './withCase';
 
 const resolver = zodResolver(dischargeSchema);
@@ -72,12 +74,14 @@ function DischargePatient({patient, summary, navigation}) {
   const {control} = form;
   const reason = useWatch({control, name: 'reason'});
   const hasDied = isDeath({reason});
+  const goals = useOpenGoals(patient, reason === t('reasons.goalsMet'));
   const contexts = {
     plan: summary.activePlan ? undefined : 'none',
     history: hasDied ? 'deceased' : undefined,
   };
 
   async function save(body, goOn) {
+    await goals.markTickedAsMet();
     await act({patientId: patient.id, action: 'discharge', body}).unwrap();
     await clearDraft();
     toast(t('done', {name: patient.name}));
@@ -150,6 +154,14 @@ function DischargePatient({patient, summary, navigation}) {
           />
         )}
       </View>
+      {goals.ticks.length > 0 && (
+        <View>
+          <Text variant="label">{t('goals')}</Text>
+          {goals.ticks.map(({id, ...tick}) => (
+            <Checkbox key={id} {...tick} />
+          ))}
+        </View>
+      )}
       {nextFollowUp && !hasDied && (
         <CheckboxField
           control={control}

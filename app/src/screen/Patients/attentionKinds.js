@@ -96,7 +96,10 @@ export const ATTENTION_KINDS = {
       left: left?.number,
       context: (left && 'back') || (rises.length > 0 ? 'rises' : undefined),
     }),
-    next: ({phase}) => ['PlanDetail', {planId: phase.planId}],
+    next: ({phase}) => [
+      'PlanDetail',
+      {planId: phase.planId, phase: phase.index},
+    ],
   },
   'plan-ending': {
     icon: 'flag-checkered',

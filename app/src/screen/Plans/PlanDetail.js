@@ -95,7 +95,7 @@ export default function PlanDetail({navigation, route}) {
   const [isNaming, setNaming] = useState(false);
   const handoutActions = useHandoutActions();
   const showActions = useActionSheet();
-  const [chosenPhase, setPhase] = useState(null);
+  const [chosenPhase, setPhase] = useState(route.params.phase);
   const heading =
     patient && planHeadings(patient.care, today).find(({id}) => id === planId);
   const steps = usePhaseSteps(plan, heading, today, patient?.care);

@@ -30,7 +30,14 @@ function dayWords(t, {asked, paused}) {
 const isAskedAgain = (day, before) =>
   before?.asked.length > 0 && isEqual(day.asked, before.asked);
 
-function Notes({change, effect: {days, keepsToday, ended, cancelled, holds}}) {
+// Review has its own words for a new plan.
+const NOT_ON_THE_HANDOUT = ['pause', 'hold', 'release'];
+
+function Notes({
+  change,
+  onPaper,
+  effect: {days, keepsToday, ended, cancelled, holds},
+}) {
   const {t} = useTranslation('care', {keyPrefix: 'effect'});
   const isPublishing = change.kind === 'publish';
   const lasting = isPublishing || change.kind === 'release' ? holds : [];
@@ -39,7 +46,8 @@ function Notes({change, effect: {days, keepsToday, ended, cancelled, holds}}) {
       t('cancels', {title, day: formatDay(startDate)}),
     ),
     ...lasting.map((hold) => t('staysHeld', {name: heldName(hold)})),
-  ];
+    onPaper && NOT_ON_THE_HANDOUT.includes(change.kind) && t('onPaper'),
+  ].filter(Boolean);
   const notes = [
     keepsToday &&
       t(change.plan.continues ? 'keepsDose' : 'keepsToday', {
@@ -95,7 +103,7 @@ export default function ChangeEffect({patient, change}) {
           <Fact label={t('later')} value={t('nothing')} />
         )}
       </Card>
-      <Notes change={change} effect={effect} />
+      <Notes {...{change, effect}} onPaper={patient.onPaper} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {
   currentScreen,
   field,
   fill,
+  holdNextAnswer,
   renderApp,
   restartApp,
   screen,
@@ -180,6 +181,27 @@ test('offline, a long period keeps its counts and says what is missing', async (
   await setOffline(false);
   await see('Highest 6');
   await seeNo('Older pain scores and minutes are missing');
+});
+
+test('on a stalled connection, a chart says that its older days are still to come', async () => {
+  const story = await start({began: -27});
+  await story.record(story.exercise, -25, {painAfter: 6});
+  const held = holdNextAnswer('/progress');
+  await openOn('Progress', story);
+  const answer = await held;
+  await see(/are still loading/);
+  answer();
+  await see('Highest 6');
+  await seeNo(/are still loading/);
+});
+
+test('alerts of one item on one day are told apart by their bouts', async () => {
+  const story = await start({items: [anExercise({timesPerDay: 3})]});
+  for (const bout of [1, 3])
+    await story.record(story.exercise, 0, {bout, painAfter: 8});
+  await openOn('PatientProfile', story);
+  await see(/^Bridge.+Bout 1 of 3$/);
+  await see(/^Bridge.+Bout 3 of 3$/);
 });
 
 test("a discharged patient's profile opens on their last day of therapy", async () => {

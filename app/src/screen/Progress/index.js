@@ -94,6 +94,11 @@ function PeriodReport({patient, periodName, onOpenDay}) {
       <Figures progress={progress} isWhole={isWhole} />
       <MissingDays {...reading} />
       {!asText && <ProgressChart progress={progress} onOpenDay={onOpenDay} />}
+      {!isWhole && !error && (
+        <Text variant="caption" tone="muted">
+          {t('partial.loading')}
+        </Text>
+      )}
       <Button
         compact
         variant="outline"

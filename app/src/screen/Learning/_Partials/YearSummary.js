@@ -38,7 +38,7 @@ export default function YearSummary({year, items, target, onSetTarget}) {
           tone="inverse"
           title={t(target ? 'target.change' : 'target.set')}
           onPress={onSetTarget}
-          style={layout.start}
+          style={[layout.start, styles.button]}
         />
       </View>
     </View>
@@ -47,6 +47,7 @@ export default function YearSummary({year, items, target, onSetTarget}) {
 
 const styles = StyleSheet.create({
   panel: {gap: space.md, paddingHorizontal: space.md, paddingBottom: space.md},
+  button: {marginTop: space.xs},
   // With little room the words go under the ring.
   words: {flexGrow: 1, flexShrink: 1, flexBasis: sizes.ring + sizes.row},
 });

@@ -7,11 +7,11 @@ import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {phaseWords} from '../../../utils/careWords';
 
-function periodOf(patient, {status, dueToday, activePlan}, hasFigure) {
+function periodOf(patient, {status, dueToday}, hasFigure) {
   if (status === 'discharged') return hasFigure ? 'overall' : 'neverScheduled';
   if (!isReporting(patient)) return 'notTracked';
   if (!hasFigure) {
-    const awaitsTicks = patient.onPaper && activePlan && status === 'active';
+    const awaitsTicks = patient.onPaper && patient.care.plans.length > 0;
     return awaitsTicks ? 'noTicks' : 'nothingScheduled';
   }
   return dueToday > 0 ? 'weekWithDue' : 'week';

@@ -11,6 +11,7 @@ const ICONS = {
   start: 'play-circle-outline',
   phase: 'stairs-up',
   end: 'flag-checkered',
+  ended: 'flag-checkered',
 };
 
 function Milestone({patientId, kind, date, planId, phase}) {
@@ -18,7 +19,13 @@ function Milestone({patientId, kind, date, planId, phase}) {
   const navigation = useNavigation();
   return (
     <Tappable
-      onPress={() => navigation.navigate('PlanDetail', {patientId, planId})}
+      onPress={() =>
+        navigation.navigate('PlanDetail', {
+          patientId,
+          planId,
+          phase: phase?.index,
+        })
+      }
       style={[layout.row, styles.milestone]}
     >
       <Icon name={ICONS[kind]} tone="info" size={sizes.iconSmall} />
@@ -38,7 +45,7 @@ function Milestone({patientId, kind, date, planId, phase}) {
 export default function Next({patient, today}) {
   const {t} = useTranslation('patients', {keyPrefix: 'next'});
   if (patient.deceased) return null;
-  const milestone = nextMilestone(patient.care, today);
+  const milestone = !patient.dischargedAt && nextMilestone(patient.care, today);
   return (
     <Section flush title={t('title')}>
       <View style={!milestone && styles.alone}>

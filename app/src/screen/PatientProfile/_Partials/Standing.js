@@ -1,6 +1,8 @@
+import {View} from 'react-native';
 import {comingPause, missedDays} from '#domain/care/index.js';
 import {openInvite} from '#domain/patients/invites.js';
-import {Banner} from '../../../components';
+import {layout} from '../../../assets/styles';
+import {Banner, Button} from '../../../components';
 import {useNow} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDate, formatDateTime, formatDay} from '../../../utils/format';
@@ -64,12 +66,20 @@ export default function Standing({
         />
       )}
       {patient.onPaper && summary.status !== 'discharged' && (
-        <Banner
-          flush
-          icon="file-document-outline"
-          title={t('status.onPaper')}
-          action={plain(actions.paperWeek)}
-        />
+        <Banner flush icon="file-document-outline" title={t('status.onPaper')}>
+          <View style={layout.wrap}>
+            {[actions.paperWeek, actions.handout]
+              .filter(Boolean)
+              .map((action) => (
+                <Button
+                  key={action.title}
+                  compact
+                  variant="outline"
+                  {...plain(action)}
+                />
+              ))}
+          </View>
+        </Banner>
       )}
       {pause && (
         <Banner

@@ -31,6 +31,7 @@ function AttentionRow({patient, reasons: [reason, ...others], brief}) {
   const why = t(`${reason.kind}.reason`, factsOf(reason));
   const outreach = [reason, ...others].find((each) => each.outreach)?.outreach;
   const also = [
+    reason.kind === 'phase' && patient.onPaper && t('phase.paper'),
     others.length > 0 &&
       t('also', {
         reasons: others.map(({kind}) => t(`${kind}.short`)).join(', '),

@@ -23,15 +23,15 @@ function timingText(care, plan, today) {
     const ran = plansThatRun(care).find((each) => each.id === id);
     return ran ? datesText(ran.runsFrom, runsUntil) : t('timing.neverRan');
   }
+  const phase = standing !== 'next' && phaseOn(care, today);
   const end =
     status === 'active'
-      ? t('timing.ends', {day: formatDay(endDate)})
+      ? t(phase ? 'timing.planEnds' : 'timing.ends', {day: formatDay(endDate)})
       : t('timing.runsUntil', {day: formatDay(runsUntil)});
   if (standing === 'next') {
     const day = formatDay(nextDateOf(care, id, today));
     return joined([t('timing.starts', {day}), end]);
   }
-  const phase = phaseOn(care, today);
   return joined([
     phase
       ? t('timing.phase', {

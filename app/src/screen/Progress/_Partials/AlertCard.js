@@ -5,20 +5,17 @@ import {ALL_ELECTROTHERAPY} from '#domain/care/index.js';
 import {layout, space} from '../../../assets/styles';
 import {Button, Card, Icon, Text} from '../../../components';
 import {useCareFacts} from '../../../hook/useCareChange';
-import {useRecentJournal} from '../../../hook/useJournal';
+import {useRecentJournal, withItem} from '../../../hook/useJournal';
 import {useTranslation} from '../../../hook/useTranslation';
 import {formatDay} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
-import {alertFacts, alertTitle} from '../../../utils/sessionWords';
+import {alertFacts, alertTitle, boutWords} from '../../../utils/sessionWords';
 
 /** Pain offers to hold its item, and the device's alerts all electrotherapy. */
-function HoldButton({alert, patient}) {
+function HoldButton({alert, patient, session}) {
   const {t} = useTranslation('care', {keyPrefix: 'hold'});
   const navigation = useNavigation();
   const {today, plans} = useCareFacts(patient);
-  const session = useRecentJournal(patient.id)?.sessions.find(
-    ({id}) => id === alert.sessionId,
-  );
   const isPain = alert.kind === 'pain';
   const target = isPain
     ? (alert.planItemId ?? session?.planItemId)
@@ -42,10 +39,12 @@ function HoldButton({alert, patient}) {
 export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
   const {t} = useTranslation('progress');
   const {kind, itemName, date, deviceSerial} = alert;
+  const journal = useRecentJournal(patient.id);
+  const session = journal?.sessions.find(({id}) => id === alert.sessionId);
 
   const actions = (
     <View style={[layout.wrap, styles.actions]}>
-      <HoldButton alert={alert} patient={patient} />
+      <HoldButton {...{alert, patient, session}} />
       <Button
         compact
         variant="outline"
@@ -81,6 +80,7 @@ export default function AlertCard({alert, patient, onPress, onAcknowledge}) {
               {joined([
                 itemName,
                 formatDay(date),
+                session && boutWords(withItem(session, journal)),
                 deviceSerial && t('device.serial', {deviceSerial}),
               ])}
             </Text>

@@ -8,6 +8,7 @@ import {useTranslation} from '../../../hook/useTranslation';
 import {sidedName} from '../../../utils/careWords';
 import {formatLongDay} from '../../../utils/format';
 import {joined} from '../../../utils/planWords';
+import {boutWords} from '../../../utils/sessionWords';
 
 const STATE_LOOKS = {
   done: {tone: 'success', icon: 'check'},
@@ -22,9 +23,8 @@ function stateOf(session) {
 
 export default function Heading({patient, session}) {
   const {t} = useTranslation('progress');
-  const {item, date, bout, enteredBy} = session;
+  const {item, date, enteredBy} = session;
   const state = stateOf(session);
-  const bouts = Math.max(bout, item.timesPerDay ?? 1);
   return (
     <View style={layout.stack}>
       <View style={layout.row}>
@@ -34,10 +34,7 @@ export default function Heading({patient, session}) {
             {sidedName(item)}
           </Text>
           <Text variant="caption" tone="muted">
-            {joined([
-              formatLongDay(date),
-              bouts > 1 && t('session.bout', {bout, bouts}),
-            ])}
+            {joined([formatLongDay(date), boutWords(session)])}
           </Text>
         </View>
       </View>
