@@ -103,7 +103,7 @@ function Button({
   );
   if (!disabledReason) return button;
   return (
-    <View style={[layout.tight, style]}>
+    <View style={[layout.tight, styles.explained, style]}>
       {button}
       <Text center variant="caption" tone={tone === 'inverse' ? tone : 'muted'}>
         {disabledReason}
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
   },
+  explained: {maxWidth: '100%'},
   outlined: {borderWidth: sizes.rule},
   compact: {minHeight: sizes.target, paddingHorizontal: space.sm + space.hair},
 });

@@ -3,6 +3,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, layout, radius, sizes, space} from '../../assets/styles';
 import {KeyboardStickyView} from '../../device/keyboard';
+import useIsCramped from '../../hook/useIsCramped';
 import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -15,6 +16,7 @@ const ABOVE_TABS = sizes.row + space.sm;
 export default function Toast({message, tone, action, onClose}) {
   const floor = useFloorHeight();
   const {bottom} = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const isFailure = tone === 'danger';
   const lifetime = toastLifetime({tone, action});
 
@@ -33,12 +35,21 @@ export default function Toast({message, tone, action, onClose}) {
         {bottom: bottom + Math.max(floor, ABOVE_TABS) + space.sm},
       ]}
     >
-      <View role="status" style={[styles.toast, isFailure && styles.failure]}>
-        <Icon
-          name={isFailure ? 'alert-circle-outline' : 'check'}
-          tone="inverse"
-        />
-        <Text tone="inverse" style={layout.fill}>
+      <View
+        role="status"
+        style={[
+          styles.toast,
+          !isCramped && styles.inLine,
+          isFailure && styles.failure,
+        ]}
+      >
+        {!isCramped && (
+          <Icon
+            name={isFailure ? 'alert-circle-outline' : 'check'}
+            tone="inverse"
+          />
+        )}
+        <Text tone="inverse" style={!isCramped && layout.fill}>
           {message}
         </Text>
         {action && (
@@ -61,9 +72,9 @@ export default function Toast({message, tone, action, onClose}) {
 
 const styles = StyleSheet.create({
   place: {position: 'absolute', left: space.md, right: space.md},
+  inLine: {flexDirection: 'row', alignItems: 'center'},
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm,
     minHeight: sizes.control,
     paddingVertical: space.sm,

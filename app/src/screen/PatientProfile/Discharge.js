@@ -96,6 +96,11 @@ function DischargePatient({patient, summary, navigation}) {
       pinned={<PatientStrip patient={patient} />}
       footer={
         <>
+          {goals.tickedCount > 0 && (
+            <Text center variant="label" aria-live="polite">
+              {t('goalsTicked', {count: goals.tickedCount})}
+            </Text>
+          )}
           <SubmitButton
             form={form}
             title={t('saveAndWrite')}

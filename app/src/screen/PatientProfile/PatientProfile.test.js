@@ -156,6 +156,7 @@ test('a discharge with the goals met closes those that stay ticked', async () =>
   expect(await control('Stairs')).not.toBeChecked();
   await tap('Goals met');
   await tap('Kneel');
+  await see('1 goal will be marked as met');
   await tap('Discharge patient');
   await see(/^Discharged on/);
   const goals = await therapist.list(`${path}/goals`);

@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../../components';
 import {useAccount, useNow, useRecord} from '../../../hook/data';
+import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {whenWords} from '../../../utils/followUpWords';
 import {formatShortDate} from '../../../utils/format';
@@ -43,6 +44,7 @@ function NextDate({
   amending,
 }) {
   const {t} = useTranslation('followUps');
+  const isCramped = useIsCramped();
   const [isPicking, setPicking] = useState(false);
   const state = useRecord('followUpState', patient.id) ?? NO_FOLLOW_UPS;
   const clock = {now: useNow(), timeZone: useAccount().timeZone};
@@ -54,6 +56,14 @@ function NextDate({
   // Before its time, only the therapist knows whether this is the booked contact.
   const mayBeEarly =
     kept && !next && previewWith(NO_NEXT).effect === 'fulfilled';
+  const doneEarly = mayBeEarly && (
+    <Button
+      compact
+      variant="text"
+      title={t('next.early')}
+      onPress={() => onChange(NO_NEXT)}
+    />
+  );
 
   return (
     <View>
@@ -70,20 +80,14 @@ function NextDate({
         >
           {consequenceOf(preview, outcome, t)}
         </Text>
-        {mayBeEarly && (
-          <Button
-            compact
-            variant="text"
-            title={t('next.early')}
-            onPress={() => onChange(NO_NEXT)}
-          />
-        )}
+        {!isCramped && doneEarly}
         <IconButton
           icon="calendar-clock-outline"
           label={t(amending ? 'next.pickDay' : 'next.pick')}
           onPress={() => setPicking(true)}
         />
       </View>
+      {isCramped && doneEarly}
       <DateChoices
         label={t('fields.nextDate')}
         from={date}

@@ -1,7 +1,7 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {comingPause, missedDays} from '#domain/care/index.js';
 import {openInvite} from '#domain/patients/invites.js';
-import {layout} from '../../../assets/styles';
+import {layout, space} from '../../../assets/styles';
 import {Banner, Button} from '../../../components';
 import {useNow} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
@@ -67,7 +67,7 @@ export default function Standing({
       )}
       {patient.onPaper && summary.status !== 'discharged' && (
         <Banner flush icon="file-document-outline" title={t('status.onPaper')}>
-          <View style={layout.wrap}>
+          <View style={[layout.wrap, styles.buttons]}>
             {[actions.paperWeek, actions.handout]
               .filter(Boolean)
               .map((action) => (
@@ -116,3 +116,7 @@ export default function Standing({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {alignItems: 'flex-start', marginTop: space.xs},
+});

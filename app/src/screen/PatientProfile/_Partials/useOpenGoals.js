@@ -10,7 +10,9 @@ export default function useOpenGoals(patient, areMet) {
   const [tapped, setTapped] = useState({});
   const open = inReadingOrder(goals).filter(({state}) => state === 'open');
   const isTicked = ({id}) => tapped[id] ?? areMet;
+  const ticked = open.filter(isTicked);
   return {
+    tickedCount: ticked.length,
     ticks: open.map((goal) => ({
       id: goal.id,
       label: goal.text,
@@ -18,7 +20,7 @@ export default function useOpenGoals(patient, areMet) {
       onChange: (value) => setTapped({...tapped, [goal.id]: value}),
     })),
     async markTickedAsMet() {
-      for (const goal of open.filter(isTicked)) {
+      for (const goal of ticked) {
         await edits.changeGoal(patient, goal, {state: 'met'});
       }
     },
