@@ -44,15 +44,13 @@ const mayTakePlace = (activity, now) =>
   ['confirmed', 'waiting'].includes(standingOf(activity, now));
 
 /** A place in line counts too, since it can turn into a seat without asking. */
-export const clashesWith = (activity, mine, now) =>
+export const clashesWith = (activity, mine, now, appointments = []) =>
   activity.cancelledAt || hasEnded(activity, now)
     ? []
-    : mine.filter(
-        (other) =>
-          other.id !== activity.id &&
-          mayTakePlace(other, now) &&
-          overlaps(activity, other),
-      );
+    : mine
+        .filter((other) => other.id !== activity.id && mayTakePlace(other, now))
+        .concat(appointments)
+        .filter((other) => overlaps(activity, other));
 
 /** Whether a note to the organiser can be given with a sign-up, or changed. */
 export const takesNote = (activity, {now, accountStatus}) =>

@@ -44,6 +44,11 @@ function carriedOver(booking, note) {
 /** `note.nextDate` is a date, null to end the booking, or undefined. */
 export function decisionOf(booking, note, clock) {
   const setBy = note.id;
+  const isDoneEarly =
+    note.nextDate === null &&
+    couldFulfil(booking, note) &&
+    isBeforeItsTime(booking, clock);
+  if (isDoneEarly) return {...NO_BOOKING, setBy, isFulfilled: true};
   if (note.nextDate !== undefined) {
     const details = note.booking ?? carriedOver(booking, note);
     return {...bookingFor(note.nextDate, details), setBy};

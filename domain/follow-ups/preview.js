@@ -1,4 +1,4 @@
-import {bookingOf, couldFulfil} from './booking.js';
+import {bookingOf} from './booking.js';
 import {afterCorrection, recorded} from './state.js';
 
 function stateAfter(state, note, {amending, followUps}, clock) {
@@ -11,11 +11,7 @@ function stateAfter(state, note, {amending, followUps}, clock) {
 function effectOf(state, after, note, amending) {
   const isOwn = after.setBy === (amending?.id ?? 'unsaved');
   if (isOwn && after.nextDate) return 'booked';
-  if (isOwn && state.nextDate) {
-    return after.isFulfilled || couldFulfil(state, note)
-      ? 'fulfilled'
-      : 'ended';
-  }
+  if (isOwn && state.nextDate) return after.isFulfilled ? 'fulfilled' : 'ended';
   const isAsked = amending
     ? (note.nextDate ?? null) !== amending.nextDate
     : note.nextDate !== undefined;

@@ -2,10 +2,23 @@
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import {addDays, datesFrom} from '../calendar.js';
-import {isDayFollowed, isScheduled, withSession} from '../care/index.js';
+import {
+  isDayFollowed,
+  isPausedOn,
+  isScheduled,
+  planIdOn,
+  withSession,
+} from '../care/index.js';
 import {weekAround} from '../progress/periods.js';
 
 export const cellKey = (item, date) => `${date} ${item.id}`;
+
+/** Whether a patient on paper had a plan to follow on any of the last seven days. */
+export const awaitsTicks = ({onPaper, care}, today) =>
+  onPaper &&
+  datesFrom(addDays(today, -6), today).some(
+    (date) => planIdOn(care, date) && !isPausedOn(care, date),
+  );
 
 /**
  * The sheet that is due, Monday to Sunday: last week's while days of it, among the last seven,

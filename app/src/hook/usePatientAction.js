@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useConfirm, useToast} from '../components';
 import {actOnPatient} from '../services/patients';
+import {changedWords} from '../utils/careWords';
 import {useTranslation} from './useTranslation';
 
 /**
@@ -11,7 +12,7 @@ import {useTranslation} from './useTranslation';
 export default function usePatientAction(
   patient,
   action,
-  {asksFirst, destructive, context, onDone} = {},
+  {asksFirst, destructive, context, changesSchedule, onDone} = {},
 ) {
   const {t} = useTranslation('patients', {keyPrefix: `actions.${action}`});
   const confirm = useConfirm();
@@ -36,7 +37,8 @@ export default function usePatientAction(
       const message = Object.values(error.fields ?? {})[0] ?? error.message;
       return toast(message, {tone: 'danger'});
     }
-    toast(t('done', {context}));
+    const done = t('done', {context});
+    toast(changesSchedule ? changedWords(done, patient) : done);
     onDone?.();
   }
 

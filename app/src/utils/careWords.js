@@ -11,3 +11,7 @@ export const heldName = (hold) =>
   hold.name ? sidedName(hold) : t('electrotherapy');
 
 export const phaseWords = (phase) => t('phase', phase);
+
+/** That the schedule was changed, which does not reach a patient on paper. */
+export const changedWords = (done, {onPaper}) =>
+  onPaper ? t('paper.tell', {done}) : done;

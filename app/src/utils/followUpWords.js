@@ -31,6 +31,9 @@ export const aimWords = ({measure, target, date}) =>
 export const whenWords = ({nextDate, time}) =>
   [formatDay(nextDate), time].filter(Boolean).join(', ');
 
+export const remindedWords = (booking) =>
+  t('booking.reminded', {date: whenWords(booking)});
+
 /** How, where and why. */
 export const bookingWords = ({channel, site, purpose}) =>
   dotted([purpose, channel && t(`channels.${channel}`), site]);

@@ -51,6 +51,6 @@ export const fractionOf = ({completed, scheduled}) =>
 
 /** Which of a day's bouts a session is, if there are several. */
 export function boutWords({bout, item}) {
-  const bouts = Math.max(bout, item.timesPerDay ?? 1);
+  const bouts = Math.max(bout, item?.timesPerDay ?? 1);
   return bouts > 1 && t('session.bout', {bout, bouts});
 }

@@ -1,14 +1,10 @@
 import {memo, useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {
-  clashesWith,
-  mayReflectOn,
-  takesNote,
-} from '#domain/activities/standing.js';
+import {mayReflectOn, takesNote} from '#domain/activities/standing.js';
 import {layout} from '../../assets/styles';
 import {Banner, Screen, Text, submitForm} from '../../components';
-import {useRecord, useRecords} from '../../hook/data';
+import {useRecord} from '../../hook/data';
 import {useTranslation} from '../../hook/useTranslation';
 import {
   selectListedActivity,
@@ -25,6 +21,7 @@ import NoteField from './_Partials/NoteField';
 import {NoticesOf} from './_Partials/Notices';
 import OfferButton, {hasOffer} from './_Partials/OfferButton';
 import {StandingBanner} from './_Partials/Standing';
+import useClashes from './_Partials/useClashes';
 import useCurrentSeating from './_Partials/useCurrentSeating';
 import useNoteForm from './_Partials/useNoteForm';
 import useSeenOnOpening from './_Partials/useSeenOnOpening';
@@ -37,7 +34,8 @@ function Page({activity, noteForm, onRefresh}) {
   const {now, timeZone, isOnline} = situation;
   const takeOffer = useTakeOffer();
   useSeenOnOpening(activity.id, now);
-  const clashes = clashesWith(activity, useRecords('myActivity'), now);
+  const clashesWith = useClashes();
+  const clashes = clashesWith(activity, now);
 
   const takeWithNote = (offer) =>
     activity.signUp

@@ -32,7 +32,7 @@ test('signs up in one tap, points out a clash, and withdraws after asking', asyn
   await tap('Sign up: Taping');
   await see('Confirmed');
   await tap('Sign up: Gait');
-  await see('Overlaps another of your activities');
+  await see('Overlaps another of your bookings');
   await tap('Cancel');
   await tap('Sign up: Gait');
   await tap('Sign up anyway');

@@ -3,12 +3,12 @@ import {useState} from 'react';
 import {addDays, addMinutes} from '#domain/calendar.js';
 import {detailsOf} from '#domain/follow-ups/booking.js';
 import {remindAt} from '#domain/follow-ups/due.js';
-import {mayBeReminded} from '#domain/reminders/booking.js';
 import {useActionSheet, useToast} from '../../components';
 import {useAccount, useNow, useStableCallback, useToday} from '../../hook/data';
 import useFollowUpEdits from '../../hook/useFollowUpEdits';
+import useMayBeReminded from '../../hook/useMayBeReminded';
 import {useTranslation} from '../../hook/useTranslation';
-import {whenWords} from '../../utils/followUpWords';
+import {remindedWords, whenWords} from '../../utils/followUpWords';
 import {formatRecent} from '../../utils/format';
 import BookingDialog from './_Partials/BookingDialog';
 
@@ -28,6 +28,7 @@ export default function useDueActions({roundFrom} = {}) {
   const account = useAccount();
   const today = useToday();
   const now = useNow();
+  const mayBeReminded = useMayBeReminded();
   const [moving, setMoving] = useState(null);
   const showFailure = (error) => toast(error.message, {tone: 'danger'});
 
@@ -38,15 +39,12 @@ export default function useDueActions({roundFrom} = {}) {
       {pop: true},
     );
 
-  const isExpected = (patient, booking) =>
-    mayBeReminded(booking, {
-      therapistZone: account.timeZone,
-      patientZone: patient.timeZone,
-      now,
-    });
-
   const move = (patient, booking) =>
-    setMoving({patient, booking, isExpected: isExpected(patient, booking)});
+    setMoving({
+      patient,
+      booking,
+      warning: mayBeReminded(patient, booking) && remindedWords(booking),
+    });
 
   async function moveTo(booking) {
     await edits.book(moving.patient, booking);
@@ -60,7 +58,7 @@ export default function useDueActions({roundFrom} = {}) {
       onPress: () => edits.book(patient, booking).catch(showFailure),
     };
     const done = t('actions.cancelled', {
-      context: isExpected(patient, state) ? 'expected' : undefined,
+      context: mayBeReminded(patient, state) ? 'reminded' : undefined,
     });
     edits
       .book(patient, {nextDate: null})

@@ -246,6 +246,7 @@ const status = ({
     contraindications === '' && t('status.noneLeft'),
   ]),
   text: reason ?? contraindications,
+  isWhole: true,
 });
 
 const DESCRIBERS = {

@@ -16,16 +16,19 @@ const daysOf = (sessions) =>
   }));
 
 function shownAs({item, earlier, ...session}) {
-  if (earlier) return {id: earlier.id, done: session.done};
+  // A corrected session can be older than those that the phone holds.
+  if (earlier) return {update: {id: earlier.id, done: session.done}};
   const at = nowInstant();
   return {
-    ...session,
-    id: newId(),
-    planItemId: item.id,
-    enteredBy: 'therapist',
-    at,
-    recordedAt: at,
-    deviceRuns: [],
+    put: {
+      ...session,
+      id: newId(),
+      planItemId: item.id,
+      enteredBy: 'therapist',
+      at,
+      recordedAt: at,
+      deviceRuns: [],
+    },
   };
 }
 
@@ -52,7 +55,7 @@ export default function useEnterSessions(patient, today) {
           kind: 'patientSessions',
           id,
           list: 'sessions',
-          put: shownAs(session),
+          ...shownAs(session),
         })),
       ],
     });

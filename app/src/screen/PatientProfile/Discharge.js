@@ -19,9 +19,11 @@ import {
   useToast,
 } from '../../components';
 import {useAccount, useDraftForm, useRecord} from '../../hook/data';
+import useMayBeReminded from '../../hook/useMayBeReminded';
 import useServerAccess from '../../hook/useServerAccess';
 import {useTranslation} from '../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../services/patients';
+import {remindedWords} from '../../utils/followUpWords';
 import {formatDay} from '../../utils/format';
 import ChangeEffect from '../Progress/ChangeEffect';
 import useOpenGoals from './_Partials/useOpenGoals';
@@ -65,24 +67,32 @@ function DischargePatient({patient, summary, navigation}) {
   const toast = useToast();
   const {whyNotOnline} = useServerAccess();
   const [act] = useActOnPatientMutation();
-  const nextFollowUp = useRecord('followUpState', patient.id)?.nextDate;
+  const booking = useRecord('followUpState', patient.id);
+  const nextFollowUp = booking?.nextDate;
+  const mayBeReminded = useMayBeReminded();
   const {form, clearDraft} = useDraftForm(`discharge ${patient.id}`, {
     resolver,
     defaultValues: {reason: '', keepFollowUp: false},
   });
   useLeaveGuard(form, clearDraft);
   const {control} = form;
-  const reason = useWatch({control, name: 'reason'});
+  const [reason, keepsFollowUp] = useWatch({
+    control,
+    name: ['reason', 'keepFollowUp'],
+  });
   const hasDied = isDeath({reason});
-  const goals = useOpenGoals(patient, reason === t('reasons.goalsMet'));
+  const goals = useOpenGoals(
+    patient,
+    Boolean(reason?.startsWith(t('reasons.goalsMet'))),
+  );
   const contexts = {
     plan: summary.activePlan ? undefined : 'none',
     history: hasDied ? 'deceased' : undefined,
   };
 
   async function save(body, goOn) {
-    await goals.markTickedAsMet();
     await act({patientId: patient.id, action: 'discharge', body}).unwrap();
+    await goals.markTickedAsMet();
     await clearDraft();
     toast(t('done', {name: patient.name}));
     goOn();
@@ -135,8 +145,18 @@ function DischargePatient({patient, summary, navigation}) {
           </View>
         ))}
         <ConsultationNotice patient={patient} />
+        {nextFollowUp &&
+          !keepsFollowUp &&
+          !hasDied &&
+          mayBeReminded(patient, booking) && (
+            <Banner tone="warning" message={remindedWords(booking)} />
+          )}
         {patient.care.plans.length > 0 && (
-          <ChangeEffect patient={patient} change={DISCHARGE} />
+          <ChangeEffect
+            patient={patient}
+            change={DISCHARGE}
+            hasDied={hasDied}
+          />
         )}
       </View>
       <View style={layout.stack}>

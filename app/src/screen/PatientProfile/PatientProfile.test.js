@@ -3,6 +3,7 @@ import {NOON, TODAY} from '../../../../server/testing/time';
 import {patientOnPlan} from '../../../../server/features/sessions/testing/story';
 import {
   control,
+  fill,
   pickDate,
   renderApp,
   see,
@@ -155,14 +156,17 @@ test('a discharge with the goals met closes those that stay ticked', async () =>
   await choose('Discharge');
   expect(await control('Stairs')).not.toBeChecked();
   await tap('Goals met');
+  await fill(/^Reason/, 'Goals met, back at work');
   await tap('Kneel');
   await see('1 goal will be marked as met');
   await tap('Discharge patient');
   await see(/^Discharged on/);
-  const goals = await therapist.list(`${path}/goals`);
-  expect(
-    Object.fromEntries(goals.map(({text, state}) => [text, state])),
-  ).toEqual({Stairs: 'met', Kneel: 'open'});
+  await waitFor(async () => {
+    const goals = await therapist.list(`${path}/goals`);
+    expect(
+      Object.fromEntries(goals.map(({text, state}) => [text, state])),
+    ).toEqual({Stairs: 'met', Kneel: 'open'});
+  });
 });
 
 test('an unlinked record is deleted, but not while offline', async () => {

@@ -23,6 +23,7 @@ import {
 import useServerAccess from '../../hook/useServerAccess';
 import {useTranslation} from '../../hook/useTranslation';
 import {useActOnPatientMutation} from '../../services/patients';
+import {changedWords} from '../../utils/careWords';
 import {formatDay} from '../../utils/format';
 import ChangeEffect from '../Progress/ChangeEffect';
 import useAskAboutPhase from './_Partials/useAskAboutPhase';
@@ -105,7 +106,7 @@ function PausePatient({patient, today, navigation, route}) {
 
   async function send(action, body, done) {
     await act({patientId: patient.id, action, body}).unwrap();
-    toast(t(done));
+    toast(changedWords(t(done), patient));
     navigation.goBack();
     if (action === 'pause') askAboutPhase({kind: action, ...body});
   }

@@ -30,12 +30,9 @@ function dayWords(t, {asked, paused}) {
 const isAskedAgain = (day, before) =>
   before?.asked.length > 0 && isEqual(day.asked, before.asked);
 
-// Review has its own words for a new plan.
-const NOT_ON_THE_HANDOUT = ['pause', 'hold', 'release'];
-
 function Notes({
   change,
-  onPaper,
+  needsTelling,
   effect: {days, keepsToday, ended, cancelled, holds},
 }) {
   const {t} = useTranslation('care', {keyPrefix: 'effect'});
@@ -46,7 +43,8 @@ function Notes({
       t('cancels', {title, day: formatDay(startDate)}),
     ),
     ...lasting.map((hold) => t('staysHeld', {name: heldName(hold)})),
-    onPaper && NOT_ON_THE_HANDOUT.includes(change.kind) && t('onPaper'),
+    // Review has its own words for a new plan.
+    needsTelling && !isPublishing && t('onPaper'),
   ].filter(Boolean);
   const notes = [
     keepsToday &&
@@ -66,7 +64,7 @@ function Notes({
 }
 
 /** What the patient will be asked to do once `change` is made, and what else ends. */
-export default function ChangeEffect({patient, change}) {
+export default function ChangeEffect({patient, change, hasDied}) {
   const {t} = useTranslation('care', {keyPrefix: 'effect'});
   const {today, plans} = useCareFacts(patient);
   const effect = useMemo(
@@ -103,7 +101,7 @@ export default function ChangeEffect({patient, change}) {
           <Fact label={t('later')} value={t('nothing')} />
         )}
       </Card>
-      <Notes {...{change, effect}} onPaper={patient.onPaper} />
+      <Notes {...{change, effect}} needsTelling={patient.onPaper && !hasDied} />
     </View>
   );
 }

@@ -92,13 +92,10 @@ function PeriodReport({patient, periodName, onOpenDay}) {
         })}
       </Text>
       <Figures progress={progress} isWhole={isWhole} />
-      <MissingDays {...reading} />
+      {error && <MissingDays {...reading} />}
       {!asText && <ProgressChart progress={progress} onOpenDay={onOpenDay} />}
-      {!isWhole && !error && (
-        <Text variant="caption" tone="muted">
-          {t('partial.loading')}
-        </Text>
-      )}
+      {/* Below while it loads, so that the chart does not jump. */}
+      {!error && <MissingDays {...reading} />}
       <Button
         compact
         variant="outline"

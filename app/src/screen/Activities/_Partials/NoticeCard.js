@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {whatMoved} from '#domain/activities/moves.js';
-import {clashesWith} from '#domain/activities/standing.js';
 import {colors, layout, radius, space} from '../../../assets/styles';
 import {Button, Card, Icon, Text} from '../../../components';
-import {useRecords} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {placeOf, spanOf, timesOf} from '../../../utils/activityWords';
@@ -11,6 +9,7 @@ import {formatAs} from '../../../utils/format';
 import {translatorFor} from '../../../utils/translator';
 import OfferButton from './OfferButton';
 import {StandingBadge} from './Standing';
+import useClashes from './useClashes';
 
 const LOOKS = {
   promoted: {tone: 'success', icon: 'check-circle-outline'},
@@ -79,7 +78,8 @@ export default function NoticeCard({
   const {tone, icon} = LOOKS[kind];
   const moved = movedIn(notice);
   // A move, or a seat won long after joining the line, can clash unnoticed.
-  const clashes = clashesWith(activity, useRecords('myActivity'), now);
+  const clashesWith = useClashes();
+  const clashes = clashesWith(activity, now);
   const answer = t(moved ? 'notice.keep' : 'notice.gotIt');
 
   return (

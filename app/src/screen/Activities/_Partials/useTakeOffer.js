@@ -1,11 +1,11 @@
 import {useDispatch} from 'react-redux';
-import {clashesWith} from '#domain/activities/standing.js';
 import {phaseOf} from '#domain/activities/timing.js';
 import {useConfirm, useToast} from '../../../components';
-import {useStableCallback, useRecords} from '../../../hook/data';
+import {useStableCallback} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {signUpFor, withdrawFrom} from '../../../services/activities';
 import {spanOf} from '../../../utils/activityWords';
+import useClashes from './useClashes';
 
 export const clashLines = (clashes, zone) =>
   clashes.map((other) => `${other.title}\n${spanOf(other, zone)}`).join('\n\n');
@@ -15,13 +15,13 @@ export default function useTakeOffer() {
   const {t} = useTranslation('activities');
   const confirm = useConfirm();
   const toast = useToast();
-  const mine = useRecords('myActivity');
+  const clashesWith = useClashes();
   const dispatch = useDispatch();
 
   return useStableCallback(
     async ({activity, action, situation: {now, timeZone}, note, onSending}) => {
       function acceptsClashes() {
-        const clashes = clashesWith(activity, mine, now);
+        const clashes = clashesWith(activity, now);
         return (
           clashes.length === 0 ||
           confirm({

@@ -160,8 +160,9 @@ test('a patient who comes before their time completes the booking with one tap',
     time: '23:00',
   });
   await openForm();
-  await see('The booking stays on Wed 6 Jan, 23:00');
+  await tap('Done early');
   await tap('No answer');
+  await see('The booking stays on Wed 6 Jan, 23:00');
   await seeNo('Done early');
   await tap('No answer');
   await tap('SOAP headings');
@@ -170,6 +171,24 @@ test('a patient who comes before their time completes the booking with one tap',
   await tap('Save');
   await untilSaved({findings: 'Subjective:\nObjective:\nAssessment:\nPlan:'});
   expect((await therapist.get(patient.path)).nextFollowUp).toBeNull();
+});
+
+test('a note or a discharge that takes away a reminded booking says to tell the patient', async () => {
+  const {id, path} = await server.linkedPatient(therapist);
+  await therapist.put(`${path}/next-follow-up`, {
+    nextDate: day(1),
+    remindPatient: true,
+  });
+  const warning = /^They may have had the reminder for Thu 7 Jan/;
+  await renderApp(therapist, 'FollowUpForm', {patientId: id});
+  await tap('1 week');
+  await see(warning);
+  await tap('Keep 7 Jan');
+  await seeNo(warning);
+  await open('DischargePatient', {patientId: id});
+  await see(warning);
+  await tap(/^Keep the follow-up/);
+  await seeNo(warning);
 });
 
 test('quick dates skip days off, and follow the note’s date and the settings', async () => {

@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {addDays} from '#domain/calendar.js';
 import {NO_FOLLOW_UPS} from '#domain/follow-ups/blank-state.js';
+import {couldFulfil} from '#domain/follow-ups/booking.js';
 import {NEXT_GAPS, RETRY_GAPS} from '#domain/follow-ups/quick-dates.js';
 import {previewOf} from '#domain/follow-ups/preview.js';
 import {layout, space} from '../../../assets/styles';
@@ -15,14 +16,14 @@ import {
 } from '../../../components';
 import {useAccount, useNow, useRecord} from '../../../hook/data';
 import useIsCramped from '../../../hook/useIsCramped';
+import useMayBeReminded from '../../../hook/useMayBeReminded';
 import {useTranslation} from '../../../hook/useTranslation';
-import {whenWords} from '../../../utils/followUpWords';
+import {remindedWords, whenWords} from '../../../utils/followUpWords';
 import {formatShortDate} from '../../../utils/format';
 import BookingDialog from '../_Partials/BookingDialog';
 import DateChoices, {DateChoice} from '../_Partials/DateChoices';
-import {nextOf} from './noteForm';
+import {nextOf, NO_NEXT} from './noteForm';
 
-const NO_NEXT = {nextDate: null};
 const CHOICES = {reached: [...NEXT_GAPS, 'phase'], 'no-answer': RETRY_GAPS};
 
 /** What saving will do to the booking, so that none is dropped unawares. */
@@ -45,6 +46,7 @@ function NextDate({
 }) {
   const {t} = useTranslation('followUps');
   const isCramped = useIsCramped();
+  const mayBeReminded = useMayBeReminded();
   const [isPicking, setPicking] = useState(false);
   const state = useRecord('followUpState', patient.id) ?? NO_FOLLOW_UPS;
   const clock = {now: useNow(), timeZone: useAccount().timeZone};
@@ -53,6 +55,13 @@ function NextDate({
     previewOf(state, {date, outcome, ...fields}, {amending, followUps}, clock);
   const preview = previewWith(chosen);
   const kept = !amending && previewWith({}).booking.nextDate;
+  const isMoved =
+    preview.booking.nextDate !== state.nextDate ||
+    preview.booking.time !== state.time;
+  const needsTelling =
+    isMoved &&
+    !couldFulfil(state, {date, outcome}) &&
+    mayBeReminded(patient, state);
   // Before its time, only the therapist knows whether this is the booked contact.
   const mayBeEarly =
     kept && !next && previewWith(NO_NEXT).effect === 'fulfilled';
@@ -108,6 +117,11 @@ function NextDate({
           />
         ) : null}
       </DateChoices>
+      {needsTelling && (
+        <Text role="alert" variant="caption" tone="warning">
+          {remindedWords(state)}
+        </Text>
+      )}
       <FieldError message={error} />
       {isPicking && (
         <BookingDialog

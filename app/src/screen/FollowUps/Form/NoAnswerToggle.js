@@ -5,6 +5,7 @@ import {Chip} from '../../../components';
 import {useAccount, useRecord} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
 import {nowInstant} from '../../../utils/clock';
+import {NO_NEXT} from './noteForm';
 
 const NEXT_WORKING_DAY = {choice: 1};
 
@@ -18,11 +19,14 @@ export default function NoAnswerToggle({form, patientId, offersRetry}) {
   function toggle() {
     field.onChange(isOn ? 'reached' : 'no-answer');
     form.clearErrors('findings');
-    // A retry must not take the place of a booking that is still to come.
-    const clock = {now: nowInstant(), timeZone};
-    if (!offersRetry || (booking && isStillToCome(booking, clock))) return;
-    // It is taken back if the tap was a slip.
+    if (!offersRetry) return;
     const {next} = form.getValues();
+    // A booking that is still to come is neither done early nor replaced by a retry.
+    if (booking && isStillToCome(booking, {now: nowInstant(), timeZone})) {
+      if (!isOn && isEqual(next, NO_NEXT)) form.setValue('next', null);
+      return;
+    }
+    // The retry is taken back if the tap was a slip.
     if (!isOn && !next) form.setValue('next', NEXT_WORKING_DAY);
     if (isOn && isEqual(next, NEXT_WORKING_DAY)) form.setValue('next', null);
   }

@@ -13,6 +13,8 @@ import {
   noteProblems,
 } from '#domain/follow-ups/schemas.js';
 
+export const NO_NEXT = {nextDate: null};
+
 export const blankNote = ({today, channel}) => ({
   date: today,
   channel,

@@ -21,7 +21,6 @@ import {
 } from '../../../components';
 import {useAccount} from '../../../hook/data';
 import {useTranslation} from '../../../hook/useTranslation';
-import {whenWords} from '../../../utils/followUpWords';
 import {formatDate} from '../../../utils/format';
 import Clashes from './Clashes';
 import DateChoices from './DateChoices';
@@ -104,7 +103,7 @@ export default function BookingDialog({
   min,
   choices,
   dayOnly,
-  isExpected,
+  warning,
   onChoose,
   onClear,
   onClose,
@@ -157,12 +156,7 @@ export default function BookingDialog({
       }
     >
       <View style={layout.stack}>
-        {isExpected && (
-          <Banner
-            tone="warning"
-            message={t('booking.expected', {date: whenWords(booking)})}
-          />
-        )}
+        {warning && <Banner tone="warning" message={warning} />}
         {choices && <QuickDays {...{form, patient, choices}} from={min} />}
         <DateField
           control={form.control}

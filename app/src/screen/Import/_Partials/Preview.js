@@ -47,7 +47,7 @@ function Patient({patient}) {
         </Text>
       ) : null}
       {patient.contraindications ? (
-        <Text variant="caption" tone="danger" numberOfLines={2}>
+        <Text variant="caption" tone="danger">
           {fact('contraindications', patient.contraindications)}
         </Text>
       ) : null}

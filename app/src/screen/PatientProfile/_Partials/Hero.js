@@ -1,18 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {adherenceOverall, isReporting, phaseOn} from '#domain/care/index.js';
 import {ageOn, sinceSurgery} from '#domain/patients/elapsed.js';
+import {awaitsTicks} from '#domain/sessions/paper.js';
 import {layout, space} from '../../../assets/styles';
 import {ProgressRing, Text} from '../../../components';
 import useIsCramped from '../../../hook/useIsCramped';
 import {useTranslation} from '../../../hook/useTranslation';
 import {phaseWords} from '../../../utils/careWords';
 
-function periodOf(patient, {status, dueToday}, hasFigure) {
+function periodOf(patient, {status, dueToday}, hasFigure, today) {
   if (status === 'discharged') return hasFigure ? 'overall' : 'neverScheduled';
   if (!isReporting(patient)) return 'notTracked';
   if (!hasFigure) {
-    const awaitsTicks = patient.onPaper && patient.care.plans.length > 0;
-    return awaitsTicks ? 'noTicks' : 'nothingScheduled';
+    return awaitsTicks(patient, today) ? 'noTicks' : 'nothingScheduled';
   }
   return dueToday > 0 ? 'weekWithDue' : 'week';
 }
@@ -61,7 +61,10 @@ export default function Hero({patient, summary, today}) {
           </Text>
         ))}
         <Text variant="label" tone="inverse" style={styles.week}>
-          {t(`adherence.${periodOf(patient, summary, hasFigure)}`, summary)}
+          {t(
+            `adherence.${periodOf(patient, summary, hasFigure, today)}`,
+            summary,
+          )}
         </Text>
       </View>
     </View>

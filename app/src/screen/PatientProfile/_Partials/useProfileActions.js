@@ -12,6 +12,7 @@ import usePatientAction from '../../../hook/usePatientAction';
 import useServerAccess from '../../../hook/useServerAccess';
 import {useTranslation} from '../../../hook/useTranslation';
 import {useDeletePatientMutation} from '../../../services/patients';
+import usePrintHandout from '../../Paper/usePrintHandout';
 import useSetOnPaper from '../../Paper/useSetOnPaper';
 import useAskAboutPhase from './useAskAboutPhase';
 
@@ -64,6 +65,7 @@ function useServerActions(thisCase) {
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const resume = usePatientAction(patient, 'resume', {
     context: summary.status === 'paused' ? undefined : 'planned',
+    changesSchedule: true,
     onDone: () => askAboutPhase({kind: 'resume'}),
   });
   const readmit = usePatientAction(patient, 'readmit', {asksFirst: true});
@@ -97,12 +99,13 @@ function useServerActions(thisCase) {
 }
 
 /** The actions that open another screen, or another app. */
-function useScreenActions({patient, summary, today, navigation}) {
+function useScreenActions({patient, today, navigation}) {
   const {t} = useTranslation('patients', {keyPrefix: 'actions'});
   const {whyNotOnline, whyNotVerified} = useServerAccess();
   const openDocument = useOpenDocument();
   const callPatient = useCallPatient(patient);
   const setOnPaper = useSetOnPaper(patient, today);
+  const printHandout = usePrintHandout(patient, today);
   const opens = (words, icon, screen, {params, disabledReason, pop} = {}) => ({
     title: t(words),
     icon,
@@ -142,7 +145,7 @@ function useScreenActions({patient, summary, today, navigation}) {
       title: t('handout'),
       icon: 'printer-outline',
       disabledReason: whyNotOnline,
-      onPress: () => openDocument(`/plans/${summary.activePlan.id}/handout`),
+      onPress: printHandout,
     },
     paper: {
       title: t(patient.onPaper ? 'offPaper' : 'onPaper'),

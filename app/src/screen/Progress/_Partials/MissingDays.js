@@ -1,10 +1,17 @@
-import {Banner} from '../../../components';
+import {Banner, Text} from '../../../components';
 import {useTranslation} from '../../../hook/useTranslation';
 
 /** Says so when a chart lacks days that are not on the phone, lest they read as gaps. */
 export default function MissingDays({isWhole, error, retry}) {
   const {t} = useTranslation('progress');
-  if (isWhole || !error) return null;
+  if (isWhole) return null;
+  if (!error) {
+    return (
+      <Text variant="caption" tone="muted">
+        {t('partial.loading')}
+      </Text>
+    );
+  }
   return (
     <Banner
       tone="warning"
