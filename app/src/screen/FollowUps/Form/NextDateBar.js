@@ -76,6 +76,12 @@ function NextDate({
 
   return (
     <View>
+      {/* On top, so that the footer's choices stay under the finger. */}
+      {needsTelling && (
+        <Text role="alert" variant="caption" tone="warning">
+          {remindedWords(state)}
+        </Text>
+      )}
       <View style={[layout.row, styles.line]}>
         <Text
           variant="label"
@@ -117,11 +123,6 @@ function NextDate({
           />
         ) : null}
       </DateChoices>
-      {needsTelling && (
-        <Text role="alert" variant="caption" tone="warning">
-          {remindedWords(state)}
-        </Text>
-      )}
       <FieldError message={error} />
       {isPicking && (
         <BookingDialog
