@@ -71,8 +71,11 @@ async function refuseAsTooOld({phone, therapist}) {
   await phone.page.route('**/api/**', (route) =>
     route.fulfill({status: 426, json: {error}}),
   );
-  await therapist.post('/patients', {name: 'A change to download'});
-  await phone.see(/^Update the app/);
+  // Only a refused request raises the notice, and each change prompts one.
+  await until(async () => {
+    await therapist.post('/patients', {name: 'A change to download'});
+    return phone.text(/^Update the app/).count();
+  });
 }
 
 const seeNextVersion = ({page}) =>
